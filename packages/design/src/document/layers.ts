@@ -1,0 +1,122 @@
+import type { FontId } from '../text/fonts';
+
+/** `#RRGGBB`. */
+export type Color = string;
+
+export type Size = { width: number; height: number };
+
+/** A rectangle in the 1080-wide canvas space, before rotation. */
+export type Box = Size & { x: number; y: number };
+
+export const LAYER_ENTRANCES = ['none', 'fade', 'rise', 'pop', 'wipe'] as const;
+export const LAYER_MOTIONS = ['none', 'float', 'pulse', 'spin', 'zoom'] as const;
+
+export type LayerAnimation = {
+  entrance: (typeof LAYER_ENTRANCES)[number];
+  motion: (typeof LAYER_MOTIONS)[number];
+};
+
+export type LayerBase = Box & {
+  /** Unique within its scene. */
+  id: string;
+  /** Degrees, clockwise, about the centre of the box. */
+  rotation: number;
+  opacity: number;
+  /** A tap on the canvas never selects a locked layer. */
+  isLocked: boolean;
+  /** Used by videos only. When absent, the layer animates according to its kind and role. */
+  animation?: LayerAnimation;
+};
+
+export const IMAGE_ROLES = ['background', 'hero', 'photo', 'ornament', 'logo'] as const;
+export const IMAGE_MASKS = ['none', 'rounded', 'circle', 'arch'] as const;
+
+export type ImageRole = (typeof IMAGE_ROLES)[number];
+export type ImageMask = (typeof IMAGE_MASKS)[number];
+
+export type ImageSource =
+  | { kind: 'artwork'; artworkId: string }
+  | { kind: 'media'; mediaId: string };
+
+/**
+ * The image covers the box and is then enlarged by `zoom` (at least 1). `focusX` and `focusY`
+ * (0 to 1) position the overflow, as the percentages of CSS `object-position` do.
+ */
+export type ImageCrop = { zoom: number; focusX: number; focusY: number };
+
+export type ImageLayer = LayerBase & {
+  kind: 'image';
+  role: ImageRole;
+  source: ImageSource;
+  crop: ImageCrop;
+  mask: ImageMask;
+  isMirrored: boolean;
+};
+
+export type ShapeGeometry =
+  | { kind: 'rectangle'; cornerRadius: number }
+  | { kind: 'ellipse' }
+  /** SVG path `data` in a `width` × `height` space, stretched to the layer's box. */
+  | { kind: 'path'; data: string; width: number; height: number };
+
+export type GradientStop = { offset: number; color: Color; opacity: number };
+
+export type ShapeFill =
+  | { kind: 'solid'; color: Color }
+  | { kind: 'gradient'; direction: 'horizontal' | 'vertical'; stops: GradientStop[] };
+
+export type ShapeStroke = { color: Color; width: number };
+
+export type ShapeLayer = LayerBase & {
+  kind: 'shape';
+  geometry: ShapeGeometry;
+  fill: ShapeFill | null;
+  /** Centred on the outline, with round joins and caps. */
+  stroke: ShapeStroke | null;
+};
+
+export const TEXT_ROLES = [
+  'eyebrow',
+  'headline',
+  'subheadline',
+  'body',
+  'listItem',
+  'price',
+  'discount',
+  'date',
+  'personName',
+  'callToAction',
+  'note',
+  'brand',
+] as const;
+export const TEXT_ALIGNMENTS = ['left', 'center', 'right'] as const;
+
+export type TextRole = (typeof TEXT_ROLES)[number];
+export type TextAlignment = (typeof TEXT_ALIGNMENTS)[number];
+
+/** Offsets and blur are in em, so that the shadow follows the fitted font size. */
+export type TextShadow = {
+  color: Color;
+  opacity: number;
+  offsetX: number;
+  offsetY: number;
+  blur: number;
+};
+
+/** The lines are centred vertically in the box. */
+export type TextLayer = LayerBase & {
+  kind: 'text';
+  role: TextRole;
+  /** `\n` forces a line break; longer lines also wrap at spaces. */
+  text: string;
+  fontId: FontId;
+  /** The maximum size: `layoutText` shrinks text that does not fit the box. */
+  fontSize: number;
+  color: Color;
+  alignment: TextAlignment;
+  /** In em. Ignored when the text contains a script other than Latin. */
+  letterSpacing: number;
+  shadow: TextShadow | null;
+};
+
+export type Layer = ImageLayer | ShapeLayer | TextLayer;
