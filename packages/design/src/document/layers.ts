@@ -39,10 +39,10 @@ export type ImageSource =
   | { kind: 'media'; mediaId: string };
 
 /**
- * The image covers the box and is then enlarged by `zoom` (at least 1). `focusX` and `focusY`
- * (0 to 1) position the overflow, as the percentages of CSS `object-position` do.
+ * The image is scaled to the box by `fit` and then enlarged by `zoom` (at least 1). `focusX` and
+ * `focusY` (0 to 1) position it, as the percentages of CSS `object-position` do.
  */
-export type ImageCrop = { zoom: number; focusX: number; focusY: number };
+export type ImageCrop = { fit: 'cover' | 'contain'; zoom: number; focusX: number; focusY: number };
 
 export type ImageLayer = LayerBase & {
   kind: 'image';
