@@ -1,0 +1,22 @@
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts' },
+    // The preset's list, plus the dependencies that are published as ES modules only.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@shopify/flash-list|nativewind))',
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also pays for transforming the modules that it loads lazily.
+  testTimeout: 60_000,
+};
