@@ -39,6 +39,9 @@ export type BrandOverlay = {
   accentTextColor: Color;
   /** The name and tagline of the `split` style, which are drawn directly on the artwork. */
   headerTextColor: Color;
+  /** Extra distance from the top and bottom edges, which story viewers cover with controls. */
+  topInset: number;
+  bottomInset: number;
 };
 
 export type Scene = {

@@ -35,8 +35,7 @@ export type ImageRole = (typeof IMAGE_ROLES)[number];
 export type ImageMask = (typeof IMAGE_MASKS)[number];
 
 export type ImageSource =
-  | { kind: 'artwork'; artworkId: string }
-  | { kind: 'media'; mediaId: string };
+  { kind: 'artwork'; artworkId: string } | { kind: 'media'; mediaId: string };
 
 /**
  * The image is scaled to the box by `fit` and then enlarged by `zoom` (at least 1). `focusX` and
@@ -71,7 +70,7 @@ export type ShapeLayer = LayerBase & {
   kind: 'shape';
   geometry: ShapeGeometry;
   fill: ShapeFill | null;
-  /** Centred on the outline, with round joins and caps. */
+  /** Centred on the outline, with round joins and caps. A path's stroke is stretched with it. */
   stroke: ShapeStroke | null;
 };
 

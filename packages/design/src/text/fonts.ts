@@ -9,6 +9,17 @@ export type FontDefinition = {
   lineHeight: number;
 };
 
+/** Lengths are in em; heights are measured upward from the baseline. */
+export type FontMetrics = {
+  /** Midpoint of ascent and descent, which text engines place at the centre of a line box. */
+  contentCenter: number;
+  /** Midpoint of a typical letter, which `layoutText` places at the centre of a line. */
+  visualCenter: number;
+  spaceWidth: number;
+  /** The code points that have a glyph, as the content of a regular expression character class. */
+  coverage: string;
+};
+
 /** Stored documents refer to these ids: never rename, remove or reassign one. */
 // prettier-ignore
 export const FONTS = {

@@ -1,0 +1,2 @@
+export * from './measureText';
+export * from './renderScene';

@@ -1,0 +1,38 @@
+import type { Color } from './document/layers';
+
+function parseChannels(color: Color): [red: number, green: number, blue: number] {
+  const value = Number.parseInt(color.slice(1), 16);
+  return [(value >> 16) & 255, (value >> 8) & 255, value & 255];
+}
+
+function linearizeChannel(channel: number): number {
+  const value = channel / 255;
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+}
+
+function getLuminance(color: Color): number {
+  const [red, green, blue] = parseChannels(color);
+  return (
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
+  );
+}
+
+/** Returns the WCAG contrast ratio, from 1 to 21. */
+export function getContrastRatio(first: Color, second: Color): number {
+  const luminances = [getLuminance(first), getLuminance(second)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+/** Returns white or near-black, whichever has more contrast with `backgroundColor`. */
+export function getReadableTextColor(backgroundColor: Color): Color {
+  const [light, dark] = ['#FFFFFF', '#1A1216'] as const;
+  return getContrastRatio(light, backgroundColor) >= getContrastRatio(dark, backgroundColor)
+    ? light
+    : dark;
+}
+
+export function formatRgba(color: Color, opacity: number): string {
+  return `rgba(${parseChannels(color).join(', ')}, ${opacity})`;
+}
