@@ -32,9 +32,7 @@ export type ImageFormat = 'jpg' | 'png';
 export type ImageFile = Size & { uri: string; format: ImageFormat };
 
 export type PickImageResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export type PhotoLibrary = {
   pickImage: () => Promise<PickImageResult>;

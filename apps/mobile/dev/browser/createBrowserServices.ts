@@ -1,0 +1,20 @@
+import { createHttpClient } from '../../src/services/httpClient';
+import { ignoreConcurrentCalls } from '../../src/services/ignoreConcurrentCalls';
+import { pickImage } from '../../src/services/imagePicker';
+import type { Services } from '../../src/services/types';
+import { fileStorage } from './fileStorage';
+import { printImage, saveImage, shareImage } from './imageOutput';
+import { tokenStorage } from './tokenStorage';
+import { captureView } from './viewCapture';
+
+export function createBrowserServices(apiBaseUrl: string): Services {
+  return {
+    http: createHttpClient(apiBaseUrl),
+    tokenStorage,
+    files: fileStorage,
+    photoLibrary: { pickImage, saveImage },
+    sharing: { shareImage: ignoreConcurrentCalls(shareImage) },
+    printing: { printImage: ignoreConcurrentCalls(printImage) },
+    viewCapture: { captureView },
+  };
+}

@@ -1,0 +1,20 @@
+import { fileStorage } from './fileStorage';
+import { createHttpClient } from './httpClient';
+import { photoLibrary } from './photoLibrary';
+import { printing } from './printing';
+import { sharing } from './sharing';
+import { tokenStorage } from './tokenStorage';
+import type { Services } from './types';
+import { viewCapture } from './viewCapture';
+
+export function createDeviceServices(apiBaseUrl: string): Services {
+  return {
+    http: createHttpClient(apiBaseUrl),
+    tokenStorage,
+    files: fileStorage,
+    photoLibrary,
+    sharing,
+    printing,
+    viewCapture,
+  };
+}

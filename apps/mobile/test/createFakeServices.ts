@@ -1,0 +1,107 @@
+import type { AxiosInstance } from 'axios';
+
+import type {
+  FileStorage,
+  ImageFile,
+  PickImageResult,
+  Services,
+  SessionTokens,
+} from '../src/services/types';
+
+const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
+
+/** The state of the fake phone. Tests set its inputs and read what the app did. */
+export type FakeDevice = {
+  tokens: SessionTokens | null;
+  /** An imported file holds its source URI as UTF-8. */
+  bytesByPath: Map<string, Uint8Array>;
+  pickImageResult: PickImageResult;
+  hasSavePermission: boolean;
+  capturedImages: ImageFile[];
+  savedImages: ImageFile[];
+  sharedImages: ImageFile[];
+  printedImages: ImageFile[];
+};
+
+export type FakeServices = Services & { device: FakeDevice };
+
+function createFakeFileStorage(bytesByPath: Map<string, Uint8Array>): FileStorage {
+  async function writeFile(path: string, bytes: Uint8Array): Promise<string> {
+    bytesByPath.set(path, bytes);
+    return DOCUMENT_DIRECTORY_URI + path;
+  }
+
+  return {
+    findFileUri: async (path) => (bytesByPath.has(path) ? DOCUMENT_DIRECTORY_URI + path : null),
+    writeFile,
+    importFile: (sourceUri, path) => writeFile(path, new TextEncoder().encode(sourceUri)),
+    async deletePath(path) {
+      [...bytesByPath.keys()]
+        .filter((storedPath) => `${storedPath}/`.startsWith(`${path}/`))
+        .forEach((storedPath) => bytesByPath.delete(storedPath));
+    },
+    async appendFileToForm(form, fieldName, path) {
+      if (!bytesByPath.has(path)) {
+        throw new Error(`No file at path "${path}"`);
+      }
+      form.append(fieldName, DOCUMENT_DIRECTORY_URI + path);
+    },
+  };
+}
+
+/** In-memory device services for screen tests. Pass the same result to `createApp` again to relaunch. */
+export function createFakeServices(http: AxiosInstance): FakeServices {
+  const device: FakeDevice = {
+    tokens: null,
+    bytesByPath: new Map(),
+    pickImageResult: { status: 'cancelled' },
+    hasSavePermission: true,
+    capturedImages: [],
+    savedImages: [],
+    sharedImages: [],
+    printedImages: [],
+  };
+
+  return {
+    device,
+    http,
+    tokenStorage: {
+      readTokens: async () => device.tokens,
+      async writeTokens(tokens) {
+        device.tokens = tokens;
+      },
+      async clearTokens() {
+        device.tokens = null;
+      },
+    },
+    files: createFakeFileStorage(device.bytesByPath),
+    photoLibrary: {
+      pickImage: async () => device.pickImageResult,
+      async saveImage(image) {
+        if (!device.hasSavePermission) {
+          return 'denied';
+        }
+        device.savedImages.push(image);
+        return 'saved';
+      },
+    },
+    sharing: {
+      async shareImage(image) {
+        device.sharedImages.push(image);
+      },
+    },
+    printing: {
+      async printImage(image) {
+        device.printedImages.push(image);
+      },
+    },
+    viewCapture: {
+      async captureView(_view, { width, height }, format) {
+        const uri = `file:///cache/capture-${device.capturedImages.length}.${format}`;
+        const image = { uri, width, height, format };
+        device.capturedImages.push(image);
+        return image;
+      },
+    },
+  };
+}
