@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import {
+  colorSchema,
+  createLabelSchema,
+  createTextSchema,
+  emailSchema,
+  phoneSchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
+
+const logoPathSchema = z
+  .string()
+  .regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Expected /media/<mediaId>');
+
+const websiteSchema = createTextSchema(1, 200).refine(
+  (website) => /^https?:\/\/[^\s/]\S*$/i.test(website) && URL.canParse(website),
+  'Expected a URL that starts with http:// or https://',
+);
+
+export const brandKitInputSchema = z
+  .object({
+    id: uuidSchema,
+    name: createLabelSchema(60),
+    logoPath: logoPathSchema.nullable(),
+    phone: phoneSchema.nullable(),
+    email: emailSchema.nullable(),
+    website: websiteSchema.nullable(),
+    address: createTextSchema(0, 160).nullable(),
+    tagline: createTextSchema(0, 80).nullable(),
+    primaryColor: colorSchema,
+    updatedAt: timestampSchema.optional().meta({ description: 'Defaults to the current time.' }),
+  })
+  .meta({ id: 'BrandKitInput' });
+
+export const brandKitSchema = z
+  .object({ ...brandKitInputSchema.shape, userId: uuidSchema, updatedAt: timestampSchema })
+  .meta({ id: 'BrandKit' });
+
+export type BrandKitInput = z.output<typeof brandKitInputSchema>;
+export type BrandKit = z.output<typeof brandKitSchema>;

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import {
+  createPageSchema,
+  cursorQuerySchema,
+  languageSchema,
+  slugSchema,
+  uuidSchema,
+} from './common';
+import { DESIGN_TYPES } from './designs';
+import { aspectSchema, brandOverlaySchema, designDocumentSchema } from './document';
+
+export const TEMPLATE_TIERS = ['free', 'premium'] as const;
+
+const contentTypeSchema = z
+  .enum([
+    'offer',
+    'event',
+    'launch',
+    'notice',
+    'daily-update',
+    'birthday',
+    'anniversary',
+    'quote',
+    'hiring',
+    'good-morning',
+    'good-night',
+    'festival-greeting',
+  ])
+  .meta({ id: 'ContentType' });
+
+const localizedNameSchema = z
+  .record(z.string(), z.string())
+  .meta({ description: 'Keyed by language code. `en` is always present.' });
+
+export const categorySchema = z
+  .object({ id: slugSchema, name: localizedNameSchema, icon: z.string() })
+  .meta({ id: 'Category' });
+
+export const occasionQuerySchema = z.object({
+  from: z.iso.date().optional().meta({ description: 'Defaults to the current date in India.' }),
+  language: languageSchema.optional(),
+});
+
+export const occasionSchema = z
+  .object({
+    id: slugSchema,
+    name: localizedNameSchema,
+    date: z.iso.date().meta({ description: 'The first occurrence on or after `from`.' }),
+    recurring: z.boolean(),
+    thumbnailUrl: z.string().nullable(),
+  })
+  .meta({ id: 'Occasion' });
+
+export const templateQuerySchema = cursorQuerySchema.extend({
+  categoryId: slugSchema.optional(),
+  occasionId: slugSchema.optional(),
+  contentType: contentTypeSchema.optional(),
+  language: languageSchema.optional(),
+  type: z.enum(DESIGN_TYPES).optional(),
+  tier: z.enum(TEMPLATE_TIERS).optional(),
+  aspect: aspectSchema.optional(),
+});
+
+const templateSummarySchema = z
+  .object({
+    id: uuidSchema,
+    type: z.enum(DESIGN_TYPES),
+    title: z.string(),
+    categoryId: slugSchema,
+    occasionId: slugSchema.nullable(),
+    contentType: contentTypeSchema,
+    language: languageSchema,
+    aspect: aspectSchema,
+    tier: z.enum(TEMPLATE_TIERS),
+    creditCost: z.int(),
+    previewUrl: z.string().meta({ description: 'Relative and public. Drawn without the brand.' }),
+    durationSec: z.int().nullable(),
+    brandOverlay: brandOverlaySchema,
+  })
+  .meta({ id: 'TemplateSummary' });
+
+export const templateSchema = z
+  .object({ ...templateSummarySchema.shape, layersJson: designDocumentSchema })
+  .meta({ id: 'Template' });
+
+export const templatePageSchema = createPageSchema(templateSummarySchema)
+  .extend({ totalCount: z.int() })
+  .meta({ id: 'TemplatePage' });
+
+export type ContentType = z.output<typeof contentTypeSchema>;
+export type LocalizedName = z.output<typeof localizedNameSchema>;
+export type Category = z.output<typeof categorySchema>;
+export type OccasionQuery = z.output<typeof occasionQuerySchema>;
+export type Occasion = z.output<typeof occasionSchema>;
+export type TemplateQuery = z.output<typeof templateQuerySchema>;
+export type TemplateSummary = z.output<typeof templateSummarySchema>;
+export type Template = z.output<typeof templateSchema>;
+export type TemplatePage = z.output<typeof templatePageSchema>;

@@ -1,0 +1,74 @@
+import {
+  ASPECTS,
+  BRAND_OVERLAY_STYLES,
+  DOCUMENT_LIMITS,
+  DOCUMENT_VERSION,
+  TRANSITIONS,
+  type DesignDocument,
+} from '@toran/design';
+import { z } from 'zod';
+import { colorSchema, languageSchema, slugSchema } from './common';
+import { elementIdSchema, fontIdSchema, layerSchema } from './layers';
+
+export const aspectSchema = z.enum(ASPECTS);
+
+export const brandOverlaySchema = z
+  .object({
+    isVisible: z.boolean(),
+    style: z.enum(BRAND_OVERLAY_STYLES),
+    nameFontId: fontIdSchema,
+    backgroundColor: colorSchema,
+    textColor: colorSchema,
+    accentColor: colorSchema,
+    accentTextColor: colorSchema,
+    headerTextColor: colorSchema,
+  })
+  .meta({ id: 'BrandOverlay' });
+
+const sceneSchema = z.object({
+  id: elementIdSchema,
+  backgroundColor: colorSchema,
+  layers: z.array(layerSchema).max(DOCUMENT_LIMITS.layersPerScene),
+  durationSec: z.number().positive().max(30).optional(),
+});
+
+type ParsedScene = z.output<typeof sceneSchema>;
+
+const videoSettingsSchema = z.object({
+  transition: z.enum(TRANSITIONS),
+  music: z.object({ trackId: slugSchema, startSec: z.number().min(0).max(3600) }).nullable(),
+});
+
+export const designDocumentSchema = z
+  .object({
+    version: z.literal(DOCUMENT_VERSION),
+    aspect: aspectSchema,
+    language: languageSchema,
+    palette: z.array(colorSchema).max(64),
+    scenes: z
+      .array(sceneSchema)
+      .min(1)
+      .max(DOCUMENT_LIMITS.sceneCount)
+      .transform((scenes) => scenes as [ParsedScene, ...ParsedScene[]]),
+    brandOverlay: brandOverlaySchema,
+    video: videoSettingsSchema.optional(),
+  })
+  .refine(
+    (document) => Buffer.byteLength(JSON.stringify(document)) <= DOCUMENT_LIMITS.byteLength,
+    `Expected at most ${DOCUMENT_LIMITS.byteLength} bytes of JSON`,
+  )
+  .meta({ id: 'DesignDocument' });
+
+type AssertAssignable<Source extends Target, Target> = Source;
+type ParsedDocument = z.output<typeof designDocumentSchema>;
+
+/**
+ * Fails to compile when the schema and the package's type differ. `DeepRequired` exposes an
+ * optional field that the schema lacks, which parsing would strip from every saved design.
+ */
+export type DocumentSchemaCheck = [
+  AssertAssignable<DeepRequired<ParsedDocument>, DeepRequired<DesignDocument>>,
+  AssertAssignable<DesignDocument, ParsedDocument>,
+];
+
+type DeepRequired<Value> = { [Key in keyof Value]-?: DeepRequired<Value[Key]> };
