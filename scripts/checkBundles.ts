@@ -1,0 +1,70 @@
+// Exports the production iOS and Android bundles, and checks what they contain.
+import assert from 'node:assert/strict';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { APP_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from './expoCli';
+
+type PlatformMetadata = { bundle: string; assets: { path: string; ext: string }[] };
+
+const MAX_FONT_BYTES = 12_000_000;
+const DEV_OR_TEST_PATH = /(^|\/)(dev|test|mobile-dev)\/|\.test\.tsx?$/;
+const BUNDLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'bundles');
+
+function readBundleJson<Value>(relativePath: string): Value {
+  return JSON.parse(readFileSync(path.join(BUNDLE_DIRECTORY, relativePath), 'utf8')) as Value;
+}
+
+function getByteCount(relativePath: string): number {
+  return statSync(path.join(BUNDLE_DIRECTORY, relativePath)).size;
+}
+
+function exportBundles(): void {
+  // Metro caches inlined EXPO_PUBLIC_ values in TMPDIR, where a release build would reuse them.
+  const cacheDirectory = path.join(OUTPUT_DIRECTORY, 'bundle-cache');
+  mkdirSync(cacheDirectory, { recursive: true });
+  // The Hermes compiler has no Linux Arm build.
+  const isLinuxArm = process.platform === 'linux' && process.arch === 'arm64';
+  runExpo(
+    [
+      'export',
+      '--source-maps',
+      '--output-dir',
+      BUNDLE_DIRECTORY,
+      ...(isLinuxArm ? ['--no-bytecode'] : []),
+    ],
+    APP_DIRECTORY,
+    { TMPDIR: cacheDirectory, EXPO_PUBLIC_API_URL: 'https://api.toran.example' },
+  );
+}
+
+function checkBundle(platform: string, { bundle, assets }: PlatformMetadata): void {
+  const { sources } = readBundleJson<{ sources: string[] }>(`${bundle}.map`);
+  const ownSources = sources.filter((source) => !/node_modules\/(?!@toran\/)/.test(source));
+  assert.ok(
+    ownSources.some((source) => source.endsWith('/App.tsx')),
+    `The ${platform} source map does not list App.tsx`,
+  );
+  assert.deepEqual(
+    ownSources.filter((source) => DEV_OR_TEST_PATH.test(source)),
+    [],
+    `The ${platform} bundle contains dev or test code`,
+  );
+
+  const fontBytes = assets
+    .filter(({ ext }) => ext === 'ttf' || ext === 'otf')
+    .reduce((total, font) => total + getByteCount(font.path), 0);
+  assert.ok(
+    fontBytes <= MAX_FONT_BYTES,
+    `The ${platform} fonts take ${fontBytes} bytes, and the limit is ${MAX_FONT_BYTES}`,
+  );
+
+  console.log(`${platform}: ${getByteCount(bundle)} bytes of code, ${fontBytes} bytes of fonts`);
+}
+
+exportBundles();
+const { fileMetadata } = readBundleJson<{
+  fileMetadata: Record<'ios' | 'android', PlatformMetadata>;
+}>('metadata.json');
+checkBundle('ios', fileMetadata.ios);
+checkBundle('android', fileMetadata.android);
