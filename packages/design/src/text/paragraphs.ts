@@ -19,6 +19,12 @@ const FORMATTING_PATTERN = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/u;
 /** White space other than the no-break space, and control characters. */
 const WORD_SEPARATOR_PATTERN = /(?:[^\S\u00a0]|\p{Cc})+/u;
+const PHONE_NUMBER_PATTERN = /(?:\+\p{Nd}{1,3} )?\p{Nd}{3,5}(?: \p{Nd}{3,5}){1,2}/gu;
+
+/** Makes each phone number one word, so that a line break cannot separate its digit groups. */
+function joinPhoneNumbers(text: string): string {
+  return text.replace(PHONE_NUMBER_PATTERN, (phoneNumber) => phoneNumber.replace(/ /g, '\u00a0'));
+}
 
 function measureWord(
   segments: TextSegment[],
@@ -47,7 +53,7 @@ export function measureParagraphs(
   const paragraphs = text.replace(FORMATTING_PATTERN, '').trim().split(LINE_BREAK_PATTERN);
   return paragraphs.map((paragraph) => {
     const direction = detectDirection(paragraph);
-    const words = paragraph
+    const words = joinPhoneNumbers(paragraph)
       .split(WORD_SEPARATOR_PATTERN)
       .filter((word) => word !== '')
       .map((word) => measureWord(segmentWord(word, style.fontId, direction), style, measureText));

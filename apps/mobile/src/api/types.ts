@@ -1,0 +1,34 @@
+import type { components, operations } from './schema.generated';
+
+type Schemas = components['schemas'];
+
+export type BrandKit = Schemas['BrandKit'];
+export type BrandKitInput = Schemas['BrandKitInput'];
+export type Category = Schemas['Category'];
+export type CodeDelivery = Schemas['CodeDelivery'];
+export type CreditPage = Schemas['CreditPage'];
+export type Design = Schemas['Design'];
+export type DesignInput = Schemas['DesignInput'];
+export type DesignPage = Schemas['DesignPage'];
+export type ErrorBody = Schemas['ApiError'];
+export type Media = Schemas['Media'];
+export type Occasion = Schemas['Occasion'];
+export type ProfileInput = Schemas['ProfileInput'];
+export type Session = Schemas['Session'];
+export type Template = Schemas['Template'];
+export type TemplatePage = Schemas['TemplatePage'];
+export type TemplateSummary = Schemas['TemplateSummary'];
+export type User = Schemas['User'];
+
+export type Page<TItem> = { items: TItem[]; nextCursor: string | null };
+
+type QueryOf<TOperation extends keyof operations> = NonNullable<
+  operations[TOperation]['parameters']['query']
+>;
+
+export type OccasionQuery = QueryOf<'listOccasions'>;
+export type TemplateFilter = Omit<QueryOf<'listTemplates'>, 'cursor'>;
+
+export type MediaPurpose = NonNullable<
+  operations['uploadMedia']['requestBody']['content']['multipart/form-data']['purpose']
+>;

@@ -1,0 +1,17 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTextStyle } from '../../hooks/useTextStyle';
+import { colors, MAX_FONT_SCALE, type ColorToken, type TypographyToken } from '../../theme/tokens';
+
+export type TextProps = NativeTextProps & { variant?: TypographyToken; color?: ColorToken };
+
+export function Text({ variant = 'body', color = 'textPrimary', style, ...props }: TextProps) {
+  const textStyle = useTextStyle(variant, typeof props.children === 'string' ? props.children : '');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyle, { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { Layer } from '@toran/design';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { getBoxStyle } from './boxStyle';
+import { ImageLayerView, type ImageListener } from './ImageLayerView';
+import { ShapeLayerView } from './ShapeLayerView';
+import { TextLayerView } from './TextLayerView';
+
+type LayerViewProps = {
+  layer: Layer;
+  /** Points per canvas unit. */
+  scale: number;
+  imageListener?: ImageListener;
+};
+
+/** Draws the content of `layer` inside a view that has the size of its box. */
+export function LayerContent({ layer, scale, imageListener }: LayerViewProps) {
+  switch (layer.kind) {
+    case 'image':
+      return <ImageLayerView layer={layer} scale={scale} listener={imageListener} />;
+    case 'shape':
+      return <ShapeLayerView layer={layer} scale={scale} />;
+    case 'text':
+      return <TextLayerView layer={layer} scale={scale} />;
+  }
+}
+
+export const LayerView = memo(function LayerView(props: LayerViewProps) {
+  const { layer, scale } = props;
+  return (
+    <View
+      testID={`layer-${layer.id}`}
+      style={{
+        ...getBoxStyle(layer, scale),
+        opacity: layer.opacity,
+        transform: [{ rotate: `${layer.rotation}deg` }],
+      }}
+    >
+      <LayerContent {...props} />
+    </View>
+  );
+});

@@ -1,0 +1,21 @@
+import type { Box } from '@toran/design';
+
+export type BoxStyle = {
+  position: 'absolute';
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+};
+
+/** Converts `box` from canvas units to points. */
+export function getBoxStyle({ x, y, width, height }: Box, scale: number): BoxStyle {
+  'worklet';
+  return {
+    position: 'absolute',
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../controls/Text';
+
+type AppBarProps = {
+  title?: string;
+  /** Without it, the bar is the large heading of a tab. */
+  onBack?: () => void;
+  /** Shown at the right. */
+  children?: ReactNode;
+};
+
+export function AppBar({ title, onBack, children }: AppBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-3 px-screenInset">
+      {onBack && (
+        <IconButton
+          icon="nav-arrow-left"
+          label={t('common.back')}
+          variant="outlined"
+          onPress={onBack}
+        />
+      )}
+      <View className="flex-1">
+        {title !== undefined && (
+          <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import emptyDesigns from '../../../assets/illustrations/empty-designs.webp';
+import error from '../../../assets/illustrations/error.webp';
+import noResults from '../../../assets/illustrations/no-results.webp';
+import offline from '../../../assets/illustrations/offline.webp';
+import photoAccess from '../../../assets/illustrations/photo-access.webp';
+import { Text } from '../controls/Text';
+
+const ILLUSTRATIONS = { emptyDesigns, error, noResults, offline, photoAccess };
+
+type EmptyStateProps = {
+  illustration: keyof typeof ILLUSTRATIONS;
+  title: string;
+  body: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ illustration, title, body, children }: EmptyStateProps) {
+  return (
+    <View className="grow items-center justify-center px-screenInset py-4">
+      <Image source={ILLUSTRATIONS[illustration]} style={{ width: 260, height: 214 }} />
+      <Text role="heading" variant="title" className="mt-4 text-center">
+        {title}
+      </Text>
+      <Text color="textSecondary" className="mt-1.5 max-w-[320px] text-center">
+        {body}
+      </Text>
+      <View className="mt-5 w-full max-w-[260px] gap-2.5">{children}</View>
+    </View>
+  );
+}

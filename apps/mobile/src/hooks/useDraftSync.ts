@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { listPendingRecords, type DraftState } from '../state/draftStore';
+import { queryKeys } from '../state/queryKeys';
+import { showToast } from '../state/toastStore';
+import { useAccount } from './useAppContext';
+
+/** Consecutive edits within this interval are sent as one. */
+const SYNC_DELAY_MS = 1500;
+const FAILURE_RETRY_INTERVAL_MS = 30_000;
+
+function getPendingChangesKey({ records }: DraftState): string {
+  return listPendingRecords(records)
+    .map(({ design, pendingChange }) => `${pendingChange} ${design.id} ${design.updatedAt}`)
+    .join();
+}
+
+/** Syncs the drafts at launch, on reconnect, on return to the foreground and after each change. */
+export function useDraftSync(): void {
+  const { t } = useTranslation();
+  const { drafts, syncDrafts } = useAccount();
+  const pendingChangesKey = useStore(drafts, getPendingChangesKey);
+  const { refetch } = useQuery({
+    queryKey: queryKeys.draftSync,
+    queryFn: async () => {
+      await syncDrafts(({ kind, title }) => showToast(t(`common.sync.${kind}`, { title }), 'info'));
+      return null;
+    },
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.status === 'error' && FAILURE_RETRY_INTERVAL_MS,
+    meta: { isPersisted: false },
+  });
+
+  useEffect(() => {
+    if (pendingChangesKey === '') {
+      return undefined;
+    }
+    const timer = setTimeout(() => void refetch(), SYNC_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [pendingChangesKey, refetch]);
+}

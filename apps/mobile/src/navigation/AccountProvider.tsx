@@ -1,0 +1,37 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactNode } from 'react';
+
+import { AccountContext } from '../hooks/useAppContext';
+import { useDraftSync } from '../hooks/useDraftSync';
+import type { Account } from '../state/account';
+
+function DraftSyncRunner(): null {
+  useDraftSync();
+  return null;
+}
+
+type RestoredContentProps = { children: ReactNode };
+
+/** Waits for the stored query cache, so that no screen flashes an empty state at launch. */
+function RestoredContent({ children }: RestoredContentProps) {
+  return useIsRestoring() ? null : children;
+}
+
+type AccountProviderProps = { account: Account; children: ReactNode };
+
+export function AccountProvider({ account, children }: AccountProviderProps) {
+  return (
+    <AccountContext value={account}>
+      <PersistQueryClientProvider
+        client={account.queryClient}
+        persistOptions={account.persistOptions}
+      >
+        <RestoredContent>
+          <DraftSyncRunner />
+          {children}
+        </RestoredContent>
+      </PersistQueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,78 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useState } from 'react';
+
+import { useSession } from '../hooks/useAppContext';
+import { BrandKitScreen } from '../screens/brandKit/BrandKitScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { CodeEntryScreen } from '../screens/signIn/CodeEntryScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TemplateBrowserScreen } from '../screens/templateBrowser/TemplateBrowserScreen';
+import { createQueryClient } from '../state/queryClient';
+import { colors } from '../theme/tokens';
+import { AccountProvider } from './AccountProvider';
+import { MainTabs } from './MainTabs';
+import { selectFlow, type Flow } from './selectFlow';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
+
+type RootStackProps = { flow: Flow };
+
+function RootStack({ flow }: RootStackProps) {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} onReady={hideSplashScreen}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, title: 'Toran' }}>
+          {flow === 'signIn' && (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+            </>
+          )}
+          {flow === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+          {flow === 'main' && (
+            <>
+              <Stack.Screen name="MainTabs" component={MainTabs} />
+              <Stack.Screen name="TemplateBrowser" component={TemplateBrowserScreen} />
+              <Stack.Screen name="BrandKit" component={BrandKitScreen} />
+              {/* The back swipe would compete with dragging a layer. */}
+              <Stack.Screen
+                name="Editor"
+                component={EditorScreen}
+                options={{ gestureEnabled: false }}
+              />
+            </>
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+export function AppNavigator() {
+  const flow = useSession(selectFlow);
+  const account = useSession((session) => session.account);
+  const [signedOutQueryClient] = useState(createQueryClient);
+  if (flow === null) {
+    return null;
+  }
+  return account ? (
+    <AccountProvider account={account}>
+      <RootStack flow={flow} />
+    </AccountProvider>
+  ) : (
+    <QueryClientProvider client={signedOutQueryClient}>
+      <RootStack flow={flow} />
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../components/controls/Icon';
+import { Text } from '../components/controls/Text';
+import { Touchable } from '../components/controls/Touchable';
+import { shadows } from '../theme/tokens';
+import type { MainTabParamList } from './types';
+
+const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
+  Home: 'home-simple',
+  MyDesigns: 'view-grid',
+};
+
+const MIN_BOTTOM_OFFSET = 12;
+
+/** Floats over the tab screens, whose lists end with a padding of `tabBarInset`. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+
+  function selectTab(route: BottomTabBarProps['state']['routes'][number]): void {
+    // A list scrolls to its top on this event when its tab is already selected.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      className="absolute inset-x-4 rounded-full"
+      style={[shadows.high, { bottom: Math.max(insets.bottom, MIN_BOTTOM_OFFSET) }]}
+    >
+      <View
+        role="tablist"
+        className="h-[68px] flex-row overflow-hidden rounded-full border border-outline p-1.5"
+      >
+        {/* Blur is too slow on inexpensive Android phones. */}
+        {Platform.OS === 'ios' ? (
+          <BlurView intensity={100} tint="extraLight" style={StyleSheet.absoluteFill} />
+        ) : (
+          <View className="absolute inset-0 bg-surface" />
+        )}
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof MainTabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'textPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              className={`flex-auto items-center justify-center gap-0.5 rounded-full ${isSelected ? 'bg-accentSubtle' : ''}`}
+              onPress={() => selectTab(route)}
+            >
+              <Icon name={TAB_ICONS[name]} size={24} color={color} />
+              <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function TemplateBrowserScreen() {
+  return null;
+}

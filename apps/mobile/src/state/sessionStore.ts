@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { createAuthApi, type AuthApi } from '../api/authApi';
+import { createPublicTransport, createSessionTransport } from '../api/transport';
+import type { Session, User } from '../api/types';
+import { reportError } from '../services/crashReporting';
+import type { Services, SessionTokens } from '../services/types';
+import { loadAccount, type Account } from './account';
+import { SESSION_STORAGE_KEY } from './storageKeys';
+
+export type SessionState = {
+  /** False until `restoreSession` has read the stored session. */
+  isRestored: boolean;
+  user: User | null;
+  needsOnboarding: boolean;
+  account: Account | null;
+  authApi: AuthApi;
+  restoreSession: () => Promise<void>;
+  startSession: (session: Session) => Promise<void>;
+  finishOnboarding: () => void;
+  /** Returns to Sign-in. The account's drafts stay on the phone for its next sign-in. */
+  endSession: () => Promise<void>;
+};
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore({ http, tokenStorage, files }: Services): SessionStore {
+  async function openAccount(user: User, tokens: SessionTokens): Promise<Account> {
+    const isCurrent = (): boolean => store.getState().account === account;
+    const send = createSessionTransport(http, tokens, {
+      onTokensRefreshed: async (refreshedTokens) => {
+        if (isCurrent()) {
+          await tokenStorage.writeTokens(refreshedTokens);
+        }
+      },
+      onSessionExpired: () => {
+        if (isCurrent()) {
+          store.getState().endSession().catch(reportError);
+        }
+      },
+    });
+    const account = await loadAccount(user, send, files);
+    return account;
+  }
+
+  async function restoreSession(): Promise<void> {
+    await store.persist.rehydrate();
+    try {
+      // Both are required: the iOS keychain keeps tokens after the app has been uninstalled.
+      const { user } = store.getState();
+      const tokens = user && (await tokenStorage.readTokens());
+      store.setState({ account: user && tokens && (await openAccount(user, tokens)) });
+    } finally {
+      store.setState({ isRestored: true });
+    }
+  }
+
+  async function startSession({ user, accessToken, refreshToken }: Session): Promise<void> {
+    await tokenStorage.writeTokens({ accessToken, refreshToken });
+    const account = await openAccount(user, { accessToken, refreshToken });
+    store.setState({ user, account, needsOnboarding: user.defaultBrandKitId === null });
+  }
+
+  async function endSession(): Promise<void> {
+    store.setState({ user: null, account: null });
+    await tokenStorage.clearTokens();
+  }
+
+  const store = createStore<SessionState>()(
+    persist(
+      (set): SessionState => ({
+        isRestored: false,
+        user: null,
+        needsOnboarding: false,
+        account: null,
+        authApi: createAuthApi(createPublicTransport(http)),
+        restoreSession,
+        startSession,
+        finishOnboarding: () => set({ needsOnboarding: false }),
+        endSession,
+      }),
+      {
+        name: SESSION_STORAGE_KEY,
+        version: 1,
+        storage: createJSONStorage(() => AsyncStorage),
+        partialize: ({ user, needsOnboarding }) => ({ user, needsOnboarding }),
+        skipHydration: true,
+      },
+    ),
+  );
+  return store;
+}
