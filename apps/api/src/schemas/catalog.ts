@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CONTENT_TYPES } from '../catalog/content/schemas';
 import {
   createPageSchema,
   cursorQuerySchema,
@@ -11,22 +12,7 @@ import { aspectSchema, brandOverlaySchema, designDocumentSchema } from './docume
 
 export const TEMPLATE_TIERS = ['free', 'premium'] as const;
 
-const contentTypeSchema = z
-  .enum([
-    'offer',
-    'event',
-    'launch',
-    'notice',
-    'daily-update',
-    'birthday',
-    'anniversary',
-    'quote',
-    'hiring',
-    'good-morning',
-    'good-night',
-    'festival-greeting',
-  ])
-  .meta({ id: 'ContentType' });
+const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 
 const localizedNameSchema = z
   .record(z.string(), z.string())
@@ -37,7 +23,11 @@ export const categorySchema = z
   .meta({ id: 'Category' });
 
 export const occasionQuerySchema = z.object({
-  from: z.iso.date().optional().meta({ description: 'Defaults to the current date in India.' }),
+  from: z.iso
+    .date()
+    .refine((date) => date >= '1970', 'Expected a date since 1970')
+    .optional()
+    .meta({ description: 'Defaults to the current date in India.' }),
   language: languageSchema.optional(),
 });
 
@@ -87,7 +77,6 @@ export const templatePageSchema = createPageSchema(templateSummarySchema)
   .extend({ totalCount: z.int() })
   .meta({ id: 'TemplatePage' });
 
-export type ContentType = z.output<typeof contentTypeSchema>;
 export type LocalizedName = z.output<typeof localizedNameSchema>;
 export type Category = z.output<typeof categorySchema>;
 export type OccasionQuery = z.output<typeof occasionQuerySchema>;

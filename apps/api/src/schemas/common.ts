@@ -39,6 +39,8 @@ export function createPageSchema<Item extends z.ZodType>(
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
+export type StoredFile = { path: string; contentType: string };
+
 function isE164PhoneNumber(phone: string): boolean {
   const parsedPhone = parsePhoneNumberFromString(phone);
   return parsedPhone?.number === phone && parsedPhone.isValid();

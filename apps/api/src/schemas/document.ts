@@ -12,6 +12,8 @@ import { elementIdSchema, fontIdSchema, layerSchema } from './layers';
 
 export const aspectSchema = z.enum(ASPECTS);
 
+const insetSchema = z.number().min(0).max(1000);
+
 export const brandOverlaySchema = z
   .object({
     isVisible: z.boolean(),
@@ -22,6 +24,8 @@ export const brandOverlaySchema = z
     accentColor: colorSchema,
     accentTextColor: colorSchema,
     headerTextColor: colorSchema,
+    topInset: insetSchema,
+    bottomInset: insetSchema,
   })
   .meta({ id: 'BrandOverlay' });
 

@@ -1,0 +1,64 @@
+// Runs the API and the worker in one process, with a fixed sign-in code in place of SMS.
+import { createApp } from '../src/app';
+import { loadCatalog } from '../src/catalog';
+import { appConfigSchema, parseConfig } from '../src/config/config';
+import { startHttpServer } from '../src/httpServer';
+import { startWorker } from '../src/jobs/startWorker';
+import { createLogger } from '../src/logger';
+import { resolvePackagePath } from '../src/packagePaths';
+import { createDatabase } from '../src/persistence/database';
+import { migrateDatabase } from '../src/persistence/migrations';
+import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
+import { createDirectoryPreviewCache } from '../src/providers/previewCache';
+import { seedCatalog } from '../src/services/catalogSeeding';
+import { registerShutdown } from '../src/shutdown';
+import {
+  createDatabaseIfMissing,
+  DEFAULT_DATABASE_URL,
+  describeConnectionFailure,
+} from './localPostgres';
+import { describeTestLogins, FIXED_CODE, seedTestLogins } from './testLogins';
+
+const config = parseConfig(appConfigSchema, {
+  DATABASE_URL: DEFAULT_DATABASE_URL,
+  LOG_LEVEL: 'warn',
+  AUTH_SECRET: 'development-only-secret-0123456789',
+  MEDIA_DIRECTORY: resolvePackagePath('dev/storage'),
+  CORS_ORIGINS: '*',
+  CODES_PER_RECIPIENT_PER_HOUR: '10000',
+  CODES_PER_ADDRESS_PER_HOUR: '10000',
+  VERIFICATIONS_PER_ADDRESS_PER_HOUR: '10000',
+  ...process.env,
+});
+
+await createDatabaseIfMissing(config.DATABASE_URL).catch((error: unknown) => {
+  console.error(describeConnectionFailure(config.DATABASE_URL, error));
+  process.exit(1);
+});
+
+const logger = createLogger(config.LOG_LEVEL);
+const database = createDatabase(config.DATABASE_URL, logger);
+const catalog = loadCatalog();
+await migrateDatabase(database, logger);
+await seedCatalog(database, catalog);
+await seedTestLogins(database);
+
+const app = createApp({
+  config,
+  logger,
+  database,
+  catalog,
+  mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
+  previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
+  smsSender: { sendCode: async (phone, code) => console.log(`Code for ${phone}: ${code}`) },
+  generateSignInCode: () => FIXED_CODE,
+});
+const worker = await startWorker({ database, logger });
+const server = await startHttpServer(app, config.PORT);
+console.log(`API and worker are running at http://localhost:${server.port}`);
+console.log(describeTestLogins());
+
+registerShutdown(logger, async () => {
+  await Promise.all([server.stop(), worker.stop()]);
+  await database.$client.end();
+});

@@ -1,0 +1,23 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies';
+import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler';
+import { createRequestLogger } from './middleware/requestLogger';
+import { routes } from './routes';
+import { registerRoute } from './routes/registerRoute';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.TRUST_PROXY_HOP_COUNT);
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'], maxAge: 600 }));
+  for (const route of routes) {
+    registerRoute(app, route, dependencies);
+  }
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

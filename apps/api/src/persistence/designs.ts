@@ -1,0 +1,68 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Executor } from './database';
+import { designs } from './tables/userContent';
+
+export type DesignRow = typeof designs.$inferSelect;
+
+export type ChangePosition = [changeSequence: number, designId: string];
+
+/** Includes tombstones. */
+export async function findDesign(
+  executor: Executor,
+  userId: string,
+  designId: string,
+): Promise<DesignRow | undefined> {
+  const [row] = await executor
+    .select()
+    .from(designs)
+    .where(and(eq(designs.userId, userId), eq(designs.id, designId)));
+  return row;
+}
+
+export function countActiveDesigns(executor: Executor, userId: string): Promise<number> {
+  return executor.$count(designs, and(eq(designs.userId, userId), isNull(designs.deletedAt)));
+}
+
+export function listDesignsAfter(
+  executor: Executor,
+  userId: string,
+  [changeSequence, designId]: ChangePosition,
+  limit: number,
+): Promise<DesignRow[]> {
+  const isAfterPosition = sql`(${designs.changeSequence}, ${designs.id}) > (${changeSequence}, ${designId})`;
+  return executor
+    .select()
+    .from(designs)
+    .where(and(eq(designs.userId, userId), isAfterPosition))
+    .orderBy(designs.changeSequence, designs.id)
+    .limit(limit);
+}
+
+/** Returns undefined when `values.id` belongs to another user. */
+export async function upsertDesign(
+  executor: Executor,
+  values: typeof designs.$inferInsert,
+): Promise<DesignRow | undefined> {
+  const [row] = await executor
+    .insert(designs)
+    .values(values)
+    .onConflictDoUpdate({
+      target: designs.id,
+      set: values,
+      setWhere: eq(designs.userId, values.userId),
+    })
+    .returning();
+  return row;
+}
+
+/** Leaves `updatedAt` unchanged, so that an unsynced edit of one of these designs still wins. */
+export async function removeBrandKitFromDesigns(
+  executor: Executor,
+  brandKitId: string,
+  changeSequence: number,
+): Promise<void> {
+  await executor
+    .update(designs)
+    .set({ brandKitId: null, changeSequence })
+    .where(eq(designs.brandKitId, brandKitId));
+}

@@ -1,0 +1,81 @@
+import type { LanguageCode } from '@toran/design';
+import { sql } from 'drizzle-orm';
+import { bigint, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
+import { CREDIT_REASONS } from '../../schemas/credits';
+import { isoTimestamp } from './columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  phone: text().unique(),
+  email: text().unique(),
+  createdAt: isoTimestamp()
+    .notNull()
+    .default(sql`now()`),
+  defaultBrandKitId: uuid(),
+  language: text().$type<LanguageCode>().notNull().default('en'),
+  categoryId: text(),
+  premiumUntil: isoTimestamp(),
+  /** The last value assigned to `designs.changeSequence` for this user. */
+  changeSequence: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+export const signInCodes = pgTable('sign_in_codes', {
+  /** A keyed hash of the phone number or e-mail address. */
+  recipientHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  failedAttemptCount: integer().notNull().default(0),
+  expiresAt: isoTimestamp().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The refresh token that was exchanged most recently. */
+    lastUsedTokenHash: text(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    /** The token that was exchanged for this one. Null for the first token of a session. */
+    parentTokenHash: text(),
+  },
+  (table) => [index().on(table.sessionId)],
+);
+
+/** rate-limiter-flexible defines these columns and their order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  /** Milliseconds since the epoch. */
+  expire: bigint({ mode: 'number' }),
+});
+
+export const creditLedger = pgTable(
+  'credit_ledger',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Orders entries that share a `createdAt`. */
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** Null once the account is deleted. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    delta: integer().notNull(),
+    reason: text({ enum: CREDIT_REASONS }).notNull(),
+    refId: text().notNull(),
+    createdAt: isoTimestamp()
+      .notNull()
+      .default(sql`now()`),
+  },
+  (table) => [index().on(table.userId, table.sequence)],
+);

@@ -1,0 +1,92 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { DESIGN_SOURCES, DESIGN_STATUSES, DESIGN_TYPES } from '../../schemas/designs';
+import { MEDIA_PURPOSES } from '../../schemas/media';
+import { users } from './accounts';
+import { isoTimestamp } from './columns';
+
+const ownershipColumns = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  createdAt: isoTimestamp()
+    .notNull()
+    .default(sql`clock_timestamp()`),
+};
+
+export const media = pgTable(
+  'media',
+  {
+    id: uuid().primaryKey(),
+    ...ownershipColumns,
+    purpose: text({ enum: MEDIA_PURPOSES }).notNull(),
+    contentType: text().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    byteLength: integer().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const brandKits = pgTable(
+  'brand_kits',
+  {
+    id: uuid().primaryKey(),
+    ...ownershipColumns,
+    name: text().notNull(),
+    logoPath: text(),
+    phone: text(),
+    email: text(),
+    website: text(),
+    address: text(),
+    tagline: text(),
+    primaryColor: text().notNull(),
+    updatedAt: isoTimestamp().notNull(),
+    deletedAt: isoTimestamp(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const designs = pgTable(
+  'designs',
+  {
+    id: uuid().primaryKey(),
+    ...ownershipColumns,
+    brandKitId: uuid().references(() => brandKits.id, { onDelete: 'set null' }),
+    /** Not a foreign key: a design outlives its template. */
+    templateId: uuid(),
+    source: text({ enum: DESIGN_SOURCES }).notNull(),
+    type: text({ enum: DESIGN_TYPES }).notNull(),
+    title: text().notNull(),
+    /** In the document version that was current when it was saved. Null in a tombstone. */
+    layersJson: jsonb(),
+    musicTrackId: text(),
+    status: text({ enum: DESIGN_STATUSES }).notNull().default('draft'),
+    updatedAt: isoTimestamp().notNull(),
+    deletedAt: isoTimestamp(),
+    changeSequence: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.changeSequence, table.id),
+    index().on(table.brandKitId),
+  ],
+);
+
+/** The synced writes that were applied, so that a retry is recognized. */
+export const appliedWrites = pgTable(
+  'applied_writes',
+  { ...ownershipColumns, recordId: uuid().notNull(), idempotencyKey: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.recordId, table.idempotencyKey] }),
+    index().on(table.createdAt),
+  ],
+);

@@ -1,0 +1,21 @@
+import { join } from 'node:path';
+import { writeFileAtomically } from './writeFileAtomically';
+
+export type MediaStorage = {
+  saveFile: (userId: string, mediaId: string, content: Buffer) => Promise<void>;
+  /** An absolute path from which the file can be read. */
+  getFilePath: (userId: string, mediaId: string) => string;
+};
+
+/** Stores files as `<mediaDirectory>/users/<userId>/<mediaId>`. */
+export function createDirectoryMediaStorage(mediaDirectory: string): MediaStorage {
+  function getFilePath(userId: string, mediaId: string): string {
+    return join(mediaDirectory, 'users', userId, mediaId);
+  }
+
+  return {
+    getFilePath,
+    saveFile: (userId, mediaId, content) =>
+      writeFileAtomically(getFilePath(userId, mediaId), content),
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  codeDeliverySchema,
+  codeRequestSchema,
+  codeVerificationSchema,
+  refreshTokenInputSchema,
+  sessionSchema,
+} from '../schemas/auth';
+import { refreshSession, revokeSession } from '../services/sessions';
+import { sendSignInCode, signInWithCode } from '../services/signIn';
+import { defineRoute, noContentSchema } from './defineRoute';
+
+export const authRoutes = [
+  defineRoute({
+    operationId: 'requestCode',
+    summary: 'Send a sign-in code',
+    method: 'post',
+    path: '/auth/code',
+    isPublic: true,
+    bodySchema: codeRequestSchema,
+    responseSchema: codeDeliverySchema,
+    handleRequest: ({ body, ipAddress }, dependencies) =>
+      sendSignInCode(dependencies, body.phone, ipAddress),
+  }),
+  defineRoute({
+    operationId: 'verifyCode',
+    summary: 'Sign in with a code, creating the account on first use',
+    method: 'post',
+    path: '/auth/verify',
+    isPublic: true,
+    bodySchema: codeVerificationSchema,
+    responseSchema: sessionSchema,
+    handleRequest: ({ body, ipAddress }, dependencies) =>
+      signInWithCode(dependencies, body, ipAddress),
+  }),
+  defineRoute({
+    operationId: 'refreshSession',
+    summary: 'Exchange a refresh token for new tokens',
+    method: 'post',
+    path: '/auth/refresh',
+    isPublic: true,
+    bodySchema: refreshTokenInputSchema,
+    responseSchema: sessionSchema,
+    handleRequest: ({ body }, dependencies) => refreshSession(dependencies, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'signOut',
+    summary: 'Revoke the session of a refresh token',
+    method: 'post',
+    path: '/auth/sign-out',
+    isPublic: true,
+    bodySchema: refreshTokenInputSchema,
+    responseSchema: noContentSchema,
+    handleRequest: ({ body }, { database }) => revokeSession(database, body.refreshToken),
+  }),
+];

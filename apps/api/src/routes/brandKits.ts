@@ -1,0 +1,36 @@
+import { brandKitInputSchema, brandKitSchema } from '../schemas/brandKits';
+import { createPageSchema, idempotencyHeadersSchema, idParamsSchema } from '../schemas/common';
+import { deleteBrandKit, listBrandKits, saveBrandKit } from '../services/brandKits';
+import { defineRoute, noContentSchema } from './defineRoute';
+
+export const brandKitRoutes = [
+  defineRoute({
+    operationId: 'listBrandKits',
+    summary: 'List all brand kits, oldest first',
+    method: 'get',
+    path: '/brand-kits',
+    responseSchema: createPageSchema(brandKitSchema),
+    handleRequest: ({ userId }, { database }) => listBrandKits(database, userId),
+  }),
+  defineRoute({
+    operationId: 'saveBrandKit',
+    summary: 'Create or replace a brand kit, and return the stored version',
+    method: 'put',
+    path: '/brand-kits',
+    headersSchema: idempotencyHeadersSchema,
+    bodySchema: brandKitInputSchema,
+    responseSchema: brandKitSchema,
+    handleRequest: ({ userId, body, headers }, { database }) =>
+      saveBrandKit(database, userId, body, headers['idempotency-key']),
+  }),
+  defineRoute({
+    operationId: 'deleteBrandKit',
+    summary: 'Delete a brand kit, leaving its designs unbranded',
+    method: 'delete',
+    path: '/brand-kits/:id',
+    paramsSchema: idParamsSchema,
+    responseSchema: noContentSchema,
+    handleRequest: ({ userId, params }, { database }) =>
+      deleteBrandKit(database, userId, params.id),
+  }),
+];

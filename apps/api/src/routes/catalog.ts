@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import {
+  categorySchema,
+  occasionQuerySchema,
+  occasionSchema,
+  templatePageSchema,
+  templateQuerySchema,
+  templateSchema,
+} from '../schemas/catalog';
+import { createPageSchema, idParamsSchema, slugSchema } from '../schemas/common';
+import { getArtworkFile, getPreviewFile } from '../services/catalogImages';
+import { listCategories } from '../services/categories';
+import { listUpcomingOccasions } from '../services/occasions';
+import { getTemplate, listTemplates } from '../services/templates';
+import { defineRoute, fileResponseSchema } from './defineRoute';
+
+export const catalogRoutes = [
+  defineRoute({
+    operationId: 'listCategories',
+    summary: 'List all business categories',
+    method: 'get',
+    path: '/categories',
+    responseSchema: createPageSchema(categorySchema),
+    handleRequest: (_request, { database }) => listCategories(database),
+  }),
+  defineRoute({
+    operationId: 'listOccasions',
+    summary: 'List all upcoming occasions, earliest first',
+    method: 'get',
+    path: '/occasions',
+    querySchema: occasionQuerySchema,
+    responseSchema: createPageSchema(occasionSchema),
+    handleRequest: ({ query }, { database }) => listUpcomingOccasions(database, query),
+  }),
+  defineRoute({
+    operationId: 'listTemplates',
+    summary: 'List the templates that match every filter, 30 a page',
+    method: 'get',
+    path: '/templates',
+    querySchema: templateQuerySchema,
+    responseSchema: templatePageSchema,
+    handleRequest: ({ query }, { database }) => listTemplates(database, query),
+  }),
+  defineRoute({
+    operationId: 'getTemplate',
+    summary: 'Get a template with its document',
+    method: 'get',
+    path: '/templates/:id',
+    paramsSchema: idParamsSchema,
+    responseSchema: templateSchema,
+    handleRequest: ({ userId, params }, dependencies) =>
+      getTemplate(dependencies, userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'downloadTemplatePreview',
+    summary: 'Download the preview of a template',
+    method: 'get',
+    path: '/templates/:id/previews/:contentHash.webp',
+    isPublic: true,
+    paramsSchema: idParamsSchema.extend({ contentHash: slugSchema }),
+    responseSchema: fileResponseSchema,
+    handleRequest: ({ params }, dependencies) =>
+      getPreviewFile(dependencies, params.id, params.contentHash),
+  }),
+  defineRoute({
+    operationId: 'downloadArtwork',
+    summary: 'Download catalog artwork',
+    method: 'get',
+    path: '/artwork/:artworkId.webp',
+    isPublic: true,
+    paramsSchema: z.object({ artworkId: slugSchema }),
+    responseSchema: fileResponseSchema,
+    handleRequest: async ({ params }, { catalog }) => getArtworkFile(catalog, params.artworkId),
+  }),
+];

@@ -1,0 +1,65 @@
+import type { Response, Router } from 'express';
+import type { z } from 'zod';
+import type { Dependencies } from '../dependencies';
+import { ApiError, type ErrorCode } from '../errors';
+import { readJsonBody, readMultipartBody } from '../middleware/requestBody';
+import type { StoredFile } from '../schemas/common';
+import { authenticateRequest } from '../services/sessions';
+import { fileResponseSchema, noContentSchema, type Route } from './defineRoute';
+
+const MAX_REPORTED_ISSUE_COUNT = 5;
+
+function parseInput(schema: z.ZodType | undefined, input: unknown, errorCode: ErrorCode): unknown {
+  const result = schema?.safeParse(input);
+  if (result?.error) {
+    const messages = result.error.issues
+      .slice(0, MAX_REPORTED_ISSUE_COUNT)
+      .map((issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`);
+    throw new ApiError(errorCode, messages.join('; '));
+  }
+  return result?.data;
+}
+
+function sendFile(response: Response, route: Route, file: StoredFile): void {
+  response.sendFile(file.path, {
+    // The storage directory may have a dot-prefixed ancestor.
+    dotfiles: 'allow',
+    headers: {
+      'Content-Type': file.contentType,
+      'Cache-Control': `${route.isPublic ? 'public' : 'private'}, max-age=31536000, immutable`,
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+    },
+  });
+}
+
+export function registerRoute(router: Router, route: Route, dependencies: Dependencies): void {
+  router[route.method](route.path, async (request, response) => {
+    // Authentication comes first, so that the body of an anonymous request is never buffered.
+    const userId = route.isPublic
+      ? null
+      : await authenticateRequest(dependencies, request.get('Authorization'));
+    const body = route.maxUploadByteLength
+      ? await readMultipartBody(request, response, route.maxUploadByteLength)
+      : await readJsonBody(request, response);
+
+    const result = await route.handleRequest(
+      {
+        params: parseInput(route.paramsSchema, request.params, 'not_found'),
+        query: parseInput(route.querySchema, request.query, 'invalid_request'),
+        headers: parseInput(route.headersSchema, request.headers, 'invalid_request'),
+        body: parseInput(route.bodySchema, body, 'invalid_request'),
+        userId,
+        ipAddress: request.ip ?? 'unknown',
+      },
+      dependencies,
+    );
+
+    if (route.responseSchema === fileResponseSchema) {
+      sendFile(response, route, result as StoredFile);
+    } else if (route.responseSchema === noContentSchema) {
+      response.status(204).end();
+    } else {
+      response.set('Cache-Control', 'no-store').json(result);
+    }
+  });
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { createBlankDocument, LANGUAGE_CODES } from '@toran/design';
+import type { Catalog } from '../src/catalog';
+
+const document = createBlankDocument('4:5', 'en');
+
+export function buildTemplate(overrides = {}) {
+  return {
+    id: randomUUID(),
+    title: 'Weekend offer',
+    categoryId: 'restaurant',
+    occasionId: null,
+    contentType: 'offer',
+    language: 'en',
+    aspect: '4:5',
+    tier: 'free',
+    creditCost: 0,
+    brandOverlay: document.brandOverlay,
+    sortKey: 0,
+    contentHash: 'hash1',
+    composition: {},
+    ...overrides,
+  };
+}
+
+/** Each call has a new `version`. Every template composes to a blank document. */
+export function createFakeCatalog(templates: unknown[] = []): Catalog {
+  return {
+    version: randomUUID(),
+    categories: [
+      { id: 'salon', name: { en: 'Salon' }, icon: 'scissor' },
+      { id: 'restaurant', name: { en: 'Restaurant', ta: 'உணவகம்' }, icon: 'cutlery' },
+    ],
+    occasions: [
+      {
+        id: 'republic-day',
+        name: { en: 'Republic Day' },
+        recurring: true,
+        languages: LANGUAGE_CODES,
+        fixedDate: '01-26',
+        dates: [],
+      },
+      {
+        id: 'pongal',
+        name: { en: 'Pongal' },
+        recurring: false,
+        languages: ['ta'],
+        fixedDate: null,
+        dates: ['2027-01-15', '2028-01-15'],
+      },
+    ],
+    listTemplates: () => templates,
+    composeDocument: () => document,
+    findArtworkPath: () => null,
+  };
+}

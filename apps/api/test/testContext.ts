@@ -1,0 +1,81 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import supertest from 'supertest';
+import { afterAll, inject } from 'vitest';
+import { replaceDatabaseName, runServerStatement } from '../dev/localPostgres';
+import { createApp } from '../src/app';
+import { appConfigSchema, parseConfig } from '../src/config/config';
+import { createLogger } from '../src/logger';
+import { createDatabase } from '../src/persistence/database';
+import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
+import { createDirectoryPreviewCache } from '../src/providers/previewCache';
+import { seedCatalog } from '../src/services/catalogSeeding';
+import { generateRandomCode } from '../src/services/signIn';
+import { createFakeCatalog } from './fakeCatalog';
+
+let nextPhoneNumber = 9_000_000_000 + randomInt(1_000_000);
+
+export function generatePhone() {
+  return `+91${nextPhoneNumber++}`;
+}
+
+/** Creates a database and a media directory, which are removed after the calling test file. */
+export async function createTestContext(catalog = createFakeCatalog()) {
+  const { serverUrl, templateName } = inject('postgres');
+  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+  await runServerStatement(serverUrl, `create database ${databaseName} template ${templateName}`);
+
+  const config = parseConfig(appConfigSchema, {
+    DATABASE_URL: replaceDatabaseName(serverUrl, databaseName),
+    AUTH_SECRET: randomBytes(32).toString('hex'),
+    MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'toran-media-')),
+    CODES_PER_ADDRESS_PER_HOUR: '10000',
+  });
+  const logger = createLogger('silent');
+  const database = createDatabase(config.DATABASE_URL, logger);
+  afterAll(async () => {
+    await database.$client.end();
+    await runServerStatement(serverUrl, `drop database ${databaseName} with (force)`);
+    await rm(config.MEDIA_DIRECTORY, { recursive: true });
+  });
+  await seedCatalog(database, catalog);
+
+  const sentCodes = new Map();
+  const dependencies = {
+    config,
+    logger,
+    database,
+    catalog,
+    mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
+    previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
+    smsSender: { sendCode: async (phone, code) => void sentCodes.set(phone, code) },
+    generateSignInCode: generateRandomCode,
+  };
+  const server = createApp(dependencies).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  afterAll(() => void server.close());
+  const anonymousClient = supertest(server);
+
+  /** An anonymous client of another app instance on the same database. */
+  function createClient(overrides) {
+    const mergedConfig = { ...config, ...overrides.config };
+    return supertest(createApp({ ...dependencies, ...overrides, config: mergedConfig }));
+  }
+
+  async function requestCode(phone) {
+    await anonymousClient.post('/auth/code').send({ phone }).expect(200);
+    return sentCodes.get(phone);
+  }
+
+  /** Returns the session, with a `client` that sends its access token. */
+  async function signIn(phone = generatePhone()) {
+    const code = await requestCode(phone);
+    const { body } = await anonymousClient.post('/auth/verify').send({ phone, code }).expect(200);
+    return { ...body, client: supertest.agent(server).auth(body.accessToken, { type: 'bearer' }) };
+  }
+
+  return { config, database, logger, anonymousClient, createClient, requestCode, signIn };
+}
