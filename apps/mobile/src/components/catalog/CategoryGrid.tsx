@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Category } from '../../api/types';
+import { radii } from '../../theme/tokens';
+import { OptionTile } from '../controls/OptionTile';
+import { Text } from '../controls/Text';
+import { Skeleton } from '../structure/Skeleton';
+import { CategoryPicture } from './CategoryPicture';
+import { CheckMark } from './CheckMark';
+import { TileGrid } from './TileGrid';
+
+const COLUMN_COUNT = 3;
+const SKELETON_TILE_COUNT = 12;
+
+type CategoryGridProps = {
+  categories: Category[];
+  selectedCategoryId: string | null;
+  onSelect: (categoryId: string) => void;
+};
+
+export function CategoryGrid({ categories, selectedCategoryId, onSelect }: CategoryGridProps) {
+  return (
+    <View role="radiogroup">
+      <TileGrid columnCount={COLUMN_COUNT}>
+        {categories.map(({ id, name }) => {
+          const isSelected = id === selectedCategoryId;
+          return (
+            <OptionTile
+              key={id}
+              label={name.en}
+              isSelected={isSelected}
+              className="grow items-center gap-2 px-1 py-2.5"
+              onSelect={() => onSelect(id)}
+            >
+              <CategoryPicture categoryId={id} size={62} />
+              <View className="grow justify-center">
+                <Text
+                  variant="label"
+                  color={isSelected ? 'textInverse' : 'textPrimary'}
+                  className="text-center"
+                  maxFontSizeMultiplier={1.1}
+                >
+                  {name.en}
+                </Text>
+              </View>
+              {isSelected && <CheckMark size={22} className="absolute right-2 top-2" />}
+            </OptionTile>
+          );
+        })}
+      </TileGrid>
+    </View>
+  );
+}
+
+export function CategoryGridSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <TileGrid columnCount={COLUMN_COUNT}>
+        {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+          <Skeleton key={index} style={{ height: 110, borderRadius: radii.container }} />
+        ))}
+      </TileGrid>
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@toran/design';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDeviceLanguage } from '../../hooks/useDeviceLanguage';
+import { colors, type ColorToken } from '../../theme/tokens';
+import { OptionTile } from '../controls/OptionTile';
+import { Text } from '../controls/Text';
+import { CheckMark } from './CheckMark';
+import { TileGrid } from './TileGrid';
+
+type Tint = { background: ColorToken; color: ColorToken };
+
+const PINK: Tint = { background: 'secondarySubtle', color: 'secondary' };
+const GREEN: Tint = { background: 'successSubtle', color: 'success' };
+const BLUE: Tint = { background: 'infoSubtle', color: 'info' };
+const AMBER: Tint = { background: 'accentSubtle', color: 'accentText' };
+
+const LETTER_BADGES: Record<LanguageCode, Tint & { letter: string }> = {
+  en: { letter: 'A', ...AMBER },
+  hi: { letter: 'अ', ...PINK },
+  ta: { letter: 'அ', ...GREEN },
+  te: { letter: 'అ', ...BLUE },
+  kn: { letter: 'ಅ', ...BLUE },
+  ml: { letter: 'അ', ...AMBER },
+  bn: { letter: 'অ', ...PINK },
+  mr: { letter: 'म', ...GREEN },
+  pa: { letter: 'ਅ', ...AMBER },
+  gu: { letter: 'અ', ...BLUE },
+  or: { letter: 'ଅ', ...GREEN },
+  as: { letter: 'ৰ', ...PINK },
+  ur: { letter: 'ع', ...BLUE },
+};
+
+type LetterBadgeProps = { language: LanguageCode };
+
+function LetterBadge({ language }: LetterBadgeProps) {
+  const { letter, background, color } = LETTER_BADGES[language];
+  return (
+    <View
+      className="size-[38px] items-center justify-center rounded-full"
+      style={{ backgroundColor: colors[background] }}
+    >
+      <Text variant="action" color={color} allowFontScaling={false}>
+        {letter}
+      </Text>
+    </View>
+  );
+}
+
+type LanguageGridProps = {
+  selectedLanguage: LanguageCode;
+  onSelect: (language: LanguageCode) => void;
+};
+
+export function LanguageGrid({ selectedLanguage, onSelect }: LanguageGridProps) {
+  const { t } = useTranslation();
+  const deviceLanguage = useDeviceLanguage();
+  return (
+    <View role="radiogroup">
+      <TileGrid columnCount={2}>
+        {LANGUAGE_CODES.map((language) => {
+          const { englishName, nativeName } = LANGUAGES[language];
+          const isSelected = language === selectedLanguage;
+          return (
+            <OptionTile
+              key={language}
+              label={englishName}
+              isSelected={isSelected}
+              className="min-h-[78px] grow flex-row items-center py-2 pl-4 pr-3"
+              onSelect={() => onSelect(language)}
+            >
+              <View className="flex-1">
+                <Text
+                  variant="heading"
+                  color={isSelected ? 'textInverse' : 'textPrimary'}
+                  adjustsFontSizeToFit
+                  className="self-start"
+                  numberOfLines={1}
+                >
+                  {nativeName}
+                </Text>
+                <Text variant="caption" color={isSelected ? 'outline' : 'textTertiary'}>
+                  {language === deviceLanguage ? t('onboarding.language.device') : englishName}
+                </Text>
+              </View>
+              {isSelected ? (
+                <CheckMark size={26} className="mr-1.5" />
+              ) : (
+                <LetterBadge language={language} />
+              )}
+            </OptionTile>
+          );
+        })}
+      </TileGrid>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ComponentType, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useTextStyle } from '../../hooks/useTextStyle';
+import { colors, MAX_FONT_SCALE, type TypographyToken } from '../../theme/tokens';
+
+export type InputProps = TextInputProps & {
+  value: string;
+  variant?: TypographyToken;
+  /** Pass `BottomSheetTextInput` inside a sheet, which then stays above the keyboard. */
+  inputComponent?: ComponentType<TextInputProps>;
+  ref?: Ref<TextInput>;
+};
+
+/** A text input without a frame, in the font of the script that was typed. */
+export function Input({
+  variant = 'field',
+  inputComponent: InputComponent = TextInput,
+  style,
+  ...props
+}: InputProps) {
+  // A line height moves the text of an iOS input off its vertical centre.
+  const { lineHeight, ...textStyle } = useTextStyle(variant, props.value);
+  return (
+    <InputComponent
+      cursorColor={colors.secondary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textTertiary}
+      selectionHandleColor={colors.secondary}
+      style={[
+        textStyle,
+        { color: colors.textPrimary, includeFontPadding: false, minWidth: 0, outlineWidth: 0 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
+
+type SearchFieldProps = Omit<InputProps, 'style' | 'variant' | 'placeholder'> & {
+  /** Also the placeholder. */
+  label: string;
+  onChangeText: (text: string) => void;
+};
+
+export function SearchField({ label, className = '', ...inputProps }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <View className={`min-h-12 flex-row items-center rounded-full bg-surfaceInset ${className}`}>
+      <View className="absolute left-4">
+        <Icon name="search" size={21} color="textSecondary" />
+      </View>
+      <Input
+        role="searchbox"
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        placeholder={label}
+        variant="body"
+        style={{ flex: 1, alignSelf: 'stretch', paddingLeft: 46, paddingRight: 8 }}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="xmark"
+          label={t('common.clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
