@@ -19,4 +19,32 @@ jest.mock('@react-native-community/netinfo', () =>
 // The real SDK is slow to load and starts an interval.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('./standIns/bottomSheet'),
+}));
+jest.mock('@shopify/flash-list', () => jest.requireActual('./standIns/flashList'));
+jest.mock('expo-image', () => jest.requireActual('./standIns/expoImage'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageManipulator'));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => {}),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [{ languageTag: 'en-IN', languageCode: 'en' }]);
+  return { getLocales, useLocales: getLocales };
+});
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(async () => true),
+  hide: jest.fn(),
+}));
+
 setUpTests();

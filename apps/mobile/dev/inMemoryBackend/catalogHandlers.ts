@@ -1,0 +1,42 @@
+import { createImageBytes, requireRecord, type Handlers } from './handler';
+
+const TEMPLATE_PAGE_SIZE = 30;
+
+export const catalogHandlers: Handlers = {
+  listCategories: {
+    route: 'get /categories',
+    handleRequest: ({ records }) => ({ items: records.categories, nextCursor: null }),
+  },
+  listOccasions: {
+    route: 'get /occasions',
+    handleRequest: ({ records }) => ({ items: records.occasions, nextCursor: null }),
+  },
+  listTemplates: {
+    route: 'get /templates',
+    handleRequest: ({ records, query: { cursor = '0', ...filter } }) => {
+      const filterKeys = Object.keys(filter) as (keyof typeof filter)[];
+      const matches = records.templates.filter((template) =>
+        filterKeys.every((key) => template[key] === filter[key]),
+      );
+      const endIndex = Number(cursor) + TEMPLATE_PAGE_SIZE;
+      return {
+        items: matches.slice(Number(cursor), endIndex).map(({ layersJson, ...summary }) => summary),
+        nextCursor: endIndex < matches.length ? String(endIndex) : null,
+        totalCount: matches.length,
+      };
+    },
+  },
+  getTemplate: {
+    route: 'get /templates/{id}',
+    handleRequest: ({ records, path }) =>
+      requireRecord(records.templates.find(({ id }) => id === path.id)),
+  },
+  downloadTemplatePreview: {
+    route: 'get /templates/{id}/previews/{contentHash}.webp',
+    handleRequest: createImageBytes,
+  },
+  downloadArtwork: {
+    route: 'get /artwork/{artworkId}.webp',
+    handleRequest: createImageBytes,
+  },
+};

@@ -1,0 +1,87 @@
+import { getMediaPath } from '@toran/design';
+import { randomUUID } from 'expo-crypto';
+
+import type { User } from '../../src/api/types';
+import { createImageBytes, requireRecord, type Handlers } from './handler';
+import { storeBrandKit, storeDesign, storeTombstone } from './records';
+
+const DESIGN_PAGE_SIZE = 50;
+
+function listOwned<TRecord extends { userId: string }>(items: TRecord[], user: User): TRecord[] {
+  return items.filter(({ userId }) => userId === user.id);
+}
+
+export const contentHandlers: Handlers = {
+  listBrandKits: {
+    route: 'get /brand-kits',
+    handleRequest: ({ records, requireUser }) => ({
+      items: listOwned(records.brandKits, requireUser()),
+      nextCursor: null,
+    }),
+  },
+  saveBrandKit: {
+    route: 'put /brand-kits',
+    handleRequest: ({ records, requireUser, body }) => storeBrandKit(records, requireUser(), body),
+  },
+  deleteBrandKit: {
+    route: 'delete /brand-kits/{id}',
+    handleRequest: ({ records, requireUser, path }) => {
+      const brandKits = listOwned(records.brandKits, requireUser());
+      const deletedKit = requireRecord(brandKits.find(({ id }) => id === path.id));
+      records.brandKits = records.brandKits.filter((brandKit) => brandKit !== deletedKit);
+    },
+  },
+  uploadMedia: {
+    route: 'post /media',
+    handleRequest: ({ records, requireUser, body: { id = randomUUID(), purpose = 'photo' } }) => {
+      const media = {
+        id,
+        url: getMediaPath(id),
+        contentType: 'image/png',
+        width: 640,
+        height: 640,
+        byteLength: createImageBytes().byteLength,
+      };
+      const otherMedia = records.media.filter((stored) => stored.id !== id);
+      records.media = [...otherMedia, { ...media, purpose, userId: requireUser().id }];
+      return media;
+    },
+  },
+  downloadMedia: {
+    route: 'get /media/{id}',
+    handleRequest: ({ records, requireUser, path }) => {
+      requireRecord(listOwned(records.media, requireUser()).find(({ id }) => id === path.id));
+      return createImageBytes();
+    },
+  },
+  listDesigns: {
+    route: 'get /designs',
+    handleRequest: ({ records, requireUser, query: { cursor = '0' } }) => {
+      const changes = listOwned(records.designs, requireUser()).filter(
+        ({ changeSequence }) => changeSequence > Number(cursor),
+      );
+      const page = changes.slice(0, DESIGN_PAGE_SIZE);
+      const syncCursor = String(page.at(-1)?.changeSequence ?? cursor);
+      return {
+        items: page.map(({ changeSequence, ...design }) => design),
+        nextCursor: changes.length > page.length ? syncCursor : null,
+        syncCursor,
+      };
+    },
+  },
+  saveDesign: {
+    route: 'put /designs',
+    handleRequest: ({ records, requireUser, body }) => {
+      const user = requireUser();
+      const stored = listOwned(records.designs, user).find(({ id }) => id === body.id);
+      return stored && (stored.deletedAt !== null || stored.updatedAt >= body.updatedAt)
+        ? stored
+        : storeDesign(records, user, body);
+    },
+  },
+  deleteDesign: {
+    route: 'delete /designs/{id}',
+    handleRequest: ({ records, requireUser, path }) =>
+      storeTombstone(records, requireUser(), path.id),
+  },
+};

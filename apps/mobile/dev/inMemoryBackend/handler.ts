@@ -1,0 +1,64 @@
+import type { operations, paths } from '../../src/api/schema.generated';
+import type { ErrorBody, User } from '../../src/api/types';
+import type { Records } from './records';
+
+export type OperationId = keyof operations;
+export type ErrorCode = ErrorBody['error']['code'];
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+/** The method and path of an operation, such as `put /designs`. */
+type RouteOf<TOperation> = {
+  [TPath in keyof paths]: {
+    [TMethod in Method]: paths[TPath][TMethod] extends TOperation ? `${TMethod} ${TPath}` : never;
+  }[Method];
+}[keyof paths];
+
+type BodyOf<TOperation> = TOperation extends { requestBody: { content: infer TContent } }
+  ? TContent[keyof TContent]
+  : undefined;
+
+type ResponseOf<TOperation> = TOperation extends { responses: { 200: { content: infer TContent } } }
+  ? TContent extends { 'application/json': infer TJson }
+    ? TJson
+    : ArrayBuffer
+  : void;
+
+type RequestOf<TOperation extends operations[OperationId]> = {
+  records: Records;
+  path: TOperation['parameters']['path'];
+  query: NonNullable<TOperation['parameters']['query']>;
+  body: BodyOf<TOperation>;
+  /** Returns the owner of the bearer token, or refuses the request with 401. */
+  requireUser: () => User;
+};
+
+export type Handlers = {
+  [TId in OperationId]?: {
+    route: RouteOf<operations[TId]>;
+    handleRequest: (request: RequestOf<operations[TId]>) => ResponseOf<operations[TId]>;
+  };
+};
+
+/** Thrown by a handler to answer with an error body. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode,
+    readonly retryAfterSec?: number,
+  ) {
+    super(`Request refused with status ${status} and code ${code}`);
+  }
+}
+
+export function requireRecord<TRecord>(record: TRecord | undefined): TRecord {
+  if (record === undefined) {
+    throw new Refusal(404, 'not_found');
+  }
+  return record;
+}
+
+/** Stands in for the content of every image. */
+export function createImageBytes(): ArrayBuffer {
+  return new Uint8Array([0x52, 0x49, 0x46, 0x46]).buffer;
+}

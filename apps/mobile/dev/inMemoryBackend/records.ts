@@ -1,0 +1,108 @@
+import { randomUUID } from 'expo-crypto';
+
+import type {
+  BrandKit,
+  BrandKitInput,
+  Category,
+  CreditPage,
+  Design,
+  DesignInput,
+  Media,
+  MediaPurpose,
+  Occasion,
+  Session,
+  Template,
+  User,
+} from '../../src/api/types';
+import { SAMPLE_CATEGORIES, SAMPLE_OCCASIONS, SAMPLE_TEMPLATES } from './sampleCatalog';
+
+export type Records = {
+  users: User[];
+  userIdsByAccessToken: Map<string, string>;
+  userIdsByRefreshToken: Map<string, string>;
+  brandKits: BrandKit[];
+  media: (Media & { userId: string; purpose: MediaPurpose })[];
+  /** Designs and tombstones, in the order of their last change. */
+  designs: (Design & { changeSequence: number })[];
+  ledgerEntries: CreditPage['items'];
+  categories: Category[];
+  occasions: Occasion[];
+  templates: Template[];
+};
+
+export function createRecords(): Records {
+  return {
+    users: [],
+    userIdsByAccessToken: new Map(),
+    userIdsByRefreshToken: new Map(),
+    brandKits: [],
+    media: [],
+    designs: [],
+    ledgerEntries: [],
+    categories: [...SAMPLE_CATEGORIES],
+    occasions: [...SAMPLE_OCCASIONS],
+    templates: [...SAMPLE_TEMPLATES],
+  };
+}
+
+export function insertUser(records: Records, fields: Partial<User>): User {
+  const user: User = {
+    id: randomUUID(),
+    phone: null,
+    email: null,
+    createdAt: new Date().toISOString(),
+    defaultBrandKitId: null,
+    language: 'en',
+    categoryId: null,
+    isPremium: false,
+    premiumUntil: null,
+    ...fields,
+  };
+  records.users.push(user);
+  return user;
+}
+
+export function createSession(records: Records, user: User): Session {
+  const session = { accessToken: randomUUID(), refreshToken: randomUUID(), user };
+  records.userIdsByAccessToken.set(session.accessToken, user.id);
+  records.userIdsByRefreshToken.set(session.refreshToken, user.id);
+  return session;
+}
+
+/** The first kit of `user` becomes the default. */
+export function storeBrandKit(records: Records, user: User, input: BrandKitInput): BrandKit {
+  const brandKit = { updatedAt: new Date().toISOString(), ...input, userId: user.id };
+  const index = records.brandKits.findIndex(({ id }) => id === input.id);
+  records.brandKits[index === -1 ? records.brandKits.length : index] = brandKit;
+  user.defaultBrandKitId ??= brandKit.id;
+  return brandKit;
+}
+
+function storeChange(records: Records, design: Design): Design {
+  const changeSequence = (records.designs.at(-1)?.changeSequence ?? 0) + 1;
+  const otherDesigns = records.designs.filter(({ id }) => id !== design.id);
+  records.designs = [...otherDesigns, { ...design, changeSequence }];
+  return design;
+}
+
+export function storeDesign(records: Records, user: User, input: DesignInput): Design {
+  return storeChange(records, { ...input, userId: user.id, status: 'draft', deletedAt: null });
+}
+
+export function storeTombstone(records: Records, user: User, designId: string): void {
+  const deletedAt = new Date().toISOString();
+  storeChange(records, {
+    id: designId,
+    userId: user.id,
+    brandKitId: null,
+    templateId: null,
+    source: 'blank',
+    type: 'poster',
+    title: '',
+    layersJson: null,
+    musicTrackId: null,
+    status: 'draft',
+    updatedAt: deletedAt,
+    deletedAt,
+  });
+}
