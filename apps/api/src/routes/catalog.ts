@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  categoryQuerySchema,
   categorySchema,
   occasionQuerySchema,
   occasionSchema,
@@ -20,8 +21,9 @@ export const catalogRoutes = [
     summary: 'List all business categories',
     method: 'get',
     path: '/categories',
+    querySchema: categoryQuerySchema,
     responseSchema: createPageSchema(categorySchema),
-    handleRequest: (_request, { database }) => listCategories(database),
+    handleRequest: ({ query }, { database }) => listCategories(database, query),
   }),
   defineRoute({
     operationId: 'listOccasions',

@@ -18,8 +18,15 @@ const localizedNameSchema = z
   .record(z.string(), z.string())
   .meta({ description: 'Keyed by language code. `en` is always present.' });
 
+export const categoryQuerySchema = z.object({ language: languageSchema.optional() });
+
 export const categorySchema = z
-  .object({ id: slugSchema, name: localizedNameSchema, icon: z.string() })
+  .object({
+    id: slugSchema,
+    name: localizedNameSchema,
+    icon: z.string(),
+    templateCount: z.int().meta({ description: 'In `language`; without it, in all languages.' }),
+  })
   .meta({ id: 'Category' });
 
 export const occasionQuerySchema = z.object({
@@ -78,6 +85,7 @@ export const templatePageSchema = createPageSchema(templateSummarySchema)
   .meta({ id: 'TemplatePage' });
 
 export type LocalizedName = z.output<typeof localizedNameSchema>;
+export type CategoryQuery = z.output<typeof categoryQuerySchema>;
 export type Category = z.output<typeof categorySchema>;
 export type OccasionQuery = z.output<typeof occasionQuerySchema>;
 export type Occasion = z.output<typeof occasionSchema>;

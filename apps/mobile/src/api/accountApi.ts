@@ -3,6 +3,7 @@ import type {
   BrandKit,
   BrandKitInput,
   Category,
+  CategoryQuery,
   CreditPage,
   Design,
   DesignInput,
@@ -30,7 +31,7 @@ export type AccountApi = {
   deleteDesign: (id: string) => Promise<void>;
   uploadMedia: (form: FormData) => Promise<Media>;
   downloadFile: (url: string) => Promise<ArrayBuffer>;
-  listCategories: () => Promise<Page<Category>>;
+  listCategories: (query?: CategoryQuery) => Promise<Page<Category>>;
   listOccasions: (query: OccasionQuery) => Promise<Page<Occasion>>;
   listTemplates: (filter: TemplateFilter, cursor?: string) => Promise<TemplatePage>;
   getTemplate: (id: string) => Promise<Template>;
@@ -64,7 +65,7 @@ export function createAccountApi(send: SendRequest): AccountApi {
         timeout: TRANSFER_TIMEOUT_MS,
       }),
     downloadFile: (url) => send({ url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
-    listCategories: () => send({ url: '/categories' }),
+    listCategories: (params) => send({ url: '/categories', params }),
     listOccasions: (params) => send({ url: '/occasions', params }),
     listTemplates: (filter, cursor) => send({ url: '/templates', params: { ...filter, cursor } }),
     getTemplate: (id) => send({ url: `/templates/${id}` }),

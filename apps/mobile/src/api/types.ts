@@ -26,6 +26,7 @@ type QueryOf<TOperation extends keyof operations> = NonNullable<
   operations[TOperation]['parameters']['query']
 >;
 
+export type CategoryQuery = QueryOf<'listCategories'>;
 export type OccasionQuery = QueryOf<'listOccasions'>;
 export type TemplateFilter = Omit<QueryOf<'listTemplates'>, 'cursor'>;
 
