@@ -1,3 +1,111 @@
-export function EditorScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { migrateDocument } from '@toran/design';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Template } from '../../api/types';
+import { AppBar } from '../../components/structure/AppBar';
+import { EmptyState } from '../../components/structure/EmptyState';
+import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
+import { Screen } from '../../components/structure/Screen';
+import { Skeleton } from '../../components/structure/Skeleton';
+import { useAccount } from '../../hooks/useAppContext';
+import { useActiveBrandKit } from '../../hooks/useBrandKits';
+import { useProfile } from '../../hooks/useProfile';
+import type { RootScreenProps } from '../../navigation/types';
+import type { DraftContent } from '../../state/draftStore';
+import { queryKeys } from '../../state/queryKeys';
+import { PosterEditor } from './PosterEditor';
+
+function createDesignFromTemplate(template: Template, brandKitId: string | null): DraftContent {
+  return {
+    id: randomUUID(),
+    brandKitId,
+    templateId: template.id,
+    source: 'template',
+    type: template.type,
+    title: template.title,
+    layersJson: migrateDocument(template.layersJson),
+    musicTrackId: null,
+  };
+}
+
+type EditorPlaceholderProps = { children: ReactNode };
+
+function EditorPlaceholder({ children }: EditorPlaceholderProps) {
+  const navigation = useNavigation();
+  return (
+    <Screen className="bg-editorBackground">
+      <AppBar onBack={navigation.goBack} />
+      {children}
+    </Screen>
+  );
+}
+
+type TemplateEditorProps = { templateId: string };
+
+function TemplateEditor({ templateId }: TemplateEditorProps) {
+  const { t } = useTranslation();
+  const { api } = useAccount();
+  const { defaultBrandKitId } = useProfile();
+  const brandKitId = useActiveBrandKit()?.id ?? defaultBrandKitId;
+  const query = useQuery({
+    queryKey: queryKeys.template(templateId),
+    queryFn: () => api.getTemplate(templateId),
+    meta: { isPersisted: false },
+  });
+
+  const template = query.data;
+  if (template) {
+    return <PosterEditor createDesign={() => createDesignFromTemplate(template, brandKitId)} />;
+  }
+  return (
+    <EditorPlaceholder>
+      {hasLoadFailed(query) ? (
+        <LoadFailure query={query} />
+      ) : (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('common.loading')}
+          className="gap-3 px-3.5"
+        >
+          <Skeleton style={{ aspectRatio: 4 / 5 }} />
+          <Skeleton style={{ height: 56 }} />
+        </View>
+      )}
+    </EditorPlaceholder>
+  );
+}
+
+type DraftEditorProps = { designId: string; opensExport?: boolean };
+
+function DraftEditor({ designId, opensExport }: DraftEditorProps) {
+  const { t } = useTranslation();
+  const { drafts } = useAccount();
+  // Read once: from here on the editor's store holds the design.
+  const [design] = useState(() => drafts.getState().records[designId]?.design);
+  if (design) {
+    return <PosterEditor createDesign={() => design} opensExport={opensExport} />;
+  }
+  return (
+    <EditorPlaceholder>
+      <EmptyState
+        illustration="noResults"
+        title={t('editor.missing.title')}
+        body={t('editor.missing.body')}
+      />
+    </EditorPlaceholder>
+  );
+}
+
+export function EditorScreen({ route: { params } }: RootScreenProps<'Editor'>) {
+  return 'templateId' in params ? (
+    <TemplateEditor key={params.templateId} {...params} />
+  ) : (
+    <DraftEditor key={params.designId} {...params} />
+  );
 }

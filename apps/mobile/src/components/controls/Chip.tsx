@@ -1,0 +1,41 @@
+import type { TextStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  /** When given, the chip is one of several choices. */
+  isSelected?: boolean;
+  icon?: IconName;
+  labelStyle?: TextStyle;
+};
+
+export function Chip({ label, onPress, isSelected, icon, labelStyle }: ChipProps) {
+  const color = isSelected ? 'textInverse' : 'textPrimary';
+  const stateClassName = isSelected
+    ? 'border-textPrimary bg-textPrimary'
+    : 'border-outline bg-surface';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      className={`min-h-touch max-w-56 flex-row items-center gap-1.5 rounded-full border px-4 ${stateClassName}`}
+      onPress={onPress}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={1}
+        className="shrink"
+        style={labelStyle}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

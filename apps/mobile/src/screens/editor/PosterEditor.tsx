@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Screen } from '../../components/structure/Screen';
+import { useBrandKit } from '../../hooks/useBrandKits';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import type { DraftContent } from '../../state/draftStore';
+import { showToast } from '../../state/toastStore';
+import { BrandBar } from './BrandBar';
+import { EditorStage } from './canvas/EditorStage';
+import { EditorHeader } from './EditorHeader';
+import { createEditorStore } from './editorStore';
+import { ExportFlow } from './export/ExportFlow';
+import { ToolPanel } from './tools/ToolPanel';
+import { useAutosave } from './useAutosave';
+import { EditorContext, useEditor, useEditorStore } from './useEditor';
+
+type EditorLayoutProps = { opensExport: boolean };
+
+function EditorLayout({ opensExport }: EditorLayoutProps) {
+  const { t } = useTranslation();
+  const editorStore = useEditorStore();
+  const { selectLayer } = editorStore.getState();
+  const hasSelection = useEditor((state) => state.selectedLayerId !== null);
+  const isTyping = useEditor((state) => state.isTyping);
+  const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
+  const saveNow = useAutosave();
+  const [exportedDocument, setExportedDocument] = useState(
+    opensExport ? editorStore.getState().design.layersJson : null,
+  );
+
+  useHardwareBack(useIsFocused() && hasSelection, () => selectLayer(null));
+
+  async function saveDraft(): Promise<void> {
+    if (await saveNow()) {
+      showToast(t('editor.saved'), 'success');
+    }
+  }
+
+  function openExport(): void {
+    selectLayer(null);
+    setExportedDocument(editorStore.getState().design.layersJson);
+  }
+
+  return (
+    <Screen className="overflow-hidden bg-editorBackground">
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+        <EditorHeader onSaveDraft={() => void saveDraft()} onExport={openExport} />
+        <EditorStage brand={brandKit} />
+        {!isTyping && <BrandBar brandKit={brandKit} />}
+        <ToolPanel brandColor={brandKit?.primaryColor} />
+      </KeyboardAvoidingView>
+      <ExportFlow
+        document={exportedDocument}
+        brand={brandKit}
+        onStart={() => void saveNow()}
+        onClose={() => setExportedDocument(null)}
+      />
+    </Screen>
+  );
+}
+
+type PosterEditorProps = {
+  /** Called once. The design becomes a draft when it is first changed, saved or exported. */
+  createDesign: () => DraftContent;
+  opensExport?: boolean;
+};
+
+export function PosterEditor({ createDesign, opensExport = false }: PosterEditorProps) {
+  const [editorStore] = useState(() => createEditorStore(createDesign()));
+  return (
+    <EditorContext value={editorStore}>
+      <EditorLayout opensExport={opensExport} />
+    </EditorContext>
+  );
+}

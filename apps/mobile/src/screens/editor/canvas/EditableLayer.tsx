@@ -1,0 +1,35 @@
+import { getFrame, type Layer } from '@toran/design';
+import { memo } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { getBoxStyle } from '../../../components/poster/boxStyle';
+import { LayerContent } from '../../../components/poster/LayerView';
+import { getDisplayedFrame, type Viewport } from './liveFrame';
+
+type EditableLayerProps = { layer: Layer; viewport: Viewport };
+
+/** Draws `layer`, transformed to its live frame while it is being dragged. */
+export const EditableLayer = memo(function EditableLayer({ layer, viewport }: EditableLayerProps) {
+  const { scale, liveFrame } = viewport;
+  const layerId = layer.id;
+  const frame = getFrame(layer);
+  const liveStyle = useAnimatedStyle(() => {
+    const live = getDisplayedFrame(liveFrame, layerId, frame);
+    return {
+      transform: [
+        { translateX: (live.x - frame.x + (live.width - frame.width) / 2) * scale },
+        { translateY: (live.y - frame.y + (live.height - frame.height) / 2) * scale },
+        { rotate: `${live.rotation}deg` },
+        { scale: live.width / frame.width },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      testID={`layer-${layerId}`}
+      style={[getBoxStyle(layer, scale), { opacity: layer.opacity }, liveStyle]}
+    >
+      <LayerContent layer={layer} scale={scale} />
+    </Animated.View>
+  );
+});

@@ -1,0 +1,47 @@
+import { useQueries } from '@tanstack/react-query';
+import { listImageSources } from '@toran/design';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '../../../components/controls/Button';
+import { Text } from '../../../components/controls/Text';
+import { useAccount } from '../../../hooks/useAppContext';
+import { getImageUriOptions } from '../../../hooks/useImageUri';
+import { colors, shadows } from '../../../theme/tokens';
+import { getLayers } from '../editorStore';
+import { useEditor } from '../useEditor';
+
+/** Says so while the poster's pictures are downloading, and offers a retry if one has failed. */
+export function ImageLoadStatus() {
+  const { t } = useTranslation();
+  const { imageFiles } = useAccount();
+  const sources = listImageSources(useEditor(getLayers));
+  const sourcesByPath = new Map(sources.map((source) => [imageFiles.getPath(source), source]));
+  const missingImages = useQueries({
+    queries: [...sourcesByPath.values()].map((source) => getImageUriOptions(imageFiles, source)),
+  }).filter((query) => query.data === undefined);
+  if (missingImages.length === 0) {
+    return null;
+  }
+
+  const isLoading = missingImages.some((query) => query.isFetching);
+  return (
+    <View
+      role="status"
+      className="absolute min-h-touch flex-row items-center rounded-full bg-surface pl-4"
+      style={shadows.medium}
+    >
+      <Text variant="label">{t(isLoading ? 'editor.images.loading' : 'editor.images.failed')}</Text>
+      {isLoading ? (
+        <ActivityIndicator color={colors.secondary} className="mx-3" />
+      ) : (
+        <Button
+          label={t('common.retry')}
+          variant="link"
+          isCompact
+          onPress={() => missingImages.forEach((query) => void query.refetch())}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  getCanvasSize,
+  layoutText,
+  listImageSources,
+  resolveSceneLayers,
+  type BrandDetails,
+  type DesignDocument,
+  type Layer,
+} from '@toran/design';
+import { useRef, useState, type ReactNode } from 'react';
+import { PixelRatio, View } from 'react-native';
+
+import type { ImageListener } from '../../../components/poster/ImageLayerView';
+import { PosterCanvas } from '../../../components/poster/PosterCanvas';
+import { useAccount, useServices } from '../../../hooks/useAppContext';
+import { getImageUriOptions } from '../../../hooks/useImageUri';
+import type { ImageFile, ImageFormat } from '../../../services/types';
+import { computeWithMeasurements } from '../../../state/textMeasurements';
+
+export type CaptureRequest = {
+  document: DesignDocument;
+  brand: BrandDetails | null;
+  format: ImageFormat;
+  /** From 0 to 1. */
+  onProgress: (progress: number) => void;
+};
+
+export type PosterCapture = {
+  /** One call at a time. */
+  capturePoster: (request: CaptureRequest) => Promise<ImageFile>;
+  /** The off-screen canvas, which the screen must render. */
+  captureCanvas: ReactNode;
+};
+
+type MountedPoster = CaptureRequest & { imageListener: ImageListener; onLayout: () => void };
+
+const DISPLAY_TIMEOUT_MS = 30_000;
+const OFF_SCREEN_LEFT = -10_000;
+
+/** Loads every font and measures every word, so that the canvas is complete on its first render. */
+function prepareLayers({ document, brand }: CaptureRequest): Promise<Layer[]> {
+  return computeWithMeasurements((measureText) => {
+    const layers = resolveSceneLayers(document, document.scenes[0], brand, measureText);
+    layers.forEach((layer) => layer.kind === 'text' && layoutText(layer, measureText));
+    return layers;
+  });
+}
+
+function waitForNextFrame(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => resolve()));
+}
+
+/** Draws a poster off screen with one pixel per canvas unit, and captures it to a file. */
+export function usePosterCapture(): PosterCapture {
+  const { viewCapture } = useServices();
+  const { imageFiles, queryClient } = useAccount();
+  const canvasRef = useRef<View>(null);
+  const [poster, setPoster] = useState<MountedPoster | null>(null);
+
+  /** Resolves when the canvas has been laid out and each image of `layers` is on it. */
+  function displayPoster(request: CaptureRequest, layers: Layer[]): Promise<void> {
+    const pendingIds = new Set(layers.filter(({ kind }) => kind === 'image').map(({ id }) => id));
+    let isLaidOut = false;
+    let timer: ReturnType<typeof setTimeout>;
+    return new Promise<void>((resolve, reject) => {
+      const resolveIfComplete = () => isLaidOut && pendingIds.size === 0 && resolve();
+      timer = setTimeout(
+        () => reject(new Error(`${pendingIds.size} images were not displayed in time`)),
+        DISPLAY_TIMEOUT_MS,
+      );
+      setPoster({
+        ...request,
+        onLayout: () => {
+          isLaidOut = true;
+          resolveIfComplete();
+        },
+        imageListener: {
+          onImageDisplay: (layerId) => {
+            pendingIds.delete(layerId);
+            resolveIfComplete();
+          },
+          onImageError: (layerId) => reject(new Error(`Cannot decode image layer ${layerId}`)),
+        },
+      });
+    }).finally(() => clearTimeout(timer));
+  }
+
+  async function capturePoster(request: CaptureRequest): Promise<ImageFile> {
+    const layers = await prepareLayers(request);
+    request.onProgress(0.2);
+    await Promise.all(
+      listImageSources(layers).map((source) =>
+        queryClient.fetchQuery(getImageUriOptions(imageFiles, source)),
+      ),
+    );
+    request.onProgress(0.4);
+    try {
+      await displayPoster(request, layers);
+      request.onProgress(0.8);
+      await waitForNextFrame();
+      if (!canvasRef.current) {
+        throw new Error('The export canvas was unmounted before its capture');
+      }
+      const size = getCanvasSize(request.document.aspect);
+      return await viewCapture.captureView(canvasRef.current, size, request.format);
+    } finally {
+      setPoster(null);
+    }
+  }
+
+  const captureCanvas = poster && (
+    <View
+      testID="export-canvas"
+      style={{ position: 'absolute', top: 0, left: OFF_SCREEN_LEFT }}
+      onLayout={poster.onLayout}
+    >
+      <PosterCanvas
+        ref={canvasRef}
+        document={poster.document}
+        brand={poster.brand}
+        width={getCanvasSize(poster.document.aspect).width / PixelRatio.get()}
+        imageListener={poster.imageListener}
+      />
+    </View>
+  );
+  return { capturePoster, captureCanvas };
+}
