@@ -1,0 +1,62 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import sharp from 'sharp';
+import {
+  ARTWORK_PIXEL_RATIO,
+  artworkManifestSchema,
+  type Artwork,
+} from '../src/catalog/content/artworkManifest';
+
+const ARTWORK_DIRECTORY = path.resolve(import.meta.dirname, '../assets/artwork');
+const OUTPUT_DIRECTORY = path.join(ARTWORK_DIRECTORY, 'webp');
+/** Displacement and blur filters tear at the edge of the viewport, so it is enlarged and cropped. */
+const BLEED = 80;
+const SVG_DENSITY = 72;
+
+function addBleed(svg: string, { id, width, height }: Artwork): string {
+  const viewBox = /viewBox="(\S+) (\S+) (\S+) (\S+)"/.exec(svg);
+  if (!viewBox || Number(viewBox[3]) !== width || Number(viewBox[4]) !== height) {
+    throw new Error(`The viewBox of ${id}.svg must be ${width} x ${height}, as in manifest.json`);
+  }
+  const origin = `${Number(viewBox[1]) - BLEED} ${Number(viewBox[2]) - BLEED}`;
+  return svg.replace(viewBox[0], `viewBox="${origin} ${width + 2 * BLEED} ${height + 2 * BLEED}"`);
+}
+
+async function rasterizeArtwork(artwork: Artwork): Promise<void> {
+  const svg = await readFile(path.join(ARTWORK_DIRECTORY, 'masters', `${artwork.id}.svg`), 'utf8');
+  const density = SVG_DENSITY * ARTWORK_PIXEL_RATIO;
+  const png = await sharp(Buffer.from(addBleed(svg, artwork)), { density })
+    .extract({
+      left: BLEED * ARTWORK_PIXEL_RATIO,
+      top: BLEED * ARTWORK_PIXEL_RATIO,
+      width: artwork.width * ARTWORK_PIXEL_RATIO,
+      height: artwork.height * ARTWORK_PIXEL_RATIO,
+    })
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  // Repeating patterns and flat colours are far smaller without loss.
+  const [lossy, lossless] = await Promise.all([
+    sharp(png).webp({ quality: 76, smartSubsample: true }).toBuffer(),
+    sharp(png).webp({ lossless: true }).toBuffer(),
+  ]);
+  const webp = lossless.length < lossy.length ? lossless : lossy;
+  await writeFile(path.join(OUTPUT_DIRECTORY, `${artwork.id}.webp`), webp);
+  console.log(`${artwork.id}: ${Math.round(webp.length / 1024)} KB`);
+}
+
+const { positionals: artworkIds } = parseArgs({ allowPositionals: true });
+const manifest = artworkManifestSchema.parse(
+  JSON.parse(await readFile(path.join(ARTWORK_DIRECTORY, 'manifest.json'), 'utf8')),
+);
+const unknownId = artworkIds.find((id) => !manifest.some((artwork) => artwork.id === id));
+if (unknownId) {
+  throw new Error(`manifest.json has no artwork with id "${unknownId}"`);
+}
+
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+for (const artwork of manifest) {
+  if (artworkIds.length === 0 || artworkIds.includes(artwork.id)) {
+    await rasterizeArtwork(artwork);
+  }
+}

@@ -1,0 +1,127 @@
+import {
+  createImageLayer,
+  DEFAULT_CROP,
+  type Box,
+  type ImageLayer,
+  type Layer,
+} from '@toran/design';
+import type { Artwork } from '../content/artworkManifest';
+import type { ArtworkSlot } from '../content/schemas';
+import { requireArtwork, type LayoutInput } from './layout';
+import type { Page } from './page';
+import { createGradientFill, createRays, createRectangle, type Point } from './shapes';
+
+/** An image layer, with the boxes of its artwork in canvas coordinates. */
+export type PlacedArtwork = { layer: ImageLayer; subjectBox: Box; textZone: Box };
+
+const CENTER: Point = { x: 0.5, y: 0.5 };
+export const BOTTOM_CENTER: Point = { x: 0.5, y: 1 };
+
+export function getSubjectBox({ subjectBox, width, height }: Artwork): Box {
+  return subjectBox ?? { x: 0, y: 0, width, height };
+}
+
+/** Only the hero and the photo can be selected and replaced. */
+export function createArtworkLayer(slot: ArtworkSlot, artwork: Artwork, box: Box): ImageLayer {
+  const isReplaceable = slot === 'hero' || slot === 'photo';
+  const lockedRole = slot === 'backdrop' ? 'background' : 'ornament';
+  return createImageLayer({
+    id: slot,
+    ...box,
+    role: isReplaceable ? slot : lockedRole,
+    source: { kind: 'artwork', artworkId: artwork.id },
+    isLocked: !isReplaceable,
+  });
+}
+
+/** Scales the subject in `slot` to fit `area`. `anchor` (0 to 1) positions it in the spare room. */
+export function placeArtwork(
+  input: LayoutInput,
+  slot: ArtworkSlot,
+  area: Box,
+  anchor: Point = CENTER,
+): PlacedArtwork {
+  const artwork = requireArtwork(input, slot);
+  const subject = getSubjectBox(artwork);
+  const scale = Math.min(area.width / subject.width, area.height / subject.height);
+  const left = area.x + (area.width - subject.width * scale) * anchor.x - subject.x * scale;
+  const top = area.y + (area.height - subject.height * scale) * anchor.y - subject.y * scale;
+
+  function transformBox({ x, y, width, height }: Box): Box {
+    return {
+      x: left + x * scale,
+      y: top + y * scale,
+      width: width * scale,
+      height: height * scale,
+    };
+  }
+
+  const fileBox = transformBox({ x: 0, y: 0, width: artwork.width, height: artwork.height });
+  return {
+    layer: createArtworkLayer(slot, artwork, fileBox),
+    subjectBox: transformBox(subject),
+    textZone: transformBox(artwork.textZone ?? subject),
+  };
+}
+
+/** Like `placeArtwork`, but returns no layer if `slot` is empty. */
+export function placeOptional(
+  input: LayoutInput,
+  slot: ArtworkSlot,
+  area: Box,
+  anchor: Point = CENTER,
+): ImageLayer[] {
+  return input.artwork[slot] ? [placeArtwork(input, slot, area, anchor).layer] : [];
+}
+
+/** Places full-width artwork so that its subject stands on `groundY`. */
+export function placeOnGround(input: LayoutInput, slot: ArtworkSlot, groundY: number): Layer[] {
+  const { width, height } = input.page;
+  return placeOptional(input, slot, { x: 0, y: groundY - height, width, height }, BOTTOM_CENTER);
+}
+
+export function placeHeader(input: LayoutInput): Layer[] {
+  const { width, height } = input.page;
+  return placeOptional(input, 'header', { x: 0, y: 0, width, height }, { x: 0.5, y: 0 });
+}
+
+/** Stands the flank in the bottom left corner of `area`, and its mirror image opposite. */
+export function placeFlanks(input: LayoutInput, area: Box): Layer[] {
+  return placeOptional(input, 'flank', area, { x: 0, y: 1 }).flatMap((left) => [
+    left,
+    { ...left, id: 'flank-mirrored', x: input.page.width - left.x - left.width, isMirrored: true },
+  ]);
+}
+
+/** The palette's gradient, then rays from `raysCenterY` if the set has them, then the backdrop. */
+export function createBackground(input: LayoutInput, raysCenterY = input.page.height / 2): Layer[] {
+  const { page, palette, artwork, options } = input;
+  const box = { x: 0, y: 0, width: page.width, height: page.height };
+  const layers: Layer[] = [
+    {
+      ...createRectangle('background', box, palette.background[0]),
+      fill: createGradientFill(palette.background),
+    },
+  ];
+  if (options.hasRays) {
+    layers.push(createRays(page, raysCenterY, palette.rayOpacity));
+  }
+  if (artwork.backdrop) {
+    const backdrop = createArtworkLayer('backdrop', artwork.backdrop, box);
+    layers.push({ ...backdrop, crop: { ...DEFAULT_CROP, focusY: 0 } });
+  }
+  return layers;
+}
+
+/** A floor from `top` to the bottom edge, which completes the scene when the brand is hidden. */
+export function createFloor({ page, palette }: LayoutInput, top: number): Layer[] {
+  const box = getBoxBelow(page, top);
+  return [
+    createRectangle('floor', box, palette.depth),
+    { ...createRectangle('floor-edge', { ...box, height: 3 }, palette.accent), opacity: 0.6 },
+  ];
+}
+
+function getBoxBelow({ width, height }: Page, top: number): Box {
+  return { x: 0, y: top, width, height: height - top };
+}

@@ -1,0 +1,115 @@
+import {
+  createTextLayer,
+  getLineHeight,
+  measureTextWidth,
+  type Box,
+  type FontId,
+  type TextAlignment,
+  type TextLayer,
+} from '@toran/design';
+import { measureText } from '../../rendering/measureText';
+import { measureGlyphBox } from './glyphBox';
+
+export type TextStyle = Pick<TextLayer, 'id' | 'role' | 'fontId' | 'fontSize' | 'color'> &
+  Partial<Pick<TextLayer, 'letterSpacing' | 'shadow'>> & { maxLineCount?: number };
+
+/** One way to break a text into lines. Lengths are in em. */
+export type LineBreaking = { text: string; width: number; height: number; glyphBox: Box };
+
+/** A line breaking at its fitted size. Lengths are in canvas units. */
+export type FittedText = LineBreaking & { fontSize: number };
+
+export const MIN_FONT_SIZE = 25;
+/** Box width per text width. The spare width absorbs differences between the renderers. */
+export const SPARE_WIDTH_RATIO = 1.05;
+
+/** Text shrinks to this fraction of its size before it takes another line. */
+const WRAP_THRESHOLD = 0.84;
+const PROBE_FONT_SIZE = 100;
+const PROBE_WIDTH = 100_000;
+
+/** Splits `words` into `lineCount` lines so that the widest line is as narrow as possible. */
+function balanceLines(words: string[], lineCount: number, fontId: FontId): string[] {
+  if (lineCount === 1) {
+    return [words.join(' ')];
+  }
+  let best = { lines: words, width: Infinity };
+  for (let wordCount = 1; wordCount <= words.length - lineCount + 1; wordCount++) {
+    const firstLine = words.slice(0, wordCount).join(' ');
+    const lines = [firstLine, ...balanceLines(words.slice(wordCount), lineCount - 1, fontId)];
+    const width = measureTextWidth(lines.join('\n'), fontId, measureText);
+    if (width < best.width) {
+      best = { lines, width };
+    }
+  }
+  return best.lines;
+}
+
+function scaleBox({ x, y, width, height }: Box, scale: number): Box {
+  return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+}
+
+export function measureLines(text: string, { fontId, letterSpacing = 0 }: TextStyle): LineBreaking {
+  const height = text.split('\n').length * getLineHeight(text, fontId);
+  const probeBox = measureGlyphBox({
+    text,
+    fontId,
+    letterSpacing,
+    alignment: 'left',
+    fontSize: PROBE_FONT_SIZE,
+    width: PROBE_WIDTH,
+    height: height * PROBE_FONT_SIZE,
+  });
+  const glyphBox = scaleBox(probeBox, 1 / PROBE_FONT_SIZE);
+  return { text, width: glyphBox.width, height, glyphBox };
+}
+
+export function scaleText(breaking: LineBreaking, fontSize: number): FittedText {
+  return {
+    text: breaking.text,
+    fontSize,
+    width: breaking.width * fontSize * SPARE_WIDTH_RATIO,
+    height: breaking.height * fontSize,
+    glyphBox: scaleBox(breaking.glyphBox, fontSize),
+  };
+}
+
+/** Returns `text` on the fewest balanced lines that keep it close to the size of `style`. */
+export function fitText(text: string, style: TextStyle, maxWidth: number): FittedText {
+  const words = text.split(/[ \n]+/);
+  const maxSize = Math.max(MIN_FONT_SIZE, style.fontSize);
+  const maxLineCount = Math.min(style.maxLineCount ?? 1, words.length);
+  for (let lineCount = 1; ; lineCount++) {
+    const breaking = measureLines(balanceLines(words, lineCount, style.fontId).join('\n'), style);
+    const fontSize = Math.floor(Math.min(maxSize, maxWidth / (breaking.width * SPARE_WIDTH_RATIO)));
+    if (
+      fontSize >= Math.max(MIN_FONT_SIZE, maxSize * WRAP_THRESHOLD) ||
+      lineCount >= maxLineCount
+    ) {
+      return scaleText(breaking, fontSize);
+    }
+  }
+}
+
+/** Returns a layer that centres `fitted` vertically in `box`, which grows to hold its lines. */
+export function createFittedLayer(
+  fitted: FittedText,
+  { maxLineCount: _maxLineCount, ...style }: TextStyle,
+  box: Box,
+  alignment: TextAlignment,
+): TextLayer {
+  const height = Math.max(box.height, fitted.height);
+  const y = box.y + (box.height - height) / 2;
+  const { text, fontSize } = fitted;
+  return createTextLayer({ ...style, ...box, y, height, text, fontSize, alignment });
+}
+
+/** Fits `text` to the width of `box` and centres it vertically. */
+export function createLabelLayer(
+  text: string,
+  style: TextStyle,
+  box: Box,
+  alignment: TextAlignment = 'center',
+): TextLayer {
+  return createFittedLayer(fitText(text, style, box.width), style, box, alignment);
+}

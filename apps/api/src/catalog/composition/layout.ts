@@ -1,0 +1,30 @@
+import type { BrandOverlayStyle, Layer } from '@toran/design';
+import type { Artwork } from '../content/artworkManifest';
+import type { ArtworkSet, ArtworkSlot, Copy, Palette } from '../content/schemas';
+import type { Page } from './page';
+import type { PosterFonts } from './typefaces';
+
+export type LayoutInput = {
+  page: Page;
+  artwork: Partial<Record<ArtworkSlot, Artwork>>;
+  options: Pick<ArtworkSet, 'hasRays' | 'heroOverflow' | 'textRotation'>;
+  palette: Palette;
+  /** The colours of text inside the frame; `palette` if there is no frame. */
+  framePalette: Palette;
+  fonts: PosterFonts;
+  copy: Copy;
+};
+
+export type Layout = {
+  brandStyle: BrandOverlayStyle;
+  /** Arranges left to right: the composer mirrors the result for right-to-left languages. */
+  createLayers: (input: LayoutInput) => Layer[];
+};
+
+export function requireArtwork({ artwork }: LayoutInput, slot: ArtworkSlot): Artwork {
+  const slotArtwork = artwork[slot];
+  if (!slotArtwork) {
+    throw new Error(`The layout requires artwork in slot "${slot}"`);
+  }
+  return slotArtwork;
+}

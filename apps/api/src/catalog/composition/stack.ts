@@ -1,0 +1,72 @@
+import type { Box, Layer, TextAlignment } from '@toran/design';
+
+export type Column = { x: number; width: number; alignment: TextAlignment };
+
+/** Layers whose visible parts span from y = 0 to `height`. */
+export type Block = { height: number; layers: Layer[] };
+
+export type StackItem = {
+  /** The space above the item, between visible edges. */
+  gap: number;
+  /** `scale` is at most 1, and multiplies the item's sizes. */
+  createBlock: (column: Column, scale: number) => Block;
+};
+
+export type StackOptions = {
+  alignment: TextAlignment;
+  /** Positions a stack that is shorter than its zone: 0 at the top, 1 at the bottom. */
+  anchorY?: number;
+};
+
+const MIN_SCALE = 0.3;
+const SCALE_STEP = 0.93;
+/** Gaps grow by at most this factor to use the spare height of a zone. */
+const MAX_GAP_GROWTH = 1.35;
+
+const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+
+/** Returns the left edge of something `width` wide that is aligned in `column`. */
+export function alignInColumn(column: Column, width: number): number {
+  return column.x + (column.width - width) * ALIGNMENT_FRACTIONS[column.alignment];
+}
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function offsetLayers(layers: Layer[], offsetY: number): Layer[] {
+  return layers.map((layer) => ({ ...layer, y: layer.y + offsetY }));
+}
+
+/** Joins `blocks` from top to bottom, with `gaps[index]` above `blocks[index]`. */
+export function joinBlocks(blocks: Block[], gaps: number[]): Block {
+  const layers: Layer[] = [];
+  let height = 0;
+  blocks.forEach((block, index) => {
+    height += index === 0 ? 0 : (gaps[index] ?? 0);
+    layers.push(...offsetLayers(block.layers, height));
+    height += block.height;
+  });
+  return { height, layers };
+}
+
+/** Stacks the non-null `items` in `zone`, at the largest scale at which they fit its height. */
+export function createStack(
+  items: (StackItem | null)[],
+  zone: Box,
+  { alignment, anchorY = 0.5 }: StackOptions,
+): Layer[] {
+  const presentItems = items.filter((item) => item !== null);
+  const column = { x: zone.x, width: zone.width, alignment };
+  const gapTotal = sum(presentItems.slice(1).map((item) => item.gap));
+  for (let scale = 1; ; scale *= SCALE_STEP) {
+    const blocks = presentItems.map((item) => item.createBlock(column, scale));
+    const freeHeight = zone.height - sum(blocks.map((block) => block.height));
+    if (freeHeight >= gapTotal * scale || scale < MIN_SCALE) {
+      const gapScale = Math.min(freeHeight / (gapTotal || 1), scale * MAX_GAP_GROWTH);
+      const gaps = presentItems.map((item) => item.gap * gapScale);
+      const { height, layers } = joinBlocks(blocks, gaps);
+      return offsetLayers(layers, zone.y + (zone.height - height) * anchorY);
+    }
+  }
+}

@@ -1,0 +1,213 @@
+import { detectScript, getContrastRatio, type FontId, type TextShadow } from '@toran/design';
+import type { Palette } from '../content/schemas';
+import {
+  createFittedLayer,
+  fitText,
+  measureLines,
+  scaleText,
+  type FittedText,
+  type TextStyle,
+} from './fitText';
+import type { LayoutInput } from './layout';
+import { alignInColumn, joinBlocks, type Block, type Column, type StackItem } from './stack';
+
+type TextItemOptions = TextStyle & { gap: number; maxWidth?: number };
+
+type HeadlineOptions = {
+  fontSize: number;
+  /** The largest line is at most this many times the size of the smallest. */
+  maxSizeRatio?: number;
+  maxWidth?: number;
+  gap?: number;
+};
+
+/** The part of `LayoutInput` that text needs. Text in a frame substitutes the frame's palette. */
+export type TextInput = Pick<LayoutInput, 'copy' | 'fonts' | 'palette'>;
+
+const HEADLINE_LINE_GAP = 0.11;
+/** A headline part wraps only if one line would be smaller than this fraction of its size. */
+const HEADLINE_WRAP_THRESHOLD = 0.5;
+/** These fonts have small letters for their size, or are designed for capitals. */
+const FONT_SIZE_FACTORS: Partial<Record<FontId, number>> = { 'great-vibes': 1.3, anton: 1.15 };
+
+function createTextBlock(fitted: FittedText, style: TextStyle, column: Column): Block {
+  const box = { x: column.x, y: -fitted.glyphBox.y, width: column.width, height: fitted.height };
+  const layer = createFittedLayer(fitted, style, box, column.alignment);
+  return { height: fitted.glyphBox.height, layers: [layer] };
+}
+
+function narrowColumn(column: Column, maxWidth = Infinity): Column {
+  const width = Math.min(column.width, maxWidth);
+  return { ...column, x: alignInColumn(column, width), width };
+}
+
+function adjustFontSize(fontSize: number, fontId: FontId): number {
+  return fontSize * (FONT_SIZE_FACTORS[fontId] ?? 1);
+}
+
+/** Returns null if there is no `text`. Small text shrinks less than the stack's scale. */
+export function createTextItem(
+  text: string | undefined,
+  { gap, maxWidth, ...style }: TextItemOptions,
+): StackItem | null {
+  if (!text) {
+    return null;
+  }
+  return {
+    gap,
+    createBlock: (stackColumn, scale) => {
+      const column = narrowColumn(stackColumn, maxWidth);
+      const textScale = style.fontSize < 50 ? Math.sqrt(scale) : scale;
+      const fontSize = adjustFontSize(style.fontSize, style.fontId) * textScale;
+      return createTextBlock(fitText(text, { ...style, fontSize }, column.width), style, column);
+    },
+  };
+}
+
+/** Light text gets a shadow in the palette's depth colour; dark text gets none. */
+export function selectShadow({ headline, depth }: Palette): TextShadow | null {
+  const isLight = getContrastRatio(headline, '#000000') > getContrastRatio(headline, '#FFFFFF');
+  return isLight ? { color: depth, opacity: 0.7, offsetX: 0, offsetY: 0.035, blur: 0.02 } : null;
+}
+
+/** Gives each line its own layer, so that lines are spaced by their glyphs in every script. */
+export function createHeadlineItem(
+  { copy, fonts, palette }: TextInput,
+  { fontSize, maxSizeRatio = 1, maxWidth, gap = 26 }: HeadlineOptions,
+): StackItem {
+  const headline = fonts.headline === 'anton' ? copy.headline.toUpperCase() : copy.headline;
+
+  function createBlock(stackColumn: Column, scale: number): Block {
+    const column = narrowColumn(stackColumn, maxWidth);
+    const lines = headline.split('\n').flatMap((part, partIndex) => {
+      const fontId = partIndex === 0 ? fonts.headline : fonts.highlight;
+      const style: TextStyle = {
+        id: 'headline',
+        role: 'headline',
+        fontId,
+        fontSize: adjustFontSize(fontSize, fontId) * scale,
+        color: partIndex === 0 ? palette.headline : palette.highlight,
+        shadow: selectShadow(palette),
+      };
+      const wrapStyle = { ...style, fontSize: style.fontSize * HEADLINE_WRAP_THRESHOLD };
+      const { text } = fitText(part, { ...wrapStyle, maxLineCount: 2 }, column.width);
+      return text.split('\n').map((line) => ({ style, ...fitText(line, style, column.width) }));
+    });
+    const minSize = Math.min(...lines.map((line) => line.fontSize));
+    const blocks = lines.map(({ style, text, fontSize: fittedSize }, index) => {
+      const size = Math.floor(Math.min(fittedSize, minSize * maxSizeRatio));
+      const lineStyle = { ...style, id: `headline-${index + 1}` };
+      return createTextBlock(scaleText(measureLines(text, style), size), lineStyle, column);
+    });
+    return joinBlocks(
+      blocks,
+      blocks.map(() => minSize * HEADLINE_LINE_GAP),
+    );
+  }
+
+  return { gap, createBlock };
+}
+
+/** A small line above the headline: spaced capitals in Latin script. */
+export function createEyebrowItem({ copy, fonts, palette }: TextInput): StackItem | null {
+  const isLatin = detectScript(copy.eyebrow ?? '') === 'latin';
+  return createTextItem(copy.eyebrow?.toUpperCase(), {
+    id: 'eyebrow',
+    role: 'eyebrow',
+    fontId: fonts.strong,
+    fontSize: isLatin ? 30 : 40,
+    letterSpacing: isLatin ? 0.16 : 0,
+    color: palette.eyebrow,
+    maxLineCount: 2,
+    gap: 0,
+  });
+}
+
+export function createBodyItem(
+  { copy, fonts, palette }: TextInput,
+  options: Partial<Pick<TextItemOptions, 'fontSize' | 'gap' | 'maxWidth'>> = {},
+): StackItem | null {
+  const style = { id: 'body', role: 'body', fontId: fonts.body, color: palette.body } as const;
+  return createTextItem(copy.body, {
+    ...style,
+    fontSize: 38,
+    gap: 30,
+    maxLineCount: 3,
+    ...options,
+  });
+}
+
+/** The eyebrow, headline and body of a business poster. */
+export function listHeadingItems(input: TextInput, options: HeadlineOptions): (StackItem | null)[] {
+  return [createEyebrowItem(input), createHeadlineItem(input, options), createBodyItem(input)];
+}
+
+/** The eyebrow of a greeting, in the display font. A single word is set larger than a phrase. */
+export function createSalutationItem(
+  { copy, fonts, palette }: TextInput,
+  headlineSize: number,
+  maxWidth?: number,
+): StackItem | null {
+  return createTextItem(copy.eyebrow, {
+    id: 'eyebrow',
+    role: 'eyebrow',
+    fontId: fonts.salutation,
+    fontSize: headlineSize * (copy.eyebrow?.includes(' ') ? 0.32 : 0.46),
+    color: palette.eyebrow,
+    maxWidth,
+    gap: 0,
+  });
+}
+
+/** The salutation, headline, closing words and wish of a greeting. */
+export function listGreetingItems(
+  input: TextInput,
+  options: { fontSize: number; salutationWidth?: number; bodyWidth?: number },
+): (StackItem | null)[] {
+  const { copy, fonts, palette } = input;
+  const { fontSize, salutationWidth, bodyWidth = 660 } = options;
+  return [
+    createSalutationItem(input, fontSize, salutationWidth),
+    createHeadlineItem(input, { fontSize, gap: 18 }),
+    createTextItem(copy.subheadline, {
+      id: 'subheadline',
+      role: 'subheadline',
+      fontId: fonts.salutation,
+      fontSize: fontSize * 0.34,
+      color: palette.eyebrow,
+      maxWidth: bodyWidth,
+      gap: 18,
+    }),
+    createBodyItem(input, { maxWidth: bodyWidth }),
+  ];
+}
+
+/** The figure of the offer, between its prefix and its suffix. */
+export function listOfferItems(
+  { copy, fonts, palette }: TextInput,
+  { fontSize, labelSize = 34, gap = 40 }: { fontSize: number; labelSize?: number; gap?: number },
+): (StackItem | null)[] {
+  if (!copy.offer) {
+    return [];
+  }
+  const labelStyle = {
+    role: 'note',
+    fontId: fonts.strong,
+    fontSize: labelSize,
+    color: palette.body,
+    maxLineCount: 2,
+  } as const;
+  return [
+    createTextItem(copy.offerPrefix, { ...labelStyle, id: 'offer-prefix', gap }),
+    createTextItem(copy.offer.text, {
+      id: 'offer',
+      role: copy.offer.role,
+      fontId: fonts.figure,
+      fontSize,
+      color: palette.highlight,
+      shadow: selectShadow(palette),
+      gap: copy.offerPrefix ? 14 : gap,
+    }),
+    createTextItem(copy.offerSuffix, { ...labelStyle, id: 'offer-suffix', gap: 14 }),
+  ];
+}

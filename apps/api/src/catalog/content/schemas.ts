@@ -1,0 +1,134 @@
+import { LANGUAGE_CODES } from '@toran/design';
+import { z } from 'zod';
+import { idSchema } from './artworkManifest';
+
+export const CONTENT_TYPES = [
+  'offer',
+  'event',
+  'launch',
+  'notice',
+  'daily-update',
+  'birthday',
+  'anniversary',
+  'quote',
+  'hiring',
+  'good-morning',
+  'good-night',
+  'festival-greeting',
+] as const;
+
+export const TYPEFACE_IDS = ['festive', 'script', 'elegant', 'warm', 'modern', 'athletic'] as const;
+
+const textSchema = z.string().trim().min(1);
+const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
+const languageSchema = z.enum(LANGUAGE_CODES);
+
+export const categorySchema = z.strictObject({ id: idSchema, icon: idSchema });
+
+const provenanceFields = {
+  confidence: z.enum(['two-sources', 'one-source', 'computed', 'moon-sighting']),
+  source: textSchema,
+};
+
+export const occasionSchema = z.strictObject({
+  id: idSchema,
+  /** The languages whose speakers observe the occasion most. */
+  languages: z.union([z.literal('all').transform(() => LANGUAGE_CODES), z.array(languageSchema)]),
+  fixed: z.strictObject({ date: z.string().regex(/^\d\d-\d\d$/), ...provenanceFields }).optional(),
+  dates: z.array(z.strictObject({ date: z.iso.date(), ...provenanceFields })).default([]),
+});
+
+export const paletteSchema = z.strictObject({
+  id: idSchema,
+  /** The stops of a vertical gradient. */
+  background: z.tuple([colorSchema, colorSchema], colorSchema),
+  /** Floors, side panels and text shadows. */
+  depth: colorSchema,
+  headline: colorSchema,
+  /** The second line of a headline, and prices. */
+  highlight: colorSchema,
+  eyebrow: colorSchema,
+  body: colorSchema,
+  /** Pills, seals, bullets and rules. */
+  accent: colorSchema,
+  accentText: colorSchema,
+  rayOpacity: z.number().min(0).max(1).default(0.06),
+  brand: z.strictObject({
+    backgroundColor: colorSchema,
+    textColor: colorSchema,
+    accentColor: colorSchema,
+    accentTextColor: colorSchema,
+  }),
+});
+
+export const artworkSetSchema = z.strictObject({
+  id: idSchema,
+  layoutId: idSchema,
+  /** The permitted palettes, best first. */
+  paletteIds: z.array(idSchema).min(1),
+  typefaceId: z.enum(TYPEFACE_IDS),
+  /** The artwork id in each slot. `side` is a second, smaller hero. */
+  slots: z.partialRecord(
+    z.enum([
+      'backdrop',
+      'header',
+      'frame',
+      'halo',
+      'ground',
+      'foreground',
+      'flank',
+      'hero',
+      'side',
+      'photo',
+    ]),
+    idSchema,
+  ),
+  hasRays: z.boolean().default(false),
+  /** The fraction of the hero's height that lies below the ground line. */
+  heroOverflow: z.number().min(0).max(0.5).default(0),
+  /** Degrees, for the text of a medallion. */
+  textRotation: z.number().default(0),
+});
+
+export const messageSchema = z.strictObject({
+  id: idSchema,
+  categoryId: idSchema,
+  occasionId: idSchema.nullable().default(null),
+  contentType: z.enum(CONTENT_TYPES),
+  tier: z.enum(['free', 'premium']),
+  creditCost: z.int().nonnegative(),
+  artworkSetIds: z.array(idSchema).min(1),
+  /** Sample figures are the same in every language. */
+  offer: z.strictObject({ role: z.enum(['price', 'discount']), text: textSchema }).optional(),
+  itemPrices: z.array(textSchema).default([]),
+});
+
+const copySchema = z.strictObject({
+  eyebrow: textSchema.optional(),
+  /** `\n` starts the highlighted second part. */
+  headline: textSchema,
+  subheadline: textSchema.optional(),
+  body: textSchema.optional(),
+  /** The words before and after the figure of the message's offer. */
+  offerPrefix: textSchema.optional(),
+  offerSuffix: textSchema.optional(),
+  items: z.array(textSchema).default([]),
+  callToAction: textSchema.optional(),
+});
+
+export const languageFileSchema = z.strictObject({
+  categories: z.record(idSchema, textSchema),
+  occasions: z.record(idSchema, textSchema),
+  messages: z.record(idSchema, copySchema),
+});
+
+export type ContentType = (typeof CONTENT_TYPES)[number];
+export type TypefaceId = (typeof TYPEFACE_IDS)[number];
+export type Palette = z.infer<typeof paletteSchema>;
+export type ArtworkSet = z.infer<typeof artworkSetSchema>;
+export type ArtworkSlot = keyof ArtworkSet['slots'];
+export type Message = z.infer<typeof messageSchema>;
+export type LanguageFile = z.infer<typeof languageFileSchema>;
+
+/** Everything that a poster says, in one language. */
+export type Copy = z.infer<typeof copySchema> & Pick<Message, 'offer' | 'itemPrices'>;

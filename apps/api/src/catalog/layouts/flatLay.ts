@@ -1,0 +1,35 @@
+import type { Layer } from '@toran/design';
+import { createBackground, placeArtwork, placeOptional } from '../composition/artworkLayers';
+import { createSeal } from '../composition/badges';
+import type { Layout, LayoutInput } from '../composition/layout';
+import { expandBox, getCenteredBox, getLeftBox, getSquare, MARGIN } from '../composition/page';
+import { createStack } from '../composition/stack';
+import { listHeadingItems } from '../composition/textItems';
+
+const ARRANGEMENTS = {
+  '1:1': { textBottom: 490, heroHeight: 620, headlineSize: 150, sealSize: 270 },
+  '4:5': { textBottom: 590, heroHeight: 740, headlineSize: 190, sealSize: 300 },
+  '9:16': { textBottom: 790, heroHeight: 860, headlineSize: 220, sealSize: 300 },
+};
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { page } = input;
+  const { textBottom, heroHeight, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
+  const heroTop = textBottom + 20;
+  const hero = placeArtwork(input, 'hero', getCenteredBox(1120, heroTop, heroTop + heroHeight));
+  const sealBox = getSquare(page.width - 44 - sealSize / 2, heroTop - sealSize * 0.16, sealSize);
+  const textZone = getLeftBox(sealBox.x - MARGIN - 16, page.textTop, textBottom);
+  const items = listHeadingItems(input, { fontSize: headlineSize, maxSizeRatio: 1.45 });
+  const sideArea = getSquare(40, heroTop + heroHeight * 0.82, heroHeight * 0.56);
+  return [
+    ...createBackground(input, heroTop + heroHeight / 2),
+    ...placeOptional(input, 'halo', expandBox(hero.subjectBox, heroHeight * 0.14)),
+    ...placeOptional(input, 'side', sideArea),
+    hero.layer,
+    ...createSeal(input, sealBox),
+    ...createStack(items, textZone, { alignment: 'left', anchorY: 0.4 }),
+  ];
+}
+
+/** A dish seen from above, below a left-aligned heading and a price seal. */
+export const flatLayLayout: Layout = { brandStyle: 'split', createLayers };

@@ -1,0 +1,52 @@
+import { buildRectanglePath, getMaskRadii, type Layer } from '@toran/design';
+import { createArtworkLayer, createBackground } from '../composition/artworkLayers';
+import { createCallToActionItem, createSeal } from '../composition/badges';
+import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
+import { expandBox, getCenteredBox, getLeftBox, getSquare } from '../composition/page';
+import { createPath } from '../composition/shapes';
+import { createStack } from '../composition/stack';
+import { listHeadingItems } from '../composition/textItems';
+
+const ARRANGEMENTS = {
+  '1:1': {
+    photoBox: { x: 530, y: 70, width: 496, height: 780 },
+    mask: 'arch',
+    sealBox: getSquare(900, 760, 250),
+    textZone: getLeftBox(430, 70, 810),
+  },
+  '4:5': {
+    photoBox: getCenteredBox(960, 60, 700),
+    mask: 'rounded',
+    sealBox: getSquare(890, 700, 280),
+    textZone: getLeftBox(670, 750, 1110),
+  },
+  '9:16': {
+    photoBox: getCenteredBox(960, 130, 980),
+    mask: 'arch',
+    sealBox: getSquare(890, 960, 290),
+    textZone: getLeftBox(670, 1030, 1424),
+  },
+} as const;
+
+const OUTLINE_DISTANCE = 14;
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { photoBox, mask, sealBox, textZone } = ARRANGEMENTS[input.page.aspect];
+  const { accent } = input.palette;
+  const photo = { ...createArtworkLayer('photo', requireArtwork(input, 'photo'), photoBox), mask };
+  const { top, bottom } = getMaskRadii(photo);
+  const outlineBox = expandBox(photoBox, OUTLINE_DISTANCE);
+  const radii = { top: top + OUTLINE_DISTANCE, bottom: bottom + OUTLINE_DISTANCE };
+  const outline = createPath('outline', outlineBox, buildRectanglePath(outlineBox, radii), accent);
+  const items = [...listHeadingItems(input, { fontSize: 130 }), createCallToActionItem(input)];
+  return [
+    ...createBackground(input),
+    { ...outline, fill: null, stroke: { color: accent, width: 3 } },
+    photo,
+    ...createSeal(input, sealBox),
+    ...createStack(items, textZone, { alignment: 'left' }),
+  ];
+}
+
+/** A large masked slot for the owner's photograph, with a heading and a seal. */
+export const photoSlotLayout: Layout = { brandStyle: 'bar', createLayers };

@@ -1,0 +1,63 @@
+import type { Layer } from '@toran/design';
+import {
+  createArtworkLayer,
+  createBackground,
+  placeArtwork,
+  placeOptional,
+} from '../composition/artworkLayers';
+import { createCallToActionItem } from '../composition/badges';
+import type { Layout, LayoutInput } from '../composition/layout';
+import { createPriceListItem } from '../composition/listItems';
+import { getBottom, getLeftBox, getSquare, MARGIN } from '../composition/page';
+import { createPath } from '../composition/shapes';
+import { createStack } from '../composition/stack';
+import { createEyebrowItem, createHeadlineItem } from '../composition/textItems';
+
+const ARRANGEMENTS = {
+  '1:1': { heroSize: 600, heroCenterY: 350 },
+  '4:5': { heroSize: 696, heroCenterY: 440 },
+  '9:16': { heroSize: 760, heroCenterY: 620 },
+};
+
+const PANEL_X = 700;
+const HERO_X = 650;
+const SCALLOP_RADIUS = 22;
+
+/** Both edges are scalloped, so that the panel also suits a mirrored page. */
+function createPanel({ page, palette }: LayoutInput): Layer {
+  const width = page.width - PANEL_X + 2 * SCALLOP_RADIUS;
+  const count = Math.ceil(page.height / (2 * SCALLOP_RADIUS));
+  const arc = `a${SCALLOP_RADIUS} ${SCALLOP_RADIUS} 0 0 0 0`;
+  const leftEdge = `${arc} ${2 * SCALLOP_RADIUS}`.repeat(count);
+  const rightEdge = `${arc} ${-2 * SCALLOP_RADIUS}`.repeat(count);
+  const data = `M${SCALLOP_RADIUS} 0${leftEdge}H${width - SCALLOP_RADIUS}${rightEdge}Z`;
+  return createPath('panel', { x: PANEL_X, y: 0, width, height: page.height }, data, palette.depth);
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { page, artwork } = input;
+  const { heroSize, heroCenterY } = ARRANGEMENTS[page.aspect];
+  const heroArea = getSquare(HERO_X + heroSize / 2, heroCenterY, heroSize);
+  const sideSize = heroSize * 0.62;
+  const sideArea = getSquare(770 + sideSize / 2, getBottom(heroArea) + 30 + sideSize / 2, sideSize);
+  const patternBox = { x: PANEL_X + 30, y: 0, width: page.width - PANEL_X, height: page.height };
+  const pattern = artwork.backdrop && createArtworkLayer('backdrop', artwork.backdrop, patternBox);
+  const items = [
+    createEyebrowItem(input),
+    createHeadlineItem(input, { fontSize: 124 }),
+    createPriceListItem(input),
+    createCallToActionItem(input),
+  ];
+  const textZone = getLeftBox(HERO_X - MARGIN - 34, page.textTop, page.textBottom);
+  return [
+    ...createBackground({ ...input, artwork: {} }),
+    createPanel(input),
+    ...(pattern ? [pattern] : []),
+    ...placeOptional(input, 'side', sideArea),
+    placeArtwork(input, 'hero', heroArea).layer,
+    ...createStack(items, textZone, { alignment: 'left', anchorY: 0.6 }),
+  ];
+}
+
+/** Items with prices, beside a cropped hero on a scalloped panel. */
+export const priceListLayout: Layout = { brandStyle: 'tab', createLayers };
