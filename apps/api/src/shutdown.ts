@@ -6,7 +6,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 export function registerShutdown(logger: Logger, shutDown: () => Promise<void>): void {
   let isShuttingDown = false;
 
-  async function handleSignal(signal: NodeJS.Signals): Promise<void> {
+  function handleSignal(signal: NodeJS.Signals): void {
     if (isShuttingDown) {
       return;
     }
@@ -16,8 +16,7 @@ export function registerShutdown(logger: Logger, shutDown: () => Promise<void>):
       logger.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
       process.exit(1);
     }, SHUTDOWN_TIMEOUT_MS);
-    await shutDown();
-    process.exit(0);
+    void shutDown().then(() => process.exit(0));
   }
 
   process.on('SIGINT', handleSignal);

@@ -15,8 +15,9 @@ export const TEMPLATE_TIERS = ['free', 'premium'] as const;
 const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 
 const localizedNameSchema = z
-  .record(z.string(), z.string())
-  .meta({ description: 'Keyed by language code. `en` is always present.' });
+  .object({ en: z.string() })
+  .catchall(z.string())
+  .meta({ description: 'Keyed by language code.' });
 
 export const categoryQuerySchema = z.object({ language: languageSchema.optional() });
 
