@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ProfileInput, User } from '../api/types';
+import { shouldRetry } from '../state/queryClient';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 
@@ -9,13 +10,19 @@ export function useProfile(): User {
   return useQuery({ queryKey: queryKeys.profile, queryFn: api.getProfile }).data ?? initialUser;
 }
 
-/** Shows the change at once. It is sent when there is a connection, and undone if it is refused. */
-export function useUpdateProfile(): UseMutationResult<User, Error, ProfileInput, User> {
+/**
+ * Shows the change at once, and undoes it if it fails. Offline, it waits for a connection when
+ * `networkMode` is 'online', and fails when it is 'always'.
+ */
+export function useUpdateProfile(
+  networkMode: 'online' | 'always' = 'online',
+): UseMutationResult<User, Error, ProfileInput, User> {
   const { api, queryClient } = useAccount();
   const profile = useProfile();
   return useMutation({
     mutationFn: api.updateProfile,
-    networkMode: 'online',
+    networkMode,
+    retry: shouldRetry,
     scope: { id: 'profile' },
     onMutate: async (changes) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.profile });

@@ -18,6 +18,10 @@ const MAX_RETRY_COUNT = 2;
 /** Android cannot read a stored value above 2 MB. A first page of templates takes about 25 KB. */
 const MAX_PERSISTED_LIST_COUNT = 30;
 
+export function shouldRetry(failureCount: number, error: Error): boolean {
+  return failureCount < MAX_RETRY_COUNT && isTransientError(error);
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -25,7 +29,7 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         // Data last seen must still be there after a long time offline.
         gcTime: Infinity,
-        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+        retry: shouldRetry,
       },
       // A mutation fails at once when offline, so that the screen can say so.
       mutations: { networkMode: 'always', gcTime: 0 },

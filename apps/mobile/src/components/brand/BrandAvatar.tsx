@@ -15,7 +15,7 @@ export function getInitials(name: string): string {
 
 type LogoImageProps = { logoPath: string };
 
-function LogoImage({ logoPath }: LogoImageProps) {
+export function LogoImage({ logoPath }: LogoImageProps) {
   const uri = useImageUri(parseMediaPath(logoPath)).data;
   return <Image source={uri} contentFit="contain" style={{ width: '100%', height: '100%' }} />;
 }

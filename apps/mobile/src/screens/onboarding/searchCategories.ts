@@ -1,0 +1,16 @@
+import type { Category } from '../../api/types';
+import { normalizeIdentifier } from '../../validation/text';
+
+/** Keyboards differ in how they encode a letter with a nukta, and in the joiners that they add. */
+function normalizeSearchText(text: string): string {
+  return normalizeIdentifier(text).normalize('NFC').toLowerCase();
+}
+
+/** Returns the categories whose names, in any language, contain every word of `query`. */
+export function searchCategories(categories: Category[], query: string): Category[] {
+  const words = normalizeSearchText(query).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return categories.filter(({ name }) => {
+    const names = normalizeSearchText(Object.values(name).join(' '));
+    return words.every((word) => names.includes(word));
+  });
+}

@@ -1,0 +1,103 @@
+import type { BrandDetails } from '@toran/design';
+import { z } from 'zod';
+
+import type { BrandKitInput } from '../api/types';
+import { i18n } from '../i18n';
+import { parseEmail } from './email';
+import { formatInternationalPhone, parsePhone } from './phone';
+import { countCodePoints, normalizeLine } from './text';
+import { parseWebsite } from './website';
+
+export type BrandKitFields = Omit<BrandKitInput, 'id' | 'updatedAt'>;
+
+export type BrandTextField = 'name' | 'phone' | 'address' | 'email' | 'website' | 'tagline';
+
+export type BrandKitFormValues = Record<BrandTextField, string> &
+  Pick<BrandKitFields, 'logoPath' | 'primaryColor'>;
+
+export type BrandKitFormSchema = z.ZodType<BrandKitFields, BrandKitFormValues>;
+
+const MAX_LENGTHS = { name: 60, address: 160, tagline: 80 };
+
+/** Returns the values that are saved. A blank or invalid optional field is null. */
+function normalizeBrandDetails(values: BrandKitFormValues, callingCode: string): BrandDetails {
+  return {
+    name: normalizeLine(values.name),
+    logoPath: values.logoPath,
+    phone: parsePhone(values.phone, callingCode)?.number ?? null,
+    email: parseEmail(values.email),
+    website: parseWebsite(values.website),
+    address: normalizeLine(values.address) || null,
+    tagline: normalizeLine(values.tagline) || null,
+  };
+}
+
+function createLineSchema(maxLength: number): z.ZodString {
+  return z.string().superRefine((text, context) => {
+    const count = countCodePoints(normalizeLine(text)) - maxLength;
+    if (count > 0) {
+      context.addIssue(i18n.t('brand.form.errors.tooLong', { count, maxLength }));
+    }
+  });
+}
+
+function createContactSchema(
+  field: 'phone' | 'email' | 'website',
+  parseText: (text: string) => unknown,
+): z.ZodString {
+  return z.string().refine((text) => normalizeLine(text) === '' || parseText(text) !== null, {
+    error: () => i18n.t(`brand.form.errors.${field}`),
+  });
+}
+
+/** `callingCode` applies to a phone number that is typed without one. */
+export function createBrandKitFormSchema(callingCode: string): BrandKitFormSchema {
+  return z
+    .object({
+      name: createLineSchema(MAX_LENGTHS.name).refine((name) => normalizeLine(name) !== '', {
+        error: () => i18n.t('brand.form.errors.name'),
+      }),
+      logoPath: z.string().nullable(),
+      phone: createContactSchema('phone', (text) => parsePhone(text, callingCode)),
+      address: createLineSchema(MAX_LENGTHS.address),
+      email: createContactSchema('email', parseEmail),
+      website: createContactSchema('website', parseWebsite),
+      tagline: createLineSchema(MAX_LENGTHS.tagline),
+      primaryColor: z.string(),
+    })
+    .transform((values) => ({
+      ...normalizeBrandDetails(values, callingCode),
+      primaryColor: values.primaryColor,
+    }));
+}
+
+function truncateText(text: string, maxLength: number): string {
+  return [...normalizeLine(text)].slice(0, maxLength).join('');
+}
+
+/** Returns what a poster would show for an unfinished form. Overlong text is cut at its limit. */
+export function getPreviewDetails(values: BrandKitFormValues, callingCode: string): BrandDetails {
+  const truncatedValues = {
+    ...values,
+    name: truncateText(values.name, MAX_LENGTHS.name),
+    address: truncateText(values.address, MAX_LENGTHS.address),
+    tagline: truncateText(values.tagline, MAX_LENGTHS.tagline),
+  };
+  return normalizeBrandDetails(truncatedValues, callingCode);
+}
+
+export function getFormValues(
+  brandKit: Partial<BrandKitFields> & Pick<BrandKitFields, 'primaryColor'>,
+): BrandKitFormValues {
+  return {
+    name: brandKit.name ?? '',
+    logoPath: brandKit.logoPath ?? null,
+    phone: formatInternationalPhone(brandKit.phone ?? ''),
+    address: brandKit.address ?? '',
+    email: brandKit.email ?? '',
+    // The form adds https:// again, but cannot restore http://.
+    website: brandKit.website?.replace(/^https:\/\//, '') ?? '',
+    tagline: brandKit.tagline ?? '',
+    primaryColor: brandKit.primaryColor,
+  };
+}
