@@ -5,7 +5,16 @@ const TEMPLATE_PAGE_SIZE = 30;
 export const catalogHandlers: Handlers = {
   listCategories: {
     route: 'get /categories',
-    handleRequest: ({ records }) => ({ items: records.categories, nextCursor: null }),
+    handleRequest: ({ records, query: { language } }) => {
+      const templates = records.templates.filter(
+        (template) => !language || template.language === language,
+      );
+      const items = records.categories.map((category) => ({
+        ...category,
+        templateCount: templates.filter(({ categoryId }) => categoryId === category.id).length,
+      }));
+      return { items, nextCursor: null };
+    },
   },
   listOccasions: {
     route: 'get /occasions',

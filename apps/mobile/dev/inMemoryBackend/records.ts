@@ -25,7 +25,7 @@ export type Records = {
   /** Designs and tombstones, in the order of their last change. */
   designs: (Design & { changeSequence: number })[];
   ledgerEntries: CreditPage['items'];
-  categories: Category[];
+  categories: Omit<Category, 'templateCount'>[];
   occasions: Occasion[];
   templates: Template[];
 };

@@ -7,7 +7,7 @@ import {
 
 import type { Category, Occasion, Template } from '../../src/api/types';
 
-export const SAMPLE_CATEGORIES: Category[] = [
+export const SAMPLE_CATEGORIES: Omit<Category, 'templateCount'>[] = [
   { id: 'restaurant', icon: 'restaurant', name: { en: 'Restaurant', hi: 'रेस्टोरेंट', ta: 'உணவகம்' } },
   { id: 'salon', icon: 'salon', name: { en: 'Salon', hi: 'सैलून', ta: 'அழகு நிலையம்' } },
   {
