@@ -62,12 +62,14 @@ export function createSessionTransport(
         throw error;
       }
     }
-    if (tokens === sentTokens) {
-      pendingRefresh ??= refreshTokens().finally(() => {
-        pendingRefresh = null;
-      });
-      await pendingRefresh;
+    if (tokens !== sentTokens) {
+      // Another request refreshed meanwhile. If this one was slow, that token has expired too.
+      return sendWithRefresh(config);
     }
+    pendingRefresh ??= refreshTokens().finally(() => {
+      pendingRefresh = null;
+    });
+    await pendingRefresh;
     return sendWithToken(config);
   }
 

@@ -22,27 +22,21 @@ export type DraftSyncDependencies = {
 
 export type SyncDrafts = (onConflict: (conflict: SyncConflict) => void) => Promise<void>;
 
-/** Stores the server's version of a design, or removes the draft if `design` is a tombstone. */
-function applyServerDesign(drafts: DraftStore, design: Design): Promise<void> {
+/** Returns null for a tombstone. Throws if the document is that of a newer release. */
+function convertServerDesign(design: Design): DraftRecord | null {
   const { id, brandKitId, templateId, source, type, title, musicTrackId, updatedAt } = design;
   if (design.layersJson === null) {
-    return drafts.getState().removeRecord(id);
+    return null;
   }
-  const layersJson = migrateDocument(design.layersJson);
-  return drafts.getState().putRecord({
-    design: {
-      id,
-      brandKitId,
-      templateId,
-      source,
-      type,
-      title,
-      layersJson,
-      musicTrackId,
-      updatedAt,
-    },
+  const fields = { id, brandKitId, templateId, source, type, title, musicTrackId, updatedAt };
+  return {
+    design: { ...fields, layersJson: migrateDocument(design.layersJson) },
     pendingChange: null,
-  });
+  };
+}
+
+function replaceRecord(drafts: DraftStore, id: string, record: DraftRecord | null): Promise<void> {
+  return record ? drafts.getState().putRecord(record) : drafts.getState().removeRecord(id);
 }
 
 function detectConflict(sent: DesignInput, stored: Design): SyncConflict | null {
@@ -73,24 +67,39 @@ async function pushRecord(
     return null;
   }
   const conflict = detectConflict(design, stored);
+  // Converted first: if that throws, no copy is made, and the edit stays pending.
+  const storedRecord = convertServerDesign(stored);
   const copySaved = conflict?.kind === 'editKeptAsCopy' && drafts.getState().saveCopy(design);
-  await Promise.all([copySaved, applyServerDesign(drafts, stored)]);
+  await Promise.all([copySaved, replaceRecord(drafts, design.id, storedRecord)]);
   return conflict;
 }
 
-async function pullChanges({ api, drafts, deviceState }: DraftSyncDependencies): Promise<void> {
-  let hasNextPage = true;
-  while (hasNextPage) {
-    const page = await api.listDesigns(deviceState.getState().syncCursor ?? undefined);
-    const { records } = drafts.getState();
-    await Promise.all(
-      page.items
-        .filter((design) => !records[design.id]?.pendingChange)
-        .map((design) => applyServerDesign(drafts, design)),
-    );
-    deviceState.setState({ syncCursor: page.syncCursor });
-    hasNextPage = page.nextCursor !== null;
+/** Returns false if `design` could not be read or stored. A pending change is never overwritten. */
+async function receiveDesign(drafts: DraftStore, design: Design): Promise<boolean> {
+  try {
+    if (!drafts.getState().records[design.id]?.pendingChange) {
+      await replaceRecord(drafts, design.id, convertServerDesign(design));
+    }
+    return true;
+  } catch (error) {
+    reportError(error);
+    return false;
   }
+}
+
+async function pullChanges({ api, drafts, deviceState }: DraftSyncDependencies): Promise<void> {
+  let cursor = deviceState.getState().syncCursor;
+  let hasReceivedAll = true;
+  do {
+    const page = await api.listDesigns(cursor ?? undefined);
+    const results = await Promise.all(page.items.map((design) => receiveDesign(drafts, design)));
+    // The stored cursor stays before a design that failed, so that a later pull repeats it.
+    hasReceivedAll &&= results.every(Boolean);
+    if (hasReceivedAll) {
+      deviceState.setState({ syncCursor: page.syncCursor });
+    }
+    cursor = page.nextCursor;
+  } while (cursor !== null);
 }
 
 /** Returns a function that sends the pending changes and then receives the server's. */

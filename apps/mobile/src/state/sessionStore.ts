@@ -58,6 +58,8 @@ export function createSessionStore({ http, tokenStorage, files }: Services): Ses
   }
 
   async function startSession({ user, accessToken, refreshToken }: Session): Promise<void> {
+    // If this is interrupted, the next launch must not pair these tokens with an earlier user.
+    store.setState({ user: null });
     await tokenStorage.writeTokens({ accessToken, refreshToken });
     const account = await openAccount(user, { accessToken, refreshToken });
     store.setState({ user, account, needsOnboarding: user.defaultBrandKitId === null });
