@@ -25,9 +25,9 @@ export function getContrastRatio(first: Color, second: Color): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-/** Returns white or near-black, whichever has more contrast with `backgroundColor`. */
+/** Returns white or black, whichever has more contrast with `backgroundColor`: at least 4.5. */
 export function getReadableTextColor(backgroundColor: Color): Color {
-  const [light, dark] = ['#FFFFFF', '#1A1216'] as const;
+  const [light, dark] = ['#FFFFFF', '#000000'] as const;
   return getContrastRatio(light, backgroundColor) >= getContrastRatio(dark, backgroundColor)
     ? light
     : dark;

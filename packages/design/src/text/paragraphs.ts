@@ -19,7 +19,7 @@ const FORMATTING_PATTERN = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/u;
 /** White space other than the no-break space, and control characters. */
 const WORD_SEPARATOR_PATTERN = /(?:[^\S\u00a0]|\p{Cc})+/u;
-const PHONE_NUMBER_PATTERN = /(?:\+\p{Nd}{1,3} )?\p{Nd}{3,5}(?: \p{Nd}{3,5}){1,2}/gu;
+const PHONE_NUMBER_PATTERN = /\+\p{Nd}{1,3}(?: \p{Nd}{2,}){1,3}|\p{Nd}{3,5}(?: \p{Nd}{3,5}){1,2}/gu;
 
 /** Makes each phone number one word, so that a line break cannot separate its digit groups. */
 function joinPhoneNumbers(text: string): string {

@@ -10,12 +10,16 @@ export type TextSegment = { text: string; fontId: RunFontId; direction: TextDire
 
 type CharacterGroup = { text: string; script: Script | null; isDigit: boolean };
 
+type DirectedGroup = CharacterGroup & { direction: TextDirection };
+
 /** A flag, or a character with its marks, skin tone, emoji tags and joined pictographs. */
 const CLUSTER_PATTERN =
   /\p{Regional_Indicator}{2}|.(?:\u200d\p{Extended_Pictographic}|\u200c|\u200d|\p{M}|\p{Emoji_Modifier}|[\u{e0020}-\u{e007f}])*/gu;
 const EMOJI_PATTERN = /\p{Emoji_Presentation}|\ufe0f|\u20e3/u;
 const DIGIT_PATTERN = /^\p{Nd}/u;
 const ARABIC_PUNCTUATION_PATTERN = /[،؛؟۔]/u;
+/** A number or a Latin address, with the punctuation that belongs to it. */
+const LTR_SPAN_PATTERN = /([+₹]?[\p{Nd}a-zA-Z](?:[-.,:/@_\u00a0]*[\p{Nd}a-zA-Z]|\p{M})*%?)/u;
 
 /** Keeps consecutive letters of one script together, because splitting them breaks conjuncts. */
 function groupCharacters(word: string): CharacterGroup[] {
@@ -34,7 +38,7 @@ function groupCharacters(word: string): CharacterGroup[] {
 }
 
 function selectFont(group: CharacterGroup, layerFontId: FontId, wordFontId: FontId): RunFontId {
-  if (EMOJI_PATTERN.test(group.text)) {
+  if (group.script === null && EMOJI_PATTERN.test(group.text)) {
     return EMOJI_FONT_ID;
   }
   const candidates = group.script
@@ -58,6 +62,18 @@ export function detectDirection(text: string): TextDirection {
   return detectScript(text.match(/\p{L}/u)?.[0] ?? '') === 'arabic' ? 'rtl' : 'ltr';
 }
 
+/** In an Urdu word, the separators of a number must not take the word's direction. */
+function listDirectedGroups(word: string, wordDirection: TextDirection): DirectedGroup[] {
+  // `split` puts each match at an odd index.
+  const parts = wordDirection === 'rtl' ? word.split(LTR_SPAN_PATTERN) : [word];
+  return parts.flatMap((part, index) =>
+    groupCharacters(part).map((group) => ({
+      ...group,
+      direction: index % 2 === 1 ? 'ltr' : selectDirection(group, wordDirection),
+    })),
+  );
+}
+
 /** Splits `word` by font and direction, in reading order. */
 export function segmentWord(
   word: string,
@@ -67,9 +83,8 @@ export function segmentWord(
   const wordFontId = getFontForScript(layerFontId, detectScript(word));
   const wordDirection = /[\p{L}\p{Nd}]/u.test(word) ? detectDirection(word) : paragraphDirection;
   const segments: TextSegment[] = [];
-  for (const group of groupCharacters(word)) {
+  for (const { direction, ...group } of listDirectedGroups(word, wordDirection)) {
     const fontId = selectFont(group, layerFontId, wordFontId);
-    const direction = selectDirection(group, wordDirection);
     const previous = segments.at(-1);
     if (previous?.fontId === fontId && previous.direction === direction) {
       previous.text += group.text;
