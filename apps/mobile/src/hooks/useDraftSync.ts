@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -18,21 +18,28 @@ function getPendingChangesKey({ records }: DraftState): string {
     .join();
 }
 
-/** Syncs the drafts at launch, on reconnect, on return to the foreground and after each change. */
-export function useDraftSync(): void {
+/** Returns the state of the sync. Its `data` is undefined until a run has succeeded. */
+export function useDraftSyncQuery(): UseQueryResult<null> {
   const { t } = useTranslation();
-  const { drafts, syncDrafts } = useAccount();
-  const pendingChangesKey = useStore(drafts, getPendingChangesKey);
-  const { refetch } = useQuery({
+  const { syncDrafts } = useAccount();
+  return useQuery({
     queryKey: queryKeys.draftSync,
     queryFn: async () => {
       await syncDrafts(({ kind, title }) => showToast(t(`common.sync.${kind}`, { title }), 'info'));
       return null;
     },
+    // Without data, `refetch` joins a sync in progress instead of starting one after it.
+    initialData: null,
     staleTime: 0,
     refetchInterval: ({ state }) => state.status === 'error' && FAILURE_RETRY_INTERVAL_MS,
     meta: { isPersisted: false },
   });
+}
+
+/** Syncs the drafts at launch, on reconnect, on return to the foreground and after each change. */
+export function useDraftSync(): void {
+  const pendingChangesKey = useStore(useAccount().drafts, getPendingChangesKey);
+  const { refetch } = useDraftSyncQuery();
 
   useEffect(() => {
     if (pendingChangesKey === '') {

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/controls/Icon';
 import { Text } from '../components/controls/Text';
@@ -15,10 +15,15 @@ const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
 };
 
 const MIN_BOTTOM_OFFSET = 12;
+const MIN_SIDE_MARGIN = 16;
+/** With few tabs, the bar is a centred pill instead of stretching them across the screen. */
+const MAX_TAB_WIDTH = 116;
 
-/** Floats over the tab screens, whose lists end with a padding of `tabBarInset`. */
+/** Floats over the tab screens, whose content ends with the padding of `useTabBarInset`. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const maxWidth = useWindowDimensions().width - 2 * MIN_SIDE_MARGIN;
+  const width = Math.min(state.routes.length * MAX_TAB_WIDTH, maxWidth);
 
   function selectTab(route: BottomTabBarProps['state']['routes'][number]): void {
     // A list scrolls to its top on this event when its tab is already selected.
@@ -28,8 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      className="absolute inset-x-4 rounded-full"
-      style={[shadows.high, { bottom: Math.max(insets.bottom, MIN_BOTTOM_OFFSET) }]}
+      className="absolute self-center rounded-full"
+      style={[shadows.high, { width, bottom: Math.max(insets.bottom, MIN_BOTTOM_OFFSET) }]}
     >
       <View
         role="tablist"
@@ -50,11 +55,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              className={`flex-auto items-center justify-center gap-0.5 rounded-full ${isSelected ? 'bg-accentSubtle' : ''}`}
+              className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isSelected ? 'bg-accentSubtle' : ''}`}
               onPress={() => selectTab(route)}
             >
               <Icon name={TAB_ICONS[name]} size={24} color={color} />
-              <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="tabLabel"
+                color={color}
+                adjustsFontSizeToFit
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
                 {t(`common.tabs.${name}`)}
               </Text>
             </Touchable>

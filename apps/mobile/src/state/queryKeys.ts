@@ -1,10 +1,10 @@
-import type { OccasionQuery, TemplateFilter } from '../api/types';
+import type { CategoryQuery, OccasionQuery, TemplateFilter } from '../api/types';
 
 export const queryKeys = {
   profile: ['profile'],
   brandKits: ['brandKits'],
   credits: ['credits'],
-  categories: ['categories'],
+  categories: (language: CategoryQuery['language']) => ['categories', language],
   draftSync: ['draftSync'],
   occasions: (language: OccasionQuery['language']) => ['occasions', language],
   templates: (filter: TemplateFilter) => ['templates', filter],

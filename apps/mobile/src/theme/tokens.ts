@@ -51,7 +51,7 @@ export const MAX_FONT_SCALE = 1.4;
 
 export const radii = { thumbnail: 14, input: 16, container: 20, banner: 24, sheet: 32 } as const;
 
-export const spacing = { screenInset: 20, tabBarInset: 108, touch: 44 } as const;
+export const spacing = { screenInset: 20, cardGap: 10, tabBarInset: 108, touch: 44 } as const;
 
 export const shadows = {
   low: { boxShadow: '0px 2px 8px rgba(74, 44, 20, 0.07)' },

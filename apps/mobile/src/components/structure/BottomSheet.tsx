@@ -123,10 +123,16 @@ export function BottomSheet(props: BottomSheetProps) {
     setIsMounted(true);
   }
 
+  // The closing animation calls the `handleDismissed` of the render before it started.
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+
   function handleDismissed(): void {
     setIsMounted(false);
-    if (props.isOpen) {
-      props.onClose();
+    if (latestProps.current.isOpen) {
+      latestProps.current.onClose();
     }
   }
 

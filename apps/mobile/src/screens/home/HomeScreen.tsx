@@ -1,3 +1,108 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { LANGUAGES } from '@toran/design';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/structure/EmptyState';
+import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
+import { OfflineBanner } from '../../components/structure/OfflineBanner';
+import { Screen } from '../../components/structure/Screen';
+import { useAccount } from '../../hooks/useAppContext';
+import { useCategories } from '../../hooks/useCategories';
+import { useProfile } from '../../hooks/useProfile';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { queryKeys } from '../../state/queryKeys';
+import { BusinessStrip } from './BusinessStrip';
+import { FestivalStrip } from './FestivalStrip';
+import { HomeHeader } from './HomeHeader';
+import { HomeSkeleton } from './HomeSkeleton';
+import { listSections, type HomeSection } from './sections';
+import { TemplateRow } from './TemplateRow';
+
+/** In points. A row requests its templates when it comes this close to the screen. */
+const ROW_PRELOAD_DISTANCE = 200;
+
+function renderSection({ item }: ListRenderItemInfo<HomeSection>): ReactElement {
+  switch (item.kind) {
+    case 'festivals':
+      return <FestivalStrip />;
+    case 'businesses':
+      return <BusinessStrip categories={item.categories} />;
+    case 'templates':
+      return <TemplateRow title={item.title} filter={item.filter} />;
+  }
+}
+
 export function HomeScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { queryClient } = useAccount();
+  const { language, categoryId } = useProfile();
+  const categories = useCategories(language);
+  const sections = useMemo(
+    () => listSections(categories.data ?? [], categoryId),
+    [categories.data, categoryId],
+  );
+  const [isScrolled, setIsScrolled] = useState(false);
+  const listRef = useRef<FlashListRef<HomeSection>>(null);
+  const tabBarInset = useTabBarInset();
+  const pullToRefresh = usePullToRefresh(refreshContent);
+  useScrollToTop(listRef);
+
+  function refreshContent(): Promise<unknown> {
+    const displayedKeys = [
+      queryKeys.brandKits,
+      queryKeys.credits,
+      queryKeys.categories(language),
+      queryKeys.occasions(language),
+      queryKeys.templates({ language }),
+    ];
+    return Promise.all(
+      displayedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    );
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (hasLoadFailed(categories)) {
+      return <LoadFailure query={categories} />;
+    }
+    if (!categories.data) {
+      return <HomeSkeleton />;
+    }
+    return (
+      <EmptyState
+        illustration="noResults"
+        title={t('home.empty.title')}
+        body={t('home.empty.body', { language: LANGUAGES[language].englishName })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <HomeHeader
+        categoryName={categories.data?.find(({ id }) => id === categoryId)?.name.en}
+        hasDivider={isScrolled}
+      />
+      <FlashList
+        {...pullToRefresh}
+        ref={listRef}
+        testID="home-sections"
+        data={sections}
+        keyExtractor={(section) => section.id}
+        getItemType={(section) => section.kind}
+        renderItem={renderSection}
+        ListHeaderComponent={
+          <View className="pt-1">{sections.length > 0 && <OfflineBanner />}</View>
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}
+        drawDistance={ROW_PRELOAD_DISTANCE}
+        showsVerticalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      />
+    </Screen>
+  );
 }

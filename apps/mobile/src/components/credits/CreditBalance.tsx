@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import coin from '../../../assets/images/coin.webp';
+import { useCredits } from '../../hooks/useCredits';
+import { Text } from '../controls/Text';
+
+/** Renders nothing until the balance is known. */
+export function CreditBalance() {
+  const { t } = useTranslation();
+  const balance = useCredits().data?.balance;
+  if (balance === undefined) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      aria-label={t('common.creditCount', { count: balance })}
+      className="min-h-touch flex-row items-center gap-1.5 rounded-full bg-accentSubtle pl-2.5 pr-3.5"
+    >
+      <Image source={coin} style={{ width: 22, height: 22 }} />
+      <Text variant="bodyStrong">{balance}</Text>
+    </View>
+  );
+}

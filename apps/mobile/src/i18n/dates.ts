@@ -1,0 +1,52 @@
+import { i18n } from '.';
+
+/** `YYYY-MM-DD`. It names the same day in every time zone, and sorts as a string. */
+export type CalendarDate = string;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** Returns the date that the phone's clock shows at `instant`. */
+export function getLocalDate(instant: Date): CalendarDate {
+  const localTime = instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS;
+  return new Date(localTime).toISOString().slice(0, 10);
+}
+
+export function getMillisecondsUntilMidnight(instant: Date): number {
+  return new Date(instant).setHours(24, 0, 0, 0) - instant.getTime();
+}
+
+function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** A date without a time is parsed as midnight in UTC, so it is also formatted in UTC. */
+function formatDate(date: CalendarDate, options: Intl.DateTimeFormatOptions): string {
+  return new Date(date).toLocaleDateString(`${i18n.language}-IN`, {
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+    ...options,
+  });
+}
+
+/** Returns "Today", "Tomorrow" or, for example, "Tue, 26 Jan". */
+export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
+  switch (countDaysBetween(today, date)) {
+    case 0:
+      return i18n.t('common.dates.today');
+    case 1:
+      return i18n.t('common.dates.tomorrow');
+    default:
+      return formatDate(date, { weekday: 'short' });
+  }
+}
+
+/** Returns "Today" or, for example, "9 Jan", with the year if it is not the current one. */
+export function formatPastDate(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) {
+    return i18n.t('common.dates.today');
+  }
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, isCurrentYear ? {} : { year: 'numeric' });
+}

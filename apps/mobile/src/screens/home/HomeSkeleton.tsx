@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Skeleton } from '../../components/structure/Skeleton';
+import { FestivalStripSkeleton } from './FestivalStrip';
+import { TemplateRowSkeleton } from './TemplateRow';
+
+type SectionSkeletonProps = { children: ReactNode };
+
+function SectionSkeleton({ children }: SectionSkeletonProps) {
+  return (
+    <View className="pb-2.5">
+      <View className="h-touch justify-center px-screenInset">
+        <Skeleton style={{ width: 160, height: 18 }} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function HomeSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <SectionSkeleton>
+        <FestivalStripSkeleton />
+      </SectionSkeleton>
+      <SectionSkeleton>
+        <TemplateRowSkeleton />
+      </SectionSkeleton>
+      <SectionSkeleton>
+        <TemplateRowSkeleton />
+      </SectionSkeleton>
+    </View>
+  );
+}

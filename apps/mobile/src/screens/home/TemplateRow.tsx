@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { getCanvasSize, type Aspect } from '@toran/design';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TemplateFilter } from '../../api/types';
+import { TemplateCard } from '../../components/catalog/TemplateCard';
+import { TemplateLoadFailure } from '../../components/catalog/TemplateLoadFailure';
+import { hasLoadFailed } from '../../components/structure/LoadFailure';
+import { SectionHeader } from '../../components/structure/SectionHeader';
+import { useActiveBrandKit } from '../../hooks/useBrandKits';
+import { useTemplates } from '../../hooks/useTemplates';
+import { CardRow, CardRowSkeleton } from './CardRow';
+
+const CARD_HEIGHT = 190;
+/** "See all" shows the rest. */
+const MAX_CARD_COUNT = 12;
+
+function getCardWidth(aspect: Aspect): number {
+  const { width, height } = getCanvasSize(aspect);
+  return (CARD_HEIGHT * width) / height;
+}
+
+export function TemplateRowSkeleton() {
+  return <CardRowSkeleton cardWidth={getCardWidth('4:5')} cardHeight={CARD_HEIGHT} />;
+}
+
+type TemplateRowProps = { title: string; filter: TemplateFilter };
+
+/** Loads its templates when it is mounted, which Home's list does just before it comes into view. */
+export function TemplateRow({ title, filter }: TemplateRowProps) {
+  const navigation = useNavigation();
+  const brandKit = useActiveBrandKit();
+  const templates = useTemplates(filter);
+  const isUnavailable = templates.data ? templates.data.length === 0 : templates.isPaused;
+  if (isUnavailable) {
+    return null;
+  }
+
+  function renderContent(): ReactNode {
+    if (hasLoadFailed(templates)) {
+      return (
+        <View className="px-screenInset">
+          <TemplateLoadFailure isOffline={false} onRetry={() => void templates.refetch()} />
+        </View>
+      );
+    }
+    if (!templates.data) {
+      return <TemplateRowSkeleton />;
+    }
+    return (
+      <View style={{ height: CARD_HEIGHT }}>
+        <CardRow
+          items={templates.data.slice(0, MAX_CARD_COUNT)}
+          renderItem={({ item }) => (
+            <TemplateCard template={item} brand={brandKit} width={getCardWidth(item.aspect)} />
+          )}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View className="pb-2.5">
+      <SectionHeader
+        title={title}
+        onSeeAll={() => navigation.navigate('TemplateBrowser', { title, filter })}
+      />
+      {renderContent()}
+    </View>
+  );
+}
