@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -125,7 +125,7 @@ export function BottomSheet(props: BottomSheetProps) {
 
   // The closing animation calls the `handleDismissed` of the render before it started.
   const latestProps = useRef(props);
-  useEffect(() => {
+  useLayoutEffect(() => {
     latestProps.current = props;
   });
 
