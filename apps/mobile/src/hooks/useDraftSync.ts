@@ -28,8 +28,6 @@ export function useDraftSyncQuery(): UseQueryResult<null> {
       await syncDrafts(({ kind, title }) => showToast(t(`common.sync.${kind}`, { title }), 'info'));
       return null;
     },
-    // Without data, `refetch` joins a sync in progress instead of starting one after it.
-    initialData: null,
     staleTime: 0,
     refetchInterval: ({ state }) => state.status === 'error' && FAILURE_RETRY_INTERVAL_MS,
     meta: { isPersisted: false },
@@ -38,14 +36,18 @@ export function useDraftSyncQuery(): UseQueryResult<null> {
 
 /** Syncs the drafts at launch, on reconnect, on return to the foreground and after each change. */
 export function useDraftSync(): void {
-  const pendingChangesKey = useStore(useAccount().drafts, getPendingChangesKey);
+  const { drafts, queryClient } = useAccount();
+  const pendingChangesKey = useStore(drafts, getPendingChangesKey);
   const { refetch } = useDraftSyncQuery();
 
   useEffect(() => {
     if (pendingChangesKey === '') {
       return undefined;
     }
-    const timer = setTimeout(() => void refetch(), SYNC_DELAY_MS);
+    const timer = setTimeout(() => {
+      // `refetch` alone would join a first sync in progress, which started before this change.
+      void queryClient.cancelQueries({ queryKey: queryKeys.draftSync }).then(() => refetch());
+    }, SYNC_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [pendingChangesKey, refetch]);
+  }, [pendingChangesKey, queryClient, refetch]);
 }
