@@ -71,9 +71,13 @@ export function createSeal(input: TextInput, box: Box): Layer[] {
   const textColors = { highlight: palette.accentText, body: palette.accentText };
   const items = listOfferItems(
     { ...input, palette: { ...palette, ...textColors, headline: palette.accentText } },
-    { fontSize: radius * 0.72, labelSize: 30 },
+    { fontSize: radius * 0.72, labelSize: 32 },
   );
-  const textZone = expandBox(box, -radius * 0.33);
+  const textZone = {
+    ...expandBox(box, -radius * 0.26),
+    y: box.y + radius * 0.4,
+    height: radius * 1.2,
+  };
   const layers = [
     {
       ...seal,

@@ -25,6 +25,17 @@ export const SPARE_WIDTH_RATIO = 1.05;
 
 /** Text shrinks to this fraction of its size before it takes another line. */
 const WRAP_THRESHOLD = 0.84;
+/** These fonts have small letters for their size, so a style's size is multiplied for them. */
+const FONT_SIZE_FACTORS: Partial<Record<FontId, number>> = {
+  'great-vibes': 1.3,
+  anton: 1.15,
+  'rozha-one': 1.15,
+  'baloo-devanagari': 1.1,
+  'anek-devanagari': 1.18,
+  'anek-bengali': 1.12,
+  'anek-gujarati': 1.15,
+  'baloo-gurmukhi-medium': 1.12,
+};
 const PROBE_FONT_SIZE = 100;
 const PROBE_WIDTH = 100_000;
 
@@ -77,7 +88,7 @@ export function scaleText(breaking: LineBreaking, fontSize: number): FittedText 
 /** Returns `text` on the fewest balanced lines that keep it close to the size of `style`. */
 export function fitText(text: string, style: TextStyle, maxWidth: number): FittedText {
   const words = text.split(/[ \n]+/);
-  const maxSize = Math.max(MIN_FONT_SIZE, style.fontSize);
+  const maxSize = Math.max(MIN_FONT_SIZE, style.fontSize * (FONT_SIZE_FACTORS[style.fontId] ?? 1));
   const maxLineCount = Math.min(style.maxLineCount ?? 1, words.length);
   for (let lineCount = 1; ; lineCount++) {
     const breaking = measureLines(balanceLines(words, lineCount, style.fontId).join('\n'), style);
@@ -89,6 +100,17 @@ export function fitText(text: string, style: TextStyle, maxWidth: number): Fitte
       return scaleText(breaking, fontSize);
     }
   }
+}
+
+/** Fits each of `texts` to `maxWidth`, all at the size of the longest. */
+export function fitTextsUniformly(
+  texts: string[],
+  style: TextStyle,
+  maxWidth: number,
+): FittedText[] {
+  const fittedTexts = texts.map((text) => fitText(text, style, maxWidth));
+  const fontSize = Math.min(...fittedTexts.map((fitted) => fitted.fontSize));
+  return fittedTexts.map(({ text }) => scaleText(measureLines(text, style), fontSize));
 }
 
 /** Returns a layer that centres `fitted` vertically in `box`, which grows to hold its lines. */

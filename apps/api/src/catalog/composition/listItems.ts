@@ -1,5 +1,5 @@
 import type { Box, Layer } from '@toran/design';
-import { createFittedLayer, createLabelLayer, fitText, type TextStyle } from './fitText';
+import { createFittedLayer, createLabelLayer, fitTextsUniformly, type TextStyle } from './fitText';
 import { expandBox } from './page';
 import { createPath, createRectangle } from './shapes';
 import { joinBlocks, type StackItem } from './stack';
@@ -20,6 +20,8 @@ type ListOptions = {
 const BULLET_SIZE = 32;
 const CHECK_PATH = 'M9 16.5L14 21.5L23 11.5';
 const PRICE_WIDTH = 130;
+const CHIP_GAP = 18;
+const CHIP_PADDING = 12;
 
 /** One row for each of `copy.items`, all at the size of the longest. Null if there are none. */
 export function createListItem(
@@ -33,7 +35,7 @@ export function createListItem(
     gap,
     createBlock: (column, scale) => {
       const textWidth = column.width - insets[0] - insets[1];
-      const maxStyle: TextStyle = {
+      const style: TextStyle = {
         id: 'item',
         role: 'listItem',
         fontId: isStrong ? fonts.label : fonts.body,
@@ -41,15 +43,17 @@ export function createListItem(
         color: palette.body,
         maxLineCount: 2,
       };
-      const sizes = copy.items.map((item) => fitText(item, maxStyle, textWidth).fontSize);
-      const rows = copy.items.map((item, index) => {
-        const style = { ...maxStyle, id: `item-${index + 1}`, fontSize: Math.min(...sizes) };
-        const fitted = fitText(item, style, textWidth);
+      const rows = fitTextsUniformly(copy.items, style, textWidth).map((fitted, index) => {
         const height = fitted.height + 2 * rowPadding * scale;
         const row = { x: column.x, y: 0, width: column.width, height };
         const textBox = { ...row, x: row.x + insets[0], width: textWidth };
-        const label = createFittedLayer(fitted, style, textBox, 'left');
-        return { height, layers: [...decorateRow(row, index, style.fontSize), label] };
+        const label = createFittedLayer(
+          fitted,
+          { ...style, id: `item-${index + 1}` },
+          textBox,
+          'left',
+        );
+        return { height, layers: [...decorateRow(row, index, fitted.fontSize), label] };
       });
       return joinBlocks(
         rows,
@@ -59,10 +63,10 @@ export function createListItem(
   };
 }
 
-export function createCheckListItem(input: TextInput): StackItem | null {
+export function createCheckListItem(input: TextInput, fontSize: number): StackItem | null {
   const { accent, accentText } = input.palette;
   return createListItem(input, {
-    fontSize: 36,
+    fontSize,
     rowPadding: 6,
     gap: 30,
     insets: [BULLET_SIZE + 16, 0],
@@ -104,24 +108,21 @@ export function createPriceListItem(input: TextInput): StackItem | null {
 
 /** The items of `copy` side by side in outlined chips of equal width. */
 export function createChipRow({ copy, fonts, palette }: TextInput, box: Box): Layer[] {
-  const chipGap = 18;
-  const width = (box.width + chipGap) / copy.items.length - chipGap;
-  const style = {
+  const width = (box.width + CHIP_GAP) / copy.items.length - CHIP_GAP;
+  const style: TextStyle = {
+    id: 'item',
     role: 'listItem',
     fontId: fonts.body,
     fontSize: 30,
     color: palette.body,
-  } as const;
-  const sizes = copy.items.map(
-    (item) => fitText(item, { ...style, id: 'item' }, width - 24).fontSize,
-  );
-  return copy.items.flatMap((item, index) => {
-    const chipBox = { ...box, x: box.x + index * (width + chipGap), width };
+  };
+  return fitTextsUniformly(copy.items, style, width - 2 * CHIP_PADDING).flatMap((fitted, index) => {
+    const chipBox = { ...box, x: box.x + index * (width + CHIP_GAP), width };
     const chip = createRectangle(`chip-${index + 1}`, chipBox, palette.depth, box.height / 2);
-    const chipStyle = { ...style, id: `item-${index + 1}`, fontSize: Math.min(...sizes) };
+    const textBox = expandBox(chipBox, -CHIP_PADDING);
     return [
       { ...chip, stroke: { color: palette.accent, width: 2 }, opacity: 0.7 },
-      createLabelLayer(item, chipStyle, expandBox(chipBox, -12)),
+      createFittedLayer(fitted, { ...style, id: `item-${index + 1}` }, textBox, 'center'),
     ];
   });
 }

@@ -30,6 +30,11 @@ export function alignInColumn(column: Column, width: number): number {
   return column.x + (column.width - width) * ALIGNMENT_FRACTIONS[column.alignment];
 }
 
+export function narrowColumn(column: Column, maxWidth = Infinity): Column {
+  const width = Math.min(column.width, maxWidth);
+  return { ...column, x: alignInColumn(column, width), width };
+}
+
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }

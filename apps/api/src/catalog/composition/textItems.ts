@@ -1,4 +1,4 @@
-import { detectScript, getContrastRatio, type FontId, type TextShadow } from '@toran/design';
+import { detectScript, getContrastRatio, type TextShadow } from '@toran/design';
 import type { Palette } from '../content/schemas';
 import {
   createFittedLayer,
@@ -9,7 +9,7 @@ import {
   type TextStyle,
 } from './fitText';
 import type { LayoutInput } from './layout';
-import { alignInColumn, joinBlocks, type Block, type Column, type StackItem } from './stack';
+import { joinBlocks, narrowColumn, type Block, type Column, type StackItem } from './stack';
 
 type TextItemOptions = TextStyle & { gap: number; maxWidth?: number };
 
@@ -24,25 +24,18 @@ type HeadlineOptions = {
 /** The part of `LayoutInput` that text needs. Text in a frame substitutes the frame's palette. */
 export type TextInput = Pick<LayoutInput, 'copy' | 'fonts' | 'palette'>;
 
-const HEADLINE_LINE_GAP = 0.11;
+const HEADLINE_LINE_GAP = 0.14;
 /** A headline part wraps only if one line would be smaller than this fraction of its size. */
-const HEADLINE_WRAP_THRESHOLD = 0.5;
-/** These fonts have small letters for their size, or are designed for capitals. */
-const FONT_SIZE_FACTORS: Partial<Record<FontId, number>> = { 'great-vibes': 1.3, anton: 1.15 };
+const HEADLINE_WRAP_THRESHOLD = 0.74;
 
-function createTextBlock(fitted: FittedText, style: TextStyle, column: Column): Block {
+function createFittedBlock(fitted: FittedText, style: TextStyle, column: Column): Block {
   const box = { x: column.x, y: -fitted.glyphBox.y, width: column.width, height: fitted.height };
   const layer = createFittedLayer(fitted, style, box, column.alignment);
   return { height: fitted.glyphBox.height, layers: [layer] };
 }
 
-function narrowColumn(column: Column, maxWidth = Infinity): Column {
-  const width = Math.min(column.width, maxWidth);
-  return { ...column, x: alignInColumn(column, width), width };
-}
-
-function adjustFontSize(fontSize: number, fontId: FontId): number {
-  return fontSize * (FONT_SIZE_FACTORS[fontId] ?? 1);
+export function createTextBlock(text: string, style: TextStyle, column: Column): Block {
+  return createFittedBlock(fitText(text, style, column.width), style, column);
 }
 
 /** Returns null if there is no `text`. Small text shrinks less than the stack's scale. */
@@ -58,8 +51,8 @@ export function createTextItem(
     createBlock: (stackColumn, scale) => {
       const column = narrowColumn(stackColumn, maxWidth);
       const textScale = style.fontSize < 50 ? Math.sqrt(scale) : scale;
-      const fontSize = adjustFontSize(style.fontSize, style.fontId) * textScale;
-      return createTextBlock(fitText(text, { ...style, fontSize }, column.width), style, column);
+      const fontSize = style.fontSize * textScale;
+      return createTextBlock(text, { ...style, fontSize }, column);
     },
   };
 }
@@ -85,7 +78,7 @@ export function createHeadlineItem(
         id: 'headline',
         role: 'headline',
         fontId,
-        fontSize: adjustFontSize(fontSize, fontId) * scale,
+        fontSize: fontSize * scale,
         color: partIndex === 0 ? palette.headline : palette.highlight,
         shadow: selectShadow(palette),
       };
@@ -97,7 +90,7 @@ export function createHeadlineItem(
     const blocks = lines.map(({ style, text, fontSize: fittedSize }, index) => {
       const size = Math.floor(Math.min(fittedSize, minSize * maxSizeRatio));
       const lineStyle = { ...style, id: `headline-${index + 1}` };
-      return createTextBlock(scaleText(measureLines(text, style), size), lineStyle, column);
+      return createFittedBlock(scaleText(measureLines(text, style), size), lineStyle, column);
     });
     return joinBlocks(
       blocks,
@@ -140,46 +133,6 @@ export function createBodyItem(
 /** The eyebrow, headline and body of a business poster. */
 export function listHeadingItems(input: TextInput, options: HeadlineOptions): (StackItem | null)[] {
   return [createEyebrowItem(input), createHeadlineItem(input, options), createBodyItem(input)];
-}
-
-/** The eyebrow of a greeting, in the display font. A single word is set larger than a phrase. */
-export function createSalutationItem(
-  { copy, fonts, palette }: TextInput,
-  headlineSize: number,
-  maxWidth?: number,
-): StackItem | null {
-  return createTextItem(copy.eyebrow, {
-    id: 'eyebrow',
-    role: 'eyebrow',
-    fontId: fonts.salutation,
-    fontSize: headlineSize * (copy.eyebrow?.includes(' ') ? 0.32 : 0.46),
-    color: palette.eyebrow,
-    maxWidth,
-    gap: 0,
-  });
-}
-
-/** The salutation, headline, closing words and wish of a greeting. */
-export function listGreetingItems(
-  input: TextInput,
-  options: { fontSize: number; salutationWidth?: number; bodyWidth?: number },
-): (StackItem | null)[] {
-  const { copy, fonts, palette } = input;
-  const { fontSize, salutationWidth, bodyWidth = 660 } = options;
-  return [
-    createSalutationItem(input, fontSize, salutationWidth),
-    createHeadlineItem(input, { fontSize, gap: 18 }),
-    createTextItem(copy.subheadline, {
-      id: 'subheadline',
-      role: 'subheadline',
-      fontId: fonts.salutation,
-      fontSize: fontSize * 0.34,
-      color: palette.eyebrow,
-      maxWidth: bodyWidth,
-      gap: 18,
-    }),
-    createBodyItem(input, { maxWidth: bodyWidth }),
-  ];
 }
 
 /** The figure of the offer, between its prefix and its suffix. */

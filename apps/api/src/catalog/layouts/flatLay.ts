@@ -2,7 +2,7 @@ import type { Layer } from '@toran/design';
 import { createBackground, placeArtwork, placeOptional } from '../composition/artworkLayers';
 import { createSeal } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { expandBox, getCenteredBox, getLeftBox, getSquare, MARGIN } from '../composition/page';
+import { getCenteredBox, getLeftBox, getSquare, MARGIN } from '../composition/page';
 import { createStack } from '../composition/stack';
 import { listHeadingItems } from '../composition/textItems';
 
@@ -16,14 +16,16 @@ function createLayers(input: LayoutInput): Layer[] {
   const { page } = input;
   const { textBottom, heroHeight, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
   const heroTop = textBottom + 20;
-  const hero = placeArtwork(input, 'hero', getCenteredBox(1120, heroTop, heroTop + heroHeight));
+  const heroArea = getCenteredBox(1120, heroTop, heroTop + heroHeight);
+  const hero = placeArtwork(input, 'hero', heroArea, { x: input.artwork.side ? 0.72 : 0.5, y: 0 });
   const sealBox = getSquare(page.width - 44 - sealSize / 2, heroTop - sealSize * 0.16, sealSize);
   const textZone = getLeftBox(sealBox.x - MARGIN - 16, page.textTop, textBottom);
   const items = listHeadingItems(input, { fontSize: headlineSize, maxSizeRatio: 1.45 });
-  const sideArea = getSquare(40, heroTop + heroHeight * 0.82, heroHeight * 0.56);
+  const sideSize = heroHeight * 0.6;
+  const sideX = hero.subjectBox.x - sideSize * 0.36;
+  const sideArea = getSquare(sideX, heroTop + heroHeight * 0.66, sideSize);
   return [
     ...createBackground(input, heroTop + heroHeight / 2),
-    ...placeOptional(input, 'halo', expandBox(hero.subjectBox, heroHeight * 0.14)),
     ...placeOptional(input, 'side', sideArea),
     hero.layer,
     ...createSeal(input, sealBox),

@@ -5,10 +5,10 @@ import {
   placeOnGround,
   placeOptional,
 } from '../composition/artworkLayers';
+import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox } from '../composition/page';
 import { createStack } from '../composition/stack';
-import { listGreetingItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
   '1:1': { textTop: 64, shoreY: 1120, headlineSize: 150 },

@@ -7,11 +7,12 @@ import {
   placeOptional,
 } from '../composition/artworkLayers';
 import { createPillItem } from '../composition/badges';
+import { createSalutationItem } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox } from '../composition/page';
 import { rotateLayers } from '../composition/shapes';
 import { createStack } from '../composition/stack';
-import { createBodyItem, createHeadlineItem, createSalutationItem } from '../composition/textItems';
+import { createBodyItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
   '1:1': { frameTop: 30, heroWidth: 720 },

@@ -15,10 +15,10 @@ const ARRANGEMENTS = {
     textZone: getLeftBox(430, 70, 810),
   },
   '4:5': {
-    photoBox: getCenteredBox(960, 60, 700),
+    photoBox: getCenteredBox(960, 60, 720),
     mask: 'rounded',
-    sealBox: getSquare(890, 700, 280),
-    textZone: getLeftBox(670, 750, 1110),
+    sealBox: getSquare(890, 710, 280),
+    textZone: getLeftBox(670, 770, 1112),
   },
   '9:16': {
     photoBox: getCenteredBox(960, 130, 980),
@@ -38,7 +38,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const outlineBox = expandBox(photoBox, OUTLINE_DISTANCE);
   const radii = { top: top + OUTLINE_DISTANCE, bottom: bottom + OUTLINE_DISTANCE };
   const outline = createPath('outline', outlineBox, buildRectanglePath(outlineBox, radii), accent);
-  const items = [...listHeadingItems(input, { fontSize: 130 }), createCallToActionItem(input)];
+  const items = [...listHeadingItems(input, { fontSize: 150 }), createCallToActionItem(input)];
   return [
     ...createBackground(input),
     { ...outline, fill: null, stroke: { color: accent, width: 3 } },

@@ -32,7 +32,7 @@ function createLayers(input: LayoutInput): Layer[] {
   };
   const frameItems = [
     createHeadlineItem(frameInput, { fontSize: 100 }),
-    ...listOfferItems(frameInput, { fontSize: 270, labelSize: 48, gap: 22 }),
+    ...listOfferItems(frameInput, { fontSize: 270, labelSize: 58, gap: 22 }),
   ];
   const ribbon = { width: frameWidth - 20, top: getBottom(frame.subjectBox) - 40 };
   const propBottom = page.groundY - 24;

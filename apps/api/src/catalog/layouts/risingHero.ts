@@ -9,10 +9,10 @@ import {
   placeOptional,
 } from '../composition/artworkLayers';
 import { createSeal } from '../composition/badges';
+import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox, getSquare } from '../composition/page';
 import { createStack } from '../composition/stack';
-import { listGreetingItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
   '1:1': { textTop: 118, textBottom: 400, headlineSize: 160, sealSize: 240 },
@@ -24,7 +24,7 @@ const ARRANGEMENTS = {
 const HALO_RISE = 0.2;
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { page, artwork, options, copy } = input;
+  const { page, artwork, options } = input;
   const { textTop, textBottom, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
   const sceneTop = textBottom + 28;
   const sceneHeight = page.groundY - sceneTop;
@@ -33,12 +33,10 @@ function createLayers(input: LayoutInput): Layer[] {
   const heroArea = getCenteredBox(artwork.flank ? 720 : 1040, heroTop, heroTop + heroHeight);
   const hero = placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER);
   const haloArea = getSquare(page.width / 2, sceneTop + sceneHeight / 2, sceneHeight);
-  const flankTop = textBottom - 130;
+  const flankTop = textBottom - 70;
   const flankArea = { x: -10, y: flankTop, width: 400, height: page.groundY - 50 - flankTop };
   const sealBox = getSquare(page.width - 40 - sealSize / 2, sceneTop + sealSize / 2, sealSize);
-  // A headline on one line leaves the hero its height.
-  const textInput = { ...input, copy: { ...copy, headline: copy.headline.replace('\n', ' ') } };
-  const items = listGreetingItems(textInput, { fontSize: headlineSize });
+  const items = listGreetingItems(input, { fontSize: headlineSize });
   return [
     ...createBackground(input, sceneTop + sceneHeight / 2),
     ...placeOptional(input, 'halo', haloArea),

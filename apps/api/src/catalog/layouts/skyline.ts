@@ -5,10 +5,10 @@ import {
   placeHeader,
   placeOnGround,
 } from '../composition/artworkLayers';
+import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox } from '../composition/page';
 import { createStack } from '../composition/stack';
-import { listGreetingItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
   '1:1': { heroTop: 44, heroBottom: 370, textBottom: 690, skylineY: 1040, headlineSize: 130 },

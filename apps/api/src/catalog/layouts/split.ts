@@ -22,7 +22,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const columnWidth = hero.subjectBox.x - MARGIN - 16;
   const heading = [createEyebrowItem(input), createHeadlineItem(input, { fontSize: 160 })];
   const details = [
-    createCheckListItem(input),
+    createCheckListItem(input, 36),
     ...listOfferItems(input, { fontSize: 130, labelSize: 32 }),
     createCallToActionItem(input),
   ];

@@ -14,8 +14,8 @@ import { createStack } from '../composition/stack';
 import { createBodyItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { discSize: 560, headingBottom: 500, headingWidth: 640, headlineSize: 150 },
-  '4:5': { discSize: 700, headingBottom: 620, headingWidth: 760, headlineSize: 190 },
+  '1:1': { discSize: 560, headingBottom: 470, headingWidth: 760, headlineSize: 150 },
+  '4:5': { discSize: 680, headingBottom: 590, headingWidth: 900, headlineSize: 190 },
   '9:16': { discSize: 720, headingBottom: 790, headingWidth: 952, headlineSize: 220 },
 };
 
@@ -32,7 +32,7 @@ function createLayers(input: LayoutInput): Layer[] {
   ];
   const details = [
     createBodyItem(input),
-    createCheckListItem(input),
+    createCheckListItem(input, 42),
     createCallToActionItem(input),
   ];
   const headingZone = getLeftBox(headingWidth, page.textTop, headingBottom);
@@ -43,8 +43,8 @@ function createLayers(input: LayoutInput): Layer[] {
     ...placeOptional(input, 'halo', disc),
     ...createFloor(input, page.groundY - 24),
     placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER).layer,
-    ...createStack(heading, headingZone, { alignment: 'left', anchorY: 0.3 }),
-    ...createStack(details, detailZone, { alignment: 'left', anchorY: 0.3 }),
+    ...createStack(heading, headingZone, { alignment: 'left', anchorY: 0.7 }),
+    ...createStack(details, detailZone, { alignment: 'left', anchorY: 0.2 }),
   ];
 }
 

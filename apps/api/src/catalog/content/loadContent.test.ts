@@ -1,0 +1,41 @@
+import { getContrastRatio } from '@toran/design';
+import { expect, test } from 'vitest';
+import { getCopy, loadContent } from './loadContent';
+
+const content = loadContent();
+const palettes = Object.values(content.palettes);
+
+test.each(palettes)(
+  'text on the accent and brand colours of $id has a contrast of 4.5',
+  (palette) => {
+    const { brand } = palette;
+    const ratios = [
+      getContrastRatio(palette.accentText, palette.accent),
+      getContrastRatio(brand.textColor, brand.backgroundColor),
+      getContrastRatio(brand.accentTextColor, brand.accentColor),
+    ];
+
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+  },
+);
+
+test('every slot holds artwork of its kind', () => {
+  const mismatches = Object.values(content.artworkSets).flatMap(({ slots }) =>
+    Object.entries(slots).filter(
+      ([slot, artworkId]) => content.artwork[artworkId]?.kind !== (slot === 'side' ? 'hero' : slot),
+    ),
+  );
+
+  expect(mismatches).toEqual([]);
+});
+
+test('copy combines the words of a language with the figures of the message', () => {
+  expect(getCopy(content, 'dosa-combo', 'ta')).toMatchObject({
+    headline: 'தோசை\nகாம்போ',
+    offer: { role: 'price', text: '₹99' },
+  });
+});
+
+test('an unknown message id is named in the error', () => {
+  expect(() => getCopy(content, 'biryani', 'en')).toThrow('no message with id "biryani"');
+});

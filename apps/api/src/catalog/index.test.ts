@@ -1,0 +1,112 @@
+import { LANGUAGE_CODES } from '@toran/design';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { loadCatalog } from '.';
+import { loadContent } from './content/loadContent';
+import { getMainArtworkId } from './variants';
+
+const catalog = loadCatalog();
+const content = loadContent();
+const templates = catalog.listTemplates();
+
+function filterTemplates(filter) {
+  return templates
+    .filter((template) => Object.entries(filter).every(([key, value]) => template[key] === value))
+    .toSorted((first, second) => first.sortKey - second.sortKey);
+}
+
+function getArtworkSet({ composition }) {
+  return content.artworkSets[composition.artworkSetId];
+}
+
+function listSimilarNeighbors(list) {
+  const sets = list.map(getArtworkSet);
+  return sets
+    .slice(1)
+    .filter(
+      (set, index) =>
+        set.layoutId === sets[index].layoutId ||
+        getMainArtworkId(set) === getMainArtworkId(sets[index]),
+    )
+    .map((set) => set.id);
+}
+
+test('loading twice gives the same version and templates', () => {
+  const reloaded = loadCatalog();
+
+  expect([reloaded.version, reloaded.listTemplates()]).toEqual([catalog.version, templates]);
+});
+
+test('composing twice gives the same document', () => {
+  const { composition } = templates[0];
+
+  expect(loadCatalog().composeDocument(composition)).toEqual(catalog.composeDocument(composition));
+});
+
+test('template ids are distinct UUIDs', () => {
+  const ids = z
+    .uuid()
+    .array()
+    .parse(templates.map(({ id }) => id));
+
+  expect(new Set(ids).size).toBe(templates.length);
+});
+
+test('a template carries the brand overlay of its document', () => {
+  const [template] = filterTemplates({ aspect: '9:16' });
+
+  expect(template.brandOverlay).toEqual(catalog.composeDocument(template.composition).brandOverlay);
+});
+
+test('every template refers to a known category and occasion', () => {
+  const categoryIds = catalog.categories.map(({ id }) => id);
+  const occasionIds = [null, ...catalog.occasions.map(({ id }) => id)];
+
+  expect(categoryIds).toEqual(expect.arrayContaining(templates.map((t) => t.categoryId)));
+  expect(occasionIds).toEqual(expect.arrayContaining(templates.map((t) => t.occasionId)));
+});
+
+test.each(LANGUAGE_CODES)('restaurants have at least 6 layouts in %s', (language) => {
+  const restaurantTemplates = filterTemplates({ categoryId: 'restaurant', language });
+  const layoutIds = new Set(
+    restaurantTemplates.map((template) => getArtworkSet(template).layoutId),
+  );
+
+  expect(layoutIds.size).toBeGreaterThanOrEqual(6);
+});
+
+test.each(['restaurant', 'salon', 'general'])(
+  'neighbouring %s templates differ in layout and artwork',
+  (categoryId) => {
+    const list = filterTemplates({ categoryId, language: 'ta', aspect: '4:5' });
+
+    expect(listSimilarNeighbors(list)).toEqual([]);
+  },
+);
+
+test('every 4:5 template sorts before the other aspects', () => {
+  const aspects = filterTemplates({ language: 'hi' }).map(({ aspect }) => aspect);
+
+  expect(new Set(aspects.slice(0, aspects.length / 3))).toEqual(new Set(['4:5']));
+});
+
+test('every artwork id has a WebP file at twice its size', async () => {
+  for (const { id, width, height } of Object.values(content.artwork)) {
+    const metadata = await sharp(catalog.findArtworkPath(id)).metadata();
+
+    expect(metadata, id).toMatchObject({ format: 'webp', width: 2 * width, height: 2 * height });
+  }
+});
+
+test.each(['unknown', '../manifest', 'constructor'])('artwork id %s has no path', (artworkId) => {
+  expect(catalog.findArtworkPath(artworkId)).toBeNull();
+});
+
+test('an occasion has either a fixed date or a list of dates', () => {
+  const faulty = catalog.occasions.filter(
+    ({ fixedDate, dates }) => (fixedDate === null) === (dates.length === 0),
+  );
+
+  expect(faulty).toEqual([]);
+});
