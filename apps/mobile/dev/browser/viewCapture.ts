@@ -10,13 +10,10 @@ export async function captureView(view: View, size: Size, format: ImageFormat): 
     throw new TypeError('view must be a mounted react-native-web View');
   }
   const blob = await toBlob(view, {
-    width: size.width / PixelRatio.get(),
-    height: size.height / PixelRatio.get(),
-    canvasWidth: size.width,
-    canvasHeight: size.height,
+    ...size,
     pixelRatio: 1,
-    // Cancels the offset that keeps the view off screen.
-    style: { position: 'relative', inset: '0' },
+    // The zoom lays the copy out in device pixels, as a phone does, and not in whole points.
+    style: { zoom: String(PixelRatio.get()), width: view.style.width, height: view.style.height },
     type: MIME_TYPES[format],
     quality: 0.92,
   });

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, the Android back button calls `onBack` instead of leaving the screen. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
@@ -9,7 +9,7 @@ export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
   });
 
   useEffect(() => {
-    if (!isEnabled) {
+    if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../hooks/useAppContext';
@@ -25,18 +25,29 @@ function showFailure(error: unknown): void {
 export function useImageActions(image: ImageFile): ImageActions {
   const { t } = useTranslation();
   const { photoLibrary, printing, sharing } = useServices();
-  const save = useMutation({
-    mutationFn: () => photoLibrary.saveImage(image),
-    onSuccess: (status) => status === 'saved' && showToast(t('export.savedToast'), 'success'),
-    onError: showFailure,
-  });
-  const isSaved = save.data === 'saved';
+  const [saveStatus, setSaveStatus] = useState<'saved' | 'denied' | null>(null);
+  const isSavingRef = useRef(false);
+
+  async function saveImage(): Promise<void> {
+    if (isSavingRef.current || saveStatus === 'saved') {
+      return;
+    }
+    isSavingRef.current = true;
+    const status = await photoLibrary.saveImage(image).finally(() => {
+      isSavingRef.current = false;
+    });
+    setSaveStatus(status);
+    if (status === 'saved') {
+      showToast(t('export.savedToast'), 'success');
+    }
+  }
+
   return {
     shareImage: () => void sharing.shareImage(image).catch(showFailure),
     printImage: () => void printing.printImage(image).catch(showFailure),
-    saveImage: () => !save.isPending && !isSaved && save.mutate(),
-    isSaved,
-    isSaveDenied: save.data === 'denied',
-    dismissDenial: save.reset,
+    saveImage: () => void saveImage().catch(showFailure),
+    isSaved: saveStatus === 'saved',
+    isSaveDenied: saveStatus === 'denied',
+    dismissDenial: () => setSaveStatus(null),
   };
 }

@@ -1,0 +1,52 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { API_PORT, API_URL, APP_PORT, APP_URL, USES_RUNNING_SERVERS } from './support/addresses';
+
+const APP_BUILD_DIRECTORY = '../../../output/e2e/app';
+const SERVER_TIMEOUT_MS = 480_000;
+
+export default defineConfig({
+  outputDir: '../output/e2e/results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    locale: 'en-IN',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+  webServer: USES_RUNNING_SERVERS
+    ? []
+    : [
+        {
+          name: 'api',
+          command: 'npm run dev:disposable',
+          cwd: '../apps/api',
+          env: { PORT: String(API_PORT) },
+          url: `${API_URL}/ready`,
+          timeout: SERVER_TIMEOUT_MS,
+          gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+        },
+        {
+          name: 'app',
+          command: `npx expo export --platform web --output-dir ${APP_BUILD_DIRECTORY} && npx expo serve --port ${APP_PORT} ${APP_BUILD_DIRECTORY}`,
+          cwd: '../apps/mobile/dev',
+          env: {
+            EXPO_OFFLINE: '1',
+            EXPO_NO_TELEMETRY: '1',
+            EXPO_PUBLIC_API_PORT: String(API_PORT),
+          },
+          url: APP_URL,
+          timeout: SERVER_TIMEOUT_MS,
+        },
+      ],
+});

@@ -1,0 +1,69 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { expect, request, type APIRequestContext, type Page } from '@playwright/test';
+
+import type {
+  BrandKit,
+  BrandKitInput,
+  ProfileInput,
+  Session,
+} from '../../apps/mobile/src/api/types';
+import { API_URL } from './addresses';
+
+const FIXED_CODE = '123456';
+
+export type TestAccount = {
+  /** The ten digits that the user types. */
+  mobileNumber: string;
+  brandKit: BrandKit;
+  /** Calls the API as this account, and returns the response body. */
+  callApi: <TResponse>(method: string, path: string, data?: unknown) => Promise<TResponse>;
+};
+
+type AccountOptions = { profile?: ProfileInput; brandKit?: Partial<BrandKitInput> };
+
+export function createMobileNumber(): string {
+  return `98${randomInt(10_000_000, 100_000_000)}`;
+}
+
+function createApiCaller(context: APIRequestContext, accessToken?: string): TestAccount['callApi'] {
+  const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : undefined;
+  return async (method, path, data) => {
+    const response = await context.fetch(path, { method, data, headers, failOnStatusCode: true });
+    return response.status() === 204 ? undefined : response.json();
+  };
+}
+
+/** Creates a restaurant's account with one brand kit, through the API. */
+export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
+  const context = await request.newContext({ baseURL: API_URL });
+  const mobileNumber = createMobileNumber();
+  const phone = `+91${mobileNumber}`;
+  const callPublicApi = createApiCaller(context);
+  await callPublicApi('POST', '/auth/code', { phone });
+  const session = await callPublicApi<Session>('POST', '/auth/verify', { phone, code: FIXED_CODE });
+
+  const callApi = createApiCaller(context, session.accessToken);
+  await callApi('PATCH', '/profile', { categoryId: 'restaurant', ...options.profile });
+  const brandKit = await callApi<BrandKit>('PUT', '/brand-kits', {
+    id: randomUUID(),
+    name: 'Sample Cafe',
+    logoPath: null,
+    phone: '+919000000042',
+    email: null,
+    website: null,
+    address: '12, Market Road, Madurai',
+    tagline: null,
+    primaryColor: '#B5122B',
+    ...options.brandKit,
+  } satisfies BrandKitInput);
+  return { mobileNumber, brandKit, callApi };
+}
+
+export async function signIn(page: Page, mobileNumber: string): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill(mobileNumber);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('6-digit code').fill(FIXED_CODE);
+  await expect(page.getByLabel('6-digit code')).toBeHidden();
+}
