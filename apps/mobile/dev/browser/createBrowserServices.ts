@@ -1,3 +1,5 @@
+import './textInputState';
+
 import { createHttpClient } from '../../src/services/httpClient';
 import { ignoreConcurrentCalls } from '../../src/services/ignoreConcurrentCalls';
 import { pickImage } from '../../src/services/imagePicker';

@@ -78,7 +78,7 @@ export const DesignCard = memo(function DesignCard(props: DesignCardProps) {
             variant="label"
             numberOfLines={1}
             className="self-start"
-            style={{ fontSize: 14, maxWidth: '100%' }}
+            style={{ fontSize: 14, lineHeight: 20, maxWidth: '100%' }}
           >
             {design.title}
           </Text>

@@ -19,7 +19,10 @@ function RenameForm({ title, onRename }: RenameFormProps) {
     resolver: zodResolver(renameFormSchema),
     defaultValues: { title },
   });
-  const { field, fieldState } = useController({ control, name: 'title' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'title' });
   const submit = handleSubmit((values) => onRename(values.title));
 
   useEffect(() => {
@@ -31,15 +34,15 @@ function RenameForm({ title, onRename }: RenameFormProps) {
   return (
     <View className="gap-4">
       <TextField
-        ref={field.ref}
+        ref={ref}
         selectTextOnFocus
         label={t('myDesigns.rename.label')}
-        value={field.value}
+        value={value}
         error={fieldState.error?.message}
         inputComponent={BottomSheetTextInput}
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={field.onChange}
+        onChangeText={onChange}
         onSubmitEditing={() => void submit()}
       />
       <Button label={t('common.save')} onPress={submit} />

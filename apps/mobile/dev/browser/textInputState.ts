@@ -1,0 +1,4 @@
+import { TextInput } from 'react-native';
+
+// `BottomSheetTextInput` calls this method on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });

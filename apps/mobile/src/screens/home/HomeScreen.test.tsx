@@ -1,0 +1,213 @@
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+const REFUSAL = { status: 422, code: 'invalid_request' };
+
+const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+
+async function pressButton(name) {
+  await user.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+async function chooseOption(name) {
+  await user.press(screen.getByRole('radio', { name }));
+  await advanceTime();
+}
+
+function listHeadings() {
+  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+}
+
+function queryPreviewText(title, text) {
+  const card = screen.getByRole('button', { name: title });
+  return within(card).queryByText(text, { includeHiddenElements: true });
+}
+
+function renderWithDiwaliOn(date) {
+  return renderApp({
+    beforeLaunch: ({ backend: { records } }) => {
+      records.occasions = records.occasions.map((occasion) =>
+        occasion.id === 'diwali' ? { ...occasion, date, thumbnailUrl: '/diwali.webp' } : occasion,
+      );
+    },
+  });
+}
+
+test("the user's category comes first, and a category without templates has no row", async () => {
+  await renderApp({ categoryId: 'restaurant' });
+
+  expect(listHeadings()).toEqual([
+    'For restaurants',
+    'Browse by business',
+    'Wishes and greetings',
+    'For any business',
+  ]);
+});
+
+test.each(['salon', null])(
+  'with the category %s, general templates come first',
+  async (categoryId) => {
+    await renderApp({ categoryId });
+
+    expect(listHeadings()[0]).toBe('For any business');
+  },
+);
+
+test('a business without templates has no shortcut', async () => {
+  await renderApp();
+
+  expect(screen.getByLabelText('Restaurant')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Salon')).toBeNull();
+});
+
+test('a row without templates is hidden', async () => {
+  await renderApp({
+    beforeLaunch: ({ backend: { records } }) => {
+      records.templates = records.templates.filter(({ contentType }) => contentType === 'offer');
+    },
+  });
+
+  expect(listHeadings()).toEqual(['For restaurants', 'Browse by business']);
+});
+
+test('a language without templates suggests another', async () => {
+  await renderApp({ language: 'ur' });
+
+  expect(screen.getByText(/no templates in Urdu/)).toBeOnTheScreen();
+});
+
+test('the header shows the credit balance', async () => {
+  await renderApp({ creditBalance: 42 });
+
+  expect(screen.getByLabelText('42 credits')).toBeOnTheScreen();
+});
+
+test('switching the brand changes the previews', async () => {
+  await renderApp({ brandKits: [{ name: 'Malli' }, { name: 'Meera' }] });
+  expect(queryPreviewText('Weekend Thali', 'Malli')).not.toBeNull();
+
+  await pressButton('Switch brand, Malli');
+  await chooseOption('Meera');
+
+  expect(queryPreviewText('Weekend Thali', 'Meera')).not.toBeNull();
+  expect(queryPreviewText('Weekend Thali', 'Malli')).toBeNull();
+});
+
+test('without a brand kit, the header invites the user to add one', async () => {
+  await renderApp({
+    beforeLaunch: ({ backend }) => {
+      backend.records.brandKits = [];
+    },
+  });
+
+  expect(screen.getByRole('button', { name: 'Add your brand' })).toBeOnTheScreen();
+});
+
+test('switching the language saves it and shows its templates', async () => {
+  const { backend } = await renderApp();
+
+  await pressButton('Poster language, English');
+  await chooseOption('Tamil');
+
+  expect(await screen.findByRole('button', { name: 'சிறப்பு விருந்து' })).toBeOnTheScreen();
+  expect(backend.records.users[0].language).toBe('ta');
+});
+
+test('a language change that is refused is reported and undone', async () => {
+  const { backend } = await renderApp();
+  backend.failNextCall('updateProfile', REFUSAL);
+
+  await pressButton('Poster language, English');
+  await chooseOption('Tamil');
+
+  expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Poster language, English' })).toBeOnTheScreen();
+});
+
+test('a festival without templates is not shown', async () => {
+  await renderWithDiwaliOn('2030-10-26');
+
+  expect(screen.getByRole('button', { name: 'Diwali, Sat, 26 Oct' })).toBeOnTheScreen();
+  expect(screen.queryByText('Holi')).toBeNull();
+});
+
+test('a festival opens its templates', async () => {
+  const { backend } = await renderWithDiwaliOn('2030-10-26');
+
+  await pressButton(/^Diwali/);
+
+  expect(backend.listRequests('listTemplates').at(-1).query).toEqual({
+    occasionId: 'diwali',
+    language: 'en',
+  });
+});
+
+test('"Tomorrow" becomes "Today" at midnight while the app is open', async () => {
+  jest.setSystemTime(new Date(2030, 9, 25, 23, 59, 50));
+  await renderWithDiwaliOn('2030-10-26');
+  expect(screen.getByRole('button', { name: 'Diwali, Tomorrow' })).toBeOnTheScreen();
+
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: 'Diwali, Today' })).toBeOnTheScreen();
+});
+
+test('a cached festival drops off once it has passed', async () => {
+  jest.setSystemTime(new Date(2030, 9, 26, 23, 59, 50));
+  const { setOnline } = await renderWithDiwaliOn('2030-10-26');
+  expect(listHeadings()).toContain('Festivals coming up');
+  await setOnline(false);
+
+  await advanceTime(10_000);
+
+  expect(listHeadings()).not.toContain('Festivals coming up');
+});
+
+test('after a launch offline, Home shows the templates that it last had', async () => {
+  const { relaunch, setOnline } = await renderApp();
+  await setOnline(false);
+
+  await relaunch();
+
+  expect(screen.getByText('You are offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+});
+
+test('offline with nothing cached, Home loads on reconnect', async () => {
+  const { setOnline } = await renderApp({ isOnline: false });
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+
+  await setOnline(true);
+
+  expect(await screen.findByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+});
+
+test('a row that failed to load can be retried', async () => {
+  await renderApp({
+    beforeLaunch: ({ backend }) => backend.failNextCall('listTemplates', REFUSAL),
+  });
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+});
+
+test('pulling down loads new templates', async () => {
+  const { backend } = await renderApp();
+  const { templates } = backend.records;
+  templates.push({ ...templates[0], id: 'new', title: 'Dosa Combo' });
+
+  fireEvent(screen.getByTestId('home-sections'), 'refresh');
+
+  expect(await screen.findByRole('button', { name: 'Dosa Combo' })).toBeOnTheScreen();
+});
+
+test('a template opens in the editor', async () => {
+  const { backend } = await renderApp();
+
+  await pressButton('Weekend Thali');
+
+  expect(backend.listRequests('getTemplate')).toMatchObject([{ path: { id: 'restaurant-en' } }]);
+});
