@@ -54,7 +54,6 @@ export function LogoCropper({ photo, isSaving, onConfirm }: LogoCropperProps) {
   const region = getCropRegion(crop, photo);
   const photoBox = { x: -region.x, y: -region.y, width: photo.width, height: photo.height };
 
-  // Without a minimum distance, the drag activates before that of the enclosing sheet.
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)

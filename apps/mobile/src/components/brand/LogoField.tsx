@@ -122,6 +122,7 @@ export function LogoField({ form }: LogoFieldProps) {
       </BottomSheet>
       <BottomSheet
         isOpen={openSheet === 'crop'}
+        isDraggable={false}
         title={t('brand.logo.crop.title')}
         subtitle={t('brand.logo.crop.subtitle')}
         onClose={closeSheet}

@@ -67,7 +67,7 @@ export function LanguageGrid({ selectedLanguage, onSelect }: LanguageGridProps) 
               key={language}
               label={englishName}
               isSelected={isSelected}
-              className="min-h-[78px] grow flex-row items-center py-2 pl-4 pr-3"
+              className="min-h-[78px] grow flex-row items-center py-2 pl-3.5 pr-2.5"
               onSelect={() => onSelect(language)}
             >
               <View className="flex-1">
@@ -75,7 +75,7 @@ export function LanguageGrid({ selectedLanguage, onSelect }: LanguageGridProps) 
                   variant="heading"
                   color={isSelected ? 'textInverse' : 'textPrimary'}
                   adjustsFontSizeToFit
-                  className="self-start"
+                  className="max-w-full self-start"
                   numberOfLines={1}
                 >
                   {nativeName}
@@ -85,7 +85,7 @@ export function LanguageGrid({ selectedLanguage, onSelect }: LanguageGridProps) 
                 </Text>
               </View>
               {isSelected ? (
-                <CheckMark size={26} className="mr-1.5" />
+                <CheckMark size={26} className="mr-0.5" />
               ) : (
                 <LetterBadge language={language} />
               )}

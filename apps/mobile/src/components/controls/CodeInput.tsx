@@ -15,7 +15,7 @@ type CodeInputProps = {
 };
 
 /** iOS delivers no touches, and so no Paste menu, to a view with an opacity of 0.01 or less. */
-const INPUT_STYLE = { opacity: 0.02, color: colors.surface, fontSize: 1, outlineWidth: 0 };
+const INPUT_STYLE = { opacity: 0.02, color: colors.surface, fontSize: 1 };
 
 /** One invisible input covers the boxes, so autofill, paste and deletion work as in any field. */
 export function CodeInput({ label, code, error, onChange }: CodeInputProps) {

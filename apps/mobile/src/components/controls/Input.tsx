@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { colors, MAX_FONT_SCALE, type TypographyToken } from '../../theme/tokens';
@@ -10,6 +10,14 @@ export type InputProps = TextInputProps & {
   /** Pass `BottomSheetTextInput` inside a sheet, which then stays above the keyboard. */
   inputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
+};
+
+const BASE_STYLE: TextStyle = {
+  color: colors.textPrimary,
+  includeFontPadding: false,
+  minWidth: 0,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
 };
 
 /** A text input without a frame, in the font of the script that was typed. */
@@ -27,11 +35,7 @@ export function Input({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textTertiary}
       selectionHandleColor={colors.secondary}
-      style={[
-        textStyle,
-        { color: colors.textPrimary, includeFontPadding: false, minWidth: 0, outlineWidth: 0 },
-        style,
-      ]}
+      style={[textStyle, BASE_STYLE, style]}
       {...props}
     />
   );

@@ -15,7 +15,7 @@ export function SearchField({ label, className = '', ...inputProps }: SearchFiel
   const { t } = useTranslation();
   return (
     <View className={`min-h-12 flex-row items-center rounded-full bg-surfaceInset ${className}`}>
-      <View className="absolute left-4">
+      <View className="pointer-events-none absolute left-4">
         <Icon name="search" size={21} color="textSecondary" />
       </View>
       <Input

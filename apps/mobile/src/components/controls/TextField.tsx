@@ -26,7 +26,7 @@ export function TextField(props: TextFieldProps) {
       <FieldFrame isFocused={isFocused} hasError={error !== undefined}>
         <View
           aria-hidden
-          className={`absolute inset-0 px-4 py-2 ${isLabelRaised ? '' : 'justify-center'}`}
+          className={`pointer-events-none absolute inset-0 px-4 py-2 ${isLabelRaised ? '' : 'justify-center'}`}
         >
           <Text variant={isLabelRaised ? 'caption' : 'body'} color="textTertiary" numberOfLines={1}>
             {label}

@@ -23,6 +23,8 @@ type BottomSheetProps = {
   subtitle?: string;
   /** Drawn from the sheet's top edge, behind the content. */
   decoration?: ReactNode;
+  /** Pass false when the content has its own drag gesture. Defaults to true. */
+  isDraggable?: boolean;
   children: ReactNode;
 };
 
@@ -84,6 +86,7 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
       animationConfigs={ANIMATION}
       backdropComponent={Backdrop}
       backgroundComponent={null}
+      enableContentPanningGesture={props.isDraggable ?? true}
       handleComponent={null}
       keyboardBlurBehavior="restore"
       maxDynamicContentSize={height - insets.top - TOP_MARGIN}

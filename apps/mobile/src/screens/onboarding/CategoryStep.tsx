@@ -11,46 +11,56 @@ import { GENERAL_CATEGORY_ID, useCategories } from '../../hooks/useCategories';
 import { searchCategories } from './searchCategories';
 import { StepLayout } from './StepLayout';
 
-type CategoryResultsProps = {
-  searchText: string;
-  categoryId: string | null;
-  onSelect: (categoryId: string) => void;
-};
+type CategoryPickerProps = { categoryId: string | null; onSelect: (categoryId: string) => void };
 
-function CategoryResults({ searchText, categoryId, onSelect }: CategoryResultsProps) {
+function CategoryPicker({ categoryId, onSelect }: CategoryPickerProps) {
   const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
   const categoriesQuery = useCategories();
   if (hasLoadFailed(categoriesQuery)) {
     return <LoadFailure query={categoriesQuery} />;
   }
-  if (!categoriesQuery.data) {
-    return <CategoryGridSkeleton />;
-  }
 
-  const businessTypes = categoriesQuery.data.filter(({ id }) => id !== GENERAL_CATEGORY_ID);
-  const matches = searchCategories(businessTypes, searchText);
-  return matches.length > 0 ? (
-    <CategoryGrid categories={matches} selectedCategoryId={categoryId} onSelect={onSelect} />
-  ) : (
-    <EmptyState
-      illustration="noResults"
-      title={t('onboarding.category.noMatch.title')}
-      body={t('onboarding.category.noMatch.body')}
-    />
-  );
-}
-
-type CategoryStepProps = Omit<CategoryResultsProps, 'searchText'> & { onContinue: () => void };
-
-export function CategoryStep({ categoryId, onSelect, onContinue }: CategoryStepProps) {
-  const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const businessTypes = categoriesQuery.data?.filter(({ id }) => id !== GENERAL_CATEGORY_ID);
+  const matches = businessTypes && searchCategories(businessTypes, searchText);
 
   function selectCategory(selectedId: string): void {
     Keyboard.dismiss();
     onSelect(selectedId);
   }
 
+  return (
+    <>
+      <SearchField
+        label={t('onboarding.category.search')}
+        className="mb-3.5"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {matches ? (
+        <CategoryGrid
+          categories={matches}
+          selectedCategoryId={categoryId}
+          onSelect={selectCategory}
+        />
+      ) : (
+        <CategoryGridSkeleton />
+      )}
+      {matches?.length === 0 && (
+        <EmptyState
+          illustration="noResults"
+          title={t('onboarding.category.noMatch.title')}
+          body={t('onboarding.category.noMatch.body')}
+        />
+      )}
+    </>
+  );
+}
+
+type CategoryStepProps = CategoryPickerProps & { onContinue: () => void };
+
+export function CategoryStep({ categoryId, onSelect, onContinue }: CategoryStepProps) {
+  const { t } = useTranslation();
   return (
     <StepLayout
       title={t('onboarding.category.title')}
@@ -63,13 +73,7 @@ export function CategoryStep({ categoryId, onSelect, onContinue }: CategoryStepP
         />
       }
     >
-      <SearchField
-        label={t('onboarding.category.search')}
-        className="mb-3.5"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <CategoryResults searchText={searchText} categoryId={categoryId} onSelect={selectCategory} />
+      <CategoryPicker categoryId={categoryId} onSelect={onSelect} />
     </StepLayout>
   );
 }
