@@ -1,32 +1,33 @@
-import { statSync } from 'node:fs';
-import { ASPECTS, FONT_METRICS, FONTS, type LanguageCode } from '@toran/design';
+import { readFileSync } from 'node:fs';
+import { crc32 } from 'node:zlib';
+import { ASPECTS, FONT_METRICS, FONTS, LANGUAGE_CODES } from '@toran/design';
 import { getArtworkPath, type Content } from './content/loadContent';
-import { composeTemplate, createShortHash } from './templates';
+import { composeTemplate, createShortHash, type Composition } from './templates';
 import { listVariants } from './variants';
 
-/** A Latin, an Indic and a right-to-left script. */
-const SAMPLE_LANGUAGES: LanguageCode[] = ['en', 'hi', 'ur'];
-
-/**
- * Hashes the content, the font metrics, the size of each artwork file, and one document for each
- * layout and aspect. The sample detects changes to layout code without composing every template.
- */
-export function computeVersion(content: Content): string {
+/** One composition for each layout and aspect, cycling through the languages. */
+function listSampleCompositions(content: Content): Composition[] {
   const variantsByLayout = new Map(
     listVariants(content).map((variant) => [variant.artworkSet.layoutId, variant]),
   );
-  const sampleDocuments = [...variantsByLayout.values()].flatMap(
-    ({ message, artworkSet, paletteId }) =>
-      ASPECTS.map((aspect, index) =>
-        composeTemplate(content, {
-          messageId: message.id,
-          artworkSetId: artworkSet.id,
-          paletteId,
-          language: SAMPLE_LANGUAGES[index] ?? 'en',
-          aspect,
-        }),
-      ),
+  return [...variantsByLayout.values()]
+    .flatMap((variant) => ASPECTS.map((aspect) => ({ ...variant, aspect })))
+    .map(({ message, artworkSet, paletteId, aspect }, index) => ({
+      messageId: message.id,
+      artworkSetId: artworkSet.id,
+      paletteId,
+      language: LANGUAGE_CODES[index % LANGUAGE_CODES.length] ?? 'en',
+      aspect,
+    }));
+}
+
+/** The sample documents detect changes to layout code without composing every template. */
+export function computeVersion(content: Content): string {
+  const documents = listSampleCompositions(content).map((composition) =>
+    composeTemplate(content, composition),
   );
-  const fileSizes = Object.keys(content.artwork).map((id) => statSync(getArtworkPath(id)).size);
-  return createShortHash([content, FONTS, FONT_METRICS, fileSizes, sampleDocuments]);
+  const checksums = Object.keys(content.artwork).map((id) =>
+    crc32(readFileSync(getArtworkPath(id))),
+  );
+  return createShortHash([content, FONTS, FONT_METRICS, checksums, documents]);
 }

@@ -13,7 +13,7 @@ import { getRecord, type Content } from '../content/loadContent';
 import type { ArtworkSet, Copy, Palette } from '../content/schemas';
 import { LAYOUTS } from '../layouts';
 import type { LayoutInput } from './layout';
-import { createPage } from './page';
+import { createPage, type Page } from './page';
 import { selectFonts } from './typefaces';
 
 /** How a poster looks, apart from what it says. */
@@ -64,16 +64,21 @@ function orderLayers(layers: Layer[]): Layer[] {
   ];
 }
 
-export function createBrandOverlay({
-  artworkSet,
-  palette,
-  language,
-  aspect,
-}: PosterStyle): BrandOverlay {
-  const layout = getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
+function isRightToLeft(language: LanguageCode): boolean {
+  return LANGUAGES[language].script === 'arabic';
+}
+
+/** The header of the split style stays at the left, where a mirrored page has its artwork. */
+function createPosterPage({ artworkSet, language, aspect }: PosterStyle): Page {
+  const { brandStyle } = getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
+  return createPage(aspect, brandStyle === 'split' && isRightToLeft(language) ? 'bar' : brandStyle);
+}
+
+export function createBrandOverlay(style: PosterStyle): BrandOverlay {
+  const { artworkSet, palette, language } = style;
   return {
     isVisible: true,
-    ...createPage(aspect, layout.brandStyle).overlay,
+    ...createPosterPage(style).overlay,
     nameFontId: selectFonts(artworkSet.typefaceId, language).brandName,
     ...palette.brand,
     headerTextColor: palette.body,
@@ -81,7 +86,7 @@ export function createBrandOverlay({
 }
 
 function createLayers(content: Content, style: PosterStyle, copy: Copy): Layer[] {
-  const { artworkSet, palette, language, aspect } = style;
+  const { artworkSet, palette, language } = style;
   const layout = getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
   const artwork: LayoutInput['artwork'] = Object.fromEntries(
     Object.entries(artworkSet.slots).map(([slot, artworkId]) => [
@@ -91,7 +96,7 @@ function createLayers(content: Content, style: PosterStyle, copy: Copy): Layer[]
   );
   const framePaletteId = artwork.frame?.textPaletteId;
   const layers = layout.createLayers({
-    page: createPage(aspect, layout.brandStyle),
+    page: createPosterPage(style),
     artwork,
     options: artworkSet,
     palette,
@@ -99,8 +104,7 @@ function createLayers(content: Content, style: PosterStyle, copy: Copy): Layer[]
     fonts: selectFonts(artworkSet.typefaceId, language),
     copy,
   });
-  const isRightToLeft = LANGUAGES[language].script === 'arabic';
-  return orderLayers(isRightToLeft ? layers.map(mirrorLayer) : layers).map(roundLayer);
+  return orderLayers(isRightToLeft(language) ? layers.map(mirrorLayer) : layers).map(roundLayer);
 }
 
 /** Lays out any `copy` in `style`. The same arguments always give the same document. */

@@ -1,5 +1,6 @@
 import {
   createTextLayer,
+  FONT_METRICS,
   getLineHeight,
   measureTextWidth,
   type Box,
@@ -31,6 +32,8 @@ const FONT_SIZE_FACTORS: Partial<Record<FontId, number>> = {
   anton: 1.15,
   'rozha-one': 1.15,
   'baloo-devanagari': 1.1,
+  'baloo-gujarati': 1.1,
+  'baloo-gurmukhi': 1.1,
   'anek-devanagari': 1.18,
   'anek-bengali': 1.12,
   'anek-gujarati': 1.15,
@@ -39,21 +42,34 @@ const FONT_SIZE_FACTORS: Partial<Record<FontId, number>> = {
 const PROBE_FONT_SIZE = 100;
 const PROBE_WIDTH = 100_000;
 
+type Word = { text: string; width: number };
+
+type BalancedLines = { lines: string[]; width: number };
+
 /** Splits `words` into `lineCount` lines so that the widest line is as narrow as possible. */
-function balanceLines(words: string[], lineCount: number, fontId: FontId): string[] {
+function balanceLines(words: Word[], lineCount: number): BalancedLines {
   if (lineCount === 1) {
-    return [words.join(' ')];
+    const width = words.reduce((total, word) => total + word.width, 0);
+    return { lines: [words.map((word) => word.text).join(' ')], width };
   }
-  let best = { lines: words, width: Infinity };
+  let best: BalancedLines = { lines: [], width: Infinity };
   for (let wordCount = 1; wordCount <= words.length - lineCount + 1; wordCount++) {
-    const firstLine = words.slice(0, wordCount).join(' ');
-    const lines = [firstLine, ...balanceLines(words.slice(wordCount), lineCount - 1, fontId)];
-    const width = measureTextWidth(lines.join('\n'), fontId, measureText);
+    const first = balanceLines(words.slice(0, wordCount), 1);
+    const rest = balanceLines(words.slice(wordCount), lineCount - 1);
+    const width = Math.max(first.width, rest.width);
     if (width < best.width) {
-      best = { lines, width };
+      best = { lines: [...first.lines, ...rest.lines], width };
     }
   }
-  return best.lines;
+  return best;
+}
+
+/** Each width includes the space after the word, in em. */
+function measureWords(text: string, fontId: FontId): Word[] {
+  return text.split(/[ \n]+/).map((word) => ({
+    text: word,
+    width: measureTextWidth(word, fontId, measureText) + FONT_METRICS[fontId].spaceWidth,
+  }));
 }
 
 function scaleBox({ x, y, width, height }: Box, scale: number): Box {
@@ -87,11 +103,11 @@ export function scaleText(breaking: LineBreaking, fontSize: number): FittedText 
 
 /** Returns `text` on the fewest balanced lines that keep it close to the size of `style`. */
 export function fitText(text: string, style: TextStyle, maxWidth: number): FittedText {
-  const words = text.split(/[ \n]+/);
+  const words = measureWords(text, style.fontId);
   const maxSize = Math.max(MIN_FONT_SIZE, style.fontSize * (FONT_SIZE_FACTORS[style.fontId] ?? 1));
   const maxLineCount = Math.min(style.maxLineCount ?? 1, words.length);
   for (let lineCount = 1; ; lineCount++) {
-    const breaking = measureLines(balanceLines(words, lineCount, style.fontId).join('\n'), style);
+    const breaking = measureLines(balanceLines(words, lineCount).lines.join('\n'), style);
     const fontSize = Math.floor(Math.min(maxSize, maxWidth / (breaking.width * SPARE_WIDTH_RATIO)));
     if (
       fontSize >= Math.max(MIN_FONT_SIZE, maxSize * WRAP_THRESHOLD) ||
@@ -116,13 +132,14 @@ export function fitTextsUniformly(
 /** Returns a layer that centres `fitted` vertically in `box`, which grows to hold its lines. */
 export function createFittedLayer(
   fitted: FittedText,
-  { maxLineCount: _maxLineCount, ...style }: TextStyle,
+  { id, role, fontId, color, letterSpacing = 0, shadow = null }: TextStyle,
   box: Box,
   alignment: TextAlignment,
 ): TextLayer {
   const height = Math.max(box.height, fitted.height);
   const y = box.y + (box.height - height) / 2;
   const { text, fontSize } = fitted;
+  const style = { id, role, fontId, color, letterSpacing, shadow };
   return createTextLayer({ ...style, ...box, y, height, text, fontSize, alignment });
 }
 

@@ -159,8 +159,8 @@ export function listOfferItems(
       fontSize,
       color: palette.highlight,
       shadow: selectShadow(palette),
-      gap: copy.offerPrefix ? 14 : gap,
+      gap: copy.offerPrefix ? 18 : gap,
     }),
-    createTextItem(copy.offerSuffix, { ...labelStyle, id: 'offer-suffix', gap: 14 }),
+    createTextItem(copy.offerSuffix, { ...labelStyle, id: 'offer-suffix', gap: 18 }),
   ];
 }

@@ -5,6 +5,18 @@ export const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 /** WebP pixels per canvas unit, so that artwork at its natural size is sharp at 2160 px. */
 export const ARTWORK_PIXEL_RATIO = 2;
 
+export const ARTWORK_KINDS = [
+  'backdrop',
+  'header',
+  'frame',
+  'halo',
+  'ground',
+  'foreground',
+  'flank',
+  'hero',
+  'photo',
+] as const;
+
 const boxSchema = z.strictObject({
   x: z.number(),
   y: z.number(),
@@ -15,17 +27,7 @@ const boxSchema = z.strictObject({
 /** Lengths are in canvas units, and boxes are relative to the top left corner of the file. */
 const artworkSchema = z.strictObject({
   id: idSchema,
-  kind: z.enum([
-    'backdrop',
-    'header',
-    'frame',
-    'halo',
-    'ground',
-    'foreground',
-    'flank',
-    'hero',
-    'photo',
-  ]),
+  kind: z.enum(ARTWORK_KINDS),
   tags: z.array(idSchema).min(1),
   width: z.int().positive(),
   height: z.int().positive(),
@@ -40,4 +42,3 @@ const artworkSchema = z.strictObject({
 export const artworkManifestSchema = z.array(artworkSchema);
 
 export type Artwork = z.infer<typeof artworkSchema>;
-export type ArtworkKind = Artwork['kind'];

@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES } from '@toran/design';
 import { z } from 'zod';
-import { idSchema } from './artworkManifest';
+import { ARTWORK_KINDS, idSchema } from './artworkManifest';
 
 export const CONTENT_TYPES = [
   'offer',
@@ -68,21 +68,7 @@ export const artworkSetSchema = z.strictObject({
   paletteIds: z.array(idSchema).min(1),
   typefaceId: z.enum(TYPEFACE_IDS),
   /** The artwork id in each slot. `side` is a second, smaller hero. */
-  slots: z.partialRecord(
-    z.enum([
-      'backdrop',
-      'header',
-      'frame',
-      'halo',
-      'ground',
-      'foreground',
-      'flank',
-      'hero',
-      'side',
-      'photo',
-    ]),
-    idSchema,
-  ),
+  slots: z.partialRecord(z.enum([...ARTWORK_KINDS, 'side']), idSchema),
   hasRays: z.boolean().default(false),
   /** The fraction of the hero's height that lies below the ground line. */
   heroOverflow: z.number().min(0).max(0.5).default(0),

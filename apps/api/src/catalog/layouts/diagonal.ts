@@ -8,9 +8,9 @@ import { createStack } from '../composition/stack';
 import { createHeadlineItem, listOfferItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { headingWidth: 640, headingBottom: 440, sweepTop: 300, heroHeight: 440, heroX: 540 },
-  '4:5': { headingWidth: 952, headingBottom: 490, sweepTop: 430, heroHeight: 560, heroX: 420 },
-  '9:16': { headingWidth: 952, headingBottom: 690, sweepTop: 640, heroHeight: 600, heroX: 450 },
+  '1:1': { headingWidth: 640, headingHeight: 274, sweepOffset: 134, heroHeight: 440, heroX: 540 },
+  '4:5': { headingWidth: 952, headingHeight: 324, sweepOffset: 264, heroHeight: 560, heroX: 420 },
+  '9:16': { headingWidth: 952, headingHeight: 428, sweepOffset: 378, heroHeight: 600, heroX: 450 },
 };
 
 const SWEEP_HEIGHT = 770;
@@ -18,7 +18,9 @@ const CHIP_HEIGHT = 62;
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page } = input;
-  const { headingWidth, headingBottom, sweepTop, heroHeight, heroX } = ARRANGEMENTS[page.aspect];
+  const { headingWidth, headingHeight, sweepOffset, heroHeight, heroX } = ARRANGEMENTS[page.aspect];
+  const sweepTop = page.textTop + sweepOffset;
+  const headingBottom = page.textTop + headingHeight;
   const sweepArea = { x: 0, y: sweepTop, width: page.width, height: SWEEP_HEIGHT };
   const heroArea = { x: heroX - 400, y: headingBottom + 24, width: 800, height: heroHeight };
   const headingZone = getLeftBox(headingWidth, page.textTop, headingBottom);
@@ -30,7 +32,7 @@ function createLayers(input: LayoutInput): Layer[] {
   // A square has no room below the sweep: its offer goes on a seal, and its items are left out.
   const details =
     page.aspect === '1:1'
-      ? createSeal(input, getSquare(890, 300, 290))
+      ? createSeal(input, getSquare(890, sweepTop, 290))
       : [
           ...createStack(offerItems, offerZone, { alignment: 'right', anchorY: 1 }),
           ...createChipRow(input, getLeftBox(CONTENT_WIDTH, chipTop, page.textBottom)),

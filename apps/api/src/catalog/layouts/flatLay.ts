@@ -7,14 +7,15 @@ import { createStack } from '../composition/stack';
 import { listHeadingItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { textBottom: 490, heroHeight: 620, headlineSize: 150, sealSize: 270 },
-  '4:5': { textBottom: 590, heroHeight: 740, headlineSize: 190, sealSize: 300 },
-  '9:16': { textBottom: 790, heroHeight: 860, headlineSize: 220, sealSize: 300 },
+  '1:1': { textHeight: 324, heroHeight: 620, headlineSize: 150, sealSize: 270 },
+  '4:5': { textHeight: 424, heroHeight: 740, headlineSize: 190, sealSize: 300 },
+  '9:16': { textHeight: 528, heroHeight: 860, headlineSize: 220, sealSize: 300 },
 };
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page } = input;
-  const { textBottom, heroHeight, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
+  const { textHeight, heroHeight, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
+  const textBottom = page.textTop + textHeight;
   const heroTop = textBottom + 20;
   const heroArea = getCenteredBox(1120, heroTop, heroTop + heroHeight);
   const hero = placeArtwork(input, 'hero', heroArea, { x: input.artwork.side ? 0.72 : 0.5, y: 0 });

@@ -12,9 +12,9 @@ import { createStack } from '../composition/stack';
 import { listHeadingItems, listOfferItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { heroScale: 0.8, heroCenterX: 850, sweepDrop: 130, skyClearance: 340, hasItems: false },
-  '4:5': { heroScale: 1, heroCenterX: 810, sweepDrop: -70, skyClearance: 440, hasItems: true },
-  '9:16': { heroScale: 1.1, heroCenterX: 830, sweepDrop: -70, skyClearance: 470, hasItems: true },
+  '1:1': { heroScale: 0.8, heroCenterX: 850, sweepDrop: 130, skyClearance: 400, hasItems: false },
+  '4:5': { heroScale: 1, heroCenterX: 810, sweepDrop: -70, skyClearance: 490, hasItems: true },
+  '9:16': { heroScale: 1.1, heroCenterX: 830, sweepDrop: -70, skyClearance: 520, hasItems: true },
 };
 
 const CHIP_HEIGHT = 62;

@@ -2,7 +2,13 @@ import { buildRectanglePath, getMaskRadii, type Layer } from '@toran/design';
 import { createArtworkLayer, createBackground } from '../composition/artworkLayers';
 import { createCallToActionItem, createSeal } from '../composition/badges';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
-import { expandBox, getCenteredBox, getLeftBox, getSquare } from '../composition/page';
+import {
+  CONTENT_WIDTH,
+  expandBox,
+  getCenteredBox,
+  getLeftBox,
+  getSquare,
+} from '../composition/page';
 import { createPath } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { listHeadingItems } from '../composition/textItems';
@@ -31,7 +37,10 @@ const ARRANGEMENTS = {
 const OUTLINE_DISTANCE = 14;
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { photoBox, mask, sealBox, textZone } = ARRANGEMENTS[input.page.aspect];
+  const { page, copy } = input;
+  const { photoBox, mask, sealBox, textZone } = ARRANGEMENTS[page.aspect];
+  // Text below the photo takes the full width when there is no seal beside it.
+  const textWidth = page.aspect === '1:1' || copy.offer ? textZone.width : CONTENT_WIDTH;
   const { accent } = input.palette;
   const photo = { ...createArtworkLayer('photo', requireArtwork(input, 'photo'), photoBox), mask };
   const { top, bottom } = getMaskRadii(photo);
@@ -44,7 +53,7 @@ function createLayers(input: LayoutInput): Layer[] {
     { ...outline, fill: null, stroke: { color: accent, width: 3 } },
     photo,
     ...createSeal(input, sealBox),
-    ...createStack(items, textZone, { alignment: 'left' }),
+    ...createStack(items, { ...textZone, width: textWidth }, { alignment: 'left' }),
   ];
 }
 

@@ -31,8 +31,8 @@ function createLayers(input: LayoutInput): Layer[] {
     fonts: { ...fonts, headline: fonts.highlight, figure: 'anton' as const },
   };
   const frameItems = [
-    createHeadlineItem(frameInput, { fontSize: 100 }),
-    ...listOfferItems(frameInput, { fontSize: 270, labelSize: 58, gap: 22 }),
+    createHeadlineItem(frameInput, { fontSize: 100, maxWidth: frameWidth * 0.76 }),
+    ...listOfferItems(frameInput, { fontSize: 230, labelSize: 54, gap: 28 }),
   ];
   const ribbon = { width: frameWidth - 20, top: getBottom(frame.subjectBox) - 40 };
   const propBottom = page.groundY - 24;

@@ -15,8 +15,8 @@ import { getCenteredBox, getSquare } from '../composition/page';
 import { createStack } from '../composition/stack';
 
 const ARRANGEMENTS = {
-  '1:1': { textTop: 118, textBottom: 400, headlineSize: 160, sealSize: 240 },
-  '4:5': { textTop: 130, textBottom: 510, headlineSize: 200, sealSize: 280 },
+  '1:1': { textTop: 132, textBottom: 414, headlineSize: 160, sealSize: 240 },
+  '4:5': { textTop: 140, textBottom: 510, headlineSize: 200, sealSize: 280 },
   '9:16': { textTop: 262, textBottom: 720, headlineSize: 220, sealSize: 300 },
 };
 

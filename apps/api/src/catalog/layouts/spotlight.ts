@@ -4,6 +4,7 @@ import {
   createBackground,
   createFloor,
   placeArtwork,
+  placeHeader,
   placeOptional,
 } from '../composition/artworkLayers';
 import { createCallToActionItem, createPillItem } from '../composition/badges';
@@ -14,14 +15,15 @@ import { createStack } from '../composition/stack';
 import { createBodyItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { discSize: 560, headingBottom: 470, headingWidth: 760, headlineSize: 150 },
-  '4:5': { discSize: 680, headingBottom: 590, headingWidth: 900, headlineSize: 190 },
-  '9:16': { discSize: 720, headingBottom: 790, headingWidth: 952, headlineSize: 220 },
+  '1:1': { discSize: 560, headingHeight: 304, headingWidth: 680, headlineSize: 150 },
+  '4:5': { discSize: 680, headingHeight: 424, headingWidth: 900, headlineSize: 190 },
+  '9:16': { discSize: 720, headingHeight: 528, headingWidth: 952, headlineSize: 220 },
 };
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, copy } = input;
-  const { discSize, headingBottom, headingWidth, headlineSize } = ARRANGEMENTS[page.aspect];
+  const { discSize, headingHeight, headingWidth, headlineSize } = ARRANGEMENTS[page.aspect];
+  const headingBottom = page.textTop + headingHeight;
   const centerX = page.width - discSize * 0.3;
   const disc = getSquare(centerX, page.groundY - discSize * 0.46, discSize);
   const heroSize = discSize * 0.78;
@@ -40,6 +42,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const detailZone = getLeftBox(detailWidth, headingBottom + 36, page.textBottom);
   return [
     ...createBackground(input),
+    ...placeHeader(input),
     ...placeOptional(input, 'halo', disc),
     ...createFloor(input, page.groundY - 24),
     placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER).layer,
