@@ -3,7 +3,12 @@ import * as Sentry from '@sentry/react-native';
 
 import { reportError, startCrashReporting } from './crashReporting';
 
-jest.unmock('@sentry/react-native');
+jest.mock('@sentry/react-native', () => {
+  // The SDK never clears its intervals, which would keep the Jest worker running.
+  const startInterval = setInterval;
+  globalThis.setInterval = (callback, delayMs) => startInterval(callback, delayMs).unref();
+  return jest.requireActual('@sentry/react-native');
+});
 
 const DSN = 'https://publickey@sentry.toran.example/1';
 
