@@ -1,4 +1,4 @@
-// Runs the API and the worker in one process, with a fixed sign-in code in place of SMS.
+// Runs the API and the worker in one process, with a fixed sign-in code and a sandbox store.
 import { createApp } from '../src/app';
 import { loadCatalog } from '../src/catalog';
 import { appConfigSchema, parseConfig } from '../src/config/config';
@@ -8,6 +8,7 @@ import { createLogger } from '../src/logger';
 import { resolvePackagePath } from '../src/packagePaths';
 import { createDatabase } from '../src/persistence/database';
 import { migrateDatabase } from '../src/persistence/migrations';
+import type { CodeSender } from '../src/providers/codeSender';
 import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
 import { createDirectoryPreviewCache } from '../src/providers/previewCache';
 import { seedCatalog } from '../src/services/catalogSeeding';
@@ -17,6 +18,7 @@ import {
   DEFAULT_DATABASE_URL,
   describeConnectionFailure,
 } from './localPostgres';
+import { createSandboxPurchaseVerifier } from './sandboxPurchaseVerifier';
 import { describeTestLogins, FIXED_CODE, seedTestLogins } from './testLogins';
 
 const config = parseConfig(appConfigSchema, {
@@ -28,6 +30,7 @@ const config = parseConfig(appConfigSchema, {
   CODES_PER_RECIPIENT_PER_HOUR: '10000',
   CODES_PER_ADDRESS_PER_HOUR: '10000',
   VERIFICATIONS_PER_ADDRESS_PER_HOUR: '10000',
+  FAILED_LOGINS_PER_RECIPIENT_PER_HOUR: '10000',
   ...process.env,
 });
 
@@ -43,17 +46,23 @@ await migrateDatabase(database, logger);
 await seedCatalog(database, catalog);
 await seedTestLogins(database);
 
+const mediaStorage = createDirectoryMediaStorage(config.MEDIA_DIRECTORY);
+const consoleSender: CodeSender = {
+  sendCode: async (destination, code) => console.log(`Code for ${destination}: ${code}`),
+};
 const app = createApp({
   config,
   logger,
   database,
   catalog,
-  mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
+  mediaStorage,
   previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
-  smsSender: { sendCode: async (phone, code) => console.log(`Code for ${phone}: ${code}`) },
+  smsSender: consoleSender,
+  emailSender: consoleSender,
+  purchaseVerifier: createSandboxPurchaseVerifier(database),
   generateSignInCode: () => FIXED_CODE,
 });
-const worker = await startWorker({ database, logger });
+const worker = await startWorker({ database, logger, mediaStorage });
 const server = await startHttpServer(app, config.PORT);
 console.log(`API and worker are running at http://localhost:${server.port}`);
 console.log(describeTestLogins());

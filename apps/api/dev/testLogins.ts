@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../src/persistence/database';
-import { findOrCreateUserByPhone } from '../src/persistence/users';
+import { findOrCreateUser } from '../src/persistence/users';
 import type { BrandKitInput } from '../src/schemas/brandKits';
 import type { ProfileInput } from '../src/schemas/users';
 import { saveBrandKit } from '../src/services/brandKits';
@@ -47,7 +47,7 @@ const TEST_LOGINS: TestLogin[] = [
 /** Leaves an account that has a brand kit unchanged, so that edits survive a restart. */
 export async function seedTestLogins(database: Database): Promise<void> {
   for (const { phone, profile, brandKit } of TEST_LOGINS) {
-    const user = await findOrCreateUserByPhone(database, phone);
+    const user = await findOrCreateUser(database, { phone });
     if (!user.defaultBrandKitId) {
       await updateProfile(database, user.id, profile);
       await saveBrandKit(database, user.id, {

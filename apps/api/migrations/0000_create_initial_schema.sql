@@ -1,13 +1,3 @@
-CREATE TABLE "credit_ledger" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "credit_ledger_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
-	"user_id" uuid,
-	"delta" integer NOT NULL,
-	"reason" text NOT NULL,
-	"ref_id" text NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -38,12 +28,14 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,
 	"email" text,
+	"password_hash" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"default_brand_kit_id" uuid,
 	"language" text DEFAULT 'en' NOT NULL,
 	"category_id" text,
 	"premium_until" timestamp (3) with time zone,
 	"change_sequence" bigint DEFAULT 0 NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -89,6 +81,30 @@ CREATE TABLE "templates" (
 	"composition" jsonb NOT NULL,
 	"content_hash" text NOT NULL,
 	"sort_key" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "credit_ledger" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "credit_ledger_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"product_id" text,
+	"description" text,
+	"refunded_reason" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "credit_ledger_delta_sign" CHECK (case when "credit_ledger"."reason" in ('purchase', 'refund') then "credit_ledger"."delta" > 0 else "credit_ledger"."delta" < 0 end)
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"product_id" text NOT NULL,
+	"store_transaction_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"verified_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "purchases_storeTransactionId_unique" UNIQUE("store_transaction_id")
 );
 --> statement-breakpoint
 CREATE TABLE "applied_writes" (
@@ -143,18 +159,28 @@ CREATE TABLE "media" (
 	"byte_length" integer NOT NULL
 );
 --> statement-breakpoint
-ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE TABLE "template_unlocks" (
+	"design_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"template_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occasion_dates" ADD CONSTRAINT "occasion_dates_occasion_id_occasions_id_fk" FOREIGN KEY ("occasion_id") REFERENCES "public"."occasions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_occasion_id_occasions_id_fk" FOREIGN KEY ("occasion_id") REFERENCES "public"."occasions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brand_kits" ADD CONSTRAINT "brand_kits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "designs" ADD CONSTRAINT "designs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "designs" ADD CONSTRAINT "designs_brand_kit_id_brand_kits_id_fk" FOREIGN KEY ("brand_kit_id") REFERENCES "public"."brand_kits"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "credit_ledger_user_id_sequence_index" ON "credit_ledger" USING btree ("user_id","sequence");--> statement-breakpoint
+ALTER TABLE "template_unlocks" ADD CONSTRAINT "template_unlocks_design_id_designs_id_fk" FOREIGN KEY ("design_id") REFERENCES "public"."designs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "template_unlocks" ADD CONSTRAINT "template_unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -162,8 +188,12 @@ CREATE INDEX "templates_sort_key_id_index" ON "templates" USING btree ("sort_key
 CREATE INDEX "templates_language_sort_key_id_index" ON "templates" USING btree ("language","sort_key","id");--> statement-breakpoint
 CREATE INDEX "templates_category_id_language_sort_key_id_index" ON "templates" USING btree ("category_id","language","sort_key","id");--> statement-breakpoint
 CREATE INDEX "templates_occasion_id_language_sort_key_id_index" ON "templates" USING btree ("occasion_id","language","sort_key","id");--> statement-breakpoint
+CREATE INDEX "credit_ledger_user_id_sequence_index" ON "credit_ledger" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_ledger_idempotency_index" ON "credit_ledger" USING btree ("user_id","reason","ref_id",coalesce("refunded_reason", ''));--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "applied_writes_created_at_index" ON "applied_writes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "brand_kits_user_id_index" ON "brand_kits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "designs_user_id_change_sequence_id_index" ON "designs" USING btree ("user_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "designs_brand_kit_id_index" ON "designs" USING btree ("brand_kit_id");--> statement-breakpoint
-CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");
+CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "template_unlocks_user_id_idempotency_key_index" ON "template_unlocks" USING btree ("user_id","idempotency_key");

@@ -2,9 +2,10 @@ import type { Logger } from 'pino';
 import type { Catalog } from './catalog';
 import type { AppConfig } from './config/config';
 import type { Database } from './persistence/database';
+import type { CodeSender } from './providers/codeSender';
 import type { MediaStorage } from './providers/mediaStorage';
 import type { PreviewCache } from './providers/previewCache';
-import type { SmsSender } from './providers/smsSender';
+import type { PurchaseVerifier } from './providers/purchaseVerifier';
 
 /** Constructed by an entry point and handed to `createApp`. */
 export type Dependencies = {
@@ -14,6 +15,8 @@ export type Dependencies = {
   catalog: Catalog;
   mediaStorage: MediaStorage;
   previewCache: PreviewCache;
-  smsSender: SmsSender;
+  smsSender: CodeSender;
+  emailSender: CodeSender;
+  purchaseVerifier: PurchaseVerifier;
   generateSignInCode: () => string;
 };

@@ -1,9 +1,13 @@
 export const ERROR_STATUSES = {
   malformed_request: 400,
   unauthorized: 401,
+  insufficient_credits: 402,
   premium_required: 402,
   not_found: 404,
   brand_kit_deleted: 409,
+  purchase_pending: 409,
+  purchase_already_used: 409,
+  unlock_conflict: 409,
   payload_too_large: 413,
   image_too_large: 413,
   storage_limit_reached: 413,
@@ -12,6 +16,8 @@ export const ERROR_STATUSES = {
   code_invalid: 422,
   code_expired: 422,
   code_attempts_exceeded: 422,
+  credentials_invalid: 422,
+  purchase_rejected: 422,
   brand_kit_not_found: 422,
   category_not_found: 422,
   media_not_found: 422,
@@ -20,6 +26,7 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   code_delivery_failed: 503,
+  purchase_verification_failed: 503,
   not_ready: 503,
 } as const;
 

@@ -4,10 +4,15 @@ import { parseConfig, serverConfigSchema } from './config/config';
 import { startHttpServer } from './httpServer';
 import { createLogger } from './logger';
 import { createDatabase } from './persistence/database';
+import { createSmtpSender } from './providers/emailSender';
 import { createDirectoryMediaStorage } from './providers/mediaStorage';
 import { createDirectoryPreviewCache } from './providers/previewCache';
+import {
+  createHookPurchaseVerifier,
+  unconfiguredPurchaseVerifier,
+} from './providers/purchaseVerifier';
 import { createSmsHookSender } from './providers/smsSender';
-import { generateRandomCode } from './services/signIn';
+import { generateRandomCode } from './services/codes';
 import { registerShutdown } from './shutdown';
 
 const config = parseConfig(serverConfigSchema, process.env);
@@ -22,6 +27,14 @@ const app = createApp({
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
   previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
   smsSender: createSmsHookSender({ url: config.SMS_HOOK_URL, secret: config.SMS_HOOK_SECRET }),
+  emailSender: createSmtpSender({ url: config.SMTP_URL, fromAddress: config.MAIL_FROM }),
+  purchaseVerifier:
+    config.PURCHASE_VERIFY_URL && config.PURCHASE_VERIFY_SECRET
+      ? createHookPurchaseVerifier({
+          url: config.PURCHASE_VERIFY_URL,
+          secret: config.PURCHASE_VERIFY_SECRET,
+        })
+      : unconfiguredPurchaseVerifier,
   generateSignInCode: generateRandomCode,
 });
 

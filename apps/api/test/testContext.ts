@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 import { replaceDatabaseName, runServerStatement } from '../dev/localPostgres';
+import { createSandboxPurchaseVerifier } from '../dev/sandboxPurchaseVerifier';
 import { createApp } from '../src/app';
 import { appConfigSchema, parseConfig } from '../src/config/config';
 import { createLogger } from '../src/logger';
@@ -13,7 +14,7 @@ import { createDatabase } from '../src/persistence/database';
 import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
 import { createDirectoryPreviewCache } from '../src/providers/previewCache';
 import { seedCatalog } from '../src/services/catalogSeeding';
-import { generateRandomCode } from '../src/services/signIn';
+import { generateRandomCode } from '../src/services/codes';
 import { createFakeCatalog } from './fakeCatalog';
 
 let nextPhoneNumber = 9_000_000_000 + randomInt(1_000_000);
@@ -44,6 +45,9 @@ export async function createTestContext(catalog = createFakeCatalog()) {
   await seedCatalog(database, catalog);
 
   const sentCodes = new Map();
+  const codeSender = {
+    sendCode: async (destination, code) => void sentCodes.set(destination, code),
+  };
   const dependencies = {
     config,
     logger,
@@ -51,7 +55,9 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     catalog,
     mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
     previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
-    smsSender: { sendCode: async (phone, code) => void sentCodes.set(phone, code) },
+    smsSender: codeSender,
+    emailSender: codeSender,
+    purchaseVerifier: createSandboxPurchaseVerifier(database),
     generateSignInCode: generateRandomCode,
   };
   const server = createApp(dependencies).listen(0, '127.0.0.1');

@@ -2,34 +2,49 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 const secretSchema = z.string().min(32);
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const limitSchema = z.coerce.number().int().positive();
 const originsSchema = z
   .string()
   .transform((list) => (list === '*' ? list : list.split(',').map((origin) => origin.trim())))
   .default([]);
 
-/** What the worker and the migration command need. */
+/** What the migration command needs. */
 export const baseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
+export const workerConfigSchema = baseConfigSchema.extend({
+  MEDIA_DIRECTORY: z.string().transform((directory) => resolve(directory)),
+});
+
 /** What `createApp` needs, whichever providers are handed to it. */
-export const appConfigSchema = baseConfigSchema.extend({
+export const appConfigSchema = workerConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   AUTH_SECRET: secretSchema,
-  MEDIA_DIRECTORY: z.string().transform((directory) => resolve(directory)),
   CORS_ORIGINS: originsSchema,
   TRUST_PROXY_HOP_COUNT: z.coerce.number().int().min(0).default(0),
   CODES_PER_RECIPIENT_PER_HOUR: limitSchema.default(5),
   CODES_PER_ADDRESS_PER_HOUR: limitSchema.default(60),
   VERIFICATIONS_PER_ADDRESS_PER_HOUR: limitSchema.default(300),
+  FAILED_LOGINS_PER_RECIPIENT_PER_HOUR: limitSchema.default(10),
+  PURCHASE_CHECKS_PER_USER_PER_HOUR: limitSchema.default(120),
 });
 
-export const serverConfigSchema = appConfigSchema.extend({
-  SMS_HOOK_URL: z.url({ protocol: /^https?$/ }),
-  SMS_HOOK_SECRET: secretSchema,
-});
+export const serverConfigSchema = appConfigSchema
+  .extend({
+    SMS_HOOK_URL: httpUrlSchema,
+    SMS_HOOK_SECRET: secretSchema,
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.email(),
+    PURCHASE_VERIFY_URL: httpUrlSchema.optional(),
+    PURCHASE_VERIFY_SECRET: secretSchema.optional(),
+  })
+  .refine((config) => !config.PURCHASE_VERIFY_URL || config.PURCHASE_VERIFY_SECRET, {
+    path: ['PURCHASE_VERIFY_SECRET'],
+    message: 'Required when PURCHASE_VERIFY_URL is set',
+  });
 
 export type AppConfig = z.output<typeof appConfigSchema>;
 

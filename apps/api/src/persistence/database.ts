@@ -8,6 +8,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or one of its transactions. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {

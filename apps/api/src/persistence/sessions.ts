@@ -54,3 +54,7 @@ export async function insertRefreshToken(executor: Executor, row: RefreshTokenRo
 export async function deleteSession(executor: Executor, sessionId: string): Promise<void> {
   await executor.delete(sessions).where(eq(sessions.id, sessionId));
 }
+
+export async function deleteUserSessions(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.userId, userId));
+}

@@ -1,12 +1,14 @@
 import {
   codeDeliverySchema,
-  codeRequestSchema,
   codeVerificationSchema,
+  credentialsSchema,
+  recipientSchema,
   refreshTokenInputSchema,
   sessionSchema,
 } from '../schemas/auth';
+import { sendCode } from '../services/codes';
 import { refreshSession, revokeSession } from '../services/sessions';
-import { sendSignInCode, signInWithCode } from '../services/signIn';
+import { signInWithCode, signInWithPassword } from '../services/signIn';
 import { defineRoute, noContentSchema } from './defineRoute';
 
 export const authRoutes = [
@@ -16,14 +18,14 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/code',
     isPublic: true,
-    bodySchema: codeRequestSchema,
+    bodySchema: recipientSchema,
     responseSchema: codeDeliverySchema,
     handleRequest: ({ body, ipAddress }, dependencies) =>
-      sendSignInCode(dependencies, body.phone, ipAddress),
+      sendCode(dependencies, body, 'sign-in', ipAddress),
   }),
   defineRoute({
     operationId: 'verifyCode',
-    summary: 'Sign in with a code, creating the account on first use',
+    summary: 'Sign in with a code, creating the account on first use and setting its password',
     method: 'post',
     path: '/auth/verify',
     isPublic: true,
@@ -31,6 +33,17 @@ export const authRoutes = [
     responseSchema: sessionSchema,
     handleRequest: ({ body, ipAddress }, dependencies) =>
       signInWithCode(dependencies, body, ipAddress),
+  }),
+  defineRoute({
+    operationId: 'logIn',
+    summary: 'Sign in with an e-mail address and a password',
+    method: 'post',
+    path: '/auth/login',
+    isPublic: true,
+    bodySchema: credentialsSchema,
+    responseSchema: sessionSchema,
+    handleRequest: ({ body, ipAddress }, dependencies) =>
+      signInWithPassword(dependencies, body, ipAddress),
   }),
   defineRoute({
     operationId: 'refreshSession',

@@ -7,12 +7,20 @@ import {
   templatePageSchema,
   templateQuerySchema,
   templateSchema,
+  unlockInputSchema,
+  unlockResultSchema,
 } from '../schemas/catalog';
-import { createPageSchema, idParamsSchema, slugSchema } from '../schemas/common';
+import {
+  createPageSchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  slugSchema,
+} from '../schemas/common';
 import { getArtworkFile, getPreviewFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
 import { listUpcomingOccasions } from '../services/occasions';
 import { getTemplate, listTemplates } from '../services/templates';
+import { unlockTemplate } from '../services/templateUnlocks';
 import { defineRoute, fileResponseSchema } from './defineRoute';
 
 export const catalogRoutes = [
@@ -52,6 +60,22 @@ export const catalogRoutes = [
     responseSchema: templateSchema,
     handleRequest: ({ userId, params }, dependencies) =>
       getTemplate(dependencies, userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'unlockTemplate',
+    summary: 'Create a design from a template, charging its cost once',
+    method: 'post',
+    path: '/templates/:id/unlock',
+    paramsSchema: idParamsSchema,
+    headersSchema: idempotencyHeadersSchema,
+    bodySchema: unlockInputSchema,
+    responseSchema: unlockResultSchema,
+    handleRequest: ({ userId, params, headers, body }, dependencies) =>
+      unlockTemplate(dependencies, userId, {
+        ...body,
+        templateId: params.id,
+        idempotencyKey: headers['idempotency-key'] ?? body.designId,
+      }),
   }),
   defineRoute({
     operationId: 'downloadTemplatePreview',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestContext } from '../../test/testContext';
-import { creditLedger } from '../persistence/tables/accounts';
+import { creditLedger } from '../persistence/tables/credits';
 
 const { database, signIn } = await createTestContext();
 

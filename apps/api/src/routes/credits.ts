@@ -1,6 +1,8 @@
 import { cursorQuerySchema } from '../schemas/common';
 import { creditPageSchema } from '../schemas/credits';
+import { purchaseInputSchema, purchaseResultSchema } from '../schemas/purchases';
 import { getCredits } from '../services/credits';
+import { redeemPurchase } from '../services/purchases';
 import { defineRoute } from './defineRoute';
 
 export const creditRoutes = [
@@ -12,5 +14,14 @@ export const creditRoutes = [
     querySchema: cursorQuerySchema,
     responseSchema: creditPageSchema,
     handleRequest: ({ userId, query }, { database }) => getCredits(database, userId, query.cursor),
+  }),
+  defineRoute({
+    operationId: 'verifyPurchase',
+    summary: 'Verify a store transaction, and grant its credits or Premium once',
+    method: 'post',
+    path: '/purchases/verify',
+    bodySchema: purchaseInputSchema,
+    responseSchema: purchaseResultSchema,
+    handleRequest: ({ userId, body }, dependencies) => redeemPurchase(dependencies, userId, body),
   }),
 ];

@@ -1,6 +1,7 @@
 import { profileInputSchema, userSchema } from '../schemas/users';
+import { deleteAccount } from '../services/accountDeletion';
 import { getProfile, updateProfile } from '../services/profile';
-import { defineRoute } from './defineRoute';
+import { defineRoute, noContentSchema } from './defineRoute';
 
 export const profileRoutes = [
   defineRoute({
@@ -19,5 +20,13 @@ export const profileRoutes = [
     bodySchema: profileInputSchema,
     responseSchema: userSchema,
     handleRequest: ({ userId, body }, { database }) => updateProfile(database, userId, body),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: 'End every session at once, and queue the removal of all data',
+    method: 'delete',
+    path: '/account',
+    responseSchema: noContentSchema,
+    handleRequest: ({ userId }, { database }) => deleteAccount(database, userId),
   }),
 ];

@@ -1,12 +1,49 @@
 import { z } from 'zod';
-import { phoneSchema } from './common';
+import { createTextSchema, emailSchema, phoneSchema } from './common';
 import { userSchema } from './users';
 
-export const codeRequestSchema = z.object({ phone: phoneSchema });
+const MAX_PASSWORD_LENGTH = 128;
 
-export const codeVerificationSchema = codeRequestSchema.extend({
-  code: z.string().regex(/^\d{6}$/, 'Expected 6 digits'),
-});
+/** Trimmed and lowercased, so that every spelling of an address names one account. */
+export const accountEmailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine((email) => emailSchema.safeParse(email).success, 'Expected an e-mail address')
+  .meta({ description: 'Trimmed and lowercased by the server.', example: 'owner@example.com' });
+
+export const codeSchema = z.string().regex(/^\d{6}$/, 'Expected 6 digits');
+
+/** Keyboards encode the same Indic text differently, so it is normalized before it is counted. */
+function createPasswordSchema(minLength: number): z.ZodString {
+  return createTextSchema(minLength, MAX_PASSWORD_LENGTH, z.string().normalize('NFKC'));
+}
+
+const phoneRecipientSchema = z.object({ phone: phoneSchema });
+const emailRecipientSchema = z.object({ email: accountEmailSchema });
+
+export const recipientSchema = z
+  .union([phoneRecipientSchema, emailRecipientSchema], 'Expected phone or email')
+  .meta({ id: 'CodeRecipient' });
+
+export const codeVerificationSchema = z
+  .union(
+    [
+      phoneRecipientSchema.extend({ code: codeSchema }),
+      emailRecipientSchema.extend({
+        code: codeSchema,
+        password: createPasswordSchema(8)
+          .optional()
+          .meta({ description: "Becomes the password, and revokes the account's other sessions." }),
+      }),
+    ],
+    'Expected code, and phone or email',
+  )
+  .meta({ id: 'CodeVerification' });
+
+export const credentialsSchema = emailRecipientSchema
+  .extend({ password: createPasswordSchema(1) })
+  .meta({ id: 'Credentials' });
 
 export const codeDeliverySchema = z
   .object({ expiresInSec: z.int(), resendAfterSec: z.int() })
@@ -18,5 +55,9 @@ export const sessionSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema })
   .meta({ id: 'Session' });
 
+export type CodePurpose = 'sign-in' | 'account-deletion';
+export type Recipient = z.output<typeof recipientSchema>;
+export type CodeVerification = z.output<typeof codeVerificationSchema>;
+export type Credentials = z.output<typeof credentialsSchema>;
 export type CodeDelivery = z.output<typeof codeDeliverySchema>;
 export type Session = z.output<typeof sessionSchema>;

@@ -7,7 +7,7 @@ import {
   slugSchema,
   uuidSchema,
 } from './common';
-import { DESIGN_TYPES } from './designs';
+import { DESIGN_TYPES, designSchema } from './designs';
 import { aspectSchema, brandOverlaySchema, designDocumentSchema } from './document';
 
 export const TEMPLATE_TIERS = ['free', 'premium'] as const;
@@ -85,6 +85,14 @@ export const templatePageSchema = createPageSchema(templateSummarySchema)
   .extend({ totalCount: z.int() })
   .meta({ id: 'TemplatePage' });
 
+export const unlockInputSchema = z
+  .object({ designId: uuidSchema, brandKitId: uuidSchema.nullable() })
+  .meta({ id: 'UnlockInput' });
+
+export const unlockResultSchema = z
+  .object({ design: designSchema, balance: z.int() })
+  .meta({ id: 'UnlockResult' });
+
 export type LocalizedName = z.output<typeof localizedNameSchema>;
 export type CategoryQuery = z.output<typeof categoryQuerySchema>;
 export type Category = z.output<typeof categorySchema>;
@@ -94,3 +102,5 @@ export type TemplateQuery = z.output<typeof templateQuerySchema>;
 export type TemplateSummary = z.output<typeof templateSummarySchema>;
 export type Template = z.output<typeof templateSchema>;
 export type TemplatePage = z.output<typeof templatePageSchema>;
+export type UnlockInput = z.output<typeof unlockInputSchema>;
+export type UnlockResult = z.output<typeof unlockResultSchema>;

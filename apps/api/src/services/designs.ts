@@ -24,7 +24,7 @@ const INITIAL_POSITION: ChangePosition = [0, '00000000-0000-0000-0000-0000000000
 
 const positionSchema = z.tuple([z.int(), uuidSchema]);
 
-function toDesign({ createdAt, changeSequence, layersJson, ...fields }: DesignRow): Design {
+export function toDesign({ createdAt, changeSequence, layersJson, ...fields }: DesignRow): Design {
   return { ...fields, layersJson: layersJson === null ? null : migrateDocument(layersJson) };
 }
 
@@ -77,6 +77,29 @@ async function storeChange(
   return row;
 }
 
+/** The caller holds the user's lock. */
+export async function assertBelowDesignLimit(transaction: Executor, userId: string): Promise<void> {
+  if ((await countActiveDesigns(transaction, userId)) >= MAX_DESIGN_COUNT) {
+    throw new ApiError('design_limit_reached', `The limit is ${MAX_DESIGN_COUNT} designs`);
+  }
+}
+
+/** Checks the records that `input` names, and stores it. The caller holds the user's lock. */
+export async function writeDesign(
+  transaction: Executor,
+  userId: string,
+  input: DesignInput,
+): Promise<Design> {
+  await assertMediaOwned(transaction, userId, listMediaIds(input.layersJson));
+  const row = await storeChange(transaction, userId, {
+    ...input,
+    brandKitId: await resolveBrandKitId(transaction, userId, input.brandKitId),
+    updatedAt: clampToPresent(input.updatedAt),
+    deletedAt: null,
+  });
+  return toDesign(row);
+}
+
 export function saveDesign(
   database: Database,
   userId: string,
@@ -92,17 +115,10 @@ export function saveDesign(
       return toDesign(storedDesign);
     }
 
-    if (!storedDesign && (await countActiveDesigns(transaction, userId)) >= MAX_DESIGN_COUNT) {
-      throw new ApiError('design_limit_reached', `The limit is ${MAX_DESIGN_COUNT} designs`);
+    if (!storedDesign) {
+      await assertBelowDesignLimit(transaction, userId);
     }
-    await assertMediaOwned(transaction, userId, listMediaIds(input.layersJson));
-    const savedDesign = await storeChange(transaction, userId, {
-      ...input,
-      brandKitId: await resolveBrandKitId(transaction, userId, input.brandKitId),
-      updatedAt: clampToPresent(input.updatedAt),
-      deletedAt: null,
-    });
-    return toDesign(savedDesign);
+    return writeDesign(transaction, userId, input);
   });
 }
 

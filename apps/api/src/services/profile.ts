@@ -5,7 +5,7 @@ import type { Database, Executor } from '../persistence/database';
 import { getUser, lockUser, updateUser, type UserRow } from '../persistence/users';
 import type { ProfileInput, User } from '../schemas/users';
 
-function toUser(row: UserRow): User {
+export function toUser(row: UserRow): User {
   return {
     id: row.id,
     phone: row.phone,

@@ -1,13 +1,11 @@
 import { RateLimiterRes } from 'rate-limiter-flexible';
+import type { AppConfig } from '../config/config';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { createHourlyRateLimiter } from '../persistence/rateLimiters';
 import { hashSignInValue } from './secrets';
 
-type RateLimitName =
-  | 'CODES_PER_RECIPIENT_PER_HOUR'
-  | 'CODES_PER_ADDRESS_PER_HOUR'
-  | 'VERIFICATIONS_PER_ADDRESS_PER_HOUR';
+type RateLimitName = Extract<keyof AppConfig, `${string}_PER_HOUR`>;
 
 type RateLimitUsage = { refund: () => Promise<unknown> };
 
@@ -30,4 +28,13 @@ export async function consumeRateLimit(
     throw rejection;
   }
   return { refund: () => rateLimiter.reward(key) };
+}
+
+export async function resetRateLimit(
+  { config, database }: Dependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
+  const rateLimiter = createHourlyRateLimiter(database, name, config[name]);
+  await rateLimiter.delete(hashSignInValue(config.AUTH_SECRET, subject));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import type { Database } from '../persistence/database';
+import type { Database, Executor } from '../persistence/database';
 import {
   countTemplates,
   findTemplate,
@@ -10,6 +10,7 @@ import {
 } from '../persistence/templates';
 import type { Template, TemplatePage, TemplateQuery, TemplateSummary } from '../schemas/catalog';
 import { uuidSchema } from '../schemas/common';
+import type { User } from '../schemas/users';
 import { buildPage, decodeCursor } from './paging';
 import { getProfile } from './profile';
 
@@ -42,12 +43,16 @@ export async function listTemplates(
   return { items: items.map(toTemplateSummary), nextCursor, totalCount };
 }
 
-export async function getTemplateRow(database: Database, templateId: string): Promise<TemplateRow> {
-  const row = await findTemplate(database, templateId);
+export async function getTemplateRow(executor: Executor, templateId: string): Promise<TemplateRow> {
+  const row = await findTemplate(executor, templateId);
   if (!row) {
     throw new ApiError('not_found', `Template ${templateId} does not exist`);
   }
   return row;
+}
+
+export function requiresPayment(template: TemplateRow, user: User): boolean {
+  return template.tier === 'premium' && !user.isPremium;
 }
 
 export async function getTemplate(
@@ -56,8 +61,8 @@ export async function getTemplate(
   templateId: string,
 ): Promise<Template> {
   const row = await getTemplateRow(database, templateId);
-  if (row.tier === 'premium' && !(await getProfile(database, userId)).isPremium) {
-    throw new ApiError('premium_required', `Template ${templateId} requires Premium`);
+  if (requiresPayment(row, await getProfile(database, userId))) {
+    throw new ApiError('premium_required', `Template ${templateId} requires Premium or an unlock`);
   }
   return { ...toTemplateSummary(row), layersJson: catalog.composeDocument(row.composition) };
 }

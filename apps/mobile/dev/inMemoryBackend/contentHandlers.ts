@@ -1,15 +1,10 @@
 import { getMediaPath } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
 
-import type { User } from '../../src/api/types';
-import { createImageBytes, requireRecord, type Handlers } from './handler';
+import { createImageBytes, listOwned, requireRecord, type Handlers } from './handler';
 import { storeBrandKit, storeDesign, storeTombstone } from './records';
 
 const DESIGN_PAGE_SIZE = 50;
-
-function listOwned<TRecord extends { userId: string }>(items: TRecord[], user: User): TRecord[] {
-  return items.filter(({ userId }) => userId === user.id);
-}
 
 export const contentHandlers: Handlers = {
   listBrandKits: {

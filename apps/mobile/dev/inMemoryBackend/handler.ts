@@ -58,6 +58,13 @@ export function requireRecord<TRecord>(record: TRecord | undefined): TRecord {
   return record;
 }
 
+export function listOwned<TRecord extends { userId: string }>(
+  items: TRecord[],
+  user: User,
+): TRecord[] {
+  return items.filter(({ userId }) => userId === user.id);
+}
+
 /** Stands in for the content of every image. */
 export function createImageBytes(): ArrayBuffer {
   return new Uint8Array([0x52, 0x49, 0x46, 0x46]).buffer;

@@ -1,4 +1,11 @@
 export { FIXED_CODE } from './accountHandlers';
 export { createInMemoryBackend, type InMemoryBackend } from './createInMemoryBackend';
-export { createSession, insertUser, storeBrandKit, storeDesign, storeTombstone } from './records';
+export {
+  createSession,
+  insertLedgerEntry,
+  insertUser,
+  storeBrandKit,
+  storeDesign,
+  storeTombstone,
+} from './records';
 export { SAMPLE_TEMPLATES } from './sampleCatalog';

@@ -16,15 +16,20 @@ import type {
 } from '../../src/api/types';
 import { SAMPLE_CATEGORIES, SAMPLE_OCCASIONS, SAMPLE_TEMPLATES } from './sampleCatalog';
 
+type LedgerEntry = CreditPage['items'][number];
+
 export type Records = {
   users: User[];
   userIdsByAccessToken: Map<string, string>;
   userIdsByRefreshToken: Map<string, string>;
+  passwordsByUserId: Map<string, string>;
   brandKits: BrandKit[];
   media: (Media & { userId: string; purpose: MediaPurpose })[];
   /** Designs and tombstones, in the order of their last change. */
   designs: (Design & { changeSequence: number })[];
-  ledgerEntries: CreditPage['items'];
+  /** Newest first. */
+  ledgerEntries: LedgerEntry[];
+  purchases: { userId: string; productId: string; storeTransactionId: string }[];
   categories: Omit<Category, 'templateCount'>[];
   occasions: Occasion[];
   templates: Template[];
@@ -35,10 +40,12 @@ export function createRecords(): Records {
     users: [],
     userIdsByAccessToken: new Map(),
     userIdsByRefreshToken: new Map(),
+    passwordsByUserId: new Map(),
     brandKits: [],
     media: [],
     designs: [],
     ledgerEntries: [],
+    purchases: [],
     categories: [...SAMPLE_CATEGORIES],
     occasions: [...SAMPLE_OCCASIONS],
     templates: [...SAMPLE_TEMPLATES],
@@ -104,5 +111,22 @@ export function storeTombstone(records: Records, user: User, designId: string): 
     status: 'draft',
     updatedAt: deletedAt,
     deletedAt,
+  });
+}
+
+export function insertLedgerEntry(
+  records: Records,
+  user: User,
+  fields: Pick<LedgerEntry, 'delta' | 'reason'> & Partial<LedgerEntry>,
+): void {
+  records.ledgerEntries.unshift({
+    id: randomUUID(),
+    userId: user.id,
+    refId: randomUUID(),
+    productId: null,
+    description: null,
+    refundedReason: null,
+    createdAt: new Date().toISOString(),
+    ...fields,
   });
 }

@@ -4,10 +4,11 @@ import type { User } from '../../src/api/types';
 import { accountHandlers } from './accountHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { contentHandlers } from './contentHandlers';
+import { creditHandlers } from './creditHandlers';
 import { Refusal, type OperationId } from './handler';
 import type { Records } from './records';
 
-const HANDLERS = { ...accountHandlers, ...contentHandlers, ...catalogHandlers };
+const HANDLERS = { ...accountHandlers, ...contentHandlers, ...catalogHandlers, ...creditHandlers };
 
 export type ReceivedRequest = {
   operationId: OperationId;

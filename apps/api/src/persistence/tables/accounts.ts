@@ -1,13 +1,14 @@
 import type { LanguageCode } from '@toran/design';
 import { sql } from 'drizzle-orm';
 import { bigint, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
-import { CREDIT_REASONS } from '../../schemas/credits';
 import { isoTimestamp } from './columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   phone: text().unique(),
   email: text().unique(),
+  /** Argon2id, in the PHC string format. */
+  passwordHash: text(),
   createdAt: isoTimestamp()
     .notNull()
     .default(sql`now()`),
@@ -17,10 +18,12 @@ export const users = pgTable('users', {
   premiumUntil: isoTimestamp(),
   /** The last value assigned to `designs.changeSequence` for this user. */
   changeSequence: bigint({ mode: 'number' }).notNull().default(0),
+  /** Set from the request for deletion until the worker removes the row. */
+  deletedAt: isoTimestamp(),
 });
 
 export const signInCodes = pgTable('sign_in_codes', {
-  /** A keyed hash of the phone number or e-mail address. */
+  /** A keyed hash of the code's purpose and the phone number or e-mail address. */
   recipientHash: text().primaryKey(),
   codeHash: text().notNull(),
   failedAttemptCount: integer().notNull().default(0),
@@ -61,21 +64,3 @@ export const rateLimits = pgTable('rate_limits', {
   /** Milliseconds since the epoch. */
   expire: bigint({ mode: 'number' }),
 });
-
-export const creditLedger = pgTable(
-  'credit_ledger',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    /** Orders entries that share a `createdAt`. */
-    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    /** Null once the account is deleted. */
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    delta: integer().notNull(),
-    reason: text({ enum: CREDIT_REASONS }).notNull(),
-    refId: text().notNull(),
-    createdAt: isoTimestamp()
-      .notNull()
-      .default(sql`now()`),
-  },
-  (table) => [index().on(table.userId, table.sequence)],
-);

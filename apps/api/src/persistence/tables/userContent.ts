@@ -7,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { DESIGN_SOURCES, DESIGN_STATUSES, DESIGN_TYPES } from '../../schemas/designs';
@@ -79,6 +80,20 @@ export const designs = pgTable(
     index().on(table.userId, table.changeSequence, table.id),
     index().on(table.brandKitId),
   ],
+);
+
+/** The designs that `POST /templates/:id/unlock` created, so that a repeat is recognized. */
+export const templateUnlocks = pgTable(
+  'template_unlocks',
+  {
+    designId: uuid()
+      .primaryKey()
+      .references(() => designs.id, { onDelete: 'cascade' }),
+    ...ownershipColumns,
+    templateId: uuid().notNull(),
+    idempotencyKey: text().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.userId, table.idempotencyKey)],
 );
 
 /** The synced writes that were applied, so that a retry is recognized. */
