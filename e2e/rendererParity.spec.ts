@@ -2,11 +2,10 @@ import { writeFile } from 'node:fs/promises';
 
 import { expect, test } from '@playwright/test';
 import { replaceLayer, updateSceneLayers } from '@toran/design';
-import sharp from 'sharp';
 
+import { createArtworkLoader } from '../apps/api/src/catalog/artworkLoader';
 import { renderScene } from '../apps/api/src/rendering';
 import { createAccount } from './support/account';
-import { API_URL } from './support/addresses';
 import { exportAndSave, openFirstTemplate, waitForSyncedDesign } from './support/editor';
 import { measureLargestDifference } from './support/images';
 
@@ -18,13 +17,8 @@ const BRAND_KITS = {
 };
 
 async function renderOnServer(document, brand) {
-  const readImage = async ({ artworkId }) =>
-    Buffer.from(await (await fetch(`${API_URL}/artwork/${artworkId}.webp`)).arrayBuffer());
-  // Drawn at twice the size, where font hinting moves strokes by only half a pixel.
-  const canvas = await renderScene(document, { outputWidth: 2160, brand, readImage });
-  return sharp(await canvas.encode('png'))
-    .resize(1080)
-    .toBuffer();
+  const options = { outputWidth: 1080, brand, loadImage: createArtworkLoader(2160) };
+  return (await renderScene(document, options)).encode('png');
 }
 
 async function exportFromApp(page, language) {

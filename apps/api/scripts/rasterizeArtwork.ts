@@ -2,11 +2,8 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
-import {
-  ARTWORK_PIXEL_RATIO,
-  artworkManifestSchema,
-  type Artwork,
-} from '../src/catalog/content/artworkManifest';
+import { ARTWORK_PIXEL_RATIO, type Artwork } from '../src/catalog/content/artworkManifest';
+import { readArtworkManifest } from '../src/catalog/content/loadContent';
 
 const ARTWORK_DIRECTORY = path.resolve(import.meta.dirname, '../assets/artwork');
 const OUTPUT_DIRECTORY = path.join(ARTWORK_DIRECTORY, 'webp');
@@ -17,7 +14,7 @@ const SVG_DENSITY = 72;
 function addBleed(svg: string, { id, width, height }: Artwork): string {
   const viewBox = /viewBox="(\S+) (\S+) (\S+) (\S+)"/.exec(svg);
   if (!viewBox || Number(viewBox[3]) !== width || Number(viewBox[4]) !== height) {
-    throw new Error(`The viewBox of ${id}.svg must be ${width} x ${height}, as in manifest.json`);
+    throw new Error(`The viewBox of ${id}.svg must be ${width} x ${height}, as in the manifest`);
   }
   const origin = `${Number(viewBox[1]) - BLEED} ${Number(viewBox[2]) - BLEED}`;
   return svg.replace(viewBox[0], `viewBox="${origin} ${width + 2 * BLEED} ${height + 2 * BLEED}"`);
@@ -46,12 +43,10 @@ async function rasterizeArtwork(artwork: Artwork): Promise<void> {
 }
 
 const { positionals: artworkIds } = parseArgs({ allowPositionals: true });
-const manifest = artworkManifestSchema.parse(
-  JSON.parse(await readFile(path.join(ARTWORK_DIRECTORY, 'manifest.json'), 'utf8')),
-);
+const manifest = readArtworkManifest();
 const unknownId = artworkIds.find((id) => !manifest.some((artwork) => artwork.id === id));
 if (unknownId) {
-  throw new Error(`manifest.json has no artwork with id "${unknownId}"`);
+  throw new Error(`The manifest has no artwork with id "${unknownId}"`);
 }
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -1,16 +1,17 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createCanvas, type Canvas } from '@napi-rs/canvas';
+import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
 import type { BrandDetails, ImageSource } from '@toran/design';
-import sharp from 'sharp';
-import { loadCatalog, type CatalogTemplate } from '../src/catalog';
+import { loadCatalog } from '../src/catalog';
+import { createArtworkLoader } from '../src/catalog/artworkLoader';
 import { renderScene } from '../src/rendering';
+import { FILTER_OPTIONS, filterTemplates } from './templateFilter';
 
 const GAP = 12;
 const MAX_TEMPLATE_COUNT = 120;
 const LOGO_PATH = '/media/00000000-0000-4000-8000-000000000000';
-const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 200 200">
+const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="200" height="200">
   <circle cx="100" cy="100" r="74" fill="#E2571E"/><path d="M100 50l36 50-36 50-36-50Z" fill="#fff"/>
 </svg>`;
 
@@ -39,34 +40,15 @@ const BRANDS: Record<string, BrandDetails | null> = {
 
 const { values: options } = parseArgs({
   options: {
+    ...FILTER_OPTIONS,
     language: { type: 'string', default: 'en' },
     aspect: { type: 'string', default: '4:5' },
-    category: { type: 'string' },
-    occasion: { type: 'string' },
-    message: { type: 'string' },
-    'artwork-set': { type: 'string' },
     brand: { type: 'string', default: 'typical' },
     width: { type: 'string', default: '320' },
     columns: { type: 'string', default: '7' },
     output: { type: 'string', default: '../../output/contact-sheet.jpg' },
   },
 });
-
-/** A filter is a comma-separated list of values, or `all`. */
-function matchesFilter(filter: string | undefined, value: string | null): boolean {
-  return filter === undefined || filter === 'all' || filter.split(',').includes(value ?? '');
-}
-
-function isSelected(template: CatalogTemplate): boolean {
-  return (
-    matchesFilter(options.language, template.language) &&
-    matchesFilter(options.aspect, template.aspect) &&
-    matchesFilter(options.category, template.categoryId) &&
-    matchesFilter(options.occasion, template.occasionId) &&
-    matchesFilter(options.message, template.composition.messageId) &&
-    matchesFilter(options['artwork-set'], template.composition.artworkSetId)
-  );
-}
 
 function drawSheet(posters: Canvas[], columnCount: number): Canvas {
   const cellWidth = Math.max(...posters.map((poster) => poster.width)) + GAP;
@@ -84,7 +66,7 @@ function drawSheet(posters: Canvas[], columnCount: number): Canvas {
 }
 
 const catalog = loadCatalog();
-const templates = catalog.listTemplates().filter(isSelected).slice(0, MAX_TEMPLATE_COUNT);
+const templates = filterTemplates(catalog.listTemplates(), options).slice(0, MAX_TEMPLATE_COUNT);
 const brand = BRANDS[options.brand];
 if (brand === undefined) {
   throw new Error(`--brand must be one of ${Object.keys(BRANDS).join(', ')}`);
@@ -94,26 +76,16 @@ if (templates.length === 0) {
 }
 
 const outputWidth = Number(options.width);
-const images = new Map<string, Promise<Buffer>>();
+const loadArtwork = createArtworkLoader(outputWidth);
 
-/** Artwork is downscaled once, because decoding it at full size dominates the run time. */
-function readImage(source: ImageSource): Promise<Buffer> {
-  const artworkPath = source.kind === 'artwork' ? catalog.findArtworkPath(source.artworkId) : null;
-  const key = artworkPath ?? LOGO_PATH;
-  const image =
-    images.get(key) ??
-    sharp(artworkPath ?? Buffer.from(LOGO_SVG))
-      .resize({ width: Math.round(1.5 * outputWidth), withoutEnlargement: true })
-      .png({ compressionLevel: 1 })
-      .toBuffer();
-  images.set(key, image);
-  return image;
+function loadSheetImage(source: ImageSource): Promise<Image> {
+  return source.kind === 'artwork' ? loadArtwork(source) : loadImage(Buffer.from(LOGO_SVG));
 }
 
 const posters: Canvas[] = [];
 for (const { composition } of templates) {
   const document = catalog.composeDocument(composition);
-  posters.push(await renderScene(document, { outputWidth, brand, readImage }));
+  posters.push(await renderScene(document, { outputWidth, brand, loadImage: loadSheetImage }));
 }
 const sheet = drawSheet(posters, Math.min(Number(options.columns), posters.length));
 await mkdir(path.dirname(options.output), { recursive: true });

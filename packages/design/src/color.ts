@@ -1,6 +1,9 @@
 import type { Color } from './document/layers';
 
-function parseChannels(color: Color): [red: number, green: number, blue: number] {
+/** Each from 0 to 255. */
+export type Channels = [red: number, green: number, blue: number];
+
+export function parseChannels(color: Color): Channels {
   const value = Number.parseInt(color.slice(1), 16);
   return [(value >> 16) & 255, (value >> 8) & 255, value & 255];
 }
@@ -10,8 +13,7 @@ function linearizeChannel(channel: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
-function getLuminance(color: Color): number {
-  const [red, green, blue] = parseChannels(color);
+function getLuminance([red, green, blue]: Channels): number {
   return (
     0.2126 * linearizeChannel(red) +
     0.7152 * linearizeChannel(green) +
@@ -20,9 +22,13 @@ function getLuminance(color: Color): number {
 }
 
 /** Returns the WCAG contrast ratio, from 1 to 21. */
-export function getContrastRatio(first: Color, second: Color): number {
+export function getChannelContrastRatio(first: Channels, second: Channels): number {
   const luminances = [getLuminance(first), getLuminance(second)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+export function getContrastRatio(first: Color, second: Color): number {
+  return getChannelContrastRatio(parseChannels(first), parseChannels(second));
 }
 
 /** Returns white or black, whichever has more contrast with `backgroundColor`: at least 4.5. */

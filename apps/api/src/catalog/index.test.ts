@@ -21,15 +21,18 @@ function getArtworkSet({ composition }) {
 }
 
 function listSimilarNeighbors(list) {
-  const sets = list.map(getArtworkSet);
-  return sets
+  const variants = list.map((template) => ({
+    ...template.composition,
+    artworkSet: getArtworkSet(template),
+  }));
+  return variants
     .slice(1)
     .filter(
-      (set, index) =>
-        set.layoutId === sets[index].layoutId ||
-        getMainArtworkId(set) === getMainArtworkId(sets[index]),
+      (variant, index) =>
+        variant.artworkSet.layoutId === variants[index].artworkSet.layoutId ||
+        getMainArtworkId(variant) === getMainArtworkId(variants[index]),
     )
-    .map((set) => set.id);
+    .map((variant) => variant.artworkSetId);
 }
 
 test('loading twice gives the same version and templates', () => {

@@ -9,12 +9,15 @@ import {
 import { composePoster, createBrandOverlay, type PosterStyle } from './composition/composePoster';
 import { getCopy, getRecord, type Content } from './content/loadContent';
 import type { ContentType, Message } from './content/schemas';
+import { insertHero } from './openSets';
 import { listVariants } from './variants';
 
 /** The parameters from which a template's document is built. The artwork set names the layout. */
 export type Composition = {
   messageId: string;
   artworkSetId: string;
+  /** The hero of an open set; null for a set that has its own. */
+  heroId: string | null;
   paletteId: string;
   language: LanguageCode;
   aspect: Aspect;
@@ -31,6 +34,7 @@ export type CatalogTemplate = {
   tier: Message['tier'];
   creditCost: number;
   brandOverlay: BrandOverlay;
+  layoutId: string;
   /** A unique integer. Lists are ordered by it, ascending. */
   sortKey: number;
   /** Changes with the catalog's version. */
@@ -51,16 +55,17 @@ export function createShortHash(value: unknown): string {
 
 /** A name-based UUID (version 8). Designs store template ids, so its input must not change. */
 function createTemplateId(composition: Composition): string {
-  const { messageId, artworkSetId, paletteId, language, aspect } = composition;
-  return hashJson([messageId, artworkSetId, paletteId, language, aspect]).replace(
+  const { messageId, artworkSetId, heroId, paletteId, language, aspect } = composition;
+  return hashJson([messageId, artworkSetId, heroId, paletteId, language, aspect]).replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/,
     '$1-$2-8$3-8$4-$5',
   );
 }
 
 function getPosterStyle(content: Content, composition: Composition): PosterStyle {
+  const artworkSet = getRecord(content.artworkSets, composition.artworkSetId, 'artwork set');
   return {
-    artworkSet: getRecord(content.artworkSets, composition.artworkSetId, 'artwork set'),
+    artworkSet: insertHero(artworkSet, composition.heroId),
     palette: getRecord(content.palettes, composition.paletteId, 'palette'),
     language: composition.language,
     aspect: composition.aspect,
@@ -85,9 +90,10 @@ export function listCompositions(content: Content): Composition[] {
   const variants = listVariants(content);
   return ASPECTS_BY_PREFERENCE.flatMap((aspect) =>
     LANGUAGE_CODES.flatMap((language) =>
-      variants.map(({ message, artworkSet, paletteId }) => ({
+      variants.map(({ message, artworkSet, heroId, paletteId }) => ({
         messageId: message.id,
         artworkSetId: artworkSet.id,
+        heroId,
         paletteId,
         language,
         aspect,
@@ -100,6 +106,7 @@ export function listTemplates(content: Content, version: string): CatalogTemplat
   return listCompositions(content).map((composition, sortKey) => {
     const message = getRecord(content.messages, composition.messageId, 'message');
     const id = createTemplateId(composition);
+    const style = getPosterStyle(content, composition);
     return {
       id,
       title: getTitle(content, message, composition.language),
@@ -110,7 +117,8 @@ export function listTemplates(content: Content, version: string): CatalogTemplat
       aspect: composition.aspect,
       tier: message.tier,
       creditCost: message.creditCost,
-      brandOverlay: createBrandOverlay(getPosterStyle(content, composition)),
+      brandOverlay: createBrandOverlay(style),
+      layoutId: style.artworkSet.layoutId,
       sortKey,
       contentHash: createShortHash([id, version]),
       composition,

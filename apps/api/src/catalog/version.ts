@@ -12,9 +12,10 @@ function listSampleCompositions(content: Content): Composition[] {
   );
   return [...variantsByLayout.values()]
     .flatMap((variant) => ASPECTS.map((aspect) => ({ ...variant, aspect })))
-    .map(({ message, artworkSet, paletteId, aspect }, index) => ({
+    .map(({ message, artworkSet, heroId, paletteId, aspect }, index) => ({
       messageId: message.id,
       artworkSetId: artworkSet.id,
+      heroId,
       paletteId,
       language: LANGUAGE_CODES[index % LANGUAGE_CODES.length] ?? 'en',
       aspect,
@@ -26,8 +27,10 @@ export function computeVersion(content: Content): string {
   const documents = listSampleCompositions(content).map((composition) =>
     composeTemplate(content, composition),
   );
-  const checksums = Object.keys(content.artwork).map((id) =>
-    crc32(readFileSync(getArtworkPath(id))),
-  );
+  const usedArtworkIds = new Set([
+    ...Object.values(content.artworkSets).flatMap(({ slots }) => Object.values(slots)),
+    ...Object.values(content.messages).flatMap(({ heroIds }) => heroIds),
+  ]);
+  const checksums = [...usedArtworkIds].map((id) => crc32(readFileSync(getArtworkPath(id))));
   return createShortHash([content, FONTS, FONT_METRICS, checksums, documents]);
 }

@@ -1,2 +1,4 @@
+export * from './drawLayer';
+export * from './imageCache';
 export * from './measureText';
 export * from './renderScene';

@@ -18,20 +18,20 @@ const [WHITE, RED, BLUE] = ['#ffffff', '#ff0000', '#0000ff'];
 const SQUARE = { x: 200, y: 200, width: 400, height: 400 };
 
 /** Returns a 2:1 image whose left half is red and whose right half is blue. */
-function readImage() {
+function loadTestImage() {
   const canvas = createCanvas(200, 100);
   const context = canvas.getContext('2d');
   [RED, BLUE].forEach((color, index) => {
     context.fillStyle = color;
     context.fillRect(index * 100, 0, 100, 100);
   });
-  return canvas.toBuffer('image/png');
+  return loadImage(canvas.toBuffer('image/png'));
 }
 
 function renderLayers(layers, { aspect = '1:1', outputWidth = 1080, brand = null } = {}) {
   const scenes = [{ id: 'scene', backgroundColor: WHITE, layers }];
   const document = { ...createBlankDocument(aspect, 'en'), scenes };
-  return renderScene(document, { outputWidth, brand, readImage });
+  return renderScene(document, { outputWidth, brand, loadImage: loadTestImage });
 }
 
 function buildImage(fields) {
@@ -77,7 +77,7 @@ test.each([
 });
 
 test('a template preview is a WebP 480 pixels wide', async () => {
-  const preview = await renderTemplatePreview(createBlankDocument('4:5', 'en'), readImage);
+  const preview = await renderTemplatePreview(createBlankDocument('4:5', 'en'), loadTestImage);
 
   const { width, height } = await loadImage(preview);
   expect([preview.toString('latin1', 8, 12), width, height]).toEqual(['WEBP', 480, 600]);

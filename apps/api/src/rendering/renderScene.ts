@@ -1,4 +1,4 @@
-import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
+import { createCanvas, type Canvas, type Image } from '@napi-rs/canvas';
 import {
   getCanvasSize,
   resolveSceneLayers,
@@ -11,37 +11,34 @@ import {
 import { drawLayer, type LayerImages } from './drawLayer';
 import { measureText } from './measureText';
 
-/** Returns the path or the bytes of the image file of `source`. */
-export type ReadImage = (source: ImageSource) => string | Buffer | Promise<string | Buffer>;
+/** Returns the decoded image of `source`, at any resolution. */
+export type LoadImage = (source: ImageSource) => Promise<Image>;
 
 export type RenderOptions = {
   /** In pixels. */
   outputWidth: number;
   brand: BrandDetails | null;
-  readImage: ReadImage;
+  loadImage: LoadImage;
 };
 
-const PREVIEW_WIDTH = 480;
+export const PREVIEW_WIDTH = 480;
 const PREVIEW_QUALITY = 80;
 
-async function loadLayerImages(layers: Layer[], readImage: ReadImage): Promise<LayerImages> {
+export async function loadLayerImages(layers: Layer[], loadImage: LoadImage): Promise<LayerImages> {
   const entries = layers
     .filter((layer) => layer.kind === 'image')
-    .map(async ({ id, source }): Promise<[string, Image]> => [
-      id,
-      await loadImage(await readImage(source)),
-    ]);
+    .map(async ({ id, source }): Promise<[string, Image]> => [id, await loadImage(source)]);
   return new Map(await Promise.all(entries));
 }
 
 /** Draws the first scene of `document`. */
 export async function renderScene(
   document: DesignDocument,
-  { outputWidth, brand, readImage }: RenderOptions,
+  { outputWidth, brand, loadImage }: RenderOptions,
 ): Promise<Canvas> {
   const [scene] = document.scenes;
   const layers = resolveSceneLayers(document, scene, brand, measureText);
-  const images = await loadLayerImages(layers, readImage);
+  const images = await loadLayerImages(layers, loadImage);
 
   const size = getCanvasSize(document.aspect);
   const scale = outputWidth / size.width;
@@ -60,12 +57,12 @@ export async function renderScene(
 /** Returns the WebP that template cards show. The app draws the brand over it. */
 export async function renderTemplatePreview(
   document: DesignDocument,
-  readImage: ReadImage,
+  loadImage: LoadImage,
 ): Promise<Buffer> {
   const canvas = await renderScene(document, {
     outputWidth: PREVIEW_WIDTH,
     brand: null,
-    readImage,
+    loadImage,
   });
   return canvas.encode('webp', PREVIEW_QUALITY);
 }

@@ -1,20 +1,14 @@
-import type { ImageSource } from '@toran/design';
 import type { Catalog } from '../catalog';
+import { createArtworkLoader } from '../catalog/artworkLoader';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import { renderTemplatePreview } from '../rendering';
+import { PREVIEW_WIDTH, renderTemplatePreview } from '../rendering';
 import type { StoredFile } from '../schemas/common';
 import { getTemplateRow } from './templates';
 
 const WEBP_CONTENT_TYPE = 'image/webp';
 
-function getTemplateImagePath(catalog: Catalog, source: ImageSource): string {
-  const path = source.kind === 'artwork' && catalog.findArtworkPath(source.artworkId);
-  if (!path) {
-    throw new Error(`Template image ${JSON.stringify(source)} is not catalog artwork`);
-  }
-  return path;
-}
+const loadPreviewArtwork = createArtworkLoader(PREVIEW_WIDTH);
 
 export async function getPreviewFile(
   { database, catalog, previewCache }: Dependencies,
@@ -26,9 +20,7 @@ export async function getPreviewFile(
     if (template.contentHash !== contentHash) {
       throw new ApiError('not_found', `Template ${templateId} has no preview ${contentHash}`);
     }
-    return renderTemplatePreview(catalog.composeDocument(template.composition), (source) =>
-      getTemplateImagePath(catalog, source),
-    );
+    return renderTemplatePreview(catalog.composeDocument(template.composition), loadPreviewArtwork);
   });
   return { path, contentType: WEBP_CONTENT_TYPE };
 }

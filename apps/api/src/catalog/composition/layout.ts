@@ -1,6 +1,6 @@
 import type { BrandOverlayStyle, Layer } from '@toran/design';
 import type { Artwork } from '../content/artworkManifest';
-import type { ArtworkSet, ArtworkSlot, Copy, Palette } from '../content/schemas';
+import type { ArtworkSet, ArtworkSlot, Copy, CopyField, Palette } from '../content/schemas';
 import type { Page } from './page';
 import type { PosterFonts } from './typefaces';
 
@@ -17,6 +17,9 @@ export type LayoutInput = {
 
 export type Layout = {
   brandStyle: BrandOverlayStyle;
+  /** Besides the headline: what the layout cannot do without, and what else it shows. */
+  requiredFields: CopyField[];
+  optionalFields: CopyField[];
   /** Arranges left to right: the composer mirrors the result for right-to-left languages. */
   createLayers: (input: LayoutInput) => Layer[];
 };

@@ -17,6 +17,8 @@ export const ARTWORK_KINDS = [
   'photo',
 ] as const;
 
+export const HERO_VIEWS = ['front', 'top'] as const;
+
 const boxSchema = z.strictObject({
   x: z.number(),
   y: z.number(),
@@ -25,10 +27,18 @@ const boxSchema = z.strictObject({
 });
 
 /** Lengths are in canvas units, and boxes are relative to the top left corner of the file. */
-const artworkSchema = z.strictObject({
+const artworkFieldsSchema = z.strictObject({
   id: idSchema,
   kind: z.enum(ARTWORK_KINDS),
+  /** What the artwork shows, most specific first. */
   tags: z.array(idSchema).min(1),
+  description: z.string().optional(),
+  /** The categories, occasions, seasons and content types that it illustrates. */
+  subjectIds: z.array(idSchema).default([]),
+  /** The palettes on which a hero may appear, best first. */
+  paletteIds: z.array(idSchema).default([]),
+  /** A hero stands on the ground (`front`), or is seen from above like a plate (`top`). */
+  view: z.enum(HERO_VIEWS).optional(),
   width: z.int().positive(),
   height: z.int().positive(),
   /** The solid part, without glow and shadow. Its bottom edge stands on the ground line. */
@@ -39,6 +49,9 @@ const artworkSchema = z.strictObject({
   textPaletteId: idSchema.optional(),
 });
 
-export const artworkManifestSchema = z.array(artworkSchema);
+export const artworkSchema = artworkFieldsSchema.refine(
+  ({ kind, view, paletteIds }) => kind !== 'hero' || (view !== undefined && paletteIds.length > 0),
+  'A hero needs view and paletteIds',
+);
 
 export type Artwork = z.infer<typeof artworkSchema>;

@@ -1,5 +1,6 @@
-import { getContrastRatio } from '@toran/design';
+import { getContrastRatio, LANGUAGE_CODES } from '@toran/design';
 import { expect, test } from 'vitest';
+import { listOversizedFields } from './copyLimits';
 import { getCopy, loadContent } from './loadContent';
 
 const content = loadContent();
@@ -38,4 +39,14 @@ test('copy combines the words of a language with the figures of the message', ()
 
 test('an unknown message id is named in the error', () => {
   expect(() => getCopy(content, 'biryani', 'en')).toThrow('no message with id "biryani"');
+});
+
+test.each(LANGUAGE_CODES)('%s copy is within the limits of the layouts', (language) => {
+  const oversizedFields = Object.keys(content.messages).flatMap((messageId) =>
+    listOversizedFields(getCopy(content, messageId, language)).map(
+      (field) => `${messageId} ${field}`,
+    ),
+  );
+
+  expect(oversizedFields).toEqual([]);
 });

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import path from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
 import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import { z } from 'zod';
-import { artworkManifestSchema, type Artwork } from './artworkManifest';
+import { resolvePackagePath } from '../../packagePaths';
+import { artworkSchema, type Artwork } from './artworkManifest';
 import {
   artworkSetSchema,
   categorySchema,
@@ -44,11 +43,8 @@ export type Content = {
   languageFiles: Record<LanguageCode, LanguageFile>;
 };
 
-// The subpath import resolves to the same file from src/ and from the bundle in dist/.
-const PACKAGE_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('#package.json'));
-
 export function getArtworkPath(artworkId: string): string {
-  return path.join(PACKAGE_DIRECTORY, 'assets/artwork/webp', `${artworkId}.webp`);
+  return resolvePackagePath(`assets/artwork/webp/${artworkId}.webp`);
 }
 
 /** Returns `records[id]`. `description` names the record in the error for an unknown `id`. */
@@ -71,12 +67,26 @@ export function getCopy(content: Content, messageId: string, language: LanguageC
 }
 
 function readDataFile<TData>(relativePath: string, schema: z.ZodType<TData>): TData {
-  const json = readFileSync(path.join(PACKAGE_DIRECTORY, relativePath), 'utf8');
+  const json = readFileSync(resolvePackagePath(relativePath), 'utf8');
   const result = schema.safeParse(JSON.parse(json));
   if (!result.success) {
     throw new Error(`${relativePath} is invalid:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+/** Returns the records of every file in `relativeDirectory`, in the order of the file names. */
+function readDataDirectory<TRecord>(
+  relativeDirectory: string,
+  schema: z.ZodType<TRecord>,
+): TRecord[] {
+  return readdirSync(resolvePackagePath(relativeDirectory))
+    .sort()
+    .flatMap((fileName) => readDataFile(`${relativeDirectory}/${fileName}`, schema.array()));
+}
+
+export function readArtworkManifest(): Artwork[] {
+  return readDataDirectory('assets/artwork/manifest', artworkSchema);
 }
 
 function indexById<TRecord extends { id: string }>(records: TRecord[]): Record<string, TRecord> {
@@ -121,8 +131,8 @@ export function loadContent(): Content {
       fixedDate: occasion.fixed?.date ?? null,
       dates: occasion.dates.map(({ date }) => date),
     })),
-    artwork: indexById(readDataFile('assets/artwork/manifest.json', artworkManifestSchema)),
-    artworkSets: indexById(readDataFile('content/artworkSets.json', artworkSetSchema.array())),
+    artwork: indexById(readArtworkManifest()),
+    artworkSets: indexById(readDataDirectory('content/artworkSets', artworkSetSchema)),
     palettes: indexById(readDataFile('content/palettes.json', paletteSchema.array())),
     messages: indexById(readDataFile('content/messages.json', messageSchema.array())),
     languageFiles,

@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES } from '@toran/design';
 import { z } from 'zod';
-import { ARTWORK_KINDS, idSchema } from './artworkManifest';
+import { HERO_VIEWS, ARTWORK_KINDS, idSchema } from './artworkManifest';
 
 export const CONTENT_TYPES = [
   'offer',
@@ -18,6 +18,21 @@ export const CONTENT_TYPES = [
 ] as const;
 
 export const TYPEFACE_IDS = ['festive', 'script', 'elegant', 'warm', 'modern', 'athletic'] as const;
+
+/** What a poster's decoration conveys. A message appears only in artwork sets of its moods. */
+export const MOODS = [
+  'bold',
+  'professional',
+  'elegant',
+  'traditional',
+  'islamic',
+  'christmas',
+  'party',
+  'national',
+  'calm',
+  'night',
+  'solemn',
+] as const;
 
 const textSchema = z.string().trim().min(1);
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
@@ -69,6 +84,17 @@ export const artworkSetSchema = z.strictObject({
   typefaceId: z.enum(TYPEFACE_IDS),
   /** The artwork id in each slot. `side` is a second, smaller hero. */
   slots: z.partialRecord(z.enum([...ARTWORK_KINDS, 'side']), idSchema),
+  /**
+   * Makes the set open: it takes the hero of any message that has one of `moods`, if that hero has
+   * one of `views`, and a subject whose width per height is within `ratioRange`.
+   */
+  openTo: z
+    .strictObject({
+      moods: z.array(z.enum(MOODS)).min(1),
+      views: z.array(z.enum(HERO_VIEWS)).default([...HERO_VIEWS]),
+      ratioRange: z.tuple([z.number(), z.number()]).default([0.7, 1.7]),
+    })
+    .optional(),
   hasRays: z.boolean().default(false),
   /** The fraction of the hero's height that lies below the ground line. */
   heroOverflow: z.number().min(0).max(0.5).default(0),
@@ -83,7 +109,11 @@ export const messageSchema = z.strictObject({
   contentType: z.enum(CONTENT_TYPES),
   tier: z.enum(['free', 'premium']),
   creditCost: z.int().nonnegative(),
-  artworkSetIds: z.array(idSchema).min(1),
+  /** Sets that were made for this message, with their own hero. They are listed first. */
+  artworkSetIds: z.array(idSchema).default([]),
+  /** The illustrations that match the words, which open sets of `moods` take in turn. */
+  heroIds: z.array(idSchema).default([]),
+  moods: z.array(z.enum(MOODS)).default([]),
   /** Sample figures are the same in every language. */
   offer: z.strictObject({ role: z.enum(['price', 'discount']), text: textSchema }).optional(),
   itemPrices: z.array(textSchema).default([]),
@@ -100,6 +130,12 @@ const copySchema = z.strictObject({
   offerSuffix: textSchema.optional(),
   items: z.array(textSchema).default([]),
   callToAction: textSchema.optional(),
+  /** The day and time of an event. */
+  date: textSchema.optional(),
+  venue: textSchema.optional(),
+  personName: textSchema.optional(),
+  /** A sentence that dominates the poster; the headline is then only its label. */
+  quote: textSchema.optional(),
 });
 
 export const languageFileSchema = z.strictObject({
@@ -118,3 +154,24 @@ export type LanguageFile = z.infer<typeof languageFileSchema>;
 
 /** Everything that a poster says, in one language. */
 export type Copy = z.infer<typeof copySchema> & Pick<Message, 'offer' | 'itemPrices'>;
+
+/** The optional parts of copy. `offer` includes its prefix and suffix. */
+export const COPY_FIELDS = [
+  'eyebrow',
+  'subheadline',
+  'body',
+  'offer',
+  'items',
+  'itemPrices',
+  'callToAction',
+  'date',
+  'venue',
+  'personName',
+  'quote',
+] as const satisfies (keyof Copy)[];
+
+export type CopyField = (typeof COPY_FIELDS)[number];
+
+export function listCopyFields(copy: Copy): CopyField[] {
+  return COPY_FIELDS.filter((field) => [copy[field] ?? []].flat().length > 0);
+}

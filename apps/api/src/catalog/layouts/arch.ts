@@ -46,4 +46,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A greeting inside an arch, above a scene on the floor. */
-export const archLayout: Layout = { brandStyle: 'bar', createLayers };
+export const archLayout: Layout = {
+  brandStyle: 'bar',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'subheadline', 'body'],
+  createLayers,
+};

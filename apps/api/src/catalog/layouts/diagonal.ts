@@ -47,4 +47,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A stacked headline above one object on a diagonal sweep. */
-export const diagonalLayout: Layout = { brandStyle: 'split', createLayers };
+export const diagonalLayout: Layout = {
+  brandStyle: 'split',
+  requiredFields: [],
+  optionalFields: ['offer'],
+  createLayers,
+};

@@ -35,4 +35,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A dish seen from above, below a left-aligned heading and a price seal. */
-export const flatLayLayout: Layout = { brandStyle: 'split', createLayers };
+export const flatLayLayout: Layout = {
+  brandStyle: 'split',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'body', 'offer'],
+  createLayers,
+};

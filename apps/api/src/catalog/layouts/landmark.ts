@@ -52,4 +52,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A heading in the sky beside a building. */
-export const landmarkLayout: Layout = { brandStyle: 'split', createLayers };
+export const landmarkLayout: Layout = {
+  brandStyle: 'split',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'body', 'offer'],
+  createLayers,
+};

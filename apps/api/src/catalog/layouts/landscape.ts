@@ -39,4 +39,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A wish in the sky above a scene in three depth planes. */
-export const landscapeLayout: Layout = { brandStyle: 'crest', createLayers };
+export const landscapeLayout: Layout = {
+  brandStyle: 'crest',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'subheadline', 'body'],
+  createLayers,
+};

@@ -53,4 +53,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** Text inside one large frame: a wreath, a cloud of colour or a sign. */
-export const medallionLayout: Layout = { brandStyle: 'card', createLayers };
+export const medallionLayout: Layout = {
+  brandStyle: 'card',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'subheadline', 'body'],
+  createLayers,
+};

@@ -58,4 +58,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A large masked slot for the owner's photograph, with a heading and a seal. */
-export const photoSlotLayout: Layout = { brandStyle: 'bar', createLayers };
+export const photoSlotLayout: Layout = {
+  brandStyle: 'bar',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'body', 'offer', 'callToAction'],
+  createLayers,
+};

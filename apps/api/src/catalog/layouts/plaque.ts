@@ -56,4 +56,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A large discount on a plaque, above a ribbon and a row of props. */
-export const plaqueLayout: Layout = { brandStyle: 'tab', createLayers };
+export const plaqueLayout: Layout = {
+  brandStyle: 'tab',
+  requiredFields: ['offer'],
+  optionalFields: ['subheadline', 'body'],
+  createLayers,
+};

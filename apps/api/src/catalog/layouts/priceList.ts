@@ -60,4 +60,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** Items with prices, beside a cropped hero on a scalloped panel. */
-export const priceListLayout: Layout = { brandStyle: 'tab', createLayers };
+export const priceListLayout: Layout = {
+  brandStyle: 'tab',
+  requiredFields: ['items', 'itemPrices'],
+  optionalFields: ['eyebrow', 'callToAction'],
+  createLayers,
+};

@@ -50,4 +50,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** Centred text above a hero that rises from the bottom edge. */
-export const risingHeroLayout: Layout = { brandStyle: 'bar', createLayers };
+export const risingHeroLayout: Layout = {
+  brandStyle: 'bar',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'subheadline', 'body', 'offer'],
+  createLayers,
+};

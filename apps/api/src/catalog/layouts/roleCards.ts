@@ -88,4 +88,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A headline with a sticker, and one card for each item, beside a tall hero. */
-export const roleCardsLayout: Layout = { brandStyle: 'bar', createLayers };
+export const roleCardsLayout: Layout = {
+  brandStyle: 'bar',
+  requiredFields: ['items'],
+  optionalFields: ['body'],
+  createLayers,
+};

@@ -52,4 +52,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** An emblem in the sky, a greeting, and silhouettes along the ground. */
-export const skylineLayout: Layout = { brandStyle: 'crest', createLayers };
+export const skylineLayout: Layout = {
+  brandStyle: 'crest',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'subheadline', 'body'],
+  createLayers,
+};

@@ -42,4 +42,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A column of services and an offer beside a tall hero. */
-export const splitLayout: Layout = { brandStyle: 'bar', createLayers };
+export const splitLayout: Layout = {
+  brandStyle: 'bar',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'items', 'offer', 'callToAction'],
+  createLayers,
+};

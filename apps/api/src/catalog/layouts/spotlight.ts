@@ -52,4 +52,9 @@ function createLayers(input: LayoutInput): Layer[] {
 }
 
 /** A wide heading, then a check list beside a hero on a disc. */
-export const spotlightLayout: Layout = { brandStyle: 'split', createLayers };
+export const spotlightLayout: Layout = {
+  brandStyle: 'split',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'body', 'items', 'callToAction'],
+  createLayers,
+};

@@ -1,0 +1,46 @@
+import { describe, expect, test } from 'vitest';
+import { LAYOUTS } from '.';
+import { loadContent } from '../content/loadContent';
+import { listSharedPaletteIds } from '../openSets';
+import { checkDocument } from '../quality/checkDocument';
+import { composeSamplePosters } from '../quality/samplePosters';
+
+const content = loadContent();
+
+/** Uses the layout's first artwork set and, if that set is open, the first hero that fits it. */
+function composeLayoutSamples(layoutId) {
+  const artworkSet = Object.values(content.artworkSets).find((set) => set.layoutId === layoutId);
+  const hero = Object.values(content.artwork).find(
+    (artwork) => listSharedPaletteIds(artworkSet, artwork).length > 0,
+  );
+  const [paletteId] = hero ? listSharedPaletteIds(artworkSet, hero) : artworkSet.paletteIds;
+  return composeSamplePosters(content, artworkSet, hero?.id ?? null, paletteId);
+}
+
+function listWords(texts) {
+  return texts.flatMap((text) => text.toUpperCase().split(/\s+/));
+}
+
+describe.each(Object.keys(LAYOUTS))('%s', (layoutId) => {
+  test('passes the quality check in every script and aspect, with short and long copy', async () => {
+    const faults = [];
+    for (const { name, document } of composeLayoutSamples(layoutId)) {
+      const documentFaults = await checkDocument(document);
+      faults.push(...documentFaults.map(({ rule, layerId }) => `${name}: ${layerId} ${rule}`));
+    }
+
+    expect(faults).toEqual([]);
+  });
+
+  test('shows every word of its copy', () => {
+    const incompletePosters = composeLayoutSamples(layoutId).filter(({ copy, document }) => {
+      const { offer, ...fields } = copy;
+      const shownWords = listWords(document.scenes[0].layers.map((layer) => layer.text ?? ''));
+      const expectedWords = listWords([Object.values(fields), offer?.text ?? []].flat(2));
+      const countIn = (words, word) => words.filter((other) => other === word).length;
+      return expectedWords.some((word) => countIn(shownWords, word) < countIn(expectedWords, word));
+    });
+
+    expect(incompletePosters.map(({ name }) => name)).toEqual([]);
+  });
+});
