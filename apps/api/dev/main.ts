@@ -2,6 +2,7 @@
 import { createApp } from '../src/app';
 import { loadCatalog } from '../src/catalog';
 import { appConfigSchema, parseConfig } from '../src/config/config';
+import type { Dependencies } from '../src/dependencies';
 import { startHttpServer } from '../src/httpServer';
 import { startWorker } from '../src/jobs/startWorker';
 import { createLogger } from '../src/logger';
@@ -19,7 +20,8 @@ import {
   describeConnectionFailure,
 } from './localPostgres';
 import { createSandboxPurchaseVerifier } from './sandboxPurchaseVerifier';
-import { describeTestLogins, FIXED_CODE, seedTestLogins } from './testLogins';
+import { seedTestLogins } from './seedTestLogins';
+import { describeTestLogins, FIXED_CODE } from './testLogins';
 
 const config = parseConfig(appConfigSchema, {
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -44,26 +46,26 @@ const database = createDatabase(config.DATABASE_URL, logger);
 const catalog = loadCatalog();
 await migrateDatabase(database, logger);
 await seedCatalog(database, catalog);
-await seedTestLogins(database);
 
-const mediaStorage = createDirectoryMediaStorage(config.MEDIA_DIRECTORY);
 const consoleSender: CodeSender = {
   sendCode: async (destination, code) => console.log(`Code for ${destination}: ${code}`),
 };
-const app = createApp({
+const dependencies: Dependencies = {
   config,
   logger,
   database,
   catalog,
-  mediaStorage,
+  mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
   previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
   smsSender: consoleSender,
   emailSender: consoleSender,
   purchaseVerifier: createSandboxPurchaseVerifier(database),
   generateSignInCode: () => FIXED_CODE,
-});
-const worker = await startWorker({ database, logger, mediaStorage });
-const server = await startHttpServer(app, config.PORT);
+};
+await seedTestLogins(dependencies);
+
+const worker = await startWorker(dependencies);
+const server = await startHttpServer(createApp(dependencies), config.PORT);
 console.log(`API and worker are running at http://localhost:${server.port}`);
 console.log(describeTestLogins());
 

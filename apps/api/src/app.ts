@@ -4,7 +4,9 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler';
 import { createRequestLogger } from './middleware/requestLogger';
+import { resolvePackagePath } from './packagePaths';
 import { routes } from './routes';
+import { createDeletionPageRouter } from './routes/deletionPage';
 import { registerRoute } from './routes/registerRoute';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -17,6 +19,8 @@ export function createApp(dependencies: Dependencies): Express {
   for (const route of routes) {
     registerRoute(app, route, dependencies);
   }
+  app.use(createDeletionPageRouter(dependencies));
+  app.use('/static', express.static(resolvePackagePath('public')));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;

@@ -110,6 +110,23 @@ export async function createMedia(client, fields = {}) {
   return (await uploadFile(client, file, fields).expect(200)).body;
 }
 
+export function buildPurchase(productId = 'credits-20') {
+  return { productId, storeTransactionId: `sandbox-${productId}-${randomUUID()}` };
+}
+
+export async function buyProduct(client, productId) {
+  return (await client.post('/purchases/verify').send(buildPurchase(productId)).expect(200)).body;
+}
+
+export async function getBalance(client) {
+  return (await client.get('/credits').expect(200)).body.balance;
+}
+
+/** Sends `count` requests at once, and returns their outcomes. */
+export function repeatConcurrently(count, sendRequest) {
+  return Promise.all(Array.from({ length: count }, async () => getOutcome(await sendRequest())));
+}
+
 /** Formats a response as `422 invalid_request`, or as its status alone when it has no error. */
 export function getOutcome({ status, body }) {
   return body.error ? `${status} ${body.error.code}` : String(status);

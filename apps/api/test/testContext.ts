@@ -19,8 +19,16 @@ import { createFakeCatalog } from './fakeCatalog';
 
 let nextPhoneNumber = 9_000_000_000 + randomInt(1_000_000);
 
+export function generateEmail() {
+  return `owner-${randomBytes(6).toString('hex')}@example.com`;
+}
+
 export function generatePhone() {
   return `+91${nextPhoneNumber++}`;
+}
+
+function toRecipient(destination) {
+  return destination.includes('@') ? { email: destination } : { phone: destination };
 }
 
 /** Creates a database and a media directory, which are removed after the calling test file. */
@@ -34,6 +42,7 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     AUTH_SECRET: randomBytes(32).toString('hex'),
     MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'toran-media-')),
     CODES_PER_ADDRESS_PER_HOUR: '10000',
+    VERIFICATIONS_PER_ADDRESS_PER_HOUR: '10000',
   });
   const logger = createLogger('silent');
   const database = createDatabase(config.DATABASE_URL, logger);
@@ -71,17 +80,31 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     return supertest(createApp({ ...dependencies, ...overrides, config: mergedConfig }));
   }
 
-  async function requestCode(phone) {
-    await anonymousClient.post('/auth/code').send({ phone }).expect(200);
-    return sentCodes.get(phone);
+  /** `destination` is a phone number or an e-mail address. */
+  async function requestCode(destination) {
+    await anonymousClient.post('/auth/code').send(toRecipient(destination)).expect(200);
+    return sentCodes.get(destination);
   }
 
   /** Returns the session, with a `client` that sends its access token. */
-  async function signIn(phone = generatePhone()) {
-    const code = await requestCode(phone);
-    const { body } = await anonymousClient.post('/auth/verify').send({ phone, code }).expect(200);
+  async function signIn(destination = generatePhone(), password = undefined) {
+    const code = await requestCode(destination);
+    const { body } = await anonymousClient
+      .post('/auth/verify')
+      .send({ ...toRecipient(destination), code, password })
+      .expect(200);
     return { ...body, client: supertest.agent(server).auth(body.accessToken, { type: 'bearer' }) };
   }
 
-  return { config, database, logger, anonymousClient, createClient, requestCode, signIn };
+  return {
+    config,
+    database,
+    logger,
+    dependencies,
+    sentCodes,
+    anonymousClient,
+    createClient,
+    requestCode,
+    signIn,
+  };
 }

@@ -7,6 +7,8 @@ const ENVIRONMENT = {
   AUTH_SECRET: 'a'.repeat(32),
   SMS_HOOK_URL: 'https://sms.example/hook',
   SMS_HOOK_SECRET: 'b'.repeat(32),
+  SMTP_URL: 'smtps://toran:password@mail.example',
+  MAIL_FROM: 'codes@toran.example',
 };
 
 function parseWith(overrides) {
@@ -15,6 +17,12 @@ function parseWith(overrides) {
 
 test.each(Object.keys(ENVIRONMENT))('the server requires %s', (name) => {
   expect(() => parseWith({ [name]: '' })).toThrow(name);
+});
+
+test('PURCHASE_VERIFY_URL requires its secret', () => {
+  const overrides = { PURCHASE_VERIFY_URL: 'https://purchases.example/verify' };
+
+  expect(() => parseWith(overrides)).toThrow('PURCHASE_VERIFY_SECRET');
 });
 
 test('a short secret is refused', () => {

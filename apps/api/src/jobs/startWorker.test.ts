@@ -4,7 +4,7 @@ import { rateLimits, sessions, signInCodes } from '../persistence/tables/account
 import { purgeExpiredRecords } from '../services/maintenance';
 import { startWorker } from './startWorker';
 
-const { database, logger, requestCode, signIn } = await createTestContext();
+const { database, dependencies, requestCode, signIn } = await createTestContext();
 
 function countAuthRows() {
   return Promise.all([signInCodes, sessions, rateLimits].map((table) => database.$count(table)));
@@ -29,7 +29,7 @@ test('the worker purges expired codes, sessions and rate limits', async () => {
   await database.update(signInCodes).set({ expiresAt: '2020-01-01T00:00:00Z' });
   await database.update(sessions).set({ expiresAt: '2020-01-01T00:00:00Z' });
   await database.update(rateLimits).set({ expire: 0 });
-  const worker = await startWorker({ database, logger });
+  const worker = await startWorker(dependencies);
   onTestFinished(() => worker.stop());
 
   await worker.addJob('purgeExpiredRecords', {});

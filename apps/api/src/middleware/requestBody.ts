@@ -5,7 +5,9 @@ import multer, { MulterError } from 'multer';
 import { ApiError } from '../errors';
 
 const MAX_JSON_BYTE_LENGTH = 2 * DOCUMENT_LIMITS.byteLength;
+const MAX_FORM_BYTE_LENGTH = 16 * 1024;
 
+const parseForm = promisify(express.urlencoded({ limit: MAX_FORM_BYTE_LENGTH }));
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTE_LENGTH }));
 
 export async function readJsonBody(request: Request, response: Response): Promise<unknown> {
@@ -15,6 +17,18 @@ export async function readJsonBody(request: Request, response: Response): Promis
     throw (error as { type?: string }).type === 'entity.too.large'
       ? new ApiError('payload_too_large', `The body exceeds ${MAX_JSON_BYTE_LENGTH} bytes`)
       : new ApiError('malformed_request', 'The body is not valid JSON');
+  }
+  return request.body;
+}
+
+export async function readFormBody(request: Request, response: Response): Promise<unknown> {
+  try {
+    await parseForm(request, response);
+  } catch {
+    throw new ApiError(
+      'malformed_request',
+      `Expected a form of at most ${MAX_FORM_BYTE_LENGTH} bytes`,
+    );
   }
   return request.body;
 }

@@ -22,3 +22,14 @@ export async function enqueueJob<TaskName extends keyof GraphileWorker.Tasks>(
     sql`select graphile_worker.add_job(${taskName}, ${JSON.stringify(payload)}::json, job_key => ${jobKey})`,
   );
 }
+
+/** The queue keeps a job that has used up its attempts, with its payload, until it is deleted. */
+export async function deleteFailedJobs(
+  executor: Executor,
+  taskName: keyof GraphileWorker.Tasks,
+): Promise<void> {
+  await executor.execute(sql`
+    select graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where task_identifier = ${taskName} and attempts >= max_attempts))`);
+}

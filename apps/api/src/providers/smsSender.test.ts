@@ -1,21 +1,16 @@
 import { createHmac } from 'node:crypto';
-import express from 'express';
-import { once } from 'node:events';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { startHookServer } from '../../test/localServers';
 import { createSmsHookSender } from './smsSender';
 
 const SECRET = 's'.repeat(32);
 
 async function sendCodeToHook(handleRequest, options = {}) {
-  const server = express()
-    .post('/hook', express.text({ type: 'application/json' }), handleRequest)
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  const url = `http://127.0.0.1:${server.address().port}/hook`;
+  const url = await startHookServer(handleRequest);
   await createSmsHookSender({ url, secret: SECRET, ...options }).sendCode(
     '+919000000012',
     '042000',
+    'sign-in',
   );
 }
 
@@ -29,7 +24,7 @@ test('the hook receives the phone and the code, signed with a timestamp', async 
 
   const [{ body, headers }] = requests;
   const signedText = `${headers['toran-timestamp']}.${body}`;
-  expect(JSON.parse(body)).toEqual({ phone: '+919000000012', code: '042000' });
+  expect(JSON.parse(body)).toEqual({ phone: '+919000000012', code: '042000', purpose: 'sign-in' });
   expect(headers['toran-signature']).toBe(
     createHmac('sha256', SECRET).update(signedText).digest('hex'),
   );

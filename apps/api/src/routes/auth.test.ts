@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { getOutcome } from '../../test/fixtures';
+import { getOutcome, repeatConcurrently } from '../../test/fixtures';
 import { createTestContext, generatePhone } from '../../test/testContext';
 import { rateLimits, signInCodes } from '../persistence/tables/accounts';
 
@@ -18,10 +18,6 @@ function verifyCode(phone, code, client = anonymousClient) {
 
 function getWrongCode(code) {
   return code === '000000' ? '000001' : '000000';
-}
-
-function repeatConcurrently(count, sendRequest) {
-  return Promise.all(Array.from({ length: count }, async () => getOutcome(await sendRequest())));
 }
 
 test('the first verified code creates an account with default settings', async () => {
@@ -147,6 +143,18 @@ test('codes are limited per client address', async () => {
 
   expect(getOutcome(await postFrom('192.0.2.1'))).toBe('429 rate_limited');
   expect(getOutcome(await postFrom('192.0.2.2'))).toBe('200');
+});
+
+test('the IPv6 addresses of one /64 network share a limit', async () => {
+  const client = createClient({
+    config: { VERIFICATIONS_PER_ADDRESS_PER_HOUR: 1, TRUST_PROXY_HOP_COUNT: 1 },
+  });
+  const verifyFrom = (address) =>
+    verifyCode(generatePhone(), '000000', client).set('X-Forwarded-For', address);
+  await verifyFrom('2001:db8:0:1::1');
+
+  expect(getOutcome(await verifyFrom('2001:db8:0:1::2'))).toBe('429 rate_limited');
+  expect(getOutcome(await verifyFrom('2001:db8:0:2::1'))).toBe('422 code_expired');
 });
 
 test('X-Forwarded-For is ignored when no proxy is trusted', async () => {

@@ -2,6 +2,7 @@ import type { Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError, type ErrorCode } from '../errors';
+import { getClientAddress } from '../middleware/clientAddress';
 import { readJsonBody, readMultipartBody } from '../middleware/requestBody';
 import type { StoredFile } from '../schemas/common';
 import { authenticateRequest } from '../services/sessions';
@@ -49,7 +50,7 @@ export function registerRoute(router: Router, route: Route, dependencies: Depend
         headers: parseInput(route.headersSchema, request.headers, 'invalid_request'),
         body: parseInput(route.bodySchema, body, 'invalid_request'),
         userId,
-        ipAddress: request.ip ?? 'unknown',
+        ipAddress: getClientAddress(request),
       },
       dependencies,
     );

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../dependencies';
 import { anonymizeCreditEntries } from '../persistence/creditLedger';
 import type { Database, Executor, Transaction } from '../persistence/database';
-import { enqueueJob } from '../persistence/jobQueue';
+import { deleteFailedJobs, enqueueJob } from '../persistence/jobQueue';
 import { deleteUserSessions } from '../persistence/sessions';
 import {
   deleteUser,
@@ -61,6 +61,7 @@ export async function purgeAccount(
 
 /** Restarts the purges whose jobs have used up their attempts. */
 export async function requeueAccountPurges(database: Database): Promise<void> {
+  await deleteFailedJobs(database, 'purgeAccount');
   for (const userId of await listUserIdsMarkedDeleted(database)) {
     await enqueueAccountPurge(database, userId);
   }

@@ -1,0 +1,123 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import supertest from 'supertest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { buildPurchase, createMedia, getOutcome } from '../test/fixtures';
+import { startHookServer, startSmtpServer } from '../test/localServers';
+import { createTestContext, generateEmail, generatePhone } from '../test/testContext';
+import { resolvePackagePath } from './packagePaths';
+
+const { config, dependencies, signIn } = await createTestContext();
+const runFile = promisify(execFile);
+const SERVER_PATH = resolvePackagePath('dist/server.js');
+
+beforeAll(() => runFile('npm', ['run', 'build'], { cwd: resolvePackagePath('') }), 120_000);
+
+/** Returns a complete production environment, whose SMS hook and SMTP server are local. */
+async function createEnvironment() {
+  const smsMessages = [];
+  const smtpServer = await startSmtpServer();
+  const environment = {
+    PORT: '0',
+    DATABASE_URL: config.DATABASE_URL,
+    MEDIA_DIRECTORY: config.MEDIA_DIRECTORY,
+    AUTH_SECRET: config.AUTH_SECRET,
+    SMS_HOOK_SECRET: 's'.repeat(32),
+    SMS_HOOK_URL: await startHookServer((request, response) => {
+      smsMessages.push(JSON.parse(request.body));
+      response.sendStatus(204);
+    }),
+    SMTP_URL: smtpServer.url,
+    MAIL_FROM: 'codes@toran.example',
+  };
+  return { environment, smsMessages, emailMessages: smtpServer.messages };
+}
+
+function spawnEntry(entryPath, environment) {
+  const child = spawn(process.execPath, [entryPath], {
+    env: environment,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  onTestFinished(() => {
+    child.kill();
+    return exit;
+  });
+  return child;
+}
+
+async function startBuiltServer(overrides = {}) {
+  const { environment, ...messages } = await createEnvironment();
+  const child = spawnEntry(SERVER_PATH, { ...environment, ...overrides });
+  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
+  return { ...messages, client: supertest(`http://127.0.0.1:${JSON.parse(firstLogLine).port}`) };
+}
+
+async function postPurchase(client, purchase) {
+  const { accessToken } = await signIn();
+  return client.post('/purchases/verify').auth(accessToken, { type: 'bearer' }).send(purchase);
+}
+
+test('the built server refuses to start without its secrets, and names them', async () => {
+  const { AUTH_SECRET, SMS_HOOK_SECRET, SMTP_URL, ...environment } = (await createEnvironment())
+    .environment;
+
+  await expect(
+    runFile(process.execPath, [SERVER_PATH], { env: environment }),
+  ).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/AUTH_SECRET.+SMS_HOOK_SECRET.+SMTP_URL/),
+  });
+});
+
+test('the built server accepts the code that it sent, and not the fixed development code', async () => {
+  const { client, smsMessages } = await startBuiltServer();
+  const phone = generatePhone();
+  await client.post('/auth/code').send({ phone }).expect(200);
+  const verifyCode = (code) => client.post('/auth/verify').send({ phone, code });
+
+  expect(getOutcome(await verifyCode('123456'))).toBe('422 code_invalid');
+  expect(getOutcome(await verifyCode(smsMessages[0].code))).toBe('200');
+});
+
+test('the built server sends an e-mail code through SMTP_URL', async () => {
+  const { client, emailMessages } = await startBuiltServer();
+  const email = generateEmail();
+
+  await client.post('/auth/code').send({ email }).expect(200);
+
+  expect(emailMessages).toMatchObject([{ recipients: [email] }]);
+});
+
+test('without PURCHASE_VERIFY_URL, the built server accepts no sandbox id', async () => {
+  const { client } = await startBuiltServer();
+
+  expect(getOutcome(await postPurchase(client, buildPurchase()))).toBe(
+    '503 purchase_verification_failed',
+  );
+});
+
+test('with PURCHASE_VERIFY_URL, the built server follows its verdict on a sandbox id', async () => {
+  const { client } = await startBuiltServer({
+    PURCHASE_VERIFY_URL: await startHookServer((_request, response) =>
+      response.json({ status: 'rejected' }),
+    ),
+    PURCHASE_VERIFY_SECRET: 'p'.repeat(32),
+  });
+
+  expect(getOutcome(await postPurchase(client, buildPurchase()))).toBe('422 purchase_rejected');
+});
+
+test('the built worker removes the files of a deleted account', async () => {
+  const { client, user } = await signIn();
+  const filePath = dependencies.mediaStorage.getFilePath(user.id, (await createMedia(client)).id);
+  await client.delete('/account').expect(204);
+  const { DATABASE_URL, MEDIA_DIRECTORY } = config;
+
+  spawnEntry(resolvePackagePath('dist/worker.js'), { DATABASE_URL, MEDIA_DIRECTORY });
+
+  await expect.poll(() => existsSync(filePath), { timeout: 20_000 }).toBe(false);
+});

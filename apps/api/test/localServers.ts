@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import express from 'express';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+
+/** Returns the URL of an HTTP server that runs until the test ends. `request.body` is the raw text. */
+export async function startHookServer(handleRequest) {
+  const server = express()
+    .post('/hook', express.text({ type: 'application/json' }), handleRequest)
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  return `http://127.0.0.1:${server.address().port}/hook`;
+}
+
+/** Starts an SMTP server that runs until the test ends, and collects what it receives in `messages`. */
+export async function startSmtpServer(options = {}) {
+  const messages = [];
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    allowInsecureAuth: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    async onData(stream, { envelope, user }, callback) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      messages.push({ recipients, user, source: await text(stream) });
+      callback();
+    },
+    ...options,
+  });
+  const server = smtpServer.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
+  return { url: `smtp://127.0.0.1:${server.address().port}`, messages };
+}
