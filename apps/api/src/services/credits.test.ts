@@ -33,7 +33,9 @@ function applyRefund(charge) {
   return database.transaction((transaction) => refundCredits(transaction, charge));
 }
 
-function runConcurrently(count, runOperation) {
+async function runConcurrently(count, runOperation) {
+  // Opens the pool's connections; otherwise the first operations finish while the others connect.
+  await Promise.all(Array.from({ length: count }, () => database.$client.query('select 1')));
   return Promise.all(Array.from({ length: count }, runOperation));
 }
 
