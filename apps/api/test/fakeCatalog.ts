@@ -46,7 +46,10 @@ export function createFakeCatalog(templates: unknown[] = []): Catalog {
         recurring: false,
         languages: ['ta'],
         fixedDate: null,
-        dates: ['2027-01-15', '2028-01-15'],
+        dates: [
+          { date: '2027-01-15', isApproximate: false },
+          { date: '2028-01-15', isApproximate: false },
+        ],
       },
     ],
     listTemplates: () => templates,

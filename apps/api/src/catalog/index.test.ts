@@ -106,9 +106,9 @@ test.each(['unknown', '../manifest', 'constructor'])('artwork id %s has no path'
   expect(catalog.findArtworkPath(artworkId)).toBeNull();
 });
 
-test('an occasion has either a fixed date or a list of dates', () => {
+test('no occasion has both a fixed date and a list of dates', () => {
   const faulty = catalog.occasions.filter(
-    ({ fixedDate, dates }) => (fixedDate === null) === (dates.length === 0),
+    ({ fixedDate, dates }) => fixedDate !== null && dates.length > 0,
   );
 
   expect(faulty).toEqual([]);

@@ -2,12 +2,12 @@ import { getCopy, getRecord, type Content } from './content/loadContent';
 import { listCopyFields, type ArtworkSet, type Message } from './content/schemas';
 import { acceptsCopyFields, listSharedPaletteIds } from './openSets';
 
+type Look = { message: Message; artworkSet: ArtworkSet; heroId: string | null; paletteId: string };
+
 /** A message in one artwork set, hero and palette, before language and aspect multiply it. */
-export type Variant = {
-  message: Message;
-  artworkSet: ArtworkSet;
-  heroId: string | null;
-  paletteId: string;
+export type Variant = Look & {
+  tier: 'free' | 'premium';
+  creditCost: number;
   /** 0 for the best variant of its message. */
   rank: number;
 };
@@ -17,12 +17,14 @@ type Usage = { weight: number; count: number };
 
 type Trait = { key: string; weight: number };
 
-type Candidate = Omit<Variant, 'rank'> & { usages: Usage[]; basePenalty: number };
+type Candidate = Look & { usages: Usage[]; basePenalty: number };
 
 const VARIANTS_PER_MESSAGE = 8;
+const PREMIUM_INTERVAL = 4;
+const PREMIUM_CREDIT_COST = 2;
 
 /** Returns the traits of a variant, each with the penalty for every earlier use. */
-function listTraits({ message, artworkSet, heroId, paletteId }: Omit<Variant, 'rank'>): Trait[] {
+function listTraits({ message, artworkSet, heroId, paletteId }: Look): Trait[] {
   const groupId = message.occasionId ?? message.categoryId;
   return [
     { key: `${message.id} layout ${artworkSet.layoutId}`, weight: 100 },
@@ -36,7 +38,7 @@ function listTraits({ message, artworkSet, heroId, paletteId }: Omit<Variant, 'r
   ];
 }
 
-function listOwnVariants(content: Content, message: Message): Omit<Variant, 'rank'>[] {
+function listOwnVariants(content: Content, message: Message): Look[] {
   return message.artworkSetIds.flatMap((artworkSetId) => {
     const artworkSet = getRecord(content.artworkSets, artworkSetId, 'artwork set');
     return artworkSet.paletteIds.map((paletteId) => ({
@@ -68,6 +70,21 @@ function listOpenVariants(content: Content, message: Message): Omit<Candidate, '
     );
 }
 
+/**
+ * Every fourth variant of a message is premium. The position differs between messages, so that a
+ * list mixes the tiers; an occasion's best variants are always free.
+ */
+function getPrice(
+  message: Message,
+  messageIndex: number,
+  rank: number,
+): Pick<Variant, 'tier' | 'creditCost'> {
+  const offset = message.occasionId ? 1 : messageIndex;
+  return (rank + offset + 1) % PREMIUM_INTERVAL === 0
+    ? { tier: 'premium', creditCost: PREMIUM_CREDIT_COST }
+    : { tier: 'free', creditCost: 0 };
+}
+
 function getPenalty({ usages, basePenalty }: Candidate): number {
   return usages.reduce((penalty, usage) => penalty + usage.weight * usage.count, basePenalty);
 }
@@ -88,7 +105,7 @@ export function selectVariants(content: Content): Variant[] {
     return { ...variant, usages };
   }
 
-  return Object.values(content.messages).flatMap((message) => {
+  return Object.values(content.messages).flatMap((message, messageIndex) => {
     const candidates = [
       ...listOwnVariants(content, message).map((variant) => ({
         ...variant,
@@ -102,7 +119,9 @@ export function selectVariants(content: Content): Variant[] {
       const [best] = candidates.splice(penalties.indexOf(Math.min(...penalties)), 1) as [Candidate];
       best.usages.forEach((usage) => usage.count++);
       const { artworkSet, heroId, paletteId } = best;
-      variants.push({ message, artworkSet, heroId, paletteId, rank: variants.length });
+      const rank = variants.length;
+      const price = getPrice(message, messageIndex, rank);
+      variants.push({ message, artworkSet, heroId, paletteId, rank, ...price });
     }
     return variants;
   });

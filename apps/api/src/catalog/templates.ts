@@ -10,6 +10,7 @@ import { composePoster, createBrandOverlay, type PosterStyle } from './compositi
 import { getCopy, getRecord, type Content } from './content/loadContent';
 import type { ContentType, Message } from './content/schemas';
 import { insertHero } from './openSets';
+import type { Variant } from './selectVariants';
 import { listVariants } from './variants';
 
 /** The parameters from which a template's document is built. The artwork set names the layout. */
@@ -31,7 +32,7 @@ export type CatalogTemplate = {
   contentType: ContentType;
   language: LanguageCode;
   aspect: Aspect;
-  tier: Message['tier'];
+  tier: Variant['tier'];
   creditCost: number;
   brandOverlay: BrandOverlay;
   layoutId: string;
@@ -86,25 +87,26 @@ function getTitle(content: Content, message: Message, language: LanguageCode): s
 }
 
 /** Returns every composition in list order: all variants in the best aspect come first. */
-export function listCompositions(content: Content): Composition[] {
+function listEntries(content: Content): { variant: Variant; composition: Composition }[] {
   const variants = listVariants(content);
   return ASPECTS_BY_PREFERENCE.flatMap((aspect) =>
     LANGUAGE_CODES.flatMap((language) =>
-      variants.map(({ message, artworkSet, heroId, paletteId }) => ({
-        messageId: message.id,
-        artworkSetId: artworkSet.id,
-        heroId,
-        paletteId,
-        language,
-        aspect,
-      })),
+      variants.map((variant) => {
+        const { message, artworkSet, heroId, paletteId } = variant;
+        const ids = { messageId: message.id, artworkSetId: artworkSet.id, heroId, paletteId };
+        return { variant, composition: { ...ids, language, aspect } };
+      }),
     ),
   );
 }
 
+export function listCompositions(content: Content): Composition[] {
+  return listEntries(content).map(({ composition }) => composition);
+}
+
 export function listTemplates(content: Content, version: string): CatalogTemplate[] {
-  return listCompositions(content).map((composition, sortKey) => {
-    const message = getRecord(content.messages, composition.messageId, 'message');
+  return listEntries(content).map(({ variant, composition }, sortKey) => {
+    const { message, tier, creditCost } = variant;
     const id = createTemplateId(composition);
     const style = getPosterStyle(content, composition);
     return {
@@ -115,8 +117,8 @@ export function listTemplates(content: Content, version: string): CatalogTemplat
       contentType: message.contentType,
       language: composition.language,
       aspect: composition.aspect,
-      tier: message.tier,
-      creditCost: message.creditCost,
+      tier,
+      creditCost,
       brandOverlay: createBrandOverlay(style),
       layoutId: style.artworkSet.layoutId,
       sortKey,

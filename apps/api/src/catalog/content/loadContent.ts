@@ -29,8 +29,11 @@ export type CatalogOccasion = {
   languages: LanguageCode[];
   /** `MM-DD`, or null if the occasion moves. */
   fixedDate: string | null;
-  /** `YYYY-MM-DD`, ascending. Empty if `fixedDate` is set. */
-  dates: string[];
+  /**
+   * `YYYY-MM-DD`, ascending. Empty if `fixedDate` is set, and for a season. An approximate date is
+   * disputed between calendars, or depends on sighting the moon.
+   */
+  dates: { date: string; isApproximate: boolean }[];
 };
 
 export type Content = {
@@ -129,7 +132,10 @@ export function loadContent(): Content {
       recurring: occasion.fixed !== undefined,
       languages: occasion.languages,
       fixedDate: occasion.fixed?.date ?? null,
-      dates: occasion.dates.map(({ date }) => date),
+      dates: occasion.dates.map(({ date, confidence, source }) => ({
+        date,
+        isApproximate: confidence === 'moon-sighting' || source.includes('disputed:'),
+      })),
     })),
     artwork: indexById(readArtworkManifest()),
     artworkSets: indexById(readDataDirectory('content/artworkSets', artworkSetSchema)),

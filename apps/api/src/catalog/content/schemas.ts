@@ -34,6 +34,16 @@ export const MOODS = [
   'solemn',
 ] as const;
 
+export const BACKING_SHAPES = [
+  'disc',
+  'rings',
+  'petals',
+  'star',
+  'scallops',
+  'burst',
+  'tricolour',
+] as const;
+
 const textSchema = z.string().trim().min(1);
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 const languageSchema = z.enum(LANGUAGE_CODES);
@@ -59,6 +69,10 @@ export const paletteSchema = z.strictObject({
   background: z.tuple([colorSchema, colorSchema], colorSchema),
   /** Floors, side panels and text shadows. */
   depth: colorSchema,
+  /** The gradient of the shapes behind a hero. It is near the background in lightness. */
+  backing: z.tuple([colorSchema, colorSchema]),
+  /** The outlines of backings and frames. */
+  trim: colorSchema,
   headline: colorSchema,
   /** The second line of a headline, and prices. */
   highlight: colorSchema,
@@ -95,6 +109,8 @@ export const artworkSetSchema = z.strictObject({
       ratioRange: z.tuple([z.number(), z.number()]).default([0.7, 1.7]),
     })
     .optional(),
+  /** The shape behind the hero, in the palette's colours. */
+  backingShape: z.enum(BACKING_SHAPES).optional(),
   hasRays: z.boolean().default(false),
   /** The fraction of the hero's height that lies below the ground line. */
   heroOverflow: z.number().min(0).max(0.5).default(0),
@@ -107,8 +123,6 @@ export const messageSchema = z.strictObject({
   categoryId: idSchema,
   occasionId: idSchema.nullable().default(null),
   contentType: z.enum(CONTENT_TYPES),
-  tier: z.enum(['free', 'premium']),
-  creditCost: z.int().nonnegative(),
   /** Sets that were made for this message, with their own hero. They are listed first. */
   artworkSetIds: z.array(idSchema).default([]),
   /** The illustrations that match the words, which open sets of `moods` take in turn. */
@@ -141,11 +155,14 @@ const copySchema = z.strictObject({
 export const languageFileSchema = z.strictObject({
   categories: z.record(idSchema, textSchema),
   occasions: z.record(idSchema, textSchema),
+  /** By category or occasion id: other names and spellings that people type. */
+  searchTerms: z.record(idSchema, z.array(textSchema)).default({}),
   messages: z.record(idSchema, copySchema),
 });
 
 export type ContentType = (typeof CONTENT_TYPES)[number];
 export type TypefaceId = (typeof TYPEFACE_IDS)[number];
+export type BackingShape = (typeof BACKING_SHAPES)[number];
 export type Palette = z.infer<typeof paletteSchema>;
 export type ArtworkSet = z.infer<typeof artworkSetSchema>;
 export type ArtworkSlot = keyof ArtworkSet['slots'];
