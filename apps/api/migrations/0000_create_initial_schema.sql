@@ -54,6 +54,7 @@ CREATE TABLE "categories" (
 CREATE TABLE "occasion_dates" (
 	"occasion_id" text NOT NULL,
 	"date" date NOT NULL,
+	"is_approximate" boolean NOT NULL,
 	CONSTRAINT "occasion_dates_occasion_id_date_pk" PRIMARY KEY("occasion_id","date")
 );
 --> statement-breakpoint

@@ -1,24 +1,25 @@
-import type { LanguageCode } from '@toran/design';
-import { and, arrayContains, eq, getTableColumns, gte, min } from 'drizzle-orm';
+import { eq, getTableColumns, gte } from 'drizzle-orm';
 import type { Executor } from './database';
 import { occasionDates, occasions } from './tables/catalog';
 
-export type OccasionRow = typeof occasions.$inferSelect & { nextListedDate: string | null };
+export type OccasionRow = typeof occasions.$inferSelect & {
+  /** The first row of `occasion_dates` on or after the requested date. */
+  nextListedDate: { date: string; isApproximate: boolean } | null;
+};
 
-/** `nextListedDate` is the first date in `occasion_dates` on or after `fromDate`. */
-export function listOccasions(
-  executor: Executor,
-  fromDate: string,
-  language: LanguageCode | undefined,
-): Promise<OccasionRow[]> {
+export function listAllOccasions(executor: Executor, fromDate: string): Promise<OccasionRow[]> {
+  const nextDates = executor
+    .selectDistinctOn([occasionDates.occasionId])
+    .from(occasionDates)
+    .where(gte(occasionDates.date, fromDate))
+    .orderBy(occasionDates.occasionId, occasionDates.date)
+    .as('next_dates');
   return executor
-    .select({ ...getTableColumns(occasions), nextListedDate: min(occasionDates.date) })
+    .select({
+      ...getTableColumns(occasions),
+      nextListedDate: { date: nextDates.date, isApproximate: nextDates.isApproximate },
+    })
     .from(occasions)
-    .leftJoin(
-      occasionDates,
-      and(eq(occasionDates.occasionId, occasions.id), gte(occasionDates.date, fromDate)),
-    )
-    .where(language && arrayContains(occasions.languages, [language]))
-    .groupBy(occasions.id)
+    .leftJoin(nextDates, eq(nextDates.occasionId, occasions.id))
     .orderBy(occasions.id);
 }

@@ -7,7 +7,7 @@ import { templates } from './tables/catalog';
 export type TemplateRow = typeof templates.$inferSelect;
 export type TemplatePosition = [sortKey: number, templateId: string];
 
-type TemplateFilters = Omit<TemplateQuery, 'cursor'>;
+type TemplateFilters = Omit<TemplateQuery, 'cursor' | 'query' | 'pickDate'>;
 
 function buildFilterCondition(filters: TemplateFilters): SQL | undefined {
   const entries = Object.entries(filters) as [keyof TemplateFilters, string | undefined][];

@@ -47,21 +47,24 @@ test.each([
   ['2027-01-15', ['pongal 2027-01-15', 'republic-day 2027-01-26']],
   ['2027-01-26', ['republic-day 2027-01-26', 'pongal 2028-01-15']],
   ['2027-01-27', ['pongal 2028-01-15', 'republic-day 2028-01-26']],
-  ['2028-01-16', ['republic-day 2028-01-26']],
+  ['2028-01-16', ['republic-day 2028-01-26', 'pongal null']],
 ])('from %s, the upcoming occasions are %j', async (from, expectedDates) => {
   expect(await listOccasionDates({ from })).toEqual(expectedDates);
 });
 
-test('a language lists only the occasions that its speakers observe', async () => {
-  const dates = await listOccasionDates({ from: '2027-01-01', language: 'hi' });
+test('an occasion says whether speakers of the language observe it', async () => {
+  const { items } = await getPage('/occasions', { from: '2027-01-01', language: 'hi' });
 
-  expect(dates).toEqual(['republic-day 2027-01-26']);
+  expect(items).toMatchObject([
+    { id: 'pongal', isObserved: false },
+    { id: 'republic-day', isObserved: true },
+  ]);
 });
 
 test('without from, the date changes at midnight in India', async () => {
   vi.setSystemTime('2020-01-26T18:30:00Z');
 
-  expect(await listOccasionDates({ language: 'hi' })).toEqual(['republic-day 2021-01-26']);
+  expect(await listOccasionDates()).toContain('republic-day 2021-01-26');
 });
 
 test.each(['2027-02-30', '0000-01-01', 'today'])('from=%s is refused', async (from) => {

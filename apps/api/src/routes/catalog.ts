@@ -18,7 +18,7 @@ import {
 } from '../schemas/common';
 import { getArtworkFile, getPreviewFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
-import { listUpcomingOccasions } from '../services/occasions';
+import { listOccasions } from '../services/occasions';
 import { getTemplate, listTemplates } from '../services/templates';
 import { unlockTemplate } from '../services/templateUnlocks';
 import { defineRoute, fileResponseSchema } from './defineRoute';
@@ -35,12 +35,12 @@ export const catalogRoutes = [
   }),
   defineRoute({
     operationId: 'listOccasions',
-    summary: 'List all upcoming occasions, earliest first',
+    summary: 'List all occasions: upcoming first, undated last',
     method: 'get',
     path: '/occasions',
     querySchema: occasionQuerySchema,
     responseSchema: createPageSchema(occasionSchema),
-    handleRequest: ({ query }, { database }) => listUpcomingOccasions(database, query),
+    handleRequest: ({ query }, { database }) => listOccasions(database, query),
   }),
   defineRoute({
     operationId: 'listTemplates',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CONTENT_TYPES } from '../catalog/content/schemas';
 import {
   createPageSchema,
+  createTextSchema,
   cursorQuerySchema,
   languageSchema,
   slugSchema,
@@ -12,7 +13,13 @@ import { aspectSchema, brandOverlaySchema, designDocumentSchema } from './docume
 
 export const TEMPLATE_TIERS = ['free', 'premium'] as const;
 
+const MAX_QUERY_LENGTH = 100;
+
 const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
+
+const calendarDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1970', 'Expected a date since 1970');
 
 const localizedNameSchema = z
   .object({ en: z.string() })
@@ -31,9 +38,7 @@ export const categorySchema = z
   .meta({ id: 'Category' });
 
 export const occasionQuerySchema = z.object({
-  from: z.iso
-    .date()
-    .refine((date) => date >= '1970', 'Expected a date since 1970')
+  from: calendarDateSchema
     .optional()
     .meta({ description: 'Defaults to the current date in India.' }),
   language: languageSchema.optional(),
@@ -43,9 +48,20 @@ export const occasionSchema = z
   .object({
     id: slugSchema,
     name: localizedNameSchema,
-    date: z.iso.date().meta({ description: 'The first occurrence on or after `from`.' }),
+    date: z.iso.date().nullable().meta({
+      description:
+        'The first occurrence on or after `from`. Null for a season, and past the last known date.',
+    }),
+    isDateApproximate: z
+      .boolean()
+      .meta({ description: '`date` is disputed, or depends on sighting the moon.' }),
+    isObserved: z
+      .boolean()
+      .meta({ description: 'By speakers of `language`. Without `language`, always true.' }),
     recurring: z.boolean(),
-    thumbnailUrl: z.string().nullable(),
+    thumbnailUrl: z.string().nullable().meta({
+      description: 'Relative and public: 360 × 220, without text. Null if it has no templates.',
+    }),
   })
   .meta({ id: 'Occasion' });
 
@@ -57,6 +73,13 @@ export const templateQuerySchema = cursorQuerySchema.extend({
   type: z.enum(DESIGN_TYPES).optional(),
   tier: z.enum(TEMPLATE_TIERS).optional(),
   aspect: aspectSchema.optional(),
+  query: createTextSchema(0, MAX_QUERY_LENGTH)
+    .optional()
+    .meta({ description: 'Search words in any language. The best matches come first.' }),
+  pickDate: calendarDateSchema.optional().meta({
+    description:
+      "Returns that day's picks as one page: everyday templates of `categoryId` and `general`.",
+  }),
 });
 
 const templateSummarySchema = z

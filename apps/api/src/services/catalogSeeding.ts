@@ -12,7 +12,7 @@ function buildCatalogRows(catalog: Catalog): CatalogRows {
     categories: catalog.categories.map((category, sortIndex) => ({ ...category, sortIndex })),
     occasions: catalog.occasions,
     occasionDates: catalog.occasions.flatMap((occasion) =>
-      occasion.dates.map(({ date }) => ({ occasionId: occasion.id, date })),
+      occasion.dates.map((listedDate) => ({ occasionId: occasion.id, ...listedDate })),
     ),
     templates: catalog.listTemplates(),
   };

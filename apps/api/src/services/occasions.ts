@@ -1,9 +1,11 @@
 import type { Database } from '../persistence/database';
-import { listOccasions } from '../persistence/occasions';
+import { listAllOccasions } from '../persistence/occasions';
 import { listFirstTemplatePerOccasion } from '../persistence/templates';
 import type { Occasion, OccasionQuery } from '../schemas/catalog';
 import type { Page } from '../schemas/common';
 import { getPreviewUrl } from './templates';
+
+type RankedOccasion = Occasion & { languageCount: number };
 
 const INDIA_UTC_OFFSET_MS = 5.5 * 3600 * 1000;
 
@@ -16,21 +18,41 @@ function getNextFixedDate(fixedDate: string, fromDate: string): string {
   return `${fixedDate >= fromDate.slice(5) ? year : year + 1}-${fixedDate}`;
 }
 
-/** Omits an occasion whose listed dates are all before `from`. */
-export async function listUpcomingOccasions(
+/**
+ * Orders by date, with undated occasions last. On one day, an observed occasion comes first, and
+ * among those the most regional: Pongal precedes Makar Sankranti for Tamil speakers.
+ */
+function compareOccasions(first: RankedOccasion, second: RankedOccasion): number {
+  return (
+    Number(first.date === null) - Number(second.date === null) ||
+    (first.date ?? '').localeCompare(second.date ?? '') ||
+    Number(second.isObserved) - Number(first.isObserved) ||
+    first.languageCount - second.languageCount
+  );
+}
+
+export async function listOccasions(
   database: Database,
   { from = getCurrentDateInIndia(), language }: OccasionQuery,
 ): Promise<Page<Occasion>> {
-  const rows = await listOccasions(database, from, language);
+  const rows = await listAllOccasions(database, from);
   const templates = await listFirstTemplatePerOccasion(database, language);
   const thumbnailUrls = new Map(
     templates.map((template) => [template.occasionId, getPreviewUrl(template)]),
   );
 
-  const items = rows.flatMap(({ id, name, recurring, fixedDate, nextListedDate }) => {
-    const date = fixedDate ? getNextFixedDate(fixedDate, from) : nextListedDate;
-    return date ? { id, name, date, recurring, thumbnailUrl: thumbnailUrls.get(id) ?? null } : [];
-  });
-  items.sort((first, second) => first.date.localeCompare(second.date));
+  const items = rows
+    .map(({ id, name, recurring, languages, fixedDate, nextListedDate }) => ({
+      id,
+      name,
+      date: fixedDate ? getNextFixedDate(fixedDate, from) : (nextListedDate?.date ?? null),
+      isDateApproximate: nextListedDate?.isApproximate ?? false,
+      isObserved: !language || languages.includes(language),
+      recurring,
+      thumbnailUrl: thumbnailUrls.get(id) ?? null,
+      languageCount: languages.length,
+    }))
+    .sort(compareOccasions)
+    .map(({ languageCount, ...occasion }) => occasion);
   return { items, nextCursor: null };
 }

@@ -32,7 +32,7 @@ function toTemplateSummary(row: TemplateRow): TemplateSummary {
 
 export async function listTemplates(
   database: Database,
-  { cursor, ...filters }: TemplateQuery,
+  { cursor, query, pickDate, ...filters }: TemplateQuery,
 ): Promise<TemplatePage> {
   const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
   const [rows, totalCount] = await Promise.all([

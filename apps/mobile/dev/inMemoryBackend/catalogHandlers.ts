@@ -22,10 +22,12 @@ export const catalogHandlers: Handlers = {
   },
   listTemplates: {
     route: 'get /templates',
-    handleRequest: ({ records, query: { cursor = '0', ...filter } }) => {
+    handleRequest: ({ records, query: { cursor = '0', query = '', pickDate, ...filter } }) => {
       const filterKeys = Object.keys(filter) as (keyof typeof filter)[];
-      const matches = records.templates.filter((template) =>
-        filterKeys.every((key) => template[key] === filter[key]),
+      const matches = records.templates.filter(
+        (template) =>
+          template.title.toLowerCase().includes(query.trim().toLowerCase()) &&
+          filterKeys.every((key) => template[key] === filter[key]),
       );
       const endIndex = Number(cursor) + TEMPLATE_PAGE_SIZE;
       return {

@@ -8,10 +8,10 @@ import { useProfile } from './useProfile';
 import { useToday } from './useToday';
 
 /** Only an occasion that has templates has a thumbnail. */
-export type OccasionWithTemplates = Occasion & { thumbnailUrl: string };
+export type OccasionWithTemplates = Occasion & { date: string; thumbnailUrl: string };
 
 function hasTemplates(occasion: Occasion): occasion is OccasionWithTemplates {
-  return occasion.thumbnailUrl !== null;
+  return occasion.isObserved && occasion.date !== null && occasion.thumbnailUrl !== null;
 }
 
 /** Returns the upcoming occasions that have templates in the poster language, earliest first. */

@@ -42,6 +42,7 @@ export const occasionDates = pgTable(
       .notNull()
       .references(() => occasions.id, { onDelete: 'cascade' }),
     date: date().notNull(),
+    isApproximate: boolean().notNull(),
   },
   (table) => [primaryKey({ columns: [table.occasionId, table.date] })],
 );
