@@ -9,7 +9,7 @@ const APP_LAYERS = [
   ['navigation'],
   ['screens'],
   ['components', 'hooks'],
-  ['state', 'api', 'services', 'config', 'i18n', 'theme'],
+  ['state', 'api', 'services', 'config', 'i18n', 'theme', 'validation'],
 ];
 const SERVER_LAYERS = [
   ['routes', 'jobs'],

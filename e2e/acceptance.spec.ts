@@ -21,7 +21,7 @@ test('1. Onboarding: Home opens with branded Tamil restaurant templates', async 
   await expect(page.getByRole('heading', { name: 'For restaurants' })).toBeVisible();
   const { items } = await (await rowResponse).json();
   for (const { title } of items.slice(0, 2)) {
-    const card = getButton(page, title).first();
+    const card = page.getByRole('button', { name: title }).first();
     expect(title).toMatch(/\p{Script=Tamil}/u);
     await expect(card.locator('img').first()).toHaveJSProperty('naturalWidth', 480);
     await expect(card.getByText('Sample Cafe')).toBeInViewport();
@@ -71,4 +71,25 @@ test('3. Poster export: an edited poster is saved as a PNG and no credits change
   const editedTextColor = Buffer.from('7A4DF0'.repeat(8), 'hex');
   expect((await image.removeAlpha().raw().toBuffer()).includes(editedTextColor)).toBe(true);
   expect(await account.callApi('GET', '/credits')).toEqual(creditsBefore);
+});
+
+test('10. Purchase: a repeated verification credits the 50 pack once', async ({ page }) => {
+  const account = await createAccount();
+  await signIn(page, account.mobileNumber);
+  await getButton(page, '0 credits').click();
+  await page.getByRole('radio', { name: '50 credits, ₹199', exact: true }).click();
+  const verification = page.waitForRequest(
+    (request) => request.method() === 'POST' && request.url().endsWith('/purchases/verify'),
+  );
+  await getButton(page, 'Buy 50 credits for ₹199').click();
+  await expect(getButton(page, '50 credits')).toBeVisible();
+
+  const purchase = (await verification).postDataJSON();
+  const repeatedResult = await account.callApi('POST', '/purchases/verify', purchase);
+
+  expect(repeatedResult).toMatchObject({ status: 'duplicate', balance: 50 });
+  expect(await account.callApi('GET', '/credits')).toMatchObject({
+    balance: 50,
+    items: [{ delta: 50, reason: 'purchase' }],
+  });
 });

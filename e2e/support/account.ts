@@ -10,7 +10,7 @@ import type {
 } from '../../apps/mobile/src/api/types';
 import { API_URL } from './addresses';
 
-const FIXED_CODE = '123456';
+export const FIXED_CODE = '123456';
 
 export type TestAccount = {
   /** The ten digits that the user types. */

@@ -18,13 +18,13 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Signs in, and opens the first restaurant template of Home in the account's language. */
+/** Signs in, and opens the first free restaurant template of Home in the account's language. */
 export async function openFirstTemplate(
   page: Page,
   account: TestAccount,
 ): Promise<TemplateSummary> {
   const { language } = await account.callApi<{ language: string }>('GET', '/profile');
-  const path = `/templates?categoryId=restaurant&language=${language}`;
+  const path = `/templates?categoryId=restaurant&tier=free&language=${language}`;
   const [template] = (await account.callApi<TemplatePage>('GET', path)).items;
   await signIn(page, account.mobileNumber);
   await getButton(page, template!.title).first().click();

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { Services } from '../src/services/types';
+import { sandboxStore } from './sandboxStore';
 
 const DEFAULT_API_PORT = '4000';
 
@@ -19,11 +20,15 @@ function getMetroHostname(): string {
 }
 
 /** Each set of services is loaded on demand, because some of its modules throw on the other platform. */
-export function createDevServices(): Services {
+function createPlatformServices(): Omit<Services, 'store'> {
   if (Platform.OS === 'web') {
     const browser: typeof import('./browser/createBrowserServices') = require('./browser/createBrowserServices');
     return browser.createBrowserServices(getApiBaseUrl(location.hostname));
   }
   const device: typeof import('../src/services/createDeviceServices') = require('../src/services/createDeviceServices');
   return device.createDeviceServices(getApiBaseUrl(getMetroHostname()));
+}
+
+export function createDevServices(): Services {
+  return { ...createPlatformServices(), store: sandboxStore };
 }

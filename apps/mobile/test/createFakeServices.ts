@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import { sandboxStore } from '../dev/sandboxStore';
 import type {
   FileStorage,
   ImageFile,
@@ -13,6 +14,7 @@ const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
 /** The state of the fake phone. Tests set its inputs and read what the app did. */
 export type FakeDevice = {
   tokens: SessionTokens | null;
+  revocationQueue: string[];
   /** An imported file holds its source URI as UTF-8. */
   bytesByPath: Map<string, Uint8Array>;
   pickImageResult: PickImageResult;
@@ -35,6 +37,10 @@ function createFakeFileStorage(bytesByPath: Map<string, Uint8Array>): FileStorag
     findFileUri: async (path) => (bytesByPath.has(path) ? DOCUMENT_DIRECTORY_URI + path : null),
     writeFile,
     importFile: (sourceUri, path) => writeFile(path, new TextEncoder().encode(sourceUri)),
+    listFileNames: async (path) =>
+      [...bytesByPath.keys()]
+        .filter((storedPath) => storedPath.startsWith(`${path}/`))
+        .map((storedPath) => storedPath.slice(path.length + 1)),
     async deletePath(path) {
       [...bytesByPath.keys()]
         .filter((storedPath) => `${storedPath}/`.startsWith(`${path}/`))
@@ -53,6 +59,7 @@ function createFakeFileStorage(bytesByPath: Map<string, Uint8Array>): FileStorag
 export function createFakeServices(http: AxiosInstance): FakeServices {
   const device: FakeDevice = {
     tokens: null,
+    revocationQueue: [],
     bytesByPath: new Map(),
     pickImageResult: { status: 'cancelled' },
     hasSavePermission: true,
@@ -65,6 +72,7 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
   return {
     device,
     http,
+    store: sandboxStore,
     tokenStorage: {
       readTokens: async () => device.tokens,
       async writeTokens(tokens) {
@@ -72,6 +80,10 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
       },
       async clearTokens() {
         device.tokens = null;
+      },
+      readRevocationQueue: async () => device.revocationQueue,
+      async writeRevocationQueue(refreshTokens) {
+        device.revocationQueue = refreshTokens;
       },
     },
     files: createFakeFileStorage(device.bytesByPath),

@@ -6,6 +6,7 @@ import { act } from 'react';
 
 import type { DesignInput } from '../src/api/types';
 import { createDraftStorage } from '../src/state/draftStorage';
+import { pressButton, selectOption } from './formActions';
 import { advanceTime, renderApp, type RenderAppOptions, type RenderedApp } from './renderApp';
 
 /** Gives the canvas 0.5 points per unit. */
@@ -25,11 +26,6 @@ export async function openEditor(options?: RenderAppOptions): Promise<RenderedAp
   await app.navigate('Editor', { templateId: 'restaurant-en' });
   await layOutStage();
   return app;
-}
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 export async function selectLayer(name: string): Promise<void> {
@@ -67,9 +63,9 @@ export async function readStoredLayer(
 }
 
 export async function exportPoster(formatName: 'JPG' | 'PNG'): Promise<void> {
-  await pressControl('button', 'Export');
-  await pressControl('radio', formatName);
-  await pressControl('button', `Export ${formatName}`);
+  await pressButton('Export');
+  await selectOption(formatName);
+  await pressButton(`Export ${formatName}`);
   const canvas = screen.queryByTestId('export-canvas', { includeHiddenElements: true });
   if (canvas) {
     fireEvent(canvas, 'layout');

@@ -17,7 +17,7 @@ export async function restoreSession(services: Services): Promise<SessionStore> 
 
 export async function signIn(session: SessionStore, phone = TEST_PHONE): Promise<Account> {
   const { authApi, startSession } = session.getState();
-  await startSession(await authApi.verifyCode(phone, FIXED_CODE));
+  await startSession(await authApi.verifyCode({ phone, code: FIXED_CODE }));
   return session.getState().account!;
 }
 

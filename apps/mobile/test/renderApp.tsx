@@ -7,6 +7,7 @@ import createApp from '../App';
 import {
   createInMemoryBackend,
   createSession,
+  insertLedgerEntry,
   insertUser,
   storeBrandKit,
   storeDesign,
@@ -14,6 +15,7 @@ import {
 } from '../dev/inMemoryBackend';
 import type { BrandKitInput, DesignInput, User } from '../src/api/types';
 import type { RootStackParamList } from '../src/navigation/types';
+import type { Store } from '../src/services/types';
 import { createDraftStorage } from '../src/state/draftStorage';
 import { createSessionStore } from '../src/state/sessionStore';
 import { useMeasurementQueue } from '../src/state/textMeasurements';
@@ -33,6 +35,10 @@ export type RenderAppOptions = {
   /** Stored on the phone and on the backend, with the default kit. */
   drafts?: Partial<DesignInput>[];
   creditBalance?: number;
+  /** Makes the account a subscriber until this time. */
+  premiumUntil?: string;
+  /** Defaults to the sandbox store. */
+  store?: Store;
   /** The phone's language tag, such as `ta-IN`. */
   deviceLocale?: string;
   isOnline?: boolean;
@@ -93,7 +99,9 @@ async function signIn(
   options: RenderAppOptions,
 ): Promise<void> {
   const { language = 'en', categoryId = 'restaurant', brandKits = [{}], drafts = [] } = options;
-  const user = insertUser(records, { phone: TEST_PHONE, language, categoryId });
+  const { premiumUntil = null } = options;
+  const plan = { isPremium: premiumUntil !== null, premiumUntil };
+  const user = insertUser(records, { phone: TEST_PHONE, language, categoryId, ...plan });
   brandKits.forEach((fields) => storeBrandKit(records, user, buildBrandKit(fields)));
   for (const fields of drafts) {
     const design = buildDesign({ brandKitId: user.defaultBrandKitId, ...fields });
@@ -101,14 +109,7 @@ async function signIn(
     await createDraftStorage(user.id).writeRecord({ design, pendingChange: null });
   }
   if (options.creditBalance) {
-    records.ledgerEntries.push({
-      id: 'opening-balance',
-      userId: user.id,
-      delta: options.creditBalance,
-      reason: 'purchase',
-      refId: 'sandbox-purchase',
-      createdAt: user.createdAt,
-    });
+    insertLedgerEntry(records, user, { delta: options.creditBalance, reason: 'purchase' });
   }
   await createSessionStore(services).getState().startSession(createSession(records, user));
 }
@@ -129,6 +130,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const { isSignedIn = true, deviceLocale = 'en-IN', isOnline = true } = options;
   const backend = createInMemoryBackend();
   const services = createFakeServices(backend.http);
+  services.store = options.store ?? services.store;
   const { device } = services;
   const locale = { languageTag: deviceLocale, languageCode: deviceLocale.split('-')[0] };
   jest.mocked(getLocales).mockReturnValue([locale as Locale]);

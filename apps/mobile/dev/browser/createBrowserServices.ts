@@ -9,7 +9,7 @@ import { printImage, saveImage, shareImage } from './imageOutput';
 import { tokenStorage } from './tokenStorage';
 import { captureView } from './viewCapture';
 
-export function createBrowserServices(apiBaseUrl: string): Services {
+export function createBrowserServices(apiBaseUrl: string): Omit<Services, 'store'> {
   return {
     http: createHttpClient(apiBaseUrl),
     tokenStorage,

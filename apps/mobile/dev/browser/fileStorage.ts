@@ -30,6 +30,12 @@ export const fileStorage: FileStorage = {
 
   importFile: async (sourceUri, path) => storeBlob(path, await fetchBlob(sourceUri)),
 
+  async listFileNames(path) {
+    return (await keys<string>(blobsByPath))
+      .filter((storedPath) => storedPath.startsWith(`${path}/`))
+      .map((storedPath) => storedPath.slice(path.length + 1));
+  },
+
   async deletePath(path) {
     const storedPaths = await keys<string>(blobsByPath);
     await delMany(

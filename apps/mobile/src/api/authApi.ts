@@ -1,17 +1,18 @@
 import type { SendRequest } from './transport';
-import type { CodeDelivery, Session } from './types';
+import type { CodeDelivery, CodeRecipient, CodeVerification, Credentials, Session } from './types';
 
 export type AuthApi = {
-  requestCode: (phone: string) => Promise<CodeDelivery>;
-  verifyCode: (phone: string, code: string) => Promise<Session>;
+  requestCode: (recipient: CodeRecipient) => Promise<CodeDelivery>;
+  verifyCode: (verification: CodeVerification) => Promise<Session>;
+  logIn: (credentials: Credentials) => Promise<Session>;
   signOut: (refreshToken: string) => Promise<void>;
 };
 
 export function createAuthApi(send: SendRequest): AuthApi {
   return {
-    requestCode: (phone) => send({ method: 'post', url: '/auth/code', data: { phone } }),
-    verifyCode: (phone, code) =>
-      send({ method: 'post', url: '/auth/verify', data: { phone, code } }),
+    requestCode: (data) => send({ method: 'post', url: '/auth/code', data }),
+    verifyCode: (data) => send({ method: 'post', url: '/auth/verify', data }),
+    logIn: (data) => send({ method: 'post', url: '/auth/login', data }),
     signOut: (refreshToken) =>
       send({ method: 'post', url: '/auth/sign-out', data: { refreshToken } }),
   };

@@ -16,3 +16,7 @@ export function readApiBaseUrl(): string {
 export function readSentryDsn(): string | undefined {
   return process.env.EXPO_PUBLIC_SENTRY_DSN?.trim() || undefined;
 }
+
+export function readSupportEmail(): string | undefined {
+  return process.env.EXPO_PUBLIC_SUPPORT_EMAIL?.trim() || undefined;
+}

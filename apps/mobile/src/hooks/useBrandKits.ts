@@ -33,6 +33,12 @@ export function useActiveBrandKit(): BrandKit | null {
   return activeBrandKit ?? defaultBrandKit;
 }
 
+/** Returns the id of the active kit, or of the default one while the kits have not loaded. */
+export function useNewDesignBrandKitId(): string | null {
+  const { defaultBrandKitId } = useProfile();
+  return useActiveBrandKit()?.id ?? defaultBrandKitId;
+}
+
 export function useSaveBrandKit(): UseMutationResult<BrandKit, Error, BrandKitInput> {
   const { api, imageFiles, queryClient } = useAccount();
   return useMutation({
@@ -50,6 +56,20 @@ export function useSaveBrandKit(): UseMutationResult<BrandKit, Error, BrandKitIn
       );
       // The server makes the first kit the default.
       await queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+    },
+  });
+}
+
+export function useDeleteBrandKit(): UseMutationResult<void, Error, string> {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (brandKitId) => api.deleteBrandKit(brandKitId),
+    onSuccess: async (_result, brandKitId) => {
+      // If it was the default, the server has chosen another.
+      await queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+      queryClient.setQueryData<BrandKit[]>(queryKeys.brandKits, (brandKits) =>
+        brandKits?.filter(({ id }) => id !== brandKitId),
+      );
     },
   });
 }

@@ -1,6 +1,12 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import type { CreditPage } from '../api/types';
+import type { CreditEntry, CreditPage } from '../api/types';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 
@@ -8,4 +14,20 @@ import { useAccount } from './useAppContext';
 export function useCredits(): UseQueryResult<CreditPage> {
   const { api } = useAccount();
   return useQuery({ queryKey: queryKeys.credits, queryFn: () => api.getCredits() });
+}
+
+function listEntries({ pages }: InfiniteData<CreditPage>): CreditEntry[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Returns the ledger entries loaded so far, newest first. */
+export function useCreditHistory(): UseInfiniteQueryResult<CreditEntry[]> {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    queryKey: queryKeys.creditHistory,
+    queryFn: ({ pageParam }) => api.getCredits(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: listEntries,
+  });
 }

@@ -50,3 +50,18 @@ export function formatPastDate(date: CalendarDate, today: CalendarDate): string 
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   return formatDate(date, isCurrentYear ? {} : { year: 'numeric' });
 }
+
+/** Returns, for example, "9 Feb 2027". */
+export function formatFullDate(date: CalendarDate): string {
+  return formatDate(date, { year: 'numeric' });
+}
+
+/** Returns "Today", "Earlier this month" or, for example, "December 2026". */
+export function formatPastPeriod(date: CalendarDate, today: CalendarDate): string {
+  if (date >= today) {
+    return i18n.t('common.dates.today');
+  }
+  return date.slice(0, 7) === today.slice(0, 7)
+    ? i18n.t('common.dates.earlierThisMonth')
+    : formatDate(date, { day: undefined, month: 'long', year: 'numeric' });
+}

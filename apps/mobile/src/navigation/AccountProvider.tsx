@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '../hooks/useAppContext';
 import { useDraftSync } from '../hooks/useDraftSync';
+import { useUnfinishedPurchases } from '../hooks/usePurchases';
 import type { Account } from '../state/account';
 
-function DraftSyncRunner(): null {
+function BackgroundTasks(): null {
   useDraftSync();
+  useUnfinishedPurchases();
   return null;
 }
 
@@ -28,7 +30,7 @@ export function AccountProvider({ account, children }: AccountProviderProps) {
         persistOptions={account.persistOptions}
       >
         <RestoredContent>
-          <DraftSyncRunner />
+          <BackgroundTasks />
           {children}
         </RestoredContent>
       </PersistQueryClientProvider>

@@ -3,14 +3,21 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { UnlockProvider } from '../components/catalog/UnlockProvider';
 import { useSession } from '../hooks/useAppContext';
+import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { BrandKitScreen } from '../screens/brandKit/BrandKitScreen';
+import { CreditHistoryScreen } from '../screens/creditHistory/CreditHistoryScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
+import { LicensesScreen } from '../screens/legal/LicensesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { CodeEntryScreen } from '../screens/signIn/CodeEntryScreen';
+import { PasswordSetupScreen } from '../screens/signIn/PasswordSetupScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { StoreScreen } from '../screens/store/StoreScreen';
 import { TemplateBrowserScreen } from '../screens/templateBrowser/TemplateBrowserScreen';
 import { createQueryClient } from '../state/queryClient';
 import { colors } from '../theme/tokens';
@@ -26,9 +33,15 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DefaultTheme.colors, background: colors.background },
 };
 
+function renderWithUnlockSheets({ children }: { children: ReactElement }): ReactElement {
+  return <UnlockProvider>{children}</UnlockProvider>;
+}
+
 type RootStackProps = { flow: Flow };
 
 function RootStack({ flow }: RootStackProps) {
+  // This component mounts again at each sign-in and sign-out.
+  useTokenRevocation();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} onReady={hideSplashScreen}>
       <BottomSheetModalProvider>
@@ -36,12 +49,13 @@ function RootStack({ flow }: RootStackProps) {
           {flow === 'signIn' && (
             <>
               <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="PasswordSetup" component={PasswordSetupScreen} />
               <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
             </>
           )}
           {flow === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
           {flow === 'main' && (
-            <>
+            <Stack.Group screenLayout={renderWithUnlockSheets}>
               <Stack.Screen name="MainTabs" component={MainTabs} />
               <Stack.Screen name="TemplateBrowser" component={TemplateBrowserScreen} />
               <Stack.Screen name="BrandKit" component={BrandKitScreen} />
@@ -51,8 +65,17 @@ function RootStack({ flow }: RootStackProps) {
                 component={EditorScreen}
                 options={{ gestureEnabled: false }}
               />
-            </>
+              {/* A native modal would cover the sheets and the toasts. */}
+              <Stack.Screen
+                name="Store"
+                component={StoreScreen}
+                options={{ animation: 'slide_from_bottom' }}
+              />
+              <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
+              <Stack.Screen name="Licenses" component={LicensesScreen} />
+            </Stack.Group>
           )}
+          <Stack.Screen name="Legal" component={LegalScreen} navigationKey={flow} />
         </Stack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

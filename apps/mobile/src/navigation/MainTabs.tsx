@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyDesignsScreen } from '../screens/myDesigns/MyDesignsScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TabBar } from './TabBar';
 import type { MainTabParamList } from './types';
 
@@ -12,6 +13,7 @@ export function MainTabs() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="MyDesigns" component={MyDesignsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -12,6 +12,7 @@ import type { MainTabParamList } from './types';
 const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
   Home: 'home-simple',
   MyDesigns: 'view-grid',
+  Profile: 'profile-circle',
 };
 
 const MIN_BOTTOM_OFFSET = 12;

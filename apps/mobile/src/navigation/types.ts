@@ -1,22 +1,29 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TemplateFilter } from '../api/types';
+import type { CodeDelivery, Credentials, TemplateFilter } from '../api/types';
 
 export type MainTabParamList = {
   Home: undefined;
   MyDesigns: undefined;
+  Profile: undefined;
 };
 
 export type RootStackParamList = {
   SignIn: undefined;
-  CodeEntry: { phone: string; expiresInSec: number; resendAfterSec: number };
+  PasswordSetup: { purpose: 'signUp' | 'reset'; email: string };
+  /** With credentials, the code makes `password` the account's password. */
+  CodeEntry: CodeDelivery & { identity: { phone: string } | Credentials };
   Onboarding: undefined;
   MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
   TemplateBrowser: { title: string; filter: TemplateFilter };
   Editor: { templateId: string } | { designId: string; opensExport?: boolean };
   /** Adds a kit when `brandKitId` is absent. */
   BrandKit: { brandKitId?: string };
+  Store: undefined;
+  CreditHistory: undefined;
+  Legal: { documentId: 'terms' | 'privacy' };
+  Licenses: undefined;
 };
 
 export type RootScreenProps<TRoute extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -5,6 +5,7 @@ import { printing } from './printing';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
+import { unconfiguredStore } from './unconfiguredStore';
 import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(apiBaseUrl: string): Services {
@@ -16,5 +17,6 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     sharing,
     printing,
     viewCapture,
+    store: unconfiguredStore,
   };
 }

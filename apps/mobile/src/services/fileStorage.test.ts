@@ -87,3 +87,13 @@ test('appending a missing file to a form fails', async () => {
     'missing.png',
   );
 });
+
+test('a directory lists the names of its files', async () => {
+  await fileStorage.writeFile('media/logo.png', BYTES);
+
+  expect(await fileStorage.listFileNames('media')).toEqual(['logo.png']);
+});
+
+test('a missing directory lists no file', async () => {
+  expect(await fileStorage.listFileNames('media')).toEqual([]);
+});

@@ -53,6 +53,11 @@ function importFile(sourceUri: string, path: string): Promise<string> {
   return replaceFile(path, (file) => new File(sourceUri).copy(file, { overwrite: true }));
 }
 
+async function listFileNames(path: string): Promise<string[]> {
+  const directory = new Directory(resolveFile(path).uri);
+  return directory.exists ? directory.list().map(({ name }) => name) : [];
+}
+
 async function deletePath(path: string): Promise<void> {
   const file = resolveFile(path);
   const entry = file.exists ? file : new Directory(file.uri);
@@ -76,6 +81,7 @@ export const fileStorage: FileStorage = {
   findFileUri,
   writeFile,
   importFile,
+  listFileNames,
   deletePath,
   appendFileToForm,
 };

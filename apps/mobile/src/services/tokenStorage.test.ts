@@ -49,3 +49,11 @@ test('tokens that the keychain kept through a reinstallation are deleted', async
   expect(await tokenStorage.readTokens()).toBeNull();
   expect(mockKeychain.size).toBe(0);
 });
+
+test('the revocation queue outlives the cleared tokens', async () => {
+  await tokenStorage.writeRevocationQueue(['refresh-token']);
+
+  await tokenStorage.clearTokens();
+
+  expect(await tokenStorage.readRevocationQueue()).toEqual(['refresh-token']);
+});

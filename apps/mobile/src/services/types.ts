@@ -2,12 +2,17 @@ import type { Size } from '@toran/design';
 import type { AxiosInstance } from 'axios';
 import type { View } from 'react-native';
 
+import type { ProductId } from '../api/types';
+
 export type SessionTokens = { accessToken: string; refreshToken: string };
 
 export type TokenStorage = {
   readTokens: () => Promise<SessionTokens | null>;
   writeTokens: (tokens: SessionTokens) => Promise<void>;
   clearTokens: () => Promise<void>;
+  /** The refresh tokens of ended sessions that the server has yet to revoke. */
+  readRevocationQueue: () => Promise<string[]>;
+  writeRevocationQueue: (refreshTokens: string[]) => Promise<void>;
 };
 
 /**
@@ -21,6 +26,8 @@ export type FileStorage = {
   writeFile: (path: string, bytes: Uint8Array) => Promise<string>;
   /** Copies the file at `sourceUri` to `path`, and returns the URI of the copy. */
   importFile: (sourceUri: string, path: string) => Promise<string>;
+  /** Returns the names of the entries of the directory `path`, or none if it is missing. */
+  listFileNames: (path: string) => Promise<string[]>;
   /** Deletes a file or a directory tree. A missing `path` is not an error. */
   deletePath: (path: string) => Promise<void>;
   /** Appends the file at `path` to a multipart body. */
@@ -57,6 +64,38 @@ export type ViewCapture = {
   captureView: (view: View, size: Size, format: ImageFormat) => Promise<ImageFile>;
 };
 
+export type StoreProduct = {
+  id: ProductId;
+  /** Formatted by the store, in the buyer's currency. */
+  price: string;
+};
+
+export type StoreTransaction = {
+  productId: ProductId;
+  storeTransactionId: string;
+  /** The `userId` that was passed to `purchase`. A renewal repeats it. */
+  userId: string;
+};
+
+export type StorePurchaseResult =
+  | { status: 'paid'; transaction: StoreTransaction }
+  /** If the payment settles later, it becomes an unfinished transaction. */
+  | { status: 'pending' }
+  | { status: 'cancelled' };
+
+/** The phone's app store. It keeps a paid transaction, across launches, until it is finished. */
+export type Store = {
+  /** Empty when nothing can be bought. */
+  getProducts: () => Promise<StoreProduct[]>;
+  /** Rejects when the payment fails. */
+  purchase: (productId: ProductId, userId: string) => Promise<StorePurchaseResult>;
+  /** Returns the subscriptions of the phone's store account. Stores do not restore credit packs. */
+  restore: () => Promise<StoreTransaction[]>;
+  listUnfinishedTransactions: () => Promise<StoreTransaction[]>;
+  /** Finishing a transaction again is not an error. */
+  finishTransaction: (transaction: StoreTransaction) => Promise<void>;
+};
+
 /** Everything that the entry point supplies to `createApp`. */
 export type Services = {
   /** Has `baseURL` set to the API's address, and no interceptors. */
@@ -67,4 +106,5 @@ export type Services = {
   sharing: Sharing;
   printing: Printing;
   viewCapture: ViewCapture;
+  store: Store;
 };

@@ -23,6 +23,8 @@ export type Account = {
   drafts: DraftStore;
   imageFiles: ImageFiles;
   syncDrafts: SyncDrafts;
+  /** Aborts every request and stops storing the query cache, so that removed data stays removed. */
+  close: () => void;
 };
 
 export async function loadAccount(
@@ -30,7 +32,8 @@ export async function loadAccount(
   send: SendRequest,
   files: FileStorage,
 ): Promise<Account> {
-  const api = createAccountApi(send);
+  const lifetime = new AbortController();
+  const api = createAccountApi((config) => send({ ...config, signal: lifetime.signal }));
   const [deviceState, drafts] = await Promise.all([
     loadDeviceStateStore(user.id),
     loadDraftStore(createDraftStorage(user.id)),
@@ -40,10 +43,11 @@ export async function loadAccount(
     initialUser: user,
     api,
     queryClient: createQueryClient(),
-    persistOptions: createPersistOptions(user.id),
+    persistOptions: createPersistOptions(user.id, lifetime.signal),
     deviceState,
     drafts,
     imageFiles,
     syncDrafts: createDraftSync({ api, drafts, deviceState, imageFiles }),
+    close: () => lifetime.abort(),
   };
 }

@@ -10,6 +10,8 @@ export type DeviceState = {
   activeBrandKitId: string | null;
   /** Photos and logos that exist only on this phone. */
   pendingMediaIds: string[];
+  /** The design id of each unlock whose result is unknown, by template id. */
+  pendingUnlocks: Record<string, string>;
   /** The position after the last design change received from the server. */
   syncCursor: string | null;
 };
@@ -17,7 +19,12 @@ export type DeviceState = {
 export async function loadDeviceStateStore(userId: string): Promise<StoreApi<DeviceState>> {
   const store = createStore<DeviceState>()(
     persist(
-      (): DeviceState => ({ activeBrandKitId: null, pendingMediaIds: [], syncCursor: null }),
+      (): DeviceState => ({
+        activeBrandKitId: null,
+        pendingMediaIds: [],
+        pendingUnlocks: {},
+        syncCursor: null,
+      }),
       {
         name: getAccountStorageKey(userId, 'deviceState'),
         version: 1,

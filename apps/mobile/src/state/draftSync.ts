@@ -75,7 +75,7 @@ async function pushRecord(
 }
 
 /** Returns false if `design` could not be read or stored. A pending change is never overwritten. */
-async function receiveDesign(drafts: DraftStore, design: Design): Promise<boolean> {
+export async function receiveDesign(drafts: DraftStore, design: Design): Promise<boolean> {
   try {
     if (!drafts.getState().records[design.id]?.pendingChange) {
       await replaceRecord(drafts, design.id, convertServerDesign(design));

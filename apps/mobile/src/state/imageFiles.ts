@@ -6,7 +6,7 @@ import type { AccountApi } from '../api/accountApi';
 import type { MediaPurpose } from '../api/types';
 import type { FileStorage } from '../services/types';
 import type { DeviceState } from './deviceStateStore';
-import { getAccountDirectory } from './storageKeys';
+import { getMediaDirectory } from './storageKeys';
 
 /** Keeps each image that a design draws in the document directory, where it is never purged. */
 export type ImageFiles = {
@@ -38,7 +38,7 @@ export function createImageFiles(dependencies: ImageFilesDependencies): ImageFil
   function getPath(source: ImageSource): string {
     return source.kind === 'artwork'
       ? `artwork/${source.artworkId}.webp`
-      : `${getAccountDirectory(userId)}/media/${source.mediaId}`;
+      : `${getMediaDirectory(userId)}/${source.mediaId}`;
   }
 
   async function loadUri(source: ImageSource): Promise<string> {

@@ -65,12 +65,18 @@ function shouldPersistQuery(query: Query): boolean {
   return query.state.data !== undefined && query.meta?.isPersisted !== false;
 }
 
+/** Writes are throttled. After `signal` aborts, a delayed one is dropped. */
 export function createPersistOptions(
   userId: string,
+  signal?: AbortSignal,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        setItem: (key, value) => (signal?.aborted ? undefined : AsyncStorage.setItem(key, value)),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+      },
       key: getAccountStorageKey(userId, 'queries'),
       serialize: serializeQueryCache,
     }),

@@ -4,6 +4,11 @@ export const queryKeys = {
   profile: ['profile'],
   brandKits: ['brandKits'],
   credits: ['credits'],
+  /** Starts with `credits`, so that invalidating the balance also invalidates it. */
+  creditHistory: ['credits', 'history'],
+  products: ['products'],
+  unfinishedPurchases: ['unfinishedPurchases'],
+  tokenRevocation: ['tokenRevocation'],
   categories: (language: CategoryQuery['language']) => ['categories', language],
   draftSync: ['draftSync'],
   occasions: (language: OccasionQuery['language']) => ['occasions', language],

@@ -2,19 +2,24 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { hasErrorCode, isTransientError } from '../api/apiError';
 import { createAuthApi, type AuthApi } from '../api/authApi';
 import { createPublicTransport, createSessionTransport } from '../api/transport';
 import type { Session, User } from '../api/types';
 import { reportError } from '../services/crashReporting';
 import type { Services, SessionTokens } from '../services/types';
 import { loadAccount, type Account } from './account';
+import { removeAllData, removeSyncedData } from './accountCleanup';
 import { SESSION_STORAGE_KEY } from './storageKeys';
+import { queueTokenRevocation } from './tokenRevocation';
 
 export type SessionState = {
   /** False until `restoreSession` has read the stored session. */
   isRestored: boolean;
   user: User | null;
   needsOnboarding: boolean;
+  /** A request for deletion got no answer. If the session then ends, it was applied. */
+  isDeletionUnconfirmed: boolean;
   account: Account | null;
   authApi: AuthApi;
   restoreSession: () => Promise<void>;
@@ -22,6 +27,10 @@ export type SessionState = {
   finishOnboarding: () => void;
   /** Returns to Sign-in. The account's drafts stay on the phone for its next sign-in. */
   endSession: () => Promise<void>;
+  /** Ends the session, also offline. Of the account's data, only unsynced drafts stay. */
+  signOut: (account: Account) => Promise<void>;
+  /** Deletes the account on the server, and then all of its data on the phone. */
+  deleteAccount: (account: Account) => Promise<void>;
 };
 
 export type SessionStore = StoreApi<SessionState>;
@@ -33,11 +42,16 @@ export function createSessionStore({ http, tokenStorage, files }: Services): Ses
       onTokensRefreshed: async (refreshedTokens) => {
         if (isCurrent()) {
           await tokenStorage.writeTokens(refreshedTokens);
+          // A deleted account gets no new tokens.
+          store.setState({ isDeletionUnconfirmed: false });
         }
       },
       onSessionExpired: () => {
         if (isCurrent()) {
-          store.getState().endSession().catch(reportError);
+          const { isDeletionUnconfirmed } = store.getState();
+          (isDeletionUnconfirmed ? closeAccount(account, removeAllData) : endSession()).catch(
+            reportError,
+          );
         }
       },
     });
@@ -59,7 +73,7 @@ export function createSessionStore({ http, tokenStorage, files }: Services): Ses
 
   async function startSession({ user, accessToken, refreshToken }: Session): Promise<void> {
     // If this is interrupted, the next launch must not pair these tokens with an earlier user.
-    store.setState({ user: null });
+    store.setState({ user: null, isDeletionUnconfirmed: false });
     await tokenStorage.writeTokens({ accessToken, refreshToken });
     const account = await openAccount(user, { accessToken, refreshToken });
     store.setState({ user, account, needsOnboarding: user.defaultBrandKitId === null });
@@ -70,24 +84,59 @@ export function createSessionStore({ http, tokenStorage, files }: Services): Ses
     await tokenStorage.clearTokens();
   }
 
+  async function closeAccount(account: Account, removeData: typeof removeAllData): Promise<void> {
+    account.close();
+    await removeData(account, files).catch(reportError);
+    await endSession();
+  }
+
+  async function signOut(account: Account): Promise<void> {
+    await queueTokenRevocation(tokenStorage);
+    await closeAccount(account, removeSyncedData);
+  }
+
+  async function deleteAccount(account: Account): Promise<void> {
+    const { isDeletionUnconfirmed } = store.getState();
+    try {
+      await account.api.deleteAccount();
+    } catch (error) {
+      if (isDeletionUnconfirmed && hasErrorCode(error, 'unauthorized')) {
+        // The earlier request was applied, and `onSessionExpired` closes the account.
+        return;
+      }
+      if (isTransientError(error)) {
+        store.setState({ isDeletionUnconfirmed: true });
+      }
+      throw error;
+    }
+    await closeAccount(account, removeAllData);
+  }
+
   const store = createStore<SessionState>()(
     persist(
       (set): SessionState => ({
         isRestored: false,
         user: null,
         needsOnboarding: false,
+        isDeletionUnconfirmed: false,
         account: null,
         authApi: createAuthApi(createPublicTransport(http)),
         restoreSession,
         startSession,
         finishOnboarding: () => set({ needsOnboarding: false }),
         endSession,
+        signOut,
+        deleteAccount,
       }),
       {
         name: SESSION_STORAGE_KEY,
         version: 1,
         storage: createJSONStorage(() => AsyncStorage),
-        partialize: ({ user, needsOnboarding }) => ({ user, needsOnboarding }),
+        partialize: ({ user, needsOnboarding, isDeletionUnconfirmed }) => ({
+          user,
+          needsOnboarding,
+          isDeletionUnconfirmed,
+        }),
         skipHydration: true,
       },
     ),

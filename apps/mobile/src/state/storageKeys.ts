@@ -8,3 +8,7 @@ export function getAccountStorageKey(userId: string, name: string): string {
 export function getAccountDirectory(userId: string): string {
   return `accounts/${userId}`;
 }
+
+export function getMediaDirectory(userId: string): string {
+  return `${getAccountDirectory(userId)}/media`;
+}

@@ -17,6 +17,8 @@ export const colors = {
   secondary: '#CC1269',
   secondarySubtle: '#FFEAF3',
   premiumSurface: '#3A0C2A',
+  premiumAccent: '#FFC94D',
+  premiumTextSecondary: '#EBD3E1',
   success: '#19703F',
   successSubtle: '#E2F4E7',
   info: '#2750B0',

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../theme/tokens';
+import { MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { FieldError } from './FieldError';
 import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
@@ -10,6 +10,8 @@ import { Text } from './Text';
 export type TextFieldProps = Omit<InputProps, 'style' | 'variant'> & {
   label: string;
   error?: string;
+  /** An `IconButton` at the right of the field. */
+  accessory?: ReactNode;
 };
 
 const LABEL_HEIGHT = 16;
@@ -17,7 +19,7 @@ const VERTICAL_PADDING = 8;
 
 /** The label fills the empty field, and moves above the text once the field is focused or filled. */
 export function TextField(props: TextFieldProps) {
-  const { label, error, placeholder, className, onFocus, onBlur, ...inputProps } = props;
+  const { label, error, accessory, placeholder, className, onFocus, onBlur, ...inputProps } = props;
   const [isFocused, setIsFocused] = useState(false);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isLabelRaised = isFocused || inputProps.value !== '';
@@ -37,7 +39,8 @@ export function TextField(props: TextFieldProps) {
           placeholder={isFocused ? placeholder : undefined}
           style={{
             flexGrow: 1,
-            paddingHorizontal: 16,
+            paddingLeft: 16,
+            paddingRight: accessory ? spacing.touch + 8 : 16,
             paddingTop: VERTICAL_PADDING + LABEL_HEIGHT * fontScale,
             paddingBottom: VERTICAL_PADDING,
             textAlignVertical: inputProps.multiline ? 'top' : 'center',
@@ -52,6 +55,9 @@ export function TextField(props: TextFieldProps) {
           }}
           {...inputProps}
         />
+        {accessory && (
+          <View className="absolute inset-y-0 right-1.5 justify-center">{accessory}</View>
+        )}
       </FieldFrame>
       <FieldError message={error} />
     </View>

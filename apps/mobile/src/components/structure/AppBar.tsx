@@ -9,18 +9,20 @@ type AppBarProps = {
   title?: string;
   /** Without it, the bar is the large heading of a tab. */
   onBack?: () => void;
+  /** For a screen that slides up: `onBack` is then a Close button. */
+  isModal?: boolean;
   /** Shown at the right. */
   children?: ReactNode;
 };
 
-export function AppBar({ title, onBack, children }: AppBarProps) {
+export function AppBar({ title, onBack, isModal = false, children }: AppBarProps) {
   const { t } = useTranslation();
   return (
     <View className="min-h-[60px] flex-row items-center gap-3 px-screenInset">
       {onBack && (
         <IconButton
-          icon="nav-arrow-left"
-          label={t('common.back')}
+          icon={isModal ? 'xmark' : 'nav-arrow-left'}
+          label={t(isModal ? 'common.close' : 'common.back')}
           variant="outlined"
           onPress={onBack}
         />

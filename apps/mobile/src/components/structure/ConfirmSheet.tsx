@@ -1,7 +1,9 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../controls/Button';
+import { FieldError } from '../controls/FieldError';
 import { BottomSheet } from './BottomSheet';
 
 type ConfirmSheetProps = {
@@ -11,8 +13,12 @@ type ConfirmSheetProps = {
   confirmLabel: string;
   isDestructive: boolean;
   isLoading?: boolean;
+  /** Why the last confirmation failed. */
+  error?: string;
   onConfirm: () => void;
   onClose: () => void;
+  /** Shown between `body` and the buttons. */
+  children?: ReactNode;
 };
 
 export function ConfirmSheet(props: ConfirmSheetProps) {
@@ -20,7 +26,9 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
   const { t } = useTranslation();
   return (
     <BottomSheet isOpen={isOpen} title={title} subtitle={body} onClose={onClose}>
+      {props.children}
       <View className="mt-1 gap-2.5">
+        <FieldError message={props.error} />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}

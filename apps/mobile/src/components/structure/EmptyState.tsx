@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import emptyCredits from '../../../assets/illustrations/empty-credits.webp';
 import emptyDesigns from '../../../assets/illustrations/empty-designs.webp';
 import error from '../../../assets/illustrations/error.webp';
 import noResults from '../../../assets/illustrations/no-results.webp';
@@ -9,7 +10,7 @@ import offline from '../../../assets/illustrations/offline.webp';
 import photoAccess from '../../../assets/illustrations/photo-access.webp';
 import { Text } from '../controls/Text';
 
-const ILLUSTRATIONS = { emptyDesigns, error, noResults, offline, photoAccess };
+const ILLUSTRATIONS = { emptyCredits, emptyDesigns, error, noResults, offline, photoAccess };
 
 type EmptyStateProps = {
   illustration: keyof typeof ILLUSTRATIONS;

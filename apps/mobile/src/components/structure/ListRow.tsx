@@ -10,13 +10,17 @@ type ListRowProps = {
   label: string;
   onPress: () => void;
   isDestructive?: boolean;
+  /** The current choice of a setting. */
+  value?: string;
+  hasChevron?: boolean;
 };
 
-export function ListRow({ icon, label, onPress, isDestructive = false }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { icon, label, onPress, isDestructive = false, value, hasChevron = false } = props;
   const color = isDestructive ? 'error' : 'textPrimary';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={value === undefined ? label : `${label}, ${value}`}
       className="min-h-14 flex-row items-center gap-3 bg-surface px-3.5 py-2"
       onPress={() => onPress()}
     >
@@ -28,6 +32,12 @@ export function ListRow({ icon, label, onPress, isDestructive = false }: ListRow
       <Text variant="field" color={color} className="flex-1">
         {label}
       </Text>
+      {value !== undefined && (
+        <Text variant="detail" color="textSecondary" numberOfLines={1} className="max-w-[30%]">
+          {value}
+        </Text>
+      )}
+      {hasChevron && <Icon name="nav-arrow-right" size={18} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ export function PhotoAccessSheet({ purpose, isOpen, onClose }: PhotoAccessSheetP
         body={t(`common.photoAccess.${purpose}`)}
       >
         <Button label={t('common.photoAccess.openSettings')} onPress={openSettings} />
-        <Button label={t('common.photoAccess.dismiss')} variant="plain" onPress={onClose} />
+        <Button label={t('common.notNow')} variant="plain" onPress={onClose} />
       </EmptyState>
     </BottomSheet>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,9 +6,14 @@ import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 
-type SectionHeaderProps = { title: string; onSeeAll?: () => void };
+type SectionHeaderProps = {
+  title: string;
+  onSeeAll?: () => void;
+  /** Shown at the right. */
+  children?: ReactNode;
+};
 
-export function SectionHeader({ title, onSeeAll }: SectionHeaderProps) {
+export function SectionHeader({ title, onSeeAll, children }: SectionHeaderProps) {
   const { t } = useTranslation();
   return (
     <View className="min-h-touch flex-row items-center gap-3 px-screenInset">
@@ -26,6 +32,7 @@ export function SectionHeader({ title, onSeeAll }: SectionHeaderProps) {
           <Icon name="nav-arrow-right" size={16} color="textSecondary" strokeWidth={2.2} />
         </Touchable>
       )}
+      {children}
     </View>
   );
 }

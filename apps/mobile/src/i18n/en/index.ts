@@ -1,21 +1,29 @@
 import brand from './brand.json';
 import common from './common.json';
+import credits from './credits.json';
 import editor from './editor.json';
 import exportSheet from './export.json';
 import home from './home.json';
+import legal from './legal.json';
 import myDesigns from './myDesigns.json';
 import onboarding from './onboarding.json';
+import profile from './profile.json';
 import signIn from './signIn.json';
+import store from './store.json';
 import templates from './templates.json';
 
 export const en = {
   brand,
   common,
+  credits,
   editor,
   export: exportSheet,
   home,
+  legal,
   myDesigns,
   onboarding,
+  profile,
   signIn,
+  store,
   templates,
 };

@@ -5,12 +5,12 @@ import {
   dragGesture,
   layOutStage,
   openEditor,
-  pressControl,
   readStoredDrafts,
   readStoredLayer,
   selectLayer,
 } from '../../../test/editorActions';
 import { createPickedPhoto } from '../../../test/fixtures';
+import { pressButton, selectOption, toggleSwitch } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const HEADLINE = 'Text: Weekend Thali';
@@ -21,7 +21,7 @@ function queryPosterText(text) {
 }
 
 async function typeHeadline(...texts) {
-  await pressControl('button', /^Weekend Thali$/);
+  await pressButton(/^Weekend Thali$/);
   for (const text of texts) {
     fireEvent.changeText(screen.getByLabelText('Poster text'), text);
     await advanceTime();
@@ -37,7 +37,7 @@ test('a template opens with the active brand on the canvas', async () => {
 test('leaving an untouched template makes no draft', async () => {
   const app = await openEditor();
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await readStoredDrafts(app)).toEqual([]);
 });
@@ -45,7 +45,7 @@ test('leaving an untouched template makes no draft', async () => {
 test('Save draft stores an untouched template', async () => {
   const app = await openEditor();
 
-  await pressControl('button', 'Save draft');
+  await pressButton('Save draft');
 
   expect(await readStoredDrafts(app)).toMatchObject([{ templateId: 'restaurant-en' }]);
 });
@@ -78,7 +78,7 @@ test('an edit made just before leaving is stored', async () => {
   const app = await openEditor();
   await typeHeadline('Sunday Feast');
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await readStoredLayer(app, 'headline')).toMatchObject({ text: 'Sunday Feast' });
 });
@@ -101,7 +101,7 @@ test('a failed save is shown', async () => {
   await advanceTime(2000);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 
-  await pressControl('button', 'Save draft');
+  await pressButton('Save draft');
 
   expect(screen.getByText(/could not be saved on this phone/)).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test('one undo reverts a run of keystrokes', async () => {
   const app = await openEditor();
   await typeHeadline('S', 'Su', 'Sun');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await readStoredLayer(app, 'headline')).toMatchObject({ text: 'Weekend Thali' });
 });
@@ -118,9 +118,9 @@ test('one undo reverts a run of keystrokes', async () => {
 test('redo restores an undone edit', async () => {
   const app = await openEditor();
   await typeHeadline('Sunday Feast');
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
-  await pressControl('button', 'Redo');
+  await pressButton('Redo');
 
   expect(await readStoredLayer(app, 'headline')).toMatchObject({ text: 'Sunday Feast' });
 });
@@ -155,7 +155,7 @@ test('a swatch recolours the selected text', async () => {
   const app = await openEditor();
   await selectLayer(HEADLINE);
 
-  await pressControl('radio', 'Colour #FFCF5C');
+  await selectOption('Colour #FFCF5C');
 
   expect(await readStoredLayer(app, 'headline')).toMatchObject({ color: '#FFCF5C' });
 });
@@ -164,7 +164,7 @@ test('Delete removes the selected layer', async () => {
   await openEditor();
   await selectLayer(HEADLINE);
 
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   expect(queryPosterText('Weekend Thali')).toBeNull();
 });
@@ -174,7 +174,7 @@ test('a replaced image reaches the server with its photo', async () => {
   device.pickImageResult = createPickedPhoto();
   await selectLayer('Picture');
 
-  await pressControl('button', 'Replace');
+  await pressButton('Replace');
   await advanceTime(500);
   await advanceTime(2000);
 
@@ -189,7 +189,7 @@ test('an unreadable photo is explained', async () => {
   device.pickImageResult = createPickedPhoto({ isDecodable: false });
   await selectLayer('Picture');
 
-  await pressControl('button', 'Replace');
+  await pressButton('Replace');
 
   expect(screen.getByText(/not a photo that Toran can open/)).toBeOnTheScreen();
 });
@@ -197,7 +197,7 @@ test('an unreadable photo is explained', async () => {
 test('the brand switch hides the overlay', async () => {
   await openEditor();
 
-  await pressControl('switch', 'Show brand');
+  await toggleSwitch('Show brand');
 
   expect(queryPosterText('Sample Cafe')).toBeNull();
 });
@@ -205,8 +205,8 @@ test('the brand switch hides the overlay', async () => {
 test('choosing another kit changes the brand on the canvas', async () => {
   await openEditor({ brandKits: [{}, { name: 'Sample Salon' }] });
 
-  await pressControl('button', 'Switch brand, now Sample Cafe');
-  await pressControl('radio', 'Sample Salon');
+  await pressButton('Switch brand, now Sample Cafe');
+  await selectOption('Sample Salon');
 
   expect(queryPosterText('Sample Salon')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasErrorCode } from '../../api/apiError';
 import type { Template } from '../../api/types';
 import { AppBar } from '../../components/structure/AppBar';
 import { EmptyState } from '../../components/structure/EmptyState';
@@ -13,12 +14,12 @@ import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailu
 import { Screen } from '../../components/structure/Screen';
 import { Skeleton } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
-import { useActiveBrandKit } from '../../hooks/useBrandKits';
-import { useProfile } from '../../hooks/useProfile';
+import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
 import type { RootScreenProps } from '../../navigation/types';
 import type { DraftContent } from '../../state/draftStore';
 import { queryKeys } from '../../state/queryKeys';
 import { PosterEditor } from './PosterEditor';
+import { PremiumRequired } from './PremiumRequired';
 
 function createDesignFromTemplate(template: Template, brandKitId: string | null): DraftContent {
   return {
@@ -50,8 +51,7 @@ type TemplateEditorProps = { templateId: string };
 function TemplateEditor({ templateId }: TemplateEditorProps) {
   const { t } = useTranslation();
   const { api } = useAccount();
-  const { defaultBrandKitId } = useProfile();
-  const brandKitId = useActiveBrandKit()?.id ?? defaultBrandKitId;
+  const brandKitId = useNewDesignBrandKitId();
   const query = useQuery({
     queryKey: queryKeys.template(templateId),
     queryFn: () => api.getTemplate(templateId),
@@ -61,6 +61,13 @@ function TemplateEditor({ templateId }: TemplateEditorProps) {
   const template = query.data;
   if (template) {
     return <PosterEditor createDesign={() => createDesignFromTemplate(template, brandKitId)} />;
+  }
+  if (hasErrorCode(query.error, 'premium_required')) {
+    return (
+      <EditorPlaceholder>
+        <PremiumRequired onRetry={query.refetch} />
+      </EditorPlaceholder>
+    );
   }
   return (
     <EditorPlaceholder>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { LANGUAGES } from '@toran/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ type HomeHeaderProps = { categoryName: string | undefined; hasDivider: boolean }
 
 export function HomeHeader({ categoryName, hasDivider }: HomeHeaderProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { language } = useProfile();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   return (
@@ -32,7 +34,7 @@ export function HomeHeader({ categoryName, hasDivider }: HomeHeaderProps) {
         <Icon name="translate" size={18} />
         <Text variant="label">{language.toUpperCase()}</Text>
       </Touchable>
-      <CreditBalance />
+      <CreditBalance onOpenStore={() => navigation.navigate('Store')} />
       <LanguageSheet isOpen={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
     </View>
   );

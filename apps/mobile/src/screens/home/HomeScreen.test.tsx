@@ -1,20 +1,9 @@
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { pressButton, selectOption } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const REFUSAL = { status: 422, code: 'invalid_request' };
-
-const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
-
-async function pressButton(name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-async function chooseOption(name) {
-  await user.press(screen.getByRole('radio', { name }));
-  await advanceTime();
-}
 
 function listHeadings() {
   return screen.getAllByRole('heading').map((heading) => heading.props.children);
@@ -89,7 +78,7 @@ test('switching the brand changes the previews', async () => {
   expect(queryPreviewText('Weekend Thali', 'Malli')).not.toBeNull();
 
   await pressButton('Switch brand, Malli');
-  await chooseOption('Meera');
+  await selectOption('Meera');
 
   expect(queryPreviewText('Weekend Thali', 'Meera')).not.toBeNull();
   expect(queryPreviewText('Weekend Thali', 'Malli')).toBeNull();
@@ -109,7 +98,7 @@ test('switching the language saves it and shows its templates', async () => {
   const { backend } = await renderApp();
 
   await pressButton('Poster language, English');
-  await chooseOption('Tamil');
+  await selectOption('Tamil');
 
   expect(await screen.findByRole('button', { name: 'சிறப்பு விருந்து' })).toBeOnTheScreen();
   expect(backend.records.users[0].language).toBe('ta');
@@ -120,7 +109,7 @@ test('a language change that is refused is reported and undone', async () => {
   backend.failNextCall('updateProfile', REFUSAL);
 
   await pressButton('Poster language, English');
-  await chooseOption('Tamil');
+  await selectOption('Tamil');
 
   expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Poster language, English' })).toBeOnTheScreen();

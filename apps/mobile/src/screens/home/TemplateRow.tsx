@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { TemplateFilter } from '../../api/types';
 import { TemplateCard } from '../../components/catalog/TemplateCard';
-import { TemplateLoadFailure } from '../../components/catalog/TemplateLoadFailure';
+import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure';
 import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { useActiveBrandKit } from '../../hooks/useBrandKits';
@@ -41,7 +41,11 @@ export function TemplateRow({ title, filter }: TemplateRowProps) {
     if (hasLoadFailed(templates)) {
       return (
         <View className="px-screenInset">
-          <TemplateLoadFailure isOffline={false} onRetry={() => void templates.refetch()} />
+          <InlineLoadFailure
+            subject="templates"
+            isOffline={false}
+            onRetry={() => void templates.refetch()}
+          />
         </View>
       );
     }

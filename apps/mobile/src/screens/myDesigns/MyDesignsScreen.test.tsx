@@ -3,31 +3,27 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { storeDesign } from '../../../dev/inMemoryBackend';
 import { buildDesign } from '../../../test/fixtures';
+import { openTab, pressButton } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { getAccountStorageKey } from '../../state/storageKeys';
 
 const SYNC_WAIT_MS = 2000;
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function openMyDesigns(options = { drafts: [{ title: 'Dosa' }] }) {
   const app = await renderApp(options);
-  await pressControl('My Designs', 'tab');
+  await openTab('My Designs');
   return app;
 }
 
 async function chooseAction(action) {
-  await pressControl(/^Options for/);
-  await pressControl(action);
+  await pressButton(/^Options for/);
+  await pressButton(action);
 }
 
 async function renameDraft(title) {
   await chooseAction('Rename');
   fireEvent.changeText(screen.getByLabelText('Name'), title);
-  await pressControl('Save');
+  await pressButton('Save');
 }
 
 function listTitles() {
@@ -61,7 +57,7 @@ test('without drafts, Create opens all templates', async () => {
   await openMyDesigns({});
   expect(screen.getByText('Your designs appear here')).toBeOnTheScreen();
 
-  await pressControl('Create');
+  await pressButton('Create');
 
   expect(screen.getByRole('heading', { name: 'All templates' })).toBeOnTheScreen();
 });
@@ -166,7 +162,7 @@ test('cancelling a deletion keeps the draft', async () => {
   await openMyDesigns();
   await chooseAction('Delete');
 
-  await pressControl('Cancel');
+  await pressButton('Cancel');
 
   expect(listTitles()).toEqual(['Dosa']);
 });
@@ -174,10 +170,10 @@ test('cancelling a deletion keeps the draft', async () => {
 test('a deleted draft does not come back after a relaunch', async () => {
   const { relaunch } = await openMyDesigns();
   await chooseAction('Delete');
-  await pressControl('Delete');
+  await pressButton('Delete');
 
   await relaunch();
-  await pressControl('My Designs', 'tab');
+  await openTab('My Designs');
 
   expect(screen.getByText('Your designs appear here')).toBeOnTheScreen();
 });

@@ -197,3 +197,14 @@ test('a retry after a lost response creates no second kit', async () => {
   expect(backend.listRequests('saveBrandKit')).toHaveLength(2);
   expect(backend.records.brandKits).toHaveLength(1);
 });
+
+test('a relaunch after a lost response opens Home instead of asking for a second kit', async () => {
+  const app = await openBrandStep();
+  await fillField(NAME_LABEL, 'Sample Cafe');
+  app.backend.dropNextResponse('saveBrandKit');
+  await pressButton('Start creating');
+
+  await app.relaunch();
+
+  expect(await findHome()).toBeOnTheScreen();
+});

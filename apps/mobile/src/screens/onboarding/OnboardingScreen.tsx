@@ -17,7 +17,7 @@ import { describeError } from '../../i18n/describeError';
 import { CategoryStep } from './CategoryStep';
 import { OnboardingBar } from './OnboardingBar';
 import { StepLayout } from './StepLayout';
-import { useCompleteOnboarding } from './useCompleteOnboarding';
+import { useCompleteOnboarding, useLeaveWhenOnboarded } from './useCompleteOnboarding';
 
 const STEPS = ['category', 'language', 'brandKit'] as const;
 
@@ -77,6 +77,7 @@ export function OnboardingScreen() {
   }
 
   useHardwareBack(stepIndex > 0, goBack);
+  useLeaveWhenOnboarded();
 
   return (
     <Screen>

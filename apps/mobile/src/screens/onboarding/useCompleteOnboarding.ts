@@ -1,9 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { BrandKitInput, ProfileInput } from '../../api/types';
-import { useSession } from '../../hooks/useAppContext';
+import { useAccount, useSession } from '../../hooks/useAppContext';
 import { useSaveBrandKit } from '../../hooks/useBrandKits';
-import { useUpdateProfile } from '../../hooks/useProfile';
+import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { queryKeys } from '../../state/queryKeys';
 
 /** `brandKit` is null when its step was skipped. */
 type OnboardingResult = { choices: ProfileInput; brandKit: BrandKitInput | null };
@@ -23,4 +25,22 @@ export function useCompleteOnboarding(): UseMutationResult<void, Error, Onboardi
     },
     onSuccess: finishOnboarding,
   });
+}
+
+/** Leaves onboarding if the account has a kit, as after a save whose response was lost. */
+export function useLeaveWhenOnboarded(): void {
+  const { queryClient } = useAccount();
+  const finishOnboarding = useSession((session) => session.finishOnboarding);
+  const hasBrandKit = useProfile().defaultBrandKitId !== null;
+
+  // The cached profile can predate that save.
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+  }, [queryClient]);
+
+  useEffect(() => {
+    if (hasBrandKit) {
+      finishOnboarding();
+    }
+  }, [hasBrandKit, finishOnboarding]);
 }

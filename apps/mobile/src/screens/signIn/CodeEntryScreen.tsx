@@ -19,9 +19,13 @@ import { CODE_LENGTH } from '../../validation/code';
 import { formatInternationalPhone } from '../../validation/phone';
 import { CodeStatus } from './CodeStatus';
 import { describeSignInError } from './describeSignInError';
+import { getRecipient } from './useCodeRequest';
 
 export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntry'>) {
-  const { phone, ...firstDelivery } = route.params;
+  const { identity, ...firstDelivery } = route.params;
+  const channel = 'phone' in identity ? 'phone' : 'email';
+  const destination =
+    'phone' in identity ? formatInternationalPhone(identity.phone) : identity.email;
   const { t } = useTranslation();
   const authApi = useSession((session) => session.authApi);
   const startSession = useSession((session) => session.startSession);
@@ -30,7 +34,7 @@ export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntr
 
   const verification = useMutation({
     mutationFn: async (completeCode: string) =>
-      startSession(await authApi.verifyCode(phone, completeCode)),
+      startSession(await authApi.verifyCode({ ...identity, code: completeCode })),
     onError: (error) => {
       // After a transient failure, Verify sends the same code again.
       if (!isTransientError(error)) {
@@ -39,7 +43,7 @@ export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntr
     },
   });
   const resend = useMutation({
-    mutationFn: () => authApi.requestCode(phone),
+    mutationFn: () => authApi.requestCode(getRecipient(identity)),
     onSuccess: () => {
       setResendCount((count) => count + 1);
       setCode('');
@@ -78,12 +82,11 @@ export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntr
           {t('signIn.code.title')}
         </Text>
         <View className="mb-4 flex-row items-center gap-1">
-          <Text color="textSecondary" className="shrink">
-            {t('signIn.code.sentTo')}{' '}
-            <Text variant="bodyStrong">{formatInternationalPhone(phone)}</Text>
+          <Text color="textSecondary" className="min-w-0 shrink py-2">
+            {t(`signIn.code.sentTo.${channel}`)} <Text variant="bodyStrong">{destination}</Text>
           </Text>
           <Touchable
-            aria-label={t('signIn.code.editLabel')}
+            aria-label={t(`signIn.code.editLabel.${channel}`)}
             className="min-h-touch justify-center px-3"
             onPress={() => navigation.goBack()}
           >

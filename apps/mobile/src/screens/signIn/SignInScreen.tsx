@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -13,13 +11,10 @@ import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
 import { Garland } from '../../components/structure/Garland';
 import { Screen } from '../../components/structure/Screen';
-import { useSession } from '../../hooks/useAppContext';
-import type { RootScreenProps } from '../../navigation/types';
 import { colors, typography } from '../../theme/tokens';
-import { INDIA_CALLING_CODE } from '../../validation/phone';
-import { signInFormSchema } from '../../validation/signInForm';
-import { describeSignInError } from './describeSignInError';
-import { PhoneField } from './PhoneField';
+import { EmailForm } from './EmailForm';
+import { LegalNotice } from './LegalNotice';
+import { PhoneForm } from './PhoneForm';
 import { PosterCollage } from './PosterCollage';
 
 /** The narrowest window in which each line of the headline fits at its full size. */
@@ -53,31 +48,11 @@ function Headline() {
   );
 }
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
+export function SignInScreen() {
   const { t } = useTranslation();
-  const authApi = useSession((session) => session.authApi);
   const bottomInset = useSafeAreaInsets().bottom;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInFormSchema),
-    defaultValues: { callingCode: INDIA_CALLING_CODE, phone: '' },
-  });
-  const codeRequest = useMutation({
-    mutationFn: authApi.requestCode,
-    onSuccess: (delivery, phone) => navigation.navigate('CodeEntry', { phone, ...delivery }),
-  });
-
-  const sendCode = handleSubmit(({ phone }) => {
-    if (!codeRequest.isPending) {
-      codeRequest.mutate(phone);
-    }
-  });
-
-  function clearRequestError(): void {
-    if (codeRequest.isError) {
-      codeRequest.reset();
-    }
-  }
+  const [usesEmail, setUsesEmail] = useState(false);
 
   return (
     <Screen>
@@ -94,23 +69,23 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           {!isKeyboardVisible && <Garland />}
           <PosterCollage />
           <View
-            className="gap-3 px-screenInset pt-4"
-            style={{ paddingBottom: isKeyboardVisible ? 12 : bottomInset + 24 }}
+            className="px-screenInset pt-4"
+            style={{ paddingBottom: isKeyboardVisible ? 12 : bottomInset + 4 }}
           >
             <Headline />
-            <View className="mt-2">
-              <PhoneField
-                control={control}
-                requestError={describeSignInError(codeRequest.error)}
-                onEdit={clearRequestError}
-                onSubmit={() => void sendCode()}
-              />
-            </View>
-            <Button
-              label={t('signIn.sendCode')}
-              isLoading={codeRequest.isPending}
-              onPress={() => void sendCode()}
-            />
+            <View className="mt-5">{usesEmail ? <EmailForm /> : <PhoneForm />}</View>
+            {!isKeyboardVisible && (
+              <>
+                <Button
+                  label={t(usesEmail ? 'signIn.usePhone' : 'signIn.useEmail')}
+                  icon={usesEmail ? 'phone' : 'mail'}
+                  variant="secondary"
+                  className="mt-2.5"
+                  onPress={() => setUsesEmail(!usesEmail)}
+                />
+                <LegalNotice />
+              </>
+            )}
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import type { TemplateSummary } from '../../api/types';
 import { TemplateCard } from '../../components/catalog/TemplateCard';
-import { TemplateLoadFailure } from '../../components/catalog/TemplateLoadFailure';
+import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure';
 import { CardGrid } from '../../components/structure/CardGrid';
 import { Skeleton } from '../../components/structure/Skeleton';
 import { useActiveBrandKit } from '../../hooks/useBrandKits';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { getPaging } from '../../state/paging';
 import { spacing } from '../../theme/tokens';
 
 type SkeletonItem = { id: string; type: 'skeleton'; aspectRatio: number };
@@ -25,19 +26,11 @@ const SKELETON_ITEMS = [4 / 5, 1, 1, 4 / 5, 4 / 5, 4 / 5].map(
 type TemplateGridProps = { templates: UseInfiniteQueryResult<TemplateSummary[]> };
 
 export function TemplateGrid({ templates }: TemplateGridProps) {
-  const { data = [], isPending, isPaused, hasNextPage, isFetchingNextPage } = templates;
+  const { data = [], isPaused } = templates;
   const brandKit = useActiveBrandKit();
   const insets = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh(templates.refetch);
-  const hasPageFailed =
-    hasNextPage && !isFetchingNextPage && (isPaused || templates.isFetchNextPageError);
-  const isPageExpected = isPending || (hasNextPage && !hasPageFailed);
-
-  function loadNextPage(): void {
-    if (hasNextPage && !isFetchingNextPage) {
-      void templates.fetchNextPage();
-    }
-  }
+  const { hasPageFailed, isPageExpected, loadNextPage } = getPaging(templates);
 
   return (
     <CardGrid<TemplateSummary | SkeletonItem>
@@ -59,7 +52,7 @@ export function TemplateGrid({ templates }: TemplateGridProps) {
       ListFooterComponent={
         hasPageFailed ? (
           <View style={{ padding: spacing.cardGap / 2 }}>
-            <TemplateLoadFailure isOffline={isPaused} onRetry={loadNextPage} />
+            <InlineLoadFailure subject="templates" isOffline={isPaused} onRetry={loadNextPage} />
           </View>
         ) : null
       }

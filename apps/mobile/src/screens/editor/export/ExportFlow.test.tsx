@@ -5,9 +5,9 @@ import {
   exportPoster,
   layOutStage,
   openEditor,
-  pressControl,
   readStoredDrafts,
 } from '../../../../test/editorActions';
+import { pressButton } from '../../../../test/formActions';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 afterEach(() => jest.mocked(PixelRatio.get).mockRestore?.());
@@ -19,7 +19,7 @@ test.each([
   const { device } = await openEditor();
   await exportPoster(formatName);
 
-  await pressControl('button', /^Save$/);
+  await pressButton(/^Save$/);
 
   expect(device.savedImages).toMatchObject([{ format, width: 1080, height: 1350 }]);
 });
@@ -29,9 +29,9 @@ test.each([2, 2.75])(
   async (density) => {
     jest.spyOn(PixelRatio, 'get').mockReturnValue(density);
     await openEditor();
-    await pressControl('button', 'Export');
+    await pressButton('Export');
 
-    await pressControl('button', 'Export PNG');
+    await pressButton('Export PNG');
 
     const exportCanvas = screen.getByTestId('export-canvas');
     const { width, height } = exportCanvas.find(({ props }) => props.collapsable === false).props
@@ -45,9 +45,9 @@ test.each([2, 2.75])(
 
 test('the capture waits until the canvas has been laid out', async () => {
   const { device } = await openEditor();
-  await pressControl('button', 'Export');
+  await pressButton('Export');
 
-  await pressControl('button', 'Export PNG');
+  await pressButton('Export PNG');
   await advanceTime(1000);
 
   expect(device.capturedImages).toEqual([]);
@@ -55,8 +55,8 @@ test('the capture waits until the canvas has been laid out', async () => {
 
 test('a capture that times out offers the export again', async () => {
   await openEditor();
-  await pressControl('button', 'Export');
-  await pressControl('button', 'Export PNG');
+  await pressButton('Export');
+  await pressButton('Export PNG');
 
   await advanceTime(30_000);
 
@@ -68,7 +68,7 @@ test('Share opens the share sheet with the exported file', async () => {
   const { device } = await openEditor();
   await exportPoster('JPG');
 
-  await pressControl('button', 'Share');
+  await pressButton('Share');
 
   expect(device.sharedImages).toEqual([device.capturedImages[0]]);
 });
@@ -77,7 +77,7 @@ test('Print sends the exported file to the printer', async () => {
   const { device } = await openEditor();
   await exportPoster('JPG');
 
-  await pressControl('button', 'Print');
+  await pressButton('Print');
 
   expect(device.printedImages).toEqual([device.capturedImages[0]]);
 });
@@ -99,9 +99,9 @@ test('denied photo access links to Settings', async () => {
   const { device } = await openEditor();
   device.hasSavePermission = false;
   await exportPoster('PNG');
-  await pressControl('button', /^Save$/);
+  await pressButton(/^Save$/);
 
-  await pressControl('button', 'Open Settings');
+  await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import { Button } from '../controls/Button';
 import { Text } from '../controls/Text';
 
-type TemplateLoadFailureProps = {
+type InlineLoadFailureProps = {
+  subject: 'templates' | 'brandKits' | 'creditHistory';
   /** The request then resumes on reconnect, so there is nothing to retry. */
   isOffline: boolean;
   onRetry: () => void;
 };
 
-/** Stands in for one row or one page of templates, while the rest of the screen has content. */
-export function TemplateLoadFailure({ isOffline, onRetry }: TemplateLoadFailureProps) {
+/** Stands in for one section or one page of a list, while the rest of the screen has content. */
+export function InlineLoadFailure({ subject, isOffline, onRetry }: InlineLoadFailureProps) {
   const { t } = useTranslation();
   return (
     <View
@@ -19,7 +20,7 @@ export function TemplateLoadFailure({ isOffline, onRetry }: TemplateLoadFailureP
       className="min-h-[68px] flex-row items-center gap-3 rounded-input bg-surfaceInset px-4 py-3"
     >
       <Text variant="detail" color="textSecondary" className="flex-1">
-        {t(isOffline ? 'templates.loadPaused' : 'templates.loadFailed')}
+        {t(`common.inlineLoadFailure.${subject}.${isOffline ? 'paused' : 'failed'}`)}
       </Text>
       {!isOffline && (
         <Button label={t('common.retry')} variant="secondary" isCompact onPress={onRetry} />

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../controls/Text';
+
+type SheetMessageProps = {
+  picture: ReactNode;
+  title: string;
+  body: string;
+  /** The buttons that say what to do next. */
+  children: ReactNode;
+};
+
+/** The centred content of a `BottomSheet` that has no heading of its own. */
+export function SheetMessage({ picture, title, body, children }: SheetMessageProps) {
+  return (
+    <>
+      <View className="mt-1 items-center">{picture}</View>
+      <Text role="heading" variant="title" className="mt-4 text-center">
+        {title}
+      </Text>
+      <Text color="textSecondary" className="mt-1.5 text-center">
+        {body}
+      </Text>
+      <View className="mt-5 gap-2">{children}</View>
+    </>
+  );
+}

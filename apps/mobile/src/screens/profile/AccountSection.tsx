@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { LANGUAGES } from '@toran/design';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageSheet } from '../../components/catalog/LanguageSheet';
+import { ListGroup, ListRow } from '../../components/structure/ListRow';
+import { useCategories } from '../../hooks/useCategories';
+import { useProfile } from '../../hooks/useProfile';
+import { CategorySheet } from './CategorySheet';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { ProfileSection } from './ProfileSection';
+import { SignOutSheet } from './SignOutSheet';
+
+type Sheet = 'language' | 'category' | 'signOut' | 'deleteAccount';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { language, categoryId } = useProfile();
+  const categories = useCategories(language);
+  const [openSheet, setOpenSheet] = useState<Sheet | null>(null);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  return (
+    <ProfileSection title={t('profile.account')}>
+      <ListGroup>
+        <ListRow
+          icon="translate"
+          label={t('templates.languageSheet.title')}
+          value={LANGUAGES[language].englishName}
+          hasChevron
+          onPress={() => setOpenSheet('language')}
+        />
+        <ListRow
+          icon="shop"
+          label={t('profile.category.title')}
+          value={categories.data?.find(({ id }) => id === categoryId)?.name.en}
+          hasChevron
+          onPress={() => setOpenSheet('category')}
+        />
+        <ListRow
+          icon="clock-rotate-right"
+          label={t('credits.history.title')}
+          hasChevron
+          onPress={() => navigation.navigate('CreditHistory')}
+        />
+        <ListRow
+          icon="log-out"
+          label={t('profile.signOut.action')}
+          hasChevron
+          onPress={() => setOpenSheet('signOut')}
+        />
+        <ListRow
+          icon="trash"
+          label={t('profile.deletion.action')}
+          isDestructive
+          hasChevron
+          onPress={() => setOpenSheet('deleteAccount')}
+        />
+      </ListGroup>
+      <LanguageSheet isOpen={openSheet === 'language'} onClose={closeSheet} />
+      <CategorySheet
+        isOpen={openSheet === 'category'}
+        categories={categories}
+        onClose={closeSheet}
+      />
+      <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />
+      <DeleteAccountSheet isOpen={openSheet === 'deleteAccount'} onClose={closeSheet} />
+    </ProfileSection>
+  );
+}

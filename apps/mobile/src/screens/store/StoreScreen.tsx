@@ -1,0 +1,145 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ProductId } from '../../api/types';
+import { Button } from '../../components/controls/Button';
+import { CreditBalance } from '../../components/credits/CreditBalance';
+import { AppBar } from '../../components/structure/AppBar';
+import { Banner } from '../../components/structure/Banner';
+import { EmptyState } from '../../components/structure/EmptyState';
+import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
+import { Screen } from '../../components/structure/Screen';
+import { Skeleton } from '../../components/structure/Skeleton';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import {
+  useProducts,
+  usePurchase,
+  useRestore,
+  useUnfinishedPurchases,
+} from '../../hooks/usePurchases';
+import type { RootScreenProps } from '../../navigation/types';
+import { PREMIUM_PRODUCT_ID } from '../../state/credits';
+import type { PurchaseStatus, RestoreStatus } from '../../state/purchases';
+import { showToast } from '../../state/toastStore';
+import { radii } from '../../theme/tokens';
+import { CreditPackSection } from './CreditPackSection';
+import { OutcomeSheet, type Outcome } from './OutcomeSheet';
+import { PremiumSection } from './PremiumSection';
+
+const MIN_BOTTOM_PADDING = 16;
+
+function StoreSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="gap-5 px-screenInset"
+    >
+      <Skeleton style={{ height: 300, borderRadius: radii.banner }} />
+      <Skeleton style={{ height: 190, borderRadius: radii.container }} />
+    </View>
+  );
+}
+
+export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const products = useProducts();
+  const hasUnconfirmedPurchase = useUnfinishedPurchases().data;
+  const purchase = usePurchase();
+  const restore = useRestore();
+  const [sheet, setSheet] = useState<{ outcome: Outcome; isOpen: boolean } | null>(null);
+  // After a granted purchase the screen is closing, and still receives taps.
+  const isBusy = purchase.isPending || purchase.data === 'granted' || restore.isPending;
+  const isPurchasingPremium = purchase.isPending && purchase.variables === PREMIUM_PRODUCT_ID;
+
+  function showResult(status: PurchaseStatus | RestoreStatus): void {
+    if (status === 'granted') {
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } else if (status === 'cancelled') {
+      showToast(t('store.cancelled'), 'info');
+    } else if (status === 'restored') {
+      showToast(t('store.restored'), 'success');
+    } else {
+      setSheet({ outcome: status, isOpen: true });
+    }
+  }
+
+  function startPurchase(productId: ProductId): void {
+    if (!isBusy) {
+      purchase.mutate(productId, { onSuccess: showResult });
+    }
+  }
+
+  function startRestore(): void {
+    if (!isBusy) {
+      restore.mutate(undefined, { onSuccess: showResult });
+    }
+  }
+
+  function renderPacks(): ReactNode {
+    if (hasLoadFailed(products)) {
+      return <LoadFailure query={{ ...products, isPaused: !isOnline }} />;
+    }
+    if (!products.data) {
+      return <StoreSkeleton />;
+    }
+    if (products.data.length === 0) {
+      return (
+        <EmptyState
+          illustration="emptyCredits"
+          title={t('store.unavailable.title')}
+          body={t('store.unavailable.body')}
+        >
+          <Button label={t('store.unavailable.action')} onPress={navigation.goBack} />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        <CreditPackSection
+          products={products.data}
+          isPurchasing={purchase.isPending && !isPurchasingPremium}
+          onPurchase={startPurchase}
+        />
+        {isOnline && (
+          <Button
+            label={t('store.restore')}
+            variant="plain"
+            isCompact
+            isLoading={restore.isPending}
+            className="mx-screenInset mt-1"
+            onPress={startRestore}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <AppBar title={t('store.title')} isModal onBack={navigation.goBack}>
+        <CreditBalance />
+      </AppBar>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: 4, paddingBottom }}>
+        {hasUnconfirmedPurchase && (
+          <Banner icon="clock" title={t('store.waiting.title')} body={t('store.waiting.body')} />
+        )}
+        <PremiumSection
+          price={products.data?.find(({ id }) => id === PREMIUM_PRODUCT_ID)?.price}
+          isPurchasing={isPurchasingPremium}
+          onPurchase={() => startPurchase(PREMIUM_PRODUCT_ID)}
+        />
+        {renderPacks()}
+      </ScrollView>
+      {sheet && <OutcomeSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test, type Page } from '@playwright/test';
+
+import type { CreditPage, TemplatePage, TemplateSummary } from '../apps/mobile/src/api/types';
+import { createAccount, signIn, type TestAccount } from './support/account';
+import { getButton, getCanvas } from './support/editor';
+
+async function findPremiumTemplate(account: TestAccount): Promise<TemplateSummary> {
+  const path = '/templates?categoryId=restaurant&language=en&tier=premium';
+  return (await account.callApi<TemplatePage>('GET', path)).items[0]!;
+}
+
+async function unlockFromHome(page: Page, { title }: TemplateSummary): Promise<void> {
+  await page
+    .getByRole('button', { name: `${title}, premium` })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+}
+
+async function getBalance(account: TestAccount): Promise<number> {
+  return (await account.callApi<CreditPage>('GET', '/credits')).balance;
+}
+
+test('a free user buys credits on the way to a premium template', async ({ page }) => {
+  const account = await createAccount();
+  const template = await findPremiumTemplate(account);
+  await signIn(page, account.mobileNumber);
+
+  await unlockFromHome(page, template);
+  await getButton(page, 'Open Store').click();
+  await getButton(page, 'Buy 50 credits for ₹199').click();
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+
+  await expect(getCanvas(page).getByTestId('layer-brand-name')).toHaveText('Sample Cafe');
+  expect(await getBalance(account)).toBe(50 - template.creditCost);
+});
+
+test('an unlock whose response is lost charges once across a relaunch', async ({ page }) => {
+  const account = await createAccount();
+  const template = await findPremiumTemplate(account);
+  await account.callApi('POST', '/purchases/verify', {
+    productId: 'credits-20',
+    storeTransactionId: `sandbox-credits-20-${randomUUID()}`,
+  });
+  await signIn(page, account.mobileNumber);
+  await page.route(
+    '**/unlock',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await unlockFromHome(page, template);
+  await expect(page.getByText(/^Needs connection/)).toBeVisible();
+  expect(await getBalance(account)).toBe(20 - template.creditCost);
+
+  await page.reload();
+  await unlockFromHome(page, template);
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'My Designs' }).click();
+
+  await expect(getButton(page, template.title)).toHaveCount(1);
+  expect(await getBalance(account)).toBe(20 - template.creditCost);
+});
