@@ -1,0 +1,74 @@
+import type { Color, Layer } from '@toran/design';
+import { createBackground } from '../composition/artworkLayers';
+import { createCallToActionItem, createSeal } from '../composition/badges';
+import type { Layout, LayoutInput } from '../composition/layout';
+import { createCheckListItem } from '../composition/listItems';
+import { getCenteredBox, getLeftBox, getSquare } from '../composition/page';
+import { createHeroDisc, placeStandingHero } from '../composition/panels';
+import { createPath } from '../composition/shapes';
+import { createStack } from '../composition/stack';
+import { adaptToSurface, getCardColor } from '../composition/surfaceColors';
+import { listHeadingItems } from '../composition/textItems';
+
+const ARRANGEMENTS = {
+  '1:1': { heroTop: 124, curveY: 500, sealSize: 270 },
+  '4:5': { heroTop: 130, curveY: 660, sealSize: 310 },
+  '9:16': { heroTop: 230, curveY: 860, sealSize: 320 },
+};
+
+/** How far the ends of the curve rise above its lowest point. */
+const CURVE_RISE = 130;
+
+/** A block from a bowl-shaped curve, whose lowest point is at `curveY`, to the bottom edge. */
+function createBlock(
+  { page }: LayoutInput,
+  id: string,
+  curveY: number,
+  rise: number,
+  color: Color,
+): Layer {
+  const { width } = page;
+  const box = { x: 0, y: curveY - rise, width, height: page.height - curveY + rise };
+  return createPath(id, box, `M0 0Q${width / 2} ${2 * rise} ${width} 0V${box.height}H0Z`, color);
+}
+
+function createText(input: LayoutInput, top: number): Layer[] {
+  const { page, copy } = input;
+  const heading = listHeadingItems(input, { fontSize: 150 });
+  const action = createCallToActionItem(input);
+  if (copy.items.length === 0) {
+    const zone = getCenteredBox(952, top, page.textBottom);
+    return createStack([...heading, action], zone, { alignment: 'center' });
+  }
+  const listZone = { ...getLeftBox(430, top, page.textBottom), x: 600 };
+  return [
+    ...createStack(heading, getLeftBox(500, top, page.textBottom), { alignment: 'left' }),
+    ...createStack([createCheckListItem(input, 40), action], listZone, { alignment: 'left' }),
+  ];
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { palette, copy } = input;
+  const { heroTop, curveY, sealSize } = ARRANGEMENTS[input.page.aspect];
+  const color = getCardColor(palette);
+  const centeredArea = getCenteredBox(copy.offer ? 700 : 820, heroTop, curveY + 24);
+  const heroArea = { ...centeredArea, x: centeredArea.x - (copy.offer ? 100 : 0) };
+  const sealBox = getSquare(1036 - sealSize / 2, curveY + 10 - sealSize / 2, sealSize);
+  return [
+    ...createBackground(input, (heroTop + curveY) / 2),
+    ...createHeroDisc(input, heroArea, palette.backing),
+    createBlock(input, 'block-edge', curveY - 22, CURVE_RISE + 50, palette.trim),
+    createBlock(input, 'block', curveY - 10, CURVE_RISE, color),
+    placeStandingHero(input, heroArea),
+    ...createSeal(input, sealBox),
+    ...createText(adaptToSurface(input, color), curveY + 60),
+  ];
+}
+
+/** The hero above a curved edge, and the text on a block of the opposite tone below it. */
+export const curvedSplitLayout: Layout = {
+  brandStyle: 'split',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'body', 'offer', 'items', 'callToAction'],
+  createLayers,
+};

@@ -1,0 +1,105 @@
+import type { Layer } from '@toran/design';
+import { createBackground, createFloor, placeOptional } from '../composition/artworkLayers';
+import { createCallToActionItem } from '../composition/badges';
+import type { Layout, LayoutInput } from '../composition/layout';
+import { createListItem } from '../composition/listItems';
+import { getCenteredBox, getLeftBox, getSquare } from '../composition/page';
+import {
+  createArchShape,
+  createRingedShape,
+  createSparkles,
+  placeStandingHero,
+} from '../composition/panels';
+import { createRectangle } from '../composition/shapes';
+import { createStack, type StackItem } from '../composition/stack';
+import { getPastelColors } from '../composition/surfaceColors';
+import {
+  createBodyItem,
+  createEyebrowItem,
+  createHeadlineItem,
+  listOfferItems,
+} from '../composition/textItems';
+
+const ARRANGEMENTS = {
+  '1:1': { mastheadBottom: 300, headlineSize: 130 },
+  '4:5': { mastheadBottom: 430, headlineSize: 170 },
+  '9:16': { mastheadBottom: 680, headlineSize: 190 },
+};
+
+const ARCH_WIDTH = 490;
+const HERO_OVERHANG = 44;
+
+function createRuledListItem(input: LayoutInput): StackItem | null {
+  return createListItem(input, {
+    fontSize: 38,
+    rowPadding: 20,
+    isStrong: true,
+    gap: 24,
+    insets: [0, 0],
+    decorateRow: (row, index) => {
+      const rule = createRectangle(
+        `rule-${index + 1}`,
+        { ...row, height: 2 },
+        input.palette.accent,
+      );
+      return index === 0 ? [] : [{ ...rule, opacity: 0.6 }];
+    },
+  });
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { page, palette, copy } = input;
+  const { mastheadBottom, headlineSize } = ARRANGEMENTS[page.aspect];
+  const body = createBodyItem(input, { fontSize: 42 });
+  const hasItems = copy.items.length > 0;
+  const masthead = [
+    createEyebrowItem(input),
+    createHeadlineItem(input, { fontSize: headlineSize }),
+    hasItems ? body : null,
+  ];
+  const details = [
+    ...listOfferItems(input, { fontSize: 190, labelSize: 44 }),
+    hasItems ? createRuledListItem(input) : body,
+    createCallToActionItem(input),
+  ];
+  const floorY = page.groundY - 50;
+  const getBox = details.some((item) => item !== null) ? getLeftBox : getCenteredBox;
+  const archBox = getBox(ARCH_WIDTH, mastheadBottom + 76, floorY);
+  const heroArea = {
+    x: archBox.x - HERO_OVERHANG,
+    y: archBox.y + 50,
+    width: ARCH_WIDTH + 2 * HERO_OVERHANG,
+    height: archBox.height - 24,
+  };
+  const haloBox = getSquare(
+    archBox.x + ARCH_WIDTH / 2,
+    archBox.y + ARCH_WIDTH / 2,
+    ARCH_WIDTH - 100,
+  );
+  const mastheadZone = getCenteredBox(952, page.textTop, mastheadBottom);
+  const ruleBox = getCenteredBox(952, mastheadBottom + 26, mastheadBottom + 29);
+  const detailZone = { ...getLeftBox(400, mastheadBottom + 56, page.textBottom), x: 630 };
+  return [
+    ...createBackground(input),
+    createRectangle('masthead-rule', ruleBox, palette.accent),
+    ...createRingedShape(input, createArchShape, archBox, getPastelColors(palette)),
+    ...placeOptional(input, 'halo', haloBox),
+    createSparkles(
+      'sparkles',
+      getSquare(archBox.x + ARCH_WIDTH - 10, archBox.y + 20, 68),
+      palette.accent,
+    ),
+    ...createFloor(input, floorY),
+    placeStandingHero(input, heroArea),
+    ...createStack(masthead, mastheadZone, { alignment: 'center' }),
+    ...createStack(details, detailZone, { alignment: 'left' }),
+  ];
+}
+
+/** A magazine page: a masthead over a rule, then the hero in an arch beside a column of details. */
+export const editorialLayout: Layout = {
+  brandStyle: 'bar',
+  requiredFields: [],
+  optionalFields: ['eyebrow', 'body', 'offer', 'items', 'callToAction'],
+  createLayers,
+};

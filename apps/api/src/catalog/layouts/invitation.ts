@@ -1,0 +1,100 @@
+import type { Box, Layer } from '@toran/design';
+import { createBackground } from '../composition/artworkLayers';
+import { createCallToActionItem } from '../composition/badges';
+import { listEventItems } from '../composition/eventItems';
+import type { Layout, LayoutInput } from '../composition/layout';
+import { expandBox, getCenteredBox } from '../composition/page';
+import {
+  addDropShadow,
+  createArchShape,
+  createNotchedCard,
+  placeStandingHero,
+  toOutline,
+} from '../composition/panels';
+import { createRuleItem } from '../composition/ruleItem';
+import { createGradientFill, createPath, createRectangle } from '../composition/shapes';
+import { createStack } from '../composition/stack';
+import {
+  adaptToSurface,
+  getPastelColors,
+  mixColors,
+  PAPER_COLOR,
+} from '../composition/surfaceColors';
+import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
+
+const ARRANGEMENTS = {
+  '1:1': {
+    cardBox: getCenteredBox(968, 50, 960),
+    archBox: { x: 124, y: 160, width: 360, height: 520 },
+    heroArea: { x: 84, y: 230, width: 440, height: 460 },
+    textZone: { x: 536, y: 110, width: 444, height: 640 },
+    envelopeTop: 740,
+  },
+  '4:5': {
+    cardBox: getCenteredBox(880, 50, 1230),
+    archBox: getCenteredBox(600, 100, 460),
+    heroArea: getCenteredBox(660, 92, 474),
+    textZone: getCenteredBox(760, 504, 1040),
+    envelopeTop: 990,
+  },
+  '9:16': {
+    cardBox: getCenteredBox(900, 150, 1600),
+    archBox: getCenteredBox(700, 220, 740),
+    heroArea: getCenteredBox(740, 240, 756),
+    textZone: getCenteredBox(760, 800, 1380),
+    envelopeTop: 1340,
+  },
+};
+
+const OPENING_DEPTH = 150;
+
+function createCard(input: LayoutInput, box: Box): Layer[] {
+  const border = createNotchedCard('card-border', expandBox(box, -24), PAPER_COLOR, 30);
+  return [
+    ...addDropShadow(input, createRectangle('card', box, PAPER_COLOR, 14)),
+    toOutline(border, input.palette.trim),
+  ];
+}
+
+/** The front of an open envelope, from `top` to the bottom edge. */
+function createEnvelope({ page, palette }: LayoutInput, top: number): Layer[] {
+  const { width } = page;
+  const box = { x: 0, y: top, width, height: page.height - top };
+  const opening = `M0 0L${width / 2} ${OPENING_DEPTH}L${width} 0`;
+  const colors = [mixColors(palette.depth, palette.background[1], 0.1), palette.depth];
+  const front = createPath('envelope', box, `${opening}V${box.height}H0Z`, palette.depth);
+  return [
+    { ...front, fill: createGradientFill(colors) },
+    toOutline(createPath('envelope-edge', box, opening, palette.accent), palette.trim, 8),
+  ];
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { cardBox, archBox, heroArea, textZone, envelopeTop } = ARRANGEMENTS[input.page.aspect];
+  const cardInput = adaptToSurface(input, PAPER_COLOR);
+  const arch = createArchShape('backing', archBox, PAPER_COLOR);
+  const items = [
+    createEyebrowItem(cardInput),
+    createHeadlineItem(cardInput, { fontSize: 112 }),
+    createRuleItem(cardInput),
+    createBodyItem(cardInput),
+    ...listEventItems(cardInput, 40),
+    createCallToActionItem(cardInput),
+  ];
+  return [
+    ...createBackground(input),
+    ...createCard(input, cardBox),
+    { ...arch, fill: createGradientFill(getPastelColors(input.palette)) },
+    placeStandingHero(input, heroArea),
+    ...createEnvelope(input, envelopeTop),
+    ...createStack(items, textZone, { alignment: 'center' }),
+  ];
+}
+
+/** A bordered card in an open envelope, for an event or an announcement. */
+export const invitationLayout: Layout = {
+  brandStyle: 'crest',
+  requiredFields: ['callToAction'],
+  optionalFields: ['eyebrow', 'body', 'date', 'venue'],
+  createLayers,
+};
