@@ -8,23 +8,20 @@ export function parseChannels(color: Color): Channels {
   return [(value >> 16) & 255, (value >> 8) & 255, value & 255];
 }
 
-function linearizeChannel(channel: number): number {
+/** The linear light of each sRGB channel value. A table, because contrast is measured per pixel. */
+const LINEAR_LIGHT = Array.from({ length: 256 }, (_, channel) => {
   const value = channel / 255;
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-}
+});
 
 function getLuminance([red, green, blue]: Channels): number {
-  return (
-    0.2126 * linearizeChannel(red) +
-    0.7152 * linearizeChannel(green) +
-    0.0722 * linearizeChannel(blue)
-  );
+  return 0.2126 * LINEAR_LIGHT[red]! + 0.7152 * LINEAR_LIGHT[green]! + 0.0722 * LINEAR_LIGHT[blue]!;
 }
 
 /** Returns the WCAG contrast ratio, from 1 to 21. */
 export function getChannelContrastRatio(first: Channels, second: Channels): number {
-  const luminances = [getLuminance(first), getLuminance(second)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+  const ratio = (getLuminance(first) + 0.05) / (getLuminance(second) + 0.05);
+  return Math.max(ratio, 1 / ratio);
 }
 
 export function getContrastRatio(first: Color, second: Color): number {

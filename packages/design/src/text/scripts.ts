@@ -16,11 +16,18 @@ export type Script = keyof typeof SCRIPT_PATTERNS;
 
 export const SCRIPTS = Object.keys(SCRIPT_PATTERNS) as Script[];
 
+const NON_LATIN_SCRIPTS = SCRIPTS.filter((script) => script !== 'latin');
+const NON_LATIN_PATTERN =
+  /[\p{sc=Deva}\p{sc=Taml}\p{sc=Telu}\p{sc=Knda}\p{sc=Mlym}\p{sc=Beng}\p{sc=Gujr}\p{sc=Guru}\p{sc=Orya}\p{sc=Arab}]/u;
+
 /**
- * Returns the first non-Latin script of `SCRIPTS` that occurs in `text`, else `latin` if a Latin
- * letter occurs, else null: digits, punctuation and symbols belong to no script.
+ * Returns the first non-Latin script that occurs in `text`, else `latin` if a Latin letter occurs,
+ * else null: digits, punctuation and symbols belong to no script.
  */
 export function detectScript(text: string): Script | null {
-  const scripts = SCRIPTS.filter((script) => SCRIPT_PATTERNS[script].test(text));
-  return scripts.find((script) => script !== 'latin') ?? scripts[0] ?? null;
+  const character = NON_LATIN_PATTERN.exec(text)?.[0];
+  if (character === undefined) {
+    return SCRIPT_PATTERNS.latin.test(text) ? 'latin' : null;
+  }
+  return NON_LATIN_SCRIPTS.find((script) => SCRIPT_PATTERNS[script].test(character)) ?? null;
 }

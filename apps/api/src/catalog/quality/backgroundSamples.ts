@@ -1,12 +1,12 @@
 import { createCanvas } from '@napi-rs/canvas';
 import {
   getCanvasSize,
+  rotateVector,
   type Aspect,
   type Channels,
   type Frame,
   type Layer,
   type Scene,
-  type Vector,
 } from '@toran/design';
 import { drawLayer, loadLayerImages, type LayerImages, type LoadImage } from '../../rendering';
 import { getFramePoint } from './textGeometry';
@@ -71,18 +71,24 @@ export async function createBackgroundSampler(
 
   const { width, height } = getCanvasSize(aspect);
 
-  function readSample({ x, y }: Vector): BackgroundSample {
-    const index = 4 * (Math.floor(y * SCALE) * SAMPLE_IMAGE_WIDTH + Math.floor(x * SCALE));
-    const readChannel = (channel: number): number => background.readUInt8(index + channel);
-    return {
-      rgb: [readChannel(0), readChannel(1), readChannel(2)],
-      isOnIllustration: mask.readUInt8(index + 3) >= MIN_ILLUSTRATION_ALPHA,
-    };
-  }
-
-  return (frame) =>
-    listSampleOffsets(frame.height)
-      .flatMap((y) => listSampleOffsets(frame.width).map((x) => getFramePoint(frame, { x, y })))
-      .filter(({ x, y }) => x >= 0 && x < width && y >= 0 && y < height)
-      .map(readSample);
+  return (frame) => {
+    const samples: BackgroundSample[] = [];
+    const columnOffsets = listSampleOffsets(frame.width);
+    const step = rotateVector({ x: 1, y: 0 }, frame.rotation);
+    for (const rowOffset of listSampleOffsets(frame.height)) {
+      const rowCenter = getFramePoint(frame, { x: 0, y: rowOffset });
+      for (const columnOffset of columnOffsets) {
+        const x = rowCenter.x + step.x * columnOffset;
+        const y = rowCenter.y + step.y * columnOffset;
+        if (x >= 0 && x < width && y >= 0 && y < height) {
+          const index = 4 * (Math.floor(y * SCALE) * SAMPLE_IMAGE_WIDTH + Math.floor(x * SCALE));
+          samples.push({
+            rgb: [background[index]!, background[index + 1]!, background[index + 2]!],
+            isOnIllustration: mask[index + 3]! >= MIN_ILLUSTRATION_ALPHA,
+          });
+        }
+      }
+    }
+    return samples;
+  };
 }
