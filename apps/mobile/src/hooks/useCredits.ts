@@ -22,10 +22,17 @@ function listEntries({ pages }: InfiniteData<CreditPage>): CreditEntry[] {
 
 /** Returns the ledger entries loaded so far, newest first. */
 export function useCreditHistory(): UseInfiniteQueryResult<CreditEntry[]> {
-  const { api } = useAccount();
+  const { api, queryClient } = useAccount();
   return useInfiniteQuery({
     queryKey: queryKeys.creditHistory,
-    queryFn: ({ pageParam }) => api.getCredits(pageParam ?? undefined),
+    queryFn: async ({ pageParam }) => {
+      const page = await api.getCredits(pageParam ?? undefined);
+      if (pageParam === null) {
+        // The balance above the list must agree with its entries.
+        queryClient.setQueryData(queryKeys.credits, page);
+      }
+      return page;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: listEntries,

@@ -55,7 +55,7 @@ export function UnlockOffer(props: UnlockOfferProps) {
     const terms = t('templates.unlock.terms');
     return balance === undefined
       ? terms
-      : `${terms} ${t('templates.unlock.balance', { count: balance })}`;
+      : `${terms}\n${t('templates.unlock.balance', { count: balance })}`;
   }
 
   return (
@@ -73,7 +73,7 @@ export function UnlockOffer(props: UnlockOfferProps) {
       title={t('templates.unlock.title')}
       body={describeOffer()}
     >
-      <FieldError message={error} />
+      {isOnline && <FieldError message={error} />}
       <Button
         label={
           isPremium

@@ -41,7 +41,7 @@ export function ToastHost() {
     >
       <View
         role="alert"
-        className="mx-screenInset flex-row items-center gap-2.5 self-center rounded-banner bg-textPrimary px-4 py-3"
+        className="mx-screenInset flex-row items-center gap-2.5 self-center rounded-banner border border-textInverse/25 bg-textPrimary px-4 py-3"
         style={shadows.high}
       >
         <Icon name={TONES[toast.tone].icon} size={20} color="accent" />

@@ -84,3 +84,12 @@ test('a purchase is listed on return from the Store', async () => {
 
   expect(screen.getByText('50-credit pack')).toBeOnTheScreen();
 });
+
+test('the balance includes a purchase from another phone', async () => {
+  const app = await renderApp();
+  insertLedgerEntry(app.backend.records, app.backend.records.users[0], PACK);
+
+  await app.navigate('CreditHistory');
+
+  expect(screen.getByText('20')).toBeOnTheScreen();
+});

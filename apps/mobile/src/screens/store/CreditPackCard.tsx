@@ -23,8 +23,8 @@ type CreditPackCardProps = { pack: CreditPack; isSelected: boolean; onSelect: ()
 export function CreditPackCard({ pack: { id, price }, isSelected, onSelect }: CreditPackCardProps) {
   const { t } = useTranslation();
   const stateClassName = isSelected
-    ? 'border-2 border-textPrimary bg-accentSubtle py-[23px]'
-    : 'border border-outline bg-surface py-6';
+    ? 'border-2 border-textPrimary bg-accentSubtle py-[19px]'
+    : 'border border-outline bg-surface py-5';
   return (
     <Touchable
       role="radio"

@@ -1,40 +1,28 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
-import { ConnectionNote } from '../../components/structure/ConnectionNote';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StoreProduct } from '../../services/types';
 import { PACK_SIZES, type CreditPackId } from '../../state/credits';
 import { CreditPackCard, type CreditPack } from './CreditPackCard';
 
-const PRESELECTED_PACK_ID: CreditPackId = 'credits-50';
-
-function listPacks(products: StoreProduct[]): CreditPack[] {
+/** Returns the credit packs among `products`, smallest first. */
+export function listPacks(products: StoreProduct[]): CreditPack[] {
   return products
     .filter((product): product is CreditPack => product.id in PACK_SIZES)
     .sort((left, right) => PACK_SIZES[left.id] - PACK_SIZES[right.id]);
 }
 
 type CreditPackSectionProps = {
-  products: StoreProduct[];
-  isPurchasing: boolean;
-  onPurchase: (packId: CreditPackId) => void;
+  packs: CreditPack[];
+  selectedPackId: CreditPackId;
+  onSelect: (packId: CreditPackId) => void;
 };
 
-export function CreditPackSection({ products, isPurchasing, onPurchase }: CreditPackSectionProps) {
+export function CreditPackSection({ packs, selectedPackId, onSelect }: CreditPackSectionProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [selectedId, setSelectedId] = useState(PRESELECTED_PACK_ID);
-  const packs = listPacks(products);
-  const selectedPack = packs.find(({ id }) => id === selectedId) ?? packs[0];
-  if (!selectedPack) {
-    return null;
-  }
   return (
-    <View className="grow px-screenInset pt-5">
+    <View className="px-screenInset pt-5">
       <Text role="heading" variant="heading">
         {t('store.packs.title')}
       </Text>
@@ -46,22 +34,10 @@ export function CreditPackSection({ products, isPurchasing, onPurchase }: Credit
           <CreditPackCard
             key={pack.id}
             pack={pack}
-            isSelected={pack === selectedPack}
-            onSelect={() => !isPurchasing && setSelectedId(pack.id)}
+            isSelected={pack.id === selectedPackId}
+            onSelect={() => onSelect(pack.id)}
           />
         ))}
-      </View>
-      <View className="grow justify-end gap-2 pt-5">
-        <Button
-          label={t('store.packs.buy', {
-            count: PACK_SIZES[selectedPack.id],
-            price: selectedPack.price,
-          })}
-          isDisabled={!isOnline}
-          isLoading={isPurchasing}
-          onPress={() => onPurchase(selectedPack.id)}
-        />
-        {!isOnline && <ConnectionNote />}
       </View>
     </View>
   );

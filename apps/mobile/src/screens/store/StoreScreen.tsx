@@ -20,15 +20,16 @@ import {
   useUnfinishedPurchases,
 } from '../../hooks/usePurchases';
 import type { RootScreenProps } from '../../navigation/types';
-import { PREMIUM_PRODUCT_ID } from '../../state/credits';
+import { PREMIUM_PRODUCT_ID, type CreditPackId } from '../../state/credits';
 import type { PurchaseStatus, RestoreStatus } from '../../state/purchases';
 import { showToast } from '../../state/toastStore';
 import { radii } from '../../theme/tokens';
-import { CreditPackSection } from './CreditPackSection';
+import { CreditPackSection, listPacks } from './CreditPackSection';
 import { OutcomeSheet, type Outcome } from './OutcomeSheet';
 import { PremiumSection } from './PremiumSection';
+import { StoreFooter } from './StoreFooter';
 
-const MIN_BOTTOM_PADDING = 16;
+const PRESELECTED_PACK_ID: CreditPackId = 'credits-50';
 
 function StoreSkeleton() {
   const { t } = useTranslation();
@@ -48,12 +49,15 @@ function StoreSkeleton() {
 export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const bottomInset = useSafeAreaInsets().bottom;
   const products = useProducts();
   const hasUnconfirmedPurchase = useUnfinishedPurchases().data;
   const purchase = usePurchase();
   const restore = useRestore();
   const [sheet, setSheet] = useState<{ outcome: Outcome; isOpen: boolean } | null>(null);
+  const [selectedPackId, setSelectedPackId] = useState(PRESELECTED_PACK_ID);
+  const packs = listPacks(products.data ?? []);
+  const selectedPack = packs.find(({ id }) => id === selectedPackId) ?? packs[0];
   // After a granted purchase the screen is closing, and still receives taps.
   const isBusy = purchase.isPending || purchase.data === 'granted' || restore.isPending;
   const isPurchasingPremium = purchase.isPending && purchase.variables === PREMIUM_PRODUCT_ID;
@@ -103,23 +107,13 @@ export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
       );
     }
     return (
-      <>
+      selectedPack && (
         <CreditPackSection
-          products={products.data}
-          isPurchasing={purchase.isPending && !isPurchasingPremium}
-          onPurchase={startPurchase}
+          packs={packs}
+          selectedPackId={selectedPack.id}
+          onSelect={(packId) => !isBusy && setSelectedPackId(packId)}
         />
-        {isOnline && (
-          <Button
-            label={t('store.restore')}
-            variant="plain"
-            isCompact
-            isLoading={restore.isPending}
-            className="mx-screenInset mt-1"
-            onPress={startRestore}
-          />
-        )}
-      </>
+      )
     );
   }
 
@@ -128,7 +122,7 @@ export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
       <AppBar title={t('store.title')} isModal onBack={navigation.goBack}>
         <CreditBalance />
       </AppBar>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: 4, paddingBottom }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingVertical: 4 }}>
         {hasUnconfirmedPurchase && (
           <Banner icon="clock" title={t('store.waiting.title')} body={t('store.waiting.body')} />
         )}
@@ -139,6 +133,17 @@ export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
         />
         {renderPacks()}
       </ScrollView>
+      <View style={{ paddingBottom: bottomInset + 4 }}>
+        {Boolean(products.data?.length) && (
+          <StoreFooter
+            selectedPack={selectedPack}
+            isPurchasing={purchase.isPending && !isPurchasingPremium}
+            isRestoring={restore.isPending}
+            onPurchase={startPurchase}
+            onRestore={startRestore}
+          />
+        )}
+      </View>
       {sheet && <OutcomeSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
     </Screen>
   );
