@@ -8,7 +8,7 @@ import {
 import type { Artwork } from '../content/artworkManifest';
 import type { ArtworkSlot } from '../content/schemas';
 import { requireArtwork, type LayoutInput } from './layout';
-import type { Page } from './page';
+import { getCenteredBox, type Page } from './page';
 import { createGradientFill, createRays, createRectangle, type Point } from './shapes';
 
 /** An image layer, with the boxes of its artwork in canvas coordinates. */
@@ -16,6 +16,8 @@ export type PlacedArtwork = { layer: ImageLayer; subjectBox: Box; textZone: Box 
 
 const CENTER: Point = { x: 0.5, y: 0.5 };
 export const BOTTOM_CENTER: Point = { x: 0.5, y: 1 };
+const MAX_HEADER_CLEARANCE = 150;
+const MAX_SHORT_HEADER_HEIGHT = 420;
 
 export function getSubjectBox({ subjectBox, width, height }: Artwork): Box {
   return subjectBox ?? { x: 0, y: 0, width, height };
@@ -83,6 +85,15 @@ export function placeOnGround(input: LayoutInput, slot: ArtworkSlot, groundY: nu
 export function placeHeader(input: LayoutInput): Layer[] {
   const { width, height } = input.page;
   return placeOptional(input, 'header', { x: 0, y: 0, width, height }, { x: 0.5, y: 0 });
+}
+
+/** Returns the centred box from below the header to `bottom`, between any parts that hang low. */
+export function getBoxBelowHeader({ page, artwork: { header } }: LayoutInput, bottom: number): Box {
+  if (!header) {
+    return getCenteredBox(920, page.textTop + 20, bottom);
+  }
+  const top = Math.max(page.textTop, Math.min(header.height + 10, MAX_HEADER_CLEARANCE));
+  return getCenteredBox(header.height > MAX_SHORT_HEADER_HEIGHT ? 640 : 840, top, bottom);
 }
 
 /** Stands the flank in the bottom left corner of `area`, and its mirror image opposite. */

@@ -1,6 +1,7 @@
 import type { Box, Layer, TextRole } from '@toran/design';
 import { createFittedLayer, createLabelLayer, fitText, type TextStyle } from './fitText';
 import { expandBox, getCenteredBox } from './page';
+import { toOutline } from './panels';
 import {
   createGradientFill,
   createPath,
@@ -13,6 +14,9 @@ import { alignInColumn, createStack, type StackItem } from './stack';
 import { listOfferItems, type TextInput } from './textItems';
 
 const PILL_PADDING = 34;
+const MAX_PILL_PADDING_RATIO = 0.06;
+/** The smallest seal that holds both a prefix and a suffix at the minimum font size. */
+const MIN_TWO_LABEL_SEAL_SIZE = 290;
 const SEAL_POINT_COUNT = 24;
 const SEAL_ROTATION = 8;
 const RIBBON_HEIGHT = 96;
@@ -38,11 +42,12 @@ export function createPillItem(
         fontSize: fontSize * Math.sqrt(scale),
         color: palette.accentText,
       };
-      const fitted = fitText(text, style, column.width - 2 * PILL_PADDING);
-      const width = fitted.width + 2 * PILL_PADDING;
+      const padding = Math.min(PILL_PADDING, column.width * MAX_PILL_PADDING_RATIO);
+      const fitted = fitText(text, style, column.width - 2 * padding);
+      const width = fitted.width + 2 * padding;
       const box = { x: alignInColumn(column, width), y: 0, width, height: fitted.fontSize * 2.1 };
       const pill = createRectangle(`${role}-pill`, box, palette.accent, box.height / 2);
-      const label = createFittedLayer(fitted, style, expandBox(box, -PILL_PADDING / 3), 'center');
+      const label = createFittedLayer(fitted, style, expandBox(box, -padding / 3), 'center');
       return { height: box.height, layers: [{ ...pill, isLocked: false }, label] };
     },
   };
@@ -52,12 +57,15 @@ export function createCallToActionItem(input: TextInput): StackItem | null {
   return createPillItem(input, input.copy.callToAction, { role: 'callToAction' });
 }
 
-/** The offer on a tilted, serrated disc that fills the square `box`. */
-export function createSeal(input: TextInput, box: Box): Layer[] {
+/** The offer on a tilted, serrated disc that fills the square `area`, or more for two labels. */
+export function createSeal(input: TextInput, area: Box): Layer[] {
   const { copy, palette } = input;
   if (!copy.offer) {
     return [];
   }
+  const hasTwoLabels = Boolean(copy.offerPrefix && copy.offerSuffix);
+  const minSize = hasTwoLabels ? MIN_TWO_LABEL_SEAL_SIZE : 0;
+  const box = expandBox(area, Math.max(0, minSize - area.width) / 2);
   const radius = box.width / 2;
   const points = Array.from({ length: 2 * SEAL_POINT_COUNT }, (_, index) =>
     formatPolarPoint(
@@ -87,8 +95,8 @@ export function createSeal(input: TextInput, box: Box): Layer[] {
       opacity: 0.35,
     },
     seal,
-    { ...ring, fill: null, stroke: { color: palette.accentText, width: 2 }, opacity: 0.45 },
-    ...createStack(items, textZone, { alignment: 'center' }),
+    ...(hasTwoLabels ? [] : [{ ...toOutline(ring, palette.accentText, 2), opacity: 0.45 }]),
+    ...createStack(items, textZone, { alignment: 'center', extraHeight: radius * 0.2 }),
   ];
   return rotateLayers(layers, SEAL_ROTATION, box);
 }

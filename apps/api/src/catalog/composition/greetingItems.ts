@@ -11,7 +11,7 @@ const MAX_SECONDARY_RATIO = 0.62;
 function createSecondaryItem(
   { copy, fonts, palette }: TextInput,
   role: 'eyebrow' | 'subheadline',
-  { fontSize, maxWidth }: { fontSize: number; maxWidth: number },
+  { fontSize, maxWidth }: { fontSize: number; maxWidth?: number },
 ): StackItem | null {
   const text = copy[role];
   if (!text) {
@@ -41,6 +41,16 @@ export function createSalutationItem(
   return createSecondaryItem(input, 'eyebrow', { fontSize, maxWidth });
 }
 
+/** Limits `item` to `width`, which grows as the stack shrinks so that the item needs fewer lines. */
+function limitWidth(item: StackItem | null, width: number): StackItem | null {
+  return (
+    item && {
+      ...item,
+      createBlock: (column, scale) => item.createBlock(narrowColumn(column, width / scale), scale),
+    }
+  );
+}
+
 /** The salutation, headline, closing words and wish of a greeting. */
 export function listGreetingItems(
   input: TextInput,
@@ -49,7 +59,7 @@ export function listGreetingItems(
   return [
     createSalutationItem(input, fontSize, salutationWidth),
     createHeadlineItem(input, { fontSize, gap: 18 }),
-    createSecondaryItem(input, 'subheadline', { fontSize: fontSize * 0.34, maxWidth: bodyWidth }),
-    createBodyItem(input, { maxWidth: bodyWidth }),
+    limitWidth(createSecondaryItem(input, 'subheadline', { fontSize: fontSize * 0.34 }), bodyWidth),
+    limitWidth(createBodyItem(input), bodyWidth),
   ];
 }

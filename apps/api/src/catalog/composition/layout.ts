@@ -7,7 +7,7 @@ import type { PosterFonts } from './typefaces';
 export type LayoutInput = {
   page: Page;
   artwork: Partial<Record<ArtworkSlot, Artwork>>;
-  options: Pick<ArtworkSet, 'hasRays' | 'heroOverflow' | 'textRotation'>;
+  options: Pick<ArtworkSet, 'backingShape' | 'hasRays' | 'heroOverflow' | 'textRotation'>;
   palette: Palette;
   /** The colours of text inside the frame; `palette` if there is no frame. */
   framePalette: Palette;

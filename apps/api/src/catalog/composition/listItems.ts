@@ -1,5 +1,12 @@
 import type { Box, Layer } from '@toran/design';
-import { createFittedLayer, createLabelLayer, fitTextsUniformly, type TextStyle } from './fitText';
+import {
+  createFittedLayer,
+  createLabelLayer,
+  fitTextsUniformly,
+  MIN_FONT_SIZE,
+  type FittedText,
+  type TextStyle,
+} from './fitText';
 import { expandBox } from './page';
 import { createPath, createRectangle } from './shapes';
 import { joinBlocks, type StackItem } from './stack';
@@ -20,6 +27,7 @@ type ListOptions = {
 const BULLET_SIZE = 32;
 const CHECK_PATH = 'M9 16.5L14 21.5L23 11.5';
 const PRICE_WIDTH = 130;
+export const CHIP_HEIGHT = 62;
 const CHIP_GAP = 18;
 const CHIP_PADDING = 12;
 
@@ -106,9 +114,11 @@ export function createPriceListItem(input: TextInput): StackItem | null {
   });
 }
 
-/** The items of `copy` side by side in outlined chips of equal width. */
-export function createChipRow({ copy, fonts, palette }: TextInput, box: Box): Layer[] {
-  const width = (box.width + CHIP_GAP) / copy.items.length - CHIP_GAP;
+/** The items of `copy` in outlined chips of equal width: one row if they fit, else two a row. */
+export function createChipListItem({ copy, fonts, palette }: TextInput): StackItem | null {
+  if (copy.items.length === 0) {
+    return null;
+  }
   const style: TextStyle = {
     id: 'item',
     role: 'listItem',
@@ -116,13 +126,35 @@ export function createChipRow({ copy, fonts, palette }: TextInput, box: Box): La
     fontSize: 30,
     color: palette.body,
   };
-  return fitTextsUniformly(copy.items, style, width - 2 * CHIP_PADDING).flatMap((fitted, index) => {
-    const chipBox = { ...box, x: box.x + index * (width + CHIP_GAP), width };
-    const chip = createRectangle(`chip-${index + 1}`, chipBox, palette.depth, box.height / 2);
-    const textBox = expandBox(chipBox, -CHIP_PADDING);
-    return [
-      { ...chip, stroke: { color: palette.accent, width: 2 }, opacity: 0.7 },
-      createFittedLayer(fitted, { ...style, id: `item-${index + 1}` }, textBox, 'center'),
-    ];
-  });
+  return {
+    gap: 30,
+    createBlock: (column) => {
+      const getWidth = (count: number): number => (column.width + CHIP_GAP) / count - CHIP_GAP;
+      const fitLabels = (count: number): FittedText[] =>
+        fitTextsUniformly(copy.items, style, getWidth(count) - 2 * CHIP_PADDING);
+      const isOneRow = fitLabels(copy.items.length).every(
+        ({ fontSize }) => fontSize >= MIN_FONT_SIZE,
+      );
+      const columnCount = isOneRow ? copy.items.length : 2;
+      const width = getWidth(columnCount);
+      const rowPitch = CHIP_HEIGHT + CHIP_GAP / 2;
+      const layers = fitLabels(columnCount).flatMap((fitted, index) => {
+        const x = column.x + (index % columnCount) * (width + CHIP_GAP);
+        const box = {
+          x,
+          y: Math.floor(index / columnCount) * rowPitch,
+          width,
+          height: CHIP_HEIGHT,
+        };
+        const chip = createRectangle(`chip-${index + 1}`, box, palette.background[0], CHIP_HEIGHT);
+        const textBox = expandBox(box, -CHIP_PADDING);
+        return [
+          { ...chip, stroke: { color: palette.accent, width: 2 } },
+          createFittedLayer(fitted, { ...style, id: `item-${index + 1}` }, textBox, 'center'),
+        ];
+      });
+      const rowCount = Math.ceil(copy.items.length / columnCount);
+      return { height: (rowCount - 1) * rowPitch + CHIP_HEIGHT, layers };
+    },
+  };
 }

@@ -16,10 +16,19 @@ export type StackOptions = {
   alignment: TextAlignment;
   /** Positions a stack that is shorter than its zone: 0 at the top, 1 at the bottom. */
   anchorY?: number;
+  /**
+   * The stack may exceed its zone by up to this height, away from the edge nearest to `anchorY`.
+   * The more it shrinks, the more it takes.
+   */
+  extraHeight?: number;
 };
+
+export type PlacedStack = { layers: Layer[]; top: number; bottom: number };
 
 const MIN_SCALE = 0.3;
 const SCALE_STEP = 0.93;
+/** Gaps shrink less than headlines do, as small text does. */
+const GAP_SCALE_EXPONENT = 0.7;
 /** Gaps grow by at most this factor to use the spare height of a zone. */
 const MAX_GAP_GROWTH = 1.35;
 
@@ -55,23 +64,37 @@ export function joinBlocks(blocks: Block[], gaps: number[]): Block {
   return { height, layers };
 }
 
-/** Stacks the non-null `items` in `zone`, at the largest scale at which they fit its height. */
-export function createStack(
+/** Like `createStack`, but also returns the edges of the stack, so that artwork can take the rest. */
+export function placeStack(
   items: (StackItem | null)[],
   zone: Box,
-  { alignment, anchorY = 0.5 }: StackOptions,
-): Layer[] {
+  { alignment, anchorY = 0.5, extraHeight = 0 }: StackOptions,
+): PlacedStack {
   const presentItems = items.filter((item) => item !== null);
   const column = { x: zone.x, width: zone.width, alignment };
   const gapTotal = sum(presentItems.slice(1).map((item) => item.gap));
   for (let scale = 1; ; scale *= SCALE_STEP) {
     const blocks = presentItems.map((item) => item.createBlock(column, scale));
-    const freeHeight = zone.height - sum(blocks.map((block) => block.height));
-    if (freeHeight >= gapTotal * scale || scale < MIN_SCALE) {
-      const gapScale = Math.min(freeHeight / (gapTotal || 1), scale * MAX_GAP_GROWTH);
+    const maxHeight = zone.height + extraHeight * Math.min(1, ((1 - scale) / (1 - MIN_SCALE)) ** 2);
+    const freeHeight = maxHeight - sum(blocks.map((block) => block.height));
+    const minGapScale = scale ** GAP_SCALE_EXPONENT;
+    if (freeHeight >= gapTotal * minGapScale || scale < MIN_SCALE) {
+      const gapScale = Math.min(freeHeight / (gapTotal || 1), minGapScale * MAX_GAP_GROWTH);
       const gaps = presentItems.map((item) => item.gap * gapScale);
       const { height, layers } = joinBlocks(blocks, gaps);
-      return offsetLayers(layers, zone.y + (zone.height - height) * anchorY);
+      const overflowAnchorY = (Math.sign(anchorY - 0.5) + 1) / 2;
+      const top =
+        zone.y + (zone.height - height) * (height > zone.height ? overflowAnchorY : anchorY);
+      return { layers: offsetLayers(layers, top), top, bottom: top + height };
     }
   }
+}
+
+/** Stacks the non-null `items` in `zone`, at the largest scale at which they fit its height. */
+export function createStack(
+  items: (StackItem | null)[],
+  zone: Box,
+  options: StackOptions,
+): Layer[] {
+  return placeStack(items, zone, options).layers;
 }

@@ -118,7 +118,7 @@ export function createEyebrowItem({ copy, fonts, palette }: TextInput): StackIte
 
 export function createBodyItem(
   { copy, fonts, palette }: TextInput,
-  options: Partial<Pick<TextItemOptions, 'fontSize' | 'gap' | 'maxWidth'>> = {},
+  options: Partial<Pick<TextItemOptions, 'fontSize' | 'gap' | 'maxWidth' | 'maxLineCount'>> = {},
 ): StackItem | null {
   const style = { id: 'body', role: 'body', fontId: fonts.body, color: palette.body } as const;
   return createTextItem(copy.body, {

@@ -1,7 +1,9 @@
 import { getContrastRatio, LANGUAGE_CODES } from '@toran/design';
 import { expect, test } from 'vitest';
+import { acceptsCopyFields } from '../openSets';
 import { listOversizedFields } from './copyLimits';
 import { getCopy, loadContent } from './loadContent';
+import { listCopyFields } from './schemas';
 
 const content = loadContent();
 const palettes = Object.values(content.palettes);
@@ -19,6 +21,25 @@ test.each(palettes)(
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   },
 );
+
+test.each(palettes)('the text colours of $id are readable on its whole background', (palette) => {
+  const ratios = [palette.headline, palette.highlight, palette.eyebrow, palette.body].flatMap(
+    (color) => palette.background.map((stop) => getContrastRatio(color, stop)),
+  );
+
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+});
+
+test.each(LANGUAGE_CODES)("the layouts of a message's sets declare its %s fields", (language) => {
+  const mismatches = Object.values(content.messages).flatMap(({ id, artworkSetIds }) => {
+    const fields = listCopyFields(getCopy(content, id, language));
+    return artworkSetIds
+      .filter((artworkSetId) => !acceptsCopyFields(content.artworkSets[artworkSetId], fields))
+      .map((artworkSetId) => `${id} in ${artworkSetId}`);
+  });
+
+  expect(mismatches).toEqual([]);
+});
 
 test('every slot holds artwork of its kind', () => {
   const mismatches = Object.values(content.artworkSets).flatMap(({ slots }) =>

@@ -71,6 +71,8 @@ export const paletteSchema = z.strictObject({
   depth: colorSchema,
   /** The gradient of the shapes behind a hero. It is near the background in lightness. */
   backing: z.tuple([colorSchema, colorSchema]),
+  /** Floors, hills and pedestals darken from the backing to this colour. */
+  shade: colorSchema,
   /** The outlines of backings and frames. */
   trim: colorSchema,
   headline: colorSchema,

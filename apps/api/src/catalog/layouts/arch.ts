@@ -1,4 +1,5 @@
-import type { Layer } from '@toran/design';
+import type { Box, Layer } from '@toran/design';
+import { createArch } from '../composition/arches';
 import {
   BOTTOM_CENTER,
   createBackground,
@@ -6,42 +7,96 @@ import {
   placeArtwork,
   placeHeader,
 } from '../composition/artworkLayers';
+import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { getCenteredBox } from '../composition/page';
-import { createStack } from '../composition/stack';
+import { expandBox, getCenteredBox, getSquare } from '../composition/page';
+import { toOutline } from '../composition/panels';
+import { createGradientFill } from '../composition/shapes';
+import { placeStack, type PlacedStack } from '../composition/stack';
+import { createGround, stageHero } from '../composition/stage';
+import { createWall, isDarkPalette } from '../composition/wall';
 
 const ARRANGEMENTS = {
-  '1:1': { frameTop: 96, heroWidth: 640, headlineSize: 170 },
-  '4:5': { frameTop: 130, heroWidth: 968, headlineSize: 210 },
-  '9:16': { frameTop: 300, heroWidth: 1020, headlineSize: 230 },
+  '1:1': { top: 84, width: 900, crownHeight: 240, sceneHeight: 430, headlineSize: 160 },
+  '4:5': { top: 120, width: 860, crownHeight: 300, sceneHeight: 580, headlineSize: 200 },
+  '9:16': { top: 220, width: 880, crownHeight: 340, sceneHeight: 700, headlineSize: 230 },
 };
 
-const FRAME_WIDTH = 840;
-const CROWN_HEIGHT = 100;
+const DRAWN_CROWN_HEIGHT = 420;
+const SEAL_SIZE = 260;
 
-function createLayers(input: LayoutInput): Layer[] {
-  const { page, copy, framePalette } = input;
-  const { frameTop, heroWidth, headlineSize } = ARRANGEMENTS[page.aspect];
-  const frameArea = getCenteredBox(FRAME_WIDTH, frameTop, 2 * page.height);
-  const frame = placeArtwork(input, 'frame', frameArea, { x: 0.5, y: 0 });
-  const heroBottom = page.groundY - 16;
-  const heroArea = getCenteredBox(heroWidth, heroBottom - heroWidth * 0.44, heroBottom);
-  const hero = placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER);
-  // Only a salutation is narrow enough for the crown of the arch.
-  const textTop = frame.textZone.y + (copy.eyebrow ? 0 : CROWN_HEIGHT);
-  const textZone = getCenteredBox(frame.textZone.width, textTop, hero.subjectBox.y - 24);
+/** Only a salutation is narrow enough for the top of the crown. */
+function placeText(input: LayoutInput, width: number, bottom: number): PlacedStack {
+  const { page, artwork, copy, framePalette } = input;
+  const { top, crownHeight, headlineSize } = ARRANGEMENTS[page.aspect];
   const items = listGreetingItems(
     { ...input, palette: framePalette },
     { fontSize: headlineSize, salutationWidth: 400 },
   );
+  const crownDepth = artwork.frame ? DRAWN_CROWN_HEIGHT : crownHeight;
+  const zone = getCenteredBox(width, top + crownDepth * (copy.eyebrow ? 0.42 : 0.62), bottom);
+  return placeStack(items, zone, { alignment: 'center', anchorY: 0.2, extraHeight: 170 });
+}
+
+function getSceneArea({ page }: LayoutInput, width: number, text: PlacedStack): Box {
+  return getCenteredBox(width, text.bottom + 30, page.groundY - 16);
+}
+
+/** The arch is the set's frame artwork, and a wide hero stands before it. */
+function createDrawnArch(input: LayoutInput, text: PlacedStack): Layer[] {
+  const { page } = input;
+  const frameArea = getCenteredBox(840, ARRANGEMENTS[page.aspect].top, 2 * page.height);
+  const hero = placeArtwork(input, 'hero', getSceneArea(input, 968, text), BOTTOM_CENTER);
   return [
     ...createBackground(input),
-    frame.layer,
-    ...createFloor(input, heroBottom - heroWidth * 0.215),
+    placeArtwork(input, 'frame', frameArea, { x: 0.5, y: 0 }).layer,
+    ...createFloor(input, page.groundY - hero.subjectBox.width * 0.23),
     hero.layer,
+  ];
+}
+
+/** The arch is an opening in a wall, in the palette's colours. */
+function createShapedArch(input: LayoutInput, text: PlacedStack): Layer[] {
+  const { page, palette, options } = input;
+  const { top, width, crownHeight } = ARRANGEMENTS[page.aspect];
+  const box = getCenteredBox(width, top, page.height);
+  const style = { color: palette.trim, crownHeight, backingShape: options.backingShape };
+  const colors = isDarkPalette(palette)
+    ? [palette.depth, palette.background[1], palette.backing[0]]
+    : palette.background;
+  const stage = stageHero(input, getSceneArea(input, width - 20, text), {
+    maxBackingSize: width - 110,
+  });
+  return [
+    ...createWall(input),
+    toOutline(
+      createArch('arch-outline', expandBox(box, 20), { ...style, crownHeight: crownHeight + 20 }),
+      palette.trim,
+      2,
+    ),
+    {
+      ...createArch('arch', box, style),
+      fill: createGradientFill(colors),
+      stroke: { color: palette.trim, width: 8 },
+    },
+    ...stage.backing,
+    ...createGround(input, stage.horizonY),
+    ...stage.hero,
+  ];
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { page, artwork } = input;
+  const { width, sceneHeight } = ARRANGEMENTS[page.aspect];
+  const textWidth = artwork.frame?.textZone?.width ?? width - 180;
+  const text = placeText(input, textWidth, page.groundY - sceneHeight * (artwork.frame ? 0.85 : 1));
+  const sealY = Math.min(text.bottom + 50, page.textBottom - SEAL_SIZE) + SEAL_SIZE / 2;
+  return [
+    ...(artwork.frame ? createDrawnArch(input, text) : createShapedArch(input, text)),
     ...placeHeader(input),
-    ...createStack(items, textZone, { alignment: 'center' }),
+    ...createSeal(input, getSquare(page.width - 170, sealY, SEAL_SIZE)),
+    ...text.layers,
   ];
 }
 
@@ -49,6 +104,6 @@ function createLayers(input: LayoutInput): Layer[] {
 export const archLayout: Layout = {
   brandStyle: 'bar',
   requiredFields: [],
-  optionalFields: ['eyebrow', 'subheadline', 'body'],
+  optionalFields: ['eyebrow', 'subheadline', 'body', 'offer'],
   createLayers,
 };

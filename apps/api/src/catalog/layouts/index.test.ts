@@ -7,9 +7,14 @@ import { composeSamplePosters } from '../quality/samplePosters';
 
 const content = loadContent();
 
-/** Uses the layout's first artwork set and, if that set is open, the first hero that fits it. */
-function composeLayoutSamples(layoutId) {
-  const artworkSet = Object.values(content.artworkSets).find((set) => set.layoutId === layoutId);
+/** A layout arranges an open set differently from a set with its own hero, so one of each. */
+const sampleSets = Object.keys(LAYOUTS).flatMap((layoutId) => {
+  const sets = Object.values(content.artworkSets).filter((set) => set.layoutId === layoutId);
+  return [sets.find((set) => set.openTo), sets.find((set) => !set.openTo)].filter(Boolean);
+});
+
+/** An open set takes the first hero that fits it. */
+function composeLayoutSamples(artworkSet) {
   const hero = Object.values(content.artwork).find(
     (artwork) => listSharedPaletteIds(artworkSet, artwork).length > 0,
   );
@@ -21,10 +26,14 @@ function listWords(texts) {
   return texts.flatMap((text) => text.toUpperCase().split(/\s+/));
 }
 
-describe.each(Object.keys(LAYOUTS))('%s', (layoutId) => {
+test('every layout has an artwork set', () => {
+  expect(new Set(sampleSets.map((set) => set.layoutId))).toEqual(new Set(Object.keys(LAYOUTS)));
+});
+
+describe.each(sampleSets)('$layoutId in $id', (artworkSet) => {
   test('passes the quality check in every script and aspect, with short and long copy', async () => {
     const faults = [];
-    for (const { name, document } of composeLayoutSamples(layoutId)) {
+    for (const { name, document } of composeLayoutSamples(artworkSet)) {
       const documentFaults = await checkDocument(document);
       faults.push(...documentFaults.map(({ rule, layerId }) => `${name}: ${layerId} ${rule}`));
     }
@@ -33,7 +42,7 @@ describe.each(Object.keys(LAYOUTS))('%s', (layoutId) => {
   });
 
   test('shows every word of its copy', () => {
-    const incompletePosters = composeLayoutSamples(layoutId).filter(({ copy, document }) => {
+    const incompletePosters = composeLayoutSamples(artworkSet).filter(({ copy, document }) => {
       const { offer, ...fields } = copy;
       const shownWords = listWords(document.scenes[0].layers.map((layer) => layer.text ?? ''));
       const expectedWords = listWords([Object.values(fields), offer?.text ?? []].flat(2));

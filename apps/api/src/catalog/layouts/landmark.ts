@@ -6,48 +6,63 @@ import {
   placeOnGround,
 } from '../composition/artworkLayers';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
-import { createChipRow } from '../composition/listItems';
+import { CHIP_HEIGHT, createChipListItem } from '../composition/listItems';
 import { CONTENT_WIDTH, getLeftBox } from '../composition/page';
 import { createStack } from '../composition/stack';
 import { listHeadingItems, listOfferItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { heroScale: 0.8, heroCenterX: 850, sweepDrop: 130, skyClearance: 400, hasItems: false },
-  '4:5': { heroScale: 1, heroCenterX: 810, sweepDrop: -70, skyClearance: 490, hasItems: true },
-  '9:16': { heroScale: 1.1, heroCenterX: 830, sweepDrop: -70, skyClearance: 520, hasItems: true },
+  '1:1': { heroScale: 0.8, sweepDrop: 130, skyClearance: 400, chipRise: 0 },
+  '4:5': { heroScale: 1, sweepDrop: -70, skyClearance: 490, chipRise: 110 },
+  '9:16': { heroScale: 1.1, sweepDrop: -70, skyClearance: 520, chipRise: 160 },
 };
 
-const CHIP_HEIGHT = 62;
 /** The hero's base lies this far behind the ground line. */
-const HERO_SETBACK = 40;
+const HERO_SETBACK = 30;
+/** A tower rises beside the text and may leave the canvas; any other hero stays below the text. */
+const TOWER_CENTER_X = 830;
+
+function placeHero(input: LayoutInput, baseY: number, textBottom: number): Layer {
+  const { page, artwork } = input;
+  if (!artwork.foreground) {
+    const y = textBottom + 16;
+    return placeArtwork(
+      input,
+      'hero',
+      { x: 380, y, width: 660, height: baseY - y },
+      { x: 0.9, y: 1 },
+    ).layer;
+  }
+  const { heroScale } = ARRANGEMENTS[page.aspect];
+  const subject = getSubjectBox(requireArtwork(input, 'hero'));
+  const [width, height] = [subject.width * heroScale, subject.height * heroScale];
+  return placeArtwork(input, 'hero', {
+    x: TOWER_CENTER_X - width / 2,
+    y: baseY - height,
+    width,
+    height,
+  }).layer;
+}
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, copy } = input;
-  const { heroScale, heroCenterX, sweepDrop, skyClearance, hasItems } = ARRANGEMENTS[page.aspect];
-  const hasChips = hasItems && copy.items.length > 0;
-  const chipBox = getLeftBox(CONTENT_WIDTH, page.textBottom - CHIP_HEIGHT, page.textBottom);
-  const groundY = hasChips ? chipBox.y - 10 : page.groundY;
-  const subject = getSubjectBox(requireArtwork(input, 'hero'));
-  const [width, height] = [subject.width * heroScale, subject.height * heroScale];
-  const heroArea = {
-    x: heroCenterX - width / 2,
-    y: groundY - HERO_SETBACK - height,
-    width,
-    height,
-  };
+  const { sweepDrop, skyClearance, chipRise } = ARRANGEMENTS[page.aspect];
+  const groundY = page.groundY - (copy.items.length > 0 ? chipRise : 0);
   const items = [
     ...listHeadingItems(input, { fontSize: 136 }),
-    ...listOfferItems(input, { fontSize: 84, labelSize: 30, gap: 30 }),
+    ...listOfferItems(input, { fontSize: 104, labelSize: 30, gap: 30 }),
   ];
-  const textZone = getLeftBox(580, page.textTop + 8, groundY - skyClearance);
+  const textBottom = groundY - skyClearance;
+  const textZone = getLeftBox(580, page.textTop + 8, textBottom);
+  const chipZone = getLeftBox(CONTENT_WIDTH, page.textBottom - CHIP_HEIGHT, page.textBottom);
   return [
     ...createBackground(input),
     ...placeOnGround(input, 'halo', groundY + sweepDrop),
     ...placeOnGround(input, 'ground', groundY),
-    placeArtwork(input, 'hero', heroArea).layer,
+    placeHero(input, groundY - HERO_SETBACK, textBottom),
     ...placeOnGround(input, 'foreground', groundY),
     ...createStack(items, textZone, { alignment: 'left', anchorY: 0.3 }),
-    ...(hasChips ? createChipRow(input, chipBox) : []),
+    ...createStack([createChipListItem(input)], chipZone, { alignment: 'left', anchorY: 1 }),
   ];
 }
 
@@ -55,6 +70,6 @@ function createLayers(input: LayoutInput): Layer[] {
 export const landmarkLayout: Layout = {
   brandStyle: 'split',
   requiredFields: [],
-  optionalFields: ['eyebrow', 'body', 'offer'],
+  optionalFields: ['eyebrow', 'body', 'offer', 'items'],
   createLayers,
 };

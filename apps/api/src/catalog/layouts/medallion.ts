@@ -15,10 +15,13 @@ import { createStack } from '../composition/stack';
 import { createBodyItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { frameTop: 30, heroWidth: 720 },
+  '1:1': { frameTop: 16, heroWidth: 720 },
   '4:5': { frameTop: 60, heroWidth: 930 },
   '9:16': { frameTop: 260, heroWidth: 980 },
 };
+
+/** The top of a round frame is narrower than its text zone. */
+const SALUTATION_WIDTH = 380;
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, artwork, copy, options, framePalette } = input;
@@ -26,20 +29,20 @@ function createLayers(input: LayoutInput): Layer[] {
   // A frame above a hero bleeds off the canvas; a frame alone keeps a margin.
   const frameArea = artwork.hero
     ? getCenteredBox(page.width, frameTop - 80, page.groundY - heroWidth * 0.08)
-    : getCenteredBox(1000, frameTop, page.groundY);
+    : getCenteredBox(1000, frameTop, page.groundY + 30);
   const frame = placeArtwork(input, 'frame', frameArea, { x: 0.5, y: artwork.hero ? 0.2 : 0.6 });
   const { textZone } = frame;
   const frameInput = { ...input, palette: framePalette };
-  const fontSize = textZone.height * 0.5;
+  const fontSize = textZone.width * 0.36;
   const items = [
-    createSalutationItem(frameInput, fontSize, textZone.width * 0.8),
+    createSalutationItem(frameInput, fontSize, SALUTATION_WIDTH),
     createHeadlineItem(frameInput, { fontSize, gap: 18 }),
     createPillItem(frameInput, copy.subheadline, {
       role: 'subheadline',
       fontSize: textZone.width * 0.07,
       gap: 24,
     }),
-    createBodyItem(frameInput, { maxWidth: textZone.width * 0.9, gap: 24 }),
+    createBodyItem(frameInput, { gap: 24 }),
   ];
   const text = createStack(items, textZone, { alignment: 'center' });
   const heroArea = getCenteredBox(heroWidth, page.groundY - 260, page.groundY - 10);

@@ -17,7 +17,7 @@ const ARRANGEMENTS = {
   '1:1': {
     photoBox: { x: 530, y: 70, width: 496, height: 780 },
     mask: 'arch',
-    sealBox: getSquare(900, 760, 250),
+    sealBox: getSquare(890, 710, 270),
     textZone: getLeftBox(430, 70, 810),
   },
   '4:5': {

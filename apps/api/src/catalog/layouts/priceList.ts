@@ -5,10 +5,11 @@ import {
   placeArtwork,
   placeOptional,
 } from '../composition/artworkLayers';
+import { createBacking } from '../composition/backings';
 import { createCallToActionItem } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createPriceListItem } from '../composition/listItems';
-import { getBottom, getLeftBox, getSquare, MARGIN } from '../composition/page';
+import { expandBox, getBottom, getLeftBox, getSquare, MARGIN } from '../composition/page';
 import { createPath } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { createEyebrowItem, createHeadlineItem } from '../composition/textItems';
@@ -21,6 +22,8 @@ const ARRANGEMENTS = {
 
 const PANEL_X = 700;
 const HERO_X = 650;
+const MEDALLION_X = 574;
+const MEDALLION_SIZE = 520;
 const SCALLOP_RADIUS = 22;
 
 /** Both edges are scalloped, so that the panel also suits a mirrored page. */
@@ -34,12 +37,29 @@ function createPanel({ page, palette }: LayoutInput): Layer {
   return createPath('panel', { x: PANEL_X, y: 0, width, height: page.height }, data, palette.depth);
 }
 
-function createLayers(input: LayoutInput): Layer[] {
-  const { page, artwork } = input;
-  const { heroSize, heroCenterY } = ARRANGEMENTS[page.aspect];
+/** Two round dishes that leave the right edge. */
+function createDishes(input: LayoutInput): Layer[] {
+  const { heroSize, heroCenterY } = ARRANGEMENTS[input.page.aspect];
   const heroArea = getSquare(HERO_X + heroSize / 2, heroCenterY, heroSize);
   const sideSize = heroSize * 0.62;
   const sideArea = getSquare(770 + sideSize / 2, getBottom(heroArea) + 30 + sideSize / 2, sideSize);
+  return [...placeOptional(input, 'side', sideArea), placeArtwork(input, 'hero', heroArea).layer];
+}
+
+/** The whole hero in a medallion on the edge of the panel. */
+function createMedallion(input: LayoutInput): Layer[] {
+  const { textTop, groundY } = input.page;
+  const square = getSquare(
+    MEDALLION_X + MEDALLION_SIZE / 2,
+    (textTop + groundY) / 2,
+    MEDALLION_SIZE,
+  );
+  const heroArea = expandBox(square, -30);
+  return [...createBacking(input, square), placeArtwork(input, 'hero', heroArea).layer];
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { page, artwork, options } = input;
   const patternBox = { x: PANEL_X + 30, y: 0, width: page.width - PANEL_X, height: page.height };
   const pattern = artwork.backdrop && createArtworkLayer('backdrop', artwork.backdrop, patternBox);
   const items = [
@@ -48,18 +68,18 @@ function createLayers(input: LayoutInput): Layer[] {
     createPriceListItem(input),
     createCallToActionItem(input),
   ];
-  const textZone = getLeftBox(HERO_X - MARGIN - 34, page.textTop, page.textBottom);
+  const textRight = options.backingShape ? MEDALLION_X - 20 : HERO_X - 34;
+  const textZone = getLeftBox(textRight - MARGIN, page.textTop, page.textBottom);
   return [
     ...createBackground({ ...input, artwork: {} }),
     createPanel(input),
     ...(pattern ? [pattern] : []),
-    ...placeOptional(input, 'side', sideArea),
-    placeArtwork(input, 'hero', heroArea).layer,
+    ...(options.backingShape ? createMedallion(input) : createDishes(input)),
     ...createStack(items, textZone, { alignment: 'left', anchorY: 0.6 }),
   ];
 }
 
-/** Items with prices, beside a cropped hero on a scalloped panel. */
+/** Items with prices, beside a hero on a scalloped panel. */
 export const priceListLayout: Layout = {
   brandStyle: 'tab',
   requiredFields: ['items', 'itemPrices'],

@@ -1,51 +1,64 @@
-import type { Layer } from '@toran/design';
+import type { Box, Layer } from '@toran/design';
 import {
   BOTTOM_CENTER,
   createBackground,
+  getBoxBelowHeader,
   placeArtwork,
   placeFlanks,
   placeHeader,
-  placeOnGround,
-  placeOptional,
 } from '../composition/artworkLayers';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox, getSquare } from '../composition/page';
-import { createStack } from '../composition/stack';
+import { placeStack } from '../composition/stack';
+import { createGround, stageHero } from '../composition/stage';
 
 const ARRANGEMENTS = {
-  '1:1': { textTop: 132, textBottom: 414, headlineSize: 160, sealSize: 240 },
-  '4:5': { textTop: 140, textBottom: 510, headlineSize: 200, sealSize: 280 },
-  '9:16': { textTop: 262, textBottom: 720, headlineSize: 220, sealSize: 300 },
+  '1:1': { textBottom: 400, headlineSize: 160, sealSize: 260 },
+  '4:5': { textBottom: 490, headlineSize: 200, sealSize: 280 },
+  '9:16': { textBottom: 700, headlineSize: 220, sealSize: 300 },
 };
 
-/** The hero leaves this fraction of the scene's height to its halo. */
-const HALO_RISE = 0.2;
+/** The hero alone, so large that `heroOverflow` of its height lies below `area`. */
+function createCroppedHero(input: LayoutInput, area: Box): Layer[] {
+  const height = area.height / (1 - input.options.heroOverflow);
+  return [placeArtwork(input, 'hero', { ...area, height }, BOTTOM_CENTER).layer];
+}
+
+function createStagedHero(input: LayoutInput, area: Box): Layer[] {
+  const { page, artwork, options } = input;
+  const stage = stageHero(input, area, {
+    hasPlatform: options.backingShape !== undefined && !artwork.ground,
+  });
+  const flankTop = area.y - 100;
+  const flankArea = { x: -10, y: flankTop, width: 400, height: page.groundY - 50 - flankTop };
+  return [
+    ...stage.backing,
+    ...createGround(input, stage.horizonY),
+    ...placeFlanks(input, flankArea),
+    ...stage.hero,
+  ];
+}
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, artwork, options } = input;
-  const { textTop, textBottom, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
-  const sceneTop = textBottom + 28;
-  const sceneHeight = page.groundY - sceneTop;
-  const heroTop = sceneTop + (artwork.halo ? sceneHeight * HALO_RISE : 0);
-  const heroHeight = (page.groundY - 30 - heroTop) / (1 - options.heroOverflow);
-  const heroArea = getCenteredBox(artwork.flank ? 720 : 1040, heroTop, heroTop + heroHeight);
-  const hero = placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER);
-  const haloArea = getSquare(page.width / 2, sceneTop + sceneHeight / 2, sceneHeight);
-  const flankTop = textBottom - 70;
-  const flankArea = { x: -10, y: flankTop, width: 400, height: page.groundY - 50 - flankTop };
-  const sealBox = getSquare(page.width - 40 - sealSize / 2, sceneTop + sealSize / 2, sealSize);
+  const { textBottom, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
   const items = listGreetingItems(input, { fontSize: headlineSize });
+  const text = placeStack(items, getBoxBelowHeader(input, textBottom), {
+    alignment: 'center',
+    anchorY: 0.15,
+    extraHeight: 170,
+  });
+  const sceneTop = text.bottom + 36;
+  const area = getCenteredBox(artwork.flank ? 760 : 1000, sceneTop, page.groundY - 18);
+  const sealBox = getSquare(page.width - 36 - sealSize / 2, sceneTop + 10 + sealSize / 2, sealSize);
   return [
-    ...createBackground(input, sceneTop + sceneHeight / 2),
-    ...placeOptional(input, 'halo', haloArea),
-    ...placeOnGround(input, 'ground', page.groundY),
-    ...placeFlanks(input, flankArea),
-    hero.layer,
+    ...createBackground(input, sceneTop + area.height / 2),
+    ...(options.heroOverflow > 0 ? createCroppedHero(input, area) : createStagedHero(input, area)),
     ...placeHeader(input),
     ...createSeal(input, sealBox),
-    ...createStack(items, getCenteredBox(860, textTop, textBottom), { alignment: 'center' }),
+    ...text.layers,
   ];
 }
 

@@ -1,21 +1,35 @@
 import type { Box, Layer } from '@toran/design';
-import { BOTTOM_CENTER, createBackground, placeArtwork } from '../composition/artworkLayers';
+import {
+  BOTTOM_CENTER,
+  createBackground,
+  createFloor,
+  placeArtwork,
+} from '../composition/artworkLayers';
+import { createCallToActionItem } from '../composition/badges';
 import { createFittedLayer, fitText, type TextStyle } from '../composition/fitText';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createListItem } from '../composition/listItems';
-import { getLeftBox } from '../composition/page';
+import { createNiche } from '../composition/niche';
+import { expandBox, getLeftBox } from '../composition/page';
 import { createRectangle, rotateLayers } from '../composition/shapes';
 import { createStack, type StackItem } from '../composition/stack';
-import { createBodyItem, createHeadlineItem } from '../composition/textItems';
+import { adaptToSurface, PAPER_COLOR } from '../composition/surfaceColors';
+import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { headingWidth: 560, headingBottom: 380, heroTop: 90, headlineSize: 150 },
-  '4:5': { headingWidth: 580, headingBottom: 500, heroTop: 300, headlineSize: 190 },
-  '9:16': { headingWidth: 952, headingBottom: 680, heroTop: 720, headlineSize: 220 },
+  '1:1': { headingWidth: 510, headingBottom: 350, heroTop: 130, headlineSize: 150 },
+  '4:5': { headingWidth: 900, headingBottom: 470, heroTop: 510, headlineSize: 190 },
+  '9:16': { headingWidth: 952, headingBottom: 680, heroTop: 730, headlineSize: 220 },
 };
 
-const COLUMN_WIDTH = 540;
-const CARD_COLOR = '#FFFBEE';
+/** A set's own hero is tall and narrow, so in 4:5 it also stands beside the heading. */
+const TALL_HERO_ARRANGEMENTS = {
+  ...ARRANGEMENTS,
+  '4:5': { ...ARRANGEMENTS['4:5'], headingWidth: 520, heroTop: 240 },
+};
+
+const COLUMN_WIDTH = 480;
+const HERO_X = 564;
 const SHADOW_OFFSET = 10;
 const STICKER_PADDING = 32;
 const STICKER_ROTATION = -3;
@@ -24,7 +38,7 @@ function createCard({ palette }: LayoutInput, id: string, box: Box): Layer[] {
   const shadowBox = { ...box, x: box.x + SHADOW_OFFSET / 2, y: box.y + SHADOW_OFFSET };
   return [
     createRectangle(`${id}-shadow`, shadowBox, palette.depth, 20),
-    { ...createRectangle(id, box, CARD_COLOR, 20), stroke: { color: palette.depth, width: 5 } },
+    { ...createRectangle(id, box, PAPER_COLOR, 20), stroke: { color: palette.depth, width: 5 } },
   ];
 }
 
@@ -60,30 +74,43 @@ function createStickerItem(input: LayoutInput, text: string, fontSize: number): 
 }
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { page, copy } = input;
-  const { headingWidth, headingBottom, heroTop, headlineSize } = ARRANGEMENTS[page.aspect];
+  const { page, copy, options } = input;
+  const arrangements = options.backingShape ? ARRANGEMENTS : TALL_HERO_ARRANGEMENTS;
+  const { headingWidth, headingBottom, heroTop, headlineSize } = arrangements[page.aspect];
+  const cardInput = adaptToSurface(input, PAPER_COLOR);
   const [headline = '', stickerText] = copy.headline.split('\n');
   const heading = [
+    createEyebrowItem(input),
     createHeadlineItem({ ...input, copy: { ...copy, headline } }, { fontSize: headlineSize }),
-    stickerText ? createStickerItem(input, stickerText, headlineSize) : null,
+    stickerText ? createStickerItem(cardInput, stickerText, headlineSize) : null,
   ];
-  const cards = createListItem(input, {
+  const cards = createListItem(cardInput, {
     fontSize: 42,
-    rowPadding: 28,
+    rowPadding: 24,
     rowGap: 26,
     gap: 0,
     insets: [28, 20],
     isStrong: true,
     decorateRow: (row, index) => createCard(input, `card-${index + 1}`, row),
   });
-  const heroArea = { x: 650, y: heroTop, width: 394, height: page.groundY - 36 - heroTop };
+  const details = [cards, createBodyItem(input, { gap: 40 }), createCallToActionItem(input)];
+  const heroArea = {
+    x: HERO_X,
+    y: heroTop,
+    width: page.width - 16 - HERO_X,
+    height: page.groundY - heroTop,
+  };
+  const hero = options.backingShape
+    ? createNiche(input, heroArea)
+    : [placeArtwork(input, 'hero', expandBox(heroArea, -36), BOTTOM_CENTER).layer];
   const headingZone = getLeftBox(headingWidth, page.textTop, headingBottom);
-  const listZone = getLeftBox(COLUMN_WIDTH, headingBottom + 40, page.textBottom);
+  const listZone = getLeftBox(COLUMN_WIDTH, headingBottom + 36, page.textBottom);
   return [
     ...createBackground(input),
-    placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER).layer,
+    ...hero,
+    ...createFloor(input, page.groundY),
     ...createStack(heading, headingZone, { alignment: 'left' }),
-    ...createStack([cards, createBodyItem(input, { gap: 40 })], listZone, { alignment: 'left' }),
+    ...createStack(details, listZone, { alignment: 'left' }),
   ];
 }
 
@@ -91,6 +118,6 @@ function createLayers(input: LayoutInput): Layer[] {
 export const roleCardsLayout: Layout = {
   brandStyle: 'bar',
   requiredFields: ['items'],
-  optionalFields: ['body'],
+  optionalFields: ['eyebrow', 'body', 'callToAction'],
   createLayers,
 };

@@ -1,53 +1,51 @@
-import type { Layer } from '@toran/design';
+import type { Box, Layer } from '@toran/design';
 import {
   createBackground,
+  getBoxBelowHeader,
   placeArtwork,
   placeHeader,
   placeOnGround,
 } from '../composition/artworkLayers';
+import { createBacking } from '../composition/backings';
 import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { getCenteredBox } from '../composition/page';
-import { createStack } from '../composition/stack';
+import { expandBox, getCenteredBox, getSquare } from '../composition/page';
+import { placeStack } from '../composition/stack';
 
 const ARRANGEMENTS = {
-  '1:1': {
-    heroTop: 44,
-    heroBottom: 370,
-    textBottom: 690,
-    textWidth: 660,
-    skylineY: 1040,
-    headlineSize: 130,
-  },
-  '4:5': {
-    heroTop: 84,
-    heroBottom: 530,
-    textBottom: 870,
-    textWidth: 880,
-    skylineY: 1215,
-    headlineSize: 160,
-  },
-  '9:16': {
-    heroTop: 200,
-    heroBottom: 760,
-    textBottom: 1180,
-    textWidth: 900,
-    skylineY: 1540,
-    headlineSize: 180,
-  },
+  '1:1': { heroTop: 36, textTop: 490, textBottom: 720, skylineY: 1080, headlineSize: 130 },
+  '4:5': { heroTop: 60, textTop: 610, textBottom: 890, skylineY: 1240, headlineSize: 160 },
+  '9:16': { heroTop: 170, textTop: 850, textBottom: 1190, skylineY: 1550, headlineSize: 180 },
 };
 
-function createLayers(input: LayoutInput): Layer[] {
-  const { heroTop, heroBottom, textBottom, textWidth, skylineY, headlineSize } =
-    ARRANGEMENTS[input.page.aspect];
-  const items = listGreetingItems(input, { fontSize: headlineSize });
-  const textZone = getCenteredBox(textWidth, heroBottom + 28, textBottom);
+const MAX_EMBLEM_SIZE = 720;
+
+function createEmblem(input: LayoutInput, square: Box): Layer[] {
+  const heroArea = expandBox(square, -square.width * 0.05);
   return [
-    ...createBackground(input),
+    ...createBacking(input, square),
+    placeArtwork(input, 'hero', heroArea, { x: 0.5, y: 0.3 }).layer,
+  ];
+}
+
+function createLayers(input: LayoutInput): Layer[] {
+  const { page } = input;
+  const { heroTop, textTop, textBottom, skylineY, headlineSize } = ARRANGEMENTS[page.aspect];
+  const items = listGreetingItems(input, { fontSize: headlineSize });
+  const textWidth = page.aspect === '1:1' ? getBoxBelowHeader(input, textBottom).width : 880;
+  const text = placeStack(items, getCenteredBox(textWidth, textTop, textBottom), {
+    alignment: 'center',
+    anchorY: 1,
+    extraHeight: 170,
+  });
+  const skyHeight = text.top - 30 - heroTop;
+  const size = Math.min(skyHeight, MAX_EMBLEM_SIZE);
+  return [
+    ...createBackground(input, heroTop + skyHeight / 2),
     ...placeOnGround(input, 'ground', skylineY),
     ...placeHeader(input),
-    placeArtwork(input, 'hero', getCenteredBox(600, heroTop, heroBottom)).layer,
-    ...createStack(items, textZone, { alignment: 'center' }),
+    ...createEmblem(input, getSquare(page.width / 2, heroTop + skyHeight / 2, size)),
+    ...text.layers,
   ];
 }
 

@@ -3,48 +3,56 @@ import { createBackground, createFloor, placeArtwork } from '../composition/artw
 import { createCallToActionItem } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';
+import { createNiche } from '../composition/niche';
 import { CONTENT_WIDTH, getLeftBox, MARGIN } from '../composition/page';
 import { createStack } from '../composition/stack';
-import { createEyebrowItem, createHeadlineItem, listOfferItems } from '../composition/textItems';
+import {
+  createBodyItem,
+  createEyebrowItem,
+  createHeadlineItem,
+  listOfferItems,
+} from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { heroWidth: 480, heroTop: 50, headingHeight: 0 },
-  '4:5': { heroWidth: 540, heroTop: 130, headingHeight: 0 },
-  '9:16': { heroWidth: 520, heroTop: 580, headingHeight: 340 },
+  '1:1': { heroWidth: 500, heroTop: 90, headingHeight: 0 },
+  '4:5': { heroWidth: 540, heroTop: 170, headingHeight: 0 },
+  '9:16': { heroWidth: 540, heroTop: 700, headingHeight: 420 },
 };
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { page } = input;
+  const { page, options } = input;
   const { heroWidth, heroTop, headingHeight } = ARRANGEMENTS[page.aspect];
   const heroX = page.width - 16 - heroWidth;
   const heroArea = { x: heroX, y: heroTop, width: heroWidth, height: page.groundY - heroTop };
-  const hero = placeArtwork(input, 'hero', heroArea, { x: 1, y: 1 });
-  const columnWidth = hero.subjectBox.x - MARGIN - 16;
+  const hero = options.backingShape
+    ? createNiche(input, heroArea)
+    : [placeArtwork(input, 'hero', heroArea, { x: 1, y: 1 }).layer];
   const heading = [createEyebrowItem(input), createHeadlineItem(input, { fontSize: 160 })];
   const details = [
+    createBodyItem(input, { fontSize: 36 }),
     createCheckListItem(input, 36),
-    ...listOfferItems(input, { fontSize: 130, labelSize: 32 }),
+    ...listOfferItems(input, { fontSize: 150, labelSize: 32 }),
     createCallToActionItem(input),
   ];
   // Where the hero starts lower, the heading spans the canvas above it.
   const headingBottom = page.textTop + headingHeight;
   const headingZone = getLeftBox(CONTENT_WIDTH, page.textTop, headingBottom);
-  const columnZone = getLeftBox(columnWidth, headingBottom + 12, page.textBottom);
-  const options = { alignment: 'left' } as const;
+  const columnZone = getLeftBox(heroX - MARGIN - 12, headingBottom + 12, page.textBottom);
+  const alignment = 'left';
   const text =
     headingHeight > 0
       ? [
-          ...createStack(heading, headingZone, options),
-          ...createStack(details, columnZone, options),
+          ...createStack(heading, headingZone, { alignment }),
+          ...createStack(details, columnZone, { alignment, anchorY: 0.3 }),
         ]
-      : createStack([...heading, ...details], columnZone, { ...options, anchorY: 0.7 });
-  return [...createBackground(input), hero.layer, ...createFloor(input, page.groundY), ...text];
+      : createStack([...heading, ...details], columnZone, { alignment, anchorY: 0.6 });
+  return [...createBackground(input), ...hero, ...createFloor(input, page.groundY), ...text];
 }
 
-/** A column of services and an offer beside a tall hero. */
+/** A column of services and an offer beside a tall hero, or beside any hero in a niche. */
 export const splitLayout: Layout = {
   brandStyle: 'bar',
   requiredFields: [],
-  optionalFields: ['eyebrow', 'items', 'offer', 'callToAction'],
+  optionalFields: ['eyebrow', 'body', 'items', 'offer', 'callToAction'],
   createLayers,
 };

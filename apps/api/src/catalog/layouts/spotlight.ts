@@ -1,53 +1,50 @@
 import type { Layer } from '@toran/design';
-import {
-  BOTTOM_CENTER,
-  createBackground,
-  createFloor,
-  placeArtwork,
-  placeHeader,
-  placeOptional,
-} from '../composition/artworkLayers';
+import { createBackground, placeHeader } from '../composition/artworkLayers';
 import { createCallToActionItem, createPillItem } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';
-import { getLeftBox, getSquare, MARGIN } from '../composition/page';
-import { createStack } from '../composition/stack';
+import { getLeftBox, MARGIN } from '../composition/page';
+import { createStack, placeStack } from '../composition/stack';
+import { createGround, stageHero } from '../composition/stage';
 import { createBodyItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { discSize: 560, headingHeight: 304, headingWidth: 680, headlineSize: 150 },
-  '4:5': { discSize: 680, headingHeight: 424, headingWidth: 900, headlineSize: 190 },
-  '9:16': { discSize: 720, headingHeight: 528, headingWidth: 952, headlineSize: 220 },
+  '1:1': { headingHeight: 290, headingWidth: 860, headlineSize: 150 },
+  '4:5': { headingHeight: 450, headingWidth: 900, headlineSize: 190 },
+  '9:16': { headingHeight: 560, headingWidth: 952, headlineSize: 220 },
 };
+
+const STAGE_X = 436;
+const STAGE_WIDTH = 624;
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, copy } = input;
-  const { discSize, headingHeight, headingWidth, headlineSize } = ARRANGEMENTS[page.aspect];
-  const headingBottom = page.textTop + headingHeight;
-  const centerX = page.width - discSize * 0.3;
-  const disc = getSquare(centerX, page.groundY - discSize * 0.46, discSize);
-  const heroSize = discSize * 0.78;
-  const heroArea = getSquare(centerX - discSize * 0.12, page.groundY + 6 - heroSize / 2, heroSize);
-  const heading = [
-    createPillItem(input, copy.eyebrow, { role: 'eyebrow' }),
-    createHeadlineItem(input, { fontSize: headlineSize, gap: 30 }),
-  ];
-  const details = [
-    createBodyItem(input),
-    createCheckListItem(input, 42),
-    createCallToActionItem(input),
-  ];
-  const headingZone = getLeftBox(headingWidth, page.textTop, headingBottom);
-  const detailWidth = heroArea.x - MARGIN - 20;
-  const detailZone = getLeftBox(detailWidth, headingBottom + 36, page.textBottom);
+  const { headingHeight, headingWidth, headlineSize } = ARRANGEMENTS[page.aspect];
+  const body = createBodyItem(input, { fontSize: 40, maxLineCount: 4 });
+  const hasItems = copy.items.length > 0;
+  const heading = placeStack(
+    [
+      createPillItem(input, copy.eyebrow, { role: 'eyebrow' }),
+      createHeadlineItem(input, { fontSize: headlineSize, gap: 30 }),
+      hasItems ? body : null,
+    ],
+    getLeftBox(headingWidth, page.textTop, page.textTop + headingHeight),
+    { alignment: 'left', anchorY: 0.4, extraHeight: 90 },
+  );
+  const top = heading.bottom + 30;
+  const area = { x: STAGE_X, y: top, width: STAGE_WIDTH, height: page.groundY - 16 - top };
+  const stage = stageHero(input, area);
+  const floorY = Math.max(stage.horizonY, page.groundY - 84);
+  const details = [hasItems ? createCheckListItem(input, 40) : body, createCallToActionItem(input)];
+  const detailZone = getLeftBox(STAGE_X - MARGIN - 8, top, Math.min(page.textBottom, floorY - 24));
   return [
     ...createBackground(input),
     ...placeHeader(input),
-    ...placeOptional(input, 'halo', disc),
-    ...createFloor(input, page.groundY - 24),
-    placeArtwork(input, 'hero', heroArea, BOTTOM_CENTER).layer,
-    ...createStack(heading, headingZone, { alignment: 'left', anchorY: 0.7 }),
-    ...createStack(details, detailZone, { alignment: 'left', anchorY: 0.2 }),
+    ...stage.backing,
+    ...createGround(input, floorY),
+    ...stage.hero,
+    ...heading.layers,
+    ...createStack(details, detailZone, { alignment: 'left', anchorY: 0.45 }),
   ];
 }
 
