@@ -8,11 +8,12 @@ import {
 } from '@toran/design';
 import { BOTTOM_CENTER, placeArtwork } from './artworkLayers';
 import type { LayoutInput } from './layout';
-import { expandBox, getSquare } from './page';
+import { expandBox, getBottom, getSquare } from './page';
 import { createGradientFill, createPath, createRectangle, createSolidFill } from './shapes';
 
 const RING_DISTANCE = 18;
 const SHADOW_OFFSET = 12;
+const MAX_HERO_OVERFLOW = 24;
 
 /** Returns the stroke of `shape`, without its fill. */
 export function toOutline(shape: ShapeLayer, color: Color, width = 3): ShapeLayer {
@@ -76,7 +77,14 @@ export function placeStandingHero(input: LayoutInput, area: Box): ImageLayer {
   return placeArtwork(input, 'hero', area, BOTTOM_CENTER).layer;
 }
 
-/** The standing hero before a disc that reaches its top. The layout covers the disc's lower part. */
+/** Like `placeStandingHero`, but raises a hero whose shadow or reflection would reach the text. */
+export function placeHeroAboveText(input: LayoutInput, area: Box): ImageLayer {
+  const overflow = getBottom(placeStandingHero(input, area)) - getBottom(area);
+  const height = area.height - Math.max(0, overflow - MAX_HERO_OVERFLOW);
+  return placeStandingHero(input, { ...area, height });
+}
+
+/** A disc behind a hero that stands in `area`. The layout covers the disc's lower part. */
 export function createHeroDisc(input: LayoutInput, area: Box, colors: [Color, Color]): Layer[] {
   const size = Math.min(area.width, area.height * 1.3);
   const top = area.y + Math.max(RING_DISTANCE, area.height - size * 0.9);

@@ -16,7 +16,7 @@ export function mixColors(first: Color, second: Color, fraction: number): Color 
   return `#${digits.join('').toUpperCase()}`;
 }
 
-function isDarkColor(color: Color): boolean {
+export function isDarkColor(color: Color): boolean {
   return getReadableTextColor(color) === '#FFFFFF';
 }
 

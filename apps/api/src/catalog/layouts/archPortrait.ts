@@ -8,15 +8,11 @@ import {
   createSparkles,
   placeStandingHero,
 } from '../composition/panels';
+import { createPersonNameItem } from '../composition/personItems';
 import { createRuleItem } from '../composition/ruleItem';
 import { createStack } from '../composition/stack';
 import { getPastelColors } from '../composition/surfaceColors';
-import {
-  createBodyItem,
-  createEyebrowItem,
-  createHeadlineItem,
-  createTextItem,
-} from '../composition/textItems';
+import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
   '1:1': {
@@ -37,21 +33,18 @@ const ARRANGEMENTS = {
 };
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { page, palette, copy, fonts } = input;
+  const { page, palette, fonts } = input;
   const { headingZone, nameZone, photoBox } = ARRANGEMENTS[page.aspect];
   const photo = createArtworkLayer('photo', requireArtwork(input, 'photo'), photoBox);
   const floorY = getBottom(photoBox);
   const heroTop = getBottom(nameZone) + 26;
   const heroArea = { x: 90, y: heroTop, width: 520, height: floorY + 30 - heroTop };
   const heading = [createEyebrowItem(input), createHeadlineItem(input, { fontSize: 150 })];
-  const name = createTextItem(copy.personName, {
-    id: 'person-name',
-    role: 'personName',
+  const name = createPersonNameItem(input, {
     fontId: fonts.highlight,
     fontSize: 88,
     color: palette.eyebrow,
     maxLineCount: 2,
-    gap: 26,
   });
   const details = [createRuleItem(input), name, createBodyItem(input, { fontSize: 34, gap: 24 })];
   return [

@@ -4,16 +4,16 @@ import { createCallToActionItem, createSeal } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';
 import { getCenteredBox, getLeftBox, getSquare } from '../composition/page';
-import { createHeroDisc, placeStandingHero } from '../composition/panels';
+import { createHeroDisc, placeHeroAboveText } from '../composition/panels';
 import { createPath } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, getCardColor } from '../composition/surfaceColors';
 import { listHeadingItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { heroTop: 124, curveY: 500, sealSize: 270 },
-  '4:5': { heroTop: 130, curveY: 660, sealSize: 310 },
-  '9:16': { heroTop: 230, curveY: 860, sealSize: 320 },
+  '1:1': { blockHeight: 416, sealSize: 270 },
+  '4:5': { blockHeight: 526, sealSize: 310 },
+  '9:16': { blockHeight: 568, sealSize: 320 },
 };
 
 /** How far the ends of the curve rise above its lowest point. */
@@ -48,8 +48,10 @@ function createText(input: LayoutInput, top: number): Layer[] {
 }
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { palette, copy } = input;
-  const { heroTop, curveY, sealSize } = ARRANGEMENTS[input.page.aspect];
+  const { page, palette, copy } = input;
+  const { blockHeight, sealSize } = ARRANGEMENTS[page.aspect];
+  const heroTop = page.textTop - 16;
+  const curveY = page.textBottom - blockHeight;
   const color = getCardColor(palette);
   const centeredArea = getCenteredBox(copy.offer ? 700 : 820, heroTop, curveY + 24);
   const heroArea = { ...centeredArea, x: centeredArea.x - (copy.offer ? 100 : 0) };
@@ -59,7 +61,7 @@ function createLayers(input: LayoutInput): Layer[] {
     ...createHeroDisc(input, heroArea, palette.backing),
     createBlock(input, 'block-edge', curveY - 22, CURVE_RISE + 50, palette.trim),
     createBlock(input, 'block', curveY - 10, CURVE_RISE, color),
-    placeStandingHero(input, heroArea),
+    placeHeroAboveText(input, heroArea),
     ...createSeal(input, sealBox),
     ...createText(adaptToSurface(input, color), curveY + 60),
   ];

@@ -8,7 +8,7 @@ import {
   addDropShadow,
   createArchShape,
   createNotchedCard,
-  placeStandingHero,
+  placeHeroAboveText,
   toOutline,
 } from '../composition/panels';
 import { createRuleItem } from '../composition/ruleItem';
@@ -85,7 +85,7 @@ function createLayers(input: LayoutInput): Layer[] {
     ...createBackground(input),
     ...createCard(input, cardBox),
     { ...arch, fill: createGradientFill(getPastelColors(input.palette)) },
-    placeStandingHero(input, heroArea),
+    placeHeroAboveText(input, heroArea),
     ...createEnvelope(input, envelopeTop),
     ...createStack(items, textZone, { alignment: 'center' }),
   ];

@@ -34,12 +34,12 @@ const ARRANGEMENTS = {
   },
   '4:5': {
     textZone: getCenteredBox(940, 60, 630),
-    heroArea: getCenteredBox(720, 656, 1140),
+    heroArea: getCenteredBox(720, 664, 1130),
     podiumWidth: 800,
   },
   '9:16': {
     textZone: getCenteredBox(940, 262, 890),
-    heroArea: getCenteredBox(780, 916, 1430),
+    heroArea: getCenteredBox(780, 928, 1430),
     podiumWidth: 860,
   },
 };
@@ -53,13 +53,13 @@ function createPodium({ palette }: LayoutInput, heroArea: Box, width: number): L
   const centerY = getBottom(heroArea) - 20;
   const sideBox = { x, y: centerY, width, height: SIDE_HEIGHT + TOP_HEIGHT / 2 };
   const sideData = `M0 0V${SIDE_HEIGHT}A${width / 2} ${TOP_HEIGHT / 2} 0 0 0 ${width} ${SIDE_HEIGHT}V0Z`;
-  const shade = mixColors(palette.accent, palette.depth, 0.4);
-  const side = createPath('podium-side', sideBox, sideData, palette.accent);
+  const shade = mixColors(palette.trim, palette.depth, 0.4);
+  const side = createPath('podium-side', sideBox, sideData, palette.trim);
   const topBox = { x, y: centerY - TOP_HEIGHT / 2, width, height: TOP_HEIGHT };
   return [
     {
       ...side,
-      fill: createGradientFill([shade, palette.accent, palette.accent, shade], 'horizontal'),
+      fill: createGradientFill([shade, palette.trim, palette.trim, shade], 'horizontal'),
     },
     createOval('podium-top', topBox, getPastelColors(palette)[0]),
   ];

@@ -53,12 +53,15 @@ function createPanel(input: LayoutInput, box: Box): Layer[] {
 }
 
 function createPriceTag(input: LayoutInput, box: Box): Layer[] {
-  const { accent } = input.palette;
-  const items = listOfferItems(adaptToSurface(input, accent), { fontSize: 110, labelSize: 32 });
+  const { accentColor } = input.palette.brand;
+  const items = listOfferItems(adaptToSurface(input, accentColor), {
+    fontSize: 110,
+    labelSize: 32,
+  });
   const holeBox = { x: box.x + box.width / 2 - 13, y: box.y + 20, width: 26, height: 26 };
   const textZone = { x: box.x + 20, y: box.y + 66, width: box.width - 40, height: box.height - 90 };
   const tag = {
-    ...createPath('tag', box, TAG_PATH, accent),
+    ...createPath('tag', box, TAG_PATH, accentColor),
     stroke: { color: PAPER_COLOR, width: 6 },
   };
   const layers = [

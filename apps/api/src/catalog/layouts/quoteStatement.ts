@@ -22,7 +22,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const { page } = input;
   const { quoteBottom, discSize, markWidth } = ARRANGEMENTS[page.aspect];
   const quoteZone = getLeftBox(920, page.textTop, quoteBottom);
-  const discTop = getBottom(quoteZone) + 40;
+  const discTop = getBottom(quoteZone) + 52;
   const discBox = getSquare(790, discTop + discSize / 2, discSize);
   const heroArea = { x: 450, y: discTop + 20, width: 600, height: page.groundY - discTop - 36 };
   const labelZone = getLeftBox(discBox.x - MARGIN - 44, discTop + 10, discTop + 220);

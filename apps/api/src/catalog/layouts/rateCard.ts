@@ -14,15 +14,15 @@ import { listHeadingItems } from '../composition/textItems';
 const ARRANGEMENTS = {
   '1:1': {
     awningHeight: 70,
-    headingZone: { ...getLeftBox(490, 110, 420), x: 540 },
+    headingZone: { ...getLeftBox(480, 110, 420), x: 556 },
     alignment: 'left',
     heroArea: getLeftBox(450, 96, 470),
   },
   '4:5': {
     awningHeight: 100,
-    headingZone: { ...getLeftBox(450, 150, 550), x: 590 },
+    headingZone: { ...getLeftBox(436, 150, 550), x: 600 },
     alignment: 'left',
-    heroArea: { x: 36, y: 140, width: 530, height: 470 },
+    heroArea: { x: 44, y: 140, width: 506, height: 470 },
   },
   '9:16': {
     awningHeight: 190,

@@ -9,15 +9,11 @@ import {
   createSparkles,
   placeStandingHero,
 } from '../composition/panels';
+import { createPersonNameItem } from '../composition/personItems';
 import { createPath, formatPolarPoint } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, PAPER_COLOR } from '../composition/surfaceColors';
-import {
-  createBodyItem,
-  createEyebrowItem,
-  createHeadlineItem,
-  createTextItem,
-} from '../composition/textItems';
+import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
   '1:1': { headingBottom: 246, photoBox: getSquare(380, 510, 410), heroWidth: 390, nameTop: 680 },
@@ -40,13 +36,10 @@ function createRosette({ palette }: LayoutInput, box: Box): Layer {
 }
 
 function createNamePlate(input: LayoutInput, box: Box): Layer[] {
-  const name = createTextItem(input.copy.personName, {
-    id: 'person-name',
-    role: 'personName',
+  const name = createPersonNameItem(input, {
     fontId: input.fonts.headline,
     fontSize: 72,
     color: adaptToSurface(input, PAPER_COLOR).palette.headline,
-    gap: 0,
   });
   const textZone = { ...expandBox(box, -14), x: box.x + 40, width: box.width - 80 };
   return [
