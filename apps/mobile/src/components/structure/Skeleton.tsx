@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -24,5 +25,17 @@ export function Skeleton({ style }: SkeletonProps) {
       aria-hidden
       style={[{ backgroundColor: colors.outline, borderRadius: radii.thumbnail }, style, pulse]}
     />
+  );
+}
+
+type SkeletonGroupProps = { className: string; children: ReactNode };
+
+/** Announces its skeletons to a screen reader as one loading indicator. */
+export function SkeletonGroup({ className, children }: SkeletonGroupProps) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} className={className}>
+      {children}
+    </View>
   );
 }

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/structure/EmptyState';
 import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { Screen } from '../../components/structure/Screen';
-import { Skeleton } from '../../components/structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useCreditHistory } from '../../hooks/useCredits';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -62,14 +62,9 @@ export function CreditHistoryScreen({ navigation }: RootScreenProps<'CreditHisto
     }
     if (isPageExpected) {
       return (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('common.loading')}
-          className="px-screenInset pt-5"
-        >
+        <SkeletonGroup className="px-screenInset pt-5">
           <Skeleton style={{ height: 136, borderRadius: radii.container }} />
-        </View>
+        </SkeletonGroup>
       );
     }
     return items.length > 0 ? null : (

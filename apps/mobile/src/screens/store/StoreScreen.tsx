@@ -11,7 +11,7 @@ import { Banner } from '../../components/structure/Banner';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { Screen } from '../../components/structure/Screen';
-import { Skeleton } from '../../components/structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useProducts,
@@ -32,17 +32,11 @@ import { StoreFooter } from './StoreFooter';
 const PRESELECTED_PACK_ID: CreditPackId = 'credits-50';
 
 function StoreSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="gap-5 px-screenInset"
-    >
+    <SkeletonGroup className="gap-5 px-screenInset">
       <Skeleton style={{ height: 300, borderRadius: radii.banner }} />
       <Skeleton style={{ height: 190, borderRadius: radii.container }} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
