@@ -12,6 +12,7 @@ import { migrateDatabase } from '../src/persistence/migrations';
 import type { CodeSender } from '../src/providers/codeSender';
 import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
 import { createDirectoryPreviewCache } from '../src/providers/previewCache';
+import { startPreviewThreads } from '../src/providers/previewRenderer';
 import { seedCatalog } from '../src/services/catalogSeeding';
 import { registerShutdown } from '../src/shutdown';
 import {
@@ -56,7 +57,8 @@ const dependencies: Dependencies = {
   database,
   catalog,
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
-  previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
+  previewCache: createDirectoryPreviewCache(config, logger),
+  previewRenderer: startPreviewThreads(resolvePackagePath('dev/previewThread.mjs')),
   smsSender: consoleSender,
   emailSender: consoleSender,
   purchaseVerifier: createSandboxPurchaseVerifier(database),
@@ -71,5 +73,5 @@ console.log(describeTestLogins());
 
 registerShutdown(logger, async () => {
   await Promise.all([server.stop(), worker.stop()]);
-  await database.$client.end();
+  await Promise.all([dependencies.previewRenderer.stop(), database.$client.end()]);
 });

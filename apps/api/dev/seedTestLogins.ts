@@ -7,7 +7,7 @@ import { chargeCredits } from '../src/services/credits';
 import { hashPassword } from '../src/services/passwords';
 import { updateProfile } from '../src/services/profile';
 import { redeemPurchase } from '../src/services/purchases';
-import { listTemplates } from '../src/services/templates';
+import { listTemplates } from '../src/services/templateLists';
 import { unlockTemplate } from '../src/services/templateUnlocks';
 import { TEST_LOGINS, type SampleBrandKit, type TestLogin } from './testLogins';
 
@@ -60,7 +60,7 @@ async function seedBrandKit(
   if (!designCategoryId) {
     return;
   }
-  const { items } = await listTemplates(database, {
+  const { items } = await listTemplates(dependencies, {
     categoryId: designCategoryId,
     language: 'en',
     tier: 'free',

@@ -66,10 +66,23 @@ CREATE TABLE "occasions" (
 	"fixed_date" text
 );
 --> statement-breakpoint
+CREATE TABLE "template_counts" (
+	"language" text NOT NULL,
+	"aspect" text NOT NULL,
+	"message_id" text NOT NULL,
+	"category_id" text NOT NULL,
+	"occasion_id" text,
+	"content_type" text NOT NULL,
+	"type" text NOT NULL,
+	"tier" text NOT NULL,
+	"template_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "templates" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"type" text DEFAULT 'poster' NOT NULL,
+	"type" text NOT NULL,
 	"title" text NOT NULL,
+	"message_id" text NOT NULL,
 	"category_id" text NOT NULL,
 	"occasion_id" text,
 	"content_type" text NOT NULL,
@@ -80,6 +93,8 @@ CREATE TABLE "templates" (
 	"duration_sec" integer,
 	"brand_overlay" jsonb NOT NULL,
 	"composition" jsonb NOT NULL,
+	"layout_id" text NOT NULL,
+	"main_artwork_id" text,
 	"content_hash" text NOT NULL,
 	"sort_key" integer NOT NULL
 );
@@ -185,10 +200,15 @@ ALTER TABLE "template_unlocks" ADD CONSTRAINT "template_unlocks_user_id_users_id
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "templates_sort_key_id_index" ON "templates" USING btree ("sort_key","id");--> statement-breakpoint
-CREATE INDEX "templates_language_sort_key_id_index" ON "templates" USING btree ("language","sort_key","id");--> statement-breakpoint
-CREATE INDEX "templates_category_id_language_sort_key_id_index" ON "templates" USING btree ("category_id","language","sort_key","id");--> statement-breakpoint
-CREATE INDEX "templates_occasion_id_language_sort_key_id_index" ON "templates" USING btree ("occasion_id","language","sort_key","id");--> statement-breakpoint
+CREATE INDEX "template_counts_language_aspect_category_id_index" ON "template_counts" USING btree ("language","aspect","category_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "templates_sort_key_index" ON "templates" USING btree ("sort_key");--> statement-breakpoint
+CREATE INDEX "templates_language_sort_key_index" ON "templates" USING btree ("language","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_aspect_sort_key_index" ON "templates" USING btree ("aspect","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_language_aspect_sort_key_index" ON "templates" USING btree ("language","aspect","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_category_id_language_aspect_sort_key_index" ON "templates" USING btree ("category_id","language","aspect","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_occasion_id_language_aspect_sort_key_index" ON "templates" USING btree ("occasion_id","language","aspect","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_content_type_language_aspect_sort_key_index" ON "templates" USING btree ("content_type","language","aspect","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_message_id_language_aspect_index" ON "templates" USING btree ("message_id","language","aspect");--> statement-breakpoint
 CREATE INDEX "credit_ledger_user_id_sequence_index" ON "credit_ledger" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_ledger_idempotency_index" ON "credit_ledger" USING btree ("user_id","reason","ref_id",coalesce("refunded_reason", ''));--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { ARTWORK_PIXEL_RATIO, type Artwork } from '../src/catalog/content/artworkManifest';
 import { readArtworkManifest } from '../src/catalog/content/loadContent';
+import { downscaleArtwork } from './downscaleArtwork';
 
 const ARTWORK_DIRECTORY = path.resolve(import.meta.dirname, '../assets/artwork');
 const OUTPUT_DIRECTORY = path.join(ARTWORK_DIRECTORY, 'webp');
@@ -42,7 +43,10 @@ async function rasterizeArtwork(artwork: Artwork): Promise<void> {
   console.log(`${artwork.id}: ${Math.round(webp.length / 1024)} KB`);
 }
 
-const { positionals: artworkIds } = parseArgs({ allowPositionals: true });
+const { positionals: artworkIds, values: options } = parseArgs({
+  allowPositionals: true,
+  options: { 'preview-only': { type: 'boolean' } },
+});
 const manifest = readArtworkManifest();
 const unknownId = artworkIds.find((id) => !manifest.some((artwork) => artwork.id === id));
 if (unknownId) {
@@ -52,6 +56,9 @@ if (unknownId) {
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const artwork of manifest) {
   if (artworkIds.length === 0 || artworkIds.includes(artwork.id)) {
-    await rasterizeArtwork(artwork);
+    if (!options['preview-only']) {
+      await rasterizeArtwork(artwork);
+    }
+    await downscaleArtwork(artwork);
   }
 }

@@ -5,6 +5,7 @@ import type { Database } from './persistence/database';
 import type { CodeSender } from './providers/codeSender';
 import type { MediaStorage } from './providers/mediaStorage';
 import type { PreviewCache } from './providers/previewCache';
+import type { PreviewRenderer } from './providers/previewRenderer';
 import type { PurchaseVerifier } from './providers/purchaseVerifier';
 
 /** Constructed by an entry point and handed to `createApp`. */
@@ -15,6 +16,7 @@ export type Dependencies = {
   catalog: Catalog;
   mediaStorage: MediaStorage;
   previewCache: PreviewCache;
+  previewRenderer: PreviewRenderer;
   smsSender: CodeSender;
   emailSender: CodeSender;
   purchaseVerifier: PurchaseVerifier;

@@ -111,6 +111,16 @@ test('with PURCHASE_VERIFY_URL, the built server follows its verdict on a sandbo
   expect(getOutcome(await postPurchase(client, buildPurchase()))).toBe('422 purchase_rejected');
 });
 
+test('the built server renders a picture in its threads', async () => {
+  const { client } = await startBuiltServer();
+  const { accessToken } = await signIn();
+  const { body } = await client.get('/occasions').auth(accessToken, { type: 'bearer' });
+
+  const response = await client.get(body.items.find(({ id }) => id === 'pongal').thumbnailUrl);
+
+  expect([response.status, response.type]).toEqual([200, 'image/webp']);
+});
+
 test('the built worker removes the files of a deleted account', async () => {
   const { client, user } = await signIn();
   const filePath = dependencies.mediaStorage.getFilePath(user.id, (await createMedia(client)).id);

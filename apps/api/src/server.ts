@@ -3,10 +3,12 @@ import { loadCatalog } from './catalog';
 import { parseConfig, serverConfigSchema } from './config/config';
 import { startHttpServer } from './httpServer';
 import { createLogger } from './logger';
+import { resolvePackagePath } from './packagePaths';
 import { createDatabase } from './persistence/database';
 import { createSmtpSender } from './providers/emailSender';
 import { createDirectoryMediaStorage } from './providers/mediaStorage';
 import { createDirectoryPreviewCache } from './providers/previewCache';
+import { startPreviewThreads } from './providers/previewRenderer';
 import {
   createHookPurchaseVerifier,
   unconfiguredPurchaseVerifier,
@@ -18,6 +20,7 @@ import { registerShutdown } from './shutdown';
 const config = parseConfig(serverConfigSchema, process.env);
 const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
+const previewRenderer = startPreviewThreads(resolvePackagePath('dist/previewThread.js'));
 
 const app = createApp({
   config,
@@ -25,7 +28,8 @@ const app = createApp({
   database,
   catalog: loadCatalog(),
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
-  previewCache: createDirectoryPreviewCache(config.MEDIA_DIRECTORY),
+  previewCache: createDirectoryPreviewCache(config, logger),
+  previewRenderer,
   smsSender: createSmsHookSender({ url: config.SMS_HOOK_URL, secret: config.SMS_HOOK_SECRET }),
   emailSender: createSmtpSender({ url: config.SMTP_URL, fromAddress: config.MAIL_FROM }),
   purchaseVerifier:
@@ -43,5 +47,5 @@ logger.info({ port: server.port }, 'Listening');
 
 registerShutdown(logger, async () => {
   await server.stop();
-  await database.$client.end();
+  await Promise.all([previewRenderer.stop(), database.$client.end()]);
 });

@@ -4,9 +4,13 @@ import type { Catalog } from '../src/catalog';
 
 const document = createBlankDocument('4:5', 'en');
 
+let nextSortKey = 0;
+
 export function buildTemplate(overrides = {}) {
   return {
     id: randomUUID(),
+    type: 'poster',
+    messageId: 'weekend-offer',
     title: 'Weekend offer',
     categoryId: 'restaurant',
     occasionId: null,
@@ -16,7 +20,9 @@ export function buildTemplate(overrides = {}) {
     tier: 'free',
     creditCost: 0,
     brandOverlay: document.brandOverlay,
-    sortKey: 0,
+    layoutId: 'split',
+    mainArtworkId: null,
+    sortKey: nextSortKey++,
     contentHash: 'hash1',
     composition: {},
     ...overrides,
@@ -48,12 +54,14 @@ export function createFakeCatalog(templates: unknown[] = []): Catalog {
         fixedDate: null,
         dates: [
           { date: '2027-01-15', isApproximate: false },
-          { date: '2028-01-15', isApproximate: false },
+          { date: '2028-01-15', isApproximate: true },
         ],
       },
     ],
     listTemplates: () => templates,
     composeDocument: () => document,
+    searchMessages: () => null,
+    thumbnails: new Map([['pongal', { artworkId: 'pot', backdropId: null, paletteId: 'gold' }]]),
     findArtworkPath: () => null,
   };
 }

@@ -5,15 +5,18 @@ import {
   type CatalogCategory,
   type CatalogOccasion,
 } from './content/loadContent';
+import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
 import {
   composeTemplate,
   listTemplates,
   type CatalogTemplate,
   type Composition,
 } from './templates';
+import { selectThumbnails, type Thumbnail } from './thumbnails';
+import { listVariants } from './variants';
 import { computeVersion } from './version';
 
-export type { CatalogCategory, CatalogOccasion, CatalogTemplate, Composition };
+export type { CatalogCategory, CatalogOccasion, CatalogTemplate, Composition, Thumbnail };
 
 export type Catalog = {
   categories: CatalogCategory[];
@@ -23,6 +26,9 @@ export type Catalog = {
   /** Composes no document. */
   listTemplates: () => CatalogTemplate[];
   composeDocument: (composition: Composition) => DesignDocument;
+  searchMessages: SearchMessages;
+  /** By occasion id. An occasion without templates has none. */
+  thumbnails: Map<string, Thumbnail>;
   /** Returns the path of the WebP file, or null if `artworkId` is not in the manifest. */
   findArtworkPath: (artworkId: string) => string | null;
 };
@@ -30,13 +36,16 @@ export type Catalog = {
 /** Reads and validates the files in content/ and assets/artwork/. */
 export function loadCatalog(): Catalog {
   const content = loadContent();
-  const version = computeVersion(content);
+  const variants = listVariants(content);
+  const version = computeVersion(content, variants);
   return {
     categories: content.categories,
     occasions: content.occasions,
     version,
-    listTemplates: () => listTemplates(content, version),
+    listTemplates: () => listTemplates(content, variants, version),
     composeDocument: (composition) => composeTemplate(content, composition),
+    searchMessages: createMessageSearch(content),
+    thumbnails: selectThumbnails(content, variants),
     findArtworkPath: (artworkId) =>
       Object.hasOwn(content.artwork, artworkId) ? getArtworkPath(artworkId) : null,
   };

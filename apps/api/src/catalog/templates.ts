@@ -9,9 +9,10 @@ import {
 import { composePoster, createBrandOverlay, type PosterStyle } from './composition/composePoster';
 import { getCopy, getRecord, type Content } from './content/loadContent';
 import type { ContentType, Message } from './content/schemas';
+import type { Appearance } from './lookalikes';
 import { insertHero } from './openSets';
 import type { Variant } from './selectVariants';
-import { listVariants } from './variants';
+import type { ListedVariant } from './variants';
 
 /** The parameters from which a template's document is built. The artwork set names the layout. */
 export type Composition = {
@@ -24,9 +25,11 @@ export type Composition = {
   aspect: Aspect;
 };
 
-export type CatalogTemplate = {
+export type CatalogTemplate = Appearance & {
   id: string;
+  type: 'poster';
   title: string;
+  messageId: string;
   categoryId: string;
   occasionId: string | null;
   contentType: ContentType;
@@ -35,7 +38,6 @@ export type CatalogTemplate = {
   tier: Variant['tier'];
   creditCost: number;
   brandOverlay: BrandOverlay;
-  layoutId: string;
   /** A unique integer. Lists are ordered by it, ascending. */
   sortKey: number;
   /** Changes with the catalog's version. */
@@ -45,6 +47,16 @@ export type CatalogTemplate = {
 
 const ASPECTS_BY_PREFERENCE: Aspect[] = ['4:5', '1:1', '9:16'];
 const HASH_LENGTH = 16;
+
+/** An edition is every variant in one aspect and language. Lists show one after another. */
+export function getEditionIndex({
+  aspect,
+  language,
+}: Pick<Composition, 'aspect' | 'language'>): number {
+  return (
+    ASPECTS_BY_PREFERENCE.indexOf(aspect) * LANGUAGE_CODES.length + LANGUAGE_CODES.indexOf(language)
+  );
+}
 
 function hashJson(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('hex');
@@ -86,32 +98,43 @@ function getTitle(content: Content, message: Message, language: LanguageCode): s
   return getCopy(content, message.id, language).headline.replace('\n', ' ');
 }
 
-/** Returns every composition in list order: all variants in the best aspect come first. */
-function listEntries(content: Content): { variant: Variant; composition: Composition }[] {
-  const variants = listVariants(content);
-  return ASPECTS_BY_PREFERENCE.flatMap((aspect) =>
+export function getComposition(
+  { message, artworkSet, heroId, paletteId }: Variant,
+  language: LanguageCode,
+  aspect: Aspect,
+): Composition {
+  return {
+    messageId: message.id,
+    artworkSetId: artworkSet.id,
+    heroId,
+    paletteId,
+    language,
+    aspect,
+  };
+}
+
+/** Returns every template in list order: `variants` in each edition. */
+export function listTemplates(
+  content: Content,
+  variants: ListedVariant[],
+  version: string,
+): CatalogTemplate[] {
+  const entries = ASPECTS_BY_PREFERENCE.flatMap((aspect) =>
     LANGUAGE_CODES.flatMap((language) =>
-      variants.map((variant) => {
-        const { message, artworkSet, heroId, paletteId } = variant;
-        const ids = { messageId: message.id, artworkSetId: artworkSet.id, heroId, paletteId };
-        return { variant, composition: { ...ids, language, aspect } };
-      }),
+      variants.map((variant) => ({
+        variant,
+        composition: getComposition(variant, language, aspect),
+      })),
     ),
   );
-}
-
-export function listCompositions(content: Content): Composition[] {
-  return listEntries(content).map(({ composition }) => composition);
-}
-
-export function listTemplates(content: Content, version: string): CatalogTemplate[] {
-  return listEntries(content).map(({ variant, composition }, sortKey) => {
-    const { message, tier, creditCost } = variant;
+  return entries.map(({ variant, composition }, sortKey) => {
+    const { message, tier, creditCost, layoutId, mainArtworkId } = variant;
     const id = createTemplateId(composition);
-    const style = getPosterStyle(content, composition);
     return {
       id,
+      type: 'poster',
       title: getTitle(content, message, composition.language),
+      messageId: message.id,
       categoryId: message.categoryId,
       occasionId: message.occasionId,
       contentType: message.contentType,
@@ -119,8 +142,9 @@ export function listTemplates(content: Content, version: string): CatalogTemplat
       aspect: composition.aspect,
       tier,
       creditCost,
-      brandOverlay: createBrandOverlay(style),
-      layoutId: style.artworkSet.layoutId,
+      brandOverlay: createBrandOverlay(getPosterStyle(content, composition)),
+      layoutId,
+      mainArtworkId,
       sortKey,
       contentHash: createShortHash([id, version]),
       composition,

@@ -1,12 +1,22 @@
 import { expect, test } from 'vitest';
 import { loadContent } from './content/loadContent';
+import { listVariants } from './variants';
 import { computeVersion } from './version';
 
+const content = loadContent();
+const variants = listVariants(content);
+const version = computeVersion(content, variants);
+
 test('editing copy changes the version', () => {
-  const content = loadContent();
-  const version = computeVersion(content);
+  const editedContent = structuredClone(content);
 
-  content.languageFiles.ta.messages['dosa-combo'].headline = 'மசாலா தோசை';
+  editedContent.languageFiles.ta.messages['dosa-combo'].headline = 'மசாலா தோசை';
 
-  expect(computeVersion(content)).not.toBe(version);
+  expect(computeVersion(editedContent, variants)).not.toBe(version);
+});
+
+test('reordering variants changes the version', () => {
+  const [first, second, ...rest] = variants;
+
+  expect(computeVersion(content, [second, first, ...rest])).not.toBe(version);
 });

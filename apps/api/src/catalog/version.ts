@@ -2,29 +2,22 @@ import { readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import { ASPECTS, FONT_METRICS, FONTS, LANGUAGE_CODES } from '@toran/design';
 import { getArtworkPath, type Content } from './content/loadContent';
-import { composeTemplate, createShortHash, type Composition } from './templates';
-import { listVariants } from './variants';
+import { composeTemplate, createShortHash, getComposition, type Composition } from './templates';
+import type { ListedVariant } from './variants';
 
 /** One composition for each layout and aspect, cycling through the languages. */
-function listSampleCompositions(content: Content): Composition[] {
-  const variantsByLayout = new Map(
-    listVariants(content).map((variant) => [variant.artworkSet.layoutId, variant]),
-  );
+function listSampleCompositions(variants: ListedVariant[]): Composition[] {
+  const variantsByLayout = new Map(variants.map((variant) => [variant.layoutId, variant]));
   return [...variantsByLayout.values()]
-    .flatMap((variant) => ASPECTS.map((aspect) => ({ ...variant, aspect })))
-    .map(({ message, artworkSet, heroId, paletteId, aspect }, index) => ({
-      messageId: message.id,
-      artworkSetId: artworkSet.id,
-      heroId,
-      paletteId,
-      language: LANGUAGE_CODES[index % LANGUAGE_CODES.length] ?? 'en',
-      aspect,
-    }));
+    .flatMap((variant) => ASPECTS.map((aspect) => ({ variant, aspect })))
+    .map(({ variant, aspect }, index) =>
+      getComposition(variant, LANGUAGE_CODES[index % LANGUAGE_CODES.length] ?? 'en', aspect),
+    );
 }
 
 /** The sample documents detect changes to layout code without composing every template. */
-export function computeVersion(content: Content): string {
-  const documents = listSampleCompositions(content).map((composition) =>
+export function computeVersion(content: Content, variants: ListedVariant[]): string {
+  const documents = listSampleCompositions(variants).map((composition) =>
     composeTemplate(content, composition),
   );
   const usedArtworkIds = new Set([
@@ -32,5 +25,9 @@ export function computeVersion(content: Content): string {
     ...Object.values(content.messages).flatMap(({ heroIds }) => heroIds),
   ]);
   const checksums = [...usedArtworkIds].map((id) => crc32(readFileSync(getArtworkPath(id))));
-  return createShortHash([content, FONTS, FONT_METRICS, checksums, documents]);
+  const variantRows = variants.map((variant) => [
+    getComposition(variant, 'en', '4:5'),
+    variant.creditCost,
+  ]);
+  return createShortHash([content, variantRows, FONTS, FONT_METRICS, checksums, documents]);
 }

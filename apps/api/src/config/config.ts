@@ -24,6 +24,7 @@ export const appConfigSchema = workerConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   AUTH_SECRET: secretSchema,
   CORS_ORIGINS: originsSchema,
+  PREVIEW_CACHE_MAX_BYTES: limitSchema.default(512 * 1024 * 1024),
   TRUST_PROXY_HOP_COUNT: z.coerce.number().int().min(0).default(0),
   CODES_PER_RECIPIENT_PER_HOUR: limitSchema.default(5),
   CODES_PER_ADDRESS_PER_HOUR: limitSchema.default(60),

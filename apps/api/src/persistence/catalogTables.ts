@@ -1,10 +1,10 @@
-import { sql } from 'drizzle-orm';
-import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from './database';
 import { catalogVersions, categories, occasionDates, occasions, templates } from './tables/catalog';
+import { rebuildTemplateCounts } from './templateCounts';
 
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 5000;
 
 export type CatalogRows = {
   categories: (typeof categories.$inferInsert)[];
@@ -13,13 +13,24 @@ export type CatalogRows = {
   templates: (typeof templates.$inferInsert)[];
 };
 
+/**
+ * Sends each batch as one JSON parameter. A `values` list needs a parameter for every cell, which
+ * makes building the statement slower than running it. Column defaults do not apply.
+ */
 async function insertInBatches<Table extends PgTable>(
   executor: Executor,
   table: Table,
-  rows: PgInsertValue<Table>[],
+  rows: Table['$inferInsert'][],
 ): Promise<void> {
+  const columnDefinitions = Object.entries(getTableColumns(table)).map(
+    ([fieldName, column]) => sql`${sql.identifier(fieldName)} ${sql.raw(column.getSQLType())}`,
+  );
+  const rowType = sql.join(columnDefinitions, sql`, `);
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
-    await executor.insert(table).values(rows.slice(startIndex, startIndex + BATCH_SIZE));
+    const json = JSON.stringify(rows.slice(startIndex, startIndex + BATCH_SIZE));
+    await executor
+      .insert(table)
+      .select(sql`select * from json_to_recordset(${json}) as batch (${rowType})`);
   }
 }
 
@@ -46,6 +57,6 @@ export async function replaceCatalog(
   await insertInBatches(transaction, occasions, rows.occasions);
   await insertInBatches(transaction, occasionDates, rows.occasionDates);
   await insertInBatches(transaction, templates, rows.templates);
+  await rebuildTemplateCounts(transaction);
   await transaction.insert(catalogVersions).values({ version });
-  await transaction.execute(sql`analyze ${templates}`);
 }

@@ -1,8 +1,9 @@
 import type { LanguageCode } from '@toran/design';
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Category } from '../schemas/catalog';
 import type { Executor } from './database';
-import { categories, templates } from './tables/catalog';
+import { categories, templateCounts } from './tables/catalog';
+import { buildCountCondition, totalTemplateCount } from './templateCounts';
 
 export function listAllCategories(
   executor: Executor,
@@ -10,11 +11,11 @@ export function listAllCategories(
 ): Promise<Category[]> {
   const { id, name, icon } = categories;
   return executor
-    .select({ id, name, icon, templateCount: count(templates.id) })
+    .select({ id, name, icon, templateCount: totalTemplateCount })
     .from(categories)
     .leftJoin(
-      templates,
-      and(eq(templates.categoryId, id), language && eq(templates.language, language)),
+      templateCounts,
+      and(eq(templateCounts.categoryId, id), buildCountCondition({ language })),
     )
     .groupBy(id)
     .orderBy(categories.sortIndex);

@@ -1,37 +1,47 @@
-import type { LanguageCode } from '@toran/design';
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { TemplateQuery } from '../schemas/catalog';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Executor } from './database';
 import { templates } from './tables/catalog';
+import { buildFilterCondition, isAnyOf, type TemplateFilters } from './templateFilters';
 
 export type TemplateRow = typeof templates.$inferSelect;
-export type TemplatePosition = [sortKey: number, templateId: string];
+export type ListedTemplateRow = Omit<TemplateRow, 'composition'>;
 
-type TemplateFilters = Omit<TemplateQuery, 'cursor' | 'query' | 'pickDate'>;
-
-function buildFilterCondition(filters: TemplateFilters): SQL | undefined {
-  const entries = Object.entries(filters) as [keyof TemplateFilters, string | undefined][];
-  return and(...entries.map(([name, value]) => (value ? eq(templates[name], value) : undefined)));
-}
-
-export function countTemplates(executor: Executor, filters: TemplateFilters): Promise<number> {
-  return executor.$count(templates, buildFilterCondition(filters));
-}
+const { composition, ...listedColumns } = getTableColumns(templates);
 
 export function listTemplatesAfter(
   executor: Executor,
   filters: TemplateFilters,
-  position: TemplatePosition | undefined,
+  sortKey: number,
   limit: number,
-): Promise<TemplateRow[]> {
-  const isAfterPosition =
-    position && sql`(${templates.sortKey}, ${templates.id}) > (${position[0]}, ${position[1]})`;
+): Promise<ListedTemplateRow[]> {
   return executor
-    .select()
+    .select(listedColumns)
     .from(templates)
-    .where(and(buildFilterCondition(filters), isAfterPosition))
-    .orderBy(templates.sortKey, templates.id)
+    .where(and(buildFilterCondition(templates, filters), gt(templates.sortKey, sortKey)))
+    .orderBy(templates.sortKey)
     .limit(limit);
+}
+
+/**
+ * Returns one matching template of each message, chosen by `seed`. It is a free one if there is
+ * one, except for the messages in `anyTierMessageIds`.
+ */
+export function sampleTemplatePerMessage(
+  executor: Executor,
+  filters: TemplateFilters,
+  seed: string,
+  anyTierMessageIds: string[],
+): Promise<ListedTemplateRow[]> {
+  const { id, messageId, tier } = templates;
+  return executor
+    .selectDistinctOn([messageId], listedColumns)
+    .from(templates)
+    .where(buildFilterCondition(templates, filters))
+    .orderBy(
+      messageId,
+      sql`${tier} = 'premium' and not ${isAnyOf(messageId, anyTierMessageIds)}`,
+      sql`md5(${seed}::text || ${id})`,
+    );
 }
 
 export async function findTemplate(
@@ -40,16 +50,4 @@ export async function findTemplate(
 ): Promise<TemplateRow | undefined> {
   const [row] = await executor.select().from(templates).where(eq(templates.id, templateId));
   return row;
-}
-
-export function listFirstTemplatePerOccasion(
-  executor: Executor,
-  language: LanguageCode | undefined,
-): Promise<Pick<TemplateRow, 'id' | 'occasionId' | 'contentHash'>[]> {
-  const { id, occasionId, contentHash, sortKey } = templates;
-  return executor
-    .selectDistinctOn([occasionId], { id, occasionId, contentHash })
-    .from(templates)
-    .where(and(isNotNull(occasionId), buildFilterCondition({ language })))
-    .orderBy(occasionId, sortKey, id);
 }

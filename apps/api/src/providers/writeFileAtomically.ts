@@ -3,7 +3,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 /** A concurrent reader, also in another process, sees the whole file or none of it. */
-export async function writeFileAtomically(filePath: string, content: Buffer): Promise<void> {
+export async function writeFileAtomically(filePath: string, content: Uint8Array): Promise<void> {
   const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
   await mkdir(dirname(filePath), { recursive: true });
   await writeFile(temporaryPath, content, { flush: true });

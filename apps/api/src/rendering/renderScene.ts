@@ -6,7 +6,9 @@ import {
   type DesignDocument,
   type ImageSource,
   type Layer,
+  type Size,
 } from '@toran/design';
+import sharp from 'sharp';
 
 import { drawLayer, type LayerImages } from './drawLayer';
 import { measureText } from './measureText';
@@ -21,14 +23,37 @@ export type RenderOptions = {
   loadImage: LoadImage;
 };
 
+/** `size` is in canvas units. */
+type ResolvedScene = { layers: Layer[]; size: Size; backgroundColor: string };
+
 export const PREVIEW_WIDTH = 480;
-const PREVIEW_QUALITY = 80;
+/** The default effort, 4, takes about twice as long for a file that is a tenth smaller. */
+const PREVIEW_ENCODING = { quality: 80, effort: 1 };
 
 export async function loadLayerImages(layers: Layer[], loadImage: LoadImage): Promise<LayerImages> {
   const entries = layers
     .filter((layer) => layer.kind === 'image')
     .map(async ({ id, source }): Promise<[string, Image]> => [id, await loadImage(source)]);
   return new Map(await Promise.all(entries));
+}
+
+export async function renderLayers(
+  { layers, size, backgroundColor }: ResolvedScene,
+  outputWidth: number,
+  loadImage: LoadImage,
+): Promise<Canvas> {
+  const images = await loadLayerImages(layers, loadImage);
+  const scale = outputWidth / size.width;
+  const canvas = createCanvas(outputWidth, Math.round(size.height * scale));
+  const context = canvas.getContext('2d');
+  context.fillStyle = backgroundColor;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.scale(scale, scale);
+  context.imageSmoothingQuality = 'medium';
+  for (const layer of layers) {
+    drawLayer(context, layer, images);
+  }
+  return canvas;
 }
 
 /** Draws the first scene of `document`. */
@@ -38,20 +63,14 @@ export async function renderScene(
 ): Promise<Canvas> {
   const [scene] = document.scenes;
   const layers = resolveSceneLayers(document, scene, brand, measureText);
-  const images = await loadLayerImages(layers, loadImage);
-
   const size = getCanvasSize(document.aspect);
-  const scale = outputWidth / size.width;
-  const canvas = createCanvas(outputWidth, Math.round(size.height * scale));
-  const context = canvas.getContext('2d');
-  context.fillStyle = scene.backgroundColor;
-  context.fillRect(0, 0, canvas.width, canvas.height);
-  context.scale(scale, scale);
-  context.imageSmoothingQuality = 'medium';
-  for (const layer of layers) {
-    drawLayer(context, layer, images);
-  }
-  return canvas;
+  return renderLayers({ ...scene, layers, size }, outputWidth, loadImage);
+}
+
+/** Encodes an opaque canvas as WebP. */
+export function encodePreview(canvas: Canvas): Promise<Buffer> {
+  const raw = { width: canvas.width, height: canvas.height, channels: 4 } as const;
+  return sharp(canvas.data(), { raw }).removeAlpha().webp(PREVIEW_ENCODING).toBuffer();
 }
 
 /** Returns the WebP that template cards show. The app draws the brand over it. */
@@ -64,5 +83,5 @@ export async function renderTemplatePreview(
     brand: null,
     loadImage,
   });
-  return canvas.encode('webp', PREVIEW_QUALITY);
+  return encodePreview(canvas);
 }

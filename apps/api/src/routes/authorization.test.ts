@@ -30,6 +30,7 @@ const privateOperations = operations.filter(({ security }) => security.length > 
 
 const PUBLIC_OPERATION_IDS = [
   'downloadArtwork',
+  'downloadOccasionThumbnail',
   'downloadTemplatePreview',
   'getHealth',
   'getReadiness',

@@ -16,10 +16,11 @@ import {
   idParamsSchema,
   slugSchema,
 } from '../schemas/common';
-import { getArtworkFile, getPreviewFile } from '../services/catalogImages';
+import { getArtworkFile, getPreviewFile, getThumbnailFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
 import { listOccasions } from '../services/occasions';
-import { getTemplate, listTemplates } from '../services/templates';
+import { listTemplates } from '../services/templateLists';
+import { getTemplate } from '../services/templates';
 import { unlockTemplate } from '../services/templateUnlocks';
 import { defineRoute, fileResponseSchema } from './defineRoute';
 
@@ -40,7 +41,7 @@ export const catalogRoutes = [
     path: '/occasions',
     querySchema: occasionQuerySchema,
     responseSchema: createPageSchema(occasionSchema),
-    handleRequest: ({ query }, { database }) => listOccasions(database, query),
+    handleRequest: ({ query }, dependencies) => listOccasions(dependencies, query),
   }),
   defineRoute({
     operationId: 'listTemplates',
@@ -49,7 +50,7 @@ export const catalogRoutes = [
     path: '/templates',
     querySchema: templateQuerySchema,
     responseSchema: templatePageSchema,
-    handleRequest: ({ query }, { database }) => listTemplates(database, query),
+    handleRequest: ({ query }, dependencies) => listTemplates(dependencies, query),
   }),
   defineRoute({
     operationId: 'getTemplate',
@@ -87,6 +88,17 @@ export const catalogRoutes = [
     responseSchema: fileResponseSchema,
     handleRequest: ({ params }, dependencies) =>
       getPreviewFile(dependencies, params.id, params.contentHash),
+  }),
+  defineRoute({
+    operationId: 'downloadOccasionThumbnail',
+    summary: 'Download the thumbnail of an occasion',
+    method: 'get',
+    path: '/occasions/:id/thumbnails/:contentHash.webp',
+    isPublic: true,
+    paramsSchema: z.object({ id: slugSchema, contentHash: slugSchema }),
+    responseSchema: fileResponseSchema,
+    handleRequest: ({ params }, dependencies) =>
+      getThumbnailFile(dependencies, params.id, params.contentHash),
   }),
   defineRoute({
     operationId: 'downloadArtwork',

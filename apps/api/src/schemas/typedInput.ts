@@ -9,11 +9,13 @@ function getDigitValue(digit: string): number {
   return DIGIT_PATTERN.test(previousCharacter) ? (getDigitValue(previousCharacter) + 1) % 10 : 0;
 }
 
+export function convertDigitsToAscii(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
+}
+
 /** Removes spaces and the invisible characters that pasting adds, and makes digits ASCII. */
 function normalizeTypedText(text: string): string {
-  return text
-    .replace(/[\s\p{Cf}]/gu, '')
-    .replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
+  return convertDigitsToAscii(text.replace(/[\s\p{Cf}]/gu, ''));
 }
 
 /** For web forms, which have no app to normalize them. A number without a country code is Indian. */

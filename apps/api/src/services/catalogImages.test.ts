@@ -1,12 +1,20 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { getOutcome } from '../../test/fixtures';
+import { loadPartialCatalog } from '../../test/partialCatalog';
 import { createTestContext } from '../../test/testContext';
-import { loadCatalog } from '../catalog';
+import { resolvePackagePath } from '../packagePaths';
+import { startPreviewThreads } from '../providers/previewRenderer';
 
-const { anonymousClient, signIn } = await createTestContext(loadCatalog());
+const { anonymousClient, createClient, signIn } = await createTestContext(
+  loadPartialCatalog(['ta'], ['4:5']),
+);
 const { client } = await signIn();
-const [summary] = (await client.get('/templates?language=ta&tier=free')).body.items;
+const [summary] = (await client.get('/templates?tier=free')).body.items;
+
+const previewRenderer = startPreviewThreads(resolvePackagePath('dev/previewThread.mjs'));
+const previewClient = createClient({ previewRenderer });
+afterAll(() => previewRenderer.stop());
 
 const PUBLIC_IMAGE_HEADERS = {
   'content-type': 'image/webp',
@@ -15,9 +23,20 @@ const PUBLIC_IMAGE_HEADERS = {
 };
 
 test('the preview of a bundled template is a public, immutable, non-blank WebP', async () => {
-  const response = await anonymousClient.get(summary.previewUrl).expect(200);
+  const response = await previewClient.get(summary.previewUrl).expect(200);
 
   expect(response.headers).toMatchObject(PUBLIC_IMAGE_HEADERS);
+  expect((await sharp(response.body).stats()).entropy).toBeGreaterThan(1);
+});
+
+test('the thumbnail of an occasion is a public, non-blank picture of 360 x 220', async () => {
+  const { items } = (await client.get('/occasions')).body;
+  const { thumbnailUrl } = items.find(({ id }) => id === 'diwali');
+
+  const response = await previewClient.get(thumbnailUrl).expect(200);
+
+  expect(response.headers).toMatchObject(PUBLIC_IMAGE_HEADERS);
+  expect(await sharp(response.body).metadata()).toMatchObject({ width: 360, height: 220 });
   expect((await sharp(response.body).stats()).entropy).toBeGreaterThan(1);
 });
 

@@ -1,17 +1,13 @@
 import type { Catalog } from '../catalog';
-import { createArtworkLoader } from '../catalog/artworkLoader';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import { PREVIEW_WIDTH, renderTemplatePreview } from '../rendering';
 import type { StoredFile } from '../schemas/common';
 import { getTemplateRow } from './templates';
 
 const WEBP_CONTENT_TYPE = 'image/webp';
 
-const loadPreviewArtwork = createArtworkLoader(PREVIEW_WIDTH);
-
 export async function getPreviewFile(
-  { database, catalog, previewCache }: Dependencies,
+  { database, previewCache, previewRenderer }: Dependencies,
   templateId: string,
   contentHash: string,
 ): Promise<StoredFile> {
@@ -20,7 +16,22 @@ export async function getPreviewFile(
     if (template.contentHash !== contentHash) {
       throw new ApiError('not_found', `Template ${templateId} has no preview ${contentHash}`);
     }
-    return renderTemplatePreview(catalog.composeDocument(template.composition), loadPreviewArtwork);
+    return previewRenderer.render({ composition: template.composition });
+  });
+  return { path, contentType: WEBP_CONTENT_TYPE };
+}
+
+export async function getThumbnailFile(
+  { catalog, previewCache, previewRenderer }: Dependencies,
+  occasionId: string,
+  contentHash: string,
+): Promise<StoredFile> {
+  const path = await previewCache.getFilePath(`${occasionId}-${contentHash}`, async () => {
+    const thumbnail = catalog.thumbnails.get(occasionId);
+    if (!thumbnail || contentHash !== catalog.version) {
+      throw new ApiError('not_found', `Occasion ${occasionId} has no thumbnail ${contentHash}`);
+    }
+    return previewRenderer.render({ thumbnail });
   });
   return { path, contentType: WEBP_CONTENT_TYPE };
 }

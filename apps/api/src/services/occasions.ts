@@ -1,9 +1,7 @@
-import type { Database } from '../persistence/database';
+import type { Dependencies } from '../dependencies';
 import { listAllOccasions } from '../persistence/occasions';
-import { listFirstTemplatePerOccasion } from '../persistence/templates';
 import type { Occasion, OccasionQuery } from '../schemas/catalog';
 import type { Page } from '../schemas/common';
-import { getPreviewUrl } from './templates';
 
 type RankedOccasion = Occasion & { languageCount: number };
 
@@ -32,15 +30,10 @@ function compareOccasions(first: RankedOccasion, second: RankedOccasion): number
 }
 
 export async function listOccasions(
-  database: Database,
+  { database, catalog }: Dependencies,
   { from = getCurrentDateInIndia(), language }: OccasionQuery,
 ): Promise<Page<Occasion>> {
   const rows = await listAllOccasions(database, from);
-  const templates = await listFirstTemplatePerOccasion(database, language);
-  const thumbnailUrls = new Map(
-    templates.map((template) => [template.occasionId, getPreviewUrl(template)]),
-  );
-
   const items = rows
     .map(({ id, name, recurring, languages, fixedDate, nextListedDate }) => ({
       id,
@@ -49,7 +42,9 @@ export async function listOccasions(
       isDateApproximate: nextListedDate?.isApproximate ?? false,
       isObserved: !language || languages.includes(language),
       recurring,
-      thumbnailUrl: thumbnailUrls.get(id) ?? null,
+      thumbnailUrl: catalog.thumbnails.has(id)
+        ? `/occasions/${id}/thumbnails/${catalog.version}.webp`
+        : null,
       languageCount: languages.length,
     }))
     .sort(compareOccasions)

@@ -1,22 +1,10 @@
-import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import type { Database, Executor } from '../persistence/database';
-import {
-  countTemplates,
-  findTemplate,
-  listTemplatesAfter,
-  type TemplateRow,
-} from '../persistence/templates';
-import type { Template, TemplatePage, TemplateQuery, TemplateSummary } from '../schemas/catalog';
-import { uuidSchema } from '../schemas/common';
+import type { Executor } from '../persistence/database';
+import { findTemplate, type ListedTemplateRow, type TemplateRow } from '../persistence/templates';
+import type { Template, TemplateSummary } from '../schemas/catalog';
 import type { User } from '../schemas/users';
-import { buildPage, decodeCursor } from './paging';
 import { getProfile } from './profile';
-
-const PAGE_SIZE = 30;
-
-const positionSchema = z.tuple([z.int32(), uuidSchema]);
 
 export function getPreviewUrl({
   id,
@@ -25,22 +13,22 @@ export function getPreviewUrl({
   return `/templates/${id}/previews/${contentHash}.webp`;
 }
 
-function toTemplateSummary(row: TemplateRow): TemplateSummary {
-  const { composition, contentHash, sortKey, ...fields } = row;
-  return { ...fields, previewUrl: getPreviewUrl(row) };
-}
-
-export async function listTemplates(
-  database: Database,
-  { cursor, query, pickDate, ...filters }: TemplateQuery,
-): Promise<TemplatePage> {
-  const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
-  const [rows, totalCount] = await Promise.all([
-    listTemplatesAfter(database, filters, position, PAGE_SIZE + 1),
-    countTemplates(database, filters),
-  ]);
-  const { items, nextCursor } = buildPage(rows, PAGE_SIZE, (row) => [row.sortKey, row.id]);
-  return { items: items.map(toTemplateSummary), nextCursor, totalCount };
+export function toTemplateSummary(row: ListedTemplateRow): TemplateSummary {
+  return {
+    id: row.id,
+    type: row.type,
+    title: row.title,
+    categoryId: row.categoryId,
+    occasionId: row.occasionId,
+    contentType: row.contentType,
+    language: row.language,
+    aspect: row.aspect,
+    tier: row.tier,
+    creditCost: row.creditCost,
+    previewUrl: getPreviewUrl(row),
+    durationSec: row.durationSec,
+    brandOverlay: row.brandOverlay,
+  };
 }
 
 export async function getTemplateRow(executor: Executor, templateId: string): Promise<TemplateRow> {

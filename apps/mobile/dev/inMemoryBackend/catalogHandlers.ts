@@ -46,6 +46,10 @@ export const catalogHandlers: Handlers = {
     route: 'get /templates/{id}/previews/{contentHash}.webp',
     handleRequest: createImageBytes,
   },
+  downloadOccasionThumbnail: {
+    route: 'get /occasions/{id}/thumbnails/{contentHash}.webp',
+    handleRequest: createImageBytes,
+  },
   downloadArtwork: {
     route: 'get /artwork/{artworkId}.webp',
     handleRequest: createImageBytes,

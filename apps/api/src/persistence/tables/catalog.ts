@@ -8,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Composition } from '../../catalog';
@@ -51,8 +52,9 @@ export const templates = pgTable(
   'templates',
   {
     id: uuid().primaryKey(),
-    type: text({ enum: DESIGN_TYPES }).notNull().default('poster'),
+    type: text({ enum: DESIGN_TYPES }).notNull(),
     title: text().notNull(),
+    messageId: text().notNull(),
     categoryId: text()
       .notNull()
       .references(() => categories.id),
@@ -66,13 +68,39 @@ export const templates = pgTable(
     brandOverlay: jsonb().$type<BrandOverlay>().notNull(),
     /** The parameters from which the catalog builds the document. */
     composition: jsonb().$type<Composition>().notNull(),
+    layoutId: text().notNull(),
+    mainArtworkId: text(),
     contentHash: text().notNull(),
     sortKey: integer().notNull(),
   },
   (table) => [
-    index().on(table.sortKey, table.id),
-    index().on(table.language, table.sortKey, table.id),
-    index().on(table.categoryId, table.language, table.sortKey, table.id),
-    index().on(table.occasionId, table.language, table.sortKey, table.id),
+    uniqueIndex().on(table.sortKey),
+    index().on(table.language, table.sortKey),
+    index().on(table.aspect, table.sortKey),
+    index().on(table.language, table.aspect, table.sortKey),
+    index().on(table.categoryId, table.language, table.aspect, table.sortKey),
+    index().on(table.occasionId, table.language, table.aspect, table.sortKey),
+    index().on(table.contentType, table.language, table.aspect, table.sortKey),
+    index().on(table.messageId, table.language, table.aspect),
   ],
+);
+
+/** In `template_counts`, the language or aspect of a row that totals all of them. */
+export const ALL_VALUES = 'all';
+
+/** Derived from `templates`, so that a count reads a row or two a message. */
+export const templateCounts = pgTable(
+  'template_counts',
+  {
+    language: text().notNull(),
+    aspect: text().notNull(),
+    messageId: text().notNull(),
+    categoryId: text().notNull(),
+    occasionId: text(),
+    contentType: text({ enum: CONTENT_TYPES }).notNull(),
+    type: text({ enum: DESIGN_TYPES }).notNull(),
+    tier: text({ enum: TEMPLATE_TIERS }).notNull(),
+    templateCount: integer().notNull(),
+  },
+  (table) => [index().on(table.language, table.aspect, table.categoryId)],
 );
