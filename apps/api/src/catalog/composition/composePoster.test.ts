@@ -4,13 +4,18 @@ import { designDocumentSchema } from '../../schemas/document';
 import { getCopy, loadContent } from '../content/loadContent';
 import { LAYOUTS } from '../layouts';
 import { checkDocument } from '../quality/checkDocument';
-import { composeTemplate, createShortHash, listCompositions } from '../templates';
+import { composeTemplate, createShortHash, getComposition } from '../templates';
+import { listVariants } from '../variants';
 import { composePoster } from './composePoster';
 
 const SAMPLE_SEED = 'catalog-sample';
 
 const content = loadContent();
-const compositions = listCompositions(content);
+const compositions = listVariants(content).flatMap((variant) =>
+  LANGUAGE_CODES.flatMap((language) =>
+    ASPECTS.map((aspect) => getComposition(variant, language, aspect)),
+  ),
+);
 
 function composeSample(composition) {
   const document = composeTemplate(content, composition);
