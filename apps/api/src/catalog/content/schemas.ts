@@ -158,7 +158,7 @@ export const languageFileSchema = z.strictObject({
   categories: z.record(idSchema, textSchema),
   occasions: z.record(idSchema, textSchema),
   /** By category or occasion id: other names and spellings that people type. */
-  searchTerms: z.record(idSchema, z.array(textSchema)).default({}),
+  searchTerms: z.record(idSchema, z.array(textSchema)),
   messages: z.record(idSchema, copySchema),
 });
 
