@@ -32,18 +32,19 @@ export type ColorToken = keyof typeof colors;
 
 export const SCRIM_OPACITY = 0.58;
 
+/** A `letterSpacing` of 0 is omitted, because it disables kerning on iOS. */
 export const typography = {
   display: { fontSize: 32, lineHeight: 36, fontFamily: 'inter-black', letterSpacing: -1.1 },
   title: { fontSize: 26, lineHeight: 32, fontFamily: 'inter-black', letterSpacing: -0.8 },
   heading: { fontSize: 18, lineHeight: 24, fontFamily: 'inter-extrabold', letterSpacing: -0.3 },
   action: { fontSize: 16, lineHeight: 22, fontFamily: 'inter-bold', letterSpacing: -0.1 },
-  field: { fontSize: 16, lineHeight: 22, fontFamily: 'inter-semibold', letterSpacing: 0 },
-  body: { fontSize: 15, lineHeight: 22, fontFamily: 'inter-medium', letterSpacing: 0 },
+  field: { fontSize: 16, lineHeight: 22, fontFamily: 'inter-semibold' },
+  body: { fontSize: 15, lineHeight: 22, fontFamily: 'inter-medium' },
   bodyStrong: { fontSize: 15, lineHeight: 20, fontFamily: 'inter-bold', letterSpacing: -0.1 },
-  label: { fontSize: 13, lineHeight: 18, fontFamily: 'inter-bold', letterSpacing: 0 },
-  detail: { fontSize: 13, lineHeight: 18, fontFamily: 'inter-medium', letterSpacing: 0 },
-  caption: { fontSize: 12, lineHeight: 16, fontFamily: 'inter-medium', letterSpacing: 0 },
-  tabLabel: { fontSize: 11, lineHeight: 14, fontFamily: 'inter-semibold', letterSpacing: 0 },
+  label: { fontSize: 13, lineHeight: 18, fontFamily: 'inter-bold' },
+  detail: { fontSize: 13, lineHeight: 18, fontFamily: 'inter-medium' },
+  caption: { fontSize: 12, lineHeight: 16, fontFamily: 'inter-medium' },
+  tabLabel: { fontSize: 11, lineHeight: 14, fontFamily: 'inter-semibold' },
 } as const;
 
 export type TypographyToken = keyof typeof typography;

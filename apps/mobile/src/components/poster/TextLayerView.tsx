@@ -9,7 +9,7 @@ import {
   type TextRun,
 } from '@toran/design';
 import { useCallback } from 'react';
-import { PixelRatio, Text, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, Text, type TextStyle } from 'react-native';
 
 import { useMeasuredValue } from '../../hooks/useMeasuredValue';
 import { getFontFamily } from '../../services/fonts';
@@ -26,6 +26,11 @@ function snapFontSize(fontSize: number): number {
   return (Math.ceil(fontSize * PixelRatio.get()) - 0.01) / PixelRatio.get();
 }
 
+/** `blurRadius` is in points. Android takes the radius in pixels, and draws no shadow for 0. */
+function getShadowRadius(blurRadius: number): number {
+  return Platform.OS === 'android' ? Math.max(blurRadius * PixelRatio.get(), 0.1) : blurRadius;
+}
+
 function getSharedStyle(layer: TextLayer, layout: TextLayout, fontSize: number): TextStyle {
   const { shadow } = layer;
   return {
@@ -34,15 +39,17 @@ function getSharedStyle(layer: TextLayer, layout: TextLayout, fontSize: number):
     fontSize,
     height: RUN_BOX_HEIGHT * fontSize,
     lineHeight: RUN_BOX_HEIGHT * fontSize,
-    letterSpacing: (layout.letterSpacing / layout.fontSize) * fontSize,
     includeFontPadding: false,
     textAlign: 'center',
     userSelect: 'none',
+    // On iOS, a `letterSpacing` of 0 disables the kerning that the words were measured with.
+    ...(layout.letterSpacing !== 0 && {
+      letterSpacing: (layout.letterSpacing / layout.fontSize) * fontSize,
+    }),
     ...(shadow && {
       textShadowColor: formatRgba(shadow.color, shadow.opacity),
       textShadowOffset: { width: shadow.offsetX * fontSize, height: shadow.offsetY * fontSize },
-      // Android draws no shadow with a radius of 0.
-      textShadowRadius: Math.max(shadow.blur * fontSize, 0.1),
+      textShadowRadius: getShadowRadius(shadow.blur * fontSize),
     }),
   };
 }
