@@ -43,7 +43,8 @@ export function Slider({ label, value, minValue, maxValue, onChange, onChangeEnd
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` sets no trait on iOS, so VoiceOver could not adjust the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -44,6 +44,17 @@ function Backdrop(props: BottomSheetBackdropProps) {
       opacity={SCRIM_OPACITY}
       style={[props.style, { backgroundColor: colors.scrim }]}
     />
+  );
+}
+
+type ModalContainerProps = { children?: ReactNode };
+
+/** VoiceOver skips only the siblings of a modal view, and this view is the navigator's sibling. */
+function ModalContainer({ children }: ModalContainerProps) {
+  return (
+    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
 }
 
@@ -86,6 +97,7 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
       animationConfigs={ANIMATION}
       backdropComponent={Backdrop}
       backgroundComponent={null}
+      containerComponent={ModalContainer}
       enableContentPanningGesture={props.isDraggable ?? true}
       handleComponent={null}
       keyboardBlurBehavior="restore"

@@ -30,7 +30,7 @@ async function pickWordmark(device) {
 
 function zoomIn(stepCount) {
   for (let step = 0; step < stepCount; step++) {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
   }

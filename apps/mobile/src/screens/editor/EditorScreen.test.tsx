@@ -151,6 +151,14 @@ test('dragging a side changes the width but not the font size', async () => {
   expect(await readStoredLayer(app, 'headline')).toMatchObject({ width: 700, fontSize: 96 });
 });
 
+test('a VoiceOver double tap selects the focused layer', async () => {
+  await openEditor();
+
+  fireEvent(screen.getByRole('button', { name: HEADLINE }), 'accessibilityTap');
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+});
+
 test('a swatch recolours the selected text', async () => {
   const app = await openEditor();
   await selectLayer(HEADLINE);

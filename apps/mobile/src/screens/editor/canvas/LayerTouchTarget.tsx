@@ -66,6 +66,8 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
         ]}
         style={{ ...getBoxStyle(layer, scale), transform: [{ rotate: `${layer.rotation}deg` }] }}
         onAccessibilityAction={handleAccessibilityAction}
+        // Without it, VoiceOver taps the centre of the layer, which another layer can cover.
+        onAccessibilityTap={activateLayer}
       />
     </GestureDetector>
   );
