@@ -2,7 +2,14 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
 import { createAccount, createMobileNumber, signIn } from './support/account';
-import { exportAndSave, getButton, getCanvas, openFirstTemplate } from './support/editor';
+import {
+  exportAndSave,
+  getButton,
+  getCanvas,
+  getRestaurantCard,
+  getRestaurantRow,
+  openFirstTemplate,
+} from './support/editor';
 
 test('1. Onboarding: Home opens with branded Tamil restaurant templates', async ({ page }) => {
   await signIn(page, createMobileNumber());
@@ -14,16 +21,19 @@ test('1. Onboarding: Home opens with branded Tamil restaurant templates', async 
   const rowResponse = page.waitForResponse(
     (response) =>
       response.request().method() === 'GET' &&
-      /\/templates\?(?=.*categoryId=restaurant)(?=.*language=ta)/.test(response.url()),
+      /\/templates\?(?!.*pickDate)(?=.*categoryId=restaurant)(?=.*language=ta)/.test(
+        response.url(),
+      ),
   );
   await getButton(page, 'Start creating').click();
 
   await expect(page.getByRole('heading', { name: 'For restaurants' })).toBeVisible();
   const { items } = await (await rowResponse).json();
   for (const { title } of items.slice(0, 2)) {
-    const card = page.getByRole('button', { name: title }).first();
+    const card = getRestaurantRow(page).getByRole('button', { name: title }).first();
     expect(title).toMatch(/\p{Script=Tamil}/u);
     await expect(card.locator('img').first()).toHaveJSProperty('naturalWidth', 480);
+    await card.scrollIntoViewIfNeeded();
     await expect(card.getByText('Sample Cafe')).toBeInViewport();
   }
 });
@@ -41,7 +51,7 @@ test('2. Brand overlay: the website slot is absent for a kit without a website',
   await getButton(page, 'Edit Sample Cafe').click();
   await page.getByRole('textbox', { name: 'Website' }).clear();
   await getButton(page, 'Save brand kit').click();
-  await getButton(page, template.title).first().click();
+  await getRestaurantCard(page, template.title).click();
 
   await expect(getCanvas(page).getByTestId('layer-brand-name')).toHaveText('Sample Cafe');
   await expect(websiteLayers).toHaveCount(0);

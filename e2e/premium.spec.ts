@@ -4,15 +4,16 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { CreditPage, TemplatePage, TemplateSummary } from '../apps/mobile/src/api/types';
 import { createAccount, signIn, type TestAccount } from './support/account';
-import { getButton, getCanvas } from './support/editor';
+import { getButton, getCanvas, getRestaurantRow } from './support/editor';
 
 async function findPremiumTemplate(account: TestAccount): Promise<TemplateSummary> {
-  const path = '/templates?categoryId=restaurant&language=en&tier=premium';
-  return (await account.callApi<TemplatePage>('GET', path)).items[0]!;
+  const path = '/templates?categoryId=restaurant&language=en';
+  const { items } = await account.callApi<TemplatePage>('GET', path);
+  return items.find(({ tier }) => tier === 'premium')!;
 }
 
 async function unlockFromHome(page: Page, { title }: TemplateSummary): Promise<void> {
-  await page
+  await getRestaurantRow(page)
     .getByRole('button', { name: `${title}, premium` })
     .first()
     .click();

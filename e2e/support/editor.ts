@@ -18,16 +18,26 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getRestaurantRow(page: Page): Locator {
+  return page.getByTestId('row-For restaurants');
+}
+
+/** Templates share titles, so this is the first card with `name` in Home's restaurant row. */
+export function getRestaurantCard(page: Page, name: string): Locator {
+  return getRestaurantRow(page).getByRole('button', { name, exact: true }).first();
+}
+
 /** Signs in, and opens the first free restaurant template of Home in the account's language. */
 export async function openFirstTemplate(
   page: Page,
   account: TestAccount,
 ): Promise<TemplateSummary> {
   const { language } = await account.callApi<{ language: string }>('GET', '/profile');
-  const path = `/templates?categoryId=restaurant&tier=free&language=${language}`;
-  const [template] = (await account.callApi<TemplatePage>('GET', path)).items;
+  const path = `/templates?categoryId=restaurant&language=${language}`;
+  const { items } = await account.callApi<TemplatePage>('GET', path);
+  const template = items.find(({ tier }) => tier === 'free');
   await signIn(page, account.mobileNumber);
-  await getButton(page, template!.title).first().click();
+  await getRestaurantCard(page, template!.title).click();
   await expect(getCanvas(page).getByTestId('layer-brand-name')).toBeVisible();
   return template!;
 }

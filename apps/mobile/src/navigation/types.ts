@@ -16,7 +16,7 @@ export type RootStackParamList = {
   CodeEntry: CodeDelivery & { identity: { phone: string } | Credentials };
   Onboarding: undefined;
   MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
-  TemplateBrowser: { title: string; filter: TemplateFilter };
+  TemplateBrowser: { filter?: TemplateFilter; focusesSearch?: boolean } | undefined;
   Editor: { templateId: string } | { designId: string; opensExport?: boolean };
   /** Adds a kit when `brandKitId` is absent. */
   BrandKit: { brandKitId?: string };

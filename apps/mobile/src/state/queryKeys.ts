@@ -2,6 +2,7 @@ import type { CategoryQuery, OccasionQuery, TemplateFilter } from '../api/types'
 
 export const queryKeys = {
   profile: ['profile'],
+  preferenceSync: ['preferenceSync'],
   brandKits: ['brandKits'],
   credits: ['credits'],
   /** Starts with `credits`, so that invalidating the balance also invalidates it. */
@@ -13,6 +14,8 @@ export const queryKeys = {
   draftSync: ['draftSync'],
   occasions: (language: OccasionQuery['language']) => ['occasions', language],
   templates: (filter: TemplateFilter) => ['templates', filter],
+  /** Starts with `templates`, so that invalidating a row also invalidates it. */
+  templateResults: (filter: TemplateFilter) => ['templates', filter, 'results'],
   template: (id: string) => ['template', id],
   imageFile: (path: string) => ['imageFile', path],
 } as const;

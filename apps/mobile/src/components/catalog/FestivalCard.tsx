@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
-import type { OccasionWithTemplates } from '../../hooks/useOccasions';
-import { formatUpcomingDate, type CalendarDate } from '../../i18n/dates';
+import type { UpcomingFestival } from '../../hooks/useOccasions';
+import type { CalendarDate } from '../../i18n/dates';
 import { colors, type ColorToken } from '../../theme/tokens';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { formatOccasionDate } from './occasionDates';
 import { PreviewImage } from './PreviewImage';
 
 type Tint = { fill: ColorToken; text: ColorToken };
@@ -16,42 +17,49 @@ const TINTS: [Tint, ...Tint[]] = [
   { fill: 'infoSubtle', text: 'info' },
 ];
 
-/** The thumbnail is a whole poster. Its artwork lies in a band below the text. */
-const ARTWORK_POSITION = { top: '86%', left: '50%' };
-const MIN_POSTER_WIDTH = 140;
-
+export const THUMBNAIL_ASPECT_RATIO = 360 / 220;
 export const FESTIVAL_CARD_SIZE = { minWidth: 110, minHeight: 118 };
 
+const ROW_THUMBNAIL_STYLE = { height: FESTIVAL_CARD_SIZE.minWidth / THUMBNAIL_ASPECT_RATIO };
+const GRID_THUMBNAIL_STYLE = { aspectRatio: THUMBNAIL_ASPECT_RATIO };
+const BACKDROP_BLUR_RADIUS = 12;
+
 type FestivalCardProps = {
-  occasion: OccasionWithTemplates;
+  occasion: UpcomingFestival;
   today: CalendarDate;
   /** Selects the tint, so that neighbouring cards differ. */
   index: number;
+  /** In a grid, the card fills its cell and its text wraps. In a row, it widens to fit its text. */
+  isInGrid: boolean;
   onPress: () => void;
 };
 
-/** Widens to fit a long name. */
-export function FestivalCard({ occasion, today, index, onPress }: FestivalCardProps) {
+export function FestivalCard({ occasion, today, index, isInGrid, onPress }: FestivalCardProps) {
   const tint = TINTS[index % TINTS.length] ?? TINTS[0];
   const name = occasion.name.en;
-  const date = formatUpcomingDate(occasion.date, today);
+  const date = formatOccasionDate(occasion, today);
   return (
     <Touchable
       aria-label={`${name}, ${date}`}
-      className="overflow-hidden rounded-input"
+      className="grow overflow-hidden rounded-input"
       style={{ ...FESTIVAL_CARD_SIZE, backgroundColor: colors[tint.fill] }}
       onPress={() => onPress()}
     >
-      <View className="h-[69px] items-center bg-outline">
-        <View className="absolute size-full" style={{ minWidth: MIN_POSTER_WIDTH }}>
-          <PreviewImage url={occasion.thumbnailUrl} contentPosition={ARTWORK_POSITION} />
-        </View>
+      <View
+        className="overflow-hidden bg-outline"
+        style={isInGrid ? GRID_THUMBNAIL_STYLE : ROW_THUMBNAIL_STYLE}
+      >
+        {/* A blurred copy fills the sides of a card that is wider than its thumbnail. */}
+        {!isInGrid && (
+          <View className="absolute -inset-5">
+            <PreviewImage url={occasion.thumbnailUrl} blurRadius={BACKDROP_BLUR_RADIUS} />
+          </View>
+        )}
+        <PreviewImage url={occasion.thumbnailUrl} contentFit="contain" />
       </View>
-      <View className="px-2.5 pb-1.5 pt-[7px]">
-        <Text variant="label" numberOfLines={1}>
-          {name}
-        </Text>
-        <Text variant="label" color={tint.text} numberOfLines={1} style={{ fontSize: 12 }}>
+      <View className="px-2.5 py-[7px]">
+        <Text variant="label">{name}</Text>
+        <Text variant="label" color={tint.text} style={{ fontSize: 12 }}>
           {date}
         </Text>
       </View>

@@ -1,9 +1,8 @@
 import type { LanguageCode } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
-import { describeError } from '../../i18n/describeError';
-import { showToast } from '../../state/toastStore';
+import { useSavePreferences } from '../../hooks/usePreferences';
+import { useProfile } from '../../hooks/useProfile';
 import { BottomSheet } from '../structure/BottomSheet';
 import { LanguageGrid } from './LanguageGrid';
 
@@ -13,14 +12,11 @@ type LanguageSheetProps = { isOpen: boolean; onClose: () => void };
 export function LanguageSheet({ isOpen, onClose }: LanguageSheetProps) {
   const { t } = useTranslation();
   const profile = useProfile();
-  const updateProfile = useUpdateProfile();
+  const savePreferences = useSavePreferences();
 
   function selectLanguage(language: LanguageCode): void {
     onClose();
-    updateProfile.mutate(
-      { language },
-      { onError: (error) => showToast(describeError(error), 'error') },
-    );
+    savePreferences({ language });
   }
 
   return (

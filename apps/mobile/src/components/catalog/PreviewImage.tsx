@@ -1,4 +1,4 @@
-import { Image, type ImageContentPosition } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,14 +7,13 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { durations } from '../../theme/tokens';
 import { Icon } from '../controls/Icon';
 
-type PreviewImageProps = {
+type PreviewImageProps = Pick<ImageProps, 'contentFit' | 'blurRadius'> & {
   /** Relative to the API's address. */
   url: string;
-  contentPosition?: ImageContentPosition;
 };
 
 /** Fills its parent. An image that failed is requested again when the connection changes. */
-export function PreviewImage({ url, contentPosition }: PreviewImageProps) {
+export function PreviewImage({ url, ...imageProps }: PreviewImageProps) {
   const uri = useServices().http.getUri({ url });
   const attemptKey = `${uri} ${useIsOnline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
@@ -28,9 +27,9 @@ export function PreviewImage({ url, contentPosition }: PreviewImageProps) {
   }
   return (
     <Image
+      {...imageProps}
       source={{ uri }}
       cachePolicy="memory-disk"
-      contentPosition={contentPosition}
       recyclingKey={uri}
       style={StyleSheet.absoluteFill}
       transition={durations.selectionChange}

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { storeTombstone } from '../../../dev/inMemoryBackend';
 import { openTab, pressButton } from '../../../test/formActions';
+import { getRowCard, pressRowCard } from '../../../test/homeRows';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
+const ROW = 'For restaurants';
 const LOCKED_CARD = 'Weekend Thali, premium, 2 credits';
 const UNLOCK = 'Unlock for 2 credits';
 const SUBSCRIBER = { premiumUntil: '2040-01-01T00:00:00.000Z' };
@@ -20,7 +22,7 @@ function renderWithPremiumTemplate(options = {}) {
 
 async function openOffer(options = {}) {
   const app = await renderWithPremiumTemplate(options);
-  await pressButton(LOCKED_CARD);
+  await pressRowCard(ROW, LOCKED_CARD);
   return app;
 }
 
@@ -67,7 +69,7 @@ test('a second design from the same template is a new charge', async () => {
   await pressButton(UNLOCK);
   await pressButton('Back');
 
-  await pressButton(LOCKED_CARD);
+  await pressRowCard(ROW, LOCKED_CARD);
   await pressButton(UNLOCK);
 
   expect(listCharges(backend)).toEqual([-2, -2]);
@@ -76,7 +78,7 @@ test('a second design from the same template is a new charge', async () => {
 test('a subscriber has no lock and opens the template at once', async () => {
   const { backend } = await renderWithPremiumTemplate(SUBSCRIBER);
 
-  await pressButton('Weekend Thali');
+  await pressRowCard(ROW, 'Weekend Thali');
 
   expect(queryEditor()).toBeOnTheScreen();
   expect(backend.listRequests('unlockTemplate')).toEqual([]);
@@ -98,7 +100,7 @@ test('after a lost response and a relaunch, unlocking again charges once', async
   const app = await unlockWithLostResponse();
   await app.relaunch();
 
-  await pressButton(LOCKED_CARD);
+  await pressRowCard(ROW, LOCKED_CARD);
   await pressButton(UNLOCK);
 
   expect(queryEditor()).toBeOnTheScreen();
@@ -173,7 +175,7 @@ async function openAfterPremiumExpired() {
   const { backend } = await renderWithPremiumTemplate(SUBSCRIBER);
   backend.records.users[0].isPremium = false;
   backend.failNextCall('getTemplate', { status: 402, code: 'premium_required' });
-  await pressButton('Weekend Thali');
+  await pressRowCard(ROW, 'Weekend Thali');
 }
 
 test('when Premium has expired unnoticed, the Editor leads back to a locked card', async () => {
@@ -181,7 +183,7 @@ test('when Premium has expired unnoticed, the Editor leads back to a locked card
 
   await pressButton('Back to templates');
 
-  expect(screen.getByRole('button', { name: LOCKED_CARD })).toBeOnTheScreen();
+  expect(getRowCard(ROW, LOCKED_CARD)).toBeOnTheScreen();
 });
 
 test('when Premium has expired unnoticed, renewing it opens the template', async () => {

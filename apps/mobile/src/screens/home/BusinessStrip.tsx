@@ -4,7 +4,6 @@ import type { Category } from '../../api/types';
 import { CategoryPicture } from '../../components/catalog/CategoryPicture';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
-import { getCategoryTitle } from './sections';
 import { ShortcutSection } from './ShortcutSection';
 
 type BusinessStripProps = { categories: Category[] };
@@ -16,16 +15,11 @@ export function BusinessStrip({ categories }: BusinessStripProps) {
       title={t('home.businesses')}
       items={categories}
       sheetColumnCount={3}
-      renderShortcut={(category, _index, openTemplates) => (
+      renderShortcut={(category, { openTemplates }) => (
         <Touchable
           aria-label={category.name.en}
           className="min-w-[68px] items-center gap-1.5"
-          onPress={() =>
-            openTemplates({
-              title: getCategoryTitle(category),
-              filter: { categoryId: category.id },
-            })
-          }
+          onPress={() => openTemplates({ categoryId: category.id })}
         >
           <CategoryPicture categoryId={category.id} size={64} />
           <Text variant="tabLabel" className="text-center" style={{ fontSize: 12, lineHeight: 16 }}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FESTIVAL_CARD_SIZE, FestivalCard } from '../../components/catalog/FestivalCard';
 import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { SectionHeader } from '../../components/structure/SectionHeader';
-import { useOccasions } from '../../hooks/useOccasions';
+import { useUpcomingFestivals } from '../../hooks/useOccasions';
 import { useToday } from '../../hooks/useToday';
 import { CardRowSkeleton } from './CardRow';
 import { ShortcutSection } from './ShortcutSection';
@@ -16,13 +16,13 @@ export function FestivalStripSkeleton() {
 
 export function FestivalStrip() {
   const { t } = useTranslation();
-  const occasions = useOccasions();
+  const festivals = useUpcomingFestivals();
   const today = useToday();
 
-  if (hasLoadFailed(occasions) || occasions.data?.length === 0) {
+  if (hasLoadFailed(festivals) || festivals.data?.length === 0) {
     return null;
   }
-  if (!occasions.data) {
+  if (!festivals.data) {
     return (
       <View className="pb-2.5">
         <SectionHeader title={t('home.festivals')} />
@@ -33,16 +33,15 @@ export function FestivalStrip() {
   return (
     <ShortcutSection
       title={t('home.festivals')}
-      items={occasions.data}
+      items={festivals.data}
       sheetColumnCount={2}
-      renderShortcut={(occasion, index, openTemplates) => (
+      renderShortcut={(occasion, { index, isInGrid, openTemplates }) => (
         <FestivalCard
           occasion={occasion}
           today={today}
           index={index}
-          onPress={() =>
-            openTemplates({ title: occasion.name.en, filter: { occasionId: occasion.id } })
-          }
+          isInGrid={isInGrid}
+          onPress={() => openTemplates({ occasionId: occasion.id })}
         />
       )}
     />

@@ -1,8 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pressButton, selectOption } from '../../../test/formActions';
+import { getRowCard, pressRowCard } from '../../../test/homeRows';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
+const ROW = 'For restaurants';
 const REFUSAL = { status: 422, code: 'invalid_request' };
 
 function listHeadings() {
@@ -10,39 +12,72 @@ function listHeadings() {
 }
 
 function queryPreviewText(title, text) {
-  const card = screen.getByRole('button', { name: title });
+  const card = getRowCard(ROW, title);
   return within(card).queryByText(text, { includeHiddenElements: true });
 }
 
-function renderWithDiwaliOn(date) {
+function renderWithDiwaliOn(date, fields = {}) {
   return renderApp({
     beforeLaunch: ({ backend: { records } }) => {
       records.occasions = records.occasions.map((occasion) =>
-        occasion.id === 'diwali' ? { ...occasion, date, thumbnailUrl: '/diwali.webp' } : occasion,
+        occasion.id === 'diwali'
+          ? { ...occasion, date, thumbnailUrl: '/diwali.webp', ...fields }
+          : occasion,
       );
     },
   });
 }
 
-test("the user's category comes first, and a category without templates has no row", async () => {
+test("the user's category follows the picks, and a category without templates has no row", async () => {
   await renderApp({ categoryId: 'restaurant' });
 
-  expect(listHeadings()).toEqual([
-    'For restaurants',
-    'Browse by business',
-    'Wishes and greetings',
-    'For any business',
+  expect(listHeadings()).toEqual(['Today’s picks', 'For restaurants', 'Browse by business']);
+});
+
+test('without a category, the businesses come after the picks', async () => {
+  await renderApp({ categoryId: null });
+
+  expect(listHeadings()).toEqual(['Today’s picks', 'Browse by business', 'For restaurants']);
+});
+
+test("the picks change at the phone's midnight", async () => {
+  jest.setSystemTime(new Date(2030, 9, 25, 23, 59, 50));
+  const { backend } = await renderApp();
+
+  await advanceTime(10_000);
+
+  const queries = backend.listRequests('listTemplates').map(({ query }) => query);
+  expect(queries.filter(({ pickDate }) => pickDate)).toEqual([
+    { pickDate: '2030-10-25', categoryId: 'restaurant', language: 'en' },
+    { pickDate: '2030-10-26', categoryId: 'restaurant', language: 'en' },
   ]);
 });
 
-test.each(['salon', null])(
-  'with the category %s, general templates come first',
-  async (categoryId) => {
-    await renderApp({ categoryId });
+test('the search field opens the browser with the keyboard up', async () => {
+  await renderApp();
 
-    expect(listHeadings()[0]).toBe('For any business');
-  },
-);
+  await pressButton('Search offers, festivals, wishes');
+
+  expect(screen.getByLabelText('Search templates')).toHaveProp('autoFocus', true);
+});
+
+test('an upcoming festival has a row of greetings', async () => {
+  await renderWithDiwaliOn('2030-10-26');
+
+  expect(getRowCard('Diwali greetings', 'Happy Diwali')).toBeOnTheScreen();
+});
+
+test("a festival that the language's speakers do not observe is not on Home", async () => {
+  await renderWithDiwaliOn('2030-10-26', { isObserved: false });
+
+  expect(screen.queryByText(/^Diwali/)).toBeNull();
+});
+
+test('an approximate date says that it may vary', async () => {
+  await renderWithDiwaliOn('2030-10-26', { isDateApproximate: true });
+
+  expect(screen.getByText('Sat, 26 Oct · may vary')).toBeOnTheScreen();
+});
 
 test('a business without templates has no shortcut', async () => {
   await renderApp();
@@ -51,14 +86,15 @@ test('a business without templates has no shortcut', async () => {
   expect(screen.queryByLabelText('Salon')).toBeNull();
 });
 
-test('a row without templates is hidden', async () => {
+test('a content type has a row only if it has templates', async () => {
   await renderApp({
     beforeLaunch: ({ backend: { records } }) => {
-      records.templates = records.templates.filter(({ contentType }) => contentType === 'offer');
+      records.templates.push({ ...records.templates[0], id: 'quote', contentType: 'quote' });
     },
   });
 
-  expect(listHeadings()).toEqual(['For restaurants', 'Browse by business']);
+  expect(listHeadings()).toContain('Quotes to share');
+  expect(listHeadings()).not.toContain('Good morning');
 });
 
 test('a language without templates suggests another', async () => {
@@ -100,7 +136,7 @@ test('switching the language saves it and shows its templates', async () => {
   await pressButton('Poster language, English');
   await selectOption('Tamil');
 
-  expect(await screen.findByRole('button', { name: 'சிறப்பு விருந்து' })).toBeOnTheScreen();
+  expect(getRowCard(ROW, 'சிறப்பு விருந்து')).toBeOnTheScreen();
   expect(backend.records.users[0].language).toBe('ta');
 });
 
@@ -125,7 +161,7 @@ test('a festival without templates is not shown', async () => {
 test('a festival opens its templates', async () => {
   const { backend } = await renderWithDiwaliOn('2030-10-26');
 
-  await pressButton(/^Diwali/);
+  await pressButton(/^Diwali, /);
 
   expect(backend.listRequests('listTemplates').at(-1).query).toEqual({
     occasionId: 'diwali',
@@ -161,7 +197,7 @@ test('after a launch offline, Home shows the templates that it last had', async 
   await relaunch();
 
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+  expect(getRowCard(ROW, 'Weekend Thali')).toBeOnTheScreen();
 });
 
 test('offline with nothing cached, Home loads on reconnect', async () => {
@@ -170,7 +206,7 @@ test('offline with nothing cached, Home loads on reconnect', async () => {
 
   await setOnline(true);
 
-  expect(await screen.findByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+  expect(getRowCard(ROW, 'Weekend Thali')).toBeOnTheScreen();
 });
 
 test('a row that failed to load can be retried', async () => {
@@ -180,7 +216,7 @@ test('a row that failed to load can be retried', async () => {
 
   await pressButton('Try again');
 
-  expect(screen.getByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+  expect(getRowCard('Today’s picks', 'Weekend Thali')).toBeOnTheScreen();
 });
 
 test('pulling down loads new templates', async () => {
@@ -189,14 +225,15 @@ test('pulling down loads new templates', async () => {
   templates.push({ ...templates[0], id: 'new', title: 'Dosa Combo' });
 
   fireEvent(screen.getByTestId('home-sections'), 'refresh');
+  await advanceTime();
 
-  expect(await screen.findByRole('button', { name: 'Dosa Combo' })).toBeOnTheScreen();
+  expect(getRowCard(ROW, 'Dosa Combo')).toBeOnTheScreen();
 });
 
 test('a template opens in the editor', async () => {
   const { backend } = await renderApp();
 
-  await pressButton('Weekend Thali');
+  await pressRowCard(ROW, 'Weekend Thali');
 
   expect(backend.listRequests('getTemplate')).toMatchObject([{ path: { id: 'restaurant-en' } }]);
 });

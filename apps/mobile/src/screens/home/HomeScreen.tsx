@@ -3,7 +3,6 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { LANGUAGES } from '@toran/design';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
@@ -11,14 +10,17 @@ import { OfflineBanner } from '../../components/structure/OfflineBanner';
 import { Screen } from '../../components/structure/Screen';
 import { useAccount } from '../../hooks/useAppContext';
 import { useCategories } from '../../hooks/useCategories';
+import { useUpcomingFestivals } from '../../hooks/useOccasions';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { useToday } from '../../hooks/useToday';
 import { queryKeys } from '../../state/queryKeys';
 import { BusinessStrip } from './BusinessStrip';
 import { FestivalStrip } from './FestivalStrip';
 import { HomeHeader } from './HomeHeader';
 import { HomeSkeleton } from './HomeSkeleton';
+import { SearchButton } from './SearchButton';
 import { listSections, type HomeSection } from './sections';
 import { TemplateRow } from './TemplateRow';
 
@@ -41,9 +43,17 @@ export function HomeScreen() {
   const { queryClient } = useAccount();
   const { language, categoryId } = useProfile();
   const categories = useCategories(language);
+  const festivals = useUpcomingFestivals();
+  const today = useToday();
   const sections = useMemo(
-    () => listSections(categories.data ?? [], categoryId),
-    [categories.data, categoryId],
+    () =>
+      listSections({
+        categories: categories.data ?? [],
+        festivals: festivals.data ?? [],
+        ownCategoryId: categoryId,
+        today,
+      }),
+    [categories.data, festivals.data, categoryId, today],
   );
   const [isScrolled, setIsScrolled] = useState(false);
   const listRef = useRef<FlashListRef<HomeSection>>(null);
@@ -95,7 +105,10 @@ export function HomeScreen() {
         getItemType={(section) => section.kind}
         renderItem={renderSection}
         ListHeaderComponent={
-          <View className="pt-1">{sections.length > 0 && <OfflineBanner />}</View>
+          <>
+            <SearchButton />
+            {sections.length > 0 && <OfflineBanner />}
+          </>
         }
         ListEmptyComponent={renderPlaceholder()}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}

@@ -9,7 +9,7 @@ import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure'
 import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { useActiveBrandKit } from '../../hooks/useBrandKits';
-import { useTemplates } from '../../hooks/useTemplates';
+import { useTemplateRow } from '../../hooks/useTemplates';
 import { CardRow, CardRowSkeleton } from './CardRow';
 
 const CARD_HEIGHT = 190;
@@ -31,7 +31,7 @@ type TemplateRowProps = { title: string; filter: TemplateFilter };
 export function TemplateRow({ title, filter }: TemplateRowProps) {
   const navigation = useNavigation();
   const brandKit = useActiveBrandKit();
-  const templates = useTemplates(filter);
+  const templates = useTemplateRow(filter);
   const isUnavailable = templates.data ? templates.data.length === 0 : templates.isPaused;
   if (isUnavailable) {
     return null;
@@ -65,10 +65,10 @@ export function TemplateRow({ title, filter }: TemplateRowProps) {
   }
 
   return (
-    <View className="pb-2.5">
+    <View testID={`row-${title}`} className="pb-2.5">
       <SectionHeader
         title={title}
-        onSeeAll={() => navigation.navigate('TemplateBrowser', { title, filter })}
+        onSeeAll={() => navigation.navigate('TemplateBrowser', { filter })}
       />
       {renderContent()}
     </View>

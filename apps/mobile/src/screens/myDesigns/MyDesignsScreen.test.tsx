@@ -59,7 +59,7 @@ test('without drafts, Create opens all templates', async () => {
 
   await pressButton('Create');
 
-  expect(screen.getByRole('heading', { name: 'All templates' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search templates')).toBeOnTheScreen();
 });
 
 test('until the first sync has brought the designs, the screen shows that it is loading', async () => {

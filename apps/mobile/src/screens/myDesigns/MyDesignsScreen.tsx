@@ -19,6 +19,7 @@ import { listVisibleDrafts } from '../../state/draftStore';
 import { DesignGrid } from './DesignGrid';
 import { DesignGridSkeleton } from './DesignGridSkeleton';
 import { DesignMenu, type DesignMenuState } from './DesignMenu';
+import { SyncFailureBanner } from './SyncFailureBanner';
 
 export function MyDesignsScreen() {
   const { t } = useTranslation();
@@ -37,8 +38,7 @@ export function MyDesignsScreen() {
   const createButtonProps = {
     label: t('myDesigns.create'),
     icon: 'plus',
-    onPress: () =>
-      navigation.navigate('TemplateBrowser', { title: t('templates.all'), filter: {} }),
+    onPress: () => navigation.navigate('TemplateBrowser'),
   } as const;
 
   function renderPlaceholder(): ReactNode {
@@ -63,6 +63,7 @@ export function MyDesignsScreen() {
         {visibleDrafts.length > 0 && <Button {...createButtonProps} isCompact />}
       </AppBar>
       <OfflineBanner />
+      <SyncFailureBanner errors={sync.data ?? []} />
       {unreadableCount > 0 && (
         <Banner
           icon="warning-triangle"

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { CategoryGrid, CategoryGridSkeleton } from '../../components/catalog/CategoryGrid';
+import { searchByName } from '../../components/catalog/searchByName';
 import { Button } from '../../components/controls/Button';
 import { SearchField } from '../../components/controls/SearchField';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { GENERAL_CATEGORY_ID, useCategories } from '../../hooks/useCategories';
-import { searchCategories } from './searchCategories';
 import { StepLayout } from './StepLayout';
 
 type CategoryPickerProps = { categoryId: string | null; onSelect: (categoryId: string) => void };
@@ -22,7 +22,7 @@ function CategoryPicker({ categoryId, onSelect }: CategoryPickerProps) {
   }
 
   const businessTypes = categoriesQuery.data?.filter(({ id }) => id !== GENERAL_CATEGORY_ID);
-  const matches = businessTypes && searchCategories(businessTypes, searchText);
+  const matches = businessTypes && searchByName(businessTypes, searchText);
 
   function selectCategory(selectedId: string): void {
     Keyboard.dismiss();

@@ -13,7 +13,7 @@ type OnboardingResult = { choices: ProfileInput; brandKit: BrandKitInput | null 
 /** Leaves onboarding only once the server has everything. Both writes are safe to repeat. */
 export function useCompleteOnboarding(): UseMutationResult<void, Error, OnboardingResult> {
   const finishOnboarding = useSession((session) => session.finishOnboarding);
-  const updateProfile = useUpdateProfile('always');
+  const updateProfile = useUpdateProfile();
   const saveBrandKit = useSaveBrandKit();
   return useMutation({
     mutationFn: async ({ choices, brandKit }) => {

@@ -1,58 +1,93 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/controls/Button';
-import { AppBar } from '../../components/structure/AppBar';
+import { IconButton } from '../../components/controls/IconButton';
+import { SearchField } from '../../components/controls/SearchField';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { OfflineBanner } from '../../components/structure/OfflineBanner';
 import { Screen } from '../../components/structure/Screen';
-import { useTemplates } from '../../hooks/useTemplates';
+import { useTemplateResults } from '../../hooks/useTemplates';
 import type { RootScreenProps } from '../../navigation/types';
+import { FilterBar } from './FilterBar';
 import { TemplateGrid } from './TemplateGrid';
+import { useBrowserFilter } from './useBrowserFilter';
+
+const MAX_SEARCH_LENGTH = 100;
+
+type MessageAreaProps = { children: ReactNode };
+
+/** Scrolls, so that a message's button can be reached above the keyboard. */
+function MessageArea({ children }: MessageAreaProps) {
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+      <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+        {children}
+        <View className="max-h-40 grow" />
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
 
 export function TemplateBrowserScreen({ navigation, route }: RootScreenProps<'TemplateBrowser'>) {
-  const { title, filter } = route.params;
   const { t } = useTranslation();
-  const templates = useTemplates(filter);
-
-  function clearFilters(): void {
-    navigation.setParams({ title: t('templates.all'), filter: {} });
-  }
+  const { filter, searchText, changeFilter, changeSearchText, submitSearch, clearAll } =
+    useBrowserFilter(route.params?.filter ?? {});
+  const templates = useTemplateResults(filter);
+  const currentResults = templates.isPlaceholderData ? undefined : templates.data;
 
   function renderContent(): ReactNode {
-    if (hasLoadFailed(templates)) {
+    if (hasLoadFailed({ ...templates, data: currentResults })) {
       return (
-        <ScrollView contentContainerClassName="grow pb-20">
+        <MessageArea>
           <LoadFailure query={templates} />
-        </ScrollView>
+        </MessageArea>
       );
     }
-    if (templates.data?.length === 0) {
+    if (currentResults?.items.length === 0) {
       return (
-        <ScrollView contentContainerClassName="grow pb-20">
+        <MessageArea>
           <EmptyState
             illustration="noResults"
             title={t('templates.empty.title')}
             body={t('templates.empty.body')}
           >
-            <Button label={t('templates.empty.action')} onPress={clearFilters} />
+            <Button label={t('templates.empty.action')} onPress={clearAll} />
           </EmptyState>
-        </ScrollView>
+        </MessageArea>
       );
     }
     return (
       <>
         <OfflineBanner />
-        <TemplateGrid templates={templates} />
+        <TemplateGrid filter={filter} templates={templates} />
       </>
     );
   }
 
   return (
     <Screen>
-      <AppBar title={title} onBack={navigation.goBack} />
+      <View className="min-h-[60px] flex-row items-center gap-2.5 px-screenInset">
+        <IconButton
+          icon="nav-arrow-left"
+          label={t('common.back')}
+          variant="outlined"
+          onPress={navigation.goBack}
+        />
+        <SearchField
+          label={t('templates.search')}
+          autoFocus={route.params?.focusesSearch}
+          className="flex-1"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={searchText}
+          onChangeText={changeSearchText}
+          onSubmitEditing={submitSearch}
+        />
+      </View>
+      <FilterBar filter={filter} onChange={changeFilter} />
       {renderContent()}
     </Screen>
   );

@@ -6,10 +6,13 @@ function normalizeSearchText(text: string): string {
   return normalizeIdentifier(text).normalize('NFC').toLowerCase();
 }
 
-/** Returns the categories whose names, in any language, contain every word of `query`. */
-export function searchCategories(categories: Category[], query: string): Category[] {
+/** Returns the items whose names, in any language, contain every word of `query`. */
+export function searchByName<TItem extends Pick<Category, 'name'>>(
+  items: TItem[],
+  query: string,
+): TItem[] {
   const words = normalizeSearchText(query).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return categories.filter(({ name }) => {
+  return items.filter(({ name }) => {
     const names = normalizeSearchText(Object.values(name).join(' '));
     return words.every((word) => names.includes(word));
   });

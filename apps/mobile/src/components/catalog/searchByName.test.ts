@@ -1,4 +1,4 @@
-import { searchCategories } from './searchCategories';
+import { searchByName } from './searchByName';
 
 const CATEGORIES = [
   { id: 'sweets-bakery', name: { en: 'Sweets & bakery', ta: 'இனிப்பகம்' } },
@@ -13,5 +13,5 @@ test.each([
   ['', ['sweets-bakery', 'jewellery']],
   ['tailor', []],
 ])('searching for %j finds %j', (query, expectedIds) => {
-  expect(searchCategories(CATEGORIES, query).map(({ id }) => id)).toEqual(expectedIds);
+  expect(searchByName(CATEGORIES, query).map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/controls/Icon';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
+
+/** Looks like a search field, and opens the template browser with the keyboard up. */
+export function SearchButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label={t('home.search')}
+      className="mx-screenInset mb-2 mt-1 min-h-12 flex-row items-center gap-[9px] rounded-full bg-surfaceInset px-4"
+      onPress={() => navigation.navigate('TemplateBrowser', { focusesSearch: true })}
+    >
+      <Icon name="search" size={21} color="textSecondary" />
+      <Text color="textTertiary" numberOfLines={1} className="shrink">
+        {t('home.search')}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import { LANGUAGES, type Aspect } from '@toran/design';
+
+import type { Category, Occasion, TemplateFilter } from '../../api/types';
+import { i18n } from '../../i18n';
+
+/** In the order of the chips. */
+export const FILTER_KEYS = [
+  'occasionId',
+  'categoryId',
+  'language',
+  'tier',
+  'contentType',
+  'aspect',
+] as const;
+
+export type FilterKey = (typeof FILTER_KEYS)[number];
+
+/** A colon cannot be part of a translation key. */
+export const ASPECT_KEYS = {
+  '1:1': 'square',
+  '4:5': 'portrait',
+  '9:16': 'story',
+} as const satisfies Record<Aspect, string>;
+
+type NameSources = { occasions: Occasion[] | undefined; categories: Category[] | undefined };
+
+/** Returns the name of each value of `filter`. A name is undefined while its list has not loaded. */
+export function getValueNames(
+  { occasionId, categoryId, language, tier, contentType, aspect }: TemplateFilter,
+  { occasions, categories }: NameSources,
+): Record<FilterKey, string | undefined> {
+  return {
+    occasionId: occasions?.find(({ id }) => id === occasionId)?.name.en,
+    categoryId: categories?.find(({ id }) => id === categoryId)?.name.en,
+    language: language && LANGUAGES[language].englishName,
+    tier: tier && i18n.t(`templates.tiers.${tier}.name`),
+    contentType: contentType && i18n.t(`templates.contentTypes.${contentType}`),
+    aspect: aspect && i18n.t(`templates.aspects.${ASPECT_KEYS[aspect]}.name`),
+  };
+}
