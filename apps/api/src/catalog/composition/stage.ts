@@ -40,9 +40,9 @@ function createPlatform(
   const sideBox = { ...topBox, y: topBox.y + depth / 2, height: thickness + depth / 2 };
   const sideData = `M0 0V${thickness}A${width / 2} ${Math.round(depth / 2)} 0 0 0 ${width} ${thickness}V0Z`;
   const shade = mixColors(palette.trim, palette.shade, 0.6);
-  const shadowBox = { ...expandBox(topBox, 10), y: topBox.y + thickness };
+  const shadowBox = { ...expandBox(topBox, 8), y: topBox.y + thickness };
   return [
-    { ...createOval('platform-shadow', shadowBox, palette.depth), opacity: 0.3 },
+    { ...createOval('platform-shadow', shadowBox, palette.shade), opacity: 0.25 },
     {
       ...createPath('platform-side', sideBox, sideData, palette.trim),
       fill: createGradientFill([shade, palette.trim, palette.trim, shade], 'horizontal'),

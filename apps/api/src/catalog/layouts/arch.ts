@@ -9,13 +9,14 @@ import {
 } from '../composition/artworkLayers';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
+import { createWall } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { expandBox, getCenteredBox, getSquare } from '../composition/page';
 import { toOutline } from '../composition/panels';
 import { createGradientFill } from '../composition/shapes';
 import { placeStack, type PlacedStack } from '../composition/stack';
 import { createGround, stageHero } from '../composition/stage';
-import { createWall, isDarkPalette } from '../composition/wall';
+import { isDarkColor } from '../composition/surfaceColors';
 
 const ARRANGEMENTS = {
   '1:1': { top: 84, width: 900, crownHeight: 240, sceneHeight: 430, headlineSize: 160 },
@@ -62,7 +63,7 @@ function createShapedArch(input: LayoutInput, text: PlacedStack): Layer[] {
   const { top, width, crownHeight } = ARRANGEMENTS[page.aspect];
   const box = getCenteredBox(width, top, page.height);
   const style = { color: palette.trim, crownHeight, backingShape: options.backingShape };
-  const colors = isDarkPalette(palette)
+  const colors = isDarkColor(palette.background[0])
     ? [palette.depth, palette.background[1], palette.backing[0]]
     : palette.background;
   const stage = stageHero(input, getSceneArea(input, width - 20, text), {

@@ -2,12 +2,13 @@ import type { Color, Layer } from '@toran/design';
 import { createBackground, placeHeader } from '../composition/artworkLayers';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
+import { adaptToPanel } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox, getSquare } from '../composition/page';
 import { createPath } from '../composition/shapes';
 import { placeStack } from '../composition/stack';
 import { stageHero } from '../composition/stage';
-import { adaptToSurface, getCardColor } from '../composition/surfaceColors';
+import { getCardColor } from '../composition/surfaceColors';
 
 const ARRANGEMENTS = {
   '1:1': { sceneTop: 44, textHeight: 230, headlineSize: 150, sealSize: 260 },
@@ -30,7 +31,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const { page, palette, artwork } = input;
   const { sceneTop, textHeight, headlineSize, sealSize } = ARRANGEMENTS[page.aspect];
   const panelColor = getCardColor(palette);
-  const items = listGreetingItems(adaptToSurface(input, panelColor), {
+  const items = listGreetingItems(adaptToPanel(input, panelColor), {
     fontSize: headlineSize,
     bodyWidth: 820,
   });

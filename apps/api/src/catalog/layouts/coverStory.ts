@@ -1,12 +1,13 @@
 import type { Layer } from '@toran/design';
 import { createBackground, placeHeader } from '../composition/artworkLayers';
 import { listGreetingItems } from '../composition/greetingItems';
+import { adaptToPanel } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { CONTENT_WIDTH, getLeftBox, MARGIN } from '../composition/page';
 import { createRectangle } from '../composition/shapes';
 import { createStack, offsetLayers, placeStack, type StackItem } from '../composition/stack';
 import { stageHero } from '../composition/stage';
-import { adaptToSurface, getCardColor } from '../composition/surfaceColors';
+import { getCardColor } from '../composition/surfaceColors';
 import { createBodyItem, listOfferItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
@@ -41,7 +42,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const { page, palette, copy, artwork } = input;
   const { sceneTop, headingHeight, headlineSize } = ARRANGEMENTS[page.aspect];
   const bandColor = getCardColor(palette);
-  const bandInput = { ...adaptToSurface(input, bandColor), copy: { ...copy, body: undefined } };
+  const bandInput = { ...adaptToPanel(input, bandColor), copy: { ...copy, body: undefined } };
   const heading = placeStack(
     listGreetingItems(bandInput, { fontSize: headlineSize, bodyWidth: CONTENT_WIDTH }),
     getLeftBox(CONTENT_WIDTH, page.textBottom - headingHeight, page.textBottom),

@@ -3,15 +3,15 @@ import { createArtworkLayer, placeHeader } from '../composition/artworkLayers';
 import { listShades } from '../composition/backings';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
+import { adaptToPanel, createWall } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { expandBox, getBottom, getCenteredBox, getSquare } from '../composition/page';
 import { addDropShadow, createNotchedCard, toOutline } from '../composition/panels';
 import { createGradientFill, createRectangle } from '../composition/shapes';
 import { createStack, placeStack } from '../composition/stack';
 import { stageHero } from '../composition/stage';
-import { adaptToSurface, mixColors, PAPER_COLOR } from '../composition/surfaceColors';
+import { mixColors, PAPER_COLOR } from '../composition/surfaceColors';
 import { createBodyItem, listOfferItems } from '../composition/textItems';
-import { createWall } from '../composition/wall';
 import type { Artwork } from '../content/artworkManifest';
 
 const ARRANGEMENTS = {
@@ -76,7 +76,7 @@ function createRows(input: LayoutInput, box: Box): Layer[] {
   const { page, copy } = input;
   const wishBottom = Math.min(page.textBottom, getBottom(box));
   const wish = placeStack(
-    [createBodyItem(adaptToSurface(input, PAPER_COLOR), { fontSize: 34 })],
+    [createBodyItem(adaptToPanel(input, PAPER_COLOR), { fontSize: 34 })],
     getCenteredBox(TEXT_WIDTH, wishBottom - 100, wishBottom),
     { alignment: 'center', anchorY: 1, extraHeight: 40 },
   );
@@ -90,7 +90,7 @@ function createRows(input: LayoutInput, box: Box): Layer[] {
 
 /** The picture takes the left of `box`, beside a column with the offer and the wish. */
 function createColumns(input: LayoutInput, box: Box): Layer[] {
-  const paperInput = adaptToSurface(input, PAPER_COLOR);
+  const paperInput = adaptToPanel(input, PAPER_COLOR);
   const picture = { ...box, width: box.width - COLUMN_WIDTH - 20 };
   const height = Math.min(input.page.textBottom, getBottom(box)) - box.y;
   const column = { x: box.x + box.width - COLUMN_WIDTH, y: box.y, width: COLUMN_WIDTH, height };
@@ -106,7 +106,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const { cardTop, headingHeight, headlineSize } = ARRANGEMENTS[page.aspect];
   const card = getCenteredBox(CARD_WIDTH, cardTop, page.groundY - 26);
   const headingInput = {
-    ...adaptToSurface(input, PAPER_COLOR),
+    ...adaptToPanel(input, PAPER_COLOR),
     copy: { ...copy, body: undefined },
   };
   const headingTop = Math.max(card.y + 60, artwork.header ? 150 : 0);
