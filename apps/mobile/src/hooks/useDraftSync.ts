@@ -3,14 +3,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { isTransientError } from '../api/apiError';
 import { listPendingRecords, type DraftState } from '../state/draftStore';
+import { FAILURE_RETRY_INTERVAL_MS } from '../state/queryClient';
 import { queryKeys } from '../state/queryKeys';
 import { showToast } from '../state/toastStore';
 import { useAccount } from './useAppContext';
 
 /** Consecutive edits within this interval are sent as one. */
 const SYNC_DELAY_MS = 1500;
-const FAILURE_RETRY_INTERVAL_MS = 30_000;
 
 function getPendingChangesKey({ records }: DraftState): string {
   return listPendingRecords(records)
@@ -18,18 +19,19 @@ function getPendingChangesKey({ records }: DraftState): string {
     .join();
 }
 
-/** Returns the state of the sync. Its `data` is undefined until a run has succeeded. */
-export function useDraftSyncQuery(): UseQueryResult<null> {
+/** Returns the state of the sync. Its `data` has the errors of the drafts that were not sent. */
+export function useDraftSyncQuery(): UseQueryResult<unknown[]> {
   const { t } = useTranslation();
   const { syncDrafts } = useAccount();
   return useQuery({
     queryKey: queryKeys.draftSync,
-    queryFn: async () => {
-      await syncDrafts(({ kind, title }) => showToast(t(`common.sync.${kind}`, { title }), 'info'));
-      return null;
-    },
+    queryFn: () =>
+      syncDrafts(({ kind, title }) => showToast(t(`common.sync.${kind}`, { title }), 'info')),
     staleTime: 0,
-    refetchInterval: ({ state }) => state.status === 'error' && FAILURE_RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.status === 'error' || state.data?.some(isTransientError)
+        ? FAILURE_RETRY_INTERVAL_MS
+        : false,
     meta: { isPersisted: false },
   });
 }

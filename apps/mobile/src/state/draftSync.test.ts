@@ -188,6 +188,36 @@ test('a rejected draft stays pending and does not block the others', async () =>
   expect(countPendingRecords()).toBe(1);
 });
 
+test('a draft that fails with status 500 does not block the others', async () => {
+  await saveDraft({ title: 'Failed' });
+  await saveDraft({ title: 'Accepted' });
+  backend.failNextCall('saveDesign');
+
+  await syncDrafts();
+
+  expect(listServerTitles()).toEqual(['Accepted']);
+});
+
+test('a draft that fails with status 500 does not block the pull', async () => {
+  await saveDraft({ title: 'Failed' });
+  storeOnServer({ title: 'From another phone' });
+  backend.failNextCall('saveDesign');
+
+  await syncDrafts();
+
+  expect(listDraftTitles(account)).toEqual(['Failed', 'From another phone']);
+});
+
+test('an unavailable server ends the run at the first draft', async () => {
+  await saveDraft();
+  await saveDraft();
+  backend.failNextCall('saveDesign', { status: 503, code: 'not_ready' });
+
+  await expect(syncDrafts()).rejects.toMatchObject({ status: 503 });
+
+  expect(backend.listRequests('saveDesign')).toHaveLength(1);
+});
+
 test('a second phone receives the drafts of the first', async () => {
   await saveDraft({ title: 'From the first phone' });
   await syncDrafts();

@@ -2,7 +2,7 @@ import { listMediaIds, migrateDocument } from '@toran/design';
 import type { StoreApi } from 'zustand';
 
 import type { AccountApi } from '../api/accountApi';
-import { hasErrorCode, isTransientError } from '../api/apiError';
+import { ApiError, hasErrorCode, isTransientError } from '../api/apiError';
 import type { Design, DesignInput } from '../api/types';
 import { reportError } from '../services/crashReporting';
 import type { DeviceState } from './deviceStateStore';
@@ -20,7 +20,8 @@ export type DraftSyncDependencies = {
   imageFiles: ImageFiles;
 };
 
-export type SyncDrafts = (onConflict: (conflict: SyncConflict) => void) => Promise<void>;
+/** Resolves with the error of each change that could not be sent, and that stays pending. */
+export type SyncDrafts = (onConflict: (conflict: SyncConflict) => void) => Promise<unknown[]>;
 
 /** Returns null for a tombstone. Throws if the document is that of a newer release. */
 function convertServerDesign(design: Design): DraftRecord | null {
@@ -102,9 +103,16 @@ async function pullChanges({ api, drafts, deviceState }: DraftSyncDependencies):
   } while (cursor !== null);
 }
 
+/** Status 500 can be caused by one record. Every other transient failure applies to all of them. */
+function affectsAllRecords(error: unknown): boolean {
+  const isInternalError = error instanceof ApiError && error.status === 500;
+  return hasErrorCode(error, 'unauthorized') || (isTransientError(error) && !isInternalError);
+}
+
 /** Returns a function that sends the pending changes and then receives the server's. */
 export function createDraftSync(dependencies: DraftSyncDependencies): SyncDrafts {
   const syncOnce: SyncDrafts = async (onConflict) => {
+    const recordErrors: unknown[] = [];
     for (const record of listPendingRecords(dependencies.drafts.getState().records)) {
       try {
         const conflict = await pushRecord(dependencies, record);
@@ -112,14 +120,15 @@ export function createDraftSync(dependencies: DraftSyncDependencies): SyncDrafts
           onConflict(conflict);
         }
       } catch (error) {
-        if (isTransientError(error) || hasErrorCode(error, 'unauthorized')) {
+        if (affectsAllRecords(error)) {
           throw error;
         }
-        // A rejected record stays on the phone, and must not block the others.
         reportError(error);
+        recordErrors.push(error);
       }
     }
     await pullChanges(dependencies);
+    return recordErrors;
   };
 
   // Runs never overlap: each starts when the previous one has settled.

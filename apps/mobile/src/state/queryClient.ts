@@ -18,6 +18,9 @@ const MAX_RETRY_COUNT = 2;
 /** Android cannot read a stored value above 2 MB. A first page of templates takes about 25 KB. */
 const MAX_PERSISTED_LIST_COUNT = 30;
 
+/** How often a background sync is repeated after it has used up its retries. */
+export const FAILURE_RETRY_INTERVAL_MS = 30_000;
+
 export function shouldRetry(failureCount: number, error: Error): boolean {
   return failureCount < MAX_RETRY_COUNT && isTransientError(error);
 }
