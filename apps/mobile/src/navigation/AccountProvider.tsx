@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '../hooks/useAppContext';
 import { useDraftSync } from '../hooks/useDraftSync';
+import { usePreferenceSync } from '../hooks/usePreferences';
 import { useUnfinishedPurchases } from '../hooks/usePurchases';
 import type { Account } from '../state/account';
 
 function BackgroundTasks(): null {
   useDraftSync();
+  usePreferenceSync();
   useUnfinishedPurchases();
   return null;
 }

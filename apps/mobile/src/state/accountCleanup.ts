@@ -23,7 +23,12 @@ export async function removeSyncedData(account: Account, files: FileStorage): Pr
   const userId = account.initialUser.id;
   const pendingMediaIds = listUnsyncedMediaIds(account);
   // Reset first, so that the next sync brings back every draft that is removed below.
-  account.deviceState.setState({ syncCursor: null, activeBrandKitId: null, pendingMediaIds });
+  account.deviceState.setState({
+    syncCursor: null,
+    activeBrandKitId: null,
+    pendingMediaIds,
+    pendingPreferences: null,
+  });
   await account.persistOptions.persister.removeClient();
 
   const draftStorage = createDraftStorage(userId);

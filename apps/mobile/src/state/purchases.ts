@@ -4,6 +4,7 @@ import { reportError } from '../services/crashReporting';
 import type { Store, StoreTransaction } from '../services/types';
 import type { Account } from './account';
 import { applyBalance, PREMIUM_PRODUCT_ID } from './credits';
+import { applyProfile } from './profile';
 import { queryKeys } from './queryKeys';
 
 /** An `unconfirmed` transaction stays unfinished in the store, and is verified again later. */
@@ -22,9 +23,7 @@ async function requestVerification(
   try {
     const { balance, user } = await api.verifyPurchase({ productId, storeTransactionId });
     applyBalance(queryClient, balance);
-    // A response that is still on its way predates the purchase.
-    await queryClient.cancelQueries({ queryKey: queryKeys.profile });
-    queryClient.setQueryData(queryKeys.profile, user);
+    await applyProfile(queryClient, user);
     return 'granted';
   } catch (error) {
     if (hasErrorCode(error, 'purchase_rejected') || hasErrorCode(error, 'purchase_already_used')) {

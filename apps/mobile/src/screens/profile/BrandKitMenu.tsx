@@ -24,7 +24,7 @@ export function BrandKitMenu({ state: { brandKit, openSheet }, onChange }: Brand
   const navigation = useNavigation();
   const { deviceState } = useAccount();
   const { defaultBrandKitId } = useProfile();
-  const updateProfile = useUpdateProfile('always');
+  const updateProfile = useUpdateProfile();
   const deletion = useDeleteBrandKit();
 
   function closeSheet(): void {

@@ -7,9 +7,8 @@ import { CategoryGrid, CategoryGridSkeleton } from '../../components/catalog/Cat
 import { BottomSheet } from '../../components/structure/BottomSheet';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { GENERAL_CATEGORY_ID } from '../../hooks/useCategories';
-import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
-import { describeError } from '../../i18n/describeError';
-import { showToast } from '../../state/toastStore';
+import { useSavePreferences } from '../../hooks/usePreferences';
+import { useProfile } from '../../hooks/useProfile';
 
 type CategorySheetProps = {
   isOpen: boolean;
@@ -20,14 +19,11 @@ type CategorySheetProps = {
 export function CategorySheet({ isOpen, categories, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
   const profile = useProfile();
-  const updateProfile = useUpdateProfile();
+  const savePreferences = useSavePreferences();
 
   function selectCategory(categoryId: string): void {
     onClose();
-    updateProfile.mutate(
-      { categoryId },
-      { onError: (error) => showToast(describeError(error), 'error') },
-    );
+    savePreferences({ categoryId });
   }
 
   function renderContent(): ReactNode {
