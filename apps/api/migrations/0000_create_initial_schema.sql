@@ -75,7 +75,9 @@ CREATE TABLE "template_counts" (
 	"content_type" text NOT NULL,
 	"type" text NOT NULL,
 	"tier" text NOT NULL,
-	"template_count" integer NOT NULL
+	"template_count" integer NOT NULL,
+	"min_sort_key" integer NOT NULL,
+	"max_sort_key" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "templates" (
@@ -202,13 +204,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "template_counts_language_aspect_category_id_index" ON "template_counts" USING btree ("language","aspect","category_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "templates_sort_key_index" ON "templates" USING btree ("sort_key");--> statement-breakpoint
-CREATE INDEX "templates_language_sort_key_index" ON "templates" USING btree ("language","sort_key");--> statement-breakpoint
-CREATE INDEX "templates_aspect_sort_key_index" ON "templates" USING btree ("aspect","sort_key");--> statement-breakpoint
-CREATE INDEX "templates_language_aspect_sort_key_index" ON "templates" USING btree ("language","aspect","sort_key");--> statement-breakpoint
-CREATE INDEX "templates_category_id_language_aspect_sort_key_index" ON "templates" USING btree ("category_id","language","aspect","sort_key");--> statement-breakpoint
-CREATE INDEX "templates_occasion_id_language_aspect_sort_key_index" ON "templates" USING btree ("occasion_id","language","aspect","sort_key");--> statement-breakpoint
-CREATE INDEX "templates_content_type_language_aspect_sort_key_index" ON "templates" USING btree ("content_type","language","aspect","sort_key");--> statement-breakpoint
-CREATE INDEX "templates_message_id_language_aspect_index" ON "templates" USING btree ("message_id","language","aspect");--> statement-breakpoint
+CREATE INDEX "templates_category_id_sort_key_index" ON "templates" USING btree ("category_id","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_occasion_id_sort_key_index" ON "templates" USING btree ("occasion_id","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_content_type_sort_key_index" ON "templates" USING btree ("content_type","sort_key");--> statement-breakpoint
+CREATE INDEX "templates_message_id_sort_key_index" ON "templates" USING btree ("message_id","sort_key");--> statement-breakpoint
 CREATE INDEX "credit_ledger_user_id_sequence_index" ON "credit_ledger" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_ledger_idempotency_index" ON "credit_ledger" USING btree ("user_id","reason","ref_id",coalesce("refunded_reason", ''));--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint

@@ -48,13 +48,14 @@ export type CatalogTemplate = Appearance & {
 const ASPECTS_BY_PREFERENCE: Aspect[] = ['4:5', '1:1', '9:16'];
 const HASH_LENGTH = 16;
 
-/** An edition is every variant in one aspect and language. Lists show one after another. */
+/** An edition is every variant in one language and aspect. Lists show one after another. */
 export function getEditionIndex({
   aspect,
   language,
 }: Pick<Composition, 'aspect' | 'language'>): number {
   return (
-    ASPECTS_BY_PREFERENCE.indexOf(aspect) * LANGUAGE_CODES.length + LANGUAGE_CODES.indexOf(language)
+    LANGUAGE_CODES.indexOf(language) * ASPECTS_BY_PREFERENCE.length +
+    ASPECTS_BY_PREFERENCE.indexOf(aspect)
   );
 }
 
@@ -119,8 +120,8 @@ export function listTemplates(
   variants: ListedVariant[],
   version: string,
 ): CatalogTemplate[] {
-  const entries = ASPECTS_BY_PREFERENCE.flatMap((aspect) =>
-    LANGUAGE_CODES.flatMap((language) =>
+  const entries = LANGUAGE_CODES.flatMap((language) =>
+    ASPECTS_BY_PREFERENCE.flatMap((aspect) =>
       variants.map((variant) => ({
         variant,
         composition: getComposition(variant, language, aspect),

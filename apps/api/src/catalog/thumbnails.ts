@@ -13,15 +13,17 @@ export const THUMBNAIL_SIZE: Size = { width: CANVAS_WIDTH, height: 660 };
 
 const SUBJECT_MARGIN = 44;
 
-/** Takes each occasion's best variant that has a hero, or else its best variant. */
+/** Takes the best variant of each occasion's greeting that shows its first hero. */
 export function selectThumbnails(
   content: Content,
   variants: ListedVariant[],
 ): Map<string, Thumbnail> {
-  function getPenalty({ mainArtworkId, message, rank }: ListedVariant): number {
+  function getPenalty({ mainArtworkId, heroId, message, rank }: ListedVariant): number {
     const isHero = mainArtworkId !== null && content.artwork[mainArtworkId]?.kind === 'hero';
     const isGreeting = message.contentType === 'festival-greeting';
-    return (isHero ? 0 : 1000) + (isGreeting ? 0 : 100) + rank;
+    // A set made for the message has its own hero, which ranks first.
+    const heroIndex = heroId ? message.heroIds.indexOf(heroId) : -1;
+    return (isHero ? 0 : 1000) + (isGreeting ? 0 : 100) + 10 * heroIndex + rank;
   }
 
   const thumbnails = new Map<string, Thumbnail>();

@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from './database';
 import { ALL_VALUES, templateCounts, templates } from './tables/catalog';
 import { buildFilterCondition, type TemplateFilters } from './templateFilters';
+import type { SortKeyRange } from './templates';
 
 export const totalTemplateCount = sql`coalesce(sum(${templateCounts.templateCount}), 0)`.mapWith(
   Number,
@@ -20,15 +21,20 @@ export function buildCountCondition({
   );
 }
 
+/** Returns the number of matching templates and the range of their sort keys, which is empty if there is none. */
 export async function countTemplates(
   executor: Executor,
   filters: TemplateFilters,
-): Promise<number> {
+): Promise<SortKeyRange & { totalCount: number }> {
   const rows = await executor
-    .select({ count: totalTemplateCount })
+    .select({
+      totalCount: totalTemplateCount,
+      minSortKey: sql<number>`coalesce(min(${templateCounts.minSortKey}), 0)`,
+      maxSortKey: sql<number>`coalesce(max(${templateCounts.maxSortKey}), -1)`,
+    })
     .from(templateCounts)
     .where(buildCountCondition(filters));
-  return getOnlyRow(rows).count;
+  return getOnlyRow(rows);
 }
 
 export type MessageSummary = Pick<
@@ -57,7 +63,8 @@ export async function rebuildTemplateCounts(transaction: Executor): Promise<void
   await transaction.delete(templateCounts);
   // The order keeps the rows of one query in adjacent pages.
   await transaction.insert(templateCounts).select(sql`
-    select coalesce(${language}, ${ALL_VALUES}), coalesce(${aspect}, ${ALL_VALUES}), ${facets}, count(*)
+    select coalesce(${language}, ${ALL_VALUES}), coalesce(${aspect}, ${ALL_VALUES}), ${facets},
+      count(*), min(${templates.sortKey}), max(${templates.sortKey})
     from ${templates}
     group by cube (${language}, ${aspect}), ${facets}
     order by 1, 2

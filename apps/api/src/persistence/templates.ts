@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from './database';
 import { templates } from './tables/catalog';
 import { buildFilterCondition, isAnyOf, type TemplateFilters } from './templateFilters';
@@ -8,16 +8,25 @@ export type ListedTemplateRow = Omit<TemplateRow, 'composition'>;
 
 const { composition, ...listedColumns } = getTableColumns(templates);
 
-export function listTemplatesAfter(
+export type SortKeyRange = { minSortKey: number; maxSortKey: number };
+
+function buildCondition(filters: TemplateFilters, range: SortKeyRange): SQL | undefined {
+  return and(
+    buildFilterCondition(templates, filters),
+    between(templates.sortKey, range.minSortKey, range.maxSortKey),
+  );
+}
+
+export function listTemplatesInRange(
   executor: Executor,
   filters: TemplateFilters,
-  sortKey: number,
+  range: SortKeyRange,
   limit: number,
 ): Promise<ListedTemplateRow[]> {
   return executor
     .select(listedColumns)
     .from(templates)
-    .where(and(buildFilterCondition(templates, filters), gt(templates.sortKey, sortKey)))
+    .where(buildCondition(filters, range))
     .orderBy(templates.sortKey)
     .limit(limit);
 }
@@ -29,6 +38,7 @@ export function listTemplatesAfter(
 export function sampleTemplatePerMessage(
   executor: Executor,
   filters: TemplateFilters,
+  range: SortKeyRange,
   seed: string,
   anyTierMessageIds: string[],
 ): Promise<ListedTemplateRow[]> {
@@ -36,7 +46,7 @@ export function sampleTemplatePerMessage(
   return executor
     .selectDistinctOn([messageId], listedColumns)
     .from(templates)
-    .where(buildFilterCondition(templates, filters))
+    .where(buildCondition(filters, range))
     .orderBy(
       messageId,
       sql`${tier} = 'premium' and not ${isAnyOf(messageId, anyTierMessageIds)}`,

@@ -3,7 +3,11 @@ import { separateLookalikes } from '../catalog/lookalikes';
 import { createShortHash } from '../catalog/templates';
 import { interleave } from '../catalog/variants';
 import type { Database } from '../persistence/database';
-import { listEverydayMessages, type MessageSummary } from '../persistence/templateCounts';
+import {
+  countTemplates,
+  listEverydayMessages,
+  type MessageSummary,
+} from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';
 import { sampleTemplatePerMessage, type ListedTemplateRow } from '../persistence/templates';
 
@@ -52,6 +56,7 @@ export async function listDailyPicks(
   const rows = await sampleTemplatePerMessage(
     database,
     { ...filters, messageIds },
+    await countTemplates(database, { ...filters, messageIds }),
     pickDate,
     messageIds.filter((_messageId, index) => (index + 1) % PREMIUM_INTERVAL === 0),
   );

@@ -5,7 +5,11 @@ import type { Dependencies } from '../dependencies';
 import type { Database } from '../persistence/database';
 import { countTemplates } from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';
-import { listTemplatesAfter, type ListedTemplateRow } from '../persistence/templates';
+import {
+  listTemplatesInRange,
+  type ListedTemplateRow,
+  type SortKeyRange,
+} from '../persistence/templates';
 import type { TemplatePage, TemplateQuery } from '../schemas/catalog';
 import { listDailyPicks } from './dailyPicks';
 import { decodeCursor, encodeCursor } from './paging';
@@ -13,14 +17,14 @@ import { toTemplateSummary } from './templates';
 
 const positionSchema = z.object({
   /** For each relevance group, the highest sort key that has been listed. */
-  sortKeys: z.array(z.int32()),
+  sortKeys: z.array(z.int32().lt(2 ** 31 - 1)),
   /** The last template of the previous page. */
   previous: z.object({ layoutId: z.string(), mainArtworkId: z.string().nullable() }).optional(),
 });
 
 type Position = z.output<typeof positionSchema>;
 
-/** A section is the templates of one relevance group in one aspect and language. */
+/** A section is the templates of one relevance group in one language and aspect. */
 type RankedRow = ListedTemplateRow & { groupIndex: number; sectionIndex: number };
 
 const PAGE_SIZE = 30;
@@ -30,12 +34,14 @@ const INITIAL_SORT_KEY = -1;
 async function listRankedRows(
   database: Database,
   groups: TemplateFilters[],
+  { minSortKey, maxSortKey }: SortKeyRange,
   sortKeys: number[],
 ): Promise<RankedRow[]> {
   const rowsByGroup = await Promise.all(
     groups.map(async (filters, groupIndex) => {
-      const sortKey = sortKeys[groupIndex] ?? INITIAL_SORT_KEY;
-      const rows = await listTemplatesAfter(database, filters, sortKey, PAGE_SIZE + 1);
+      const nextSortKey = (sortKeys[groupIndex] ?? INITIAL_SORT_KEY) + 1;
+      const range = { minSortKey: Math.max(minSortKey, nextSortKey), maxSortKey };
+      const rows = await listTemplatesInRange(database, filters, range, PAGE_SIZE + 1);
       return rows.map((row) => {
         const sectionIndex = getEditionIndex(row) * groups.length + groupIndex;
         return { ...row, groupIndex, sectionIndex };
@@ -78,13 +84,9 @@ export async function listTemplates(
     return { items: picks.map(toTemplateSummary), nextCursor: null, totalCount: picks.length };
   }
 
-  const totalCount = await countTemplates(database, filters);
-  // Without a match, the page query would read a whole index before it gives up.
-  if (totalCount === 0) {
-    return { items: [], nextCursor: null, totalCount };
-  }
+  const { totalCount, ...range } = await countTemplates(database, filters);
   const groups = messageGroups?.map((messageIds) => ({ ...filters, messageIds })) ?? [filters];
-  const rows = await listRankedRows(database, groups, position.sortKeys);
+  const rows = await listRankedRows(database, groups, range, position.sortKeys);
   const page = arrangePage(rows.slice(0, PAGE_SIZE), position.previous);
   const hasNextPage = rows.length > page.length;
   return {

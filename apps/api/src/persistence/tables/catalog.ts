@@ -74,14 +74,12 @@ export const templates = pgTable(
     sortKey: integer().notNull(),
   },
   (table) => [
+    // A language, or a language and an aspect, is one range of sort keys and needs no index.
     uniqueIndex().on(table.sortKey),
-    index().on(table.language, table.sortKey),
-    index().on(table.aspect, table.sortKey),
-    index().on(table.language, table.aspect, table.sortKey),
-    index().on(table.categoryId, table.language, table.aspect, table.sortKey),
-    index().on(table.occasionId, table.language, table.aspect, table.sortKey),
-    index().on(table.contentType, table.language, table.aspect, table.sortKey),
-    index().on(table.messageId, table.language, table.aspect),
+    index().on(table.categoryId, table.sortKey),
+    index().on(table.occasionId, table.sortKey),
+    index().on(table.contentType, table.sortKey),
+    index().on(table.messageId, table.sortKey),
   ],
 );
 
@@ -101,6 +99,8 @@ export const templateCounts = pgTable(
     type: text({ enum: DESIGN_TYPES }).notNull(),
     tier: text({ enum: TEMPLATE_TIERS }).notNull(),
     templateCount: integer().notNull(),
+    minSortKey: integer().notNull(),
+    maxSortKey: integer().notNull(),
   },
   (table) => [index().on(table.language, table.aspect, table.categoryId)],
 );
