@@ -3,12 +3,16 @@ import assert from 'node:assert/strict';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { NOTICES } from '../apps/mobile/src/screens/legal/licenses.generated';
 import { APP_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from './expoCli';
 
 type PlatformMetadata = { bundle: string; assets: { path: string; ext: string }[] };
 
 const MAX_FONT_BYTES = 12_000_000;
 const DEV_OR_TEST_PATH = /(^|\/)(dev|test|mobile-dev)\/|\.test\.tsx?$/;
+const PACKAGE_NAME_IN_PATH = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
+/** Fonts have notices under their family names, and the app's own packages need none. */
+const EXEMPT_PACKAGE_NAME = /^@(expo-google-fonts|toran)\//;
 const BUNDLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'bundles');
 
 function readBundleJson<Value>(relativePath: string): Value {
@@ -38,6 +42,14 @@ function exportBundles(): void {
   );
 }
 
+function listPackagesWithoutNotice(sources: string[]): string[] {
+  const packageNames = sources.flatMap((source) => PACKAGE_NAME_IN_PATH.exec(source)?.[1] ?? []);
+  return [...new Set(packageNames)].filter(
+    (name) =>
+      !EXEMPT_PACKAGE_NAME.test(name) && !NOTICES.software.some((notice) => notice.name === name),
+  );
+}
+
 function checkBundle(platform: string, { bundle, assets }: PlatformMetadata): void {
   const { sources } = readBundleJson<{ sources: string[] }>(`${bundle}.map`);
   const ownSources = sources.filter((source) => !/node_modules\/(?!@toran\/)/.test(source));
@@ -49,6 +61,11 @@ function checkBundle(platform: string, { bundle, assets }: PlatformMetadata): vo
     ownSources.filter((source) => DEV_OR_TEST_PATH.test(source)),
     [],
     `The ${platform} bundle contains dev or test code`,
+  );
+  assert.deepEqual(
+    listPackagesWithoutNotice(sources),
+    [],
+    `The ${platform} bundle contains packages without a notice`,
   );
 
   const fontBytes = assets
