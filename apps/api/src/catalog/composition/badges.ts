@@ -1,6 +1,12 @@
 import type { Box, Layer, TextRole } from '@toran/design';
-import { createFittedLayer, createLabelLayer, fitText, type TextStyle } from './fitText';
-import { expandBox, getCenteredBox } from './page';
+import {
+  createFittedLayer,
+  createLabelLayer,
+  fitText,
+  type FittedText,
+  type TextStyle,
+} from './fitText';
+import { expandBox, getBottom, getCenteredBox } from './page';
 import { toOutline } from './panels';
 import {
   createGradientFill,
@@ -15,6 +21,7 @@ import { listOfferItems, type TextInput } from './textItems';
 
 const PILL_PADDING = 34;
 const MAX_PILL_PADDING_RATIO = 0.06;
+const MIN_GLYPH_CLEARANCE = 4;
 /** The smallest seal that holds both a prefix and a suffix at the minimum font size. */
 const MIN_TWO_LABEL_SEAL_SIZE = 290;
 const SEAL_POINT_COUNT = 24;
@@ -22,6 +29,12 @@ const SEAL_ROTATION = 8;
 const RIBBON_HEIGHT = 96;
 const RIBBON_TAIL_WIDTH = 72;
 const RIBBON_COLORS = ['#E9B44A', '#FFE596', '#E9B44A'];
+
+/** A pill is taller where stacked consonants, as in Telugu, would reach its edge. */
+function getPillHeight({ fontSize, height, glyphBox }: FittedText): number {
+  const glyphExtent = Math.max(height / 2 - glyphBox.y, getBottom(glyphBox) - height / 2);
+  return Math.max(fontSize * 2.1, 2 * (glyphExtent + MIN_GLYPH_CLEARANCE));
+}
 
 /** Text on a rounded backing in the accent colour. Returns null if there is no `text`. */
 export function createPillItem(
@@ -45,7 +58,7 @@ export function createPillItem(
       const padding = Math.min(PILL_PADDING, column.width * MAX_PILL_PADDING_RATIO);
       const fitted = fitText(text, style, column.width - 2 * padding);
       const width = fitted.width + 2 * padding;
-      const box = { x: alignInColumn(column, width), y: 0, width, height: fitted.fontSize * 2.1 };
+      const box = { x: alignInColumn(column, width), y: 0, width, height: getPillHeight(fitted) };
       const pill = createRectangle(`${role}-pill`, box, palette.accent, box.height / 2);
       const label = createFittedLayer(fitted, style, expandBox(box, -padding / 3), 'center');
       return { height: box.height, layers: [{ ...pill, isLocked: false }, label] };

@@ -8,6 +8,7 @@ import {
   type TextAlignment,
   type TextLayer,
 } from '@toran/design';
+import { LRUCache } from 'lru-cache';
 import { measureText } from '../../rendering/measureText';
 import { measureGlyphBox } from './glyphBox';
 
@@ -42,6 +43,9 @@ const FONT_SIZE_FACTORS: Partial<Record<FontId, number>> = {
 const PROBE_FONT_SIZE = 100;
 const PROBE_WIDTH = 100_000;
 
+/** A stack measures the same lines at each scale that it tries. */
+const lineBreakingCache = new LRUCache<string, LineBreaking>({ max: 10_000 });
+
 type Word = { text: string; width: number };
 
 type BalancedLines = { lines: string[]; width: number };
@@ -55,6 +59,9 @@ function balanceLines(words: Word[], lineCount: number): BalancedLines {
   let best: BalancedLines = { lines: [], width: Infinity };
   for (let wordCount = 1; wordCount <= words.length - lineCount + 1; wordCount++) {
     const first = balanceLines(words.slice(0, wordCount), 1);
+    if (first.width >= best.width) {
+      break;
+    }
     const rest = balanceLines(words.slice(wordCount), lineCount - 1);
     const width = Math.max(first.width, rest.width);
     if (width < best.width) {
@@ -64,9 +71,9 @@ function balanceLines(words: Word[], lineCount: number): BalancedLines {
   return best;
 }
 
-/** Each width includes the space after the word, in em. */
+/** Each width includes the space after the word, in em. A time such as "4 pm" is one word. */
 function measureWords(text: string, fontId: FontId): Word[] {
-  return text.split(/[ \n]+/).map((word) => ({
+  return text.split(/[ \n]+(?![ap]m\b)/).map((word) => ({
     text: word,
     width: measureTextWidth(word, fontId, measureText) + FONT_METRICS[fontId].spaceWidth,
   }));
@@ -77,6 +84,11 @@ function scaleBox({ x, y, width, height }: Box, scale: number): Box {
 }
 
 export function measureLines(text: string, { fontId, letterSpacing = 0 }: TextStyle): LineBreaking {
+  const key = `${fontId} ${letterSpacing} ${text}`;
+  const cachedBreaking = lineBreakingCache.get(key);
+  if (cachedBreaking) {
+    return cachedBreaking;
+  }
   const height = text.split('\n').length * getLineHeight(text, fontId);
   const probeBox = measureGlyphBox({
     text,
@@ -88,7 +100,9 @@ export function measureLines(text: string, { fontId, letterSpacing = 0 }: TextSt
     height: height * PROBE_FONT_SIZE,
   });
   const glyphBox = scaleBox(probeBox, 1 / PROBE_FONT_SIZE);
-  return { text, width: glyphBox.width, height, glyphBox };
+  const breaking = { text, width: glyphBox.width, height, glyphBox };
+  lineBreakingCache.set(key, breaking);
+  return breaking;
 }
 
 export function scaleText(breaking: LineBreaking, fontSize: number): FittedText {

@@ -77,6 +77,11 @@ export function placeStandingHero(input: LayoutInput, area: Box): ImageLayer {
   return placeArtwork(input, 'hero', area, BOTTOM_CENTER).layer;
 }
 
+/** Returns the height of the hero's subject when it is scaled to fit `area`. */
+export function getHeroHeight(input: LayoutInput, area: Box): number {
+  return placeArtwork(input, 'hero', area).subjectBox.height;
+}
+
 /** Like `placeStandingHero`, but raises a hero whose shadow or reflection would reach the text. */
 export function placeHeroAboveText(input: LayoutInput, area: Box): ImageLayer {
   const overflow = getBottom(placeStandingHero(input, area)) - getBottom(area);

@@ -53,7 +53,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const heroTop = page.textTop - 16;
   const curveY = page.textBottom - blockHeight;
   const color = getCardColor(palette);
-  const centeredArea = getCenteredBox(copy.offer ? 700 : 820, heroTop, curveY + 24);
+  const centeredArea = getCenteredBox(copy.offer ? 700 : 820, heroTop, curveY + 12);
   const heroArea = { ...centeredArea, x: centeredArea.x - (copy.offer ? 100 : 0) };
   const sealBox = getSquare(1036 - sealSize / 2, curveY + 10 - sealSize / 2, sealSize);
   return [
@@ -63,7 +63,7 @@ function createLayers(input: LayoutInput): Layer[] {
     createBlock(input, 'block', curveY - 10, CURVE_RISE, color),
     placeHeroAboveText(input, heroArea),
     ...createSeal(input, sealBox),
-    ...createText(adaptToSurface(input, color), curveY + 60),
+    ...createText(adaptToSurface(input, color), curveY + 64),
   ];
 }
 

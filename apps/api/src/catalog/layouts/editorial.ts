@@ -8,6 +8,7 @@ import {
   createArchShape,
   createRingedShape,
   createSparkles,
+  getHeroHeight,
   placeStandingHero,
 } from '../composition/panels';
 import { createRectangle } from '../composition/shapes';
@@ -21,12 +22,14 @@ import {
 } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { mastheadBottom: 300, headlineSize: 130 },
-  '4:5': { mastheadBottom: 430, headlineSize: 170 },
-  '9:16': { mastheadBottom: 680, headlineSize: 190 },
+  '1:1': { minMastheadBottom: 300, headlineSize: 130 },
+  '4:5': { minMastheadBottom: 430, headlineSize: 200 },
+  '9:16': { minMastheadBottom: 680, headlineSize: 220 },
 };
 
 const ARCH_WIDTH = 490;
+const MIN_ARCH_HEIGHT = 504;
+const ARCH_TOP_GAP = 76;
 const HERO_OVERHANG = 44;
 
 function createRuledListItem(input: LayoutInput): StackItem | null {
@@ -49,7 +52,7 @@ function createRuledListItem(input: LayoutInput): StackItem | null {
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, palette, copy } = input;
-  const { mastheadBottom, headlineSize } = ARRANGEMENTS[page.aspect];
+  const { minMastheadBottom, headlineSize } = ARRANGEMENTS[page.aspect];
   const body = createBodyItem(input, { fontSize: 42 });
   const hasItems = copy.items.length > 0;
   const masthead = [
@@ -64,13 +67,17 @@ function createLayers(input: LayoutInput): Layer[] {
   ];
   const floorY = page.groundY - 50;
   const getBox = details.some((item) => item !== null) ? getLeftBox : getCenteredBox;
-  const archBox = getBox(ARCH_WIDTH, mastheadBottom + 76, floorY);
+  const archBounds = getBox(ARCH_WIDTH, minMastheadBottom + ARCH_TOP_GAP, floorY);
   const heroArea = {
-    x: archBox.x - HERO_OVERHANG,
-    y: archBox.y + 50,
+    x: archBounds.x - HERO_OVERHANG,
+    y: archBounds.y + 50,
     width: ARCH_WIDTH + 2 * HERO_OVERHANG,
-    height: archBox.height - 24,
+    height: archBounds.height - 24,
   };
+  // The arch is lower around a wide hero, and the masthead takes the spare height.
+  const archHeight = Math.max(MIN_ARCH_HEIGHT, getHeroHeight(input, heroArea) + 24);
+  const archBox = getBox(ARCH_WIDTH, floorY - archHeight, floorY);
+  const mastheadBottom = archBox.y - ARCH_TOP_GAP;
   const haloBox = getSquare(
     archBox.x + ARCH_WIDTH / 2,
     archBox.y + ARCH_WIDTH / 2,

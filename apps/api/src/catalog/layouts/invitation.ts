@@ -3,11 +3,12 @@ import { createBackground } from '../composition/artworkLayers';
 import { createCallToActionItem } from '../composition/badges';
 import { listEventItems } from '../composition/eventItems';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { expandBox, getCenteredBox } from '../composition/page';
+import { expandBox, getBottom, getCenteredBox } from '../composition/page';
 import {
   addDropShadow,
   createArchShape,
   createNotchedCard,
+  getHeroHeight,
   placeHeroAboveText,
   toOutline,
 } from '../composition/panels';
@@ -25,21 +26,21 @@ import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../compos
 const ARRANGEMENTS = {
   '1:1': {
     cardBox: getCenteredBox(968, 50, 960),
-    archBox: { x: 124, y: 160, width: 360, height: 520 },
-    heroArea: { x: 84, y: 230, width: 440, height: 460 },
+    archBounds: { x: 114, y: 130, width: 380, height: 490 },
+    heroArea: { x: 84, y: 170, width: 440, height: 460 },
     textZone: { x: 536, y: 110, width: 444, height: 640 },
     envelopeTop: 740,
   },
   '4:5': {
     cardBox: getCenteredBox(880, 50, 1230),
-    archBox: getCenteredBox(600, 100, 460),
-    heroArea: getCenteredBox(660, 92, 474),
-    textZone: getCenteredBox(760, 504, 1040),
+    archBounds: getCenteredBox(600, 100, 510),
+    heroArea: getCenteredBox(700, 92, 524),
+    textZone: getCenteredBox(760, 560, 1040),
     envelopeTop: 990,
   },
   '9:16': {
     cardBox: getCenteredBox(900, 150, 1600),
-    archBox: getCenteredBox(700, 220, 740),
+    archBounds: getCenteredBox(700, 220, 740),
     heroArea: getCenteredBox(740, 240, 756),
     textZone: getCenteredBox(760, 800, 1380),
     envelopeTop: 1340,
@@ -47,6 +48,7 @@ const ARRANGEMENTS = {
 };
 
 const OPENING_DEPTH = 150;
+const ARCH_HEADROOM = 70;
 
 function createCard(input: LayoutInput, box: Box): Layer[] {
   const border = createNotchedCard('card-border', expandBox(box, -24), PAPER_COLOR, 30);
@@ -70,8 +72,10 @@ function createEnvelope({ page, palette }: LayoutInput, top: number): Layer[] {
 }
 
 function createLayers(input: LayoutInput): Layer[] {
-  const { cardBox, archBox, heroArea, textZone, envelopeTop } = ARRANGEMENTS[input.page.aspect];
+  const { cardBox, archBounds, heroArea, textZone, envelopeTop } = ARRANGEMENTS[input.page.aspect];
   const cardInput = adaptToSurface(input, PAPER_COLOR);
+  const archHeight = Math.min(archBounds.height, getHeroHeight(input, heroArea) + ARCH_HEADROOM);
+  const archBox = { ...archBounds, y: getBottom(archBounds) - archHeight, height: archHeight };
   const arch = createArchShape('backing', archBox, PAPER_COLOR);
   const items = [
     createEyebrowItem(cardInput),

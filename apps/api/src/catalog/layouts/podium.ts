@@ -1,4 +1,4 @@
-import type { Box, Layer } from '@toran/design';
+import type { Box, Layer, Size } from '@toran/design';
 import { createBackground, createFloor } from '../composition/artworkLayers';
 import { createCallToActionItem } from '../composition/badges';
 import { createGridItem } from '../composition/gridItems';
@@ -29,30 +29,29 @@ import {
 const ARRANGEMENTS = {
   '1:1': {
     textZone: { x: 590, y: 60, width: 446, height: 780 },
-    heroArea: { x: 40, y: 250, width: 520, height: 570 },
-    podiumWidth: 540,
+    heroArea: { x: 40, y: 160, width: 520, height: 570 },
+    podiumSize: { width: 540, height: 150 },
   },
   '4:5': {
     textZone: getCenteredBox(940, 60, 630),
     heroArea: getCenteredBox(720, 664, 1130),
-    podiumWidth: 800,
+    podiumSize: { width: 800, height: 60 },
   },
   '9:16': {
     textZone: getCenteredBox(940, 262, 890),
     heroArea: getCenteredBox(780, 928, 1430),
-    podiumWidth: 860,
+    podiumSize: { width: 860, height: 60 },
   },
 };
 
 const TOP_HEIGHT = 100;
-const SIDE_HEIGHT = 60;
 
-/** A low cylinder whose top is centred on the bottom edge of `heroArea`. */
-function createPodium({ palette }: LayoutInput, heroArea: Box, width: number): Layer[] {
+/** A cylinder whose top is centred on the bottom edge of `heroArea`. */
+function createPodium({ palette }: LayoutInput, heroArea: Box, { width, height }: Size): Layer[] {
   const x = heroArea.x + (heroArea.width - width) / 2;
   const centerY = getBottom(heroArea) - 20;
-  const sideBox = { x, y: centerY, width, height: SIDE_HEIGHT + TOP_HEIGHT / 2 };
-  const sideData = `M0 0V${SIDE_HEIGHT}A${width / 2} ${TOP_HEIGHT / 2} 0 0 0 ${width} ${SIDE_HEIGHT}V0Z`;
+  const sideBox = { x, y: centerY, width, height: height + TOP_HEIGHT / 2 };
+  const sideData = `M0 0V${height}A${width / 2} ${TOP_HEIGHT / 2} 0 0 0 ${width} ${height}V0Z`;
   const shade = mixColors(palette.trim, palette.depth, 0.4);
   const side = createPath('podium-side', sideBox, sideData, palette.trim);
   const topBox = { x, y: centerY - TOP_HEIGHT / 2, width, height: TOP_HEIGHT };
@@ -86,7 +85,7 @@ function createChipsItem(input: LayoutInput): StackItem | null {
 
 function createLayers(input: LayoutInput): Layer[] {
   const { page, copy } = input;
-  const { textZone, heroArea, podiumWidth } = ARRANGEMENTS[page.aspect];
+  const { textZone, heroArea, podiumSize } = ARRANGEMENTS[page.aspect];
   const isSquare = page.aspect === '1:1';
   const hasDetails = copy.offer !== undefined || copy.items.length > 0;
   const items = [
@@ -101,7 +100,7 @@ function createLayers(input: LayoutInput): Layer[] {
     ...createBackground(input, heroArea.y + heroArea.height / 2),
     ...createHeroDisc(input, heroArea, input.palette.backing),
     ...createFloor(input, isSquare ? getBottom(textZone) + 20 : getBottom(heroArea) - 20),
-    ...createPodium(input, heroArea, podiumWidth),
+    ...createPodium(input, heroArea, podiumSize),
     placeStandingHero(input, heroArea),
     ...createStack(items, textZone, { alignment: isSquare ? 'left' : 'center' }),
   ];

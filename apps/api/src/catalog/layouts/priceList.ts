@@ -7,9 +7,9 @@ import {
 } from '../composition/artworkLayers';
 import { createBacking } from '../composition/backings';
 import { createCallToActionItem } from '../composition/badges';
-import type { Layout, LayoutInput } from '../composition/layout';
+import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
 import { createPriceListItem } from '../composition/listItems';
-import { expandBox, getBottom, getLeftBox, getSquare, MARGIN } from '../composition/page';
+import { getBottom, getLeftBox, getSquare, MARGIN } from '../composition/page';
 import { createPath } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { createEyebrowItem, createHeadlineItem } from '../composition/textItems';
@@ -22,8 +22,8 @@ const ARRANGEMENTS = {
 
 const PANEL_X = 700;
 const HERO_X = 650;
-const MEDALLION_X = 574;
-const MEDALLION_SIZE = 520;
+const MEDALLION_X = 560;
+const MEDALLION_SIZE = 720;
 const SCALLOP_RADIUS = 22;
 
 /** Both edges are scalloped, so that the panel also suits a mirrored page. */
@@ -37,24 +37,27 @@ function createPanel({ page, palette }: LayoutInput): Layer {
   return createPath('panel', { x: PANEL_X, y: 0, width, height: page.height }, data, palette.depth);
 }
 
-/** Two round dishes that leave the right edge. */
+/** A round dish, and any side dish, that leave the right edge. */
 function createDishes(input: LayoutInput): Layer[] {
-  const { heroSize, heroCenterY } = ARRANGEMENTS[input.page.aspect];
-  const heroArea = getSquare(HERO_X + heroSize / 2, heroCenterY, heroSize);
+  const { page, artwork } = input;
+  const { heroSize, heroCenterY } = ARRANGEMENTS[page.aspect];
+  const centerY = artwork.side ? heroCenterY : (page.textTop + page.groundY) / 2;
+  const heroArea = getSquare(HERO_X + heroSize / 2, centerY, heroSize);
   const sideSize = heroSize * 0.62;
   const sideArea = getSquare(770 + sideSize / 2, getBottom(heroArea) + 30 + sideSize / 2, sideSize);
   return [...placeOptional(input, 'side', sideArea), placeArtwork(input, 'hero', heroArea).layer];
 }
 
-/** The whole hero in a medallion on the edge of the panel. */
+/** The whole hero in a medallion that leaves the right edge. */
 function createMedallion(input: LayoutInput): Layer[] {
-  const { textTop, groundY } = input.page;
+  const { width, textTop, groundY } = input.page;
   const square = getSquare(
     MEDALLION_X + MEDALLION_SIZE / 2,
     (textTop + groundY) / 2,
     MEDALLION_SIZE,
   );
-  const heroArea = expandBox(square, -30);
+  const heroWidth = width - MEDALLION_X - 24;
+  const heroArea = { x: MEDALLION_X + 12, y: square.y + 90, width: heroWidth, height: 540 };
   return [...createBacking(input, square), placeArtwork(input, 'hero', heroArea).layer];
 }
 
@@ -68,13 +71,14 @@ function createLayers(input: LayoutInput): Layer[] {
     createPriceListItem(input),
     createCallToActionItem(input),
   ];
-  const textRight = options.backingShape ? MEDALLION_X - 20 : HERO_X - 34;
+  const hasMedallion = options.backingShape && requireArtwork(input, 'hero').view !== 'top';
+  const textRight = hasMedallion ? MEDALLION_X - 28 : HERO_X - 34;
   const textZone = getLeftBox(textRight - MARGIN, page.textTop, page.textBottom);
   return [
     ...createBackground({ ...input, artwork: {} }),
     createPanel(input),
     ...(pattern ? [pattern] : []),
-    ...(options.backingShape ? createMedallion(input) : createDishes(input)),
+    ...(hasMedallion ? createMedallion(input) : createDishes(input)),
     ...createStack(items, textZone, { alignment: 'left', anchorY: 0.6 }),
   ];
 }

@@ -17,7 +17,7 @@ import { adaptToSurface, PAPER_COLOR } from '../composition/surfaceColors';
 import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { headingWidth: 510, headingBottom: 350, heroTop: 130, headlineSize: 150 },
+  '1:1': { headingWidth: 480, headingBottom: 350, heroTop: 130, headlineSize: 150 },
   '4:5': { headingWidth: 900, headingBottom: 470, heroTop: 510, headlineSize: 190 },
   '9:16': { headingWidth: 952, headingBottom: 680, heroTop: 730, headlineSize: 220 },
 };
@@ -25,11 +25,11 @@ const ARRANGEMENTS = {
 /** A set's own hero is tall and narrow, so in 4:5 it also stands beside the heading. */
 const TALL_HERO_ARRANGEMENTS = {
   ...ARRANGEMENTS,
-  '4:5': { ...ARRANGEMENTS['4:5'], headingWidth: 520, heroTop: 240 },
+  '4:5': { ...ARRANGEMENTS['4:5'], headingWidth: 490, heroTop: 240 },
 };
 
-const COLUMN_WIDTH = 480;
-const HERO_X = 564;
+const COLUMN_WIDTH = 440;
+const HERO_X = 520;
 const SHADOW_OFFSET = 10;
 const STICKER_PADDING = 32;
 const STICKER_ROTATION = -3;

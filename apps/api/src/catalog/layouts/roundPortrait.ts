@@ -16,7 +16,7 @@ import { adaptToSurface, PAPER_COLOR } from '../composition/surfaceColors';
 import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { headingBottom: 246, photoBox: getSquare(380, 510, 410), heroWidth: 390, nameTop: 680 },
+  '1:1': { headingBottom: 290, photoBox: getSquare(380, 540, 390), heroWidth: 370, nameTop: 680 },
   '4:5': { headingBottom: 340, photoBox: getSquare(390, 680, 560), heroWidth: 420, nameTop: 920 },
   '9:16': { headingBottom: 570, photoBox: getSquare(410, 930, 600), heroWidth: 430, nameTop: 1190 },
 };

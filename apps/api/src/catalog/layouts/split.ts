@@ -19,19 +19,27 @@ const ARRANGEMENTS = {
   '9:16': { heroWidth: 540, heroTop: 700, headingHeight: 420 },
 };
 
+/** A niche is wider and lower than a set's own hero. */
+const NICHE_ARRANGEMENTS = {
+  '1:1': { heroWidth: 530, heroTop: 120, headingHeight: 0 },
+  '4:5': { heroWidth: 610, heroTop: 490, headingHeight: 380 },
+  '9:16': { heroWidth: 610, heroTop: 740, headingHeight: 430 },
+};
+
 function createLayers(input: LayoutInput): Layer[] {
   const { page, options } = input;
-  const { heroWidth, heroTop, headingHeight } = ARRANGEMENTS[page.aspect];
+  const arrangements = options.backingShape ? NICHE_ARRANGEMENTS : ARRANGEMENTS;
+  const { heroWidth, heroTop, headingHeight } = arrangements[page.aspect];
   const heroX = page.width - 16 - heroWidth;
   const heroArea = { x: heroX, y: heroTop, width: heroWidth, height: page.groundY - heroTop };
   const hero = options.backingShape
     ? createNiche(input, heroArea)
     : [placeArtwork(input, 'hero', heroArea, { x: 1, y: 1 }).layer];
-  const heading = [createEyebrowItem(input), createHeadlineItem(input, { fontSize: 160 })];
+  const heading = [createEyebrowItem(input), createHeadlineItem(input, { fontSize: 180 })];
   const details = [
-    createBodyItem(input, { fontSize: 36 }),
-    createCheckListItem(input, 36),
-    ...listOfferItems(input, { fontSize: 150, labelSize: 32 }),
+    createBodyItem(input, { fontSize: 40, maxLineCount: 4 }),
+    createCheckListItem(input, 40),
+    ...listOfferItems(input, { fontSize: 150, labelSize: 38 }),
     createCallToActionItem(input),
   ];
   // Where the hero starts lower, the heading spans the canvas above it.
@@ -43,7 +51,7 @@ function createLayers(input: LayoutInput): Layer[] {
     headingHeight > 0
       ? [
           ...createStack(heading, headingZone, { alignment }),
-          ...createStack(details, columnZone, { alignment, anchorY: 0.3 }),
+          ...createStack(details, columnZone, { alignment, anchorY: 0.45 }),
         ]
       : createStack([...heading, ...details], columnZone, { alignment, anchorY: 0.6 });
   return [...createBackground(input), ...hero, ...createFloor(input, page.groundY), ...text];
