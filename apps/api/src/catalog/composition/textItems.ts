@@ -1,4 +1,11 @@
-import { detectScript, getContrastRatio, type TextShadow } from '@toran/design';
+import {
+  detectScript,
+  getContrastRatio,
+  type TextShadow,
+  measureTextWidth,
+  type FontId,
+} from '@toran/design';
+import { measureText } from '../../rendering';
 import type { Palette } from '../content/schemas';
 import {
   createFittedLayer,
@@ -63,6 +70,15 @@ export function selectShadow({ headline, depth }: Palette): TextShadow | null {
   return isLight ? { color: depth, opacity: 0.7, offsetX: 0, offsetY: 0.035, blur: 0.02 } : null;
 }
 
+/** Indian scripts have tall lines, so two short parts can be set larger on one line than on two. */
+function splitHeadline(headline: string, fontId: FontId, maxWidthEm: number): string[] {
+  const oneLine = headline.replace(/\n/g, ' ');
+  const isJoined =
+    detectScript(headline) !== 'latin' &&
+    measureTextWidth(oneLine, fontId, measureText) <= maxWidthEm;
+  return isJoined ? [oneLine] : headline.split('\n');
+}
+
 /** Gives each line its own layer, so that lines are spaced by their glyphs in every script. */
 export function createHeadlineItem(
   { copy, fonts, palette }: TextInput,
@@ -72,20 +88,22 @@ export function createHeadlineItem(
 
   function createBlock(stackColumn: Column, scale: number): Block {
     const column = narrowColumn(stackColumn, maxWidth);
-    const lines = headline.split('\n').flatMap((part, partIndex) => {
-      const fontId = partIndex === 0 ? fonts.headline : fonts.highlight;
-      const style: TextStyle = {
-        id: 'headline',
-        role: 'headline',
-        fontId,
-        fontSize: fontSize * scale,
-        color: partIndex === 0 ? palette.headline : palette.highlight,
-        shadow: selectShadow(palette),
-      };
-      const wrapStyle = { ...style, fontSize: style.fontSize * HEADLINE_WRAP_THRESHOLD };
-      const { text } = fitText(part, { ...wrapStyle, maxLineCount: 2 }, column.width);
-      return text.split('\n').map((line) => ({ style, ...fitText(line, style, column.width) }));
-    });
+    const lines = splitHeadline(headline, fonts.headline, column.width / fontSize).flatMap(
+      (part, partIndex) => {
+        const fontId = partIndex === 0 ? fonts.headline : fonts.highlight;
+        const style: TextStyle = {
+          id: 'headline',
+          role: 'headline',
+          fontId,
+          fontSize: fontSize * scale,
+          color: partIndex === 0 ? palette.headline : palette.highlight,
+          shadow: selectShadow(palette),
+        };
+        const wrapStyle = { ...style, fontSize: style.fontSize * HEADLINE_WRAP_THRESHOLD };
+        const { text } = fitText(part, { ...wrapStyle, maxLineCount: 2 }, column.width);
+        return text.split('\n').map((line) => ({ style, ...fitText(line, style, column.width) }));
+      },
+    );
     const minSize = Math.min(...lines.map((line) => line.fontSize));
     const blocks = lines.map(({ style, text, fontSize: fittedSize }, index) => {
       const size = Math.floor(Math.min(fittedSize, minSize * maxSizeRatio));
