@@ -20,6 +20,7 @@ const COLUMN_WIDTH = 290;
 const HERO_X = 380;
 const HEADER_CLEARANCE = 76;
 const BAND_PADDING = 64;
+const WISH_HEIGHT = 70;
 /** The hero is limited by its width, so a short heading gets a taller band instead. */
 const MAX_SCENE_HEIGHT = 700;
 
@@ -34,6 +35,9 @@ function createDashItem({ palette }: LayoutInput): StackItem {
 }
 
 function listColumnItems(input: LayoutInput): (StackItem | null)[] {
+  if (!input.copy.offer) {
+    return [];
+  }
   const wish = createBodyItem(input, { fontSize: 40, maxLineCount: 6, gap: 26 });
   return [...listOfferItems(input, { fontSize: 150 }), wish && createDashItem(input), wish];
 }
@@ -41,21 +45,24 @@ function listColumnItems(input: LayoutInput): (StackItem | null)[] {
 function createLayers(input: LayoutInput): Layer[] {
   const { page, palette, copy, artwork } = input;
   const { sceneTop, headingHeight, headlineSize } = ARRANGEMENTS[page.aspect];
+  // A greeting's wish can complete the headline's sentence, so it must come after the headline.
+  const bandCopy = copy.offer ? { ...copy, body: undefined } : copy;
+  const headingTop = page.textBottom - headingHeight - (bandCopy.body ? WISH_HEIGHT : 0);
   const bandColor = getCardColor(palette);
-  const bandInput = { ...adaptToPanel(input, bandColor), copy: { ...copy, body: undefined } };
+  const bandInput = { ...adaptToPanel(input, bandColor), copy: bandCopy };
   const heading = placeStack(
     listGreetingItems(bandInput, { fontSize: headlineSize, bodyWidth: CONTENT_WIDTH }),
-    getLeftBox(CONTENT_WIDTH, page.textBottom - headingHeight, page.textBottom),
+    getLeftBox(CONTENT_WIDTH, headingTop, page.textBottom),
     { alignment: 'left', anchorY: 0.9, extraHeight: 130 },
   );
   const top = artwork.header ? Math.max(sceneTop, 120) : sceneTop;
   const bandY = Math.min(heading.top - BAND_PADDING, top + MAX_SCENE_HEIGHT);
   const band = { x: 0, y: bandY, width: page.width, height: page.height - bandY };
-  const heroX = copy.body || copy.offer ? HERO_X : MARGIN * 3;
+  const heroX = copy.offer ? HERO_X : MARGIN * 3;
   const stage = stageHero(input, {
     x: heroX,
     y: top,
-    width: page.width - 20 - heroX,
+    width: page.width - heroX - (copy.offer ? 20 : heroX),
     height: bandY + 36 - top,
   });
   const columnZone = getLeftBox(
@@ -75,7 +82,7 @@ function createLayers(input: LayoutInput): Layer[] {
   ];
 }
 
-/** The hero at one side of a narrow column, above a band with a large left-aligned heading. */
+/** The hero beside a narrow column with the offer, above a band with a large left-aligned heading. */
 export const coverStoryLayout: Layout = {
   brandStyle: 'bar',
   requiredFields: [],
