@@ -13,10 +13,15 @@ async function findPremiumTemplate(account: TestAccount): Promise<TemplateSummar
 }
 
 async function unlockFromHome(page: Page, { title }: TemplateSummary): Promise<void> {
-  await getRestaurantRow(page)
-    .getByRole('button', { name: `${title}, premium` })
-    .first()
-    .click();
+  const row = getRestaurantRow(page);
+  const card = row.getByRole('button', { name: `${title}, premium` }).first();
+  // A row mounts only the cards near the screen, and its first cards are free.
+  await expect(async () => {
+    await row.hover();
+    await page.mouse.wheel(200, 0);
+    await expect(card).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await card.click();
   await page.getByRole('button', { name: /^Unlock for/ }).click();
 }
 

@@ -5,6 +5,7 @@ import type { CalendarDate } from '../../i18n/dates';
 import { colors, type ColorToken } from '../../theme/tokens';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { ThumbnailOutline } from '../poster/ThumbnailOutline';
 import { formatOccasionDate } from './occasionDates';
 import { PreviewImage } from './PreviewImage';
 
@@ -20,9 +21,25 @@ const TINTS: [Tint, ...Tint[]] = [
 export const THUMBNAIL_ASPECT_RATIO = 360 / 220;
 export const FESTIVAL_CARD_SIZE = { minWidth: 110, minHeight: 118 };
 
-const ROW_THUMBNAIL_STYLE = { height: FESTIVAL_CARD_SIZE.minWidth / THUMBNAIL_ASPECT_RATIO };
-const GRID_THUMBNAIL_STYLE = { aspectRatio: THUMBNAIL_ASPECT_RATIO };
-const BACKDROP_BLUR_RADIUS = 12;
+const ROW_THUMBNAIL_HEIGHT = FESTIVAL_CARD_SIZE.minWidth / THUMBNAIL_ASPECT_RATIO;
+const HORIZONTAL_SCALES = [-1, 1, -1];
+
+type RowThumbnailProps = { url: string };
+
+/** Mirrored copies continue the background at both sides, so a wide card crops nothing. */
+function RowThumbnail({ url }: RowThumbnailProps) {
+  return (
+    <View className="bg-outline" style={{ height: ROW_THUMBNAIL_HEIGHT }}>
+      <View className="absolute inset-0 flex-row justify-center">
+        {HORIZONTAL_SCALES.map((scaleX, index) => (
+          <View key={index} style={{ width: FESTIVAL_CARD_SIZE.minWidth, transform: [{ scaleX }] }}>
+            <PreviewImage url={url} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
 
 type FestivalCardProps = {
   occasion: UpcomingFestival;
@@ -41,28 +58,24 @@ export function FestivalCard({ occasion, today, index, isInGrid, onPress }: Fest
   return (
     <Touchable
       aria-label={`${name}, ${date}`}
-      className="grow overflow-hidden rounded-input"
+      className="grow overflow-hidden rounded-thumbnail"
       style={{ ...FESTIVAL_CARD_SIZE, backgroundColor: colors[tint.fill] }}
       onPress={() => onPress()}
     >
-      <View
-        className="overflow-hidden bg-outline"
-        style={isInGrid ? GRID_THUMBNAIL_STYLE : ROW_THUMBNAIL_STYLE}
-      >
-        {/* A blurred copy fills the sides of a card that is wider than its thumbnail. */}
-        {!isInGrid && (
-          <View className="absolute -inset-5">
-            <PreviewImage url={occasion.thumbnailUrl} blurRadius={BACKDROP_BLUR_RADIUS} />
-          </View>
-        )}
-        <PreviewImage url={occasion.thumbnailUrl} contentFit="contain" />
-      </View>
+      {isInGrid ? (
+        <View className="bg-outline" style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}>
+          <PreviewImage url={occasion.thumbnailUrl} />
+        </View>
+      ) : (
+        <RowThumbnail url={occasion.thumbnailUrl} />
+      )}
       <View className="px-2.5 py-[7px]">
         <Text variant="label">{name}</Text>
         <Text variant="label" color={tint.text} style={{ fontSize: 12 }}>
           {date}
         </Text>
       </View>
+      <ThumbnailOutline />
     </Touchable>
   );
 }

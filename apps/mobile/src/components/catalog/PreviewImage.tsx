@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +7,13 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { durations } from '../../theme/tokens';
 import { Icon } from '../controls/Icon';
 
-type PreviewImageProps = Pick<ImageProps, 'contentFit' | 'blurRadius'> & {
+type PreviewImageProps = {
   /** Relative to the API's address. */
   url: string;
 };
 
 /** Fills its parent. An image that failed is requested again when the connection changes. */
-export function PreviewImage({ url, ...imageProps }: PreviewImageProps) {
+export function PreviewImage({ url }: PreviewImageProps) {
   const uri = useServices().http.getUri({ url });
   const attemptKey = `${uri} ${useIsOnline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
@@ -27,7 +27,6 @@ export function PreviewImage({ url, ...imageProps }: PreviewImageProps) {
   }
   return (
     <Image
-      {...imageProps}
       source={{ uri }}
       cachePolicy="memory-disk"
       recyclingKey={uri}
