@@ -16,7 +16,7 @@ import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../compos
 
 const ARRANGEMENTS = {
   '1:1': {
-    headingZone: getLeftBox(560, 64, 300),
+    headingZone: getLeftBox(500, 64, 300),
     nameZone: getLeftBox(450, 330, 590),
     photoBox: { x: 580, y: 220, width: 430, height: 660 },
   },
