@@ -19,4 +19,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also pays for transforming the modules that it loads lazily.
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
 };

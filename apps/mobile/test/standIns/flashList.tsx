@@ -15,7 +15,12 @@ function renderSlot(slot: FlashListProps<unknown>['ListHeaderComponent']) {
   return !slot || isValidElement(slot) ? slot : createElement(slot as ComponentType);
 }
 
-/** Renders every item. `fireEvent(anyItem, 'endReached')` scrolls to the end. */
+const VISIBLE_ROW_ITEM_COUNT = 4;
+
+/**
+ * Renders every item of a vertical list, and the visible items of a horizontal one.
+ * `fireEvent(anyItem, 'endReached')` scrolls to the end.
+ */
 export function FlashList<TItem>({
   ref,
   data,
@@ -32,7 +37,7 @@ export function FlashList<TItem>({
   return (
     <ScrollView {...scrollProps}>
       {renderSlot(ListHeaderComponent)}
-      {data?.map((item, index) => (
+      {data?.slice(0, props.horizontal ? VISIBLE_ROW_ITEM_COUNT : undefined).map((item, index) => (
         <Fragment key={keyExtractor?.(item, index) ?? index}>
           {renderItem?.({ item, index, target: 'Cell', extraData: props.extraData })}
         </Fragment>

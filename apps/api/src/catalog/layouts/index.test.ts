@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { LAYOUTS } from '.';
 import { loadContent } from '../content/loadContent';
 import { listSharedPaletteIds } from '../openSets';
@@ -31,9 +31,14 @@ test('every layout has an artwork set', () => {
 });
 
 describe.each(sampleSets)('$layoutId in $id', (artworkSet) => {
+  let posters;
+  beforeAll(() => {
+    posters = composeLayoutSamples(artworkSet);
+  });
+
   test('passes the quality check in every script and aspect, with short and long copy', async () => {
     const faults = [];
-    for (const { name, document } of composeLayoutSamples(artworkSet)) {
+    for (const { name, document } of posters) {
       const documentFaults = await checkDocument(document);
       faults.push(...documentFaults.map(({ rule, layerId }) => `${name}: ${layerId} ${rule}`));
     }
@@ -42,7 +47,7 @@ describe.each(sampleSets)('$layoutId in $id', (artworkSet) => {
   });
 
   test('shows every word of its copy', () => {
-    const incompletePosters = composeLayoutSamples(artworkSet).filter(({ copy, document }) => {
+    const incompletePosters = posters.filter(({ copy, document }) => {
       const { offer, ...fields } = copy;
       const shownWords = listWords(document.scenes[0].layers.map((layer) => layer.text ?? ''));
       const expectedWords = listWords([Object.values(fields), offer?.text ?? []].flat(2));
