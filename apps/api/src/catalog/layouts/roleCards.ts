@@ -17,7 +17,7 @@ import { adaptToSurface, PAPER_COLOR } from '../composition/surfaceColors';
 import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
 
 const ARRANGEMENTS = {
-  '1:1': { headingWidth: 480, headingBottom: 350, heroTop: 130, headlineSize: 150 },
+  '1:1': { headingWidth: 480, headingBottom: 376, heroTop: 130, headlineSize: 150 },
   '4:5': { headingWidth: 900, headingBottom: 470, heroTop: 510, headlineSize: 190 },
   '9:16': { headingWidth: 952, headingBottom: 680, heroTop: 730, headlineSize: 220 },
 };
