@@ -7,12 +7,13 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const REFUSAL = { status: 422, code: 'invalid_request' };
 const DEBOUNCE_MS = 300;
+const TWO_PAGES = { offerCount: 35 };
 
-/** The catalog has 35 restaurant offers, with `offerFields`, and the sample templates of `general`. */
-async function openBrowser(filter = {}, offerFields = {}) {
+/** The catalog has `offerCount` restaurant offers, with `offerFields`, and the sample templates of `general`. */
+async function openBrowser(filter = {}, { offerCount = 3, offerFields = {} } = {}) {
   const app = await renderApp({
     beforeLaunch: ({ backend: { records } }) => {
-      const offers = Array.from({ length: 35 }, (_, index) => ({
+      const offers = Array.from({ length: offerCount }, (_, index) => ({
         ...SAMPLE_TEMPLATES[0],
         id: `offer-${index}`,
         title: `Offer ${index}`,
@@ -61,7 +62,7 @@ async function scrollToEnd() {
 }
 
 test('scrolling to the end adds the next page to the first 30 templates', async () => {
-  await openBrowser({ contentType: 'offer' });
+  await openBrowser({ contentType: 'offer' }, TWO_PAGES);
   expect(countCards()).toBe(30);
 
   await scrollToEnd();
@@ -70,7 +71,7 @@ test('scrolling to the end adds the next page to the first 30 templates', async 
 });
 
 test('nothing is requested after the last page', async () => {
-  const { backend } = await openBrowser({ contentType: 'offer' });
+  const { backend } = await openBrowser({ contentType: 'offer' }, TWO_PAGES);
   await scrollToEnd();
   const requestCount = backend.listRequests('listTemplates').length;
 
@@ -80,7 +81,7 @@ test('nothing is requested after the last page', async () => {
 });
 
 test('a page that failed can be retried', async () => {
-  const { backend } = await openBrowser({ contentType: 'offer' });
+  const { backend } = await openBrowser({ contentType: 'offer' }, TWO_PAGES);
   backend.failNextCall('listTemplates', REFUSAL);
   await scrollToEnd();
   expect(countCards()).toBe(30);
@@ -92,7 +93,7 @@ test('a page that failed can be retried', async () => {
 });
 
 test('a page that was reached offline loads on reconnect', async () => {
-  const { setOnline } = await openBrowser({ contentType: 'offer' });
+  const { setOnline } = await openBrowser({ contentType: 'offer' }, TWO_PAGES);
   await setOnline(false);
   await scrollToEnd();
   expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
@@ -114,7 +115,7 @@ test('typing sends one search, without the surrounding spaces', async () => {
 });
 
 test('the previous results stay until the new ones arrive', async () => {
-  const { backend } = await openBrowser();
+  const { backend } = await openBrowser({}, TWO_PAGES);
   // The retry of a transient failure delays the results.
   backend.failNextCall('listTemplates', { status: 503, code: 'internal_error' });
 
@@ -208,7 +209,7 @@ test('a business without templates for a festival gets those that suit any busin
 
 test('the templates that suit any business are paged too', async () => {
   const filter = { categoryId: 'salon', contentType: 'offer' };
-  await openBrowser(filter, { categoryId: 'general' });
+  await openBrowser(filter, { ...TWO_PAGES, offerFields: { categoryId: 'general' } });
 
   await scrollToEnd();
 
@@ -224,7 +225,7 @@ test("a search leaves today's picks for the whole catalog", async () => {
 });
 
 test('when no template matches, "Clear filters" clears the filters and the search', async () => {
-  await openBrowser({ tier: 'premium' });
+  await openBrowser({ tier: 'premium' }, TWO_PAGES);
   await search('tractor');
   expect(screen.getByText('No templates match')).toBeOnTheScreen();
 
@@ -235,7 +236,7 @@ test('when no template matches, "Clear filters" clears the filters and the searc
 });
 
 test('"See all" shows the first page of its row offline', async () => {
-  const { setOnline } = await openBrowser();
+  const { setOnline } = await openBrowser({}, TWO_PAGES);
   await pressButton('Back');
   await setOnline(false);
 
