@@ -1,7 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Aspect } from '@toran/design';
 
 import type { CodeDelivery, Credentials, TemplateFilter } from '../api/types';
+import type { DraftContent } from '../state/draftStore';
+
+/** By default, the design has the active brand kit and no template. */
+export type NewDesign = Pick<DraftContent, 'layersJson' | 'title' | 'source'> &
+  Partial<Pick<DraftContent, 'brandKitId' | 'templateId'>>;
 
 export type MainTabParamList = {
   Home: undefined;
@@ -17,7 +23,12 @@ export type RootStackParamList = {
   Onboarding: undefined;
   MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
   TemplateBrowser: { filter?: TemplateFilter; focusesSearch?: boolean } | undefined;
-  Editor: { templateId: string } | { designId: string; opensExport?: boolean };
+  /** `blankAspect` and `newDesign` start a design that becomes a draft when it is first changed. */
+  Editor:
+    | { templateId: string }
+    | { designId: string; opensExport?: boolean }
+    | { blankAspect: Aspect }
+    | { newDesign: NewDesign; opensExport?: boolean };
   /** Adds a kit when `brandKitId` is absent. */
   BrandKit: { brandKitId?: string };
   Store: undefined;

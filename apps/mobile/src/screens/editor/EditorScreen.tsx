@@ -18,7 +18,8 @@ import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
 import type { RootScreenProps } from '../../navigation/types';
 import type { DraftContent } from '../../state/draftStore';
 import { queryKeys } from '../../state/queryKeys';
-import { PosterEditor } from './PosterEditor';
+import { DesignEditor } from './DesignEditor';
+import { BlankDesignEditor, NewDesignEditor } from './NewDesignEditor';
 import { PremiumRequired } from './PremiumRequired';
 
 function createDesignFromTemplate(template: Template, brandKitId: string | null): DraftContent {
@@ -60,7 +61,7 @@ function TemplateEditor({ templateId }: TemplateEditorProps) {
 
   const template = query.data;
   if (template) {
-    return <PosterEditor createDesign={() => createDesignFromTemplate(template, brandKitId)} />;
+    return <DesignEditor createDesign={() => createDesignFromTemplate(template, brandKitId)} />;
   }
   if (hasErrorCode(query.error, 'premium_required')) {
     return (
@@ -96,7 +97,7 @@ function DraftEditor({ designId, opensExport }: DraftEditorProps) {
   // Read once: from here on the editor's store holds the design.
   const [design] = useState(() => drafts.getState().records[designId]?.design);
   if (design) {
-    return <PosterEditor createDesign={() => design} opensExport={opensExport} />;
+    return <DesignEditor createDesign={() => design} opensExport={opensExport} />;
   }
   return (
     <EditorPlaceholder>
@@ -110,9 +111,14 @@ function DraftEditor({ designId, opensExport }: DraftEditorProps) {
 }
 
 export function EditorScreen({ route: { params } }: RootScreenProps<'Editor'>) {
-  return 'templateId' in params ? (
-    <TemplateEditor key={params.templateId} {...params} />
-  ) : (
-    <DraftEditor key={params.designId} {...params} />
-  );
+  if ('templateId' in params) {
+    return <TemplateEditor key={params.templateId} {...params} />;
+  }
+  if ('designId' in params) {
+    return <DraftEditor key={params.designId} {...params} />;
+  }
+  if ('blankAspect' in params) {
+    return <BlankDesignEditor key={params.blankAspect} {...params} />;
+  }
+  return <NewDesignEditor {...params} />;
 }

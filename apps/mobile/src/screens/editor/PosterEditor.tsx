@@ -6,20 +6,18 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Screen } from '../../components/structure/Screen';
 import { useBrandKit } from '../../hooks/useBrandKits';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import type { DraftContent } from '../../state/draftStore';
 import { showToast } from '../../state/toastStore';
 import { BrandBar } from './BrandBar';
 import { EditorStage } from './canvas/EditorStage';
 import { EditorHeader } from './EditorHeader';
-import { createEditorStore } from './editorStore';
 import { ExportFlow } from './export/ExportFlow';
 import { ToolPanel } from './tools/ToolPanel';
 import { useAutosave } from './useAutosave';
-import { EditorContext, useEditor, useEditorStore } from './useEditor';
+import { useEditor, useEditorStore } from './useEditor';
 
-type EditorLayoutProps = { opensExport: boolean };
+export type EditorBodyProps = { opensExport: boolean };
 
-function EditorLayout({ opensExport }: EditorLayoutProps) {
+export function PosterEditor({ opensExport }: EditorBodyProps) {
   const { t } = useTranslation();
   const editorStore = useEditorStore();
   const { selectLayer } = editorStore.getState();
@@ -59,20 +57,5 @@ function EditorLayout({ opensExport }: EditorLayoutProps) {
         onClose={() => setExportedDocument(null)}
       />
     </Screen>
-  );
-}
-
-type PosterEditorProps = {
-  /** Called once. The design becomes a draft when it is first changed, saved or exported. */
-  createDesign: () => DraftContent;
-  opensExport?: boolean;
-};
-
-export function PosterEditor({ createDesign, opensExport = false }: PosterEditorProps) {
-  const [editorStore] = useState(() => createEditorStore(createDesign()));
-  return (
-    <EditorContext value={editorStore}>
-      <EditorLayout opensExport={opensExport} />
-    </EditorContext>
   );
 }

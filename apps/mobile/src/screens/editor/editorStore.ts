@@ -4,18 +4,26 @@ import {
   replaceLayer,
   updateSceneLayers,
   type Layer,
+  type Scene,
 } from '@toran/design';
+import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DraftContent } from '../../state/draftStore';
+import { createSuggestionLayer, findSuggestionTarget, type Suggestion } from './suggestions';
 
 /** Consecutive edits with the same `stepKey`, such as keystrokes, are undone as one step. */
 type EditOptions = { stepKey?: string };
 
+/** A version of the design, with the scene that was shown when it was replaced. */
+type Snapshot = { design: DraftContent; sceneIndex: number };
+
 export type EditorState = {
   design: DraftContent;
-  undoStack: DraftContent[];
-  redoStack: DraftContent[];
+  /** The scene that the stage shows and that the layer actions change. Always a valid index. */
+  sceneIndex: number;
+  undoStack: Snapshot[];
+  redoStack: Snapshot[];
   openStepKey: string | null;
   selectedLayerId: string | null;
   isTyping: boolean;
@@ -24,10 +32,13 @@ export type EditorState = {
   editLayer: (layer: Layer, options?: EditOptions) => void;
   addLayer: (layer: Layer) => void;
   removeLayer: (layerId: string) => void;
+  /** Puts the text in the selected text layer, else in the layer of its role, else in a new one. */
+  applySuggestion: (suggestion: Suggestion) => void;
   /** Makes the next edit a new undo step, whatever its `stepKey`. */
   closeStep: () => void;
   undo: () => void;
   redo: () => void;
+  selectScene: (sceneIndex: number) => void;
   selectLayer: (layerId: string | null) => void;
   startTyping: (layerId: string) => void;
 };
@@ -35,10 +46,18 @@ export type EditorState = {
 export type EditorStore = StoreApi<EditorState>;
 
 const MAX_UNDO_STEPS = 100;
-const SCENE_INDEX = 0;
+
+function clampSceneIndex(design: DraftContent, sceneIndex: number): number {
+  return Math.min(Math.max(sceneIndex, 0), design.layersJson.scenes.length - 1);
+}
+
+export function getScene(state: EditorState): Scene {
+  const { scenes } = state.design.layersJson;
+  return scenes[state.sceneIndex] ?? scenes[0];
+}
 
 export function getLayers(state: EditorState): Layer[] {
-  return state.design.layersJson.scenes[SCENE_INDEX].layers;
+  return getScene(state).layers;
 }
 
 export function getSelectedLayer(state: EditorState): Layer | undefined {
@@ -48,18 +67,22 @@ export function getSelectedLayer(state: EditorState): Layer | undefined {
 export function createEditorStore(initialDesign: DraftContent): EditorStore {
   return createStore<EditorState>()((set, get) => {
     function editDesign(changes: Partial<DraftContent>, { stepKey }: EditOptions = {}): void {
-      const { design, undoStack, openStepKey } = get();
+      const { design, sceneIndex, undoStack, openStepKey } = get();
+      const nextDesign = { ...design, ...changes };
       set({
-        design: { ...design, ...changes },
+        design: nextDesign,
+        sceneIndex: clampSceneIndex(nextDesign, sceneIndex),
         undoStack:
-          stepKey === openStepKey ? undoStack : [...undoStack, design].slice(-MAX_UNDO_STEPS),
+          stepKey === openStepKey
+            ? undoStack
+            : [...undoStack, { design, sceneIndex }].slice(-MAX_UNDO_STEPS),
         redoStack: [],
         openStepKey: stepKey ?? null,
       });
     }
 
     function editLayers(update: (layers: Layer[]) => Layer[], options?: EditOptions): void {
-      const layersJson = updateSceneLayers(get().design.layersJson, SCENE_INDEX, update);
+      const layersJson = updateSceneLayers(get().design.layersJson, get().sceneIndex, update);
       editDesign({ layersJson }, options);
     }
 
@@ -68,8 +91,26 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
       return { ...layer, x, y };
     }
 
+    function restoreSnapshot(
+      { design, sceneIndex }: Snapshot,
+      history: Pick<EditorState, 'undoStack' | 'redoStack'>,
+    ): void {
+      const previousSceneId = getScene(get()).id;
+      set({
+        ...history,
+        design,
+        sceneIndex: clampSceneIndex(design, sceneIndex),
+        openStepKey: null,
+      });
+      // Layer ids are unique only within a scene.
+      if (getScene(get()).id !== previousSceneId || !getSelectedLayer(get())) {
+        get().selectLayer(null);
+      }
+    }
+
     return {
       design: initialDesign,
+      sceneIndex: 0,
       undoStack: [],
       redoStack: [],
       openStepKey: null,
@@ -86,16 +127,24 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
         editLayers((layers) => layers.filter((layer) => layer.id !== layerId));
         get().selectLayer(null);
       },
+      applySuggestion: (suggestion) => {
+        const state = get();
+        const target = findSuggestionTarget(getLayers(state), state.selectedLayerId, suggestion);
+        if (target) {
+          state.editLayer({ ...target, text: suggestion.text });
+          state.selectLayer(target.id);
+        } else {
+          state.addLayer(createSuggestionLayer(state.design.layersJson, randomUUID(), suggestion));
+        }
+      },
       closeStep: () => set({ openStepKey: null }),
       undo: () => {
         const { design, undoStack, redoStack } = get();
         const previous = undoStack.at(-1);
         if (previous) {
-          set({
-            design: previous,
+          restoreSnapshot(previous, {
             undoStack: undoStack.slice(0, -1),
-            redoStack: [...redoStack, design],
-            openStepKey: null,
+            redoStack: [...redoStack, { design, sceneIndex: previous.sceneIndex }],
           });
         }
       },
@@ -103,12 +152,15 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
         const { design, undoStack, redoStack } = get();
         const next = redoStack.at(-1);
         if (next) {
-          set({
-            design: next,
-            undoStack: [...undoStack, design],
+          restoreSnapshot(next, {
+            undoStack: [...undoStack, { design, sceneIndex: next.sceneIndex }],
             redoStack: redoStack.slice(0, -1),
           });
         }
+      },
+      selectScene: (sceneIndex) => {
+        get().selectLayer(null);
+        set({ sceneIndex: clampSceneIndex(get().design, sceneIndex) });
       },
       selectLayer: (layerId) =>
         set({ selectedLayerId: layerId, isTyping: false, openStepKey: null }),

@@ -6,7 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { BrandLayers } from '../../../components/poster/BrandLayers';
 import { CanvasFrame } from '../../../components/poster/CanvasFrame';
 import { shadows } from '../../../theme/tokens';
-import { getLayers, getSelectedLayer } from '../editorStore';
+import { getScene, getSelectedLayer } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
 import { EditableLayer } from './EditableLayer';
 import { ImageLoadStatus } from './ImageLoadStatus';
@@ -29,8 +29,8 @@ function listTouchableLayers(layers: Layer[]): Layer[] {
 type EditorCanvasProps = { brand: BrandDetails | null; stageSize: Size };
 
 function EditorCanvas({ brand, stageSize }: EditorCanvasProps) {
-  const { aspect, brandOverlay, scenes } = useEditor((state) => state.design.layersJson);
-  const layers = useEditor(getLayers);
+  const { aspect, brandOverlay } = useEditor((state) => state.design.layersJson);
+  const { layers, backgroundColor } = useEditor(getScene);
   const selectedLayer = useEditor(getSelectedLayer);
   const liveFrame: LiveFrame = useSharedValue<LiveFrame['value']>(null);
   const viewport = useMemo((): Viewport => {
@@ -49,7 +49,7 @@ function EditorCanvas({ brand, stageSize }: EditorCanvasProps) {
   return (
     <View testID="editor-canvas" style={{ pointerEvents: 'box-none' }}>
       <View className="pointer-events-none overflow-hidden rounded-md" style={shadows.medium}>
-        <CanvasFrame aspect={aspect} scale={scale} backgroundColor={scenes[0].backgroundColor}>
+        <CanvasFrame aspect={aspect} scale={scale} backgroundColor={backgroundColor}>
           {layers.map((layer) => (
             <EditableLayer key={layer.id} layer={layer} viewport={viewport} />
           ))}

@@ -1,0 +1,28 @@
+import { useState, type ComponentType } from 'react';
+
+import type { DraftContent } from '../../state/draftStore';
+import { createEditorStore } from './editorStore';
+import { PosterEditor, type EditorBodyProps } from './PosterEditor';
+import { EditorContext } from './useEditor';
+
+const EDITOR_BODIES: Record<DraftContent['type'], ComponentType<EditorBodyProps>> = {
+  poster: PosterEditor,
+  video: PosterEditor,
+};
+
+type DesignEditorProps = {
+  /** Called once. The design becomes a draft when it is first changed, saved or exported. */
+  createDesign: () => DraftContent;
+  opensExport?: boolean;
+};
+
+/** Owns the editor's store, and shows the body that suits the design's type. */
+export function DesignEditor({ createDesign, opensExport = false }: DesignEditorProps) {
+  const [editorStore] = useState(() => createEditorStore(createDesign()));
+  const EditorBody = EDITOR_BODIES[editorStore.getInitialState().design.type];
+  return (
+    <EditorContext value={editorStore}>
+      <EditorBody opensExport={opensExport} />
+    </EditorContext>
+  );
+}
