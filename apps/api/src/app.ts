@@ -13,6 +13,8 @@ export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY_HOP_COUNT);
+  // No response needs revalidation: JSON is not stored, and files are immutable.
+  app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'], maxAge: 600 }));

@@ -1,4 +1,5 @@
-import { eq, getTableColumns, gte } from 'drizzle-orm';
+import { eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
 import { occasionDates, occasions } from './tables/catalog';
 
@@ -7,11 +8,11 @@ export type OccasionRow = typeof occasions.$inferSelect & {
   nextListedDate: { date: string; isApproximate: boolean } | null;
 };
 
-export function listAllOccasions(executor: Executor, fromDate: string): Promise<OccasionRow[]> {
+const getOccasionsQuery = cacheQuery((executor) => {
   const nextDates = executor
     .selectDistinctOn([occasionDates.occasionId])
     .from(occasionDates)
-    .where(gte(occasionDates.date, fromDate))
+    .where(gte(occasionDates.date, sql.placeholder('fromDate')))
     .orderBy(occasionDates.occasionId, occasionDates.date)
     .as('next_dates');
   return executor
@@ -22,4 +23,8 @@ export function listAllOccasions(executor: Executor, fromDate: string): Promise<
     .from(occasions)
     .leftJoin(nextDates, eq(nextDates.occasionId, occasions.id))
     .orderBy(occasions.id);
+});
+
+export function listAllOccasions(executor: Executor, fromDate: string): Promise<OccasionRow[]> {
+  return getOccasionsQuery(executor).execute({ fromDate });
 }

@@ -1,4 +1,5 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { cacheQuery } from './cacheQuery';
 import { getOnlyRow, type Executor } from './database';
 import { refreshTokens, sessions } from './tables/accounts';
 
@@ -15,14 +16,18 @@ export async function insertSession(
   return getOnlyRow(await executor.insert(sessions).values({ userId, expiresAt }).returning());
 }
 
+const getActiveSessionQuery = cacheQuery((executor) =>
+  executor
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isUnexpired)),
+);
+
 export async function findActiveSession(
   executor: Executor,
   sessionId: string,
 ): Promise<SessionRow | undefined> {
-  const [row] = await executor
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.id, sessionId), isUnexpired));
+  const [row] = await getActiveSessionQuery(executor).execute({ sessionId });
   return row;
 }
 

@@ -1,46 +1,62 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { cacheQuery } from './cacheQuery';
 import { getOnlyRow, type Executor } from './database';
 import { ALL_VALUES, templateCounts, templates } from './tables/catalog';
-import { buildFilterCondition, type TemplateFilters } from './templateFilters';
+import {
+  buildFilterCondition,
+  isAnyOf,
+  listFilterNames,
+  type FilterName,
+  type TemplateFilters,
+} from './templateFilters';
 import type { SortKeyRange } from './templates';
 
 export const totalTemplateCount = sql`coalesce(sum(${templateCounts.templateCount}), 0)`.mapWith(
   Number,
 );
 
+const sortKeyRange = {
+  minSortKey: sql<number>`coalesce(min(${templateCounts.minSortKey}), 0)`,
+  maxSortKey: sql<number>`coalesce(max(${templateCounts.maxSortKey}), -1)`,
+};
+
 /** Selects the rows of `template_counts` that count each matching template exactly once. */
-export function buildCountCondition({
-  language,
-  aspect,
-  ...filters
-}: TemplateFilters): SQL | undefined {
+export function buildCountCondition(filterNames: FilterName[]): SQL | undefined {
   return and(
-    eq(templateCounts.language, language ?? ALL_VALUES),
-    eq(templateCounts.aspect, aspect ?? ALL_VALUES),
-    buildFilterCondition(templateCounts, filters),
+    filterNames.includes('language') ? undefined : eq(templateCounts.language, ALL_VALUES),
+    filterNames.includes('aspect') ? undefined : eq(templateCounts.aspect, ALL_VALUES),
+    buildFilterCondition(templateCounts, filterNames),
   );
 }
+
+const getCountQuery = cacheQuery((executor, filterNames: FilterName[]) =>
+  executor
+    .select({ totalCount: totalTemplateCount, ...sortKeyRange })
+    .from(templateCounts)
+    .where(buildCountCondition(filterNames)),
+);
 
 /** Returns the number of matching templates and the range of their sort keys, which is empty if there is none. */
 export async function countTemplates(
   executor: Executor,
   filters: TemplateFilters,
 ): Promise<SortKeyRange & { totalCount: number }> {
-  const rows = await executor
-    .select({
-      totalCount: totalTemplateCount,
-      minSortKey: sql<number>`coalesce(min(${templateCounts.minSortKey}), 0)`,
-      maxSortKey: sql<number>`coalesce(max(${templateCounts.maxSortKey}), -1)`,
-    })
-    .from(templateCounts)
-    .where(buildCountCondition(filters));
-  return getOnlyRow(rows);
+  return getOnlyRow(await getCountQuery(executor, listFilterNames(filters)).execute(filters));
 }
 
-export type MessageSummary = Pick<
-  typeof templateCounts.$inferSelect,
-  'messageId' | 'categoryId' | 'contentType'
->;
+export type MessageSummary = SortKeyRange &
+  Pick<typeof templateCounts.$inferSelect, 'messageId' | 'categoryId' | 'contentType'>;
+
+const getEverydayMessagesQuery = cacheQuery((executor, filterNames: FilterName[]) => {
+  const { messageId, categoryId, contentType, occasionId } = templateCounts;
+  return executor
+    .select({ messageId, categoryId, contentType, ...sortKeyRange })
+    .from(templateCounts)
+    .where(
+      and(buildCountCondition(filterNames), isAnyOf(categoryId, 'categoryIds'), isNull(occasionId)),
+    )
+    .groupBy(messageId, categoryId, contentType);
+});
 
 /** Returns the messages without an occasion that have a matching template. */
 export function listEverydayMessages(
@@ -48,11 +64,8 @@ export function listEverydayMessages(
   categoryIds: string[],
   filters: TemplateFilters,
 ): Promise<MessageSummary[]> {
-  const { messageId, categoryId, contentType, occasionId } = templateCounts;
-  return executor
-    .selectDistinct({ messageId, categoryId, contentType })
-    .from(templateCounts)
-    .where(and(buildCountCondition(filters), inArray(categoryId, categoryIds), isNull(occasionId)));
+  const query = getEverydayMessagesQuery(executor, listFilterNames(filters));
+  return query.execute({ ...filters, categoryIds });
 }
 
 /** Call after every change to `templates`, in the same transaction. */

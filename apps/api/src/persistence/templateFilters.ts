@@ -2,22 +2,32 @@ import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { TemplateQuery } from '../schemas/catalog';
 import type { templateCounts, templates } from './tables/catalog';
 
-type ColumnFilters = Omit<TemplateQuery, 'cursor' | 'query' | 'pickDate'>;
+export type TemplateFilters = Omit<TemplateQuery, 'cursor' | 'query' | 'pickDate'> & {
+  messageIds?: string[];
+};
 
-export type TemplateFilters = ColumnFilters & { messageIds?: string[] };
+export type FilterName = keyof TemplateFilters;
 
-/** Sends `values` as one parameter, however many there are. */
-export function isAnyOf(column: Column, values: string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+/** Returns the names of the filters that have a value. */
+export function listFilterNames(filters: TemplateFilters): FilterName[] {
+  return (Object.keys(filters) as FilterName[]).filter((name) => filters[name]).sort();
 }
 
+/** The placeholder takes an array, as one parameter however long it is. */
+export function isAnyOf(column: Column, placeholderName: string): SQL {
+  return sql`${column} = any(${sql.placeholder(placeholderName)})`;
+}
+
+/** Has one placeholder for each filter, named after it. */
 export function buildFilterCondition(
   table: typeof templates | typeof templateCounts,
-  { messageIds, ...columnFilters }: TemplateFilters,
+  filterNames: FilterName[],
 ): SQL | undefined {
-  const entries = Object.entries(columnFilters) as [keyof ColumnFilters, string | undefined][];
   return and(
-    ...entries.map(([name, value]) => (value ? eq(table[name], value) : undefined)),
-    messageIds && isAnyOf(table.messageId, messageIds),
+    ...filterNames.map((name) =>
+      name === 'messageIds'
+        ? isAnyOf(table.messageId, name)
+        : eq(table[name], sql.placeholder(name)),
+    ),
   );
 }

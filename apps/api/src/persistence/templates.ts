@@ -1,7 +1,14 @@
 import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
 import { templates } from './tables/catalog';
-import { buildFilterCondition, isAnyOf, type TemplateFilters } from './templateFilters';
+import {
+  buildFilterCondition,
+  isAnyOf,
+  listFilterNames,
+  type FilterName,
+  type TemplateFilters,
+} from './templateFilters';
 
 export type TemplateRow = typeof templates.$inferSelect;
 export type ListedTemplateRow = Omit<TemplateRow, 'composition'>;
@@ -10,12 +17,21 @@ const { composition, ...listedColumns } = getTableColumns(templates);
 
 export type SortKeyRange = { minSortKey: number; maxSortKey: number };
 
-function buildCondition(filters: TemplateFilters, range: SortKeyRange): SQL | undefined {
+function buildCondition(filterNames: FilterName[]): SQL | undefined {
   return and(
-    buildFilterCondition(templates, filters),
-    between(templates.sortKey, range.minSortKey, range.maxSortKey),
+    buildFilterCondition(templates, filterNames),
+    between(templates.sortKey, sql.placeholder('minSortKey'), sql.placeholder('maxSortKey')),
   );
 }
+
+const getRangeQuery = cacheQuery((executor, filterNames: FilterName[]) =>
+  executor
+    .select(listedColumns)
+    .from(templates)
+    .where(buildCondition(filterNames))
+    .orderBy(templates.sortKey)
+    .limit(sql.placeholder('limit')),
+);
 
 export function listTemplatesInRange(
   executor: Executor,
@@ -23,13 +39,21 @@ export function listTemplatesInRange(
   range: SortKeyRange,
   limit: number,
 ): Promise<ListedTemplateRow[]> {
-  return executor
-    .select(listedColumns)
-    .from(templates)
-    .where(buildCondition(filters, range))
-    .orderBy(templates.sortKey)
-    .limit(limit);
+  return getRangeQuery(executor, listFilterNames(filters)).execute({ ...filters, ...range, limit });
 }
+
+const getSampleQuery = cacheQuery((executor, filterNames: FilterName[]) => {
+  const { id, messageId, tier } = templates;
+  return executor
+    .selectDistinctOn([messageId], listedColumns)
+    .from(templates)
+    .where(buildCondition(filterNames))
+    .orderBy(
+      messageId,
+      sql`${tier} = 'premium' and not ${isAnyOf(messageId, 'anyTierMessageIds')}`,
+      sql`md5(${sql.placeholder('seed')}::text || ${id})`,
+    );
+});
 
 /**
  * Returns one matching template of each message, chosen by `seed`. It is a free one if there is
@@ -42,16 +66,8 @@ export function sampleTemplatePerMessage(
   seed: string,
   anyTierMessageIds: string[],
 ): Promise<ListedTemplateRow[]> {
-  const { id, messageId, tier } = templates;
-  return executor
-    .selectDistinctOn([messageId], listedColumns)
-    .from(templates)
-    .where(buildCondition(filters, range))
-    .orderBy(
-      messageId,
-      sql`${tier} = 'premium' and not ${isAnyOf(messageId, anyTierMessageIds)}`,
-      sql`md5(${seed}::text || ${id})`,
-    );
+  const query = getSampleQuery(executor, listFilterNames(filters));
+  return query.execute({ ...filters, ...range, seed, anyTierMessageIds });
 }
 
 export async function findTemplate(

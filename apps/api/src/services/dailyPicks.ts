@@ -3,11 +3,7 @@ import { separateLookalikes } from '../catalog/lookalikes';
 import { createShortHash } from '../catalog/templates';
 import { interleave } from '../catalog/variants';
 import type { Database } from '../persistence/database';
-import {
-  countTemplates,
-  listEverydayMessages,
-  type MessageSummary,
-} from '../persistence/templateCounts';
+import { listEverydayMessages, type MessageSummary } from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';
 import { sampleTemplatePerMessage, type ListedTemplateRow } from '../persistence/templates';
 
@@ -52,11 +48,17 @@ export async function listDailyPicks(
 ): Promise<ListedTemplateRow[]> {
   const filters = { ...rest, language, aspect };
   const messages = await listEverydayMessages(database, [categoryId, GENERAL_CATEGORY_ID], filters);
+  if (messages.length === 0) {
+    return [];
+  }
   const messageIds = selectMessageIds(messages, pickDate);
   const rows = await sampleTemplatePerMessage(
     database,
     { ...filters, messageIds },
-    await countTemplates(database, { ...filters, messageIds }),
+    {
+      minSortKey: Math.min(...messages.map(({ minSortKey }) => minSortKey)),
+      maxSortKey: Math.max(...messages.map(({ maxSortKey }) => maxSortKey)),
+    },
     pickDate,
     messageIds.filter((_messageId, index) => (index + 1) % PREMIUM_INTERVAL === 0),
   );
