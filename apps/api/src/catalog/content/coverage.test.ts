@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { selectVariants } from '../selectVariants';
 import { loadContent } from './loadContent';
+import { CONTENT_TYPES } from './schemas';
 
 const MAJOR_OCCASION_GROUPS = [
   ['diwali'],
@@ -77,9 +78,9 @@ test('a solemn occasion has no offer', () => {
   expect(messages.filter((m) => m.offer && solemnIds.includes(m.occasionId))).toEqual([]);
 });
 
-test('each language has search terms for each category and occasion', () => {
+test('each language has search terms for each category, occasion and content type', () => {
   const missingTerms = Object.entries(content.languageFiles).flatMap(([language, file]) =>
-    [...categoryIds, ...occasionIds]
+    [...categoryIds, ...occasionIds, ...CONTENT_TYPES]
       .filter((id) => !file.searchTerms[id]?.length)
       .map((id) => `${language} ${id}`),
   );

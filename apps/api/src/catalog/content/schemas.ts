@@ -157,7 +157,7 @@ const copySchema = z.strictObject({
 export const languageFileSchema = z.strictObject({
   categories: z.record(idSchema, textSchema),
   occasions: z.record(idSchema, textSchema),
-  /** By category or occasion id: other names and spellings that people type. */
+  /** By category, occasion or content type: other names and spellings that people type. */
   searchTerms: z.record(idSchema, z.array(textSchema)),
   messages: z.record(idSchema, copySchema),
 });

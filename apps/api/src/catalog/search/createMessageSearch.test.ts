@@ -29,6 +29,12 @@ test.each(LANGUAGE_CODES)('the name of every occasion in %s finds its messages',
   expect(missedMessages).toEqual([]);
 });
 
+test.each(['vacancy', 'नौकरी', 'வேலைவாய்ப்பு'])('"%s" finds every hiring message', (query) => {
+  const hiringMessages = Object.values(content.messages).filter((m) => m.contentType === 'hiring');
+
+  expect(findMessages(query)).toEqual(expect.arrayContaining(hiringMessages));
+});
+
 test('an exact word finds no longer word', () => {
   expect(new Set(findMessages('holi').map(({ occasionId }) => occasionId))).toEqual(
     new Set(['holi']),

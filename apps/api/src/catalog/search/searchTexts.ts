@@ -1,18 +1,9 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import { getCopy, getRecord, type Content } from '../content/loadContent';
-import type { ContentType, Message } from '../content/schemas';
+import type { Message } from '../content/schemas';
 
 /** The texts by which a message is found, from the most relevant level to the least. */
 export type SearchTexts = [subject: string[], details: string[], classification: string[]];
-
-const CONTENT_TYPE_SYNONYMS: Partial<Record<ContentType, string[]>> = {
-  offer: ['sale', 'discount', 'deal'],
-  'festival-greeting': ['wishes', 'happy'],
-  birthday: ['wishes'],
-  anniversary: ['wishes'],
-  hiring: ['job', 'vacancy'],
-  quote: ['motivation', 'suvichar'],
-};
 
 /** People also type a name without its spaces: "rakshabandhan". */
 function addJoinedSpellings(names: (string | undefined)[]): string[] {
@@ -21,7 +12,7 @@ function addJoinedSpellings(names: (string | undefined)[]): string[] {
 
 function listLanguageTexts(
   content: Content,
-  { id, categoryId, occasionId }: Message,
+  { id, categoryId, occasionId, contentType }: Message,
   language: LanguageCode,
 ): SearchTexts {
   const { categories, occasions, searchTerms } = content.languageFiles[language];
@@ -34,7 +25,7 @@ function listLanguageTexts(
   return [
     [headline, ...addJoinedSpellings([categoryName, ...occasionNames])],
     [...Object.values(otherCopy).flat(), offer?.text ?? ''],
-    addJoinedSpellings(searchTerms[categoryId] ?? []),
+    addJoinedSpellings([categoryId, contentType].flatMap((key) => searchTerms[key] ?? [])),
   ];
 }
 
@@ -50,10 +41,8 @@ function listHeroTags(content: Content, message: Message): string[] {
 
 /** Covers all languages, so that a word in any of them finds the message in every other. */
 export function listSearchTexts(content: Content, message: Message): SearchTexts[] {
-  const { contentType } = message;
-  const contentTypeNames = [contentType, ...(CONTENT_TYPE_SYNONYMS[contentType] ?? [])];
   return [
     ...LANGUAGE_CODES.map((language) => listLanguageTexts(content, message, language)),
-    [[], listHeroTags(content, message), addJoinedSpellings(contentTypeNames)],
+    [[], listHeroTags(content, message), []],
   ];
 }
