@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   code_attempts_exceeded: 422,
   credentials_invalid: 422,
   purchase_rejected: 422,
+  prompt_blocked: 422,
   brand_kit_not_found: 422,
   category_not_found: 422,
   media_not_found: 422,

@@ -31,6 +31,7 @@ export const appConfigSchema = workerConfigSchema.extend({
   VERIFICATIONS_PER_ADDRESS_PER_HOUR: limitSchema.default(300),
   FAILED_LOGINS_PER_RECIPIENT_PER_HOUR: limitSchema.default(10),
   PURCHASE_CHECKS_PER_USER_PER_HOUR: limitSchema.default(120),
+  ASSISTANT_MESSAGES_PER_USER_PER_HOUR: limitSchema.default(120),
 });
 
 export const serverConfigSchema = appConfigSchema

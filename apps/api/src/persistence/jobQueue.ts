@@ -6,6 +6,7 @@ declare global {
   namespace GraphileWorker {
     interface Tasks {
       purgeAccount: { userId: string };
+      runAiJob: { id: string; userId: string };
     }
   }
 }

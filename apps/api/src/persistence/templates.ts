@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
 import { templates } from './tables/catalog';
@@ -76,4 +76,11 @@ export async function findTemplate(
 ): Promise<TemplateRow | undefined> {
   const [row] = await executor.select().from(templates).where(eq(templates.id, templateId));
   return row;
+}
+
+export function listTemplatesByIds(
+  executor: Executor,
+  templateIds: string[],
+): Promise<ListedTemplateRow[]> {
+  return executor.select(listedColumns).from(templates).where(inArray(templates.id, templateIds));
 }

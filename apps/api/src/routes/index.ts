@@ -1,3 +1,5 @@
+import { aiJobRoutes } from './aiJobs';
+import { assistantRoutes } from './assistant';
 import { authRoutes } from './auth';
 import { brandKitRoutes } from './brandKits';
 import { catalogRoutes } from './catalog';
@@ -7,6 +9,7 @@ import { designRoutes } from './designs';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
 import { profileRoutes } from './profile';
+import { reportRoutes } from './reports';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -17,4 +20,7 @@ export const routes: Route[] = [
   ...designRoutes,
   ...creditRoutes,
   ...catalogRoutes,
+  ...aiJobRoutes,
+  ...assistantRoutes,
+  ...reportRoutes,
 ];

@@ -15,9 +15,9 @@ export const TEMPLATE_TIERS = ['free', 'premium'] as const;
 
 const MAX_QUERY_LENGTH = 100;
 
-const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
+export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 
-const calendarDateSchema = z.iso
+export const calendarDateSchema = z.iso
   .date()
   .refine((date) => date >= '1970', 'Expected a date since 1970');
 
@@ -82,7 +82,7 @@ export const templateQuerySchema = cursorQuerySchema.extend({
   }),
 });
 
-const templateSummarySchema = z
+export const templateSummarySchema = z
   .object({
     id: uuidSchema,
     type: z.enum(DESIGN_TYPES),

@@ -7,7 +7,7 @@ type RankedOccasion = Occasion & { languageCount: number };
 
 const INDIA_UTC_OFFSET_MS = 5.5 * 3600 * 1000;
 
-function getCurrentDateInIndia(): string {
+export function getCurrentDateInIndia(): string {
   return new Date(Date.now() + INDIA_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 

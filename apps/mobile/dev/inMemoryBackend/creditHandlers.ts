@@ -6,7 +6,7 @@ const LEDGER_PAGE_SIZE = 30;
 const PACK_SIZES = { 'credits-20': 20, 'credits-50': 50, 'credits-150': 150 };
 const PREMIUM_PERIOD_MS = 30 * 24 * 3600 * 1000;
 
-function getBalance(records: Records, user: User): number {
+export function getBalance(records: Records, user: User): number {
   return listOwned(records.ledgerEntries, user).reduce((sum, { delta }) => sum + delta, 0);
 }
 

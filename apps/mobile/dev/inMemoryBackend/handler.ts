@@ -29,6 +29,7 @@ type RequestOf<TOperation extends operations[OperationId]> = {
   path: TOperation['parameters']['path'];
   query: NonNullable<TOperation['parameters']['query']>;
   body: BodyOf<TOperation>;
+  idempotencyKey: string | null;
   /** Returns the owner of the bearer token, or refuses the request with 401. */
   requireUser: () => User;
 };

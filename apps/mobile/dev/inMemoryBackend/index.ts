@@ -1,4 +1,6 @@
 export { FIXED_CODE } from './accountHandlers';
+export { insertAiJob, settleAiJob } from './aiJobHandlers';
+export { insertChatMessage, SAMPLE_REPLY } from './assistantHandlers';
 export { createInMemoryBackend, type InMemoryBackend } from './createInMemoryBackend';
 export {
   createSession,

@@ -1,15 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
 import type {
+  AiJob,
   BrandKit,
   BrandKitInput,
   Category,
+  ChatMessage,
   CreditPage,
   Design,
   DesignInput,
   Media,
   MediaPurpose,
   Occasion,
+  ReportInput,
   Session,
   Template,
   User,
@@ -33,6 +36,11 @@ export type Records = {
   categories: Omit<Category, 'templateCount'>[];
   occasions: Occasion[];
   templates: Template[];
+  /** Newest first. */
+  aiJobs: (Omit<AiJob, 'balance'> & { idempotencyKey: string | null })[];
+  /** Newest first. */
+  chatMessages: (ChatMessage & { idempotencyKey: string | null })[];
+  reports: (ReportInput & { userId: string })[];
 };
 
 export function createRecords(): Records {
@@ -49,6 +57,9 @@ export function createRecords(): Records {
     categories: [...SAMPLE_CATEGORIES],
     occasions: [...SAMPLE_OCCASIONS],
     templates: [...SAMPLE_TEMPLATES],
+    aiJobs: [],
+    chatMessages: [],
+    reports: [],
   };
 }
 

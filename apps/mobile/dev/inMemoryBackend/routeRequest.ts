@@ -2,13 +2,22 @@ import type { InternalAxiosRequestConfig } from 'axios';
 
 import type { User } from '../../src/api/types';
 import { accountHandlers } from './accountHandlers';
+import { aiJobHandlers } from './aiJobHandlers';
+import { assistantHandlers } from './assistantHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { contentHandlers } from './contentHandlers';
 import { creditHandlers } from './creditHandlers';
 import { Refusal, type OperationId } from './handler';
 import type { Records } from './records';
 
-const HANDLERS = { ...accountHandlers, ...contentHandlers, ...catalogHandlers, ...creditHandlers };
+const HANDLERS = {
+  ...accountHandlers,
+  ...contentHandlers,
+  ...catalogHandlers,
+  ...creditHandlers,
+  ...aiJobHandlers,
+  ...assistantHandlers,
+};
 
 export type ReceivedRequest = {
   operationId: OperationId;

@@ -15,7 +15,7 @@ import { MEDIA_PURPOSES } from '../../schemas/media';
 import { users } from './accounts';
 import { isoTimestamp } from './columns';
 
-const ownershipColumns = {
+export const ownershipColumns = {
   userId: uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' }),
