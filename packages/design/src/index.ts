@@ -20,3 +20,4 @@ export type { MeasureText } from './text/paragraphs';
 export type { TextRun } from './text/runs';
 export * from './text/scriptFonts';
 export * from './text/scripts';
+export * from './video';

@@ -3,6 +3,7 @@ import {
   BRAND_OVERLAY_STYLES,
   DOCUMENT_LIMITS,
   DOCUMENT_VERSION,
+  PARTICLE_KINDS,
   TRANSITIONS,
   type DesignDocument,
 } from '@toran/design';
@@ -40,6 +41,7 @@ type ParsedScene = z.output<typeof sceneSchema>;
 
 const videoSettingsSchema = z.object({
   transition: z.enum(TRANSITIONS),
+  particles: z.enum(PARTICLE_KINDS).optional(),
   music: z.object({ trackId: slugSchema, startSec: z.number().min(0).max(3600) }).nullable(),
 });
 

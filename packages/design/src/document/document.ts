@@ -54,9 +54,15 @@ export type Scene = {
 };
 
 export const TRANSITIONS = ['none', 'fade', 'slide', 'zoom', 'wipe'] as const;
+export type Transition = (typeof TRANSITIONS)[number];
+
+export const PARTICLE_KINDS = ['none', 'bokeh', 'sparkles', 'confetti', 'petals', 'snow'] as const;
+export type ParticleKind = (typeof PARTICLE_KINDS)[number];
 
 export type VideoSettings = {
-  transition: (typeof TRANSITIONS)[number];
+  transition: Transition;
+  /** Absent means `none`. */
+  particles?: ParticleKind;
   music: { trackId: string; startSec: number } | null;
 };
 

@@ -1,0 +1,54 @@
+import { getCanvasSize, type DesignDocument } from '../document/document';
+import { LANGUAGES } from '../languages';
+import { getSceneDuration } from './duration';
+import { createLayerTracks, getEntrancesEnd } from './layerTracks';
+import { createParticles } from './particles';
+import { convertToFrames, type SceneTrack, type Timeline } from './timeline';
+
+const TRANSITION_FRAME_COUNT = 18;
+/** Layers start to enter during the transition, or just before a cut, so no frame is bare. */
+const ENTRANCE_DELAY_FRAMES = 6;
+const ENTRANCE_DELAY_AFTER_CUT_FRAMES = -4;
+
+/**
+ * Plans every movement of `document`. The first scene starts complete, because messengers show
+ * frame 0 as the thumbnail; its layers get a wave of emphasis instead of entrances.
+ */
+export function createTimeline(document: DesignDocument): Timeline {
+  const canvas = getCanvasSize(document.aspect);
+  const isRightToLeft = LANGUAGES[document.language].script === 'arabic';
+  const transition = document.video?.transition ?? 'none';
+  const transitionFrameCount = transition === 'none' ? 0 : TRANSITION_FRAME_COUNT;
+  const entranceDelay =
+    transition === 'none' ? ENTRANCE_DELAY_AFTER_CUT_FRAMES : ENTRANCE_DELAY_FRAMES;
+
+  let elapsedSec = 0;
+  const scenes = document.scenes.map((scene, sceneIndex): SceneTrack => {
+    const startFrame = convertToFrames(elapsedSec);
+    elapsedSec += getSceneDuration(scene);
+    const endFrame = convertToFrames(elapsedSec);
+    const isFirst = sceneIndex === 0;
+    const enterFrameCount = isFirst ? 0 : transitionFrameCount;
+    const layers = createLayerTracks(scene.layers, {
+      canvas,
+      isRightToLeft,
+      startFrame,
+      endFrame,
+      entranceFrame: isFirst ? null : startFrame + entranceDelay,
+    });
+    const entrances = layers.map((track) => track.entrance);
+    return {
+      sceneId: scene.id,
+      startFrame,
+      endFrame,
+      settledFrame: getEntrancesEnd(entrances, startFrame + enterFrameCount),
+      transition,
+      enterFrameCount,
+      exitFrameCount: sceneIndex === document.scenes.length - 1 ? 0 : transitionFrameCount,
+      slideDistance: isRightToLeft ? -canvas.width : canvas.width,
+      layers,
+      particles: createParticles(document.video?.particles ?? 'none', scene, canvas, sceneIndex),
+    };
+  });
+  return { frameCount: convertToFrames(elapsedSec), canvas, scenes };
+}

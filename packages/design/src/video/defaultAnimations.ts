@@ -1,0 +1,104 @@
+import type { ImageLayer, Layer, LayerAnimation, Size, TextRole } from '../document/layers';
+import { getBoxArea, getBoxCenter, touchesCanvasEdge } from './boxes';
+import type { LayerGroup } from './layerGroups';
+
+const STILL: LayerAnimation = { entrance: 'none', motion: 'none' };
+
+const TEXT_ANIMATIONS: Record<TextRole, LayerAnimation> = {
+  eyebrow: { entrance: 'wipe', motion: 'none' },
+  headline: { entrance: 'rise', motion: 'none' },
+  subheadline: { entrance: 'rise', motion: 'none' },
+  body: { entrance: 'rise', motion: 'none' },
+  listItem: { entrance: 'wipe', motion: 'none' },
+  price: { entrance: 'pop', motion: 'none' },
+  discount: { entrance: 'pop', motion: 'none' },
+  date: { entrance: 'wipe', motion: 'none' },
+  personName: { entrance: 'rise', motion: 'none' },
+  callToAction: { entrance: 'pop', motion: 'pulse' },
+  note: { entrance: 'fade', motion: 'none' },
+  brand: { entrance: 'fade', motion: 'none' },
+};
+
+/** The ids that the catalog's layouts give to decorations with rotational symmetry. */
+const RADIAL_LAYER_ID = /^(halo|rosette|seal|seal-shadow|backing-(rear|front|star|beads|rays))$/;
+const MAX_RULE_HEIGHT = 24;
+const MAX_ICON_AREA = 130 * 130;
+/** A hero that ends in this last fraction of the canvas height stands on the bottom edge. */
+const GROUND_FRACTION = 0.14;
+
+export function isSquare({ width, height }: Size): boolean {
+  return Math.abs(width - height) <= 0.01 * width;
+}
+
+export function isRadialDecoration(layer: Layer): boolean {
+  return RADIAL_LAYER_ID.test(layer.id) && isSquare(layer);
+}
+
+/** True if `hero` stands on the bottom of the canvas, or on a floor or platform among `layers`. */
+export function isGrounded(hero: Layer, layers: Layer[], canvas: Size): boolean {
+  const { x } = getBoxCenter(hero);
+  const bottom = hero.y + hero.height;
+  const isFloor = (layer: Layer): boolean =>
+    layer.kind !== 'text' &&
+    layer.y > hero.y &&
+    layer.y < bottom &&
+    layer.x < x &&
+    layer.x + layer.width > x &&
+    layer.width > hero.width / 2;
+  return bottom >= canvas.height * (1 - GROUND_FRACTION) || layers.some(isFloor);
+}
+
+function getImageAnimation(layer: ImageLayer, layers: Layer[], canvas: Size): LayerAnimation {
+  const isAtEdge = touchesCanvasEdge(layer, canvas);
+  switch (layer.role) {
+    case 'background':
+      return STILL;
+    case 'hero':
+      return {
+        entrance: isAtEdge ? 'fade' : 'pop',
+        motion: isAtEdge || isGrounded(layer, layers, canvas) ? 'zoom' : 'float',
+      };
+    case 'photo':
+      return { entrance: isAtEdge ? 'fade' : 'rise', motion: 'zoom' };
+    case 'logo':
+      return { entrance: 'pop', motion: 'none' };
+    case 'ornament':
+      return layer.id === 'header' ? { entrance: 'none', motion: 'float' } : STILL;
+  }
+}
+
+function getShapeAnimation({ lead, layers, box }: LayerGroup, canvas: Size): LayerAnimation {
+  if (lead.id === 'rays') {
+    return { entrance: 'none', motion: 'spin' };
+  }
+  if (touchesCanvasEdge(box, canvas)) {
+    return STILL;
+  }
+  if (layers.length === 1 && box.height <= MAX_RULE_HEIGHT) {
+    return { entrance: 'wipe', motion: 'none' };
+  }
+  if (getBoxArea(box) <= MAX_ICON_AREA) {
+    return { entrance: 'pop', motion: lead.id === 'sparkles' ? 'pulse' : 'none' };
+  }
+  return STILL;
+}
+
+/** Returns the `animation` of the group's lead, or else the one that suits its kind and role. */
+export function getGroupAnimation(
+  group: LayerGroup,
+  sceneLayers: Layer[],
+  canvas: Size,
+): LayerAnimation {
+  const { lead } = group;
+  if (lead.animation) {
+    return lead.animation;
+  }
+  switch (lead.kind) {
+    case 'text':
+      return TEXT_ANIMATIONS[lead.role];
+    case 'image':
+      return getImageAnimation(lead, sceneLayers, canvas);
+    case 'shape':
+      return getShapeAnimation(group, canvas);
+  }
+}

@@ -1,0 +1,10 @@
+export * from './conversions';
+export * from './createTimeline';
+export * from './duration';
+export * from './frameState';
+export { getLayerState } from './layerState';
+export { REST_STATE, type MotionState } from './motionState';
+export * from './particleState';
+export * from './sceneEdits';
+export * from './sceneState';
+export * from './timeline';
