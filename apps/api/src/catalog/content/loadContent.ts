@@ -69,7 +69,7 @@ export function getCopy(content: Content, messageId: string, language: LanguageC
   return { ...words, offer, itemPrices };
 }
 
-function readDataFile<TData>(relativePath: string, schema: z.ZodType<TData>): TData {
+export function readDataFile<TData>(relativePath: string, schema: z.ZodType<TData>): TData {
   const json = readFileSync(resolvePackagePath(relativePath), 'utf8');
   const result = schema.safeParse(JSON.parse(json));
   if (!result.success) {
