@@ -11,6 +11,7 @@ import { createDatabase } from '../src/persistence/database';
 import { migrateDatabase } from '../src/persistence/migrations';
 import type { CodeSender } from '../src/providers/codeSender';
 import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
+import { loadMusicLibrary } from '../src/providers/musicLibrary';
 import { createDirectoryPreviewCache } from '../src/providers/previewCache';
 import { startPreviewThreads } from '../src/providers/previewRenderer';
 import { seedCatalog } from '../src/services/catalogSeeding';
@@ -57,6 +58,8 @@ const dependencies: Dependencies = {
   database,
   catalog,
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
+  musicLibrary: loadMusicLibrary(),
+  isRenderingAvailable: false,
   previewCache: createDirectoryPreviewCache(config, logger),
   previewRenderer: startPreviewThreads(resolvePackagePath('dev/previewThread.mjs')),
   smsSender: consoleSender,

@@ -4,6 +4,7 @@ import type { AppConfig } from './config/config';
 import type { Database } from './persistence/database';
 import type { CodeSender } from './providers/codeSender';
 import type { MediaStorage } from './providers/mediaStorage';
+import type { MusicLibrary } from './providers/musicLibrary';
 import type { PreviewCache } from './providers/previewCache';
 import type { PreviewRenderer } from './providers/previewRenderer';
 import type { PurchaseVerifier } from './providers/purchaseVerifier';
@@ -15,6 +16,9 @@ export type Dependencies = {
   database: Database;
   catalog: Catalog;
   mediaStorage: MediaStorage;
+  musicLibrary: MusicLibrary;
+  /** False when ffmpeg is not installed. */
+  isRenderingAvailable: boolean;
   previewCache: PreviewCache;
   previewRenderer: PreviewRenderer;
   smsSender: CodeSender;

@@ -7,6 +7,7 @@ import { resolvePackagePath } from './packagePaths';
 import { createDatabase } from './persistence/database';
 import { createSmtpSender } from './providers/emailSender';
 import { createDirectoryMediaStorage } from './providers/mediaStorage';
+import { loadMusicLibrary } from './providers/musicLibrary';
 import { createDirectoryPreviewCache } from './providers/previewCache';
 import { startPreviewThreads } from './providers/previewRenderer';
 import {
@@ -28,6 +29,8 @@ const app = createApp({
   database,
   catalog: loadCatalog(),
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
+  musicLibrary: loadMusicLibrary(),
+  isRenderingAvailable: false,
   previewCache: createDirectoryPreviewCache(config, logger),
   previewRenderer,
   smsSender: createSmsHookSender({ url: config.SMS_HOOK_URL, secret: config.SMS_HOOK_SECRET }),

@@ -8,6 +8,7 @@ import {
   createDesign,
   createMedia,
 } from './fixtures';
+import { createPosterExport } from './exportFixtures';
 
 /** Seed it in the catalog of a test file that calls `populateAccount`. */
 export const PREMIUM_TEMPLATE = buildTemplate({
@@ -26,6 +27,7 @@ export async function populateAccount(session) {
     brandKitId: brandKit.id,
     layersJson: buildDocument([buildPhotoLayer(media.id)]),
   });
+  const posterExport = await createPosterExport(client, design);
   const purchase = buildPurchase();
   await client.post('/purchases/verify').send(purchase).expect(200);
   const unlock = { designId: randomUUID(), idempotencyKey: randomUUID() };
@@ -44,7 +46,8 @@ export async function populateAccount(session) {
     brandKit.name,
     design.id,
     design.title,
+    posterExport.id,
     unlock.designId,
   ];
-  return { ...session, media, brandKit, design, purchase, unlock, privateValues };
+  return { ...session, media, posterExport, brandKit, design, purchase, unlock, privateValues };
 }

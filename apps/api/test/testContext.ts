@@ -16,6 +16,7 @@ import { createDirectoryPreviewCache } from '../src/providers/previewCache';
 import { seedCatalog } from '../src/services/catalogSeeding';
 import { generateRandomCode } from '../src/services/codes';
 import { createFakeCatalog } from './fakeCatalog';
+import { TEST_MUSIC_LIBRARY } from './videoFixtures';
 
 let nextPhoneNumber = 9_000_000_000 + randomInt(1_000_000);
 
@@ -63,6 +64,8 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     database,
     catalog,
     mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
+    musicLibrary: TEST_MUSIC_LIBRARY,
+    isRenderingAvailable: true,
     previewCache: createDirectoryPreviewCache(config, logger),
     previewRenderer: { render: async () => Buffer.from('preview'), stop: async () => {} },
     smsSender: codeSender,

@@ -1,10 +1,9 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import type { ChangePosition } from '../schemas/common';
 import type { Executor } from './database';
 import { designs } from './tables/userContent';
 
 export type DesignRow = typeof designs.$inferSelect;
-
-export type ChangePosition = [changeSequence: number, designId: string];
 
 /** Includes tombstones. */
 export async function findDesign(
@@ -65,4 +64,17 @@ export async function removeBrandKitFromDesigns(
     .update(designs)
     .set({ brandKitId: null, changeSequence })
     .where(eq(designs.brandKitId, brandKitId));
+}
+
+/** Leaves `updatedAt` unchanged, and does nothing when the design already has `status`. */
+export async function updateDesignStatus(
+  executor: Executor,
+  designId: string,
+  status: DesignRow['status'],
+  changeSequence: number,
+): Promise<void> {
+  await executor
+    .update(designs)
+    .set({ status, changeSequence })
+    .where(and(eq(designs.id, designId), ne(designs.status, status)));
 }

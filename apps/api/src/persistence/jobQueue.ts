@@ -6,6 +6,8 @@ declare global {
   namespace GraphileWorker {
     interface Tasks {
       purgeAccount: { userId: string };
+      deleteMediaFiles: { userId: string; mediaIds: string[] };
+      renderVideo: { exportId: string };
       runAiJob: { id: string; userId: string };
     }
   }
@@ -17,10 +19,11 @@ export async function enqueueJob<TaskName extends keyof GraphileWorker.Tasks>(
   taskName: TaskName,
   key: string,
   payload: GraphileWorker.Tasks[TaskName],
+  runAt?: Date,
 ): Promise<void> {
   const jobKey = `${taskName}:${key}`;
   await executor.execute(
-    sql`select graphile_worker.add_job(${taskName}, ${JSON.stringify(payload)}::json, job_key => ${jobKey})`,
+    sql`select graphile_worker.add_job(${taskName}, ${JSON.stringify(payload)}::json, job_key => ${jobKey}, run_at => ${runAt ?? null})`,
   );
 }
 

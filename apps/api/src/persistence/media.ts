@@ -32,3 +32,11 @@ export async function insertMedia(
   const [row] = await executor.insert(media).values(values).onConflictDoNothing().returning();
   return row;
 }
+
+export async function deleteMediaByIds(
+  executor: Executor,
+  userId: string,
+  mediaIds: string[],
+): Promise<void> {
+  await executor.delete(media).where(and(eq(media.userId, userId), inArray(media.id, mediaIds)));
+}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import openApiDocument from '../../openapi.json';
 import { findRowsContaining } from '../../test/databaseScan';
+import { buildPosterExport } from '../../test/exportFixtures';
 import { createFakeCatalog } from '../../test/fakeCatalog';
 import {
   buildBrandKit,
@@ -15,6 +16,7 @@ import {
 } from '../../test/fixtures';
 import { populateAccount, PREMIUM_TEMPLATE } from '../../test/populatedAccount';
 import { createTestContext } from '../../test/testContext';
+import { requestRender } from '../../test/videoFixtures';
 import { routes } from '.';
 
 const { database, anonymousClient, signIn } = await createTestContext(
@@ -30,6 +32,7 @@ const privateOperations = operations.filter(({ security }) => security.length > 
 
 const PUBLIC_OPERATION_IDS = [
   'downloadArtwork',
+  'downloadMusicTrack',
   'downloadOccasionThumbnail',
   'downloadTemplatePreview',
   'getHealth',
@@ -44,6 +47,10 @@ const PUBLIC_OPERATION_IDS = [
 function unlockTemplate(client, overrides) {
   const body = { designId: randomUUID(), brandKitId: null, ...overrides };
   return client.post(`/templates/${PREMIUM_TEMPLATE.id}/unlock`).send(body);
+}
+
+async function sendPosterExport(client, overrides) {
+  return client.post('/exports').send(await buildPosterExport(client, owner.design, overrides));
 }
 
 /** For each private operation: what another user sends, the expected outcome, and the request. */
@@ -105,6 +112,16 @@ const CROSS_USER_CASES = {
   ],
   downloadMedia: [
     ["the owner's media id", '404 not_found', (client) => client.get(owner.media.url)],
+    [
+      "the owner's export file",
+      '404 not_found',
+      (client) => client.get(owner.posterExport.fileUrl),
+    ],
+    [
+      "the owner's export thumbnail",
+      '404 not_found',
+      (client) => client.get(owner.posterExport.thumbnailUrl),
+    ],
   ],
   listDesigns: [['no input', '200', (client) => client.get('/designs')]],
   saveDesign: [
@@ -142,6 +159,50 @@ const CROSS_USER_CASES = {
       (client) => client.delete(`/designs/${owner.design.id}`),
     ],
   ],
+  createExport: [
+    [
+      "the owner's export id",
+      '404 not_found',
+      (client) => sendPosterExport(client, { id: owner.posterExport.id }),
+    ],
+    [
+      "the owner's media id",
+      '422 media_not_found',
+      (client) => sendPosterExport(client, { mediaId: owner.media.id }),
+    ],
+    [
+      "the owner's design id for a poster",
+      '422 design_not_found',
+      (client) => sendPosterExport(client, {}),
+    ],
+    [
+      "the owner's design id for a video",
+      '422 design_not_found',
+      (client) => requestRender(client, owner.design),
+    ],
+  ],
+  listExports: [
+    [
+      "the owner's design id",
+      '200',
+      (client) => client.get('/exports').query({ designId: owner.design.id }),
+    ],
+  ],
+  getExport: [
+    [
+      "the owner's export id",
+      '404 not_found',
+      (client) => client.get(`/exports/${owner.posterExport.id}`),
+    ],
+  ],
+  deleteExport: [
+    [
+      "the owner's export id",
+      '404 not_found',
+      (client) => client.delete(`/exports/${owner.posterExport.id}`),
+    ],
+  ],
+  listMusicTracks: [['no input', '200', (client) => client.get('/music')]],
   getCredits: [['no input', '200', (client) => client.get('/credits')]],
   verifyPurchase: [
     [

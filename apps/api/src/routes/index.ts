@@ -6,8 +6,10 @@ import { catalogRoutes } from './catalog';
 import { creditRoutes } from './credits';
 import type { Route } from './defineRoute';
 import { designRoutes } from './designs';
+import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
+import { musicRoutes } from './music';
 import { profileRoutes } from './profile';
 import { reportRoutes } from './reports';
 
@@ -18,6 +20,8 @@ export const routes: Route[] = [
   ...brandKitRoutes,
   ...mediaRoutes,
   ...designRoutes,
+  ...exportRoutes,
+  ...musicRoutes,
   ...creditRoutes,
   ...catalogRoutes,
   ...aiJobRoutes,

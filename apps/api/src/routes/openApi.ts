@@ -14,7 +14,7 @@ function describeSuccess({ responseSchema }: Route): RouteConfig['responses'] {
   }
   if (responseSchema === fileResponseSchema) {
     const schema = { type: 'string', format: 'binary' } as const;
-    return { 200: { description: 'The file', content: { 'image/*': { schema } } } };
+    return { 200: { description: 'The file', content: { '*/*': { schema } } } };
   }
   return {
     200: { description: 'Success', content: { 'application/json': { schema: responseSchema } } },

@@ -39,6 +39,18 @@ export function createPageSchema<Item extends z.ZodType>(
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
+/** A page of records and tombstones, in the order of their last change. */
+export function createChangePageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<PageShape<Item> & { syncCursor: z.ZodString }> {
+  const syncCursor = z
+    .string()
+    .meta({ description: 'Pass as `cursor` later to receive only subsequent changes.' });
+  return createPageSchema(itemSchema).extend({ syncCursor });
+}
+
+export type ChangePosition = [changeSequence: number, recordId: string];
+
 export type StoredFile = { path: string; contentType: string };
 
 function isE164PhoneNumber(phone: string): boolean {

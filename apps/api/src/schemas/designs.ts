@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
+  createChangePageSchema,
   createLabelSchema,
-  createPageSchema,
   slugSchema,
   timestampSchema,
   uuidSchema,
@@ -18,10 +18,12 @@ export const designInputSchema = z
     brandKitId: uuidSchema.nullable(),
     templateId: uuidSchema.nullable(),
     source: z.enum(DESIGN_SOURCES),
-    type: z.enum(DESIGN_TYPES),
+    type: z.enum(DESIGN_TYPES).meta({ description: 'The server derives it from `layersJson`.' }),
     title: createLabelSchema(80),
     layersJson: designDocumentSchema,
-    musicTrackId: slugSchema.nullable(),
+    musicTrackId: slugSchema
+      .nullable()
+      .meta({ description: 'The server derives it from `layersJson`.' }),
     updatedAt: timestampSchema,
   })
   .meta({ id: 'DesignInput' });
@@ -39,13 +41,7 @@ export const designSchema = z
   })
   .meta({ id: 'Design' });
 
-export const designPageSchema = createPageSchema(designSchema)
-  .extend({
-    syncCursor: z
-      .string()
-      .meta({ description: 'Pass as `cursor` later to receive only subsequent changes.' }),
-  })
-  .meta({ id: 'DesignPage' });
+export const designPageSchema = createChangePageSchema(designSchema).meta({ id: 'DesignPage' });
 
 export type DesignInput = z.output<typeof designInputSchema>;
 export type Design = z.output<typeof designSchema>;

@@ -1,5 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
 import { listMediaIds, migrateDocument } from '@toran/design';
-import { z } from 'zod';
 import { ApiError } from '../errors';
 import { findBrandKit } from '../persistence/brandKits';
 import type { Database, Executor } from '../persistence/database';
@@ -8,28 +8,21 @@ import {
   findDesign,
   listDesignsAfter,
   upsertDesign,
-  type ChangePosition,
   type DesignRow,
 } from '../persistence/designs';
+import { markExportsOutdated } from '../persistence/exports';
 import { incrementChangeSequence, lockUser } from '../persistence/users';
-import { uuidSchema } from '../schemas/common';
 import type { Design, DesignInput, DesignPage } from '../schemas/designs';
+import { removeDesignExports } from './exports/exportChanges';
 import { assertMediaOwned } from './media';
-import { buildPage, decodeCursor, encodeCursor } from './paging';
+import { listChanges } from './paging';
 import { claimWrite, clampToPresent } from './syncedWrites';
 
 export const MAX_DESIGN_COUNT = 5000;
 const PAGE_SIZE = 50;
-const INITIAL_POSITION: ChangePosition = [0, '00000000-0000-0000-0000-000000000000'];
-
-const positionSchema = z.tuple([z.int(), uuidSchema]);
 
 export function toDesign({ createdAt, changeSequence, layersJson, ...fields }: DesignRow): Design {
   return { ...fields, layersJson: layersJson === null ? null : migrateDocument(layersJson) };
-}
-
-function getPosition(row: DesignRow): ChangePosition {
-  return [row.changeSequence, row.id];
 }
 
 export async function listDesignChanges(
@@ -37,15 +30,10 @@ export async function listDesignChanges(
   userId: string,
   cursor: string | undefined,
 ): Promise<DesignPage> {
-  const position = cursor ? decodeCursor(cursor, positionSchema) : INITIAL_POSITION;
-  const rows = await listDesignsAfter(database, userId, position, PAGE_SIZE + 1);
-  const { items, nextCursor } = buildPage(rows, PAGE_SIZE, getPosition);
-  const lastRow = items.at(-1);
-  return {
-    items: items.map(toDesign),
-    nextCursor,
-    syncCursor: encodeCursor(lastRow ? getPosition(lastRow) : position),
-  };
+  const page = await listChanges(cursor, PAGE_SIZE, (position, limit) =>
+    listDesignsAfter(database, userId, position, limit),
+  );
+  return { ...page, items: page.items.map(toDesign) };
 }
 
 /** Returns null for a deleted kit: a draft that was edited offline becomes unbranded. */
@@ -67,7 +55,7 @@ async function resolveBrandKitId(
 async function storeChange(
   transaction: Executor,
   userId: string,
-  values: Omit<DesignRow, 'userId' | 'createdAt' | 'status' | 'changeSequence'>,
+  values: Omit<DesignRow, 'userId' | 'createdAt' | 'changeSequence'>,
 ): Promise<DesignRow> {
   const changeSequence = await incrementChangeSequence(transaction, userId);
   const row = await upsertDesign(transaction, { ...values, userId, changeSequence });
@@ -84,15 +72,34 @@ export async function assertBelowDesignLimit(transaction: Executor, userId: stri
   }
 }
 
+/** A rename changes neither the document nor the kit, so the design's exports stay current. */
+function hasSameContent(storedDesign: DesignRow, input: DesignInput): boolean {
+  return (
+    storedDesign.brandKitId === input.brandKitId &&
+    isDeepStrictEqual(migrateDocument(storedDesign.layersJson), input.layersJson)
+  );
+}
+
 /** Checks the records that `input` names, and stores it. The caller holds the user's lock. */
 export async function writeDesign(
   transaction: Executor,
   userId: string,
   input: DesignInput,
+  storedDesign?: DesignRow,
 ): Promise<Design> {
   await assertMediaOwned(transaction, userId, listMediaIds(input.layersJson));
+  const status =
+    storedDesign && hasSameContent(storedDesign, input) ? storedDesign.status : 'draft';
+  if (storedDesign && storedDesign.status !== status) {
+    await markExportsOutdated(transaction, input.id);
+  }
+
+  const { video } = input.layersJson;
   const row = await storeChange(transaction, userId, {
     ...input,
+    status,
+    type: video ? 'video' : 'poster',
+    musicTrackId: video?.music?.trackId ?? null,
     brandKitId: await resolveBrandKitId(transaction, userId, input.brandKitId),
     updatedAt: clampToPresent(input.updatedAt),
     deletedAt: null,
@@ -118,7 +125,7 @@ export function saveDesign(
     if (!storedDesign) {
       await assertBelowDesignLimit(transaction, userId);
     }
-    return writeDesign(transaction, userId, input);
+    return writeDesign(transaction, userId, input, storedDesign);
   });
 }
 
@@ -130,11 +137,15 @@ export function deleteDesign(database: Database, userId: string, designId: strin
     if (storedDesign?.deletedAt) {
       return;
     }
+    if (storedDesign) {
+      await removeDesignExports(transaction, designId);
+    }
     const deletedAt = new Date().toISOString();
     await storeChange(transaction, userId, {
       id: designId,
       source: storedDesign?.source ?? 'blank',
       type: storedDesign?.type ?? 'poster',
+      status: 'draft',
       title: '',
       layersJson: null,
       brandKitId: null,

@@ -8,6 +8,13 @@ const MAX_PHOTO_SHORT_SIDE = 2160;
 const MAX_PHOTO_LONG_SIDE = 3840;
 /** 640 × 640 RGBA pixels are 1.6 MB uncompressed, so a logo is always under 2 MB. */
 const MAX_LOGO_SIDE = 640;
+const THUMBNAIL_BOUNDS = {
+  width: 360,
+  height: 640,
+  fit: 'inside',
+  withoutEnlargement: true,
+} as const;
+const EXPORT_FORMATS = ['jpeg', 'png'];
 const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 
 export type ProcessedImage = {
@@ -37,7 +44,39 @@ function rejectUnsupportedImage(): never {
   throw new ApiError('unsupported_media_type', 'file is not a valid JPEG, PNG or WebP image');
 }
 
-/** Re-encodes `file` upright, in sRGB and without metadata. Its name and declared type are ignored. */
+async function encodeImage(image: Sharp): Promise<ProcessedImage> {
+  const { data, info } = await image.toBuffer({ resolveWithObject: true });
+  return {
+    content: data,
+    contentType: `image/${info.format}`,
+    width: info.width,
+    height: info.height,
+  };
+}
+
+async function validateExport(
+  file: Buffer,
+  image: Sharp,
+  { format, width, height }: Metadata,
+): Promise<ProcessedImage> {
+  if (!EXPORT_FORMATS.includes(format)) {
+    throw new ApiError('unsupported_media_type', `Expected a JPEG or PNG file, received ${format}`);
+  }
+  // Only decoding reveals a truncated file.
+  await image.resize(THUMBNAIL_BOUNDS).raw().toBuffer().catch(rejectUnsupportedImage);
+  return { content: file, contentType: `image/${format}`, width, height };
+}
+
+/** `source` is the path or the content of a valid image. */
+export function createThumbnail(source: string | Buffer): Promise<ProcessedImage> {
+  const image = sharp(source, { autoOrient: true, failOn: 'error' });
+  return encodeImage(image.resize(THUMBNAIL_BOUNDS).webp({ quality: 75 }));
+}
+
+/**
+ * Re-encodes a logo or a photo upright, in sRGB and without metadata, and leaves an export
+ * unchanged. The name and declared type of `file` are ignored.
+ */
 export async function processImage(file: Buffer, purpose: MediaPurpose): Promise<ProcessedImage> {
   if (file.length === 0) {
     rejectUnsupportedImage();
@@ -53,14 +92,9 @@ export async function processImage(file: Buffer, purpose: MediaPurpose): Promise
     throw new ApiError('image_too_large', `file exceeds ${MAX_PIXEL_COUNT / 1e6} megapixels`);
   }
 
+  if (purpose === 'export') {
+    return validateExport(file, image, metadata);
+  }
   const resizeImage = purpose === 'logo' ? resizeLogo : resizePhoto;
-  const { data, info } = await resizeImage(image, metadata)
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectUnsupportedImage);
-  return {
-    content: data,
-    contentType: `image/${info.format}`,
-    width: info.width,
-    height: info.height,
-  };
+  return encodeImage(resizeImage(image, metadata)).catch(rejectUnsupportedImage);
 }

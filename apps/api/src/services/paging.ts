@@ -1,6 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ApiError } from '../errors';
-import type { Page } from '../schemas/common';
+import { uuidSchema, type ChangePosition, type Page } from '../schemas/common';
+
+const INITIAL_CHANGE_POSITION: ChangePosition = [0, '00000000-0000-0000-0000-000000000000'];
+
+const changePositionSchema = z.tuple([z.int(), uuidSchema]);
+
+type ChangedRow = { id: string; changeSequence: number };
 
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -24,4 +30,20 @@ export function buildPage<Row>(
   const lastRow = items.at(-1);
   const hasNextPage = lastRow !== undefined && rows.length > pageSize;
   return { items, nextCursor: hasNextPage ? encodeCursor(getPosition(lastRow)) : null };
+}
+
+function getChangePosition(row: ChangedRow): ChangePosition {
+  return [row.changeSequence, row.id];
+}
+
+/** Returns the page of changes that follows `cursor`. */
+export async function listChanges<Row extends ChangedRow>(
+  cursor: string | undefined,
+  pageSize: number,
+  listRowsAfter: (position: ChangePosition, limit: number) => Promise<Row[]>,
+): Promise<Page<Row> & { syncCursor: string }> {
+  const position = cursor ? decodeCursor(cursor, changePositionSchema) : INITIAL_CHANGE_POSITION;
+  const page = buildPage(await listRowsAfter(position, pageSize + 1), pageSize, getChangePosition);
+  const lastRow = page.items.at(-1);
+  return { ...page, syncCursor: encodeCursor(lastRow ? getChangePosition(lastRow) : position) };
 }

@@ -1,7 +1,8 @@
 import { getMediaPath } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
 
-import { createImageBytes, listOwned, requireRecord, type Handlers } from './handler';
+import { removeDesignExports } from './exportRecords';
+import { createImageBytes, listChanges, listOwned, requireRecord, type Handlers } from './handler';
 import { storeBrandKit, storeDesign, storeTombstone } from './records';
 
 const DESIGN_PAGE_SIZE = 50;
@@ -51,17 +52,9 @@ export const contentHandlers: Handlers = {
   },
   listDesigns: {
     route: 'get /designs',
-    handleRequest: ({ records, requireUser, query: { cursor = '0' } }) => {
-      const changes = listOwned(records.designs, requireUser()).filter(
-        ({ changeSequence }) => changeSequence > Number(cursor),
-      );
-      const page = changes.slice(0, DESIGN_PAGE_SIZE);
-      const syncCursor = String(page.at(-1)?.changeSequence ?? cursor);
-      return {
-        items: page.map(({ changeSequence, ...design }) => design),
-        nextCursor: changes.length > page.length ? syncCursor : null,
-        syncCursor,
-      };
+    handleRequest: ({ records, requireUser, query: { cursor } }) => {
+      const page = listChanges(listOwned(records.designs, requireUser()), cursor, DESIGN_PAGE_SIZE);
+      return { ...page, items: page.items.map(({ changeSequence, ...design }) => design) };
     },
   },
   saveDesign: {
@@ -76,7 +69,10 @@ export const contentHandlers: Handlers = {
   },
   deleteDesign: {
     route: 'delete /designs/{id}',
-    handleRequest: ({ records, requireUser, path }) =>
-      storeTombstone(records, requireUser(), path.id),
+    handleRequest: ({ records, requireUser, path }) => {
+      const user = requireUser();
+      removeDesignExports(records, path.id);
+      storeTombstone(records, user, path.id);
+    },
   },
 };

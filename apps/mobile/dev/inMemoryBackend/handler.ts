@@ -66,7 +66,20 @@ export function listOwned<TRecord extends { userId: string }>(
   return items.filter(({ userId }) => userId === user.id);
 }
 
-/** Stands in for the content of every image. */
+/** `items` is in the order of the last change. */
+export function listChanges<TRecord extends { changeSequence: number }>(
+  items: TRecord[],
+  cursor: string | undefined,
+  pageSize: number,
+): { items: TRecord[]; nextCursor: string | null; syncCursor: string } {
+  const position = Number(cursor ?? 0);
+  const changes = items.filter(({ changeSequence }) => changeSequence > position);
+  const page = changes.slice(0, pageSize);
+  const syncCursor = String(page.at(-1)?.changeSequence ?? position);
+  return { items: page, nextCursor: changes.length > page.length ? syncCursor : null, syncCursor };
+}
+
+/** Stands in for the content of every image, video and track. */
 export function createImageBytes(): ArrayBuffer {
   return new Uint8Array([0x52, 0x49, 0x46, 0x46]).buffer;
 }

@@ -2,6 +2,8 @@ export { FIXED_CODE } from './accountHandlers';
 export { insertAiJob, settleAiJob } from './aiJobHandlers';
 export { insertChatMessage, SAMPLE_REPLY } from './assistantHandlers';
 export { createInMemoryBackend, type InMemoryBackend } from './createInMemoryBackend';
+export { advanceRender, insertExport, removeExport } from './exportRecords';
+export { SAMPLE_MUSIC_TRACKS } from './musicHandlers';
 export {
   createSession,
   insertLedgerEntry,

@@ -9,14 +9,17 @@ import type {
   CreditPage,
   Design,
   DesignInput,
+  Export,
   Media,
   MediaPurpose,
+  MusicTrack,
   Occasion,
   ReportInput,
   Session,
   Template,
   User,
 } from '../../src/api/types';
+import { SAMPLE_MUSIC_TRACKS } from './musicHandlers';
 import { SAMPLE_CATEGORIES, SAMPLE_OCCASIONS, SAMPLE_TEMPLATES } from './sampleCatalog';
 
 type LedgerEntry = CreditPage['items'][number];
@@ -30,6 +33,9 @@ export type Records = {
   media: (Media & { userId: string; purpose: MediaPurpose })[];
   /** Designs and tombstones, in the order of their last change. */
   designs: (Design & { changeSequence: number })[];
+  /** Exports and tombstones, in the order of their last change. */
+  exports: (Export & { userId: string; idempotencyKey: string | null; changeSequence: number })[];
+  musicTracks: MusicTrack[];
   /** Newest first. */
   ledgerEntries: LedgerEntry[];
   purchases: { userId: string; productId: string; storeTransactionId: string }[];
@@ -52,6 +58,8 @@ export function createRecords(): Records {
     brandKits: [],
     media: [],
     designs: [],
+    exports: [],
+    musicTracks: [...SAMPLE_MUSIC_TRACKS],
     ledgerEntries: [],
     purchases: [],
     categories: [...SAMPLE_CATEGORIES],
@@ -105,6 +113,18 @@ function storeChange(records: Records, design: Design): Design {
 
 export function storeDesign(records: Records, user: User, input: DesignInput): Design {
   return storeChange(records, { ...input, userId: user.id, status: 'draft', deletedAt: null });
+}
+
+/** Leaves `updatedAt` unchanged. */
+export function storeDesignStatus(
+  records: Records,
+  designId: string,
+  status: Design['status'],
+): void {
+  const design = records.designs.find(({ id }) => id === designId);
+  if (design && design.status !== status) {
+    storeChange(records, { ...design, status });
+  }
 }
 
 export function storeTombstone(records: Records, user: User, designId: string): void {

@@ -7,7 +7,9 @@ import { assistantHandlers } from './assistantHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { contentHandlers } from './contentHandlers';
 import { creditHandlers } from './creditHandlers';
+import { exportHandlers } from './exportHandlers';
 import { Refusal, type OperationId } from './handler';
+import { musicHandlers } from './musicHandlers';
 import type { Records } from './records';
 
 const HANDLERS = {
@@ -15,6 +17,8 @@ const HANDLERS = {
   ...contentHandlers,
   ...catalogHandlers,
   ...creditHandlers,
+  ...exportHandlers,
+  ...musicHandlers,
   ...aiJobHandlers,
   ...assistantHandlers,
 };

@@ -1,0 +1,46 @@
+import type { Database, Transaction } from '../../persistence/database';
+import { findExport, type ExportRow } from '../../persistence/exports';
+import { listOverdueRenders } from '../../persistence/renders';
+import { lockUserIfActive } from '../../persistence/users';
+import { failRender } from './exportChanges';
+
+const MINUTE_MS = 60_000;
+
+export const RENDER_TIMEOUT_MS = 5 * MINUTE_MS;
+/** A live worker starts a waiting render at least once in `RENDER_TIMEOUT_MS`. */
+const STALLED_QUEUE_TIMEOUT_MS = RENDER_TIMEOUT_MS + MINUTE_MS;
+const QUEUE_TIMEOUT_MS = 30 * MINUTE_MS;
+
+function getTimestampBefore(durationMs: number): string {
+  return new Date(Date.now() - durationMs).toISOString();
+}
+
+/**
+ * Runs `applyChange` under the user's lock, unless the account was deleted or the export has
+ * changed since `row` was read. So a render ends once, whichever process ends it first.
+ */
+export function runIfUnchanged<Result>(
+  database: Database,
+  row: ExportRow,
+  applyChange: (transaction: Transaction) => Promise<Result>,
+): Promise<Result | undefined> {
+  return database.transaction(async (transaction) => {
+    const user = await lockUserIfActive(transaction, row.userId);
+    const storedRow = user && (await findExport(transaction, row.id));
+    return storedRow?.changeSequence === row.changeSequence ? applyChange(transaction) : undefined;
+  });
+}
+
+/** Fails and refunds the overdue renders of `userId`, or of all users. */
+export async function failOverdueRenders(database: Database, userId?: string): Promise<void> {
+  const cutoffs = {
+    timeout: getTimestampBefore(RENDER_TIMEOUT_MS),
+    stalledQueue: getTimestampBefore(STALLED_QUEUE_TIMEOUT_MS),
+    queueTimeout: getTimestampBefore(QUEUE_TIMEOUT_MS),
+  };
+  for (const row of await listOverdueRenders(database, cutoffs, userId)) {
+    await runIfUnchanged(database, row, (transaction) =>
+      failRender(transaction, row, 'render_timeout'),
+    );
+  }
+}
