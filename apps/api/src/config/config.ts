@@ -17,6 +17,7 @@ export const baseConfigSchema = z.object({
 
 export const workerConfigSchema = baseConfigSchema.extend({
   MEDIA_DIRECTORY: z.string().transform((directory) => resolve(directory)),
+  RENDER_CONCURRENCY: limitSchema.default(1),
 });
 
 /** What `createApp` needs, whichever providers are handed to it. */

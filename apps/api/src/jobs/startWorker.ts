@@ -2,13 +2,17 @@ import { run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { createWorkerLogger } from '../logger';
 import { purgeAccount, requeueAccountPurges } from '../services/accountDeletion';
+import { sweepRenders } from '../services/exports/renderTimeouts';
 import { purgeExpiredRecords } from '../services/maintenance';
+import { deleteMediaFiles, purgeUnusedMedia } from '../services/mediaDeletion';
 
 type WorkerDependencies = Pick<Dependencies, 'database' | 'logger' | 'mediaStorage'>;
 
 const CRONTAB = [
   '*/15 * * * * purgeExpiredRecords ?max=1',
   '0 21 * * * requeueAccountPurges ?max=1',
+  '30 21 * * * purgeUnusedMedia ?max=1',
+  '* * * * * sweepRenders ?max=1',
 ];
 
 export function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
@@ -22,6 +26,9 @@ export function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
       purgeAccount: ({ userId }) => purgeAccount(dependencies, userId),
       purgeExpiredRecords: () => purgeExpiredRecords(database),
       requeueAccountPurges: () => requeueAccountPurges(database),
+      deleteMediaFiles: ({ userId, mediaIds }) => deleteMediaFiles(dependencies, userId, mediaIds),
+      purgeUnusedMedia: () => purgeUnusedMedia(database),
+      sweepRenders: () => sweepRenders(dependencies),
     },
     crontab: CRONTAB.join('\n'),
   });

@@ -1,6 +1,6 @@
 import type { DesignDocument } from '@toran/design';
 import { ApiError } from '../../errors';
-import type { MusicLibrary } from '../../providers/musicLibrary';
+import type { LibraryTrack, MusicLibrary } from '../../providers/musicLibrary';
 import type { User } from '../../schemas/users';
 
 const MIN_DURATION_SEC = 5;
@@ -23,6 +23,14 @@ export function getValidDurationSec({ video, scenes }: DesignDocument): number {
   return durationSec;
 }
 
+export function getTrack(musicLibrary: MusicLibrary, trackId: string): LibraryTrack {
+  const track = musicLibrary.get(trackId);
+  if (!track) {
+    throw new ApiError('music_track_not_found', `Track ${trackId} does not exist`);
+  }
+  return track;
+}
+
 export function assertMusicUsable(
   musicLibrary: MusicLibrary,
   user: User,
@@ -32,10 +40,7 @@ export function assertMusicUsable(
     return;
   }
   const { trackId, startSec } = video.music;
-  const track = musicLibrary.get(trackId);
-  if (!track) {
-    throw new ApiError('music_track_not_found', `Track ${trackId} does not exist`);
-  }
+  const track = getTrack(musicLibrary, trackId);
   if (startSec >= track.durationSec) {
     throw new ApiError(
       'video_invalid',

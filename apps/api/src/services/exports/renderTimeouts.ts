@@ -1,6 +1,7 @@
+import type { Dependencies } from '../../dependencies';
 import type { Database, Transaction } from '../../persistence/database';
 import { findExport, type ExportRow } from '../../persistence/exports';
-import { listOverdueRenders } from '../../persistence/renders';
+import { listOverdueRenders, listRendersInProgress } from '../../persistence/renders';
 import { lockUserIfActive } from '../../persistence/users';
 import { failRender } from './exportChanges';
 
@@ -42,5 +43,19 @@ export async function failOverdueRenders(database: Database, userId?: string): P
     await runIfUnchanged(database, row, (transaction) =>
       failRender(transaction, row, 'render_timeout'),
     );
+  }
+}
+
+/** Ends the renders of killed workers, and deletes their temporary files. */
+export async function sweepRenders({
+  database,
+  mediaStorage,
+}: Pick<Dependencies, 'database' | 'mediaStorage'>): Promise<void> {
+  await failOverdueRenders(database);
+  // The directories are listed first, so that a render that starts in between keeps its own.
+  const exportIds = await mediaStorage.listRenderDirectories();
+  const activeIds = new Set((await listRendersInProgress(database)).map(({ id }) => id));
+  for (const exportId of exportIds.filter((id) => !activeIds.has(id))) {
+    await mediaStorage.deleteRenderDirectory(exportId);
   }
 }
