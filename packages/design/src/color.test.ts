@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatRgba, getContrastRatio, getReadableTextColor } from './color';
+import { formatRgba, getContrastRatio, getReadableTextColor, parseColorCode } from './color';
 
 test.each([
   ['#000000', '#FFFFFF', 21],
@@ -23,4 +23,14 @@ test('the readable text colour has a contrast of 4.5 on every background', () =>
 
 test('formatRgba lists the channels and the opacity', () => {
   expect(formatRgba('#0A80FF', 0.5)).toBe('rgba(10, 128, 255, 0.5)');
+});
+
+test.each([
+  ['#cc1269', '#CC1269'],
+  [' cc1269 ', '#CC1269'],
+  ['#f80', '#FF8800'],
+  ['#cc12', null],
+  ['orange', null],
+])('the colour code "%s" is parsed as %s', (code, expected) => {
+  expect(parseColorCode(code)).toBe(expected);
 });

@@ -1,5 +1,8 @@
 import type { Color } from './document/layers';
 
+/** The WCAG minimum. */
+const MIN_TEXT_CONTRAST = 4.5;
+
 /** Each from 0 to 255. */
 export type Channels = [red: number, green: number, blue: number];
 
@@ -36,6 +39,22 @@ export function getReadableTextColor(backgroundColor: Color): Color {
     : dark;
 }
 
+/** Returns `textColor` if it is readable on `backgroundColor`, and otherwise white or black. */
+export function ensureReadable(textColor: Color, backgroundColor: Color): Color {
+  return getContrastRatio(textColor, backgroundColor) >= MIN_TEXT_CONTRAST
+    ? textColor
+    : getReadableTextColor(backgroundColor);
+}
+
 export function formatRgba(color: Color, opacity: number): string {
   return `rgba(${parseChannels(color).join(', ')}, ${opacity})`;
+}
+
+/** Accepts 3 or 6 hexadecimal digits, with or without `#` and spaces. Otherwise returns null. */
+export function parseColorCode(code: string): Color | null {
+  const digits = code.replace(/[\s#]/g, '').toUpperCase();
+  if (!/^([0-9A-F]{3}){1,2}$/.test(digits)) {
+    return null;
+  }
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 }

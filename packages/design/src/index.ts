@@ -1,6 +1,8 @@
 export { formatPhone, formatWebsite, type BrandDetails } from './brand/brandDetails';
 export * from './brand/resolveBrandLayers';
 export * from './color';
+export * from './document/background';
+export * from './document/badges';
 export * from './document/createBlankDocument';
 export * from './document/createLayer';
 export * from './document/document';
@@ -11,6 +13,7 @@ export * from './document/migrateDocument';
 export * from './geometry/frames';
 export * from './geometry/imageCrop';
 export * from './geometry/outlines';
+export * from './geometry/snapping';
 export * from './languages';
 export * from './text/fontCoverage';
 export * from './text/fontMetrics.generated';

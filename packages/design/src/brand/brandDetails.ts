@@ -7,6 +7,8 @@ export type BrandDetails = {
   website: string | null;
   address: string | null;
   tagline: string | null;
+  /** Needed only by an overlay with `usesBrandColor`. */
+  primaryColor?: string;
 };
 
 export type ContactField = 'phone' | 'address' | 'email' | 'website';

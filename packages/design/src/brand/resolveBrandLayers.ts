@@ -8,6 +8,7 @@ import {
 } from '../document/document';
 import type { Box, Layer } from '../document/layers';
 import type { MeasureText } from '../text/paragraphs';
+import { applyBrandColor } from './applyBrandColor';
 import type { BrandDetails } from './brandDetails';
 import { barStyle } from './styles/bar';
 import { cardStyle } from './styles/card';
@@ -34,8 +35,12 @@ export function resolveBrandLayers(
   if (!overlay.isVisible || !brand) {
     return [];
   }
+  const coloredOverlay =
+    overlay.usesBrandColor && brand.primaryColor
+      ? applyBrandColor(overlay, brand.primaryColor)
+      : overlay;
   return OVERLAY_STYLES[overlay.style]
-    .createLayers({ overlay, brand, canvas: getCanvasSize(aspect), measureText })
+    .createLayers({ overlay: coloredOverlay, brand, canvas: getCanvasSize(aspect), measureText })
     .map((layer) => ({ ...layer, isLocked: true }));
 }
 

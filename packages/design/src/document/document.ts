@@ -39,6 +39,8 @@ export type BrandOverlay = {
   accentTextColor: Color;
   /** The name and tagline of the `split` style, which are drawn directly on the artwork. */
   headerTextColor: Color;
+  /** If true, the kit's colour replaces `backgroundColor`, and the other colours adapt to it. */
+  usesBrandColor?: boolean;
   /** Extra distance from the top and bottom edges, which story viewers cover with controls. */
   topInset: number;
   bottomInset: number;

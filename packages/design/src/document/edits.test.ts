@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { layoutText } from '../text/layoutText';
 import { createImageLayer, createTextLayer } from './createLayer';
-import { applyFrame, dragLayerSide, replaceImage, setDrawnFontSize } from './edits';
+import { applyFrame, dragLayerSide, reorderLayer, replaceImage, setDrawnFontSize } from './edits';
 
 const BOX = { x: 100, y: 100, width: 800, height: 140 };
 const TEXT = createTextLayer({
@@ -50,7 +50,9 @@ test('narrowing a text layer wraps it at the same size', () => {
 });
 
 test('a text layer cannot be narrower than its widest word', () => {
-  expect(dragLayerSide(TEXT, 1, { x: -700, y: 0 }, measureText)).toBe(TEXT);
+  const layer = dragLayerSide(TEXT, 1, { x: -700, y: 0 }, measureText);
+
+  expect(layer).toMatchObject({ fontSize: 100, width: expect.closeTo(250, -1) });
 });
 
 test('dragging the left side keeps the right edge in place', () => {
@@ -65,4 +67,12 @@ test('a photo that replaces cut-out artwork gets rounded corners', () => {
 
 test('a photo keeps the mask of its slot', () => {
   expect(replaceImage({ ...HERO, mask: 'arch' }, 'photo-1').mask).toBe('arch');
+});
+
+test('a layer moves one step up in the drawing order', () => {
+  expect(reorderLayer([HERO, TEXT], 'hero', 1)).toEqual([TEXT, HERO]);
+});
+
+test('the lowest layer cannot move further down', () => {
+  expect(reorderLayer([HERO, TEXT], 'hero', -1)).toEqual([HERO, TEXT]);
 });

@@ -1,7 +1,7 @@
 import {
-  MIN_LAYER_SIDE,
+  dragFrameSide,
+  getFrame,
   resizeFrame,
-  rotateVector,
   scaleFrame,
   type Frame,
   type Vector,
@@ -9,11 +9,12 @@ import {
 import { layoutText } from '../text/layoutText';
 import type { MeasureText } from '../text/paragraphs';
 import { DEFAULT_CROP } from './createLayer';
-import { CANVAS_WIDTH, type DesignDocument } from './document';
+import type { DesignDocument } from './document';
 import type { ImageLayer, Layer, TextAlignment, TextLayer } from './layers';
 
-const MAX_STRETCHED_WIDTH = 2 * CANVAS_WIDTH;
 const MAX_STRETCHED_HEIGHT = 4000;
+/** The largest that the server accepts. */
+const MAX_FONT_SIZE = 4000;
 const DUPLICATE_OFFSET = 32;
 
 const ALIGNMENT_ANCHORS: Record<TextAlignment, number> = { left: -1, center: 0, right: 1 };
@@ -39,9 +40,12 @@ export function duplicateLayer(layer: Layer, id: string): Layer {
 
 /** Moves, rotates or uniformly scales `layer` to `frame`. Text scales with its box. */
 export function applyFrame<TLayer extends Layer>(layer: TLayer, frame: Frame): TLayer {
-  return layer.kind === 'text'
-    ? { ...layer, ...frame, fontSize: layer.fontSize * (frame.width / layer.width) }
-    : { ...layer, ...frame };
+  const resized = { ...layer, ...getFrame(frame) };
+  if (layer.kind !== 'text') {
+    return resized;
+  }
+  const fontSize = Math.min(layer.fontSize * (frame.width / layer.width), MAX_FONT_SIZE);
+  return { ...resized, fontSize };
 }
 
 /** Scales `layer` about its aligned edge until its text is drawn at `fontSize`. */
@@ -57,7 +61,7 @@ export function setDrawnFontSize(
 
 /**
  * Drags the left (-1) or right (1) `side` of `layer` by `offset`. Text keeps its size and wraps
- * again, so its box cannot become narrower than its widest word.
+ * again, so its box stops at the width of its widest word.
  */
 export function dragLayerSide(
   layer: Layer,
@@ -65,22 +69,26 @@ export function dragLayerSide(
   offset: Vector,
   measureText: MeasureText,
 ): Layer {
-  const draggedWidth = layer.width + side * rotateVector(offset, -layer.rotation).x;
-  const width = Math.min(Math.max(draggedWidth, MIN_LAYER_SIDE), MAX_STRETCHED_WIDTH);
-  const anchor = { x: -side, y: -1 };
+  const frame = dragFrameSide(layer, side, offset);
   if (layer.kind !== 'text') {
-    return { ...layer, ...resizeFrame(layer, { width, height: layer.height }, anchor) };
+    return { ...layer, ...frame };
   }
 
   const { fontSize } = layoutText(layer, measureText);
-  const wrapped = layoutText(
-    { ...layer, fontSize, width, height: MAX_STRETCHED_HEIGHT },
-    measureText,
-  );
-  if (wrapped.fontSize < fontSize) {
-    return layer;
-  }
-  return { ...layer, fontSize, ...resizeFrame(layer, { width, height: wrapped.height }, anchor) };
+  const unboundedLayer = { ...layer, fontSize, height: MAX_STRETCHED_HEIGHT };
+  const shrunk = layoutText({ ...unboundedLayer, width: frame.width }, measureText);
+  const width = frame.width * (fontSize / shrunk.fontSize);
+  const { height } = layoutText({ ...unboundedLayer, width }, measureText);
+  return { ...layer, fontSize, ...resizeFrame(layer, { width, height }, { x: -side, y: -1 }) };
+}
+
+/** Moves the layer `offset` steps towards the top of the drawing order. */
+export function reorderLayer(layers: Layer[], layerId: string, offset: number): Layer[] {
+  const index = layers.findIndex((layer) => layer.id === layerId);
+  const reordered = [...layers];
+  const movedLayers = index === -1 ? [] : reordered.splice(index, 1);
+  reordered.splice(Math.max(index + offset, 0), 0, ...movedLayers);
+  return reordered;
 }
 
 /** Puts the user's photo in place of the image. Artwork is a cut-out, so the photo gets a mask. */

@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 
-import { dragFrameCorner, keepFrameOnCanvas, resizeFrame, scaleFrame } from './frames';
+import {
+  dragFrameCorner,
+  dragRotationHandle,
+  keepFrameOnCanvas,
+  resizeFrame,
+  rotateFrame,
+  scaleFrame,
+  transformFrame,
+} from './frames';
 
 const FRAME = { x: 100, y: 200, width: 400, height: 100, rotation: 0 };
 const CANVAS = { width: 1080, height: 1350 };
@@ -35,4 +43,27 @@ test('a frame cannot leave the canvas', () => {
   const frame = keepFrameOnCanvas({ ...FRAME, x: -5000, y: 5000 }, CANVAS);
 
   expect(frame).toMatchObject({ x: -300, y: 1250 });
+});
+
+test('a wide frame that is turned upright cannot leave the canvas sideways', () => {
+  const frame = keepFrameOnCanvas({ ...FRAME, x: -5000, rotation: 90 }, CANVAS);
+
+  expect(frame.x + frame.width / 2).toBeGreaterThan(0);
+});
+
+test('dragging the rotation handle from below to the left turns the frame clockwise', () => {
+  expect(dragRotationHandle(FRAME, 100, { x: -100, y: -100 }).rotation).toBeCloseTo(90);
+});
+
+test('a rotation stays within half a turn', () => {
+  expect(rotateFrame({ ...FRAME, rotation: 170 }, 30).rotation).toBe(-160);
+});
+
+test('a frame keeps its position relative to a frame that is scaled and rotated', () => {
+  const source = { x: -50, y: -50, width: 100, height: 100, rotation: 0 };
+  const target = { x: -100, y: -100, width: 200, height: 200, rotation: 90 };
+
+  const frame = transformFrame({ ...source, x: 50 }, source, target);
+
+  expect(frame).toEqual({ ...target, x: expect.closeTo(-100), y: expect.closeTo(100) });
 });

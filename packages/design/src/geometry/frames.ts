@@ -11,6 +11,7 @@ export type Anchor = Vector;
 
 export const MIN_LAYER_SIDE = 24;
 const MAX_LAYER_SIDE = 4000;
+const MAX_STRETCHED_WIDTH = 2160;
 /** How much of a layer stays on the canvas, so that it can always be selected again. */
 const MIN_VISIBLE_LENGTH = 100;
 
@@ -28,18 +29,32 @@ export function getFrame({ x, y, width, height, rotation }: Frame): Frame {
   return { x, y, width, height, rotation };
 }
 
-function clampStart(start: number, length: number, canvasLength: number): number {
+export function getCenter({ x, y, width, height }: Box): Vector {
   'worklet';
-  const visibleLength = Math.min(length, MIN_VISIBLE_LENGTH);
-  return Math.min(Math.max(start, visibleLength - length), canvasLength - visibleLength);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function clampCenter(center: number, coveredLength: number, canvasLength: number): number {
+  'worklet';
+  const overhang = coveredLength / 2 - Math.min(coveredLength, MIN_VISIBLE_LENGTH);
+  return Math.min(Math.max(center, -overhang), canvasLength + overhang);
+}
+
+/** Returns the size of an upright box that `frame` covers, with the same centre. */
+function getCoveredSize({ width, height, rotation }: Frame): Size {
+  'worklet';
+  const side = Math.min(width, height) / Math.SQRT2;
+  return rotation % 180 === 0 ? { width, height } : { width: side, height: side };
 }
 
 export function keepFrameOnCanvas(frame: Frame, canvas: Size): Frame {
   'worklet';
+  const center = getCenter(frame);
+  const { width, height } = getCoveredSize(frame);
   return {
     ...frame,
-    x: clampStart(frame.x, frame.width, canvas.width),
-    y: clampStart(frame.y, frame.height, canvas.height),
+    x: frame.x + (clampCenter(center.x, width, canvas.width) - center.x),
+    y: frame.y + (clampCenter(center.y, height, canvas.height) - center.y),
   };
 }
 
@@ -75,4 +90,50 @@ export function dragFrameCorner(frame: Frame, corner: Anchor, offset: Vector): F
   const projection = local.x * corner.x * frame.width + local.y * corner.y * frame.height;
   const factor = 1 + projection / (frame.width ** 2 + frame.height ** 2);
   return scaleFrame(frame, factor, { x: -corner.x, y: -corner.y });
+}
+
+/** Changes the width of `frame`, so that its left (-1) or right (1) `side` follows `offset`. */
+export function dragFrameSide(frame: Frame, side: number, offset: Vector): Frame {
+  'worklet';
+  const draggedWidth = frame.width + side * rotateVector(offset, -frame.rotation).x;
+  const maxWidth = Math.max(frame.width, MAX_STRETCHED_WIDTH);
+  const width = Math.min(Math.max(draggedWidth, MIN_LAYER_SIDE), maxWidth);
+  return resizeFrame(frame, { width, height: frame.height }, { x: -side, y: -1 });
+}
+
+/** Adds `degrees` to the rotation. The result is between -180 and 180. */
+export function rotateFrame(frame: Frame, degrees: number): Frame {
+  'worklet';
+  const rotation = frame.rotation + degrees;
+  return { ...frame, rotation: rotation - 360 * Math.round(rotation / 360) };
+}
+
+/**
+ * Rotates `frame` so that a handle follows a drag by `offset`. The handle is `handleDistance`
+ * below the centre of the unrotated frame, or above it if that is negative.
+ */
+export function dragRotationHandle(frame: Frame, handleDistance: number, offset: Vector): Frame {
+  'worklet';
+  const start = rotateVector({ x: 0, y: handleDistance }, frame.rotation);
+  const radians = Math.atan2(start.y + offset.y, start.x + offset.x) - Math.atan2(start.y, start.x);
+  return rotateFrame(frame, (radians * 180) / Math.PI);
+}
+
+/** Applies to `frame` the move, rotation and uniform scale that turn `source` into `target`. */
+export function transformFrame(frame: Frame, source: Frame, target: Frame): Frame {
+  'worklet';
+  const factor = target.width / source.width;
+  const degrees = target.rotation - source.rotation;
+  const center = getCenter(frame);
+  const sourceCenter = getCenter(source);
+  const targetCenter = getCenter(target);
+  const offset = rotateVector(
+    { x: (center.x - sourceCenter.x) * factor, y: (center.y - sourceCenter.y) * factor },
+    degrees,
+  );
+  const width = frame.width * factor;
+  const height = frame.height * factor;
+  const x = targetCenter.x + offset.x - width / 2;
+  const y = targetCenter.y + offset.y - height / 2;
+  return rotateFrame({ x, y, width, height, rotation: frame.rotation }, degrees);
 }

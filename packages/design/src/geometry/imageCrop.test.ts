@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createImageLayer, DEFAULT_CROP } from '../document/createLayer';
-import { getImageBox, getZoomedBox } from './imageCrop';
+import { getImageBox, getZoomedBox, panCrop, zoomCrop } from './imageCrop';
 
 const WIDE_IMAGE = { width: 800, height: 400 };
 
@@ -39,3 +39,23 @@ test.each(['cover', 'contain'])(
     );
   },
 );
+
+test('a dragged image follows the finger along the axis on which it overflows', () => {
+  const crop = panCrop(buildLayer({}), WIDE_IMAGE, { x: 50, y: 50 });
+
+  expect(getImageBox(buildLayer(crop), WIDE_IMAGE)).toMatchObject({ x: -50, y: 0 });
+});
+
+test('a dragged image leaves no gap in its mask', () => {
+  expect(panCrop(buildLayer({}), WIDE_IMAGE, { x: 5000, y: 0 }).focusX).toBe(0);
+});
+
+test('dragging a mirrored image moves its focus the other way', () => {
+  const layer = { ...buildLayer({}), isMirrored: true };
+
+  expect(panCrop(layer, WIDE_IMAGE, { x: 50, y: 0 }).focusX).toBe(0.75);
+});
+
+test('an image cannot be zoomed out beyond its box', () => {
+  expect(zoomCrop(DEFAULT_CROP, 0.5).zoom).toBe(1);
+});
