@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFinishedAiJob, sendChatMessage } from './aiFixtures';
 import { buildTemplate } from './fakeCatalog';
 import {
   buildDocument,
@@ -18,7 +19,7 @@ export const PREMIUM_TEMPLATE = buildTemplate({
 });
 
 /** Gives the account of `session` one record of every kind. Extend it with each new user table. */
-export async function populateAccount(session) {
+export async function populateAccount(dependencies, session) {
   const { client } = session;
   const media = await createMedia(client);
   const brandKit = await createBrandKit(client, { name: randomUUID(), logoPath: media.url });
@@ -36,6 +37,10 @@ export async function populateAccount(session) {
     .set('Idempotency-Key', unlock.idempotencyKey)
     .send({ designId: unlock.designId, brandKitId: brandKit.id })
     .expect(200);
+  const aiJob = await createFinishedAiJob(dependencies, client, { prompt: randomUUID() });
+  const chatExchange = (await sendChatMessage(client, { text: randomUUID() }).expect(200)).body;
+  const target = { kind: 'assistantReply', messageId: chatExchange.reply.id };
+  await client.post('/reports').send({ target, reason: 'other' }).expect(204);
 
   // Values that identify the account or its content.
   const privateValues = [
@@ -48,6 +53,21 @@ export async function populateAccount(session) {
     design.title,
     posterExport.id,
     unlock.designId,
+    aiJob.id,
+    aiJob.prompt,
+    chatExchange.message.text,
+    chatExchange.reply.id,
   ];
-  return { ...session, media, posterExport, brandKit, design, purchase, unlock, privateValues };
+  return {
+    ...session,
+    media,
+    posterExport,
+    brandKit,
+    design,
+    purchase,
+    unlock,
+    aiJob,
+    chatExchange,
+    privateValues,
+  };
 }

@@ -16,6 +16,7 @@ import { createDirectoryPreviewCache } from '../src/providers/previewCache';
 import { seedCatalog } from '../src/services/catalogSeeding';
 import { generateRandomCode } from '../src/services/codes';
 import { createFakeCatalog } from './fakeCatalog';
+import { createFakePosterGenerator } from './fakePosterGenerator';
 import { TEST_MUSIC_LIBRARY } from './videoFixtures';
 
 let nextPhoneNumber = 9_000_000_000 + randomInt(1_000_000);
@@ -68,6 +69,7 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     isRenderingAvailable: true,
     previewCache: createDirectoryPreviewCache(config, logger),
     previewRenderer: { render: async () => Buffer.from('preview'), stop: async () => {} },
+    posterGenerator: createFakePosterGenerator(),
     smsSender: codeSender,
     emailSender: codeSender,
     purchaseVerifier: createSandboxPurchaseVerifier(database),

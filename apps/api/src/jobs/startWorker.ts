@@ -1,14 +1,19 @@
 import { run, type Runner } from 'graphile-worker';
-import type { Dependencies } from '../dependencies';
 import { createWorkerLogger } from '../logger';
 import { purgeAccount, requeueAccountPurges } from '../services/accountDeletion';
 import { sweepRenders } from '../services/exports/renderTimeouts';
+import { failOverdueAiJobs } from '../services/aiJobFailures';
+import { runAiJob, type AiJobDependencies } from '../services/aiJobRuns';
 import { purgeExpiredRecords } from '../services/maintenance';
 import { deleteMediaFiles, purgeUnusedMedia } from '../services/mediaDeletion';
 
-type WorkerDependencies = Pick<Dependencies, 'database' | 'logger' | 'mediaStorage'>;
+type WorkerDependencies = AiJobDependencies;
+
+// An AI job mostly waits, for a composer thread or for the language model.
+const CONCURRENCY = 4;
 
 const CRONTAB = [
+  '* * * * * failOverdueAiJobs ?max=1',
   '*/15 * * * * purgeExpiredRecords ?max=1',
   '0 21 * * * requeueAccountPurges ?max=1',
   '30 21 * * * purgeUnusedMedia ?max=1',
@@ -22,10 +27,13 @@ export function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
     logger: createWorkerLogger(logger),
     // The entry point owns the signals, because it also closes the pool.
     noHandleSignals: true,
+    concurrency: CONCURRENCY,
     taskList: {
+      failOverdueAiJobs: () => failOverdueAiJobs(database),
       purgeAccount: ({ userId }) => purgeAccount(dependencies, userId),
       purgeExpiredRecords: () => purgeExpiredRecords(database),
       requeueAccountPurges: () => requeueAccountPurges(database),
+      runAiJob: (key) => runAiJob(dependencies, key),
       deleteMediaFiles: ({ userId, mediaIds }) => deleteMediaFiles(dependencies, userId, mediaIds),
       purgeUnusedMedia: () => purgeUnusedMedia(database),
       sweepRenders: () => sweepRenders(dependencies),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import openApiDocument from '../../openapi.json';
+import { requestAiJob, sendChatMessage } from '../../test/aiFixtures';
 import { findRowsContaining } from '../../test/databaseScan';
 import { buildPosterExport } from '../../test/exportFixtures';
 import { createFakeCatalog } from '../../test/fakeCatalog';
@@ -19,10 +20,10 @@ import { createTestContext } from '../../test/testContext';
 import { requestRender } from '../../test/videoFixtures';
 import { routes } from '.';
 
-const { database, anonymousClient, signIn } = await createTestContext(
+const { database, dependencies, anonymousClient, signIn } = await createTestContext(
   createFakeCatalog([PREMIUM_TEMPLATE]),
 );
-const owner = await populateAccount(await signIn());
+const owner = await populateAccount(dependencies, await signIn());
 const imageFile = await createImage(8, 8, 'blue').png().toBuffer();
 
 const operations = Object.entries(openApiDocument.paths).flatMap(([path, methods]) =>
@@ -32,6 +33,7 @@ const privateOperations = operations.filter(({ security }) => security.length > 
 
 const PUBLIC_OPERATION_IDS = [
   'downloadArtwork',
+  'downloadArtworkThumbnail',
   'downloadMusicTrack',
   'downloadOccasionThumbnail',
   'downloadTemplatePreview',
@@ -51,6 +53,10 @@ function unlockTemplate(client, overrides) {
 
 async function sendPosterExport(client, overrides) {
   return client.post('/exports').send(await buildPosterExport(client, owner.design, overrides));
+}
+
+function reportTarget(client, target) {
+  return client.post('/reports').send({ target, reason: 'offensive' });
 }
 
 /** For each private operation: what another user sends, the expected outcome, and the request. */
@@ -211,6 +217,43 @@ const CROSS_USER_CASES = {
       (client) => client.post('/purchases/verify').send(owner.purchase),
     ],
   ],
+  createAiJob: [
+    [
+      "the owner's brand kit",
+      '200',
+      (client) => requestAiJob(client, { brandKitId: owner.brandKit.id }),
+    ],
+  ],
+  listAiJobs: [['no input', '200', (client) => client.get('/ai/jobs')]],
+  getAiJob: [
+    ["the owner's job id", '404 not_found', (client) => client.get(`/ai/jobs/${owner.aiJob.id}`)],
+  ],
+  downloadAiResult: [
+    ["the owner's result", '404 not_found', (client) => client.get(owner.aiJob.resultUrls[0])],
+  ],
+  listChatMessages: [['no input', '200', (client) => client.get('/assistant/messages')]],
+  sendChatMessage: [
+    [
+      "the owner's brand kit",
+      '200',
+      (client) => sendChatMessage(client, { brandKitId: owner.brandKit.id }),
+    ],
+  ],
+  clearChat: [['no input', '204', (client) => client.delete('/assistant/messages')]],
+  createReport: [
+    [
+      "the owner's result",
+      '404 not_found',
+      (client) => reportTarget(client, { kind: 'aiResult', jobId: owner.aiJob.id, resultIndex: 0 }),
+    ],
+    [
+      "the owner's reply",
+      '404 not_found',
+      (client) =>
+        reportTarget(client, { kind: 'assistantReply', messageId: owner.chatExchange.reply.id }),
+    ],
+  ],
+  listArtwork: [['no input', '200', (client) => client.get('/artwork')]],
   listCategories: [['no input', '200', (client) => client.get('/categories')]],
   listOccasions: [['no input', '200', (client) => client.get('/occasions')]],
   listTemplates: [['no input', '200', (client) => client.get('/templates')]],

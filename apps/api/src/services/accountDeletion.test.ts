@@ -19,7 +19,7 @@ const { config, database, dependencies, anonymousClient, signIn } = await create
 const PASSWORD = 'marigold-2468';
 
 async function createDeletedAccount(destination = generatePhone()) {
-  const account = await populateAccount(await signIn(destination, PASSWORD));
+  const account = await populateAccount(dependencies, await signIn(destination, PASSWORD));
   await account.client.delete('/account').expect(204);
   return account;
 }
@@ -37,7 +37,7 @@ async function runWorkerUntilPurged(account) {
 }
 
 test('the test account has a row in every table that has a user_id', async () => {
-  const { user } = await populateAccount(await signIn());
+  const { user } = await populateAccount(dependencies, await signIn());
   const { rows: tables } = await database.execute(
     sql`select table_name from information_schema.columns where column_name = 'user_id' and table_schema = 'public'`,
   );
@@ -98,7 +98,7 @@ test.each([
 
 test("a purge leaves the same phone's new account unchanged", async () => {
   const { user } = await createDeletedAccount();
-  const newAccount = await populateAccount(await signIn(user.phone));
+  const newAccount = await populateAccount(dependencies, await signIn(user.phone));
   const expectedRows = await findRowsContaining(database, newAccount.privateValues);
 
   await purgeAccount(dependencies, user.id);
@@ -116,7 +116,7 @@ test('the ledger keeps its amounts without the user, descriptions and references
 
   await purgeAccount(dependencies, user.id);
 
-  expect(entries).toHaveLength(2);
+  expect(entries).toHaveLength(3);
   expect(await database.select().from(creditLedger)).toEqual(
     expect.arrayContaining(
       entries.map((entry) => ({ ...entry, userId: null, description: null, refId: entry.id })),
@@ -164,7 +164,7 @@ test('a purge whose job was abandoned is queued again', async () => {
 });
 
 test('a purge ignores an account that was not deleted', async () => {
-  const { client, user, media } = await populateAccount(await signIn());
+  const { client, user, media } = await populateAccount(dependencies, await signIn());
 
   await purgeAccount(dependencies, user.id);
 

@@ -19,6 +19,7 @@ import type { AiJob, AiJobInput, AiJobPage, AiJobSummary } from '../schemas/aiJo
 import type { StoredFile } from '../schemas/common';
 import { failOverdueAiJobs } from './aiJobFailures';
 import { chargeCredits } from './credits';
+import { assertNoBlockedWord } from './moderation';
 import { buildPage, decodeCursor } from './paging';
 import { findRequestedBrandKit } from './requestedBrandKit';
 
@@ -52,6 +53,7 @@ async function startAiJob(
   user: UserRow,
   { prompt, idempotencyKey, brandKitId, ...params }: AiJobRequest,
 ): Promise<AiJobRow> {
+  assertNoBlockedWord(prompt);
   if (!(await hasCategory(transaction, params.categoryId))) {
     throw new ApiError('category_not_found', `Category ${params.categoryId} does not exist`);
   }

@@ -19,6 +19,7 @@ import type {
   ChatMessagePage,
 } from '../schemas/assistant';
 import { selectTemplateIds } from './assistantTemplates';
+import { assertNoBlockedWord } from './moderation';
 import { getCurrentDateInIndia, listOccasions } from './occasions';
 import { buildPage, decodeCursor } from './paging';
 import { consumeRateLimit } from './rateLimits';
@@ -66,6 +67,7 @@ async function createExchange(
   { idempotencyKey, ...input }: ChatMessageRequest,
 ): Promise<ChatExchangeRows> {
   await consumeRateLimit(dependencies, 'ASSISTANT_MESSAGES_PER_USER_PER_HOUR', userId);
+  assertNoBlockedWord(input.text);
   const request = await buildReplyRequest(dependencies, userId, input);
   const { templateFilters, ...reply } = writeReply(request);
   const templateIds = await selectTemplateIds(dependencies, templateFilters, request.language);

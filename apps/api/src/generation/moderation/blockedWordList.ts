@@ -1,0 +1,1 @@
+export const BLOCKED_WORD_LIST = readDataFile('content/blockedWords.json', blockedWordListSchema);
