@@ -2,7 +2,14 @@ import { build } from 'esbuild';
 
 // Without code splitting, every bundle is directly in dist/, which `resolvePackagePath` relies on.
 await build({
-  entryPoints: ['src/server.ts', 'src/worker.ts', 'src/migrate.ts', 'src/previewThread.ts'],
+  entryPoints: [
+    'src/server.ts',
+    'src/worker.ts',
+    'src/migrate.ts',
+    'src/previewThread.ts',
+    'src/videoProcess.ts',
+    'src/composerThread.ts',
+  ],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,4 +1,4 @@
-import { Path2D, type Image, type SKRSContext2D } from '@napi-rs/canvas';
+import { Path2D, type Canvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
 import {
   buildRectanglePath,
   formatRgba,
@@ -18,7 +18,7 @@ import { getCanvasFont } from './fonts';
 import { measureText } from './measureText';
 
 /** The decoded image of each image layer, by layer id. */
-export type LayerImages = ReadonlyMap<string, Image>;
+export type LayerImages = ReadonlyMap<string, Image | Canvas>;
 
 function drawImage(context: SKRSContext2D, layer: ImageLayer, images: LayerImages): void {
   const image = images.get(layer.id);

@@ -1,0 +1,115 @@
+import type { Canvas } from '@napi-rs/canvas';
+import {
+  CANVAS_WIDTH,
+  createTimeline,
+  getCanvasSize,
+  getFrameState,
+  resolveBrandLayers,
+  type Box,
+  type SceneFrameState,
+  type Size,
+  type Timeline,
+} from '@toran/design';
+
+import { measureText } from '../measureText';
+import type { GetImagePath } from './imageFiles';
+import { placeSprite, placeStillSprite, type Placement } from './placement';
+import { createSceneSprites, type SceneSprites } from './sceneSprites';
+import { rasterizeLayers } from './sprite';
+import { createSurface, type Surface } from './surface';
+import type { VideoJob } from './videoJob';
+
+export type FrameDrawer = {
+  timeline: Timeline;
+  /** Shows the frame that was drawn last. */
+  canvas: Canvas;
+  /** Returns the boxes, at even coordinates, outside which the canvas did not change. */
+  drawFrame: (frameIndex: number) => Promise<Box[]>;
+};
+
+export type FrameSource = Pick<VideoJob, 'document' | 'brand' | 'outputWidth'>;
+
+const ORIGIN = { x: 0, y: 0 };
+
+/** The height is rounded down to an even number, which yuv420p requires. */
+export function getFrameSize({ document, outputWidth }: Omit<FrameSource, 'brand'>): Size {
+  const height = (getCanvasSize(document.aspect).height * outputWidth) / CANVAS_WIDTH;
+  return { width: outputWidth, height: 2 * Math.floor(height / 2) };
+}
+
+/** Keeps the sprites of the visible scenes only, so memory does not grow with the video. */
+export async function createFrameDrawer(
+  source: FrameSource,
+  getImagePath: GetImagePath,
+): Promise<FrameDrawer> {
+  const { document, brand, outputWidth } = source;
+  const timeline = createTimeline(document);
+  const frameBox = { ...ORIGIN, ...getFrameSize(source) };
+  const scale = outputWidth / CANVAS_WIDTH;
+  const options = { scale, resolution: 1, getImagePath };
+  const brandLayers = resolveBrandLayers(
+    document.brandOverlay,
+    brand,
+    document.aspect,
+    measureText,
+  );
+  const brandPlacement = placeStillSprite(await rasterizeLayers(brandLayers, frameBox, options));
+  const output = createSurface(frameBox);
+  const transitionSurfaces: Surface[] = [];
+  let spritesByScene = new Map<number, SceneSprites>();
+
+  async function loadSprites(frameState: SceneFrameState[]): Promise<void> {
+    const loadedSprites = spritesByScene;
+    spritesByScene = new Map();
+    for (const { sceneIndex } of frameState) {
+      const [scene, track] = [document.scenes[sceneIndex]!, timeline.scenes[sceneIndex]!];
+      const sprites =
+        loadedSprites.get(sceneIndex) ??
+        (await createSceneSprites(scene, track, frameBox, options));
+      spritesByScene.set(sceneIndex, sprites);
+    }
+  }
+
+  function placeSceneContent({ sceneIndex, layers, particles }: SceneFrameState): Placement[] {
+    const sprites = spritesByScene.get(sceneIndex)!;
+    const tracks = timeline.scenes[sceneIndex]!.layers;
+    return [
+      placeStillSprite(sprites.background),
+      ...sprites.layers.map(({ sprite, layerIndex }) =>
+        placeSprite(sprite, layers[layerIndex]!, tracks[layerIndex]!.center, scale),
+      ),
+      ...sprites.particles.map((sprite, index) =>
+        placeSprite(sprite, particles[index]!, ORIGIN, scale),
+      ),
+    ];
+  }
+
+  /** A scene in a transition is composed on a surface of its own, and moves as one picture. */
+  function placeWholeScene(sceneState: SceneFrameState, surfaceIndex: number): Placement {
+    const surface = (transitionSurfaces[surfaceIndex] ??= createSurface(frameBox));
+    surface.update(placeSceneContent(sceneState));
+    const placement = placeSprite(
+      {
+        box: frameBox,
+        radius: Infinity,
+        draw: (context) => context.drawImage(surface.canvas, 0, 0),
+      },
+      sceneState.state,
+      { x: timeline.canvas.width / 2, y: timeline.canvas.height / 2 },
+      scale,
+    );
+    // A slide by whole pixels needs no resampling.
+    const isSliding = sceneState.state.translateX !== 0;
+    return isSliding ? { ...placement, offsetX: Math.round(placement.offsetX) } : placement;
+  }
+
+  async function drawFrame(frameIndex: number): Promise<Box[]> {
+    const frameState = getFrameState(timeline, frameIndex);
+    await loadSprites(frameState);
+    const placements =
+      frameState.length === 1 ? placeSceneContent(frameState[0]!) : frameState.map(placeWholeScene);
+    return output.update([...placements, brandPlacement]);
+  }
+
+  return { timeline, canvas: output.canvas, drawFrame };
+}

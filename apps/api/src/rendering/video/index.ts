@@ -1,0 +1,2 @@
+export * from './createVideoRenderer';
+export * from './videoJob';

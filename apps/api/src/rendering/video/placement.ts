@@ -1,0 +1,80 @@
+import type { SKRSContext2D } from '@napi-rs/canvas';
+import { REST_STATE, type Box, type MotionState, type Vector } from '@toran/design';
+
+import { alignBox, createBox, intersectBoxes } from './pixelBoxes';
+import type { Sprite } from './sprite';
+
+/** A sprite in one frame, in output pixels. */
+export type Placement = {
+  sprite: Sprite;
+  opacity: number;
+  /** `x' = cosine·x − sine·y + offsetX` and `y' = sine·x + cosine·y + offsetY`; both scaled. */
+  cosine: number;
+  sine: number;
+  offsetX: number;
+  offsetY: number;
+  clipX: number;
+};
+
+/** `state` and `center` are in canvas units, of which each is `scale` pixels. */
+export function placeSprite(
+  sprite: Sprite,
+  state: MotionState,
+  center: Vector,
+  scale: number,
+): Placement {
+  const radians = (state.rotation * Math.PI) / 180;
+  const [cosine, sine] = [state.scale * Math.cos(radians), state.scale * Math.sin(radians)];
+  return {
+    sprite,
+    opacity: state.opacity,
+    cosine,
+    sine,
+    offsetX: scale * (state.translateX + (1 - cosine) * center.x + sine * center.y),
+    offsetY: scale * (state.translateY + (1 - cosine) * center.y - sine * center.x),
+    clipX: Math.round(scale * state.clipX),
+  };
+}
+
+export function placeStillSprite(sprite: Sprite): Placement {
+  return placeSprite(sprite, REST_STATE, { x: 0, y: 0 }, 1);
+}
+
+export function isSamePlacement(first: Placement, second: Placement): boolean {
+  return (Object.keys(first) as (keyof Placement)[]).every((key) => first[key] === second[key]);
+}
+
+/** Returns the part of `frameBox` that `placement` can paint, aligned to even coordinates. */
+export function getPlacedBox(placement: Placement, frameBox: Box): Box {
+  const { sprite, cosine, sine } = placement;
+  if (placement.opacity === 0) {
+    return createBox(0, 0, 0, 0);
+  }
+  const { x, y, width, height } = sprite.box;
+  const centerX = cosine * (x + width / 2) - sine * (y + height / 2) + placement.offsetX;
+  const centerY = sine * (x + width / 2) + cosine * (y + height / 2) + placement.offsetY;
+  const radius = sprite.radius * Math.hypot(cosine, sine);
+  const halfWidth = Math.min(radius, (Math.abs(cosine) * width + Math.abs(sine) * height) / 2);
+  const halfHeight = Math.min(radius, (Math.abs(sine) * width + Math.abs(cosine) * height) / 2);
+  const box = createBox(
+    centerX - halfWidth - 1,
+    centerY - halfHeight - 1,
+    centerX + halfWidth + 1,
+    centerY + halfHeight + 1,
+  );
+  return intersectBoxes(alignBox(box), frameBox);
+}
+
+/** Draws the part of `placement` that lies inside `box`. */
+export function drawPlacement(context: SKRSContext2D, placement: Placement, box: Box): void {
+  const { cosine, sine, clipX } = placement;
+  const clip = intersectBoxes(box, { ...box, x: clipX, width: context.canvas.width });
+  context.save();
+  context.beginPath();
+  context.rect(clip.x, clip.y, clip.width, clip.height);
+  context.clip();
+  context.globalAlpha = placement.opacity;
+  context.setTransform(cosine, sine, -sine, cosine, placement.offsetX, placement.offsetY);
+  placement.sprite.draw(context);
+  context.restore();
+}

@@ -1,0 +1,90 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Box, Layer, LayerTrack, Scene, SceneTrack } from '@toran/design';
+
+import { getArea, intersectBoxes, uniteBoxes } from './pixelBoxes';
+import {
+  getPaintBox,
+  rasterizeLayers,
+  replaceBitmap,
+  type Sprite,
+  type SpriteOptions,
+} from './sprite';
+
+export type SceneSprites = {
+  /** Opaque, and covers the frame. */
+  background: Sprite;
+  /** Each sprite moves as the scene's layer at `layerIndex` does. */
+  layers: { sprite: Sprite; layerIndex: number }[];
+  particles: Sprite[];
+};
+
+/** Adjacent layers that never move relative to each other. */
+type LayerRun = { layers: Layer[]; layerIndex: number; track: LayerTrack };
+
+/** 48 MB. A scene with more, far beyond any template, is rasterized at a lower resolution. */
+const MAX_SCENE_PIXEL_COUNT = 12_000_000;
+
+function listAnimations({ entrance, emphasis, motion }: LayerTrack): (object | null)[] {
+  return [entrance, emphasis, motion];
+}
+
+function isStill(track: LayerTrack): boolean {
+  return listAnimations(track).every((animation) => animation === null);
+}
+
+function listRuns(layers: Layer[], tracks: LayerTrack[]): LayerRun[] {
+  const runs: LayerRun[] = [];
+  layers.forEach((layer, layerIndex) => {
+    const track = tracks[layerIndex]!;
+    const run = runs.at(-1);
+    if (run && isDeepStrictEqual(listAnimations(run.track), listAnimations(track))) {
+      run.layers.push(layer);
+    } else {
+      runs.push({ layers: [layer], layerIndex, track });
+    }
+  });
+  return runs;
+}
+
+/** A moving run keeps its parts outside the frame, because they can move into it. */
+function getRunArea({ layers, track }: LayerRun, frameBox: Box, scale: number): Box {
+  const box = layers.map((layer) => getPaintBox(layer, scale)).reduce(uniteBoxes);
+  return isStill(track) ? intersectBoxes(box, frameBox) : box;
+}
+
+function isRotatingShapeRun({ layers, track: { motion } }: LayerRun): boolean {
+  const isRotating = motion?.kind === 'spin' || motion?.kind === 'sway';
+  return isRotating && layers.every((layer) => layer.kind === 'shape');
+}
+
+export async function createSceneSprites(
+  scene: Scene,
+  track: SceneTrack,
+  frameBox: Box,
+  options: SpriteOptions,
+): Promise<SceneSprites> {
+  const { scale } = options;
+  const runs = listRuns(scene.layers, track.layers);
+  const backgroundLayers = runs[0] && isStill(runs[0].track) ? runs.shift()!.layers : [];
+  const { backgroundColor } = scene;
+  const sprites: SceneSprites = {
+    background: await rasterizeLayers(backgroundLayers, frameBox, { ...options, backgroundColor }),
+    layers: [],
+    particles: [],
+  };
+
+  const pixelCount = runs.reduce((sum, run) => sum + getArea(getRunArea(run, frameBox, scale)), 0);
+  const resolution = Math.min(1, Math.sqrt(MAX_SCENE_PIXEL_COUNT / pixelCount));
+  for (const run of runs) {
+    const area = getRunArea(run, frameBox, scale);
+    const sprite = await rasterizeLayers(run.layers, area, { ...options, resolution });
+    sprites.layers.push({
+      sprite: isRotatingShapeRun(run) ? replaceBitmap(sprite, run.layers, scale) : sprite,
+      layerIndex: run.layerIndex,
+    });
+  }
+  for (const { layer } of track.particles) {
+    sprites.particles.push(await rasterizeLayers([layer], getPaintBox(layer, scale), options));
+  }
+  return sprites;
+}

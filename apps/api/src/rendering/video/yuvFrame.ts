@@ -1,0 +1,58 @@
+import type { Box, Size } from '@toran/design';
+
+/** Planar yuv420p: the luma plane, then the blue and the red chroma planes at half the size. */
+export type YuvFrame = Size & { bytes: Uint8Array };
+
+export function createYuvFrame({ width, height }: Size): YuvFrame {
+  return { width, height, bytes: new Uint8Array(width * height * 1.5) };
+}
+
+// The coefficients are those of BT.709 in limited range, times 2^16. A pixel is little-endian RGBA.
+function getLuma(pixel: number): number {
+  const [red, green, blue] = [pixel & 255, (pixel >> 8) & 255, (pixel >> 16) & 255];
+  return (11966 * red + 40254 * green + 4064 * blue + (33 << 15)) >> 16;
+}
+
+/** Converts the opaque `rgba` pixels of `box`, whose coordinates are even, into `frame`. */
+export function writeYuvBox(frame: YuvFrame, box: Box, rgba: Uint8ClampedArray): void {
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+  const { bytes, width: stride } = frame;
+  const { width, height } = box;
+  const lumaLength = stride * frame.height;
+  const chromaLength = lumaLength >> 2;
+  for (let row = 0; row < height; row += 2) {
+    let lumaIndex = (box.y + row) * stride + box.x;
+    let chromaIndex = lumaLength + ((box.y + row) >> 1) * (stride >> 1) + (box.x >> 1);
+    const rowEnd = (row + 1) * width;
+    for (let index = row * width; index < rowEnd; index += 2) {
+      const topLeft = pixels[index]!;
+      const topRight = pixels[index + 1]!;
+      const bottomLeft = pixels[index + width]!;
+      const bottomRight = pixels[index + width + 1]!;
+      bytes[lumaIndex] = getLuma(topLeft);
+      bytes[lumaIndex + 1] = getLuma(topRight);
+      bytes[lumaIndex + stride] = getLuma(bottomLeft);
+      bytes[lumaIndex + stride + 1] = getLuma(bottomRight);
+
+      // Sums of four pixels: red in the low half of `redAndBlue`, and blue in its high half.
+      const redAndBlue =
+        (topLeft & 0xff00ff) +
+        (topRight & 0xff00ff) +
+        (bottomLeft & 0xff00ff) +
+        (bottomRight & 0xff00ff);
+      const green =
+        ((topLeft & 0xff00) +
+          (topRight & 0xff00) +
+          (bottomLeft & 0xff00) +
+          (bottomRight & 0xff00)) >>
+        8;
+      const red = redAndBlue & 0xffff;
+      const blue = redAndBlue >> 16;
+      bytes[chromaIndex] = (28784 * blue - 6596 * red - 22188 * green + (257 << 17)) >> 18;
+      bytes[chromaIndex + chromaLength] =
+        (28784 * red - 26145 * green - 2639 * blue + (257 << 17)) >> 18;
+      lumaIndex += 2;
+      chromaIndex += 1;
+    }
+  }
+}
