@@ -62,6 +62,8 @@ export async function purgeAccount(
 /** Restarts the purges whose jobs have used up their attempts. */
 export async function requeueAccountPurges(database: Database): Promise<void> {
   await deleteFailedJobs(database, 'purgeAccount');
+  // The payload of an abandoned AI job names its user.
+  await deleteFailedJobs(database, 'runAiJob');
   for (const userId of await listUserIdsMarkedDeleted(database)) {
     await enqueueAccountPurge(database, userId);
   }
