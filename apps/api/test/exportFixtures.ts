@@ -28,3 +28,12 @@ export async function getDesign(client, { id }) {
   const { body } = await client.get('/designs').expect(200);
   return body.items.find((design) => design.id === id);
 }
+
+/** Returns the deltas of the user's charges and refunds, oldest first. */
+export async function listCreditChanges(client) {
+  const { body } = await client.get('/credits').expect(200);
+  return body.items
+    .filter(({ reason }) => reason !== 'purchase')
+    .map(({ delta }) => delta)
+    .reverse();
+}

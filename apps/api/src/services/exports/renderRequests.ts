@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   getCanvasSize,
+  getVideoDuration,
   listMediaIds,
   migrateDocument,
   parseMediaPath,
@@ -22,7 +23,7 @@ import { assertMediaOwned, assertStorageAvailable } from '../media';
 import { toUser } from '../profile';
 import { addExport, getExportableDesign } from './exportChanges';
 import { toCreatedExport } from './exports';
-import { assertMusicUsable, getValidDurationSec } from './renderChecks';
+import { assertMusicUsable, assertValidVideo } from './renderChecks';
 import { failOverdueRenders } from './renderTimeouts';
 
 const HD_VIDEO_COST = 2;
@@ -64,7 +65,7 @@ async function queueRender(
     throw new ApiError('design_stale', `Design ${designId} was updated at ${design.updatedAt}`);
   }
   const document = migrateDocument(design.layersJson);
-  const durationSec = getValidDurationSec(document);
+  assertValidVideo(document);
   assertMusicUsable(musicLibrary, user, document);
   const brand = await findBrandDetails(transaction, design);
   const logoMediaIds = brand?.logoPath ? [parseMediaPath(brand.logoPath).mediaId] : [];
@@ -102,7 +103,7 @@ async function queueRender(
     status: 'queued',
     width,
     height: (width * canvasSize.height) / canvasSize.width,
-    durationSec,
+    durationSec: getVideoDuration(document),
     isCurrent: true,
     renderInput: { document, brand, mediaIds },
     idempotencyKey,
