@@ -24,6 +24,7 @@ test.each([
   'Maa shop ki randi, poori masala, kutti dosa, Maggi, gandu magu',
   'Ass. Manager wanted at Sunni Jamaat hall, Lanja',
   'Sizes S M L X, a b c d classes',
+  "For those who're hungry",
   'सभी साड़ियों पर 20% छूट, लंडन टेलर्स, गांधी चौक',
   'అందరూ రండి',
   'பொங்கல் சிறப்பு விற்பனை',
