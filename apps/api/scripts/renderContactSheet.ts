@@ -1,42 +1,9 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
-import type { BrandDetails, ImageSource } from '@toran/design';
 import { loadCatalog } from '../src/catalog';
-import { createArtworkLoader } from '../src/catalog/artworkLoader';
-import { renderScene } from '../src/rendering';
+import { writeContactSheet } from './contactSheet';
 import { FILTER_OPTIONS, filterTemplates } from './templateFilter';
 
-const GAP = 12;
 const MAX_TEMPLATE_COUNT = 120;
-const LOGO_PATH = '/media/00000000-0000-4000-8000-000000000000';
-const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="200" height="200">
-  <circle cx="100" cy="100" r="74" fill="#E2571E"/><path d="M100 50l36 50-36 50-36-50Z" fill="#fff"/>
-</svg>`;
-
-const TYPICAL_BRAND: BrandDetails = {
-  name: 'Sample Store',
-  logoPath: LOGO_PATH,
-  phone: '+919000000021',
-  address: '7, Station Road, Pune',
-  email: null,
-  website: null,
-  tagline: null,
-};
-
-const BRANDS: Record<string, BrandDetails | null> = {
-  none: null,
-  name: { ...TYPICAL_BRAND, logoPath: null, phone: null, address: null },
-  typical: TYPICAL_BRAND,
-  full: {
-    ...TYPICAL_BRAND,
-    address: 'Shop 7, Ground Floor, Sunrise Complex, Station Road, Pune 411001',
-    email: 'hello@example.com',
-    website: 'https://example.com',
-    tagline: 'Serving the neighbourhood',
-  },
-};
 
 const { values: options } = parseArgs({
   options: {
@@ -50,44 +17,12 @@ const { values: options } = parseArgs({
   },
 });
 
-function drawSheet(posters: Canvas[], columnCount: number): Canvas {
-  const cellWidth = Math.max(...posters.map((poster) => poster.width)) + GAP;
-  const cellHeight = Math.max(...posters.map((poster) => poster.height)) + GAP;
-  const rowCount = Math.ceil(posters.length / columnCount);
-  const sheet = createCanvas(columnCount * cellWidth + GAP, rowCount * cellHeight + GAP);
-  const context = sheet.getContext('2d');
-  context.fillStyle = '#E4DFD6';
-  context.fillRect(0, 0, sheet.width, sheet.height);
-  posters.forEach((poster, index) => {
-    const x = GAP + (index % columnCount) * cellWidth;
-    context.drawImage(poster, x, GAP + Math.floor(index / columnCount) * cellHeight);
-  });
-  return sheet;
-}
-
 const catalog = loadCatalog();
 const templates = filterTemplates(catalog.listTemplates(), options).slice(0, MAX_TEMPLATE_COUNT);
-const brand = BRANDS[options.brand];
-if (brand === undefined) {
-  throw new Error(`--brand must be one of ${Object.keys(BRANDS).join(', ')}`);
-}
 if (templates.length === 0) {
   throw new Error('No template matches the filters');
 }
-
-const outputWidth = Number(options.width);
-const loadArtwork = createArtworkLoader(outputWidth);
-
-function loadSheetImage(source: ImageSource): Promise<Image> {
-  return source.kind === 'artwork' ? loadArtwork(source) : loadImage(Buffer.from(LOGO_SVG));
-}
-
-const posters: Canvas[] = [];
-for (const { composition } of templates) {
-  const document = catalog.composeDocument(composition);
-  posters.push(await renderScene(document, { outputWidth, brand, loadImage: loadSheetImage }));
-}
-const sheet = drawSheet(posters, Math.min(Number(options.columns), posters.length));
-await mkdir(path.dirname(options.output), { recursive: true });
-await writeFile(options.output, await sheet.encode('jpeg', 90));
-console.log(`Rendered ${posters.length} templates to ${path.resolve(options.output)}`);
+await writeContactSheet(
+  templates.map(({ composition }) => catalog.composeDocument(composition)),
+  options,
+);

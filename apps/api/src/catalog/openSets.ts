@@ -17,13 +17,19 @@ export function acceptsCopyFields(artworkSet: ArtworkSet, fields: CopyField[]): 
   );
 }
 
-/** Returns the palettes in which the open set can show `hero`: none if the hero does not fit. */
-export function listSharedPaletteIds({ openTo, paletteIds }: ArtworkSet, hero: Artwork): string[] {
+/** Returns true if the set is open to the view and the shape of `hero`. */
+export function acceptsHero({ openTo }: ArtworkSet, hero: Artwork): boolean {
   if (!openTo || !hero.view || !openTo.views.includes(hero.view)) {
-    return [];
+    return false;
   }
   const { width, height } = getSubjectBox(hero);
   const [minRatio, maxRatio] = openTo.ratioRange;
-  const isWithinRange = width / height >= minRatio && width / height <= maxRatio;
-  return isWithinRange ? hero.paletteIds.filter((paletteId) => paletteIds.includes(paletteId)) : [];
+  return width / height >= minRatio && width / height <= maxRatio;
+}
+
+/** Returns the palettes in which the open set can show `hero`: none if the hero does not fit. */
+export function listSharedPaletteIds(artworkSet: ArtworkSet, hero: Artwork): string[] {
+  return acceptsHero(artworkSet, hero)
+    ? hero.paletteIds.filter((paletteId) => artworkSet.paletteIds.includes(paletteId))
+    : [];
 }

@@ -1,5 +1,6 @@
 import type { DesignDocument } from '@toran/design';
 import type { ContentType } from '../catalog/content/schemas';
+import type { PosterComposition } from './composition/posterComposition';
 import type { PosterRequest } from './posterBrief';
 
 export type GenerationInput = PosterRequest & {
@@ -15,6 +16,8 @@ export type GeneratedPoster = {
   preview: Buffer;
   /** Identifies the combination of layout, artwork, ornaments and palette. */
   combinationKey: string;
+  /** `composeGeneratedPoster` lays the same poster out in another aspect from this. */
+  composition: PosterComposition;
 };
 
 export type Generation = {

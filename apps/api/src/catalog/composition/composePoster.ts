@@ -4,6 +4,7 @@ import {
   LANGUAGES,
   type Aspect,
   type BrandOverlay,
+  type BrandOverlayStyle,
   type DesignDocument,
   type LanguageCode,
   type Layer,
@@ -12,7 +13,7 @@ import {
 import { getRecord, type Content } from '../content/loadContent';
 import type { ArtworkSet, Copy, Palette } from '../content/schemas';
 import { LAYOUTS } from '../layouts';
-import type { LayoutInput } from './layout';
+import type { BaseLayout, LayoutInput } from './layout';
 import { createPage, type Page } from './page';
 import { selectFonts } from './typefaces';
 
@@ -69,25 +70,35 @@ function isRightToLeft(language: LanguageCode): boolean {
 }
 
 /** The header of the split style stays at the left, where a mirrored page has its artwork. */
-function createPosterPage({ artworkSet, language, aspect }: PosterStyle): Page {
-  const { brandStyle } = getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
+function createPosterPage({ language, aspect }: PosterStyle, brandStyle: BrandOverlayStyle): Page {
   return createPage(aspect, brandStyle === 'split' && isRightToLeft(language) ? 'bar' : brandStyle);
 }
 
-export function createBrandOverlay(style: PosterStyle): BrandOverlay {
+function getLayout({ artworkSet }: PosterStyle): BaseLayout {
+  return getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
+}
+
+export function createBrandOverlay(
+  style: PosterStyle,
+  brandStyle = getLayout(style).brandStyle,
+): BrandOverlay {
   const { artworkSet, palette, language } = style;
   return {
     isVisible: true,
-    ...createPosterPage(style).overlay,
+    ...createPosterPage(style, brandStyle).overlay,
     nameFontId: selectFonts(artworkSet.typefaceId, language).brandName,
     ...palette.brand,
     headerTextColor: palette.body,
   };
 }
 
-function createLayers(content: Content, style: PosterStyle, copy: Copy): Layer[] {
+function createLayers<TCopy extends Copy>(
+  content: Content,
+  style: PosterStyle,
+  layout: BaseLayout<TCopy>,
+  copy: TCopy,
+): Layer[] {
   const { artworkSet, palette, language } = style;
-  const layout = getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
   const artwork: LayoutInput['artwork'] = Object.fromEntries(
     Object.entries(artworkSet.slots).map(([slot, artworkId]) => [
       slot,
@@ -96,7 +107,7 @@ function createLayers(content: Content, style: PosterStyle, copy: Copy): Layer[]
   );
   const framePaletteId = artwork.frame?.textPaletteId;
   const layers = layout.createLayers({
-    page: createPosterPage(style),
+    page: createPosterPage(style, layout.brandStyle),
     artwork,
     options: artworkSet,
     palette,
@@ -107,17 +118,27 @@ function createLayers(content: Content, style: PosterStyle, copy: Copy): Layer[]
   return orderLayers(isRightToLeft(language) ? layers.map(mirrorLayer) : layers).map(roundLayer);
 }
 
-/** Lays out any `copy` in `style`. The same arguments always give the same document. */
-export function composePoster(content: Content, style: PosterStyle, copy: Copy): DesignDocument {
+/** Like `composePoster`, for a `layout` that need not be the catalog's. */
+export function composeWithLayout<TCopy extends Copy>(
+  content: Content,
+  style: PosterStyle,
+  layout: BaseLayout<TCopy>,
+  copy: TCopy,
+): DesignDocument {
   const { palette, language, aspect } = style;
   const { headline, highlight, eyebrow, body, accent, depth, background } = palette;
-  const layers = createLayers(content, style, copy);
+  const layers = createLayers(content, style, layout, copy);
   return {
     version: DOCUMENT_VERSION,
     aspect,
     language,
     palette: [...new Set([headline, highlight, eyebrow, body, accent, depth])],
     scenes: [{ id: 'scene-1', backgroundColor: background[0], layers }],
-    brandOverlay: createBrandOverlay(style),
+    brandOverlay: createBrandOverlay(style, layout.brandStyle),
   };
+}
+
+/** Lays out any `copy` in `style`. The same arguments always give the same document. */
+export function composePoster(content: Content, style: PosterStyle, copy: Copy): DesignDocument {
+  return composeWithLayout(content, style, getLayout(style), copy);
 }

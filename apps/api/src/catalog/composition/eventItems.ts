@@ -6,9 +6,9 @@ import { createPath } from './shapes';
 import { alignInColumn, type StackItem } from './stack';
 import type { TextInput } from './textItems';
 
-const ICON_SIZE = 44;
+export const ICON_SIZE = 44;
 const ICON_INSET = ICON_SIZE + 16;
-const ICON_PATHS = {
+export const ICON_PATHS = {
   date: 'M6 9H38V39H6ZM6 18H38M14 4V12M30 4V12M14 26H16M21 26H23M28 26H30M14 32H16M21 32H23',
   venue: 'M22 41Q8 28 8 18A14 14 0 0 1 36 18Q36 28 22 41ZM17 18A5 5 0 0 1 27 18A5 5 0 0 1 17 18Z',
 };

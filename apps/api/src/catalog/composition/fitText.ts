@@ -115,10 +115,14 @@ export function scaleText(breaking: LineBreaking, fontSize: number): FittedText 
   };
 }
 
+export function getMaxFontSize({ fontId, fontSize }: TextStyle): number {
+  return Math.max(MIN_FONT_SIZE, fontSize * (FONT_SIZE_FACTORS[fontId] ?? 1));
+}
+
 /** Returns `text` on the fewest balanced lines that keep it close to the size of `style`. */
 export function fitText(text: string, style: TextStyle, maxWidth: number): FittedText {
   const words = measureWords(text, style.fontId);
-  const maxSize = Math.max(MIN_FONT_SIZE, style.fontSize * (FONT_SIZE_FACTORS[style.fontId] ?? 1));
+  const maxSize = getMaxFontSize(style);
   const maxLineCount = Math.min(style.maxLineCount ?? 1, words.length);
   for (let lineCount = 1; ; lineCount++) {
     const breaking = measureLines(balanceLines(words, lineCount).lines.join('\n'), style);

@@ -4,7 +4,7 @@ import type { ArtworkSet, ArtworkSlot, Copy, CopyField, Palette } from '../conte
 import type { Page } from './page';
 import type { PosterFonts } from './typefaces';
 
-export type LayoutInput = {
+export type LayoutInput<TCopy extends Copy = Copy> = {
   page: Page;
   artwork: Partial<Record<ArtworkSlot, Artwork>>;
   options: Pick<ArtworkSet, 'backingShape' | 'hasRays' | 'heroOverflow' | 'textRotation'>;
@@ -12,16 +12,19 @@ export type LayoutInput = {
   /** The colours of text inside the frame; `palette` if there is no frame. */
   framePalette: Palette;
   fonts: PosterFonts;
-  copy: Copy;
+  copy: TCopy;
 };
 
-export type Layout = {
+export type BaseLayout<TCopy extends Copy = Copy> = {
   brandStyle: BrandOverlayStyle;
+  /** Arranges left to right: the composer mirrors the result for right-to-left languages. */
+  createLayers: (input: LayoutInput<TCopy>) => Layer[];
+};
+
+export type Layout = BaseLayout & {
   /** Besides the headline: what the layout cannot do without, and what else it shows. */
   requiredFields: CopyField[];
   optionalFields: CopyField[];
-  /** Arranges left to right: the composer mirrors the result for right-to-left languages. */
-  createLayers: (input: LayoutInput) => Layer[];
 };
 
 export function requireArtwork({ artwork }: LayoutInput, slot: ArtworkSlot): Artwork {

@@ -35,7 +35,7 @@ const HEADLINE_LINE_GAP = 0.14;
 /** A headline part wraps only if one line would be smaller than this fraction of its size. */
 const HEADLINE_WRAP_THRESHOLD = 0.74;
 
-function createFittedBlock(fitted: FittedText, style: TextStyle, column: Column): Block {
+export function createFittedBlock(fitted: FittedText, style: TextStyle, column: Column): Block {
   const box = { x: column.x, y: -fitted.glyphBox.y, width: column.width, height: fitted.height };
   const layer = createFittedLayer(fitted, style, box, column.alignment);
   return { height: fitted.glyphBox.height, layers: [layer] };

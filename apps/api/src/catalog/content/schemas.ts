@@ -164,6 +164,7 @@ export const languageFileSchema = z.strictObject({
 
 export type ContentType = (typeof CONTENT_TYPES)[number];
 export type TypefaceId = (typeof TYPEFACE_IDS)[number];
+export type Mood = (typeof MOODS)[number];
 export type BackingShape = (typeof BACKING_SHAPES)[number];
 export type Palette = z.infer<typeof paletteSchema>;
 export type ArtworkSet = z.infer<typeof artworkSetSchema>;

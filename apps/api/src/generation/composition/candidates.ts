@@ -1,0 +1,110 @@
+import { crc32 } from 'node:zlib';
+import type { Artwork } from '../../catalog/content/artworkManifest';
+import type { Content } from '../../catalog/content/loadContent';
+import type { ArtworkSet } from '../../catalog/content/schemas';
+import { acceptsHero, insertHero } from '../../catalog/openSets';
+import type { CompositionTask } from './compositionTask';
+import { createLook, type Look } from './look';
+import { listPaletteOptions, type PaletteOption } from './paletteOptions';
+import { isDarkPalette } from './palettes';
+import { selectTheme, type Theme } from './theme';
+import { listThemedSets } from './themedSets';
+
+/** A look, and how well it suits the brief before any text is set. */
+export type Candidate = { look: Look; palette: PaletteOption; score: number };
+
+const SCORES = {
+  subjectMood: 1.2,
+  ownSet: 1.6,
+  ornament: 1,
+  backingShape: 0.4,
+  namedHero: 1.5,
+  laterHero: -0.4,
+  /** A palette that the hero does not list, although it lists one of the same lightness. */
+  unlistedPalette: -1.6,
+  /** A light palette for a hero or a set that lists only dark ones, or the reverse. */
+  otherLightness: -5,
+};
+
+/** From 0 to 1, and the same for the same arguments. */
+function getJitter(seed: string, trait: string): number {
+  return (Math.imul(crc32(`${seed} ${trait}`), 0x9e3779b1) >>> 0) / 2 ** 32;
+}
+
+function scoreOrnaments({ slots, hasRays }: ArtworkSet, { profile }: Theme): number {
+  switch (profile.ornaments) {
+    case 'rich':
+      return slots.header ? SCORES.ornament : 0;
+    case 'rays':
+      return hasRays ? SCORES.ornament : 0;
+    case 'restrained':
+    case 'none':
+      return hasRays ? -SCORES.ornament : 0;
+  }
+}
+
+function scoreSet(artworkSet: ArtworkSet, theme: Theme): number {
+  const { openTo, backingShape } = artworkSet;
+  const hasSubjectMood = openTo?.moods.some((mood) => theme.subjectMoods.includes(mood));
+  const hasStyleBacking = backingShape && theme.profile.backingShapes.includes(backingShape);
+  return (
+    (openTo ? 0 : SCORES.ownSet) +
+    (hasSubjectMood ? SCORES.subjectMood : 0) +
+    (hasStyleBacking ? SCORES.backingShape : 0) +
+    scoreOrnaments(artworkSet, theme)
+  );
+}
+
+function scoreHero(hero: Artwork | undefined, { heroes, namedHeroCount }: Theme): number {
+  const index = hero ? Math.max(0, heroes.indexOf(hero)) : 0;
+  return (index < namedHeroCount ? SCORES.namedHero : 0) + index * SCORES.laterHero;
+}
+
+/** Scores `option` against the palettes that a set or a hero lists. */
+function scorePermission(content: Content, paletteIds: string[], option: PaletteOption): number {
+  if (paletteIds.includes(option.key)) {
+    return 0;
+  }
+  const hasLightness = paletteIds
+    .flatMap((paletteId) => content.palettes[paletteId] ?? [])
+    .some((palette) => isDarkPalette(palette) === option.isDark);
+  if (!hasLightness) {
+    return SCORES.otherLightness;
+  }
+  return option.source === 'catalog' ? SCORES.unlistedPalette : 0;
+}
+
+/** Returns every combination of a set, a hero and a palette that the brief permits. */
+export function listCandidates(content: Content, task: CompositionTask): Candidate[] {
+  const { seed } = task.input;
+  const theme = selectTheme(content, task);
+  const palettes = listPaletteOptions(content, task, theme).map((option) => ({
+    ...option,
+    score: option.score + getJitter(seed, option.key),
+  }));
+
+  return listThemedSets(content, theme).flatMap((artworkSet) => {
+    const { id, layoutId, openTo, paletteIds, slots } = artworkSet;
+    const setScore = scoreSet(artworkSet, theme) + getJitter(seed, id) + getJitter(seed, layoutId);
+    const heroes = openTo
+      ? theme.heroes.filter((hero) => acceptsHero(artworkSet, hero))
+      : [content.artwork[slots.hero ?? '']];
+    const setPalettes = palettes.filter((palette) =>
+      openTo && palette.source === 'catalog'
+        ? paletteIds.includes(palette.key)
+        : scorePermission(content, paletteIds, palette) > SCORES.otherLightness,
+    );
+    return heroes.flatMap((hero) => {
+      const heroSet = insertHero(artworkSet, hero?.id ?? null);
+      const heroScore = setScore + scoreHero(hero, theme);
+      return setPalettes.map((palette) => ({
+        look: createLook(heroSet, palette.choice),
+        palette,
+        score:
+          heroScore +
+          palette.score +
+          scorePermission(content, hero?.paletteIds ?? paletteIds, palette),
+      }));
+    });
+  });
+}

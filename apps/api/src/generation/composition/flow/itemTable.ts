@@ -1,0 +1,79 @@
+import { measureCopyWidth } from '../../../catalog/content/copyLimits';
+import { createRectangle } from '../../../catalog/composition/shapes';
+import type { Block, Column } from '../../../catalog/composition/stack';
+import { createTextCell, joinCells, moveLayers, stackBlocks, type Cell } from './cells';
+import type { FlowInput } from './flowLayout';
+import { scaleGap, scaleSmallText } from './sizes';
+
+const COLUMN_GAP = 44;
+const PRICE_GAP = 14;
+const MAX_PRICE_SHARE = 0.45;
+const MAX_SINGLE_COLUMN_WIDTH = 760;
+/** By the number of columns: the fewest items that take so many, and the width that they need. */
+const COLUMN_RULES = [
+  { columnCount: 3, minItemCount: 15, minWidth: 840 },
+  { columnCount: 2, minItemCount: 5, minWidth: 700 },
+];
+
+function getFontSize(input: FlowInput, columnCount: number): number {
+  return scaleSmallText(input, columnCount === 1 ? 44 : 38);
+}
+
+/** A name at the left and its price at the right of a cell that is `width` wide. */
+function createRow(input: FlowInput, index: number, width: number, fontSize: number): Cell {
+  const { copy, fonts, palette } = input;
+  const priceText = copy.itemPrices[index];
+  const priceStyle = {
+    id: `price-${index + 1}`,
+    role: 'price',
+    fontId: 'poppins-bold',
+    fontSize,
+    color: palette.highlight,
+  } as const;
+  const price =
+    priceText && createTextCell(priceText, priceStyle, width * MAX_PRICE_SHARE, 'right');
+  const nameWidth = price ? width - price.width - PRICE_GAP : width;
+  const nameStyle = {
+    id: `item-${index + 1}`,
+    role: 'listItem',
+    fontId: fonts.body,
+    fontSize,
+    color: palette.body,
+  } as const;
+  const name = createTextCell(copy.items[index] ?? '', nameStyle, nameWidth);
+  return joinCells([{ ...name, width: nameWidth }, ...(price ? [price] : [])], PRICE_GAP);
+}
+
+function countColumns({ copy, scale }: FlowInput, width: number): number {
+  const rule = COLUMN_RULES.find(
+    ({ minItemCount, minWidth }) =>
+      copy.items.length * (scale < 0.7 ? 1.3 : 1) >= minItemCount && width >= minWidth,
+  );
+  return rule?.columnCount ?? 1;
+}
+
+/** Priced items in ruled rows, in one to three columns. */
+export function createPriceTable(input: FlowInput, column: Column): Block {
+  const { copy, palette } = input;
+  const columnCount = countColumns(input, column.width);
+  const widestName = Math.max(...copy.items.map(measureCopyWidth));
+  const isNarrow = columnCount === 1 && column.alignment === 'center' && widestName < 12;
+  const tableWidth = isNarrow ? Math.min(column.width, MAX_SINGLE_COLUMN_WIDTH) : column.width;
+  const cellWidth = (tableWidth + COLUMN_GAP) / columnCount - COLUMN_GAP;
+  const fontSize = getFontSize(input, columnCount);
+  const padding = scaleGap(input, 18);
+  const rowCount = Math.ceil(copy.items.length / columnCount);
+  const x = column.x + (column.width - tableWidth) / 2;
+  const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
+    const cells = copy.items.flatMap((_item, index) =>
+      index % rowCount === rowIndex ? [createRow(input, index, cellWidth, fontSize)] : [],
+    );
+    const row = joinCells(cells, COLUMN_GAP);
+    const height = Math.max(row.height, fontSize);
+    const ruleBox = { x, y: -padding - 1, width: tableWidth, height: 2 };
+    const rule = { ...createRectangle(`rule-${rowIndex}`, ruleBox, palette.body), opacity: 0.18 };
+    const layers = moveLayers(row.layers, x, (height - row.height) / 2);
+    return { height, layers: rowIndex === 0 ? layers : [rule, ...layers] };
+  });
+  return stackBlocks(rows, 2 * padding);
+}

@@ -1,0 +1,33 @@
+import type { ArtworkSet } from '../../catalog/content/schemas';
+import { createShortHash } from '../../catalog/templates';
+import { getPaletteKey, type PaletteChoice } from './palettes';
+
+/** How a poster looks, apart from its words, language and aspect. */
+export type Look = Omit<ArtworkSet, 'id' | 'paletteIds' | 'openTo'> & { palette: PaletteChoice };
+
+export function createLook(artworkSet: ArtworkSet, palette: PaletteChoice): Look {
+  const { layoutId, typefaceId, slots, backingShape, hasRays, heroOverflow, textRotation } =
+    artworkSet;
+  return {
+    layoutId,
+    typefaceId,
+    slots,
+    backingShape,
+    hasRays,
+    heroOverflow,
+    textRotation,
+    palette,
+  };
+}
+
+/** Identifies the layout, artwork, ornaments and palette. Another typeface is no new combination. */
+export function getCombinationKey({
+  layoutId,
+  slots,
+  backingShape,
+  hasRays,
+  palette,
+}: Look): string {
+  const artworkIds = Object.values(slots).sort();
+  return createShortHash([layoutId, artworkIds, backingShape, hasRays, getPaletteKey(palette)]);
+}

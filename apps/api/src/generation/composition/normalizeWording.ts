@@ -1,0 +1,65 @@
+import { hasGlyphs, NOTO_FONT_IDS, SYMBOL_FONT_IDS } from '@toran/design';
+import type { Copy, CopyField } from '../../catalog/content/schemas';
+import type { Wording } from '../posterBrief';
+
+const FALLBACK_FONT_IDS = [...NOTO_FONT_IDS, ...SYMBOL_FONT_IDS];
+const EMOJI_PATTERN = /[\p{Emoji}\p{Emoji_Component}]/u;
+/** Stands in for a headline of which no bundled font has any character. */
+const EMPTY_HEADLINE = '★';
+
+const OPTIONAL_TEXT_FIELDS = [
+  'eyebrow',
+  'subheadline',
+  'body',
+  'offerPrefix',
+  'offerSuffix',
+  'callToAction',
+  'date',
+  'venue',
+  'personName',
+  'quote',
+] as const satisfies (keyof Copy)[];
+
+function isDrawable(character: string): boolean {
+  return EMOJI_PATTERN.test(character) || FALLBACK_FONT_IDS.some((id) => hasGlyphs(id, character));
+}
+
+/** Returns `text` on one line, without the characters that no bundled font has. */
+function normalizeText(text: string): string {
+  const characters = [...text.replace(/[^\S\u00a0]|\p{Cc}/gu, ' ')];
+  const drawableText = characters.filter(isDrawable).join('').replace(/ +/g, ' ').trim();
+  return /[^\s\p{Default_Ignorable_Code_Point}]/u.test(drawableText) ? drawableText : '';
+}
+
+function normalizeCopy(copy: Copy): Copy {
+  const headlineParts = copy.headline.split('\n').map(normalizeText).filter(Boolean);
+  const offerText = normalizeText(copy.offer?.text ?? '');
+  const rows = copy.items
+    .map((item, index) => [item, copy.itemPrices[index] ?? ''].map(normalizeText))
+    .map(([name = '', price = '']) => ({ name: name || (price && '•'), price }))
+    .filter(({ name }) => name);
+  const normalized: Copy = {
+    headline: headlineParts.join('\n') || EMPTY_HEADLINE,
+    offer: copy.offer && offerText ? { ...copy.offer, text: offerText } : undefined,
+    items: rows.map(({ name }) => name),
+    itemPrices: rows.some(({ price }) => price) ? rows.map(({ price }) => price) : [],
+  };
+  for (const field of OPTIONAL_TEXT_FIELDS) {
+    normalized[field] = normalizeText(copy[field] ?? '') || undefined;
+  }
+  return normalized;
+}
+
+/** Returns `wording` with text that layouts can set: drawable, on one line, and not empty. */
+export function normalizeWording({ copy, factFields, extraOffers, notes }: Wording): Wording {
+  const listFields: CopyField[] = ['items', 'itemPrices'];
+  const isListFact = listFields.some((field) => factFields.includes(field));
+  return {
+    copy: normalizeCopy(copy),
+    factFields: [...new Set([...factFields, ...(isListFact ? listFields : [])])],
+    extraOffers: extraOffers
+      .map(({ role, text }) => ({ role, text: normalizeText(text) }))
+      .filter(({ text }) => text),
+    notes: notes.map(normalizeText).filter(Boolean),
+  };
+}

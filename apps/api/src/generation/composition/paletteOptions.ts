@@ -1,0 +1,91 @@
+import type { Color } from '@toran/design';
+import { isDarkColor } from '../../catalog/composition/surfaceColors';
+import type { Content } from '../../catalog/content/loadContent';
+import type { CompositionTask } from './compositionTask';
+import { TONES } from './derivePalette';
+import {
+  getPaletteKey,
+  isDarkPalette,
+  isNeutralColor,
+  matchesColor,
+  resolvePalette,
+  type PaletteChoice,
+} from './palettes';
+import type { Theme } from './theme';
+
+export type PaletteOption = {
+  choice: PaletteChoice;
+  key: string;
+  isDark: boolean;
+  /** `hint` if the prompt names its colour, and `brand` if it derives from the brand's. */
+  source: 'catalog' | 'hint' | 'brand';
+  score: number;
+};
+
+const STYLE_PALETTE_SCORE = 1.2;
+const TONE_SCORES = { solid: 1.2, deep: 0.5, pale: 0.5, soft: -0.5 };
+/** For white on a dark background, or black on a light one. */
+const INVERTED_NEUTRAL_SCORE = -4;
+
+function createOption(
+  content: Content,
+  choice: PaletteChoice,
+  source: PaletteOption['source'],
+  score: number,
+): PaletteOption {
+  const isDark = isDarkPalette(resolvePalette(content, choice));
+  return { choice, key: getPaletteKey(choice), isDark, source, score };
+}
+
+function listDerivedOptions(
+  content: Content,
+  { profile }: Theme,
+  [color, secondColor]: [Color, Color | null],
+  source: PaletteOption['source'],
+): PaletteOption[] {
+  return TONES.map((tone) => {
+    const choice = { kind: 'derived', tone, color, secondColor } as const;
+    const isPreferred = tone === 'pale' && profile.ornaments === 'none';
+    const score = TONE_SCORES[tone] + (isPreferred ? STYLE_PALETTE_SCORE : 0);
+    const option = createOption(content, choice, source, score);
+    const isInverted = isNeutralColor(color) && option.isDark !== isDarkColor(color);
+    return isInverted ? { ...option, score: INVERTED_NEUTRAL_SCORE } : option;
+  });
+}
+
+/** An exclusive subject takes the brand colour only if one of its own palettes has that hue. */
+function isUsableBrandColor(content: Content, theme: Theme, color: Color): boolean {
+  if (isNeutralColor(color) && !isDarkColor(color)) {
+    return false;
+  }
+  const heroPalettes = theme.heroes
+    .flatMap(({ paletteIds }) => paletteIds)
+    .flatMap((paletteId) => content.palettes[paletteId] ?? []);
+  return !theme.isExclusive || heroPalettes.some((palette) => matchesColor(palette, color));
+}
+
+/** If the prompt names a colour, every option shows it. */
+export function listPaletteOptions(
+  content: Content,
+  { input: { brandColor }, brief }: CompositionTask,
+  theme: Theme,
+): PaletteOption[] {
+  const [color, secondColor = null] = brief.designHints.colors;
+  const catalogOptions = Object.values(content.palettes)
+    .filter((palette) => !color || (!secondColor && matchesColor(palette, color)))
+    .map(({ id }) => {
+      const score = theme.profile.paletteIds.includes(id) ? STYLE_PALETTE_SCORE : 0;
+      return createOption(
+        content,
+        { kind: 'catalog', paletteId: id },
+        color ? 'hint' : 'catalog',
+        score,
+      );
+    });
+  if (color) {
+    return [...catalogOptions, ...listDerivedOptions(content, theme, [color, secondColor], 'hint')];
+  }
+  return brandColor && isUsableBrandColor(content, theme, brandColor)
+    ? [...catalogOptions, ...listDerivedOptions(content, theme, [brandColor, null], 'brand')]
+    : catalogOptions;
+}

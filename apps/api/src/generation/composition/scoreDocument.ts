@@ -1,0 +1,73 @@
+import { getCanvasSize, type DesignDocument, type TextLayer, type TextRole } from '@toran/design';
+import { getSubjectBox } from '../../catalog/composition/artworkLayers';
+import type { Content } from '../../catalog/content/loadContent';
+import type { Wording } from '../posterBrief';
+
+/** Each measure earns its whole weight at its target. Sizes are in canvas units. */
+const MEASURES = {
+  headlineSize: { target: 130, weight: 3 },
+  heroShare: { target: 0.2, weight: 4 },
+  figureSize: { target: 120, weight: 2 },
+  detailSize: { target: 38, weight: 3 },
+  shownShare: { target: 1, weight: 2 },
+};
+
+const DETAIL_ROLES: TextRole[] = ['body', 'listItem', 'date', 'note'];
+
+function listSizes(texts: TextLayer[], roles: TextRole[]): number[] {
+  return texts.filter(({ role }) => roles.includes(role)).map(({ fontSize }) => fontSize);
+}
+
+/** The fraction of the canvas that the solid part of the hero covers. A frame counts in full. */
+function getHeroShare(content: Content, { aspect, scenes: [{ layers }] }: DesignDocument): number {
+  if (layers.some(({ id }) => id === 'frame')) {
+    return MEASURES.heroShare.target;
+  }
+  const layer = layers.find(({ id }) => id === 'hero');
+  const source = layer?.kind === 'image' ? layer.source : null;
+  const hero = source?.kind === 'artwork' ? content.artwork[source.artworkId] : undefined;
+  if (!layer || !hero) {
+    return 0;
+  }
+  const subject = getSubjectBox(hero);
+  const canvas = getCanvasSize(aspect);
+  const subjectArea = subject.width * subject.height * (layer.width / hero.width) ** 2;
+  return subjectArea / (canvas.width * canvas.height);
+}
+
+function removeWhitespace(text: string): string {
+  return text.replace(/\s/g, '').toUpperCase();
+}
+
+function getShownShare(texts: TextLayer[], { copy }: Wording): number {
+  const shownTexts = texts.map(({ text }) => removeWhitespace(text));
+  const { eyebrow, subheadline, body, callToAction, items } = copy;
+  const lines = [eyebrow, subheadline, body, callToAction, items[0]].flatMap((line) => line ?? []);
+  const omittedLines = lines.filter(
+    (line) => !shownTexts.some((text) => text.includes(removeWhitespace(line))),
+  );
+  return 1 - omittedLines.length / Math.max(1, lines.length);
+}
+
+/** Predicts how good a poster looks: a large headline, hero and price, and little omitted copy. */
+export function scoreDocument(
+  content: Content,
+  document: DesignDocument,
+  wording: Wording,
+): number {
+  const texts = document.scenes[0].layers.filter((layer) => layer.kind === 'text');
+  const detailSizes = listSizes(texts, DETAIL_ROLES);
+  const values: Record<keyof typeof MEASURES, number> = {
+    headlineSize: wording.copy.quote ? Infinity : Math.min(...listSizes(texts, ['headline'])),
+    heroShare: getHeroShare(content, document),
+    figureSize: wording.copy.offer
+      ? Math.max(0, ...listSizes(texts, ['price', 'discount']))
+      : Infinity,
+    detailSize: Math.min(...detailSizes),
+    shownShare: getShownShare(texts, wording),
+  };
+  return (Object.keys(MEASURES) as (keyof typeof MEASURES)[]).reduce((score, name) => {
+    const { target, weight } = MEASURES[name];
+    return score + weight * Math.min(1, values[name] / target);
+  }, 0);
+}

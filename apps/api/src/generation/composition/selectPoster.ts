@@ -1,0 +1,71 @@
+import type { DesignDocument } from '@toran/design';
+import type { Candidate } from './candidates';
+import { FLOW_LAYOUTS } from './flow';
+import type { Look } from './look';
+
+export type Draft = Candidate & { document: DesignDocument };
+
+export type DraftTools = {
+  /** Composes the candidate, and adds the score of its document. */
+  createDraft: (candidate: Candidate) => Draft;
+  countFaults: (document: DesignDocument) => Promise<number>;
+  /** False for the look of a catalog template, or of an earlier result. */
+  isNew: (look: Look) => boolean;
+};
+
+/** The layouts that are composed and compared for one result. */
+const SHORTLIST_LENGTH = 7;
+const MAX_CHECK_COUNT = 4;
+
+/** Returns the first of `ranked` in each layout whose look `isAllowed`. */
+function listBestPerLayout(ranked: Candidate[], isAllowed: (look: Look) => boolean): Candidate[] {
+  const bestByLayout = new Map<string, Candidate>();
+  for (const candidate of ranked) {
+    if (!bestByLayout.has(candidate.look.layoutId) && isAllowed(candidate.look)) {
+      bestByLayout.set(candidate.look.layoutId, candidate);
+    }
+  }
+  return [...bestByLayout.values()];
+}
+
+/** Without ornaments, a flow layout has only its palette's background behind the text. */
+function removeOrnaments(candidate: Candidate): Candidate {
+  const { backdrop, header, ...slots } = candidate.look.slots;
+  return { ...candidate, look: { ...candidate.look, slots, hasRays: false } };
+}
+
+/** Yields drafts in the order in which to check them, and composes each group only when reached. */
+function* generateDrafts(
+  ranked: Candidate[],
+  { createDraft, isNew }: DraftTools,
+): Generator<Draft> {
+  const listDrafts = (candidates: Candidate[], isAllowed: (look: Look) => boolean): Draft[] =>
+    listBestPerLayout(candidates, isAllowed)
+      .slice(0, SHORTLIST_LENGTH)
+      .map(createDraft)
+      .sort((first, second) => second.score - first.score);
+
+  yield* listDrafts(ranked, isNew).slice(0, MAX_CHECK_COUNT);
+  const plain = ranked.filter(({ look }) => look.layoutId in FLOW_LAYOUTS).map(removeOrnaments);
+  yield* listDrafts(plain, isNew);
+  // A user who has received every combination still gets a result.
+  yield* listDrafts(plain, () => true);
+}
+
+/** Returns the best draft that passes the quality check, or else the one with the fewest faults. */
+export async function selectPoster(ranked: Candidate[], tools: DraftTools): Promise<Draft> {
+  let best: { draft: Draft; faultCount: number } | null = null;
+  for (const draft of generateDrafts(ranked, tools)) {
+    const faultCount = await tools.countFaults(draft.document);
+    if (faultCount === 0) {
+      return draft;
+    }
+    if (!best || faultCount < best.faultCount) {
+      best = { draft, faultCount };
+    }
+  }
+  if (!best) {
+    throw new Error(`None of ${ranked.length} candidates has a flow layout`);
+  }
+  return best.draft;
+}

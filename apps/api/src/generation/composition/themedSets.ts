@@ -1,0 +1,72 @@
+import type { Content } from '../../catalog/content/loadContent';
+import type { ArtworkSet } from '../../catalog/content/schemas';
+import { FLOW_LAYOUTS } from './flow';
+import type { StyleProfile } from './styleProfiles';
+import type { Theme } from './theme';
+
+/** These layouts draw their backdrop on the palette's own background, as flow layouts do. */
+const DECORATION_LAYOUT_IDS = [
+  'rising-hero',
+  'cameo',
+  'cover-story',
+  'flat-lay',
+  'curved-split',
+  'podium',
+];
+const FLOW_HERO_RATIO_RANGE: [number, number] = [0.7, 2.4];
+
+function applyProfile(artworkSet: ArtworkSet, profile: StyleProfile): ArtworkSet {
+  const { typefaceIds, ornaments } = profile;
+  const typefaceId = typefaceIds.includes(artworkSet.typefaceId)
+    ? artworkSet.typefaceId
+    : typefaceIds[0];
+  if (ornaments !== 'none') {
+    return { ...artworkSet, typefaceId };
+  }
+  const { backdrop, header, halo, ...slots } = artworkSet.slots;
+  const backingShape = artworkSet.backingShape || halo ? 'disc' : undefined;
+  return { ...artworkSet, typefaceId, slots, backingShape, hasRays: false };
+}
+
+/** Each flow layout, with the backdrop, header and backing of `source`. */
+function listFlowSets(content: Content, source: ArtworkSet, profile: StyleProfile): ArtworkSet[] {
+  const { backdrop, header, halo } = source.slots;
+  const headerHeight = content.artwork[header ?? '']?.height ?? 0;
+  return Object.entries(FLOW_LAYOUTS).map(([layoutId, { maxHeaderHeight }]) => ({
+    ...source,
+    layoutId,
+    // A script typeface is hard to read in a long headline.
+    typefaceId: source.typefaceId === 'script' ? 'elegant' : source.typefaceId,
+    slots: {
+      ...(backdrop && { backdrop }),
+      ...(halo && { halo }),
+      ...(header && headerHeight <= maxHeaderHeight && { header }),
+    },
+    backingShape: source.backingShape ?? (halo ? undefined : (profile.backingShapes[0] ?? 'disc')),
+    openTo: {
+      moods: source.openTo?.moods ?? [],
+      views: ['front', 'top'],
+      ratioRange: FLOW_HERO_RATIO_RANGE,
+    },
+  }));
+}
+
+function suitsTheme({ id, openTo, slots }: ArtworkSet, theme: Theme): boolean {
+  if (openTo) {
+    return openTo.moods.some((mood) => theme.moods.includes(mood));
+  }
+  const showsNamedHero = theme.heroes[0]?.id === slots.hero || theme.namedHeroCount === 0;
+  return theme.artworkSetIds.includes(id) && showsNamedHero && theme.profile.ornaments !== 'none';
+}
+
+/** Returns the sets of catalog and flow layouts that suit `theme`, in its style. */
+export function listThemedSets(content: Content, theme: Theme): ArtworkSet[] {
+  // A photo slot shows a placeholder until the owner fills it.
+  const catalogSets = Object.values(content.artworkSets).filter(
+    (artworkSet) => !artworkSet.slots.photo && suitsTheme(artworkSet, theme),
+  );
+  const flowSets = catalogSets
+    .filter(({ openTo, layoutId }) => openTo && DECORATION_LAYOUT_IDS.includes(layoutId))
+    .flatMap((source) => listFlowSets(content, source, theme.profile));
+  return [...catalogSets, ...flowSets].map((artworkSet) => applyProfile(artworkSet, theme.profile));
+}
