@@ -4,16 +4,19 @@ import { loadCatalog } from '../src/catalog';
 import { appConfigSchema, parseConfig } from '../src/config/config';
 import type { Dependencies } from '../src/dependencies';
 import { startHttpServer } from '../src/httpServer';
+import { startRenderWorker } from '../src/jobs/startRenderWorker';
 import { startWorker } from '../src/jobs/startWorker';
 import { createLogger } from '../src/logger';
 import { resolvePackagePath } from '../src/packagePaths';
 import { createDatabase } from '../src/persistence/database';
 import { migrateDatabase } from '../src/persistence/migrations';
 import type { CodeSender } from '../src/providers/codeSender';
+import { readFirstFrameWithFfmpeg } from '../src/providers/firstFrame';
 import { createDirectoryMediaStorage } from '../src/providers/mediaStorage';
 import { loadMusicLibrary } from '../src/providers/musicLibrary';
 import { createDirectoryPreviewCache } from '../src/providers/previewCache';
 import { startPreviewThreads } from '../src/providers/previewRenderer';
+import { createVideoRenderer } from '../src/rendering/video';
 import { seedCatalog } from '../src/services/catalogSeeding';
 import { registerShutdown } from '../src/shutdown';
 import {
@@ -52,6 +55,9 @@ await seedCatalog(database, catalog);
 const consoleSender: CodeSender = {
   sendCode: async (destination, code) => console.log(`Code for ${destination}: ${code}`),
 };
+const videoRenderer = createVideoRenderer({
+  processModulePath: resolvePackagePath('dev/videoProcess.mjs'),
+});
 const dependencies: Dependencies = {
   config,
   logger,
@@ -59,7 +65,7 @@ const dependencies: Dependencies = {
   catalog,
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
   musicLibrary: loadMusicLibrary(),
-  isRenderingAvailable: false,
+  isRenderingAvailable: videoRenderer.isAvailable,
   previewCache: createDirectoryPreviewCache(config, logger),
   previewRenderer: startPreviewThreads(resolvePackagePath('dev/previewThread.mjs')),
   smsSender: consoleSender,
@@ -70,11 +76,18 @@ const dependencies: Dependencies = {
 await seedTestLogins(dependencies);
 
 const worker = await startWorker(dependencies);
+const renderWorker = await startRenderWorker(
+  { ...dependencies, videoRenderer, readFirstFrame: readFirstFrameWithFfmpeg },
+  config.RENDER_CONCURRENCY,
+);
 const server = await startHttpServer(createApp(dependencies), config.PORT);
 console.log(`API and worker are running at http://localhost:${server.port}`);
 console.log(describeTestLogins());
+if (!videoRenderer.isAvailable) {
+  console.warn('ffmpeg with libx264 is not on the PATH, so MP4 exports are refused');
+}
 
 registerShutdown(logger, async () => {
-  await Promise.all([server.stop(), worker.stop()]);
+  await Promise.all([server.stop(), worker.stop(), renderWorker.stop()]);
   await Promise.all([dependencies.previewRenderer.stop(), database.$client.end()]);
 });

@@ -5,9 +5,11 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { getExport } from '../test/exportFixtures';
 import { buildPurchase, createMedia, getOutcome } from '../test/fixtures';
 import { startHookServer, startSmtpServer } from '../test/localServers';
 import { createTestContext, generateEmail, generatePhone } from '../test/testContext';
+import { createRender, createVideoDesign, requestRender } from '../test/videoFixtures';
 import { resolvePackagePath } from './packagePaths';
 
 const { config, dependencies, signIn } = await createTestContext();
@@ -130,4 +132,32 @@ test('the built worker removes the files of a deleted account', async () => {
   spawnEntry(resolvePackagePath('dist/worker.js'), { DATABASE_URL, MEDIA_DIRECTORY });
 
   await expect.poll(() => existsSync(filePath), { timeout: 20_000 }).toBe(false);
+});
+
+test('the built worker renders a video', async () => {
+  const { client } = await signIn();
+  const render = await createRender(client, await createVideoDesign(client), {
+    quality: 'standard',
+  });
+  const { DATABASE_URL, MEDIA_DIRECTORY } = config;
+
+  spawnEntry(resolvePackagePath('dist/worker.js'), {
+    DATABASE_URL,
+    MEDIA_DIRECTORY,
+    PATH: process.env.PATH,
+  });
+
+  await expect
+    .poll(() => getExport(client, render), { interval: 250, timeout: 25_000 })
+    .toMatchObject({ status: 'ready', thumbnailUrl: expect.any(String) });
+});
+
+test('without ffmpeg, the built server starts and refuses a render', async () => {
+  const { client } = await startBuiltServer({ PATH: config.MEDIA_DIRECTORY });
+  const owner = await signIn();
+  const design = await createVideoDesign(owner.client);
+
+  const response = await requestRender(client, design).auth(owner.accessToken, { type: 'bearer' });
+
+  expect(getOutcome(response)).toBe('503 rendering_unavailable');
 });

@@ -15,6 +15,7 @@ import {
   unconfiguredPurchaseVerifier,
 } from './providers/purchaseVerifier';
 import { createSmsHookSender } from './providers/smsSender';
+import { createVideoRenderer } from './rendering/video';
 import { generateRandomCode } from './services/codes';
 import { registerShutdown } from './shutdown';
 
@@ -22,6 +23,9 @@ const config = parseConfig(serverConfigSchema, process.env);
 const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
 const previewRenderer = startPreviewThreads(resolvePackagePath('dist/previewThread.js'));
+const videoRenderer = createVideoRenderer({
+  processModulePath: resolvePackagePath('dist/videoProcess.js'),
+});
 
 const app = createApp({
   config,
@@ -30,7 +34,7 @@ const app = createApp({
   catalog: loadCatalog(),
   mediaStorage: createDirectoryMediaStorage(config.MEDIA_DIRECTORY),
   musicLibrary: loadMusicLibrary(),
-  isRenderingAvailable: false,
+  isRenderingAvailable: videoRenderer.isAvailable,
   previewCache: createDirectoryPreviewCache(config, logger),
   previewRenderer,
   smsSender: createSmsHookSender({ url: config.SMS_HOOK_URL, secret: config.SMS_HOOK_SECRET }),
@@ -47,6 +51,9 @@ const app = createApp({
 
 const server = await startHttpServer(app, config.PORT);
 logger.info({ port: server.port }, 'Listening');
+if (!videoRenderer.isAvailable) {
+  logger.warn('ffmpeg with libx264 is not on the PATH, so MP4 exports are refused');
+}
 
 registerShutdown(logger, async () => {
   await server.stop();

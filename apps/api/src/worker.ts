@@ -1,8 +1,13 @@
 import { parseConfig, workerConfigSchema } from './config/config';
+import { startRenderWorker } from './jobs/startRenderWorker';
 import { startWorker } from './jobs/startWorker';
 import { createLogger } from './logger';
+import { resolvePackagePath } from './packagePaths';
 import { createDatabase } from './persistence/database';
+import { readFirstFrameWithFfmpeg } from './providers/firstFrame';
 import { createDirectoryMediaStorage } from './providers/mediaStorage';
+import { loadMusicLibrary } from './providers/musicLibrary';
+import { createVideoRenderer } from './rendering/video';
 import { registerShutdown } from './shutdown';
 
 const config = parseConfig(workerConfigSchema, process.env);
@@ -12,9 +17,27 @@ const mediaStorage = createDirectoryMediaStorage(config.MEDIA_DIRECTORY);
 
 const worker = await startWorker({ database, logger, mediaStorage });
 
+const videoRenderer = createVideoRenderer({
+  processModulePath: resolvePackagePath('dist/videoProcess.js'),
+});
+if (!videoRenderer.isAvailable) {
+  logger.warn('ffmpeg with libx264 is not on the PATH, so the renders of this worker fail');
+}
+const renderWorker = await startRenderWorker(
+  {
+    database,
+    logger,
+    mediaStorage,
+    musicLibrary: loadMusicLibrary(),
+    videoRenderer,
+    readFirstFrame: readFirstFrameWithFfmpeg,
+  },
+  config.RENDER_CONCURRENCY,
+);
+
 registerShutdown(logger, async () => {
-  await worker.stop();
+  await Promise.all([worker.stop(), renderWorker.stop()]);
   await database.$client.end();
 });
 
-await worker.promise;
+await Promise.all([worker.promise, renderWorker.promise]);
