@@ -1,22 +1,10 @@
 // The process that renders one video. `createVideoRenderer` starts it.
 import { rm } from 'node:fs/promises';
 import { constants, getPriority, setPriority } from 'node:os';
-import type { ImageSource } from '@toran/design';
 import sharp from 'sharp';
-import { getArtworkPath } from './catalog/content/loadContent';
-import type { VideoJob, VideoRequest } from './rendering/video';
+import { getImagePath } from './catalog/imagePaths';
+import type { VideoRequest } from './rendering/video';
 import { encodeVideo } from './rendering/video/encodeVideo';
-
-function getImagePath({ mediaPaths }: VideoJob, source: ImageSource): string {
-  if (source.kind === 'artwork') {
-    return getArtworkPath(source.artworkId);
-  }
-  const mediaPath = mediaPaths[source.mediaId];
-  if (!mediaPath) {
-    throw new Error(`mediaPaths has no entry for media ${source.mediaId}`);
-  }
-  return mediaPath;
-}
 
 async function handleRequest({ job, ffmpegPath }: VideoRequest): Promise<void> {
   const controller = new AbortController();
@@ -28,7 +16,7 @@ async function handleRequest({ job, ffmpegPath }: VideoRequest): Promise<void> {
     await encodeVideo(job, {
       ffmpegPath,
       signal: controller.signal,
-      getImagePath: (source) => getImagePath(job, source),
+      getImagePath: (source) => getImagePath(source, job.mediaPaths),
       onProgress: (progress) => process.send?.(progress, (error) => error && controller.abort()),
     });
     process.exit(0);

@@ -1,4 +1,5 @@
 import type { ImageLayer, Layer, LayerAnimation, Size, TextRole } from '../document/layers';
+import { detectScript } from '../text/scripts';
 import { getBoxArea, getBoxCenter, touchesCanvasEdge } from './boxes';
 import type { LayerGroup } from './layerGroups';
 
@@ -83,22 +84,34 @@ function getShapeAnimation({ lead, layers, box }: LayerGroup, canvas: Size): Lay
   return STILL;
 }
 
+function getDefaultAnimation(
+  group: LayerGroup,
+  sceneLayers: Layer[],
+  canvas: Size,
+): LayerAnimation {
+  switch (group.lead.kind) {
+    case 'text':
+      return TEXT_ANIMATIONS[group.lead.role];
+    case 'image':
+      return getImageAnimation(group.lead, sceneLayers, canvas);
+    case 'shape':
+      return getShapeAnimation(group, canvas);
+  }
+}
+
+function hasJoinedLetters(layer: Layer): boolean {
+  return layer.kind === 'text' && (detectScript(layer.text) ?? 'latin') !== 'latin';
+}
+
 /** Returns the `animation` of the group's lead, or else the one that suits its kind and role. */
 export function getGroupAnimation(
   group: LayerGroup,
   sceneLayers: Layer[],
   canvas: Size,
 ): LayerAnimation {
-  const { lead } = group;
-  if (lead.animation) {
-    return lead.animation;
-  }
-  switch (lead.kind) {
-    case 'text':
-      return TEXT_ANIMATIONS[lead.role];
-    case 'image':
-      return getImageAnimation(lead, sceneLayers, canvas);
-    case 'shape':
-      return getShapeAnimation(group, canvas);
-  }
+  const animation = group.lead.animation ?? getDefaultAnimation(group, sceneLayers, canvas);
+  // A wipe would show parts of conjuncts, which read as other letters.
+  return animation.entrance === 'wipe' && group.layers.some(hasJoinedLetters)
+    ? { ...animation, entrance: 'rise' }
+    : animation;
 }

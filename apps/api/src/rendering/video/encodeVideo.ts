@@ -35,7 +35,10 @@ export async function* generateFrames(
 }
 
 /** Stops early if `input` fails, which means that its reader has ended. */
-async function writeFrames(frames: AsyncIterable<Uint8Array>, input: Writable): Promise<void> {
+export async function writeFrames(
+  frames: AsyncIterable<Uint8Array>,
+  input: Writable,
+): Promise<void> {
   input.on('error', () => input.destroy());
   for await (const frame of frames) {
     const writeError = await new Promise((resolve) => input.write(frame, resolve));
