@@ -48,6 +48,9 @@ export const WORD_CLASSES = [
   'per',
   'all',
   'salary',
+  'condition',
+  'numbering',
+  'new',
   'oClock',
   'ordinal',
   'this',
@@ -72,6 +75,8 @@ export const WORD_CLASSES = [
   'picture',
   'negation',
   'connector',
+  'preposition',
+  'postposition',
 ] as const;
 
 export const WEEKDAYS = [
@@ -130,7 +135,7 @@ export const formsSchema = z.string().transform((text) =>
 );
 
 function createSectionSchema<const TKey extends string>(keys: readonly TKey[]) {
-  return z.record(z.enum(keys), formsSchema);
+  return z.record(z.enum(keys), formsSchema.default([]));
 }
 
 export const vocabularySchema = z.strictObject({
