@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, USES_RUNNING_SERVERS } from './support/addresses';
+import { FAILING_PROMPT } from './support/failingPrompt';
 
 const APP_BUILD_DIRECTORY = '../../../output/e2e/app';
 const SERVER_TIMEOUT_MS = 480_000;
@@ -29,9 +30,9 @@ export default defineConfig({
     : [
         {
           name: 'api',
-          command: 'npm run dev:disposable',
+          command: 'npm run dev:e2e',
           cwd: '../apps/api',
-          env: { PORT: String(API_PORT) },
+          env: { PORT: String(API_PORT), FAILING_PROMPT },
           url: `${API_URL}/ready`,
           timeout: SERVER_TIMEOUT_MS,
           gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },

@@ -1,4 +1,6 @@
 import { parseConfig, workerConfigSchema } from './config/config';
+import { startComposerThreads } from './generation/composition/startComposerThreads';
+import { createConfiguredGenerator } from './generation/createConfiguredGenerator';
 import { startRenderWorker } from './jobs/startRenderWorker';
 import { startWorker } from './jobs/startWorker';
 import { createLogger } from './logger';
@@ -15,7 +17,9 @@ const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
 const mediaStorage = createDirectoryMediaStorage(config.MEDIA_DIRECTORY);
 
-const worker = await startWorker({ database, logger, mediaStorage });
+const posterComposer = startComposerThreads(resolvePackagePath('dist/composerThread.js'));
+const posterGenerator = createConfiguredGenerator(config, logger, posterComposer);
+const worker = await startWorker({ database, logger, mediaStorage, posterGenerator });
 
 const videoRenderer = createVideoRenderer({
   processModulePath: resolvePackagePath('dist/videoProcess.js'),
@@ -37,7 +41,7 @@ const renderWorker = await startRenderWorker(
 
 registerShutdown(logger, async () => {
   await Promise.all([worker.stop(), renderWorker.stop()]);
-  await database.$client.end();
+  await Promise.all([posterComposer.stop(), database.$client.end()]);
 });
 
 await Promise.all([worker.promise, renderWorker.promise]);

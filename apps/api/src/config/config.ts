@@ -18,6 +18,10 @@ export const baseConfigSchema = z.object({
 export const workerConfigSchema = baseConfigSchema.extend({
   MEDIA_DIRECTORY: z.string().transform((directory) => resolve(directory)),
   RENDER_CONCURRENCY: limitSchema.default(1),
+  LANGUAGE_MODEL_URL: httpUrlSchema.optional(),
+  LANGUAGE_MODEL_NAME: z.string().optional(),
+  // The app polls for 2 minutes, within which the built-in writer must still answer.
+  LANGUAGE_MODEL_TIMEOUT_MS: limitSchema.max(100_000).default(30_000),
 });
 
 /** What `createApp` needs, whichever providers are handed to it. */
@@ -49,6 +53,7 @@ export const serverConfigSchema = appConfigSchema
     message: 'Required when PURCHASE_VERIFY_URL is set',
   });
 
+export type WorkerConfig = z.output<typeof workerConfigSchema>;
 export type AppConfig = z.output<typeof appConfigSchema>;
 
 /** An empty variable counts as unset. The error names the variables and omits their values. */
