@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import { sandboxStore } from '../dev/sandboxStore';
 import type {
+  FileEntry,
   FileStorage,
   ImageFile,
   PickImageResult,
@@ -33,14 +34,23 @@ function createFakeFileStorage(bytesByPath: Map<string, Uint8Array>): FileStorag
     return DOCUMENT_DIRECTORY_URI + path;
   }
 
+  /** A file that was written later is newer. */
+  function listFiles(path: string): FileEntry[] {
+    return [...bytesByPath]
+      .filter(([storedPath]) => storedPath.startsWith(`${path}/`))
+      .map(([storedPath, { byteLength }], modifiedAt) => ({
+        name: storedPath.slice(path.length + 1),
+        byteLength,
+        modifiedAt,
+      }));
+  }
+
   return {
     findFileUri: async (path) => (bytesByPath.has(path) ? DOCUMENT_DIRECTORY_URI + path : null),
     writeFile,
     importFile: (sourceUri, path) => writeFile(path, new TextEncoder().encode(sourceUri)),
-    listFileNames: async (path) =>
-      [...bytesByPath.keys()]
-        .filter((storedPath) => storedPath.startsWith(`${path}/`))
-        .map((storedPath) => storedPath.slice(path.length + 1)),
+    listFileNames: async (path) => listFiles(path).map(({ name }) => name),
+    listFiles: async (path) => listFiles(path),
     async deletePath(path) {
       [...bytesByPath.keys()]
         .filter((storedPath) => `${storedPath}/`.startsWith(`${path}/`))

@@ -1,4 +1,4 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
 
 import type { FileStorage } from '../../src/services/types';
 import { fetchBlob } from './fetchBlob';
@@ -15,7 +15,8 @@ function getObjectUrl(path: string, blob: Blob): string {
 }
 
 async function storeBlob(path: string, blob: Blob): Promise<string> {
-  await set(path, blob, blobsByPath);
+  // Unlike a blob, a file has a modification time.
+  await set(path, new File([blob], path, { type: blob.type }), blobsByPath);
   objectUrlsByPath.delete(path);
   return getObjectUrl(path, blob);
 }
@@ -34,6 +35,19 @@ export const fileStorage: FileStorage = {
     return (await keys<string>(blobsByPath))
       .filter((storedPath) => storedPath.startsWith(`${path}/`))
       .map((storedPath) => storedPath.slice(path.length + 1));
+  },
+
+  async listFiles(path) {
+    const names = await fileStorage.listFileNames(path);
+    const files = await getMany<File | undefined>(
+      names.map((name) => `${path}/${name}`),
+      blobsByPath,
+    );
+    return names.map((name, index) => ({
+      name,
+      byteLength: files[index]?.size ?? 0,
+      modifiedAt: files[index]?.lastModified ?? 0,
+    }));
   },
 
   async deletePath(path) {

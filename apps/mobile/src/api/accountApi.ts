@@ -1,17 +1,25 @@
+import type { AxiosProgressEvent } from 'axios';
+
 import type { SendRequest } from './transport';
 import type {
+  ArtworkQuery,
+  ArtworkSummary,
   BrandKit,
   BrandKitInput,
   Category,
   CategoryQuery,
+  CreatedExport,
   CreditPage,
   Design,
   DesignInput,
   DesignPage,
+  Export,
+  ExportPage,
   Media,
   Occasion,
   OccasionQuery,
   Page,
+  PosterExportInput,
   ProfileInput,
   PurchaseInput,
   PurchaseResult,
@@ -21,7 +29,11 @@ import type {
   UnlockInput,
   UnlockResult,
   User,
+  VideoExportInput,
 } from './types';
+
+/** `progress` is from 0 to 1. */
+export type ReportProgress = (progress: number) => void;
 
 export type AccountApi = {
   getProfile: () => Promise<User>;
@@ -30,13 +42,21 @@ export type AccountApi = {
   getCredits: (cursor?: string) => Promise<CreditPage>;
   verifyPurchase: (purchase: PurchaseInput) => Promise<PurchaseResult>;
   listBrandKits: () => Promise<Page<BrandKit>>;
-  saveBrandKit: (brandKit: BrandKitInput) => Promise<BrandKit>;
+  saveBrandKit: (brandKit: BrandKitInput, idempotencyKey: string) => Promise<BrandKit>;
   deleteBrandKit: (id: string) => Promise<void>;
   listDesigns: (cursor?: string) => Promise<DesignPage>;
   saveDesign: (design: DesignInput, idempotencyKey: string) => Promise<Design>;
   deleteDesign: (id: string) => Promise<void>;
-  uploadMedia: (form: FormData) => Promise<Media>;
-  downloadFile: (url: string) => Promise<ArrayBuffer>;
+  listExports: (cursor?: string) => Promise<ExportPage>;
+  getExport: (id: string) => Promise<Export>;
+  createExport: (
+    input: PosterExportInput | VideoExportInput,
+    idempotencyKey: string,
+  ) => Promise<CreatedExport>;
+  deleteExport: (id: string) => Promise<void>;
+  uploadMedia: (form: FormData, onProgress?: ReportProgress) => Promise<Media>;
+  downloadFile: (url: string, onProgress?: ReportProgress) => Promise<ArrayBuffer>;
+  listArtwork: (query: ArtworkQuery) => Promise<Page<ArtworkSummary>>;
   listCategories: (query?: CategoryQuery) => Promise<Page<Category>>;
   listOccasions: (query: OccasionQuery) => Promise<Page<Occasion>>;
   listTemplates: (filter: TemplateFilter, cursor?: string) => Promise<TemplatePage>;
@@ -45,7 +65,12 @@ export type AccountApi = {
   unlockTemplate: (id: string, input: UnlockInput) => Promise<UnlockResult>;
 };
 
-const TRANSFER_TIMEOUT_MS = 120_000;
+/** A 10 MB export takes this long at 140 kbit/s. */
+const TRANSFER_TIMEOUT_MS = 600_000;
+
+function forwardProgress(onProgress?: ReportProgress): (event: AxiosProgressEvent) => void {
+  return ({ progress }) => onProgress?.(progress ?? 0);
+}
 
 export function createAccountApi(send: SendRequest): AccountApi {
   return {
@@ -55,7 +80,13 @@ export function createAccountApi(send: SendRequest): AccountApi {
     getCredits: (cursor) => send({ url: '/credits', params: { cursor } }),
     verifyPurchase: (data) => send({ method: 'post', url: '/purchases/verify', data }),
     listBrandKits: () => send({ url: '/brand-kits' }),
-    saveBrandKit: (data) => send({ method: 'put', url: '/brand-kits', data }),
+    saveBrandKit: (data, idempotencyKey) =>
+      send({
+        method: 'put',
+        url: '/brand-kits',
+        data,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
     deleteBrandKit: (id) => send({ method: 'delete', url: `/brand-kits/${id}` }),
     listDesigns: (cursor) => send({ url: '/designs', params: { cursor } }),
     saveDesign: (data, idempotencyKey) =>
@@ -66,15 +97,33 @@ export function createAccountApi(send: SendRequest): AccountApi {
         headers: { 'Idempotency-Key': idempotencyKey },
       }),
     deleteDesign: (id) => send({ method: 'delete', url: `/designs/${id}` }),
-    uploadMedia: (data) =>
+    listExports: (cursor) => send({ url: '/exports', params: { cursor } }),
+    getExport: (id) => send({ url: `/exports/${id}` }),
+    createExport: (data, idempotencyKey) =>
+      send({
+        method: 'post',
+        url: '/exports',
+        data,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
+    deleteExport: (id) => send({ method: 'delete', url: `/exports/${id}` }),
+    uploadMedia: (data, onProgress) =>
       send({
         method: 'post',
         url: '/media',
         data,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: TRANSFER_TIMEOUT_MS,
+        onUploadProgress: forwardProgress(onProgress),
       }),
-    downloadFile: (url) => send({ url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
+    downloadFile: (url, onProgress) =>
+      send({
+        url,
+        responseType: 'arraybuffer',
+        timeout: TRANSFER_TIMEOUT_MS,
+        onDownloadProgress: forwardProgress(onProgress),
+      }),
+    listArtwork: (params) => send({ url: '/artwork', params }),
     listCategories: (params) => send({ url: '/categories', params }),
     listOccasions: (params) => send({ url: '/occasions', params }),
     listTemplates: (filter, cursor) => send({ url: '/templates', params: { ...filter, cursor } }),

@@ -1,28 +1,24 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { parseMediaPath } from '@toran/design';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { BrandKit, BrandKitInput } from '../api/types';
-import { queryKeys } from '../state/queryKeys';
+import { findBrandKit, listBrandKits } from '../state/brandKitStore';
 import { useAccount } from './useAppContext';
 import { useProfile } from './useProfile';
+import { useSyncQuery, type SyncQuery } from './useSync';
 
-export function useBrandKits(): UseQueryResult<BrandKit[]> {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: queryKeys.brandKits,
-    queryFn: async () => (await api.listBrandKits()).items,
-  });
+/** `data` is undefined until it is known whether the account has kits. */
+export function useBrandKits(): SyncQuery<BrandKit[]> {
+  const { brandKits, deviceState } = useAccount();
+  const list = useStore(brandKits, useShallow(listBrandKits));
+  const hasList = useStore(deviceState, (state) => state.hasBrandKitList);
+  return useSyncQuery(hasList || list.length > 0 ? list : undefined);
 }
 
 /** Returns null for a deleted kit, so that its drafts never show another client's brand. */
 export function useBrandKit(brandKitId: string | null): BrandKit | null {
-  return useBrandKits().data?.find((brandKit) => brandKit.id === brandKitId) ?? null;
+  return useStore(useAccount().brandKits, (state) => findBrandKit(state, brandKitId));
 }
 
 /** Returns the kit that previews show and that new designs start with. */
@@ -39,37 +35,11 @@ export function useNewDesignBrandKitId(): string | null {
   return useActiveBrandKit()?.id ?? defaultBrandKitId;
 }
 
-export function useSaveBrandKit(): UseMutationResult<BrandKit, Error, BrandKitInput> {
-  const { api, imageFiles, queryClient } = useAccount();
-  return useMutation({
-    mutationFn: async (input) => {
-      if (input.logoPath) {
-        await imageFiles.uploadMedia(parseMediaPath(input.logoPath).mediaId, 'logo');
-      }
-      return api.saveBrandKit(input);
-    },
-    onSuccess: async (saved) => {
-      queryClient.setQueryData<BrandKit[]>(queryKeys.brandKits, (brandKits = []) =>
-        brandKits.some(({ id }) => id === saved.id)
-          ? brandKits.map((brandKit) => (brandKit.id === saved.id ? saved : brandKit))
-          : [...brandKits, saved],
-      );
-      // The server makes the first kit the default.
-      await queryClient.invalidateQueries({ queryKey: queryKeys.profile });
-    },
-  });
+/** Stores the kit on the phone, from where the sync sends it. */
+export function useSaveBrandKit(): UseMutationResult<void, Error, BrandKitInput> {
+  return useMutation({ mutationFn: useAccount().brandKits.getState().saveBrandKit });
 }
 
 export function useDeleteBrandKit(): UseMutationResult<void, Error, string> {
-  const { api, queryClient } = useAccount();
-  return useMutation({
-    mutationFn: (brandKitId) => api.deleteBrandKit(brandKitId),
-    onSuccess: async (_result, brandKitId) => {
-      // If it was the default, the server has chosen another.
-      await queryClient.invalidateQueries({ queryKey: queryKeys.profile });
-      queryClient.setQueryData<BrandKit[]>(queryKeys.brandKits, (brandKits) =>
-        brandKits?.filter(({ id }) => id !== brandKitId),
-      );
-    },
-  });
+  return useMutation({ mutationFn: useAccount().brandKits.getState().deleteRecord });
 }

@@ -3,14 +3,12 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import type { ReactNode } from 'react';
 
 import { AccountContext } from '../hooks/useAppContext';
-import { useDraftSync } from '../hooks/useDraftSync';
-import { usePreferenceSync } from '../hooks/usePreferences';
 import { useUnfinishedPurchases } from '../hooks/usePurchases';
+import { useBackgroundSync } from '../hooks/useSync';
 import type { Account } from '../state/account';
 
 function BackgroundTasks(): null {
-  useDraftSync();
-  usePreferenceSync();
+  useBackgroundSync();
   useUnfinishedPurchases();
   return null;
 }

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStorage } from './types';
+import type { FileEntry, FileStorage } from './types';
 
 declare global {
   interface FormData {
@@ -53,9 +53,23 @@ function importFile(sourceUri: string, path: string): Promise<string> {
   return replaceFile(path, (file) => new File(sourceUri).copy(file, { overwrite: true }));
 }
 
-async function listFileNames(path: string): Promise<string[]> {
+function listEntries(path: string): (Directory | File)[] {
   const directory = new Directory(resolveFile(path).uri);
-  return directory.exists ? directory.list().map(({ name }) => name) : [];
+  return directory.exists ? directory.list() : [];
+}
+
+async function listFileNames(path: string): Promise<string[]> {
+  return listEntries(path).map(({ name }) => name);
+}
+
+async function listFiles(path: string): Promise<FileEntry[]> {
+  return listEntries(path)
+    .filter((entry) => entry instanceof File)
+    .map((file) => ({
+      name: file.name,
+      byteLength: file.size,
+      modifiedAt: file.lastModified ?? 0,
+    }));
 }
 
 async function deletePath(path: string): Promise<void> {
@@ -82,6 +96,7 @@ export const fileStorage: FileStorage = {
   writeFile,
   importFile,
   listFileNames,
+  listFiles,
   deletePath,
   appendFileToForm,
 };

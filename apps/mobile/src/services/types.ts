@@ -15,6 +15,9 @@ export type TokenStorage = {
   writeRevocationQueue: (refreshTokens: string[]) => Promise<void>;
 };
 
+/** `modifiedAt` is in milliseconds since the epoch. */
+export type FileEntry = { name: string; byteLength: number; modifiedAt: number };
+
 /**
  * Durable files. Each `path` is relative to the app's document directory, because iOS moves that
  * directory between launches. Writes create parent directories and never leave a partial file.
@@ -28,6 +31,8 @@ export type FileStorage = {
   importFile: (sourceUri: string, path: string) => Promise<string>;
   /** Returns the names of the entries of the directory `path`, or none if it is missing. */
   listFileNames: (path: string) => Promise<string[]>;
+  /** Returns the files in the directory `path`. Slower than `listFileNames`. */
+  listFiles: (path: string) => Promise<FileEntry[]>;
   /** Deletes a file or a directory tree. A missing `path` is not an error. */
   deletePath: (path: string) => Promise<void>;
   /** Appends the file at `path` to a multipart body. */

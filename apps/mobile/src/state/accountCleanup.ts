@@ -1,45 +1,60 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { listMediaIds } from '@toran/design';
+import { listMediaIds, parseMediaPath } from '@toran/design';
 
 import type { FileStorage } from '../services/types';
 import type { Account } from './account';
-import { createDraftStorage } from './draftStorage';
-import { listPendingRecords } from './draftStore';
+import { listPendingRecords, type RecordStore, type SyncedRecord } from './records/recordStore';
 import { getAccountDirectory, getAccountStorageKey, getMediaDirectory } from './storageKeys';
 
-/** Returns the photos that exist only on this phone, and that a remaining draft may use. */
-function listUnsyncedMediaIds({ drafts, deviceState }: Account): string[] {
-  const { records, unreadableCount } = drafts.getState();
-  const usedIds = listPendingRecords(records).flatMap(({ design }) =>
-    listMediaIds(design.layersJson),
-  );
-  return deviceState
-    .getState()
-    .pendingMediaIds.filter((mediaId) => unreadableCount > 0 || usedIds.includes(mediaId));
+/** Returns the ids of the files that the unsynced records name. */
+function listUsedMediaIds({ brandKits, drafts, exports }: Account): string[] {
+  return [
+    ...listPendingRecords(drafts.getState().records).flatMap(({ design }) =>
+      listMediaIds(design.layersJson),
+    ),
+    ...listPendingRecords(brandKits.getState().records).flatMap(({ brandKit: { logoPath } }) =>
+      logoPath ? parseMediaPath(logoPath).mediaId : [],
+    ),
+    ...listPendingRecords(exports.getState().records).map(({ item }) => item.id),
+  ];
 }
 
-/** Removes from the phone what the server also has. Unsynced drafts and their photos stay. */
+function removeSyncedRecords<TRecord extends SyncedRecord>(
+  store: RecordStore<TRecord>,
+): Promise<void> {
+  const { records, applyChanges } = store.getState();
+  const syncedEntries = Object.entries(records).filter(([, record]) => !record.pendingChange);
+  return applyChanges(syncedEntries.map(([id]) => ({ id, record: null })));
+}
+
+/** Removes from the phone what the server also has. Unsynced records and their files stay. */
 export async function removeSyncedData(account: Account, files: FileStorage): Promise<void> {
-  const userId = account.initialUser.id;
-  const pendingMediaIds = listUnsyncedMediaIds(account);
-  // Reset first, so that the next sync brings back every draft that is removed below.
-  account.deviceState.setState({
+  const { brandKits, drafts, exports, deviceState } = account;
+  const usedIds = listUsedMediaIds(account);
+  // An unreadable record may name any of the files that exist only on this phone.
+  const hasUnreadable = [brandKits, drafts].some((store) => store.getState().unreadableIds.length);
+  const pendingMediaIds = deviceState
+    .getState()
+    .pendingMediaIds.filter((mediaId) => hasUnreadable || usedIds.includes(mediaId));
+  // Reset first, so that the next sync brings back every record that is removed below.
+  await deviceState.setState({
     syncCursor: null,
+    exportCursor: null,
+    hasBrandKitList: false,
     activeBrandKitId: null,
     pendingMediaIds,
     pendingPreferences: null,
   });
   await account.persistOptions.persister.removeClient();
+  await account.templates.clear();
+  await removeSyncedRecords(brandKits);
+  await removeSyncedRecords(drafts);
+  await removeSyncedRecords(exports);
+  await exports.getState().trimFiles();
 
-  const draftStorage = createDraftStorage(userId);
-  const syncedRecords = Object.values(account.drafts.getState().records).filter(
-    (record) => record.pendingChange === null,
-  );
-  await Promise.all(syncedRecords.map(({ design }) => draftStorage.removeRecord(design.id)));
-
-  const mediaDirectory = getMediaDirectory(userId);
+  const mediaDirectory = getMediaDirectory(account.initialUser.id);
   for (const fileName of await files.listFileNames(mediaDirectory)) {
-    if (!pendingMediaIds.includes(fileName)) {
+    if (!pendingMediaIds.includes(fileName) && !usedIds.includes(fileName)) {
       await files.deletePath(`${mediaDirectory}/${fileName}`);
     }
   }

@@ -2,64 +2,47 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DesignInput } from '../api/types';
-import type { DraftRecord, DraftStorage } from './draftStorage';
+import { DRAFT_FORMAT, type DraftRecord } from './draftStorage';
+import { createEditingActions, type EditingActions } from './records/editableRecords';
+import type { RecordStorage } from './records/recordStorage';
+import { createRecordState, listVisibleRecords, type RecordState } from './records/recordStore';
+import type { ReportConflict } from './sync/conflicts';
 
 export type DraftContent = Omit<DesignInput, 'updatedAt'>;
 
-/**
- * Each action updates `records` at once and resolves when the change is stored. If storing fails,
- * the action rejects and the change stays in memory, from where it can still reach the server.
- */
-export type DraftState = {
-  records: Readonly<Record<string, DraftRecord>>;
-  unreadableCount: number;
+export type DraftState = RecordState<DraftRecord> & {
   saveDraft: (content: DraftContent) => Promise<void>;
   /** Saves `content` under a new id. */
   saveCopy: (content: DraftContent) => Promise<void>;
   deleteDraft: (design: DesignInput) => Promise<void>;
-  putRecord: (record: DraftRecord) => Promise<void>;
-  removeRecord: (designId: string) => Promise<void>;
+  beginEditing: EditingActions<DraftRecord>['beginEditing'];
 };
 
 export type DraftStore = StoreApi<DraftState>;
 
-/** An edit is newer than the version it changes, even if that came from a faster clock. */
-function createTimestamp(previous: DraftRecord | undefined): string {
-  const earliestTime = previous ? Date.parse(previous.design.updatedAt) + 1 : 0;
-  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
-}
-
-export async function loadDraftStore(storage: DraftStorage): Promise<DraftStore> {
-  const { records, unreadableCount } = await storage.readRecords();
-  return createStore<DraftState>()((set, get) => ({
-    records: Object.fromEntries(records.map((record) => [record.design.id, record])),
-    unreadableCount,
-    saveDraft: (content) => {
-      const updatedAt = createTimestamp(get().records[content.id]);
-      return get().putRecord({ design: { ...content, updatedAt }, pendingChange: 'save' });
-    },
-    saveCopy: (content) => get().saveDraft({ ...content, id: randomUUID() }),
-    deleteDraft: (design) => get().putRecord({ design, pendingChange: 'delete' }),
-    putRecord: (record) => {
-      set({ records: { ...get().records, [record.design.id]: record } });
-      return storage.writeRecord(record);
-    },
-    removeRecord: (designId) => {
-      const remainingRecords = { ...get().records };
-      delete remainingRecords[designId];
-      set({ records: remainingRecords });
-      return storage.removeRecord(designId);
-    },
-  }));
+export async function loadDraftStore(
+  storage: RecordStorage<DraftRecord>,
+  reportConflict: ReportConflict,
+): Promise<DraftStore> {
+  const stored = await storage.readRecords();
+  return createStore<DraftState>()((set, get) => {
+    const { saveEdit, beginEditing } = createEditingActions(DRAFT_FORMAT, get, ({ design }) =>
+      reportConflict({ recordKind: 'design', outcome: 'copied', title: design.title }),
+    );
+    return {
+      ...createRecordState(DRAFT_FORMAT, storage, stored, set, get),
+      saveDraft: (content) =>
+        saveEdit({ design: { ...content, updatedAt: '' }, pendingChange: 'save' }),
+      saveCopy: (content) => get().saveDraft({ ...content, id: randomUUID() }),
+      deleteDraft: (design) => get().putRecord({ design, pendingChange: 'delete' }),
+      beginEditing,
+    };
+  });
 }
 
 /** Returns the drafts that the user can open, most recently changed first. */
 export function listVisibleDrafts(records: DraftState['records']): DraftRecord[] {
-  return Object.values(records)
-    .filter((record) => record.pendingChange !== 'delete')
-    .sort((left, right) => Date.parse(right.design.updatedAt) - Date.parse(left.design.updatedAt));
-}
-
-export function listPendingRecords(records: DraftState['records']): DraftRecord[] {
-  return Object.values(records).filter((record) => record.pendingChange !== null);
+  return listVisibleRecords(records).sort(
+    (left, right) => Date.parse(right.design.updatedAt) - Date.parse(left.design.updatedAt),
+  );
 }

@@ -1,12 +1,11 @@
 import { getMediaPath, type ImageSource } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
-import type { StoreApi } from 'zustand';
 
 import type { AccountApi } from '../api/accountApi';
-import type { MediaPurpose } from '../api/types';
 import type { FileStorage } from '../services/types';
-import type { DeviceState } from './deviceStateStore';
-import { getMediaDirectory } from './storageKeys';
+import type { MediaUploads } from './mediaUploads';
+import { throwStorageError } from './storageError';
+import { ARTWORK_DIRECTORY, getMediaDirectory } from './storageKeys';
 
 /** Keeps each image that a design draws in the document directory, where it is never purged. */
 export type ImageFiles = {
@@ -15,15 +14,15 @@ export type ImageFiles = {
   loadUri: (source: ImageSource) => Promise<string>;
   /** Copies a picked image into the account's directory, and returns its new media id. */
   importMedia: (uri: string) => Promise<string>;
-  /** Uploads `mediaId` unless the server has it already. */
-  uploadMedia: (mediaId: string, purpose: MediaPurpose) => Promise<void>;
+  /** The paths that were loaded or imported since launch. A screen may still show them. */
+  usedPaths: ReadonlySet<string>;
 };
 
 type ImageFilesDependencies = {
   userId: string;
   api: AccountApi;
   files: FileStorage;
-  deviceState: StoreApi<DeviceState>;
+  mediaUploads: MediaUploads;
 };
 
 function getDownloadUrl(source: ImageSource): string {
@@ -33,42 +32,41 @@ function getDownloadUrl(source: ImageSource): string {
 }
 
 export function createImageFiles(dependencies: ImageFilesDependencies): ImageFiles {
-  const { userId, api, files, deviceState } = dependencies;
+  const { userId, api, files, mediaUploads } = dependencies;
+  const usedPaths = new Set<string>();
+  const loadsByPath = new Map<string, Promise<string>>();
 
   function getPath(source: ImageSource): string {
     return source.kind === 'artwork'
-      ? `artwork/${source.artworkId}.webp`
+      ? `${ARTWORK_DIRECTORY}/${source.artworkId}.webp`
       : `${getMediaDirectory(userId)}/${source.mediaId}`;
   }
 
-  async function loadUri(source: ImageSource): Promise<string> {
+  async function findOrDownload(source: ImageSource, path: string): Promise<string> {
+    const uri = await files.findFileUri(path);
+    if (uri) {
+      return uri;
+    }
+    const bytes = new Uint8Array(await api.downloadFile(getDownloadUrl(source)));
+    return files.writeFile(path, bytes).catch(throwStorageError);
+  }
+
+  function loadUri(source: ImageSource): Promise<string> {
     const path = getPath(source);
-    return (
-      (await files.findFileUri(path)) ??
-      files.writeFile(path, new Uint8Array(await api.downloadFile(getDownloadUrl(source))))
-    );
+    usedPaths.add(path);
+    const load =
+      loadsByPath.get(path) ?? findOrDownload(source, path).finally(() => loadsByPath.delete(path));
+    loadsByPath.set(path, load);
+    return load;
   }
 
   async function importMedia(uri: string): Promise<string> {
     const mediaId = randomUUID();
-    await files.importFile(uri, getPath({ kind: 'media', mediaId }));
-    deviceState.setState((state) => ({ pendingMediaIds: [...state.pendingMediaIds, mediaId] }));
+    const path = getPath({ kind: 'media', mediaId });
+    usedPaths.add(path);
+    await mediaUploads.importFile(uri, { mediaId, path });
     return mediaId;
   }
 
-  async function uploadMedia(mediaId: string, purpose: MediaPurpose): Promise<void> {
-    if (!deviceState.getState().pendingMediaIds.includes(mediaId)) {
-      return;
-    }
-    const form = new FormData();
-    form.append('id', mediaId);
-    form.append('purpose', purpose);
-    await files.appendFileToForm(form, 'file', getPath({ kind: 'media', mediaId }));
-    await api.uploadMedia(form);
-    deviceState.setState((state) => ({
-      pendingMediaIds: state.pendingMediaIds.filter((pendingId) => pendingId !== mediaId),
-    }));
-  }
-
-  return { getPath, loadUri, importMedia, uploadMedia };
+  return { getPath, loadUri, importMedia, usedPaths };
 }

@@ -18,6 +18,9 @@ const MAX_RETRY_COUNT = 2;
 /** Android cannot read a stored value above 2 MB. A first page of templates takes about 25 KB. */
 const MAX_PERSISTED_LIST_COUNT = 30;
 
+/** Release 1.0.0 cached the brand kits under this key. `migrateCachedBrandKits` reads it. */
+export const LEGACY_BRAND_KITS_KEY = 'brandKits';
+
 /** How often a background sync is repeated after it has used up its retries. */
 export const FAILURE_RETRY_INTERVAL_MS = 30_000;
 
@@ -65,7 +68,8 @@ export function serializeQueryCache(client: PersistedClient): string {
 
 /** A query whose refetch failed still holds its last data, which must stay available offline. */
 function shouldPersistQuery(query: Query): boolean {
-  return query.state.data !== undefined && query.meta?.isPersisted !== false;
+  const isLegacy = query.queryKey[0] === LEGACY_BRAND_KITS_KEY;
+  return query.state.data !== undefined && query.meta?.isPersisted !== false && !isLegacy;
 }
 
 /** Writes are throttled. After `signal` aborts, a delayed one is dropped. */

@@ -1,17 +1,15 @@
-import type { CategoryQuery, OccasionQuery, TemplateFilter } from '../api/types';
+import type { ArtworkQuery, CategoryQuery, OccasionQuery, TemplateFilter } from '../api/types';
 
 export const queryKeys = {
   profile: ['profile'],
-  preferenceSync: ['preferenceSync'],
-  brandKits: ['brandKits'],
   credits: ['credits'],
   /** Starts with `credits`, so that invalidating the balance also invalidates it. */
   creditHistory: ['credits', 'history'],
   products: ['products'],
   unfinishedPurchases: ['unfinishedPurchases'],
   tokenRevocation: ['tokenRevocation'],
+  artwork: (query: ArtworkQuery) => ['artwork', query],
   categories: (language: CategoryQuery['language']) => ['categories', language],
-  draftSync: ['draftSync'],
   occasions: (language: OccasionQuery['language']) => ['occasions', language],
   templates: (filter: TemplateFilter) => ['templates', filter],
   /** Starts with `templates`, so that invalidating a row also invalidates it. */

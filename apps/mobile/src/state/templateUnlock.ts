@@ -1,10 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
 import { hasErrorCode } from '../api/apiError';
+import type { Design } from '../api/types';
+import { reportError } from '../services/crashReporting';
 import type { Account } from './account';
 import { applyBalance } from './credits';
-import { receiveDesign } from './draftSync';
+import { updateDeviceState } from './deviceStateStore';
 import { queryKeys } from './queryKeys';
+import { convertServerDesign } from './sync/designCollection';
 
 /** A retried unlock found that its design has been deleted since. */
 class UnlockedDesignDeletedError extends Error {
@@ -23,7 +26,20 @@ async function reserveDesignId({ deviceState }: Account, templateId: string): Pr
 function releaseDesignId({ deviceState }: Account, templateId: string): void {
   const pendingUnlocks = { ...deviceState.getState().pendingUnlocks };
   delete pendingUnlocks[templateId];
-  deviceState.setState({ pendingUnlocks });
+  void updateDeviceState(deviceState, { pendingUnlocks });
+}
+
+/** Never rejects: the design is paid for, and the next pull also brings it. */
+async function storeUnlockedDesign({ drafts }: Account, design: Design): Promise<void> {
+  try {
+    if (!drafts.getState().records[design.id]?.pendingChange) {
+      await drafts
+        .getState()
+        .applyChanges([{ id: design.id, record: convertServerDesign(design) }]);
+    }
+  } catch (error) {
+    reportError(error);
+  }
 }
 
 /**
@@ -35,12 +51,16 @@ export async function unlockTemplate(
   templateId: string,
   brandKitId: string | null,
 ): Promise<string> {
-  const { api, drafts, queryClient } = account;
+  const { api, brandKits, queryClient, sync } = account;
+  if (brandKitId && brandKits.getState().records[brandKitId]?.pendingChange) {
+    // The server refuses a kit that it does not have.
+    await sync.syncBrandKit(brandKitId);
+  }
   const designId = await reserveDesignId(account, templateId);
   try {
     const { design, balance } = await api.unlockTemplate(templateId, { designId, brandKitId });
     applyBalance(queryClient, balance);
-    await receiveDesign(drafts, design);
+    await storeUnlockedDesign(account, design);
     releaseDesignId(account, templateId);
     if (design.deletedAt !== null) {
       throw new UnlockedDesignDeletedError(`Design ${designId} was deleted after its unlock`);

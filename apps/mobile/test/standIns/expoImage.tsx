@@ -13,3 +13,4 @@ export function Image(props: ImageProps) {
 }
 
 Image.prefetch = jest.fn(async () => true);
+Image.getCachePathAsync = jest.fn(async () => null);

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { reportError } from '../../services/crashReporting';
+import { findPreviewUri, keepPreview } from '../../state/previewFiles';
 import { durations } from '../../theme/tokens';
 import { Icon } from '../controls/Icon';
 
@@ -12,13 +14,33 @@ type PreviewImageProps = {
   url: string;
 };
 
-/** Fills its parent. An image that failed is requested again when the connection changes. */
-export function PreviewImage({ url }: PreviewImageProps) {
-  const uri = useServices().http.getUri({ url });
-  const attemptKey = `${uri} ${useIsOnline()}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
+/** `localUri` is the phone's own copy, or null if there is none. */
+type Fallback = { attemptKey: string; localUri: string | null };
 
-  if (failedAttemptKey === attemptKey) {
+/**
+ * Fills its parent. An image that failed shows the copy kept when it last loaded, and is requested
+ * again when the connection changes.
+ */
+export function PreviewImage({ url }: PreviewImageProps) {
+  const { http, files } = useServices();
+  const uri = http.getUri({ url });
+  const attemptKey = `${uri} ${useIsOnline()}`;
+  const [fallback, setFallback] = useState<Fallback | null>(null);
+  const hasFailed = fallback?.attemptKey === attemptKey;
+  const shownUri = hasFailed ? fallback.localUri : uri;
+
+  async function handleError(): Promise<void> {
+    setFallback({ attemptKey, localUri: hasFailed ? null : await findPreviewUri(files, url) });
+  }
+
+  function handleLoad(): void {
+    if (!hasFailed) {
+      setFallback(null);
+      keepPreview(files, url, uri).catch(reportError);
+    }
+  }
+
+  if (shownUri === null) {
     return (
       <View className="absolute inset-0 items-center justify-center">
         <Icon name="media-image" size={28} color="outlineInput" />
@@ -27,13 +49,13 @@ export function PreviewImage({ url }: PreviewImageProps) {
   }
   return (
     <Image
-      source={{ uri }}
+      source={{ uri: shownUri }}
       cachePolicy="memory-disk"
       recyclingKey={uri}
       style={StyleSheet.absoluteFill}
       transition={durations.selectionChange}
-      onError={() => setFailedAttemptKey(attemptKey)}
-      onLoad={() => setFailedAttemptKey(null)}
+      onError={() => void handleError().catch(reportError)}
+      onLoad={handleLoad}
     />
   );
 }

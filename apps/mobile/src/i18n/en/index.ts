@@ -10,6 +10,7 @@ import onboarding from './onboarding.json';
 import profile from './profile.json';
 import signIn from './signIn.json';
 import store from './store.json';
+import sync from './sync.json';
 import templates from './templates.json';
 
 export const en = {
@@ -25,5 +26,6 @@ export const en = {
   profile,
   signIn,
   store,
+  sync,
   templates,
 };

@@ -14,6 +14,7 @@ import { FormLayout } from '../../components/structure/FormLayout';
 import { useAccount } from '../../hooks/useAppContext';
 import { useSaveBrandKit } from '../../hooks/useBrandKits';
 import { describeError } from '../../i18n/describeError';
+import { updateDeviceState } from '../../state/deviceStateStore';
 import { showToast } from '../../state/toastStore';
 
 /** Adds a kit when `brandKit` is null. */
@@ -22,7 +23,7 @@ type BrandKitEditorProps = { brandKit: BrandKit | null };
 export function BrandKitEditor({ brandKit }: BrandKitEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deviceState } = useAccount();
+  const { brandKits, deviceState } = useAccount();
   const model = useBrandKitForm(brandKit);
   const { isDirty } = model.form.formState;
   const saving = useSaveBrandKit();
@@ -33,6 +34,11 @@ export function BrandKitEditor({ brandKit }: BrandKitEditorProps) {
     setBlockedAction(data.action);
   });
 
+  useEffect(
+    () => brandKits.getState().beginEditing(model.brandKitId),
+    [brandKits, model.brandKitId],
+  );
+
   // An effect, so that `usePreventRemove` has been lifted when the screen closes.
   useEffect(() => {
     if (saving.isSuccess) {
@@ -40,9 +46,9 @@ export function BrandKitEditor({ brandKit }: BrandKitEditorProps) {
     }
   }, [saving.isSuccess, navigation]);
 
-  function handleSaved({ id }: BrandKit): void {
+  function handleSaved(): void {
     if (brandKit === null) {
-      deviceState.setState({ activeBrandKitId: id });
+      void updateDeviceState(deviceState, { activeBrandKitId: model.brandKitId });
     }
     showToast(t('brand.kit.saved'), 'success');
   }

@@ -11,7 +11,7 @@ import { BrandKitEditor } from './BrandKitEditor';
 export function BrandKitScreen({ navigation, route }: RootScreenProps<'BrandKit'>) {
   const { t } = useTranslation();
   const { brandKitId = null } = route.params;
-  // A kit is opened from a list of kits, so it is missing only after a refetch found it deleted.
+  // A kit is opened from a list of kits, so it is missing only after a sync found it deleted.
   const brandKit = useBrandKit(brandKitId);
   const isDeleted = brandKitId !== null && brandKit === null;
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { migrateDocument } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -15,9 +14,9 @@ import { Screen } from '../../components/structure/Screen';
 import { Skeleton } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
+import { useTemplate } from '../../hooks/useTemplate';
 import type { RootScreenProps } from '../../navigation/types';
 import type { DraftContent } from '../../state/draftStore';
-import { queryKeys } from '../../state/queryKeys';
 import { DesignEditor } from './DesignEditor';
 import { BlankDesignEditor, NewDesignEditor } from './NewDesignEditor';
 import { PremiumRequired } from './PremiumRequired';
@@ -51,13 +50,8 @@ type TemplateEditorProps = { templateId: string };
 
 function TemplateEditor({ templateId }: TemplateEditorProps) {
   const { t } = useTranslation();
-  const { api } = useAccount();
   const brandKitId = useNewDesignBrandKitId();
-  const query = useQuery({
-    queryKey: queryKeys.template(templateId),
-    queryFn: () => api.getTemplate(templateId),
-    meta: { isPersisted: false },
-  });
+  const query = useTemplate(templateId);
 
   const template = query.data;
   if (template) {

@@ -19,6 +19,11 @@ export function useAutosave(): () => Promise<boolean> {
   const { drafts } = useAccount();
   const editorStore = useEditorStore();
 
+  useEffect(
+    () => drafts.getState().beginEditing(editorStore.getState().design.id),
+    [drafts, editorStore],
+  );
+
   const saveNow = useCallback(async () => {
     try {
       await drafts.getState().saveDraft(editorStore.getState().design);

@@ -40,7 +40,7 @@ function renderSection({ item }: ListRenderItemInfo<HomeSection>): ReactElement 
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { queryClient } = useAccount();
+  const { queryClient, sync } = useAccount();
   const { language, categoryId } = useProfile();
   const categories = useCategories(language);
   const festivals = useUpcomingFestivals();
@@ -62,8 +62,8 @@ export function HomeScreen() {
   useScrollToTop(listRef);
 
   function refreshContent(): Promise<unknown> {
+    void sync.syncNow();
     const displayedKeys = [
-      queryKeys.brandKits,
       queryKeys.credits,
       queryKeys.categories(language),
       queryKeys.occasions(language),

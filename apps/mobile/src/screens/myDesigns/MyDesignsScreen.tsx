@@ -7,28 +7,28 @@ import { useStore } from 'zustand';
 import type { DesignInput } from '../../api/types';
 import { Button } from '../../components/controls/Button';
 import { AppBar } from '../../components/structure/AppBar';
-import { Banner } from '../../components/structure/Banner';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { LoadFailure } from '../../components/structure/LoadFailure';
 import { OfflineBanner } from '../../components/structure/OfflineBanner';
 import { Screen } from '../../components/structure/Screen';
+import { SyncStatus } from '../../components/sync/SyncStatus';
 import { useAccount } from '../../hooks/useAppContext';
-import { useDraftSyncQuery } from '../../hooks/useDraftSync';
+import { useSyncOnFocus, useSyncQuery } from '../../hooks/useSync';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { listVisibleDrafts } from '../../state/draftStore';
 import { DesignGrid } from './DesignGrid';
 import { DesignGridSkeleton } from './DesignGridSkeleton';
 import { DesignMenu, type DesignMenuState } from './DesignMenu';
-import { SyncFailureBanner } from './SyncFailureBanner';
 
 export function MyDesignsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { drafts, deviceState } = useAccount();
-  const { records, unreadableCount } = useStore(drafts);
+  useSyncOnFocus();
+  const records = useStore(drafts, (state) => state.records);
   const visibleDrafts = useMemo(() => listVisibleDrafts(records), [records]);
   const hasSyncedBefore = useStore(deviceState, ({ syncCursor }) => syncCursor !== null);
-  const sync = useDraftSyncQuery();
+  const sync = useSyncQuery(hasSyncedBefore ? visibleDrafts : undefined);
   const tabBarInset = useTabBarInset();
   const [menu, setMenu] = useState<DesignMenuState | null>(null);
   const openMenu = useCallback(
@@ -44,7 +44,7 @@ export function MyDesignsScreen() {
   function renderPlaceholder(): ReactNode {
     // Until the first sync, the account may have designs that this phone has not received.
     if (!hasSyncedBefore && !sync.isPaused) {
-      return sync.isError ? <LoadFailure query={sync} /> : <DesignGridSkeleton />;
+      return sync.error ? <LoadFailure query={sync} /> : <DesignGridSkeleton />;
     }
     return (
       <EmptyState
@@ -63,14 +63,7 @@ export function MyDesignsScreen() {
         {visibleDrafts.length > 0 && <Button {...createButtonProps} isCompact />}
       </AppBar>
       <OfflineBanner />
-      <SyncFailureBanner errors={sync.data ?? []} />
-      {unreadableCount > 0 && (
-        <Banner
-          icon="warning-triangle"
-          title={t('myDesigns.unreadable.title', { count: unreadableCount })}
-          body={t('myDesigns.unreadable.body')}
-        />
-      )}
+      <SyncStatus />
       {visibleDrafts.length > 0 ? (
         <DesignGrid records={visibleDrafts} onRefresh={sync.refetch} onOpenMenu={openMenu} />
       ) : (

@@ -1,42 +1,36 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { BrandKitInput, ProfileInput } from '../../api/types';
+import type { BrandKitInput } from '../../api/types';
 import { useAccount, useSession } from '../../hooks/useAppContext';
-import { useSaveBrandKit } from '../../hooks/useBrandKits';
-import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
-import { queryKeys } from '../../state/queryKeys';
+import { useSavePreferences } from '../../hooks/usePreferences';
+import { useProfile } from '../../hooks/useProfile';
+import type { Preferences } from '../../state/deviceStateStore';
 
 /** `brandKit` is null when its step was skipped. */
-type OnboardingResult = { choices: ProfileInput; brandKit: BrandKitInput | null };
+type OnboardingResult = { choices: Preferences; brandKit: BrandKitInput | null };
 
-/** Leaves onboarding only once the server has everything. Both writes are safe to repeat. */
+/** Stores the choices and the kit on the phone, from where the sync sends them. */
 export function useCompleteOnboarding(): UseMutationResult<void, Error, OnboardingResult> {
   const finishOnboarding = useSession((session) => session.finishOnboarding);
-  const updateProfile = useUpdateProfile();
-  const saveBrandKit = useSaveBrandKit();
+  const { brandKits } = useAccount();
+  const savePreferences = useSavePreferences();
   return useMutation({
     mutationFn: async ({ choices, brandKit }) => {
-      // The profile is saved first, because an account with a kit is not onboarded again.
-      await updateProfile.mutateAsync(choices);
+      // The choices are saved first, because an account with a kit is not onboarded again.
+      savePreferences(choices);
       if (brandKit) {
-        await saveBrandKit.mutateAsync(brandKit);
+        await brandKits.getState().saveBrandKit(brandKit);
       }
     },
     onSuccess: finishOnboarding,
   });
 }
 
-/** Leaves onboarding if the account has a kit, as after a save whose response was lost. */
+/** Leaves onboarding if the account has a kit, as when another phone has made one. */
 export function useLeaveWhenOnboarded(): void {
-  const { queryClient } = useAccount();
   const finishOnboarding = useSession((session) => session.finishOnboarding);
   const hasBrandKit = useProfile().defaultBrandKitId !== null;
-
-  // The cached profile can predate that save.
-  useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.profile });
-  }, [queryClient]);
 
   useEffect(() => {
     if (hasBrandKit) {

@@ -7,8 +7,10 @@ import { ConfirmSheet } from '../../components/structure/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/structure/ListRow';
 import { useAccount } from '../../hooks/useAppContext';
 import { useDeleteBrandKit } from '../../hooks/useBrandKits';
-import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useSavePreferences } from '../../hooks/usePreferences';
+import { useProfile } from '../../hooks/useProfile';
 import { describeError } from '../../i18n/describeError';
+import { updateDeviceState } from '../../state/deviceStateStore';
 import { showToast } from '../../state/toastStore';
 
 export type BrandKitMenuState = {
@@ -24,7 +26,7 @@ export function BrandKitMenu({ state: { brandKit, openSheet }, onChange }: Brand
   const navigation = useNavigation();
   const { deviceState } = useAccount();
   const { defaultBrandKitId } = useProfile();
-  const updateProfile = useUpdateProfile();
+  const savePreferences = useSavePreferences();
   const deletion = useDeleteBrandKit();
 
   function closeSheet(): void {
@@ -39,13 +41,8 @@ export function BrandKitMenu({ state: { brandKit, openSheet }, onChange }: Brand
 
   function setDefault(): void {
     closeSheet();
-    updateProfile.mutate(
-      { defaultBrandKitId: brandKit.id },
-      {
-        onSuccess: () => deviceState.setState({ activeBrandKitId: null }),
-        onError: (error) => showToast(describeError(error), 'error'),
-      },
-    );
+    savePreferences({ defaultBrandKitId: brandKit.id });
+    void updateDeviceState(deviceState, { activeBrandKitId: null });
   }
 
   function handleDeleted(): void {

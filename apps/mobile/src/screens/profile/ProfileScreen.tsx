@@ -9,6 +9,7 @@ import { AppBar } from '../../components/structure/AppBar';
 import { ListGroup, ListRow } from '../../components/structure/ListRow';
 import { OfflineBanner } from '../../components/structure/OfflineBanner';
 import { Screen } from '../../components/structure/Screen';
+import { SyncStatus } from '../../components/sync/SyncStatus';
 import { useProfile } from '../../hooks/useProfile';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { formatFullDate, getLocalDate } from '../../i18n/dates';
@@ -84,6 +85,7 @@ export function ProfileScreen() {
         contentContainerStyle={{ paddingTop: 4, paddingBottom: tabBarInset }}
       >
         <OfflineBanner />
+        <SyncStatus />
         <BalanceCard storeLabel={t('credits.openStore')} />
         <BrandKitSection />
         <AccountSection />

@@ -5,38 +5,39 @@ import { useStore } from 'zustand';
 
 import { ConfirmSheet } from '../../components/structure/ConfirmSheet';
 import { useAccount, useSession } from '../../hooks/useAppContext';
-import { useDraftSyncQuery } from '../../hooks/useDraftSync';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePendingChangeCount } from '../../hooks/useSync';
 import { describeError } from '../../i18n/describeError';
-import { listPendingRecords } from '../../state/draftStore';
 
 type SignOutSheetProps = { isOpen: boolean; onClose: () => void };
 
-/** Syncs when it opens, and warns for as long as a draft is unsynced. */
+/** Syncs when it opens, and warns for as long as a change is unsynced. */
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
   const { t } = useTranslation();
   const account = useAccount();
   const signOut = useSession((session) => session.signOut);
-  const count = useStore(account.drafts, ({ records }) => listPendingRecords(records).length);
-  const { refetch: syncDrafts, isFetching: isSyncing } = useDraftSyncQuery();
+  const count = usePendingChangeCount();
+  const isSyncing = useStore(account.sync.status, (status) => status.isSyncing);
+  const isOnline = useIsOnline();
   const signingOut = useMutation({ mutationFn: () => signOut(account) });
-  const hasUnsyncedDrafts = count > 0;
+  const hasUnsyncedChanges = count > 0;
 
   useEffect(() => {
-    if (isOpen && hasUnsyncedDrafts) {
-      void syncDrafts();
+    if (isOpen && isOnline && hasUnsyncedChanges) {
+      void account.sync.syncNow();
     }
-  }, [isOpen, hasUnsyncedDrafts, syncDrafts]);
+  }, [isOpen, isOnline, hasUnsyncedChanges, account]);
 
   const warning = t(isSyncing ? 'profile.signOut.syncing' : 'profile.signOut.unsynced', { count });
   return (
     <ConfirmSheet
       isOpen={isOpen}
       title={t('profile.signOut.title')}
-      body={hasUnsyncedDrafts ? warning : t('profile.signOut.synced')}
+      body={hasUnsyncedChanges ? warning : t('profile.signOut.synced')}
       confirmLabel={t(
-        hasUnsyncedDrafts ? 'profile.signOut.confirmUnsynced' : 'profile.signOut.confirm',
+        hasUnsyncedChanges ? 'profile.signOut.confirmUnsynced' : 'profile.signOut.confirm',
       )}
-      isDestructive={hasUnsyncedDrafts}
+      isDestructive={hasUnsyncedChanges}
       isLoading={signingOut.isPending}
       error={signingOut.isError ? describeError(signingOut.error) : undefined}
       onConfirm={() => signingOut.mutate()}

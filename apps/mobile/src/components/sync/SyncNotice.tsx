@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '../controls/Icon';
+import { Text } from '../controls/Text';
+import { TextLink } from '../controls/TextLink';
+
+type SyncNoticeProps = {
+  icon: IconName;
+  title: string;
+  body: string;
+  action: { label: string; onPress: () => void };
+};
+
+/** A banner with one action. The action is below the text, so that long labels wrap. */
+export function SyncNotice({ icon, title, body, action }: SyncNoticeProps) {
+  return (
+    <View className="mx-screenInset mb-3 flex-row gap-3 rounded-input bg-surfaceInset px-4 pt-3">
+      <Icon name={icon} />
+      <View className="flex-1 items-start">
+        <View accessible role="alert">
+          <Text variant="label">{title}</Text>
+          <Text variant="detail" color="textSecondary">
+            {body}
+          </Text>
+        </View>
+        <TextLink {...action} />
+      </View>
+    </View>
+  );
+}

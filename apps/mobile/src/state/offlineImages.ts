@@ -1,0 +1,105 @@
+import { listImageSources, parseMediaPath, type ImageSource } from '@toran/design';
+
+import { reportError } from '../services/crashReporting';
+import type { FileStorage } from '../services/types';
+import { listBrandKits } from './brandKitStore';
+import { listVisibleDrafts } from './draftStore';
+import { listVisibleRecords } from './records/recordStore';
+import { StorageError } from './storageError';
+import { ARTWORK_DIRECTORY, getMediaDirectory } from './storageKeys';
+import type { SyncDependencies } from './sync/syncDependencies';
+import { affectsAllRecords } from './sync/syncStatus';
+import type { TemplateCache } from './templateCache';
+import { MEGABYTE, trimDirectory } from './trimDirectory';
+
+/** Keeps the images of every kit, draft and viewed template on the phone, and few others. */
+export type OfflineImages = {
+  /** Rejects if the server is unreachable or the disk is full. Concurrent calls share one pass. */
+  downloadMissing: () => Promise<void>;
+  trimUnneeded: () => Promise<void>;
+};
+
+type OfflineImagesDependencies = SyncDependencies & {
+  files: FileStorage;
+  templates: TemplateCache;
+};
+
+/** For each of artwork and photos: what the images that nothing names any more may take. */
+const MAX_SPARE_BYTE_LENGTH = 20 * MEGABYTE;
+
+export function createOfflineImages(dependencies: OfflineImagesDependencies): OfflineImages {
+  const { userId, files, imageFiles, brandKits, drafts, exports, templates } = dependencies;
+  const directories = [ARTWORK_DIRECTORY, getMediaDirectory(userId)];
+  /** The paths that are on the phone, or that the server refused since launch. */
+  let settledPaths: Set<string> | undefined;
+  let activePass: Promise<void> | null = null;
+
+  /** Returns the images by path, the most useful first. */
+  async function listNeededImages(): Promise<Map<string, ImageSource>> {
+    const templateSources = await templates.listImageSources();
+    const logoPaths = listBrandKits(brandKits.getState()).map(({ logoPath }) => logoPath);
+    const draftSources = listVisibleDrafts(drafts.getState().records).flatMap(({ design }) =>
+      design.layersJson.scenes.flatMap((scene) => listImageSources(scene.layers)),
+    );
+    const thumbnailUrls = listVisibleRecords(exports.getState().records).map(
+      ({ item }) => item.thumbnailUrl,
+    );
+    const toSources = (paths: (string | null)[]): ImageSource[] =>
+      paths.flatMap((path) => (path ? parseMediaPath(path) : []));
+    const sources = [
+      ...toSources(logoPaths),
+      ...draftSources,
+      ...templateSources,
+      ...toSources(thumbnailUrls),
+    ];
+    return new Map(sources.map((source) => [imageFiles.getPath(source), source]));
+  }
+
+  async function listStoredPaths(): Promise<string[]> {
+    const listings = directories.map(async (directory) =>
+      (await files.listFileNames(directory)).map((name) => `${directory}/${name}`),
+    );
+    return (await Promise.all(listings)).flat();
+  }
+
+  /** Repeats until nothing is missing, because a sync can add drafts meanwhile. */
+  async function downloadUntilComplete(): Promise<void> {
+    const paths = (settledPaths ??= new Set(await listStoredPaths()));
+    const missingImages = [...(await listNeededImages())].filter(([path]) => !paths.has(path));
+    for (const [path, source] of missingImages) {
+      try {
+        await imageFiles.loadUri(source);
+      } catch (error) {
+        if (affectsAllRecords(error) || error instanceof StorageError) {
+          throw error;
+        }
+        reportError(error);
+      }
+      paths.add(path);
+    }
+    if (missingImages.length > 0) {
+      await downloadUntilComplete();
+    }
+  }
+
+  async function trimUnneeded(): Promise<void> {
+    // An unreadable record may name a photo that exists nowhere else.
+    if ([drafts, brandKits].some((store) => store.getState().unreadableIds.length > 0)) {
+      return;
+    }
+    const neededImages = await listNeededImages();
+    for (const directory of directories) {
+      await trimDirectory(files, directory, {
+        maxSpareByteLength: MAX_SPARE_BYTE_LENGTH,
+        isNeeded: (path) => neededImages.has(path) || imageFiles.usedPaths.has(path),
+      });
+    }
+    settledPaths = undefined;
+  }
+
+  return {
+    downloadMissing: () =>
+      (activePass ??= downloadUntilComplete().finally(() => (activePass = null))),
+    trimUnneeded,
+  };
+}

@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+
+import type { FileStorage } from '../services/types';
+import { PREVIEW_DIRECTORY } from './storageKeys';
+import { MEGABYTE, trimDirectory } from './trimDirectory';
+
+// The system can purge expo-image's disk cache, and on iOS its entries expire after a week.
+
+const MAX_SPARE_BYTE_LENGTH = 20 * MEGABYTE;
+
+/** A preview's `url` contains a hash of its content, so a stored copy is never outdated. */
+function getPreviewPath(url: string): string {
+  return `${PREVIEW_DIRECTORY}/${url.replace(/[^\w.-]/g, '_')}`;
+}
+
+export function findPreviewUri(files: FileStorage, url: string): Promise<string | null> {
+  return files.findFileUri(getPreviewPath(url));
+}
+
+/** Copies the preview that expo-image loaded from `remoteUri` to the document directory. */
+export async function keepPreview(
+  files: FileStorage,
+  url: string,
+  remoteUri: string,
+): Promise<void> {
+  if (await findPreviewUri(files, url)) {
+    return;
+  }
+  const cachePath = await Image.getCachePathAsync(remoteUri);
+  if (cachePath) {
+    await files.importFile(`file://${cachePath}`, getPreviewPath(url));
+  }
+}
+
+/** Returns the value of each field of `data`, at any depth, whose name ends in `Url`. */
+function listUrls(data: unknown): string[] {
+  return Object.entries(data ?? {}).flatMap(([name, value]) => {
+    if (typeof value === 'string') {
+      return name.endsWith('Url') ? value : [];
+    }
+    return listUrls(value);
+  });
+}
+
+/** Bounds the previews that none of `cachedLists` shows. */
+export function trimPreviews(files: FileStorage, cachedLists: unknown[]): Promise<void> {
+  const neededPaths = new Set(listUrls(cachedLists).map(getPreviewPath));
+  return trimDirectory(files, PREVIEW_DIRECTORY, {
+    maxSpareByteLength: MAX_SPARE_BYTE_LENGTH,
+    isNeeded: (path) => neededPaths.has(path),
+  });
+}
