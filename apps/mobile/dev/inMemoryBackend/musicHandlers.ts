@@ -11,7 +11,7 @@ function buildTrack(fields: Pick<MusicTrack, 'id' | 'title' | 'mood' | 'tier'>):
 export const SAMPLE_MUSIC_TRACKS = [
   buildTrack({ id: 'dhol-dhamaka', title: 'Dhol Dhamaka', mood: 'festive', tier: 'free' }),
   buildTrack({ id: 'temple-dawn', title: 'Temple Dawn', mood: 'devotional', tier: 'free' }),
-  buildTrack({ id: 'shubh-vivah', title: 'Shubh Vivah', mood: 'festive', tier: 'premium' }),
+  buildTrack({ id: 'shubh-vivah', title: 'Shubh Vivah', mood: 'wedding', tier: 'premium' }),
 ];
 
 export const musicHandlers: Handlers = {
