@@ -5,13 +5,13 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 /** Returns the URL of an HTTP server that runs until the test ends. `request.body` is the raw text. */
-export async function startHookServer(handleRequest) {
+export async function startHookServer(handleRequest, path = '/hook') {
   const server = express()
-    .post('/hook', express.text({ type: 'application/json' }), handleRequest)
+    .post(path, express.text({ type: 'application/json' }), handleRequest)
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}/hook`;
+  return `http://127.0.0.1:${server.address().port}${path}`;
 }
 
 /** Starts an SMTP server that runs until the test ends, and collects what it receives in `messages`. */

@@ -1,9 +1,12 @@
 import { tokenize } from '../../catalog/search/tokenize';
 import { convertDigitsToAscii } from '../../schemas/typedInput';
 
+// The commas of an amount, and the space in the middle of a mobile number.
+const GROUP_SEPARATOR_PATTERN = /(?<=\d),(?=\d{2,3}\b)|(?<=\b\d{5})[ -](?=\d{5}\b)/g;
+
 /** Grouping does not matter: "₹2,999" has the number "2999". */
 export function listNumbers(text: string): string[] {
-  const digitText = convertDigitsToAscii(text).replace(/(?<=\d),(?=\d{2,3}\b)/g, '');
+  const digitText = convertDigitsToAscii(text).replace(GROUP_SEPARATOR_PATTERN, '');
   return digitText.match(/\d+(?:\.\d+)?/g) ?? [];
 }
 
