@@ -61,6 +61,7 @@ export function createFakeCatalog(templates: unknown[] = []): Catalog {
     listTemplates: () => templates,
     composeDocument: () => document,
     searchMessages: () => null,
+    searchArtwork: () => [],
     thumbnails: new Map([['pongal', { artworkId: 'pot', backdropId: null, paletteId: 'gold' }]]),
     findArtworkPath: () => null,
   };

@@ -12,6 +12,8 @@ const ICON_NAMES = [
   'profile-circle', 'redo', 'refresh-double', 'search', 'share-android', 'share-ios', 'shield-check',
   'shop', 'sparks', 'star', 'text', 'text-size', 'translate', 'trash', 'undo', 'view-grid', 'wallet',
   'warning-triangle', 'wifi-off', 'xmark',
+  'arrow-left', 'arrow-right', 'drag', 'fill-color', 'flower', 'lock-slash', 'multiple-pages-empty',
+  'refresh', 'rotate-camera-left', 'rotate-camera-right', 'square', 'text-square', 'zoom-in', 'zoom-out',
 ];
 
 const rows = ICON_NAMES.map((name) => {

@@ -5,6 +5,7 @@ import {
   type CatalogCategory,
   type CatalogOccasion,
 } from './content/loadContent';
+import { createArtworkSearch, type SearchArtwork } from './search/createArtworkSearch';
 import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
 import {
   composeTemplate,
@@ -27,6 +28,7 @@ export type Catalog = {
   listTemplates: () => CatalogTemplate[];
   composeDocument: (composition: Composition) => DesignDocument;
   searchMessages: SearchMessages;
+  searchArtwork: SearchArtwork;
   /** By occasion id. An occasion without templates has none. */
   thumbnails: Map<string, Thumbnail>;
   /** Returns the path of the WebP file, or null if `artworkId` is not in the manifest. */
@@ -38,13 +40,15 @@ export function loadCatalog(): Catalog {
   const content = loadContent();
   const variants = listVariants(content);
   const version = computeVersion(content, variants);
+  const searchMessages = createMessageSearch(content);
   return {
     categories: content.categories,
     occasions: content.occasions,
     version,
     listTemplates: () => listTemplates(content, variants, version),
     composeDocument: (composition) => composeTemplate(content, composition),
-    searchMessages: createMessageSearch(content),
+    searchMessages,
+    searchArtwork: createArtworkSearch(content, searchMessages),
     thumbnails: selectThumbnails(content, variants),
     findArtworkPath: (artworkId) =>
       Object.hasOwn(content.artwork, artworkId) ? getArtworkPath(artworkId) : null,

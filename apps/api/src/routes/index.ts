@@ -1,5 +1,6 @@
 import { aiJobRoutes } from './aiJobs';
 import { assistantRoutes } from './assistant';
+import { artworkRoutes } from './artwork';
 import { authRoutes } from './auth';
 import { brandKitRoutes } from './brandKits';
 import { catalogRoutes } from './catalog';
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...musicRoutes,
   ...creditRoutes,
   ...catalogRoutes,
+  ...artworkRoutes,
   ...aiJobRoutes,
   ...assistantRoutes,
   ...reportRoutes,

@@ -25,6 +25,7 @@ export const brandOverlaySchema = z
     accentColor: colorSchema,
     accentTextColor: colorSchema,
     headerTextColor: colorSchema,
+    usesBrandColor: z.boolean().optional(),
     topInset: insetSchema,
     bottomInset: insetSchema,
   })

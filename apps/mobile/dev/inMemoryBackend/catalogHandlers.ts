@@ -1,4 +1,5 @@
 import { createImageBytes, requireRecord, type Handlers } from './handler';
+import { SAMPLE_ARTWORK } from './sampleArtwork';
 
 const TEMPLATE_PAGE_SIZE = 30;
 
@@ -48,6 +49,17 @@ export const catalogHandlers: Handlers = {
   },
   downloadOccasionThumbnail: {
     route: 'get /occasions/{id}/thumbnails/{contentHash}.webp',
+    handleRequest: createImageBytes,
+  },
+  listArtwork: {
+    route: 'get /artwork',
+    handleRequest: ({ query: { query = '' } }) => ({
+      items: SAMPLE_ARTWORK.filter(({ id }) => id.includes(query.trim().toLowerCase())),
+      nextCursor: null,
+    }),
+  },
+  downloadArtworkThumbnail: {
+    route: 'get /artwork/{id}/thumbnails/{contentHash}.webp',
     handleRequest: createImageBytes,
   },
   downloadArtwork: {

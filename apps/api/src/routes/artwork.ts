@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { artworkQuerySchema, artworkSummarySchema } from '../schemas/artwork';
+import { createPageSchema, slugSchema } from '../schemas/common';
+import { getArtworkThumbnailFile, listArtwork } from '../services/artwork';
+import { defineRoute, fileResponseSchema } from './defineRoute';
+
+export const artworkRoutes = [
+  defineRoute({
+    operationId: 'listArtwork',
+    summary: 'List all artwork that can be added to a design and matches the filters',
+    method: 'get',
+    path: '/artwork',
+    querySchema: artworkQuerySchema,
+    responseSchema: createPageSchema(artworkSummarySchema),
+    handleRequest: async ({ query }, { catalog }) => listArtwork(catalog, query),
+  }),
+  defineRoute({
+    operationId: 'downloadArtworkThumbnail',
+    summary: 'Download the thumbnail of catalog artwork',
+    method: 'get',
+    path: '/artwork/:id/thumbnails/:contentHash.webp',
+    isPublic: true,
+    paramsSchema: z.object({ id: slugSchema, contentHash: slugSchema }),
+    responseSchema: fileResponseSchema,
+    handleRequest: ({ params }, dependencies) =>
+      getArtworkThumbnailFile(dependencies, params.id, params.contentHash),
+  }),
+];

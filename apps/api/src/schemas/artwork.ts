@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { createTextSchema, slugSchema } from './common';
+
+const MAX_QUERY_LENGTH = 100;
+
+export const artworkQuerySchema = z.object({
+  query: createTextSchema(0, MAX_QUERY_LENGTH)
+    .optional()
+    .meta({ description: 'Words in any supported language.' }),
+  subjectId: slugSchema.optional().meta({ description: 'The id of a category or an occasion.' }),
+});
+
+export const artworkSummarySchema = z
+  .object({
+    id: slugSchema,
+    description: z.string().meta({ description: 'In English, for screen readers.' }),
+    width: z.int(),
+    height: z.int(),
+    thumbnailUrl: z.string(),
+  })
+  .meta({ id: 'ArtworkSummary' });
+
+export type ArtworkQuery = z.output<typeof artworkQuerySchema>;
+export type ArtworkSummary = z.output<typeof artworkSummarySchema>;
