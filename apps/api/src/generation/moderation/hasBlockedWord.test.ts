@@ -16,6 +16,7 @@ test.each([
   'Analytics class near Wankhede, Scunthorpe and Cumbum',
   'Sofa cum bed and bib cock sale, Cock brand crackers',
   'Samsung A55, F4K and 5S models in stock',
+  'Shito Ryu karate by Shitu',
   'Kung Fu classes, FK Motors, FAG bearings, car dicky repair',
   'Piles and anal fissure clinic, semen analysis, ABO test by finger prick',
   'Sex determination is not done here. Uni-sex salon, sexologist on call',
