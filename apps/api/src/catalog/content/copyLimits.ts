@@ -1,4 +1,5 @@
 import { measureTextWidth } from '@toran/design';
+import { LRUCache } from 'lru-cache';
 import { measureText } from '../../rendering';
 import type { Copy } from './schemas';
 
@@ -26,8 +27,14 @@ export const MAX_WORD_WIDTH = 9;
 export const MAX_ITEM_COUNT = 4;
 export const MAX_PRICED_ITEM_COUNT = 6;
 
+/** The generator compares the same copy with the limits of many layouts. */
+const widthCache = new LRUCache<string, number>({
+  max: 10_000,
+  memoMethod: (text) => measureTextWidth(text, 'poppins-medium', measureText),
+});
+
 export function measureCopyWidth(text: string): number {
-  return measureTextWidth(text, 'poppins-medium', measureText);
+  return widthCache.memo(text);
 }
 
 /** Returns the fields of `copy` that exceed their width, or contain a word that is too wide. */

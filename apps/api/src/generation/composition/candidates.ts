@@ -2,6 +2,7 @@ import { crc32 } from 'node:zlib';
 import type { Artwork } from '../../catalog/content/artworkManifest';
 import type { Content } from '../../catalog/content/loadContent';
 import type { ArtworkSet } from '../../catalog/content/schemas';
+import { LAYOUTS } from '../../catalog/layouts';
 import { acceptsHero, insertHero } from '../../catalog/openSets';
 import type { CompositionTask } from './compositionTask';
 import { createLook, type Look } from './look';
@@ -14,6 +15,8 @@ import { listThemedSets } from './themedSets';
 export type Candidate = { look: Look; palette: PaletteOption; score: number };
 
 const SCORES = {
+  /** A catalog layout was drawn for its fields, so it looks better where they fit. */
+  catalogLayout: 1,
   subjectMood: 1.2,
   ownSet: 1.6,
   ornament: 1,
@@ -48,6 +51,7 @@ function scoreSet(artworkSet: ArtworkSet, theme: Theme): number {
   const hasSubjectMood = openTo?.moods.some((mood) => theme.subjectMoods.includes(mood));
   const hasStyleBacking = backingShape && theme.profile.backingShapes.includes(backingShape);
   return (
+    (artworkSet.layoutId in LAYOUTS ? SCORES.catalogLayout : 0) +
     (openTo ? 0 : SCORES.ownSet) +
     (hasSubjectMood ? SCORES.subjectMood : 0) +
     (hasStyleBacking ? SCORES.backingShape : 0) +

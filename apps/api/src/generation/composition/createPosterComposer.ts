@@ -1,3 +1,4 @@
+import type { DesignDocument } from '@toran/design';
 import { createPreviewArtworkLoader } from '../../catalog/artworkLoader';
 import type { Content } from '../../catalog/content/loadContent';
 import { LAYOUTS } from '../../catalog/layouts';
@@ -54,16 +55,21 @@ export function createPosterComposer(content: Content): PosterComposer {
       return !catalogUsage.combinationKeys.has(key) && !excludedKeys.has(key);
     }
 
+    // Every wording has the same facts, so one document scores a layout for all four results.
+    const layoutScores = new Map<string, number>();
     const selected: (Draft & { wording: Wording })[] = [];
     for (const wording of listWordings(task.brief)) {
       const layoutIds = listUsableLayoutIds(task.brief, wording);
       const usable = candidates.filter(({ look }) => layoutIds.includes(look.layoutId));
+      const compose = (look: Look): DesignDocument =>
+        composeGeneratedPoster(content, { look, language, wording }, aspect);
       const draft = await selectPoster(rankCandidates(usable, selected), {
-        createDraft: (candidate) => {
-          const composition = { look: candidate.look, language, wording };
-          const document = composeGeneratedPoster(content, composition, aspect);
-          const score = candidate.score + scoreDocument(content, document, wording);
-          return { ...candidate, document, score };
+        compose,
+        scoreLayout: (look) => {
+          const score =
+            layoutScores.get(look.layoutId) ?? scoreDocument(content, compose(look), wording);
+          layoutScores.set(look.layoutId, score);
+          return score;
         },
         countFaults: async (document) => (await checkDocument(document, loadImage)).length,
         isNew,

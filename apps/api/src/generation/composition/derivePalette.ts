@@ -1,6 +1,7 @@
 import { getContrastRatio, type Color } from '@toran/design';
 import { mixColors } from '../../catalog/composition/surfaceColors';
 import type { Palette } from '../../catalog/content/schemas';
+import { darken, lighten, setLightness } from './shades';
 
 /** The background: the colour itself, nearly black, nearly white, or a pastel. Best first. */
 export const TONES = ['solid', 'deep', 'pale', 'soft'] as const;
@@ -12,25 +13,9 @@ const GOLD = '#FFD866';
 const CHARCOAL = '#17130F';
 /** A colour with more contrast than this against black turns muddy when darkened. */
 const MIN_BRIGHT_CONTRAST = 7;
-const MIX_STEP = 0.04;
 
-/** Mixes `color` with `target` until it has `minContrast` against `other`. */
-function mixUntilContrast(color: Color, target: Color, other: Color, minContrast: number): Color {
-  for (let fraction = 0; fraction < 1; fraction += MIX_STEP) {
-    const mixed = mixColors(color, target, fraction);
-    if (getContrastRatio(mixed, other) >= minContrast) {
-      return mixed;
-    }
-  }
-  return target;
-}
-
-function darken(color: Color, other: Color, minContrast: number): Color {
-  return mixUntilContrast(color, BLACK, other, minContrast);
-}
-
-function lighten(color: Color, other: Color, minContrast: number): Color {
-  return mixUntilContrast(color, WHITE, other, minContrast);
+function isBrightColor(color: Color): boolean {
+  return getContrastRatio(color, BLACK) >= MIN_BRIGHT_CONTRAST;
 }
 
 function createDarkPalette(top: Color, backingColor: Color, accentColor: Color): Palette {
@@ -90,7 +75,8 @@ function createLightPalette(background: [Color, Color], color: Color, accentColo
 
 /** Returns a palette in which `color` dominates and all text is readable. */
 export function derivePalette(tone: Tone, color: Color, secondColor: Color | null): Palette {
-  const isBright = getContrastRatio(color, BLACK) >= MIN_BRIGHT_CONTRAST;
+  const isBright = isBrightColor(color);
+  const darkSecondColor = secondColor && !isBrightColor(secondColor) ? secondColor : CHARCOAL;
   const getTint = (minContrast: number): Color => lighten(color, BLACK, minContrast);
   const createTintedPalette = (top: Color, bottom: Color): Palette =>
     createLightPalette([top, bottom], color, secondColor ?? color);
@@ -101,10 +87,10 @@ export function derivePalette(tone: Tone, color: Color, secondColor: Color | nul
         : createDarkPalette(darken(color, WHITE, 7.2), color, secondColor ?? GOLD);
     case 'deep':
       return isBright
-        ? createDarkPalette(secondColor ? darken(secondColor, WHITE, 11) : CHARCOAL, color, color)
+        ? createDarkPalette(darken(darkSecondColor, WHITE, 11), color, color)
         : createDarkPalette(darken(color, WHITE, 13), color, secondColor ?? getTint(12));
     case 'pale':
-      return createTintedPalette(mixColors(color, WHITE, 0.94), getTint(16.5));
+      return createTintedPalette(setLightness(color, 0.97), getTint(16.5));
     case 'soft':
       return createTintedPalette(mixColors(getTint(15), WHITE, 0.3), getTint(12.5));
   }

@@ -10,6 +10,8 @@ const MEASURES = {
   figureSize: { target: 120, weight: 2 },
   detailSize: { target: 38, weight: 3 },
   shownShare: { target: 1, weight: 2 },
+  /** The inverse of the most lines in one text: a tall, narrow paragraph is hard to read. */
+  brevity: { target: 1 / 6, weight: 3 },
 };
 
 const DETAIL_ROLES: TextRole[] = ['body', 'listItem', 'date', 'note'];
@@ -65,6 +67,7 @@ export function scoreDocument(
       : Infinity,
     detailSize: Math.min(...detailSizes),
     shownShare: getShownShare(texts, wording),
+    brevity: 1 / Math.max(...texts.map(({ text }) => text.split('\n').length)),
   };
   return (Object.keys(MEASURES) as (keyof typeof MEASURES)[]).reduce((score, name) => {
     const { target, weight } = MEASURES[name];

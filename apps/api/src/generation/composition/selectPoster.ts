@@ -6,15 +6,16 @@ import type { Look } from './look';
 export type Draft = Candidate & { document: DesignDocument };
 
 export type DraftTools = {
-  /** Composes the candidate, and adds the score of its document. */
-  createDraft: (candidate: Candidate) => Draft;
+  compose: (look: Look) => DesignDocument;
+  /** How well the layout of `look` sets the brief's text. */
+  scoreLayout: (look: Look) => number;
   countFaults: (document: DesignDocument) => Promise<number>;
   /** False for the look of a catalog template, or of an earlier result. */
   isNew: (look: Look) => boolean;
 };
 
 /** The layouts that are composed and compared for one result. */
-const SHORTLIST_LENGTH = 7;
+const SHORTLIST_LENGTH = 10;
 const MAX_CHECK_COUNT = 4;
 
 /** Returns the first of `ranked` in each layout whose look `isAllowed`. */
@@ -34,28 +35,32 @@ function removeOrnaments(candidate: Candidate): Candidate {
   return { ...candidate, look: { ...candidate.look, slots, hasRays: false } };
 }
 
-/** Yields drafts in the order in which to check them, and composes each group only when reached. */
-function* generateDrafts(
+/** Yields candidates in the order in which to check them, and ranks each group only when reached. */
+function* generateFinalists(
   ranked: Candidate[],
-  { createDraft, isNew }: DraftTools,
-): Generator<Draft> {
-  const listDrafts = (candidates: Candidate[], isAllowed: (look: Look) => boolean): Draft[] =>
+  { scoreLayout, isNew }: DraftTools,
+): Generator<Candidate> {
+  const listFinalists = (
+    candidates: Candidate[],
+    isAllowed: (look: Look) => boolean,
+  ): Candidate[] =>
     listBestPerLayout(candidates, isAllowed)
       .slice(0, SHORTLIST_LENGTH)
-      .map(createDraft)
+      .map((candidate) => ({ ...candidate, score: candidate.score + scoreLayout(candidate.look) }))
       .sort((first, second) => second.score - first.score);
 
-  yield* listDrafts(ranked, isNew).slice(0, MAX_CHECK_COUNT);
+  yield* listFinalists(ranked, isNew).slice(0, MAX_CHECK_COUNT);
   const plain = ranked.filter(({ look }) => look.layoutId in FLOW_LAYOUTS).map(removeOrnaments);
-  yield* listDrafts(plain, isNew);
+  yield* listFinalists(plain, isNew);
   // A user who has received every combination still gets a result.
-  yield* listDrafts(plain, () => true);
+  yield* listFinalists(plain, () => true);
 }
 
 /** Returns the best draft that passes the quality check, or else the one with the fewest faults. */
 export async function selectPoster(ranked: Candidate[], tools: DraftTools): Promise<Draft> {
   let best: { draft: Draft; faultCount: number } | null = null;
-  for (const draft of generateDrafts(ranked, tools)) {
+  for (const candidate of generateFinalists(ranked, tools)) {
+    const draft = { ...candidate, document: tools.compose(candidate.look) };
     const faultCount = await tools.countFaults(draft.document);
     if (faultCount === 0) {
       return draft;

@@ -3,6 +3,7 @@ import type { Content } from '../../catalog/content/loadContent';
 import type { ContentType, Message, Mood } from '../../catalog/content/schemas';
 import type { CompositionTask } from './compositionTask';
 import { listDefaultHeroIds } from './defaultHeroes';
+import { isStageable } from './flow/heroArea';
 import { SOLEMN_PROFILE, STYLE_PROFILES, type StyleProfile } from './styleProfiles';
 
 /** The artwork and decoration that a brief permits. */
@@ -66,9 +67,12 @@ function selectHeroes(
     )
     .slice(0, MAX_NAMED_HERO_COUNT);
   const heroes = [...new Set([...namedHeroes, ...occasionHeroes])];
-  const defaultHeroIds = listDefaultHeroIds(brief.contentType, input.categoryId);
+  const defaultHeroes = findHeroes(
+    content,
+    listDefaultHeroIds(brief.contentType, input.categoryId),
+  );
   return {
-    heroes: heroes.length > 0 ? heroes : findHeroes(content, defaultHeroIds),
+    heroes: heroes.some(isStageable) ? heroes : [...heroes, ...defaultHeroes],
     namedHeroCount: namedHeroes.length,
   };
 }

@@ -1,6 +1,7 @@
 import type { Content } from '../../catalog/content/loadContent';
 import type { ArtworkSet } from '../../catalog/content/schemas';
 import { FLOW_LAYOUTS } from './flow';
+import { HERO_RATIO_RANGE } from './flow/heroArea';
 import type { StyleProfile } from './styleProfiles';
 import type { Theme } from './theme';
 
@@ -13,7 +14,6 @@ const DECORATION_LAYOUT_IDS = [
   'curved-split',
   'podium',
 ];
-const FLOW_HERO_RATIO_RANGE: [number, number] = [0.7, 2.4];
 
 function applyProfile(artworkSet: ArtworkSet, profile: StyleProfile): ArtworkSet {
   const { typefaceIds, ornaments } = profile;
@@ -46,7 +46,7 @@ function listFlowSets(content: Content, source: ArtworkSet, profile: StyleProfil
     openTo: {
       moods: source.openTo?.moods ?? [],
       views: ['front', 'top'],
-      ratioRange: FLOW_HERO_RATIO_RANGE,
+      ratioRange: HERO_RATIO_RANGE,
     },
   }));
 }

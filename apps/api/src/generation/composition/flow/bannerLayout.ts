@@ -1,10 +1,10 @@
 import type { Layer } from '@toran/design';
 import { createBackground, placeHeader } from '../../../catalog/composition/artworkLayers';
-import { adaptToPanel } from '../../../catalog/composition/greetingSurfaces';
+
 import { CONTENT_WIDTH, MARGIN } from '../../../catalog/composition/page';
 import { createPath } from '../../../catalog/composition/shapes';
 import { offsetLayers } from '../../../catalog/composition/stack';
-import { getCardColor } from '../../../catalog/composition/surfaceColors';
+import { adaptToSurface, getCardColor } from '../../../catalog/composition/surfaceColors';
 import { stackBlocks } from './cells';
 import { createDetails } from './details';
 import { defineFlowLayout, type Arrangement, type FlowInput } from './flowLayout';
@@ -35,7 +35,7 @@ function createPanel({ page, palette }: FlowInput, top: number): Layer[] {
 
 function arrange(input: FlowInput): Arrangement {
   const { page, palette, artwork } = input;
-  const panelPalette = adaptToPanel(input, getCardColor(palette)).palette;
+  const panelPalette = adaptToSurface(input, getCardColor(palette)).palette;
   const panelInput = { ...omitSealedOffer(input), palette: panelPalette };
   const column = { x: MARGIN, width: CONTENT_WIDTH, alignment: 'center' } as const;
   const text = stackBlocks(
@@ -46,7 +46,7 @@ function arrange(input: FlowInput): Arrangement {
     scaleGap(input, 32),
   );
   const textTop = page.textBottom - text.height;
-  const panelTop = textTop - scaleGap(input, 48);
+  const panelTop = textTop - scaleGap(input, 58);
   const heroTop = page.textTop + (artwork.header ? 20 : -24);
   return {
     spareHeight: Math.min(

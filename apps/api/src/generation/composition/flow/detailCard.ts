@@ -25,7 +25,7 @@ export function createDetailCard(
 ): DetailCard {
   const { page, palette } = input;
   const color = getCardColor(palette);
-  const padding = Math.max(20, scaleGap(input, 42));
+  const padding = Math.max(20, scaleGap(input, 48));
   const details = createDetails(
     { ...input, palette: adaptToSurface(input, color).palette },
     { x: x + padding, width: width - 2 * padding, alignment },

@@ -1,4 +1,4 @@
-import { listOversizedFields, measureCopyWidth } from '../../../catalog/content/copyLimits';
+import { measureCopyWidth } from '../../../catalog/content/copyLimits';
 import type { Block, Column } from '../../../catalog/composition/stack';
 import {
   createEyebrowItem,
@@ -12,6 +12,7 @@ import { scaleGap, scaleSmallText } from './sizes';
 /** In em: a wider headline is a paragraph, whose size falls with its length. */
 const MAX_DISPLAY_WIDTH = 17;
 const MAX_DISPLAY_WORD_WIDTH = 9;
+const MAX_SPACED_EYEBROW_WIDTH = 11;
 const MIN_SPACED_EYEBROW_COLUMN = 440;
 /** A quote takes the place of the headline, which is then only its label. */
 const QUOTE_LABEL_SIZE = 50;
@@ -52,7 +53,7 @@ function createHeadline(input: FlowInput, column: Column, fontSize: number): Blo
 
 function createEyebrow(input: FlowInput, column: Column): Block | null {
   const { copy, fonts, palette, scale } = input;
-  const isShort = !listOversizedFields(copy).includes('eyebrow');
+  const isShort = measureCopyWidth(copy.eyebrow ?? '') <= MAX_SPACED_EYEBROW_WIDTH;
   if (isShort && column.width >= MIN_SPACED_EYEBROW_COLUMN) {
     return createEyebrowItem(input)?.createBlock(column, scale) ?? null;
   }

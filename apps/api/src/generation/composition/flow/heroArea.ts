@@ -1,7 +1,9 @@
 import type { Aspect, Box, Layer } from '@toran/design';
+import { getSubjectBox } from '../../../catalog/composition/artworkLayers';
 import { createSeal } from '../../../catalog/composition/badges';
 import { getSquare } from '../../../catalog/composition/page';
 import { stageHero, type Stage } from '../../../catalog/composition/stage';
+import type { Artwork } from '../../../catalog/content/artworkManifest';
 import { measureCopyWidth } from '../../../catalog/content/copyLimits';
 import { omitFields } from '../copyFields';
 import type { FlowInput } from './flowLayout';
@@ -14,6 +16,14 @@ const SEAL_SIZE = 290;
 /** In em. */
 const MAX_SEAL_FIGURE_WIDTH = 3.4;
 const MAX_SEAL_LABEL_WIDTH = 6;
+
+/** The width per height of the heroes that flow layouts can show. */
+export const HERO_RATIO_RANGE: [number, number] = [0.7, 2.4];
+
+export function isStageable(hero: Artwork): boolean {
+  const { width, height } = getSubjectBox(hero);
+  return width / height >= HERO_RATIO_RANGE[0] && width / height <= HERO_RATIO_RANGE[1];
+}
 
 export function getMinHeroHeight({ page, heroScale }: FlowInput): number {
   return HERO_HEIGHTS[page.aspect] * heroScale;

@@ -5,18 +5,18 @@ import { createTextCell, joinCells, moveLayers, stackBlocks, type Cell } from '.
 import type { FlowInput } from './flowLayout';
 import { scaleGap, scaleSmallText } from './sizes';
 
-const COLUMN_GAP = 44;
+const COLUMN_GAP = 64;
 const PRICE_GAP = 14;
 const MAX_PRICE_SHARE = 0.45;
 const MAX_SINGLE_COLUMN_WIDTH = 760;
 /** By the number of columns: the fewest items that take so many, and the width that they need. */
 const COLUMN_RULES = [
   { columnCount: 3, minItemCount: 15, minWidth: 840 },
-  { columnCount: 2, minItemCount: 5, minWidth: 700 },
+  { columnCount: 2, minItemCount: 6, minWidth: 700 },
 ];
 
 function getFontSize(input: FlowInput, columnCount: number): number {
-  return scaleSmallText(input, columnCount === 1 ? 44 : 38);
+  return scaleSmallText(input, columnCount === 1 ? 46 : 42);
 }
 
 /** A name at the left and its price at the right of a cell that is `width` wide. */
@@ -44,10 +44,9 @@ function createRow(input: FlowInput, index: number, width: number, fontSize: num
   return joinCells([{ ...name, width: nameWidth }, ...(price ? [price] : [])], PRICE_GAP);
 }
 
-function countColumns({ copy, scale }: FlowInput, width: number): number {
+function countColumns({ copy }: FlowInput, width: number): number {
   const rule = COLUMN_RULES.find(
-    ({ minItemCount, minWidth }) =>
-      copy.items.length * (scale < 0.7 ? 1.3 : 1) >= minItemCount && width >= minWidth,
+    ({ minItemCount, minWidth }) => copy.items.length >= minItemCount && width >= minWidth,
   );
   return rule?.columnCount ?? 1;
 }

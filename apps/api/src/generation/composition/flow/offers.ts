@@ -12,6 +12,9 @@ type PillOptions = { id: string; role: TextRole; fontSize: number; isOutlined?: 
 const FIGURE_SIZE = 150;
 /** In em: a wider figure, such as "Buy 1 Get 1", is set smaller. */
 const SHORT_FIGURE_WIDTH = 3.2;
+/** The figure shrinks to this fraction of its size to share a line with its labels. */
+const MIN_INLINE_SCALE = 0.78;
+const LABEL_GAP = 8;
 const MAX_PILL_RADIUS = 44;
 
 /** The main offer between its prefix and its suffix, on one line if they fit. */
@@ -41,12 +44,19 @@ export function createOffer(input: FlowInput, column: Column): Block | null {
     color: palette.highlight,
     shadow: selectShadow(palette),
   };
-  const cells = [
-    ...createLabel('offer-prefix', copy.offerPrefix),
-    createTextCell(text, figureStyle, column.width, column.alignment),
-    ...createLabel('offer-suffix', copy.offerSuffix),
-  ];
-  return flowCells(cells, column, { x: 12, y: scaleGap(input, 16) });
+  const prefix = createLabel('offer-prefix', copy.offerPrefix);
+  const suffix = createLabel('offer-suffix', copy.offerSuffix);
+  const createFigure = (fontSize: number): Cell =>
+    createTextCell(text, { ...figureStyle, fontSize }, column.width, column.alignment);
+  const figure = createFigure(figureStyle.fontSize);
+  const labelWidth = [...prefix, ...suffix].reduce((sum, { width }) => sum + width + LABEL_GAP, 0);
+  const inlineScale = Math.min(1, (0.98 * (column.width - labelWidth)) / figure.width);
+  const gap = scaleGap(input, 16);
+  if (inlineScale < MIN_INLINE_SCALE) {
+    return flowCells([...prefix, figure, ...suffix], column, { x: column.width, y: gap });
+  }
+  const inlineFigure = createFigure(figureStyle.fontSize * inlineScale);
+  return flowCells([...prefix, inlineFigure, ...suffix], column, { x: LABEL_GAP, y: gap });
 }
 
 export function createPillCell(

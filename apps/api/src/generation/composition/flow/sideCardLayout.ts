@@ -1,9 +1,6 @@
-import {
-  createBackground,
-  createFloor,
-  placeHeader,
-} from '../../../catalog/composition/artworkLayers';
+import { createBackground, placeHeader } from '../../../catalog/composition/artworkLayers';
 import { offsetLayers } from '../../../catalog/composition/stack';
+import { createGround } from '../../../catalog/composition/stage';
 import { createDetailCard } from './detailCard';
 import { defineFlowLayout, type Arrangement, type FlowInput } from './flowLayout';
 import { createHeading } from './heading';
@@ -37,7 +34,7 @@ function arrange(input: FlowInput): Arrangement {
       return [
         ...createBackground(input, page.groundY - width / 2),
         ...stage.backing,
-        ...createFloor(input, Math.max(stage.horizonY, page.groundY - 90)),
+        ...createGround(input, Math.max(stage.horizonY, page.groundY - 90)),
         ...placeHeader(input),
         ...card.createLayers(card.maxBottom - cardHeight, cardHeight),
         ...stage.hero,

@@ -23,18 +23,13 @@ const BALANCING_STEP_COUNT = 6;
 
 const graphemeSegmenter = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
 /** A layout wraps the same text at each density that it tries. */
-const wordCache = new LRUCache<string, Word[]>({ max: 5000 });
+const widthCache = new LRUCache<string, number>({ max: 20_000 });
 
 function measureWord(text: string, fontId: FontId): Word {
-  return { text, width: measureTextWidth(text, fontId, measureText) };
-}
-
-function listWords(text: string, fontId: FontId): Word[] {
   const key = `${fontId} ${text}`;
-  const words =
-    wordCache.get(key) ?? (text.match(WORD_PATTERN) ?? []).map((word) => measureWord(word, fontId));
-  wordCache.set(key, words);
-  return words;
+  const width = widthCache.get(key) ?? measureTextWidth(text, fontId, measureText);
+  widthCache.set(key, width);
+  return { text, width };
 }
 
 /** Splits a word that is wider than `maxWidth` into equal parts that fit, between graphemes. */
@@ -90,8 +85,8 @@ function balanceLines(words: Word[], spaceWidth: number, maxWidth: number): stri
 export function wrapText(text: string, style: TextStyle, maxWidth: number): FittedText {
   const { fontId } = style;
   const textWidth = maxWidth / SPARE_WIDTH_RATIO / WIDTH_TOLERANCE;
-  const words = listWords(text, fontId).flatMap((word) =>
-    splitWord(word, fontId, textWidth / MIN_FONT_SIZE),
+  const words = (text.match(WORD_PATTERN) ?? []).flatMap((word) =>
+    splitWord(measureWord(word, fontId), fontId, textWidth / MIN_FONT_SIZE),
   );
   const widestWord = Math.max(...words.map(({ width }) => width));
   const maxSize = Math.floor(Math.min(getMaxFontSize(style), textWidth / widestWord));

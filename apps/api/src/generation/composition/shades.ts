@@ -1,0 +1,46 @@
+import { getContrastRatio, parseChannels, type Color } from '@toran/design';
+
+const LIGHTNESS_STEP = 0.015;
+
+/** The lightness of HSL, from 0 to 1. */
+function getLightness(color: Color): number {
+  const channels = parseChannels(color);
+  return (Math.max(...channels) + Math.min(...channels)) / 2 / 255;
+}
+
+/** Keeps the hue and the saturation, so that a shade stays as vivid as `color`. */
+export function setLightness(color: Color, lightness: number): Color {
+  const getMaxChroma = (value: number): number => 1 - Math.abs(2 * value - 1);
+  const oldLightness = getLightness(color);
+  const chromaRatio = getMaxChroma(lightness) / (getMaxChroma(oldLightness) || 1);
+  const digits = parseChannels(color).map((channel) => {
+    const value = lightness + (channel / 255 - oldLightness) * chromaRatio;
+    return Math.round(Math.max(0, value) * 255)
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${digits.join('').toUpperCase()}`;
+}
+
+function shiftLightness(color: Color, step: number, other: Color, minContrast: number): Color {
+  for (let lightness = getLightness(color); lightness >= 0 && lightness <= 1; lightness += step) {
+    const shade = setLightness(color, lightness);
+    const isOnFarSide =
+      Math.sign(getContrastRatio(shade, '#000000') - getContrastRatio(other, '#000000')) ===
+      Math.sign(step);
+    if (isOnFarSide && getContrastRatio(shade, other) >= minContrast) {
+      return shade;
+    }
+  }
+  return step < 0 ? '#000000' : '#FFFFFF';
+}
+
+/** Returns the lightest shade of `color` that is darker than `other` by `minContrast`. */
+export function darken(color: Color, other: Color, minContrast: number): Color {
+  return shiftLightness(color, -LIGHTNESS_STEP, other, minContrast);
+}
+
+/** Returns the darkest tint of `color` that is lighter than `other` by `minContrast`. */
+export function lighten(color: Color, other: Color, minContrast: number): Color {
+  return shiftLightness(color, LIGHTNESS_STEP, other, minContrast);
+}
