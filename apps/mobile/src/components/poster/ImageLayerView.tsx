@@ -1,6 +1,6 @@
 import { getMaskRadii, getZoomedBox, type ImageLayer } from '@toran/design';
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useImageUri } from '../../hooks/useImageUri';
 import { getBoxStyle } from './boxStyle';
@@ -10,21 +10,27 @@ export type ImageListener = {
   onImageError: (layerId: string) => void;
 };
 
+export function getMaskStyle(layer: ImageLayer, scale: number): ViewStyle {
+  const { top, bottom } = getMaskRadii(layer);
+  return {
+    borderTopLeftRadius: top * scale,
+    borderTopRightRadius: top * scale,
+    borderBottomLeftRadius: bottom * scale,
+    borderBottomRightRadius: bottom * scale,
+  };
+}
+
 type ImageLayerViewProps = { layer: ImageLayer; scale: number; listener?: ImageListener };
 
 export function ImageLayerView({ layer, scale, listener }: ImageLayerViewProps) {
   const uri = useImageUri(layer.source).data;
-  const { top, bottom } = getMaskRadii(layer);
   const { fit, focusX, focusY } = layer.crop;
   return (
     <View
       style={{
         flex: 1,
         overflow: 'hidden',
-        borderTopLeftRadius: top * scale,
-        borderTopRightRadius: top * scale,
-        borderBottomLeftRadius: bottom * scale,
-        borderBottomRightRadius: bottom * scale,
+        ...getMaskStyle(layer, scale),
         transform: [{ scaleX: layer.isMirrored ? -1 : 1 }],
       }}
     >

@@ -6,19 +6,15 @@ import type { BrandKit } from '../../api/types';
 import { BrandAvatar } from '../../components/brand/BrandAvatar';
 import { BrandSwitcherSheet } from '../../components/brand/BrandSwitcherSheet';
 import { Icon } from '../../components/controls/Icon';
+import { IconButton } from '../../components/controls/IconButton';
 import { Switch } from '../../components/controls/Switch';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { useAccount } from '../../hooks/useAppContext';
 import { useBrandKits } from '../../hooks/useBrandKits';
-import type { EditorStore } from './editorStore';
+import { BrandStyleSheet } from './brand/BrandStyleSheet';
+import { editOverlay } from './brand/editOverlay';
 import { useEditor, useEditorStore } from './useEditor';
-
-function editBrand(editorStore: EditorStore, brandKitId: string, isVisible: boolean): void {
-  const { design, editDesign } = editorStore.getState();
-  const brandOverlay = { ...design.layersJson.brandOverlay, isVisible };
-  editDesign({ brandKitId, layersJson: { ...design.layersJson, brandOverlay } });
-}
 
 type BrandBarProps = { brandKit: BrandKit | null };
 
@@ -29,6 +25,7 @@ export function BrandBar({ brandKit }: BrandBarProps) {
   const isVisible = useEditor((state) => state.design.layersJson.brandOverlay.isVisible);
   const hasBrandKits = Boolean(useBrandKits().data?.length);
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const [isStyleOpen, setIsStyleOpen] = useState(false);
   const emptyLabel = t(hasBrandKits ? 'editor.brand.choose' : 'editor.brand.add');
 
   // A kit that is added from the switcher becomes the active one, and is meant for this poster.
@@ -36,14 +33,14 @@ export function BrandBar({ brandKit }: BrandBarProps) {
     () =>
       deviceState.subscribe(({ activeBrandKitId }, previous) => {
         if (activeBrandKitId !== null && activeBrandKitId !== previous.activeBrandKitId) {
-          editBrand(editorStore, activeBrandKitId, true);
+          editOverlay(editorStore, { isVisible: true }, activeBrandKitId);
         }
       }),
     [deviceState, editorStore],
   );
 
   return (
-    <View className="mx-3.5 mb-2 min-h-14 flex-row items-center gap-3 rounded-full bg-surface px-3">
+    <View className="mx-3.5 mb-2 min-h-14 flex-row items-center gap-0.5 rounded-full bg-surface pl-2.5 pr-3">
       <Touchable
         aria-label={brandKit ? t('editor.brand.switch', { name: brandKit.name }) : emptyLabel}
         className="min-h-touch flex-1 flex-row items-center gap-2"
@@ -56,17 +53,29 @@ export function BrandBar({ brandKit }: BrandBarProps) {
         <Icon name="nav-arrow-down" size={16} strokeWidth={2.4} />
       </Touchable>
       {brandKit && (
-        <Switch
-          label={t('editor.brand.show')}
-          isOn={isVisible}
-          onChange={(isOn) => editBrand(editorStore, brandKit.id, isOn)}
-        />
+        <>
+          <IconButton
+            icon="palette"
+            label={t('editor.brand.style')}
+            onPress={() => setIsStyleOpen(true)}
+          />
+          <Switch
+            label={t('editor.brand.show')}
+            isOn={isVisible}
+            onChange={(isOn) => editOverlay(editorStore, { isVisible: isOn })}
+          />
+          <BrandStyleSheet
+            isOpen={isStyleOpen}
+            brandKit={brandKit}
+            onClose={() => setIsStyleOpen(false)}
+          />
+        </>
       )}
       <BrandSwitcherSheet
         isOpen={isSwitcherOpen}
         subtitle={t('editor.brand.subtitle')}
         selectedBrandKitId={brandKit?.id ?? null}
-        onSelect={(brandKitId) => editBrand(editorStore, brandKitId, true)}
+        onSelect={(brandKitId) => editOverlay(editorStore, { isVisible: true }, brandKitId)}
         onClose={() => setIsSwitcherOpen(false)}
       />
     </View>

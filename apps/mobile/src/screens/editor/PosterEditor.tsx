@@ -1,19 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Screen } from '../../components/structure/Screen';
 import { useBrandKit } from '../../hooks/useBrandKits';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { showToast } from '../../state/toastStore';
 import { BrandBar } from './BrandBar';
 import { EditorStage } from './canvas/EditorStage';
 import { EditorHeader } from './EditorHeader';
+import { isPanelExpanded } from './editorStore';
 import { ExportFlow } from './export/ExportFlow';
 import { ToolPanel } from './tools/ToolPanel';
 import { useAutosave } from './useAutosave';
 import { useEditor, useEditorStore } from './useEditor';
+import { usePanelBack } from './usePanelBack';
 
 export type EditorBodyProps = { opensExport: boolean };
 
@@ -21,15 +21,14 @@ export function PosterEditor({ opensExport }: EditorBodyProps) {
   const { t } = useTranslation();
   const editorStore = useEditorStore();
   const { selectLayer } = editorStore.getState();
-  const hasSelection = useEditor((state) => state.selectedLayerId !== null);
-  const isTyping = useEditor((state) => state.isTyping);
+  const isExpanded = useEditor(isPanelExpanded);
   const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
   const saveNow = useAutosave();
   const [exportedDocument, setExportedDocument] = useState(
     opensExport ? editorStore.getState().design.layersJson : null,
   );
 
-  useHardwareBack(useIsFocused() && hasSelection, () => selectLayer(null));
+  usePanelBack();
 
   async function saveDraft(): Promise<void> {
     if (await saveNow()) {
@@ -47,7 +46,7 @@ export function PosterEditor({ opensExport }: EditorBodyProps) {
       <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
         <EditorHeader onSaveDraft={() => void saveDraft()} onExport={openExport} />
         <EditorStage brand={brandKit} />
-        {!isTyping && <BrandBar brandKit={brandKit} />}
+        {!isExpanded && <BrandBar brandKit={brandKit} />}
         <ToolPanel brandColor={brandKit?.primaryColor} />
       </KeyboardAvoidingView>
       <ExportFlow

@@ -1,8 +1,13 @@
 import {
+  applyFrame,
   getCanvasSize,
   keepFrameOnCanvas,
+  listGroupLayers,
+  removeLayer,
   replaceLayer,
+  transformFrame,
   updateSceneLayers,
+  type Frame,
   type Layer,
   type Scene,
 } from '@toran/design';
@@ -10,26 +15,44 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DraftContent } from '../../state/draftStore';
+import {
+  commitEdit,
+  createHistory,
+  redoEdit,
+  undoEdit,
+  clampSceneIndex,
+  type History,
+} from './history';
 import { createSuggestionLayer, findSuggestionTarget, type Suggestion } from './suggestions';
 
 /** Consecutive edits with the same `stepKey`, such as keystrokes, are undone as one step. */
 type EditOptions = { stepKey?: string };
 
-/** A version of the design, with the scene that was shown when it was replaced. */
-type Snapshot = { design: DraftContent; sceneIndex: number };
+export type ToolName =
+  | 'alignment'
+  | 'artwork'
+  | 'background'
+  | 'color'
+  | 'crop'
+  | 'font'
+  | 'layers'
+  | 'mask'
+  | 'position'
+  | 'quickEdit'
+  | 'shadow'
+  | 'size';
 
-export type EditorState = {
-  design: DraftContent;
-  /** The scene that the stage shows and that the layer actions change. Always a valid index. */
-  sceneIndex: number;
-  undoStack: Snapshot[];
-  redoStack: Snapshot[];
-  openStepKey: string | null;
+export type EditorState = History & {
   selectedLayerId: string | null;
   isTyping: boolean;
+  /** Null shows the first options of the selection. */
+  activeTool: ToolName | null;
   editDesign: (changes: Partial<DraftContent>, options?: EditOptions) => void;
-  /** Replaces the layer that has the id of `layer`. */
+  editLayers: (update: (layers: Layer[]) => Layer[], options?: EditOptions) => void;
+  /** Replaces the layer that has the id of `layer`, unless they are equal. */
   editLayer: (layer: Layer, options?: EditOptions) => void;
+  /** Moves, rotates or uniformly scales the layer, together with the rest of its badge. */
+  transformLayer: (layerId: string, frame: Frame) => void;
   addLayer: (layer: Layer) => void;
   removeLayer: (layerId: string) => void;
   /** Puts the text in the selected text layer, else in the layer of its role, else in a new one. */
@@ -39,17 +62,18 @@ export type EditorState = {
   undo: () => void;
   redo: () => void;
   selectScene: (sceneIndex: number) => void;
+  /** Closes the active tool, unless the layer was selected already. */
   selectLayer: (layerId: string | null) => void;
   startTyping: (layerId: string) => void;
+  /** With `layerId`, also selects that layer. */
+  openTool: (tool: ToolName, layerId?: string) => void;
+  /** Closes the keyboard's panel or the active tool, or else clears the selection. */
+  closePanel: () => void;
 };
 
 export type EditorStore = StoreApi<EditorState>;
 
-const MAX_UNDO_STEPS = 100;
-
-function clampSceneIndex(design: DraftContent, sceneIndex: number): number {
-  return Math.min(Math.max(sceneIndex, 0), design.layersJson.scenes.length - 1);
-}
+const EXPANDED_TOOLS: (ToolName | null)[] = ['artwork', 'layers', 'quickEdit'];
 
 export function getScene(state: EditorState): Scene {
   const { scenes } = state.design.layersJson;
@@ -60,73 +84,83 @@ export function getLayers(state: EditorState): Layer[] {
   return getScene(state).layers;
 }
 
+export function findLayer(state: EditorState, layerId: string | null): Layer | undefined {
+  return getLayers(state).find((layer) => layer.id === layerId);
+}
+
 export function getSelectedLayer(state: EditorState): Layer | undefined {
-  return getLayers(state).find((layer) => layer.id === state.selectedLayerId);
+  return findLayer(state, state.selectedLayerId);
+}
+
+/** Returns true if `closePanel` has something to close. */
+export function hasOpenPanel(state: EditorState): boolean {
+  return state.selectedLayerId !== null || state.activeTool !== null;
+}
+
+/** Returns true while the tool panel needs the room of the other controls below the stage. */
+export function isPanelExpanded(state: EditorState): boolean {
+  return state.isTyping || EXPANDED_TOOLS.includes(state.activeTool);
 }
 
 export function createEditorStore(initialDesign: DraftContent): EditorStore {
   return createStore<EditorState>()((set, get) => {
-    function editDesign(changes: Partial<DraftContent>, { stepKey }: EditOptions = {}): void {
-      const { design, sceneIndex, undoStack, openStepKey } = get();
-      const nextDesign = { ...design, ...changes };
-      set({
-        design: nextDesign,
-        sceneIndex: clampSceneIndex(nextDesign, sceneIndex),
-        undoStack:
-          stepKey === openStepKey
-            ? undoStack
-            : [...undoStack, { design, sceneIndex }].slice(-MAX_UNDO_STEPS),
-        redoStack: [],
-        openStepKey: stepKey ?? null,
-      });
+    function keepOnCanvas<TFrame extends Frame>(frame: TFrame): TFrame {
+      const { x, y } = keepFrameOnCanvas(frame, getCanvasSize(get().design.layersJson.aspect));
+      return { ...frame, x, y };
     }
 
-    function editLayers(update: (layers: Layer[]) => Layer[], options?: EditOptions): void {
-      const layersJson = updateSceneLayers(get().design.layersJson, get().sceneIndex, update);
-      editDesign({ layersJson }, options);
+    function setPanel(selectedLayerId: string | null, activeTool: ToolName | null): void {
+      set({ selectedLayerId, activeTool, isTyping: false, openStepKey: null });
     }
 
-    function keepOnCanvas(layer: Layer): Layer {
-      const { x, y } = keepFrameOnCanvas(layer, getCanvasSize(get().design.layersJson.aspect));
-      return { ...layer, x, y };
-    }
-
-    function restoreSnapshot(
-      { design, sceneIndex }: Snapshot,
-      history: Pick<EditorState, 'undoStack' | 'redoStack'>,
-    ): void {
-      const previousSceneId = getScene(get()).id;
-      set({
-        ...history,
-        design,
-        sceneIndex: clampSceneIndex(design, sceneIndex),
-        openStepKey: null,
-      });
-      // Layer ids are unique only within a scene.
-      if (getScene(get()).id !== previousSceneId || !getSelectedLayer(get())) {
-        get().selectLayer(null);
+    /** Clears a selection that `history` lacks. Layer ids are unique only within a scene. */
+    function setHistory(history: History): void {
+      const previous = get();
+      const next = { ...previous, ...history };
+      const isSelectionLost =
+        previous.selectedLayerId !== null &&
+        (getScene(next).id !== getScene(previous).id || !getSelectedLayer(next));
+      if (isSelectionLost) {
+        setPanel(null, null);
       }
+      set(history);
     }
 
     return {
-      design: initialDesign,
-      sceneIndex: 0,
-      undoStack: [],
-      redoStack: [],
-      openStepKey: null,
+      ...createHistory(initialDesign),
       selectedLayerId: null,
       isTyping: false,
-      editDesign,
-      editLayer: (layer, options) =>
-        editLayers((layers) => replaceLayer(layers, keepOnCanvas(layer)), options),
+      activeTool: null,
+      editDesign: (changes, options) =>
+        setHistory(commitEdit(get(), { ...get().design, ...changes }, options?.stepKey)),
+      editLayers: (update, options) => {
+        const { design, sceneIndex, editDesign } = get();
+        editDesign(
+          { layersJson: updateSceneLayers(design.layersJson, sceneIndex, update) },
+          options,
+        );
+      },
+      editLayer: (layer, options) => {
+        if (JSON.stringify(layer) !== JSON.stringify(findLayer(get(), layer.id))) {
+          get().editLayers((layers) => replaceLayer(layers, keepOnCanvas(layer)), options);
+        }
+      },
+      transformLayer: (layerId, frame) => {
+        const source = findLayer(get(), layerId);
+        if (source) {
+          const target = keepOnCanvas(frame);
+          get().editLayers((layers) =>
+            listGroupLayers(layers, source)
+              .map((layer) => applyFrame(layer, transformFrame(layer, source, target)))
+              .reduce(replaceLayer, layers),
+          );
+        }
+      },
       addLayer: (layer) => {
-        editLayers((layers) => [...layers, keepOnCanvas(layer)]);
+        get().editLayers((layers) => [...layers, keepOnCanvas(layer)]);
         get().selectLayer(layer.id);
       },
-      removeLayer: (layerId) => {
-        editLayers((layers) => layers.filter((layer) => layer.id !== layerId));
-        get().selectLayer(null);
-      },
+      removeLayer: (layerId) => get().editLayers((layers) => removeLayer(layers, layerId)),
       applySuggestion: (suggestion) => {
         const state = get();
         const target = findSuggestionTarget(getLayers(state), state.selectedLayerId, suggestion);
@@ -134,38 +168,32 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
           state.editLayer({ ...target, text: suggestion.text });
           state.selectLayer(target.id);
         } else {
-          state.addLayer(createSuggestionLayer(state.design.layersJson, randomUUID(), suggestion));
+          const { layersJson } = state.design;
+          state.addLayer(
+            createSuggestionLayer(layersJson, getScene(state), randomUUID(), suggestion),
+          );
         }
       },
       closeStep: () => set({ openStepKey: null }),
-      undo: () => {
-        const { design, undoStack, redoStack } = get();
-        const previous = undoStack.at(-1);
-        if (previous) {
-          restoreSnapshot(previous, {
-            undoStack: undoStack.slice(0, -1),
-            redoStack: [...redoStack, { design, sceneIndex: previous.sceneIndex }],
-          });
-        }
-      },
-      redo: () => {
-        const { design, undoStack, redoStack } = get();
-        const next = redoStack.at(-1);
-        if (next) {
-          restoreSnapshot(next, {
-            undoStack: [...undoStack, { design, sceneIndex: next.sceneIndex }],
-            redoStack: redoStack.slice(0, -1),
-          });
-        }
-      },
+      undo: () => setHistory(undoEdit(get())),
+      redo: () => setHistory(redoEdit(get())),
       selectScene: (sceneIndex) => {
-        get().selectLayer(null);
+        setPanel(null, null);
         set({ sceneIndex: clampSceneIndex(get().design, sceneIndex) });
       },
-      selectLayer: (layerId) =>
-        set({ selectedLayerId: layerId, isTyping: false, openStepKey: null }),
+      selectLayer: (layerId) => {
+        const isUnchanged = layerId !== null && layerId === get().selectedLayerId;
+        setPanel(layerId, isUnchanged ? get().activeTool : null);
+      },
       startTyping: (layerId) =>
-        set({ selectedLayerId: layerId, isTyping: true, openStepKey: null }),
+        set({ selectedLayerId: layerId, activeTool: null, isTyping: true, openStepKey: null }),
+      openTool: (tool, layerId) => setPanel(layerId ?? get().selectedLayerId, tool),
+      closePanel: () => {
+        const { selectedLayerId, activeTool, isTyping } = get();
+        // Quick edit is opened without a selection, and selects only to show the focused text.
+        const keepsSelection = isTyping || (activeTool !== null && activeTool !== 'quickEdit');
+        setPanel(keepsSelection ? selectedLayerId : null, null);
+      },
     };
   });
 }

@@ -1,4 +1,4 @@
-import type { DesignDocument, Layer, TextLayer, TextRole } from '@toran/design';
+import type { DesignDocument, Layer, Scene, TextLayer, TextRole } from '@toran/design';
 
 import { createNewTextLayer } from './tools/newLayers';
 
@@ -25,8 +25,9 @@ export function findSuggestionTarget(
 
 export function createSuggestionLayer(
   document: DesignDocument,
+  scene: Scene,
   id: string,
   { kind, text }: Suggestion,
 ): TextLayer {
-  return { ...createNewTextLayer(document, id, text), role: TARGET_ROLES[kind][0] };
+  return { ...createNewTextLayer(document, id, text, scene), role: TARGET_ROLES[kind][0] };
 }

@@ -1,36 +1,73 @@
-import { getFrame, type Layer } from '@toran/design';
-import { memo } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { CANVAS_WIDTH, getCenter, type Layer } from '@toran/design';
+import { memo, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { getBoxStyle } from '../../../components/poster/boxStyle';
 import { LayerContent } from '../../../components/poster/LayerView';
-import { getDisplayedFrame, type Viewport } from './liveFrame';
+import { findLayer } from '../editorStore';
+import { useEditor } from '../useEditor';
+import { getPose, type Viewport } from './viewport';
 
-type EditableLayerProps = { layer: Layer; viewport: Viewport };
+/** Any size will do. One near that of typical content keeps both scale factors moderate. */
+const REFERENCE_SIZE = CANVAS_WIDTH / 4;
 
-/** Draws `layer`, transformed to its live frame while it is being dragged. */
-export const EditableLayer = memo(function EditableLayer({ layer, viewport }: EditableLayerProps) {
-  const { canvas, scale, liveFrame } = viewport;
-  const layerId = layer.id;
-  const frame = getFrame(layer);
-  const liveStyle = useAnimatedStyle(() => {
-    const live = getDisplayedFrame(liveFrame, layerId, frame);
-    const x = live.x + (live.width - frame.width) / 2;
-    const y = live.y + (live.height - frame.height) / 2;
-    // This style updates after React commits, so a translation would apply twice on release.
+type PosedLayerProps = { layer: Layer; viewport: Viewport };
+
+/**
+ * Reanimated updates a style after React commits, so the animated style must stay correct when the
+ * content is replaced. It scales from `REFERENCE_SIZE` to the live size, and the inner view scales
+ * from the committed size to `REFERENCE_SIZE`, in the same commit as the content.
+ */
+function PosedLayer({ layer, viewport: { canvas, scale, liveEdit } }: PosedLayerProps) {
+  const { id: layerId, width, height } = layer;
+  const pose = getPose(layer);
+  // Stays null while other layers move, so that their gestures do not update this style.
+  const livePose = useDerivedValue(() => liveEdit.get()?.poses[layerId] ?? null);
+  const poseStyle = useAnimatedStyle(() => {
+    const shownPose = livePose.get() ?? pose;
+    const center = getCenter(shownPose);
     // Percentages stay valid when `scale` changes.
     return {
-      left: `${(x / canvas.width) * 100}%`,
-      top: `${(y / canvas.height) * 100}%`,
-      transform: [{ rotate: `${live.rotation}deg` }, { scale: live.width / frame.width }],
+      left: `${(center.x / canvas.width) * 100}%`,
+      top: `${(center.y / canvas.height) * 100}%`,
+      transform: [
+        { rotate: `${shownPose.rotation}deg` },
+        { scale: shownPose.contentSize / REFERENCE_SIZE },
+      ],
     };
   });
+
+  useEffect(() => liveEdit.set(null), [layer, liveEdit]);
+
   return (
-    <Animated.View
-      testID={`layer-${layerId}`}
-      style={[getBoxStyle(layer, scale), { opacity: layer.opacity }, liveStyle]}
-    >
-      <LayerContent layer={layer} scale={scale} />
+    <Animated.View style={[{ position: 'absolute', width: 0, height: 0 }, poseStyle]}>
+      <View
+        testID={`layer-${layerId}`}
+        style={{
+          ...getBoxStyle({ x: -width / 2, y: -height / 2, width, height }, scale),
+          opacity: layer.opacity,
+          transform: [{ scale: REFERENCE_SIZE / pose.contentSize }],
+        }}
+      >
+        <LayerContent layer={layer} scale={scale} />
+      </View>
     </Animated.View>
   );
+}
+
+type EditableLayerProps = { layerId: string; viewport: Viewport };
+
+/** Subscribes to one layer, so that a change of another layer does not render it. */
+export const EditableLayer = memo(function EditableLayer(props: EditableLayerProps) {
+  const { layerId, viewport } = props;
+  const layer = useEditor((state) => findLayer(state, layerId));
+  const isCropping = useEditor(
+    (state) => state.activeTool === 'crop' && state.selectedLayerId === layerId,
+  );
+  if (!layer) {
+    return null;
+  }
+  // `CropSurface` draws the image meanwhile.
+  return <PosedLayer layer={isCropping ? { ...layer, opacity: 0 } : layer} viewport={viewport} />;
 });

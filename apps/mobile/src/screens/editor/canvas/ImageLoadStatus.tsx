@@ -9,13 +9,13 @@ import { useAccount } from '../../../hooks/useAppContext';
 import { getImageUriOptions } from '../../../hooks/useImageUri';
 import { colors, shadows } from '../../../theme/tokens';
 import { getLayers } from '../editorStore';
-import { useEditor } from '../useEditor';
+import { useShallowEditor } from '../useEditor';
 
 /** Says so while the poster's pictures are downloading, and offers a retry if one has failed. */
 export function ImageLoadStatus() {
   const { t } = useTranslation();
   const { imageFiles } = useAccount();
-  const sources = listImageSources(useEditor(getLayers));
+  const sources = useShallowEditor((state) => listImageSources(getLayers(state)));
   const sourcesByPath = new Map(sources.map((source) => [imageFiles.getPath(source), source]));
   const missingImages = useQueries({
     queries: [...sourcesByPath.values()].map((source) => getImageUriOptions(imageFiles, source)),

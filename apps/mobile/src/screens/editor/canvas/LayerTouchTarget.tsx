@@ -1,54 +1,92 @@
-import { keepFrameOnCanvas, moveFrame, type Layer, type Vector } from '@toran/design';
+import {
+  listCanvasSnapTargets,
+  moveFrame,
+  rotateVector,
+  snapFrame,
+  type Layer,
+} from '@toran/design';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 
 import { getBoxStyle } from '../../../components/poster/boxStyle';
+import { FRAME_ADJUSTMENTS } from '../adjustments';
 import { describeLayer } from '../describeLayer';
-import { useEditorStore } from '../useEditor';
-import { useFrameDrag, type Viewport } from './liveFrame';
+import { findLayer } from '../editorStore';
+import { useEditor, useEditorStore } from '../useEditor';
+import { commitSideDrag, commitTransform } from './commitEdits';
+import { createLayerDrag } from './createLayerDrag';
+import { listOtherFrames, showTransform } from './liveEdits';
+import type { Viewport } from './viewport';
 
-const NUDGE_DISTANCE = 24;
+/** In points. */
+const SNAP_DISTANCE = 5;
 
-const NUDGES = [
-  { name: 'moveUp', offset: { x: 0, y: -NUDGE_DISTANCE } },
-  { name: 'moveDown', offset: { x: 0, y: NUDGE_DISTANCE } },
-  { name: 'moveLeft', offset: { x: -NUDGE_DISTANCE, y: 0 } },
-  { name: 'moveRight', offset: { x: NUDGE_DISTANCE, y: 0 } },
-] as const satisfies { name: string; offset: Vector }[];
+/** In canvas units. */
+const WIDTH_ADJUSTMENTS = [
+  { name: 'narrow', distance: -48 },
+  { name: 'widen', distance: 48 },
+] as const;
 
-type LayerTouchTargetProps = { layer: Layer; viewport: Viewport };
+/**
+ * Text is above pictures, so that a transparent corner cannot take a tap meant for it. The selected
+ * layer is above the others of its kind, so that it can be dragged even if they cover it.
+ */
+function getTouchOrder(layer: Layer, isSelected: boolean): number {
+  return (layer.kind === 'text' ? 2 : 0) + (isSelected ? 1 : 0);
+}
+
+type LayerTouchTargetProps = { layerId: string; viewport: Viewport; pinchGestures: GestureType[] };
 
 /** A tap selects the layer, a second tap edits its text, and a drag moves it. */
 export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouchTargetProps) {
-  const { layer, viewport } = props;
-  const { canvas, scale } = viewport;
+  const { layerId, viewport, pinchGestures } = props;
   const { t } = useTranslation();
   const editorStore = useEditorStore();
-
-  function activateLayer(): void {
-    const { selectedLayerId, selectLayer, startTyping } = editorStore.getState();
-    if (layer.kind === 'text' && selectedLayerId === layer.id) {
-      startTyping(layer.id);
-    } else {
-      selectLayer(layer.id);
-    }
+  const layer = useEditor((state) => findLayer(state, layerId));
+  const isSelected = useEditor((state) => state.selectedLayerId === layerId);
+  if (!layer || (layer.isLocked && !isSelected)) {
+    return null;
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const nudge = NUDGES.find(({ name }) => name === nativeEvent.actionName);
-    if (nudge) {
-      editorStore.getState().editLayer({ ...layer, ...moveFrame(layer, nudge.offset) });
+  const { selectLayer, startTyping, transformLayer } = editorStore.getState();
+  const { canvas, scale } = viewport;
+
+  const activateLayer = (): void => {
+    if (isSelected && layer.kind === 'text') {
+      startTyping(layerId);
+    } else {
+      // A selected backdrop covers every picture, so a tap must be able to release it.
+      selectLayer(layer.isLocked ? null : layerId);
+    }
+  };
+
+  const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
+    const frameAdjustment = FRAME_ADJUSTMENTS.find(({ name }) => name === nativeEvent.actionName);
+    const widthAdjustment = WIDTH_ADJUSTMENTS.find(({ name }) => name === nativeEvent.actionName);
+    if (frameAdjustment) {
+      transformLayer(layerId, frameAdjustment.adjustFrame(layer));
+    } else if (widthAdjustment) {
+      const offset = rotateVector({ x: widthAdjustment.distance, y: 0 }, layer.rotation);
+      commitSideDrag(editorStore, layerId, 1, offset);
     } else {
       activateLayer();
     }
-  }
+  };
 
-  const drag = useFrameDrag(layer, viewport, (frame, offset) => {
-    'worklet';
-    return keepFrameOnCanvas(moveFrame(frame, offset), canvas);
-  }).withTestId(`drag-${layer.id}`);
+  const canvasTargets = listCanvasSnapTargets(canvas);
+  const drag = createLayerDrag(viewport, {
+    gestureId: `drag-${layerId}`,
+    layerId,
+    showDrag: (startFrame, offset) => {
+      'worklet';
+      const targets = [...canvasTargets, ...listOtherFrames(viewport, layerId)];
+      const snapped = snapFrame(moveFrame(startFrame, offset), targets, SNAP_DISTANCE / scale);
+      showTransform(viewport, layerId, snapped);
+    },
+    commitDrag: (frame) => commitTransform(editorStore, viewport, layerId, frame),
+  }).simultaneousWithExternalGesture(...pinchGestures);
   const tap = Gesture.Tap().runOnJS(true).onEnd(activateLayer);
   const description = describeLayer(layer, t);
 
@@ -62,9 +100,16 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
         }
         accessibilityActions={[
           { name: 'activate' },
-          ...NUDGES.map(({ name }) => ({ name, label: t(`editor.layer.${name}`) })),
+          ...[...FRAME_ADJUSTMENTS, ...WIDTH_ADJUSTMENTS].map(({ name }) => ({
+            name,
+            label: t(`editor.adjustments.${name}`),
+          })),
         ]}
-        style={{ ...getBoxStyle(layer, scale), transform: [{ rotate: `${layer.rotation}deg` }] }}
+        style={{
+          ...getBoxStyle(layer, scale),
+          zIndex: getTouchOrder(layer, isSelected),
+          transform: [{ rotate: `${layer.rotation}deg` }],
+        }}
         onAccessibilityAction={handleAccessibilityAction}
         // Without it, VoiceOver taps the centre of the layer, which another layer can cover.
         onAccessibilityTap={activateLayer}

@@ -1,34 +1,71 @@
-import { IMAGE_MASKS, replaceImage, type ImageLayer } from '@toran/design';
-import { useState } from 'react';
+import { IMAGE_MASKS, MAX_CROP_ZOOM, replaceImage, type ImageLayer } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/controls/Chip';
+import { Icon } from '../../../components/controls/Icon';
 import { Slider } from '../../../components/controls/Slider';
 import { PhotoAccessSheet } from '../../../components/structure/PhotoAccessSheet';
 import { useAccount } from '../../../hooks/useAppContext';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import type { ImageFile } from '../../../services/types';
-import { getLayers } from '../editorStore';
-import { useEditorStore } from '../useEditor';
+import { findLayer } from '../editorStore';
+import { useEditor, useEditorStore } from '../useEditor';
 import { LayerHeading } from './LayerHeading';
-import { OptionRow, SliderRow, ToolButton, ToolRow } from './PanelParts';
-
-const MAX_ZOOM = 3;
+import { OptionRow, SliderRow, ToolButton, ToolRow, ToolTabs } from './PanelParts';
+import { PositionOptions } from './PositionOptions';
 
 type ImageToolsProps = { layer: ImageLayer };
+
+function MaskOptions({ layer }: ImageToolsProps) {
+  const { t } = useTranslation();
+  const { editLayer } = useEditorStore().getState();
+  return (
+    <OptionRow>
+      {IMAGE_MASKS.map((mask) => (
+        <Chip
+          key={mask}
+          label={t(`editor.masks.${mask}`)}
+          isSelected={mask === layer.mask}
+          onPress={() => editLayer({ ...layer, mask })}
+        />
+      ))}
+    </OptionRow>
+  );
+}
+
+function ZoomOptions({ layer }: ImageToolsProps) {
+  const { t } = useTranslation();
+  const { editLayer, closeStep } = useEditorStore().getState();
+  return (
+    <SliderRow>
+      <Icon name="zoom-out" color="textSecondary" />
+      <Slider
+        label={t('editor.crop.zoom')}
+        value={layer.crop.zoom}
+        minValue={1}
+        maxValue={MAX_CROP_ZOOM}
+        onChange={(zoom) =>
+          editLayer({ ...layer, crop: { ...layer.crop, zoom } }, { stepKey: 'zoom' })
+        }
+        onChangeEnd={closeStep}
+      />
+      <Icon name="zoom-in" color="textSecondary" />
+    </SliderRow>
+  );
+}
 
 export function ImageTools({ layer }: ImageToolsProps) {
   const { t } = useTranslation();
   const { imageFiles } = useAccount();
   const editorStore = useEditorStore();
-  const { editLayer, closeStep } = editorStore.getState();
+  const { editLayer } = editorStore.getState();
   const photoPicker = usePhotoPicker();
-  const [activeTool, setActiveTool] = useState<'mask' | 'zoom'>('mask');
+  const tool = useEditor((state) => state.activeTool ?? 'mask');
 
   async function replaceWithPhoto(photo: ImageFile): Promise<void> {
     const mediaId = await imageFiles.importMedia(photo.uri);
     // The layer can be moved or deleted while a large photo is being prepared.
-    const currentLayer = getLayers(editorStore.getState()).find(({ id }) => id === layer.id);
+    const currentLayer = findLayer(editorStore.getState(), layer.id);
     if (currentLayer?.kind === 'image') {
       editLayer(replaceImage(currentLayer, mediaId));
     }
@@ -36,32 +73,10 @@ export function ImageTools({ layer }: ImageToolsProps) {
 
   return (
     <>
-      <LayerHeading layer={layer} title={t(`editor.toolTitles.${activeTool}`)} />
-      {activeTool === 'mask' ? (
-        <OptionRow>
-          {IMAGE_MASKS.map((mask) => (
-            <Chip
-              key={mask}
-              label={t(`editor.masks.${mask}`)}
-              isSelected={mask === layer.mask}
-              onPress={() => editLayer({ ...layer, mask })}
-            />
-          ))}
-        </OptionRow>
-      ) : (
-        <SliderRow>
-          <Slider
-            label={t('editor.toolTitles.zoom')}
-            value={layer.crop.zoom}
-            minValue={1}
-            maxValue={MAX_ZOOM}
-            onChange={(zoom) =>
-              editLayer({ ...layer, crop: { ...layer.crop, zoom } }, { stepKey: 'zoom' })
-            }
-            onChangeEnd={closeStep}
-          />
-        </SliderRow>
-      )}
+      <LayerHeading layer={layer} title={t(`editor.toolTitles.${tool}`)} />
+      {tool === 'mask' && <MaskOptions layer={layer} />}
+      {tool === 'crop' && <ZoomOptions layer={layer} />}
+      {tool === 'position' && <PositionOptions layer={layer} />}
       <ToolRow>
         <ToolButton
           icon="media-image"
@@ -69,18 +84,13 @@ export function ImageTools({ layer }: ImageToolsProps) {
           isLoading={photoPicker.isPreparing}
           onPress={() => void photoPicker.pickPhoto(replaceWithPhoto)}
         />
+        <ToolTabs tools={['crop', 'mask']} shownTool={tool} />
         <ToolButton
-          icon="crop"
-          label={t('editor.tools.mask')}
-          isSelected={activeTool === 'mask'}
-          onPress={() => setActiveTool('mask')}
+          icon="flip"
+          label={t('editor.tools.flip')}
+          onPress={() => editLayer({ ...layer, isMirrored: !layer.isMirrored })}
         />
-        <ToolButton
-          icon="search"
-          label={t('editor.tools.zoom')}
-          isSelected={activeTool === 'zoom'}
-          onPress={() => setActiveTool('zoom')}
-        />
+        <ToolTabs tools={['position', 'layers']} shownTool={tool} />
       </ToolRow>
       <PhotoAccessSheet {...photoPicker.accessSheetProps} />
     </>

@@ -1,11 +1,10 @@
-import { duplicateLayer, type Layer } from '@toran/design';
+import type { Layer } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { useEditorStore } from '../useEditor';
 import { PanelHeading } from './PanelParts';
-import { useAddLayer } from './useAddLayer';
+import { useDuplicateLayer } from './useAddLayer';
 
 type LayerHeadingProps = { layer: Layer; title: string };
 
@@ -13,16 +12,15 @@ type LayerHeadingProps = { layer: Layer; title: string };
 export function LayerHeading({ layer, title }: LayerHeadingProps) {
   const { t } = useTranslation();
   const { removeLayer, selectLayer } = useEditorStore().getState();
-  const addLayer = useAddLayer();
+  const duplicateLayer = useDuplicateLayer();
   return (
-    <PanelHeading title={title}>
+    <PanelHeading title={title} onDone={() => selectLayer(null)}>
       <IconButton
         icon="copy"
         label={t('editor.layer.duplicate')}
-        onPress={() => addLayer((id) => duplicateLayer(layer, id))}
+        onPress={() => duplicateLayer(layer)}
       />
       <IconButton icon="trash" label={t('common.delete')} onPress={() => removeLayer(layer.id)} />
-      <Button label={t('common.done')} variant="link" isCompact onPress={() => selectLayer(null)} />
     </PanelHeading>
   );
 }

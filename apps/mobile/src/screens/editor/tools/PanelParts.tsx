@@ -1,22 +1,28 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
+import { Button } from '../../../components/controls/Button';
 import { Icon, type IconName } from '../../../components/controls/Icon';
 import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
 import { colors } from '../../../theme/tokens';
+import type { ToolName } from '../editorStore';
+import { useEditorStore } from '../useEditor';
 
 type RowProps = { children: ReactNode };
 
-type PanelHeadingProps = { title: string; children?: ReactNode };
+type PanelHeadingProps = { title: string; children?: ReactNode; onDone?: () => void };
 
-export function PanelHeading({ title, children }: PanelHeadingProps) {
+export function PanelHeading({ title, children, onDone }: PanelHeadingProps) {
+  const { t } = useTranslation();
   return (
     <View className="h-touch flex-row items-center pl-screenInset pr-1">
       <Text role="heading" variant="action" numberOfLines={1} className="flex-1">
         {title}
       </Text>
       {children}
+      {onDone && <Button label={t('common.done')} variant="link" isCompact onPress={onDone} />}
     </View>
   );
 }
@@ -25,7 +31,11 @@ export function PanelHeading({ title, children }: PanelHeadingProps) {
 export function OptionRow({ children }: RowProps) {
   return (
     <View className="h-14">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         <View className="flex-row items-start gap-2 px-4 pt-0.5">{children}</View>
       </ScrollView>
     </View>
@@ -36,9 +46,19 @@ export function SliderRow({ children }: RowProps) {
   return <View className="h-14 flex-row items-center gap-3 px-screenInset pb-2">{children}</View>;
 }
 
+/** Spreads its buttons over the width, and scrolls if they need more. */
 export function ToolRow({ children }: RowProps) {
   return (
-    <View className="mx-4 flex-row justify-center border-t border-outline pt-2">{children}</View>
+    <View>
+      <View className="mx-4 h-px bg-outline" />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-center px-3 pt-2"
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 
@@ -58,7 +78,7 @@ export function ToolButton({ icon, label, onPress, isSelected, isLoading }: Tool
       aria-label={label}
       aria-selected={isSelected}
       disabled={isLoading}
-      className={`h-14 max-w-28 flex-1 items-center justify-center gap-1 rounded-input ${isSelected ? 'bg-accentSubtle' : ''}`}
+      className={`h-14 min-w-[54px] grow items-center justify-center gap-1 rounded-input px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
       onPress={onPress}
     >
       {isLoading ? <ActivityIndicator color={colors.secondary} /> : <Icon name={icon} />}
@@ -67,4 +87,35 @@ export function ToolButton({ icon, label, onPress, isSelected, isLoading }: Tool
       </Text>
     </Touchable>
   );
+}
+
+const TOOL_ICONS: Record<ToolName, IconName> = {
+  alignment: 'align-center',
+  artwork: 'flower',
+  background: 'fill-color',
+  color: 'palette',
+  crop: 'crop',
+  font: 'text',
+  layers: 'multiple-pages-empty',
+  mask: 'square',
+  position: 'drag',
+  quickEdit: 'edit-pencil',
+  shadow: 'text-square',
+  size: 'text-size',
+};
+
+type ToolTabsProps = { tools: ToolName[]; shownTool: ToolName | null };
+
+export function ToolTabs({ tools, shownTool }: ToolTabsProps) {
+  const { t } = useTranslation();
+  const { openTool } = useEditorStore().getState();
+  return tools.map((tool) => (
+    <ToolButton
+      key={tool}
+      icon={TOOL_ICONS[tool]}
+      label={t(`editor.tools.${tool}`)}
+      isSelected={tool === shownTool}
+      onPress={() => openTool(tool)}
+    />
+  ));
 }

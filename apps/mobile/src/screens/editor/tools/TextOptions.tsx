@@ -21,6 +21,7 @@ import { useMeasuredValue } from '../../../hooks/useMeasuredValue';
 import { computeWithKnownWidths } from '../../../state/textMeasurements';
 import { useEditorStore } from '../useEditor';
 import { OptionRow, SliderRow } from './PanelParts';
+import { classifyShadow, TEXT_SHADOW_NAMES, TEXT_SHADOWS } from './textShadows';
 
 const MIN_FONT_SIZE = 20;
 const MAX_FONT_SIZE = 320;
@@ -103,6 +104,23 @@ export function AlignmentOptions({ layer }: TextOptionsProps) {
           icon={`align-${alignment}`}
           isSelected={alignment === layer.alignment}
           onPress={() => editLayer({ ...layer, alignment })}
+        />
+      ))}
+    </OptionRow>
+  );
+}
+
+export function ShadowOptions({ layer }: TextOptionsProps) {
+  const { t } = useTranslation();
+  const { editLayer } = useEditorStore().getState();
+  return (
+    <OptionRow>
+      {TEXT_SHADOW_NAMES.map((name) => (
+        <Chip
+          key={name}
+          label={t(`editor.shadows.${name}`)}
+          isSelected={name === classifyShadow(layer.shadow)}
+          onPress={() => editLayer({ ...layer, shadow: TEXT_SHADOWS[name] })}
         />
       ))}
     </OptionRow>

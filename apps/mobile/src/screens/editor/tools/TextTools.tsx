@@ -1,36 +1,28 @@
 import type { Color, TextLayer } from '@toran/design';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '../../../components/controls/Icon';
-import { useEditorStore } from '../useEditor';
+import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
 import { LayerHeading } from './LayerHeading';
-import { ToolButton, ToolRow } from './PanelParts';
-import { AlignmentOptions, FontOptions, SizeOptions } from './TextOptions';
-
-const TEXT_TOOLS = [
-  { name: 'font', icon: 'text' },
-  { name: 'size', icon: 'text-size' },
-  { name: 'color', icon: 'palette' },
-  { name: 'alignment', icon: 'align-center' },
-] as const satisfies { name: string; icon: IconName }[];
-
-type TextToolName = (typeof TEXT_TOOLS)[number]['name'];
+import { ToolButton, ToolRow, ToolTabs } from './PanelParts';
+import { PositionOptions } from './PositionOptions';
+import { AlignmentOptions, FontOptions, ShadowOptions, SizeOptions } from './TextOptions';
 
 type TextToolsProps = { layer: TextLayer; brandColor: Color | undefined };
 
 export function TextTools({ layer, brandColor }: TextToolsProps) {
   const { t } = useTranslation();
   const { editLayer, startTyping } = useEditorStore().getState();
-  const [activeTool, setActiveTool] = useState<TextToolName>('color');
+  const tool = useEditor((state) => state.activeTool ?? 'color');
   return (
     <>
-      <LayerHeading layer={layer} title={t(`editor.toolTitles.${activeTool}`)} />
-      {activeTool === 'font' && <FontOptions layer={layer} />}
-      {activeTool === 'size' && <SizeOptions layer={layer} />}
-      {activeTool === 'alignment' && <AlignmentOptions layer={layer} />}
-      {activeTool === 'color' && (
+      <LayerHeading layer={layer} title={t(`editor.toolTitles.${tool}`)} />
+      {tool === 'font' && <FontOptions layer={layer} />}
+      {tool === 'size' && <SizeOptions layer={layer} />}
+      {tool === 'alignment' && <AlignmentOptions layer={layer} />}
+      {tool === 'shadow' && <ShadowOptions layer={layer} />}
+      {tool === 'position' && <PositionOptions layer={layer} />}
+      {tool === 'color' && (
         <ColorOptions
           key={layer.id}
           selectedColor={layer.color}
@@ -44,15 +36,10 @@ export function TextTools({ layer, brandColor }: TextToolsProps) {
           label={t('editor.tools.edit')}
           onPress={() => startTyping(layer.id)}
         />
-        {TEXT_TOOLS.map(({ name, icon }) => (
-          <ToolButton
-            key={name}
-            icon={icon}
-            label={t(`editor.tools.${name}`)}
-            isSelected={name === activeTool}
-            onPress={() => setActiveTool(name)}
-          />
-        ))}
+        <ToolTabs
+          tools={['font', 'size', 'color', 'alignment', 'shadow', 'position', 'layers']}
+          shownTool={tool}
+        />
       </ToolRow>
     </>
   );

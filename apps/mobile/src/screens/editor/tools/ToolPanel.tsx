@@ -1,12 +1,15 @@
 import type { Color } from '@toran/design';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getSelectedLayer } from '../editorStore';
+import { getSelectedLayer, isPanelExpanded } from '../editorStore';
 import { useEditor } from '../useEditor';
+import { ArtworkPanel } from './ArtworkPanel';
 import { ImageTools } from './ImageTools';
+import { LayersPanel } from './LayersPanel';
 import { PosterTools } from './PosterTools';
+import { QuickEditPanel } from './QuickEditPanel';
 import { ShapeTools } from './ShapeTools';
 import { TextInputPanel } from './TextInputPanel';
 import { TextTools } from './TextTools';
@@ -15,26 +18,49 @@ import { TextTools } from './TextTools';
 const TOOLS_HEIGHT = 165;
 const MIN_BOTTOM_PADDING = 10;
 
+/** Of the height above the keyboard. The canvas matters less while artwork is being chosen. */
+const EXPANDED_HEIGHT_RATIOS = { artwork: 0.62, other: 0.42 };
+
 type ToolPanelProps = { brandColor: Color | undefined };
 
-export function ToolPanel({ brandColor }: ToolPanelProps) {
+function SelectionTools({ brandColor }: ToolPanelProps) {
   const layer = useEditor(getSelectedLayer);
-  const isTyping = useEditor((state) => state.isTyping);
+  return (
+    <View style={{ height: TOOLS_HEIGHT }}>
+      {!layer && <PosterTools brandColor={brandColor} />}
+      {layer?.kind === 'text' && <TextTools layer={layer} brandColor={brandColor} />}
+      {layer?.kind === 'image' && <ImageTools layer={layer} />}
+      {layer?.kind === 'shape' && <ShapeTools layer={layer} brandColor={brandColor} />}
+    </View>
+  );
+}
+
+function ExpandedTool() {
+  const tool = useEditor((state) => state.activeTool);
+  const typedLayerId = useEditor((state) => (state.isTyping ? state.selectedLayerId : null));
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const freeHeight = useWindowDimensions().height - keyboardHeight;
+  if (typedLayerId !== null) {
+    return <TextInputPanel key={typedLayerId} layerId={typedLayerId} />;
+  }
+  const heightRatio = EXPANDED_HEIGHT_RATIOS[tool === 'artwork' ? 'artwork' : 'other'];
+  return (
+    <View style={{ height: freeHeight * heightRatio }}>
+      {tool === 'artwork' && <ArtworkPanel />}
+      {tool === 'layers' && <LayersPanel />}
+      {tool === 'quickEdit' && <QuickEditPanel />}
+    </View>
+  );
+}
+
+export function ToolPanel({ brandColor }: ToolPanelProps) {
+  const isExpanded = useEditor(isPanelExpanded);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = Math.max(isKeyboardVisible ? 0 : bottom, MIN_BOTTOM_PADDING);
   return (
     <View className="rounded-t-sheet bg-surface pt-2" style={{ paddingBottom }}>
-      {isTyping && layer?.kind === 'text' ? (
-        <TextInputPanel layer={layer} />
-      ) : (
-        <View style={{ height: TOOLS_HEIGHT }}>
-          {!layer && <PosterTools />}
-          {layer?.kind === 'text' && <TextTools layer={layer} brandColor={brandColor} />}
-          {layer?.kind === 'image' && <ImageTools layer={layer} />}
-          {layer?.kind === 'shape' && <ShapeTools layer={layer} brandColor={brandColor} />}
-        </View>
-      )}
+      {isExpanded ? <ExpandedTool /> : <SelectionTools brandColor={brandColor} />}
     </View>
   );
 }

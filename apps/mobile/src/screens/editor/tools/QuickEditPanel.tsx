@@ -1,0 +1,87 @@
+import type { TextLayer, TextRole } from '@toran/design';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { TextField } from '../../../components/controls/TextField';
+import { sortInReadingOrder } from '../describeLayer';
+import { getLayers, type EditorState } from '../editorStore';
+import { useEditorStore, useShallowEditor } from '../useEditor';
+import { PanelHeading } from './PanelParts';
+import { useLayerText } from './useLayerText';
+
+const MAX_FIELD_LINE_COUNT = 3;
+
+function listTextLayers(state: EditorState): TextLayer[] {
+  return sortInReadingOrder(getLayers(state).filter((layer) => layer.kind === 'text'));
+}
+
+type QuickEditFieldProps = { layerId: string; label: string; onFocus: () => void };
+
+function QuickEditField({ layerId, label, onFocus }: QuickEditFieldProps) {
+  const textProps = useLayerText(layerId);
+  const lineCount = Math.min(textProps.value.split('\n').length, MAX_FIELD_LINE_COUNT);
+  return (
+    <TextField label={label} multiline numberOfLines={lineCount} onFocus={onFocus} {...textProps} />
+  );
+}
+
+/** Lists the scene's texts as fields. The focused one is outlined on the canvas. */
+export function QuickEditPanel() {
+  const { t } = useTranslation();
+  const { closePanel, openTool } = useEditorStore().getState();
+  // Ids and roles, not layers, so that a keystroke renders only its own field.
+  const rolesById = useShallowEditor((state) =>
+    Object.fromEntries(listTextLayers(state).map(({ id, role }) => [id, role])),
+  );
+  const scrollRef = useRef<ScrollView>(null);
+  const fieldOffsets = useRef(new Map<string, number>());
+  const focusedLayerId = useRef<string | null>(null);
+
+  function getLabel(layerId: string, role: TextRole): string {
+    const peerIds = Object.keys(rolesById).filter((id) => rolesById[id] === role);
+    const name = t(`editor.roles.${role}`);
+    return peerIds.length === 1
+      ? name
+      : t('editor.numberedRole', { name, number: peerIds.indexOf(layerId) + 1 });
+  }
+
+  function scrollToFocusedField(): void {
+    const y = fieldOffsets.current.get(focusedLayerId.current ?? '');
+    if (y !== undefined) {
+      scrollRef.current?.scrollTo({ y });
+    }
+  }
+
+  function focusField(layerId: string): void {
+    focusedLayerId.current = layerId;
+    openTool('quickEdit', layerId);
+    scrollToFocusedField();
+  }
+
+  return (
+    <>
+      <PanelHeading title={t('editor.toolTitles.quickEdit')} onDone={closePanel} />
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4 pb-2"
+        // The panel shrinks when the keyboard opens.
+        onLayout={scrollToFocusedField}
+      >
+        {Object.entries(rolesById).map(([layerId, role]) => (
+          <View
+            key={layerId}
+            onLayout={({ nativeEvent }) => fieldOffsets.current.set(layerId, nativeEvent.layout.y)}
+          >
+            <QuickEditField
+              layerId={layerId}
+              label={getLabel(layerId, role)}
+              onFocus={() => focusField(layerId)}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </>
+  );
+}
