@@ -1,0 +1,174 @@
+import type { Color, LanguageCode } from '@toran/design';
+import type { DesignHints } from '../posterBrief';
+import {
+  extendSpan,
+  findTag,
+  hasClass,
+  hasLeadingClass,
+  hasTag,
+  hasTopic,
+  hasTrailingClass,
+  isAvailable,
+  isClauseEdge,
+  isContent,
+  listSpans,
+  markUsed,
+  type Span,
+  type Tag,
+  type Token,
+} from './tokens';
+import { COLORS } from './vocabularySchema';
+
+export type Instructions = {
+  designHints: DesignHints;
+  /** What the prompt asks to see in the picture. */
+  pictureTags: Tag[];
+  languages: LanguageCode[];
+};
+
+function isInstructionWord(token: Token | undefined): boolean {
+  return (
+    hasTag(token, 'color', 'style', 'language', 'picture') ||
+    hasClass(token, 'filler', 'design', 'picture')
+  );
+}
+
+/** "With" is a picture word too, but it does not make "dosa with coffee" an instruction. */
+function isPictureNoun(token: Token | undefined): boolean {
+  return hasClass(token, 'picture') && !hasClass(token, 'connector');
+}
+
+function isNegatable(token: Token): boolean {
+  return hasClass(token, 'price', 'off', 'call') || hasTopic(token, 'offer');
+}
+
+/** Takes "no price", "without photo" and "offer mat likhna", but not "no cost EMI". */
+function takeNegations(tokens: Token[]): void {
+  const spans = listSpans(
+    tokens,
+    (token) =>
+      isAvailable(token) &&
+      (hasClass(token, 'negation') ||
+        isInstructionWord(token) ||
+        isNegatable(token) ||
+        !isContent(token)),
+  );
+  for (const span of spans) {
+    const group = tokens.slice(span.start, span.end);
+    const index = group.findIndex((token) => hasClass(token, 'negation'));
+    const isEnglish = hasLeadingClass(group[index], 'negation');
+    const scope = isEnglish ? group.slice(index) : group;
+    const isWhole = isEnglish ? !isAvailable(tokens[span.end]) : scope.some(isInstructionWord);
+    const hasObject = scope.some((token) => isInstructionWord(token) || isNegatable(token));
+    const isClause = isClauseEdge(tokens[span.start - 1]) && isClauseEdge(tokens[span.end]);
+    if (index >= 0 && hasObject && (isWhole || isClause)) {
+      markUsed(tokens, { start: span.end - scope.length, end: span.end });
+    }
+  }
+}
+
+/** Adds the subject of "photo of our new bike" and of "केक की फ़ोटो" to `span`. */
+function includePictureSubject(tokens: Token[], span: Span): Span {
+  const nounIndex = tokens.findIndex((token, index) => index >= span.start && isPictureNoun(token));
+  if (nounIndex < 0 || nounIndex >= span.end) {
+    return span;
+  }
+  function isSubjectWord(token: Token): boolean {
+    return isAvailable(token) && token.kind === 'word' && !hasTag(token, 'topic', 'occasion');
+  }
+  const words = extendSpan(tokens, span, isSubjectWord);
+  if (tokens[nounIndex + 1]?.key === 'of') {
+    return { start: span.start, end: words.end };
+  }
+  const hasSubjectBefore =
+    nounIndex === span.start + 1 && hasTrailingClass(tokens[span.start], 'connector');
+  const isAfterProduct = nounIndex === span.start && hasTag(tokens[span.start - 1], 'product');
+  const hasVerb = span.end > nounIndex + 1 || hasClass(tokens[span.start - 2], 'picture');
+  return hasSubjectBefore || (isAfterProduct && hasVerb)
+    ? { start: Math.max(words.start, span.start - 1), end: span.end }
+    : span;
+}
+
+function isInstruction(tokens: Token[], { start, end }: Span): boolean {
+  const group = tokens.slice(start, end);
+  const [previous, next] = [tokens[start - 1], tokens[end]];
+  const wordCount = group.filter((token) => isInstructionWord(token) && isContent(token)).length;
+  const hasLook = group.some((token) => hasTag(token, 'color', 'style', 'picture'));
+  const isAtEnd = !isAvailable(next);
+  const isBesideCue = [previous, next].some((token) => hasTag(token, 'topic', 'occasion'));
+  const isLinked = group.some((token) => hasClass(token, 'connector', 'picture'));
+
+  if (group.some((token) => hasClass(token, 'filler'))) {
+    return wordCount > 1 || isClauseEdge(previous) || isAtEnd || isBesideCue;
+  }
+  // "Red colour sarees" and "rose milk" describe goods.
+  if (hasTag(next, 'product') && isInstructionWord(group.at(-1))) {
+    return false;
+  }
+  if (hasLook && group.some((token) => hasClass(token, 'design') || isPictureNoun(token))) {
+    return true;
+  }
+  const isClause = isClauseEdge(previous) || isBesideCue;
+  const isProduct = group.some((token) => hasTag(token, 'product'));
+  const isSubject = hasLook || group.some((token) => hasTag(token, 'language'));
+  return (
+    wordCount > 0 &&
+    !isProduct &&
+    isAtEnd &&
+    (isSubject ? isLinked || isClauseEdge(previous) : isClause)
+  );
+}
+
+/** Connectors at the edges of an instruction may belong to its neighbours: "for students". */
+function releaseEdges(tokens: Token[], span: Span): Span {
+  const isBeforeWords = isAvailable(tokens[span.end]);
+  const hasFiller = tokens.slice(span.start, span.end).some((token) => hasClass(token, 'filler'));
+  let { start, end } = span;
+  while (
+    hasTrailingClass(tokens[start], 'connector') &&
+    !isInstructionWord(tokens[start]) &&
+    !hasFiller
+  ) {
+    start += 1;
+  }
+  while (isBeforeWords && !hasFiller && end > start && !isInstructionWord(tokens[end - 1])) {
+    end -= 1;
+  }
+  return { start, end };
+}
+
+function listTagIds(tokens: Token[], section: Tag['section']): string[] {
+  return [...new Set(tokens.flatMap((token) => findTag(token, section)?.id ?? []))];
+}
+
+/** Takes the words that address the generator, so that none of them becomes copy. */
+export function takeInstructions(tokens: Token[]): Instructions {
+  takeNegations(tokens);
+  const groups = listSpans(
+    tokens,
+    (token) =>
+      isAvailable(token) && (isInstructionWord(token) || hasClass(token, 'connector', 'and')),
+  );
+  const spans = groups.flatMap((group) => {
+    const span = includePictureSubject(tokens, group);
+    if (span !== group) {
+      return [span];
+    }
+    return isInstruction(tokens, group) ? [releaseEdges(tokens, group)] : [];
+  });
+  spans.forEach((span) => markUsed(tokens, span));
+
+  const words = spans.flatMap(({ start, end }) => tokens.slice(start, end));
+  const colorsById: Record<string, Color> = COLORS;
+  const [style = null] = listTagIds(words, 'style') as DesignHints['style'][];
+  return {
+    designHints: {
+      colors: listTagIds(words, 'color').flatMap((id) => colorsById[id] ?? []),
+      style,
+    },
+    pictureTags: words
+      .filter((token) => !hasTag(token, 'color'))
+      .flatMap((token) => findTag(token, 'picture', 'product') ?? []),
+    languages: listTagIds(words, 'language') as LanguageCode[],
+  };
+}

@@ -1,0 +1,104 @@
+import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
+import type { Content } from '../../catalog/content/loadContent';
+import { loadGenerationData, type GenerationData } from './loadGenerationData';
+import { createPhraseMatcher, type PhraseMatcher } from './phraseMatcher';
+import { toWordKey } from './scanTokens';
+import type { Section } from './tokens';
+import type { TermKind } from './vocabularySchema';
+import { isLatin, toSuffixSet } from './wordIndex';
+
+/** Every vocabulary, indexed for reading a prompt in any mix of languages. */
+export type Lexicon = GenerationData & {
+  content: Content;
+  matcher: PhraseMatcher;
+  /** Matches the catalog's search terms of occasions, which are as loose as "brother". */
+  hintMatcher: PhraseMatcher;
+  /** By language and key: the spelling that a poster shows. */
+  spellings: Map<LanguageCode, Map<string, string>>;
+};
+
+/** The word classes that are nouns or verbs, and so inflect. */
+const INFLECTED_CLASSES = [
+  ...['currency', 'percent', 'off', 'price', 'free', 'salary', 'oClock', 'ordinal', 'business'],
+  ...['place', 'titleAfter', 'relation', 'filler', 'design', 'picture', 'whatsapp'],
+];
+
+const MIN_SHARED_STEM_LENGTH = 3;
+
+/** "Saree" and the Hinglish "sadi" name the term "Sarees"; "salwar" is only related to "Kurtis". */
+function isNameForm(form: string, name: string, language: LanguageCode): boolean {
+  const [key, nameKey] = [toWordKey(form), toWordKey(name)];
+  const stemLength = Math.max(Math.max(key.length, nameKey.length) - 3, MIN_SHARED_STEM_LENGTH);
+  const hasSameStem = key.slice(0, stemLength) === nameKey.slice(0, stemLength);
+  return hasSameStem || (language !== 'en' && isLatin(form));
+}
+
+function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
+  const vocabulary = lexicon.vocabularies[language];
+  const suffixes = toSuffixSet(vocabulary.suffixes);
+
+  function addForms(section: Section, id: string, forms: string[], isInflected: boolean): void {
+    for (const form of forms) {
+      const tag = { section, id, language, isName: isNameForm(form, forms[0] ?? '', language) };
+      const isAbbreviation = section === 'calendar' && form.length <= 3 && isLatin(form);
+      lexicon.matcher.addForm(form, tag, isInflected && !isAbbreviation ? suffixes : undefined);
+    }
+  }
+
+  function addSection(section: Section, entries: Partial<Record<string, string[]>>): void {
+    for (const [id, forms = []] of Object.entries(entries)) {
+      const isInflected =
+        section === 'word'
+          ? INFLECTED_CLASSES.includes(id)
+          : !['number', 'color'].includes(section);
+      addForms(section, id, forms, isInflected);
+    }
+  }
+
+  const { occasions, searchTerms } = lexicon.content.languageFiles[language];
+  for (const [id, name] of Object.entries(occasions)) {
+    addForms('occasion', id, [name], true);
+    for (const term of searchTerms[id] ?? []) {
+      lexicon.hintMatcher.addForm(term, { section: 'occasion', id, language, isName: false });
+    }
+  }
+  addSection('occasion', vocabulary.occasions);
+  addSection('topic', vocabulary.topics);
+  addSection('word', vocabulary.words);
+  addSection('calendar', vocabulary.calendar);
+  addSection('unit', vocabulary.units);
+  addSection('number', vocabulary.numbers);
+  addSection('color', vocabulary.colors);
+  addSection('style', vocabulary.styles);
+  addSection('language', vocabulary.languages);
+  for (const [kind, terms] of Object.entries(lexicon.terms)) {
+    for (const id of Object.keys(terms)) {
+      addForms(kind as TermKind, id, vocabulary.terms[id] ?? [], true);
+    }
+  }
+
+  const spellings = Object.entries(vocabulary.spellings).flatMap(([spelling, forms]) =>
+    forms.map((form) => [toWordKey(form), spelling] as const),
+  );
+  lexicon.spellings.set(language, new Map(spellings));
+}
+
+const lexiconsByContent = new WeakMap<Content, Lexicon>();
+
+/** Reads content/generation/ on the first call for `content`. */
+export function getLexicon(content: Content): Lexicon {
+  const cachedLexicon = lexiconsByContent.get(content);
+  if (cachedLexicon) {
+    return cachedLexicon;
+  }
+  const lexicon: Lexicon = {
+    ...loadGenerationData(),
+    content,
+    matcher: createPhraseMatcher(),
+    hintMatcher: createPhraseMatcher(),
+    spellings: new Map(),
+  };
+  LANGUAGE_CODES.forEach((language) => addVocabulary(lexicon, language));
+  lexiconsByContent.set(content, lexicon);
+  return lexicon;
+}

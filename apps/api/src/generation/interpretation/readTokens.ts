@@ -1,0 +1,40 @@
+import type { Lexicon } from './lexicon';
+import { scanTokens } from './scanTokens';
+import { hasClass, hasTag, type Token } from './tokens';
+
+/** The full stops of "Rs. 499", "Dr. K. Rao" and "Jan. 5" end no clause. */
+function isAbbreviationMark(token: Token, previous?: Token, next?: Token): boolean {
+  if (token.text !== '.' || previous?.kind !== 'word') {
+    return false;
+  }
+  const isBeforeNumber = next?.kind === 'number' || next?.kind === 'phone';
+  const isShort = previous.key.length <= 4;
+  return (
+    hasClass(previous, 'titleBefore') ||
+    (/^[a-z]$/.test(previous.key) && previous.hasSpaceBefore) ||
+    (isBeforeNumber && hasClass(previous, 'currency', 'call', 'numbering')) ||
+    (isBeforeNumber && isShort && hasTag(previous, 'calendar'))
+  );
+}
+
+/** A dash between spaces separates clauses, unless it leads to a figure: "Idli - 30". */
+function isClauseDash(token: Token, previous?: Token, next?: Token): boolean {
+  const isBeforeWord = next?.kind === 'word' && next.hasSpaceBefore && !hasClass(next, 'currency');
+  const isRange = hasTag(previous, 'calendar') && hasTag(next, 'calendar');
+  return token.key === '-' && token.hasSpaceBefore && isBeforeWord && !isRange;
+}
+
+/** Returns the tokens of `prompt`, each with its meanings in every language. */
+export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
+  const tokens = lexicon.matcher.tagTokens(scanTokens(prompt));
+  return tokens.flatMap((token, index): Token[] => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    if (isAbbreviationMark(token, previous, next)) {
+      if (previous && !hasClass(previous, 'currency')) {
+        previous.text += token.text;
+      }
+      return [];
+    }
+    return [isClauseDash(token, previous, next) ? { ...token, kind: 'break' } : token];
+  });
+}
