@@ -28,6 +28,8 @@ const TYPEFACES: Record<TypefaceId, Typeface> = {
   warm: { headline: 'fraunces-extrabold', highlight: 'fraunces-italic', salutation: 'fraunces-italic', figure: 'poppins-bold', brandName: 'fraunces-extrabold', devanagari: 'baloo-devanagari' },
   modern: { headline: 'bricolage-extrabold', highlight: 'bricolage-extrabold', salutation: 'bricolage-extrabold', figure: 'poppins-bold', brandName: 'poppins-bold', devanagari: 'baloo-devanagari' },
   athletic: { headline: 'anton', highlight: 'anton', salutation: 'anton', figure: 'anton', brandName: 'poppins-bold', devanagari: 'baloo-devanagari' },
+  rounded: { headline: 'baloo-devanagari', highlight: 'baloo-devanagari', salutation: 'baloo-devanagari', figure: 'bricolage-extrabold', brandName: 'poppins-bold', devanagari: 'baloo-devanagari' },
+  plain: { headline: 'poppins-bold', highlight: 'poppins-medium', salutation: 'poppins-medium', figure: 'poppins-bold', brandName: 'poppins-bold', devanagari: 'noto-sans-devanagari' },
 };
 
 export function selectFonts(typefaceId: TypefaceId, language: LanguageCode): PosterFonts {
@@ -37,7 +39,8 @@ export function selectFonts(typefaceId: TypefaceId, language: LanguageCode): Pos
   if (script === 'latin') {
     return { ...typeface, body, strong, label: strong };
   }
-  const headline = script === 'devanagari' ? devanagari : display;
+  const scriptHeadline = typefaceId === 'plain' ? strong : display;
+  const headline = script === 'devanagari' ? devanagari : scriptHeadline;
   // Nastaliq is too tall for a pill.
   const label = script === 'arabic' ? strong : display;
   return { ...typeface, headline, highlight: headline, salutation: headline, body, strong, label };

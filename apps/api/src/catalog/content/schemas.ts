@@ -17,7 +17,16 @@ export const CONTENT_TYPES = [
   'festival-greeting',
 ] as const;
 
-export const TYPEFACE_IDS = ['festive', 'script', 'elegant', 'warm', 'modern', 'athletic'] as const;
+export const TYPEFACE_IDS = [
+  'festive',
+  'script',
+  'elegant',
+  'warm',
+  'modern',
+  'athletic',
+  'rounded',
+  'plain',
+] as const;
 
 /** What a poster's decoration conveys. A message appears only in artwork sets of its moods. */
 export const MOODS = [

@@ -27,6 +27,14 @@ test('every occasion has candidates in every flow layout', () => {
   }
 });
 
+test('a night scene has candidates in a named light colour', () => {
+  const designHints = { colors: ['#FFFFFF'], style: null };
+
+  expect(listFlowLayoutIds(listLooks({ contentType: 'good-night', designHints }))).toEqual(
+    Object.keys(FLOW_LAYOUTS),
+  );
+});
+
 test('a hero that no set can stage gives way to the default', () => {
   expect(listFlowLayoutIds(listLooks({ heroIds: ['gulal-bowls'] }))).toEqual(
     Object.keys(FLOW_LAYOUTS),
@@ -78,7 +86,7 @@ test('a named colour leaves only palettes of that colour', () => {
 test('a style that the prompt names overrides that of the request', () => {
   const looks = listLooks({ designHints: { colors: [], style: 'bold' } }, { style: 'elegant' });
 
-  expect(listDistinct(looks, ({ typefaceId }) => typefaceId)).toEqual(['athletic']);
+  expect(listDistinct(looks, ({ typefaceId }) => typefaceId)).toEqual(['athletic', 'modern']);
 });
 
 test('the minimal style has no ornaments', () => {

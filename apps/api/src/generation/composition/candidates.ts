@@ -5,7 +5,7 @@ import type { ArtworkSet } from '../../catalog/content/schemas';
 import { LAYOUTS } from '../../catalog/layouts';
 import { acceptsHero, insertHero } from '../../catalog/openSets';
 import type { CompositionTask } from './compositionTask';
-import { createLook, type Look } from './look';
+import { createLook, parseCombinationKey, type Look } from './look';
 import { listPaletteOptions, type PaletteOption } from './paletteOptions';
 import { isDarkPalette } from './palettes';
 import { selectTheme, type Theme } from './theme';
@@ -18,13 +18,15 @@ const SCORES = {
   /** A catalog layout was drawn for its fields, so it looks better where they fit. */
   catalogLayout: 1,
   subjectMood: 1.2,
-  ownSet: 1.6,
+  ownSet: 2.4,
   ornament: 1,
   backingShape: 0.4,
   namedHero: 1.5,
   laterHero: -0.4,
+  /** A layout or a palette that the user has already received for the prompt. */
+  repetition: -1.5,
   /** A palette that the hero does not list, although it lists one of the same lightness. */
-  unlistedPalette: -1.6,
+  unlistedPalette: -1.3,
   /** A light palette for a hero or a set that lists only dark ones, or the reverse. */
   otherLightness: -5,
 };
@@ -78,26 +80,43 @@ function scorePermission(content: Content, paletteIds: string[], option: Palette
   return option.source === 'catalog' ? SCORES.unlistedPalette : 0;
 }
 
+function acceptsPalette(
+  content: Content,
+  { openTo, paletteIds, slots }: ArtworkSet,
+  option: PaletteOption,
+): boolean {
+  // A frame has colours of its own, which would dominate the requested one.
+  if (slots.frame && option.source !== 'catalog') {
+    return false;
+  }
+  return openTo && option.source === 'catalog'
+    ? paletteIds.includes(option.key)
+    : scorePermission(content, paletteIds, option) > SCORES.otherLightness;
+}
+
 /** Returns every combination of a set, a hero and a palette that the brief permits. */
 export function listCandidates(content: Content, task: CompositionTask): Candidate[] {
-  const { seed } = task.input;
+  const { seed, excludedCombinationKeys } = task.input;
+  const received = excludedCombinationKeys.map(parseCombinationKey);
+  const scoreRepetition = (trait: keyof (typeof received)[number], value: string): number =>
+    SCORES.repetition * Math.sqrt(received.filter((other) => other[trait] === value).length);
   const theme = selectTheme(content, task);
   const palettes = listPaletteOptions(content, task, theme).map((option) => ({
     ...option,
-    score: option.score + getJitter(seed, option.key),
+    score: option.score + getJitter(seed, option.key) + scoreRepetition('paletteKey', option.key),
   }));
 
   return listThemedSets(content, theme).flatMap((artworkSet) => {
     const { id, layoutId, openTo, paletteIds, slots } = artworkSet;
-    const setScore = scoreSet(artworkSet, theme) + getJitter(seed, id) + getJitter(seed, layoutId);
+    const setScore =
+      scoreSet(artworkSet, theme) +
+      getJitter(seed, id) +
+      getJitter(seed, layoutId) +
+      scoreRepetition('layoutId', layoutId);
     const heroes = openTo
       ? theme.heroes.filter((hero) => acceptsHero(artworkSet, hero))
       : [content.artwork[slots.hero ?? '']];
-    const setPalettes = palettes.filter((palette) =>
-      openTo && palette.source === 'catalog'
-        ? paletteIds.includes(palette.key)
-        : scorePermission(content, paletteIds, palette) > SCORES.otherLightness,
-    );
+    const setPalettes = palettes.filter((palette) => acceptsPalette(content, artworkSet, palette));
     return heroes.flatMap((hero) => {
       const heroSet = insertHero(artworkSet, hero?.id ?? null);
       const heroScore = setScore + scoreHero(hero, theme);

@@ -1,7 +1,7 @@
 import { getContrastRatio, type Color } from '@toran/design';
 import { mixColors } from '../../catalog/composition/surfaceColors';
 import type { Palette } from '../../catalog/content/schemas';
-import { darken, lighten, setLightness } from './shades';
+import { darken, getHue, isNeutralColor, lighten, setLightness } from './shades';
 
 /** The background: the colour itself, nearly black, nearly white, or a pastel. Best first. */
 export const TONES = ['solid', 'deep', 'pale', 'soft'] as const;
@@ -11,6 +11,16 @@ const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const GOLD = '#FFD866';
 const CHARCOAL = '#17130F';
+const BROWN = '#A8400A';
+const YELLOW_HUE = 52;
+const MAX_YELLOW_DISTANCE = 14;
+/** White, grey and black have no hue, so their tones differ in the accent. */
+const NEUTRAL_ACCENTS: Record<Tone, Color> = {
+  solid: '#F5B81E',
+  deep: '#FF5A4D',
+  pale: '#1746B8',
+  soft: '#0A7378',
+};
 /** A colour with more contrast than this against black turns muddy when darkened. */
 const MIN_BRIGHT_CONTRAST = 7;
 
@@ -45,17 +55,23 @@ function createDarkPalette(top: Color, backingColor: Color, accentColor: Color):
   };
 }
 
+/** Yellow darkens to olive, so its shades are brown. */
+function getShadeBase(color: Color): Color {
+  return Math.abs(getHue(color) - YELLOW_HUE) <= MAX_YELLOW_DISTANCE ? BROWN : color;
+}
+
 function createLightPalette(background: [Color, Color], color: Color, accentColor: Color): Palette {
   const [, bottom] = background;
-  const depth = darken(color, WHITE, 12);
+  const shadeBase = getShadeBase(color);
+  const depth = darken(shadeBase, WHITE, 13);
   const ink = darken(depth, bottom, 7);
-  const accent = darken(accentColor, bottom, 5.2);
+  const accent = darken(getShadeBase(accentColor), bottom, 5.2);
   return {
     id: 'derived',
     background,
     depth,
     backing: [mixColors(bottom, WHITE, 0.6), mixColors(bottom, color, 0.3)],
-    shade: darken(color, WHITE, 4),
+    shade: darken(shadeBase, WHITE, 4),
     trim: darken(color, WHITE, 3),
     headline: ink,
     highlight: accent,
@@ -73,20 +89,36 @@ function createLightPalette(background: [Color, Color], color: Color, accentColo
   };
 }
 
+function deriveNeutralPalette(tone: Tone, color: Color, secondColor: Color | null): Palette {
+  const accentColor = secondColor ?? NEUTRAL_ACCENTS[tone];
+  if (!isBrightColor(color)) {
+    const top = lighten(darken(color, WHITE, 8), BLACK, 1.15);
+    return createDarkPalette(
+      top,
+      tone === 'solid' ? top : darken(accentColor, WHITE, 5),
+      accentColor,
+    );
+  }
+  const bottom = lighten(mixColors(color, accentColor, tone === 'soft' ? 0.1 : 0.03), BLACK, 12);
+  return createLightPalette([lighten(color, BLACK, 14), bottom], accentColor, accentColor);
+}
+
 /** Returns a palette in which `color` dominates and all text is readable. */
 export function derivePalette(tone: Tone, color: Color, secondColor: Color | null): Palette {
-  const isBright = isBrightColor(color);
+  if (isNeutralColor(color)) {
+    return deriveNeutralPalette(tone, color, secondColor);
+  }
   const darkSecondColor = secondColor && !isBrightColor(secondColor) ? secondColor : CHARCOAL;
   const getTint = (minContrast: number): Color => lighten(color, BLACK, minContrast);
   const createTintedPalette = (top: Color, bottom: Color): Palette =>
     createLightPalette([top, bottom], color, secondColor ?? color);
   switch (tone) {
     case 'solid':
-      return isBright
+      return isBrightColor(color)
         ? createTintedPalette(mixColors(getTint(9), WHITE, 0.25), getTint(9))
         : createDarkPalette(darken(color, WHITE, 7.2), color, secondColor ?? GOLD);
     case 'deep':
-      return isBright
+      return isBrightColor(color)
         ? createDarkPalette(darken(darkSecondColor, WHITE, 11), color, color)
         : createDarkPalette(darken(color, WHITE, 13), color, secondColor ?? getTint(12));
     case 'pale':

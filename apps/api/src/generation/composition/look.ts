@@ -5,6 +5,8 @@ import { getPaletteKey, type PaletteChoice } from './palettes';
 /** How a poster looks, apart from its words, language and aspect. */
 export type Look = Omit<ArtworkSet, 'id' | 'paletteIds' | 'openTo'> & { palette: PaletteChoice };
 
+const KEY_SEPARATOR = '/';
+
 export function createLook(artworkSet: ArtworkSet, palette: PaletteChoice): Look {
   const { layoutId, typefaceId, slots, backingShape, hasRays, heroOverflow, textRotation } =
     artworkSet;
@@ -28,6 +30,11 @@ export function getCombinationKey({
   hasRays,
   palette,
 }: Look): string {
-  const artworkIds = Object.values(slots).sort();
-  return createShortHash([layoutId, artworkIds, backingShape, hasRays, getPaletteKey(palette)]);
+  const artworkHash = createShortHash([Object.values(slots).sort(), backingShape, hasRays]);
+  return [layoutId, getPaletteKey(palette), artworkHash].join(KEY_SEPARATOR);
+}
+
+export function parseCombinationKey(key: string): { layoutId: string; paletteKey: string } {
+  const [layoutId = '', paletteKey = ''] = key.split(KEY_SEPARATOR);
+  return { layoutId, paletteKey };
 }

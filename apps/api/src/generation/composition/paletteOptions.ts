@@ -6,26 +6,26 @@ import { TONES } from './derivePalette';
 import {
   getPaletteKey,
   isDarkPalette,
-  isNeutralColor,
   matchesColor,
   resolvePalette,
   type PaletteChoice,
 } from './palettes';
+import { getHue, isNeutralColor } from './shades';
 import type { Theme } from './theme';
 
 export type PaletteOption = {
   choice: PaletteChoice;
   key: string;
   isDark: boolean;
+  /** Of the background, in degrees. */
+  hue: number;
   /** `hint` if the prompt names its colour, and `brand` if it derives from the brand's. */
   source: 'catalog' | 'hint' | 'brand';
   score: number;
 };
 
-const STYLE_PALETTE_SCORE = 1.2;
-const TONE_SCORES = { solid: 1.2, deep: 0.5, pale: 0.5, soft: -0.5 };
-/** For white on a dark background, or black on a light one. */
-const INVERTED_NEUTRAL_SCORE = -4;
+const STYLE_PALETTE_SCORE = 2.2;
+const TONE_SCORES = { solid: 2.2, deep: 1.2, pale: 1.2, soft: 0.4 };
 
 function createOption(
   content: Content,
@@ -33,8 +33,9 @@ function createOption(
   source: PaletteOption['source'],
   score: number,
 ): PaletteOption {
-  const isDark = isDarkPalette(resolvePalette(content, choice));
-  return { choice, key: getPaletteKey(choice), isDark, source, score };
+  const palette = resolvePalette(content, choice);
+  const hue = getHue(palette.background[1]);
+  return { choice, key: getPaletteKey(choice), isDark: isDarkPalette(palette), hue, source, score };
 }
 
 function listDerivedOptions(
@@ -47,9 +48,7 @@ function listDerivedOptions(
     const choice = { kind: 'derived', tone, color, secondColor } as const;
     const isPreferred = tone === 'pale' && profile.ornaments === 'none';
     const score = TONE_SCORES[tone] + (isPreferred ? STYLE_PALETTE_SCORE : 0);
-    const option = createOption(content, choice, source, score);
-    const isInverted = isNeutralColor(color) && option.isDark !== isDarkColor(color);
-    return isInverted ? { ...option, score: INVERTED_NEUTRAL_SCORE } : option;
+    return createOption(content, choice, source, score);
   });
 }
 

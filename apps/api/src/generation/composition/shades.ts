@@ -1,6 +1,29 @@
 import { getContrastRatio, parseChannels, type Color } from '@toran/design';
 
 const LIGHTNESS_STEP = 0.015;
+/** A colour of less chroma is white, grey or black. */
+const MIN_CHROMA = 24;
+
+/** From 0 to 255. */
+export function getChroma(color: Color): number {
+  const channels = parseChannels(color);
+  return Math.max(...channels) - Math.min(...channels);
+}
+
+export function isNeutralColor(color: Color): boolean {
+  return getChroma(color) < MIN_CHROMA;
+}
+
+/** In degrees, from -180 to 180: 0 is red and 60 is yellow. */
+export function getHue(color: Color): number {
+  const [red, green, blue] = parseChannels(color);
+  return (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI;
+}
+
+export function getHueDistance(first: number, second: number): number {
+  const distance = Math.abs(first - second);
+  return Math.min(distance, 360 - distance);
+}
 
 /** The lightness of HSL, from 0 to 1. */
 function getLightness(color: Color): number {

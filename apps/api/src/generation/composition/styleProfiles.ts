@@ -20,7 +20,7 @@ export const STYLE_PROFILES: Record<PosterRequest['style'], StyleProfile> = {
     ornaments: 'rich',
   },
   bold: {
-    typefaceIds: ['athletic'],
+    typefaceIds: ['athletic', 'modern'],
     moods: ['bold'],
     paletteIds: ['tomato', 'cobalt', 'volt', 'pop', 'retail', 'spice'],
     backingShapes: ['burst'],
@@ -41,14 +41,14 @@ export const STYLE_PROFILES: Record<PosterRequest['style'], StyleProfile> = {
     ornaments: 'restrained',
   },
   playful: {
-    typefaceIds: ['modern'],
+    typefaceIds: ['rounded'],
     moods: ['party'],
     paletteIds: ['pop', 'retail', 'daylight', 'blush', 'harvest', 'cobalt', 'gulal'],
     backingShapes: ['scallops', 'burst'],
     ornaments: 'rich',
   },
   minimal: {
-    typefaceIds: ['modern'],
+    typefaceIds: ['plain'],
     moods: ['professional', 'calm'],
     paletteIds: ['daylight', 'parchment', 'blush', 'holly', 'kasavu', 'chutney'],
     backingShapes: ['disc', 'rings'],

@@ -15,6 +15,19 @@ const DECORATION_LAYOUT_IDS = [
   'podium',
 ];
 
+/** Has no ornament that needs a dark or a light background, so it takes any requested colour. */
+const PLAIN_SET: ArtworkSet = {
+  id: 'plain',
+  layoutId: 'rising-hero',
+  paletteIds: ['midnight', 'parchment'],
+  typefaceId: 'elegant',
+  slots: {},
+  backingShape: 'disc',
+  hasRays: false,
+  heroOverflow: 0,
+  textRotation: 0,
+};
+
 function applyProfile(artworkSet: ArtworkSet, profile: StyleProfile): ArtworkSet {
   const { typefaceIds, ornaments } = profile;
   const typefaceId = typefaceIds.includes(artworkSet.typefaceId)
@@ -24,7 +37,8 @@ function applyProfile(artworkSet: ArtworkSet, profile: StyleProfile): ArtworkSet
     return { ...artworkSet, typefaceId };
   }
   const { backdrop, header, halo, ...slots } = artworkSet.slots;
-  const backingShape = artworkSet.backingShape || halo ? 'disc' : undefined;
+  const plainShape = artworkSet.backingShape === 'tricolour' ? 'tricolour' : 'disc';
+  const backingShape = artworkSet.backingShape || halo ? plainShape : undefined;
   return { ...artworkSet, typefaceId, slots, backingShape, hasRays: false };
 }
 
@@ -65,8 +79,11 @@ export function listThemedSets(content: Content, theme: Theme): ArtworkSet[] {
   const catalogSets = Object.values(content.artworkSets).filter(
     (artworkSet) => !artworkSet.slots.photo && suitsTheme(artworkSet, theme),
   );
-  const flowSets = catalogSets
-    .filter(({ openTo, layoutId }) => openTo && DECORATION_LAYOUT_IDS.includes(layoutId))
-    .flatMap((source) => listFlowSets(content, source, theme.profile));
+  const decorations = catalogSets.filter(
+    ({ openTo, layoutId }) => openTo && DECORATION_LAYOUT_IDS.includes(layoutId),
+  );
+  const flowSets = [...decorations, PLAIN_SET].flatMap((source) =>
+    listFlowSets(content, source, theme.profile),
+  );
   return [...catalogSets, ...flowSets].map((artworkSet) => applyProfile(artworkSet, theme.profile));
 }

@@ -1,4 +1,5 @@
 import { measureCopyWidth } from '../../../catalog/content/copyLimits';
+import { createSalutationItem } from '../../../catalog/composition/greetingItems';
 import type { Block, Column } from '../../../catalog/composition/stack';
 import {
   createEyebrowItem,
@@ -12,6 +13,7 @@ import { scaleGap, scaleSmallText } from './sizes';
 /** In em: a wider headline is a paragraph, whose size falls with its length. */
 const MAX_DISPLAY_WIDTH = 17;
 const MAX_DISPLAY_WORD_WIDTH = 9;
+const MAX_SALUTATION_WIDTH = 4;
 const MAX_SPACED_EYEBROW_WIDTH = 11;
 const MIN_SPACED_EYEBROW_COLUMN = 440;
 /** A quote takes the place of the headline, which is then only its label. */
@@ -29,6 +31,11 @@ function isDisplayHeadline(headline: string): boolean {
     measureCopyWidth(parts.join(' ')) <= MAX_DISPLAY_WIDTH &&
     headline.split(/[ \n]/).every((word) => measureCopyWidth(word) <= MAX_DISPLAY_WORD_WIDTH)
   );
+}
+
+/** One short word, such as "Happy", is read as part of the headline. */
+function isSalutation(eyebrow: string): boolean {
+  return !eyebrow.includes(' ') && measureCopyWidth(eyebrow) <= MAX_SALUTATION_WIDTH;
 }
 
 function createHeadline(input: FlowInput, column: Column, fontSize: number): Block | null {
@@ -51,8 +58,13 @@ function createHeadline(input: FlowInput, column: Column, fontSize: number): Blo
   return createParagraph(text, { ...style, ...paint, fontSize: size }, column);
 }
 
-function createEyebrow(input: FlowInput, column: Column): Block | null {
+function createEyebrow(input: FlowInput, column: Column, headlineSize: number): Block | null {
   const { copy, fonts, palette, scale } = input;
+  if (isSalutation(copy.eyebrow ?? '') && isDisplayHeadline(copy.headline) && !copy.quote) {
+    return (
+      createSalutationItem(input, headlineSize, column.width)?.createBlock(column, scale) ?? null
+    );
+  }
   const isShort = measureCopyWidth(copy.eyebrow ?? '') <= MAX_SPACED_EYEBROW_WIDTH;
   if (isShort && column.width >= MIN_SPACED_EYEBROW_COLUMN) {
     return createEyebrowItem(input)?.createBlock(column, scale) ?? null;
@@ -67,7 +79,7 @@ export function createHeading(input: FlowInput, column: Column, fontSize: number
   const { copy, fonts, palette, scale } = input;
   const { personName = '', quote = '', subheadline = '' } = copy;
   const blocks = [
-    createEyebrow(input, column),
+    createEyebrow(input, column, fontSize),
     createHeadline(input, column, fontSize),
     createParagraph(
       personName,
