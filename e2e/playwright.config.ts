@@ -9,6 +9,7 @@ const SERVER_TIMEOUT_MS = 480_000;
 
 export default defineConfig({
   outputDir: '../output/e2e/results',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   unlock_conflict: 409,
   design_deleted: 409,
   design_stale: 409,
+  write_conflict: 409,
   export_conflict: 409,
   payload_too_large: 413,
   image_too_large: 413,

@@ -1,5 +1,5 @@
 import { brandKitInputSchema, brandKitSchema } from '../schemas/brandKits';
-import { createPageSchema, idempotencyHeadersSchema, idParamsSchema } from '../schemas/common';
+import { createPageSchema, idParamsSchema, syncedWriteHeadersSchema } from '../schemas/common';
 import { deleteBrandKit, listBrandKits, saveBrandKit } from '../services/brandKits';
 import { defineRoute, noContentSchema } from './defineRoute';
 
@@ -17,11 +17,11 @@ export const brandKitRoutes = [
     summary: 'Create or replace a brand kit, and return the stored version',
     method: 'put',
     path: '/brand-kits',
-    headersSchema: idempotencyHeadersSchema,
+    headersSchema: syncedWriteHeadersSchema,
     bodySchema: brandKitInputSchema,
     responseSchema: brandKitSchema,
     handleRequest: ({ userId, body, headers }, { database }) =>
-      saveBrandKit(database, userId, body, headers['idempotency-key']),
+      saveBrandKit(database, userId, body, headers['idempotency-key'], headers['base-updated-at']),
   }),
   defineRoute({
     operationId: 'deleteBrandKit',

@@ -129,3 +129,17 @@ test('at the limit, a new design is refused and an existing one can be edited', 
   expect(getOutcome(await putDesign(client))).toBe('422 design_limit_reached');
   expect((await putDesign(client, edit)).body.title).toBe('Edited');
 });
+
+test('a write that is based on a replaced version is refused, and changes nothing', async () => {
+  const { client } = await signIn();
+  const id = randomUUID();
+  await putDesign(client, { id, title: 'Unseen', updatedAt: '2025-01-02T00:00:00.000Z' });
+
+  const response = await putDesign(client, { id, updatedAt: '2025-01-03T00:00:00.000Z' }).set(
+    'Base-Updated-At',
+    '2025-01-01T00:00:00.000Z',
+  );
+
+  expect(response.body.error.code).toBe('write_conflict');
+  expect((await client.get('/designs')).body.items).toMatchObject([{ title: 'Unseen' }]);
+});

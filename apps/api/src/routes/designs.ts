@@ -1,4 +1,4 @@
-import { cursorQuerySchema, idempotencyHeadersSchema, idParamsSchema } from '../schemas/common';
+import { cursorQuerySchema, idParamsSchema, syncedWriteHeadersSchema } from '../schemas/common';
 import { designInputSchema, designPageSchema, designSchema } from '../schemas/designs';
 import { deleteDesign, listDesignChanges, saveDesign } from '../services/designs';
 import { defineRoute, noContentSchema } from './defineRoute';
@@ -19,11 +19,11 @@ export const designRoutes = [
     summary: 'Create or replace a design, and return the stored version',
     method: 'put',
     path: '/designs',
-    headersSchema: idempotencyHeadersSchema,
+    headersSchema: syncedWriteHeadersSchema,
     bodySchema: designInputSchema,
     responseSchema: designSchema,
     handleRequest: ({ userId, body, headers }, { database }) =>
-      saveDesign(database, userId, body, headers['idempotency-key']),
+      saveDesign(database, userId, body, headers['idempotency-key'], headers['base-updated-at']),
   }),
   defineRoute({
     operationId: 'deleteDesign',

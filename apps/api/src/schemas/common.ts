@@ -76,6 +76,12 @@ export const cursorQuerySchema = z.object({ cursor: z.string().optional() });
 export const idempotencyHeadersSchema = z.object({
   'idempotency-key': createTextSchema(1, 200).optional(),
 });
+export const syncedWriteHeadersSchema = idempotencyHeadersSchema.extend({
+  'base-updated-at': timestampSchema.optional().meta({
+    description:
+      'The `updatedAt` of the version that was edited. If another is stored, the answer is 409.',
+  }),
+});
 
 export const apiErrorSchema = z
   .object({

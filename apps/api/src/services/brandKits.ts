@@ -13,7 +13,7 @@ import { incrementChangeSequence, lockUser, updateUser } from '../persistence/us
 import type { BrandKit, BrandKitInput } from '../schemas/brandKits';
 import type { Page } from '../schemas/common';
 import { assertMediaOwned } from './media';
-import { claimWrite, clampToPresent } from './syncedWrites';
+import { assertBaseIsCurrent, claimWrite, clampToPresent } from './syncedWrites';
 
 export const MAX_BRAND_KIT_COUNT = 100;
 
@@ -38,6 +38,7 @@ export function saveBrandKit(
   userId: string,
   input: BrandKitInput,
   idempotencyKey?: string,
+  baseUpdatedAt?: string,
 ): Promise<BrandKit> {
   return database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
@@ -47,6 +48,7 @@ export function saveBrandKit(
     }
 
     const { updatedAt = new Date().toISOString() } = input;
+    assertBaseIsCurrent(baseUpdatedAt, storedKit);
     const write = { userId, recordId: input.id, updatedAt, idempotencyKey };
     const isAccepted = await claimWrite(transaction, write, storedKit);
     if (storedKit && !isAccepted) {

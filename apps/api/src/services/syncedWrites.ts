@@ -1,3 +1,4 @@
+import { ApiError } from '../errors';
 import { recordWrite } from '../persistence/appliedWrites';
 import type { Executor } from '../persistence/database';
 
@@ -23,6 +24,22 @@ export async function claimWrite(
   return (
     !storedRecord || (isFirstAttempt && Date.parse(updatedAt) > Date.parse(storedRecord.updatedAt))
   );
+}
+
+/** Keeps a device from replacing a version that it has not seen. A tombstone is not checked. */
+export function assertBaseIsCurrent(
+  baseUpdatedAt: string | undefined,
+  storedRecord: { updatedAt: string; deletedAt: string | null } | undefined,
+): void {
+  if (!baseUpdatedAt || !storedRecord || storedRecord.deletedAt) {
+    return;
+  }
+  if (Date.parse(baseUpdatedAt) !== Date.parse(storedRecord.updatedAt)) {
+    throw new ApiError(
+      'write_conflict',
+      `Base-Updated-At is ${baseUpdatedAt}, but the stored updatedAt is ${storedRecord.updatedAt}`,
+    );
+  }
 }
 
 /** Without clamping, a device whose clock is ahead would win against every later edit. */

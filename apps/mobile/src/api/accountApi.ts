@@ -35,6 +35,12 @@ import type {
 /** `progress` is from 0 to 1. */
 export type ReportProgress = (progress: number) => void;
 
+export type WriteOptions = {
+  idempotencyKey: string;
+  /** The server answers `write_conflict` unless this is the `updatedAt` of its version. */
+  baseUpdatedAt?: string;
+};
+
 export type AccountApi = {
   getProfile: () => Promise<User>;
   updateProfile: (changes: ProfileInput) => Promise<User>;
@@ -42,10 +48,10 @@ export type AccountApi = {
   getCredits: (cursor?: string) => Promise<CreditPage>;
   verifyPurchase: (purchase: PurchaseInput) => Promise<PurchaseResult>;
   listBrandKits: () => Promise<Page<BrandKit>>;
-  saveBrandKit: (brandKit: BrandKitInput, idempotencyKey: string) => Promise<BrandKit>;
+  saveBrandKit: (brandKit: BrandKitInput, options: WriteOptions) => Promise<BrandKit>;
   deleteBrandKit: (id: string) => Promise<void>;
   listDesigns: (cursor?: string) => Promise<DesignPage>;
-  saveDesign: (design: DesignInput, idempotencyKey: string) => Promise<Design>;
+  saveDesign: (design: DesignInput, options: WriteOptions) => Promise<Design>;
   deleteDesign: (id: string) => Promise<void>;
   listExports: (cursor?: string) => Promise<ExportPage>;
   getExport: (id: string) => Promise<Export>;
@@ -72,6 +78,10 @@ function forwardProgress(onProgress?: ReportProgress): (event: AxiosProgressEven
   return ({ progress }) => onProgress?.(progress ?? 0);
 }
 
+function getWriteHeaders(options: WriteOptions): Record<string, string | undefined> {
+  return { 'Idempotency-Key': options.idempotencyKey, 'Base-Updated-At': options.baseUpdatedAt };
+}
+
 export function createAccountApi(send: SendRequest): AccountApi {
   return {
     getProfile: () => send({ url: '/profile' }),
@@ -80,22 +90,12 @@ export function createAccountApi(send: SendRequest): AccountApi {
     getCredits: (cursor) => send({ url: '/credits', params: { cursor } }),
     verifyPurchase: (data) => send({ method: 'post', url: '/purchases/verify', data }),
     listBrandKits: () => send({ url: '/brand-kits' }),
-    saveBrandKit: (data, idempotencyKey) =>
-      send({
-        method: 'put',
-        url: '/brand-kits',
-        data,
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
+    saveBrandKit: (data, options) =>
+      send({ method: 'put', url: '/brand-kits', data, headers: getWriteHeaders(options) }),
     deleteBrandKit: (id) => send({ method: 'delete', url: `/brand-kits/${id}` }),
     listDesigns: (cursor) => send({ url: '/designs', params: { cursor } }),
-    saveDesign: (data, idempotencyKey) =>
-      send({
-        method: 'put',
-        url: '/designs',
-        data,
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
+    saveDesign: (data, options) =>
+      send({ method: 'put', url: '/designs', data, headers: getWriteHeaders(options) }),
     deleteDesign: (id) => send({ method: 'delete', url: `/designs/${id}` }),
     listExports: (cursor) => send({ url: '/exports', params: { cursor } }),
     getExport: (id) => send({ url: `/exports/${id}` }),

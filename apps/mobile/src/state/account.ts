@@ -56,7 +56,8 @@ export async function loadAccount(
 ): Promise<Account> {
   const userId = user.id;
   const lifetime = new AbortController();
-  const api = createAccountApi((config) => send({ ...config, signal: lifetime.signal }));
+  const { signal } = lifetime;
+  const api = createAccountApi((config) => send({ ...config, signal }));
   const deviceState = await loadDeviceStateStore(userId);
 
   function reportConflict(conflict: SyncConflict): void {
@@ -81,11 +82,11 @@ export async function loadAccount(
     templates: createTemplateCache(userId),
     imageFiles: createImageFiles({ userId, api, files, mediaUploads }),
   };
-  const dependencies = { ...parts, userId, files, mediaUploads, reportConflict };
+  const dependencies = { ...parts, userId, signal, files, mediaUploads, reportConflict };
   const account = {
     ...parts,
     initialUser: user,
-    persistOptions: createPersistOptions(userId, lifetime.signal),
+    persistOptions: createPersistOptions(userId, signal),
     offlineImages: createOfflineImages(dependencies),
     sync: createSync(dependencies),
     close: () => lifetime.abort(),

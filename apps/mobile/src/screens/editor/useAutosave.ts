@@ -19,11 +19,6 @@ export function useAutosave(): () => Promise<boolean> {
   const { drafts } = useAccount();
   const editorStore = useEditorStore();
 
-  useEffect(
-    () => drafts.getState().beginEditing(editorStore.getState().design.id),
-    [drafts, editorStore],
-  );
-
   const saveNow = useCallback(async () => {
     try {
       await drafts.getState().saveDraft(editorStore.getState().design);
@@ -37,6 +32,7 @@ export function useAutosave(): () => Promise<boolean> {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | null = null;
+    const endEditing = drafts.getState().beginEditing(editorStore.getState().design.id);
 
     function flush(): void {
       if (timer !== null) {
@@ -56,8 +52,9 @@ export function useAutosave(): () => Promise<boolean> {
       unsubscribe();
       appStateSubscription.remove();
       flush();
+      endEditing();
     };
-  }, [editorStore, saveNow]);
+  }, [drafts, editorStore, saveNow]);
 
   return saveNow;
 }

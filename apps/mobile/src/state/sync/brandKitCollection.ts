@@ -1,6 +1,6 @@
 import { parseMediaPath } from '@toran/design';
 
-import type { ReportProgress } from '../../api/accountApi';
+import type { ReportProgress, WriteOptions } from '../../api/accountApi';
 import { hasErrorCode } from '../../api/apiError';
 import { BRAND_KIT_FORMAT, type BrandKitRecord } from '../brandKitStore';
 import { updateDeviceState } from '../deviceStateStore';
@@ -33,7 +33,7 @@ export function createBrandKitCollection(
 
   async function writeRecord(
     { brandKit: { userId, ...input }, sortIndex }: BrandKitRecord,
-    idempotencyKey: string,
+    writeOptions: WriteOptions,
     onProgress: ReportProgress,
   ): Promise<BrandKitRecord | null> {
     const logo = input.logoPath ? parseMediaPath(input.logoPath) : null;
@@ -41,7 +41,7 @@ export function createBrandKitCollection(
     try {
       const brandKit = await mediaUploads.sendWithMedia(
         { mediaFiles, purpose: 'logo', onProgress },
-        () => api.saveBrandKit(input, idempotencyKey),
+        () => api.saveBrandKit(input, writeOptions),
       );
       return { brandKit, sortIndex, pendingChange: null };
     } catch (error) {

@@ -34,11 +34,11 @@ export type Sync = {
 const MAX_DESIGN_ATTEMPT_COUNT = 3;
 
 export function createSync(dependencies: SyncDependencies): Sync {
-  const { drafts, exports } = dependencies;
+  const { drafts, exports, signal } = dependencies;
   const status = createSyncStatus();
-  const syncBrandKits = createRecordQueue(createBrandKitCollection(dependencies), status);
-  const syncDesigns = createRecordQueue(createDesignCollection(dependencies), status);
-  const syncExports = createRecordQueue(createExportCollection(dependencies), status);
+  const syncBrandKits = createRecordQueue(createBrandKitCollection(dependencies), status, signal);
+  const syncDesigns = createRecordQueue(createDesignCollection(dependencies), status, signal);
+  const syncExports = createRecordQueue(createExportCollection(dependencies), status, signal);
   /** In dependency order: each queue can name the records of those before it. */
   const queues: SyncQueue[] = [
     syncBrandKits,

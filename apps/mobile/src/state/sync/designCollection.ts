@@ -1,6 +1,6 @@
 import { listMediaIds, migrateDocument } from '@toran/design';
 
-import type { ReportProgress } from '../../api/accountApi';
+import type { ReportProgress, WriteOptions } from '../../api/accountApi';
 import { hasErrorCode } from '../../api/apiError';
 import type { Design, DesignInput } from '../../api/types';
 import { updateDeviceState } from '../deviceStateStore';
@@ -46,21 +46,21 @@ export function createDesignCollection(
     return brandKit?.pendingChange === 'save' && !isOnServer(brandKit);
   }
 
-  async function saveDesign(design: DesignInput, idempotencyKey: string): Promise<Design> {
+  async function saveDesign(design: DesignInput, writeOptions: WriteOptions): Promise<Design> {
     try {
-      return await api.saveDesign(design, idempotencyKey);
+      return await api.saveDesign(design, writeOptions);
     } catch (error) {
       if (!hasErrorCode(error, 'brand_kit_not_found')) {
         throw error;
       }
       // The kit was deleted before it reached the server, so the design is unbranded.
-      return api.saveDesign({ ...design, brandKitId: null }, idempotencyKey);
+      return api.saveDesign({ ...design, brandKitId: null }, writeOptions);
     }
   }
 
   async function writeRecord(
     { design }: DraftRecord,
-    idempotencyKey: string,
+    writeOptions: WriteOptions,
     onProgress: ReportProgress,
   ): Promise<DraftRecord | null> {
     const mediaFiles = listMediaIds(design.layersJson).map((mediaId) => ({
@@ -69,7 +69,7 @@ export function createDesignCollection(
     }));
     const stored = await mediaUploads.sendWithMedia(
       { mediaFiles, purpose: 'photo', onProgress },
-      () => saveDesign(design, idempotencyKey),
+      () => saveDesign(design, writeOptions),
     );
     return convertServerDesign(stored);
   }

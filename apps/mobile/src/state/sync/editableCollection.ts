@@ -1,4 +1,4 @@
-import type { ReportProgress } from '../../api/accountApi';
+import type { ReportProgress, WriteOptions } from '../../api/accountApi';
 import { reportError } from '../../services/crashReporting';
 import type { EditableFormat, EditableRecord, VersionedValue } from '../records/editableRecords';
 import type { RecordChange, RecordStore } from '../records/recordStore';
@@ -19,7 +19,7 @@ type EditableOptions<TRecord, TValue> = {
   reportConflict: ReportConflict;
   writeRecord: (
     record: TRecord,
-    idempotencyKey: string,
+    writeOptions: WriteOptions,
     onProgress: ReportProgress,
   ) => Promise<TRecord | null>;
 };
@@ -55,7 +55,8 @@ export function createEditableCollection<
       .getState()
       .putRecord({ ...record, sentContent })
       .catch(reportError);
-    return writeRecord(record, getChangeKey(record), onProgress);
+    const baseUpdatedAt = record.baseUpdatedAt ?? undefined;
+    return writeRecord(record, { idempotencyKey: getChangeKey(record), baseUpdatedAt }, onProgress);
   }
 
   function mergeResponse(sent: TRecord, stored: TRecord | null): RecordChange<TRecord>[] {

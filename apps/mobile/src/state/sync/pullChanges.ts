@@ -20,6 +20,7 @@ export async function storeChanges<TRecord>(
 /** Receives the server's changes. Resolves with the ids of those that this release cannot read. */
 export async function pullChanges<TRecord>(
   collection: SyncedCollection<TRecord>,
+  signal: AbortSignal,
 ): Promise<string[]> {
   const unreadableIds: string[] = [];
   let cursor: string | undefined;
@@ -36,7 +37,9 @@ export async function pullChanges<TRecord>(
     });
     await storeChanges(collection.store, changes);
     // The position stays before a change that is not on disk, so that a later pull repeats it.
-    if (unreadableIds.length === 0 && collection.store.getState().unstoredIds.length === 0) {
+    const isStored = unreadableIds.length + collection.store.getState().unstoredIds.length === 0;
+    // A sign-out aborts `signal` and then resets the position.
+    if (isStored && !signal.aborted) {
       await page.savePosition();
     }
     cursor = page.nextCursor ?? undefined;

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 
+import { hasErrorCode } from '../../api/apiError';
 import { reportError } from '../../services/crashReporting';
 import type { SyncedRecord } from '../records/recordStore';
 import { pullChanges, storeChanges } from './pullChanges';
@@ -41,6 +42,7 @@ export function serializeCalls(syncOnce: SyncQueue): SyncQueue {
 export function createRecordQueue<TRecord extends SyncedRecord>(
   collection: SyncedCollection<TRecord>,
   status: StoreApi<SyncStatus>,
+  signal: AbortSignal,
 ): SyncQueue {
   const { recordKind, store } = collection;
 
@@ -81,12 +83,15 @@ export function createRecordQueue<TRecord extends SyncedRecord>(
       .filter((id) => isDue(findFailure(id)));
   }
 
-  async function sendChange(id: string): Promise<void> {
+  async function sendChange(id: string, unreadableIds: string[]): Promise<void> {
     const record = store.getState().records[id];
     if (record?.pendingChange === 'delete') {
       await collection.sendDeletion(id);
       await storeChanges(store, [{ id, record: null }]);
     } else if (record?.pendingChange === 'save') {
+      if (unreadableIds.includes(id)) {
+        throw new NewerReleaseError(`The server's version of ${recordKind} ${id} is unreadable`);
+      }
       const stored = await collection.sendRecord(record, (recordProgress) =>
         status.setState({ recordProgress }),
       );
@@ -94,14 +99,23 @@ export function createRecordQueue<TRecord extends SyncedRecord>(
     }
   }
 
+  async function sendChangeOrMerge(id: string, unreadableIds: string[]): Promise<void> {
+    try {
+      await sendChange(id, unreadableIds);
+    } catch (error) {
+      if (!hasErrorCode(error, 'write_conflict')) {
+        throw error;
+      }
+      // Another phone wrote the record after the pull.
+      await sendChange(id, await pullChanges(collection, signal));
+    }
+  }
+
   async function pushRecord(id: string, unreadableIds: string[]): Promise<void> {
     const changeKey = getChangeKey(id);
     status.setState({ recordProgress: 0 });
     try {
-      if (unreadableIds.includes(id) && store.getState().records[id]?.pendingChange === 'save') {
-        throw new NewerReleaseError(`The server's version of ${recordKind} ${id} is unreadable`);
-      }
-      await sendChange(id);
+      await sendChangeOrMerge(id, unreadableIds);
       status.setState(({ sentCount }) => ({ sentCount: sentCount + 1 }));
       updateFailures();
     } catch (error) {
@@ -121,7 +135,7 @@ export function createRecordQueue<TRecord extends SyncedRecord>(
       return;
     }
     // The pull comes first, so that a write never replaces a version that this phone has not seen.
-    const unreadableIds = await pullChanges(collection);
+    const unreadableIds = await pullChanges(collection, signal);
     updateFailures();
     for (const id of listDueIds(options)) {
       await pushRecord(id, unreadableIds);

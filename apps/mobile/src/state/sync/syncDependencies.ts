@@ -12,6 +12,8 @@ import type { ReportConflict } from './conflicts';
 
 export type SyncDependencies = {
   userId: string;
+  /** Aborts when the account is closed. */
+  signal: AbortSignal;
   api: AccountApi;
   queryClient: QueryClient;
   deviceState: StoreApi<DeviceState>;

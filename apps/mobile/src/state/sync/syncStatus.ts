@@ -52,9 +52,8 @@ export function getRetryDelayMs(attemptCount: number, error: unknown): number {
 
 export function createFailure(error: unknown, previous?: SyncFailure | null): SyncFailure {
   const attemptCount = (previous?.attemptCount ?? 0) + 1;
-  const retryAt = isTransientError(error)
-    ? Date.now() + getRetryDelayMs(attemptCount, error)
-    : null;
+  const canSucceedLater = isTransientError(error) || hasErrorCode(error, 'write_conflict');
+  const retryAt = canSucceedLater ? Date.now() + getRetryDelayMs(attemptCount, error) : null;
   return { error, attemptCount, retryAt };
 }
 
