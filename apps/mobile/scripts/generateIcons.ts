@@ -13,7 +13,7 @@ const ICON_NAMES = [
   'shop', 'sparks', 'star', 'text', 'text-size', 'translate', 'trash', 'undo', 'view-grid', 'wallet',
   'warning-triangle', 'wifi-off', 'xmark',
   'arrow-left', 'arrow-right', 'drag', 'fill-color', 'flower', 'lock-slash', 'multiple-pages-empty',
-  'refresh', 'rotate-camera-left', 'rotate-camera-right', 'square', 'text-square', 'zoom-in', 'zoom-out',
+  'refresh', 'crop-rotate-tl', 'crop-rotate-tr', 'square', 'text-square', 'zoom-in', 'zoom-out',
 ];
 
 const rows = ICON_NAMES.map((name) => {

@@ -41,12 +41,12 @@ export const FRAME_ADJUSTMENTS: FrameAdjustment[] = [
   },
   {
     name: 'rotateLeft',
-    icon: 'rotate-camera-left',
+    icon: 'crop-rotate-tl',
     adjustFrame: (frame) => rotateFrame(frame, -ROTATION_STEP),
   },
   {
     name: 'rotateRight',
-    icon: 'rotate-camera-right',
+    icon: 'crop-rotate-tr',
     adjustFrame: (frame) => rotateFrame(frame, ROTATION_STEP),
   },
 ];
