@@ -4,7 +4,7 @@ import { CANVAS_WIDTH } from '@toran/design';
 import sharp from 'sharp';
 import { getPreviewArtworkPath } from '../src/catalog/artworkLoader';
 import type { Artwork } from '../src/catalog/content/artworkManifest';
-import { getArtworkPath } from '../src/catalog/content/loadContent';
+import { getArtworkPath } from '../src/catalog/imagePaths';
 import { PREVIEW_WIDTH } from '../src/rendering';
 
 /** Writes the file that previews are drawn from, out of the artwork's full WebP file. */

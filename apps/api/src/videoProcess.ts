@@ -31,5 +31,6 @@ async function handleRequest({ job, ffmpegPath }: VideoRequest): Promise<void> {
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 // No image is decoded twice at the same size.
 sharp.cache(false);
+sharp.concurrency(1);
 
 process.once('message', (request) => void handleRequest(request as VideoRequest));

@@ -2,7 +2,7 @@ import { CANVAS_WIDTH } from '@toran/design';
 import { resolvePackagePath } from '../packagePaths';
 import { createImageCache, type LoadImage } from '../rendering';
 import { ARTWORK_PIXEL_RATIO } from './content/artworkManifest';
-import { getArtworkPath } from './content/loadContent';
+import { getArtworkPath } from './imagePaths';
 
 /** The artwork at the resolution of a preview. The full file takes far longer to decode. */
 export function getPreviewArtworkPath(artworkId: string): string {

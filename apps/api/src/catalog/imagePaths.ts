@@ -1,5 +1,9 @@
 import type { ImageSource } from '@toran/design';
-import { getArtworkPath } from './content/loadContent';
+import { resolvePackagePath } from '../packagePaths';
+
+export function getArtworkPath(artworkId: string): string {
+  return resolvePackagePath(`assets/artwork/webp/${artworkId}.webp`);
+}
 
 /** Returns the file of catalog artwork, or that of an upload among `mediaPaths`, by media id. */
 export function getImagePath(source: ImageSource, mediaPaths: Record<string, string> = {}): string {

@@ -1,10 +1,6 @@
 import type { DesignDocument } from '@toran/design';
-import {
-  getArtworkPath,
-  loadContent,
-  type CatalogCategory,
-  type CatalogOccasion,
-} from './content/loadContent';
+import { loadContent, type CatalogCategory, type CatalogOccasion } from './content/loadContent';
+import { getArtworkPath } from './imagePaths';
 import { createArtworkSearch, type SearchArtwork } from './search/createArtworkSearch';
 import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
 import {

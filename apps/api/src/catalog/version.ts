@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import { ASPECTS, FONT_METRICS, FONTS, LANGUAGE_CODES } from '@toran/design';
-import { getArtworkPath, type Content } from './content/loadContent';
+import type { Content } from './content/loadContent';
+import { getArtworkPath } from './imagePaths';
 import { composeTemplate, createShortHash, getComposition, type Composition } from './templates';
 import type { ListedVariant } from './variants';
 

@@ -1,7 +1,8 @@
 import { getCanvasSize, type DesignDocument } from '../document/document';
 import { LANGUAGES } from '../languages';
 import { getSceneDuration } from './duration';
-import { createLayerTracks, getEntrancesEnd } from './layerTracks';
+import { getEntrancesEnd } from './entrances';
+import { createLayerTracks } from './layerTracks';
 import { createParticles } from './particles';
 import { convertToFrames, type SceneTrack, type Timeline } from './timeline';
 

@@ -20,8 +20,11 @@ const TEXT_ANIMATIONS: Record<TextRole, LayerAnimation> = {
   brand: { entrance: 'fade', motion: 'none' },
 };
 
-/** The ids that the catalog's layouts give to decorations with rotational symmetry. */
-const RADIAL_LAYER_ID = /^(halo|rosette|seal|seal-shadow|backing-(rear|front|star|beads|rays))$/;
+// The catalog's round decorations. Those with rotational symmetry spin, and the others swell.
+const SYMMETRIC_ARTWORK_IDS = ['pongal-sun', 'mandala-halo', 'filigree-medallion'];
+const SYMMETRIC_SHAPE_ID = /^(rosette|seal|seal-shadow|backing-(rear|front|star|beads|rays))$/;
+const DISC_ID = /^(halo|backing-ring|sun-\d)$/;
+
 const MAX_RULE_HEIGHT = 24;
 const MAX_ICON_AREA = 130 * 130;
 /** A hero that ends in this last fraction of the canvas height stands on the bottom edge. */
@@ -31,8 +34,21 @@ export function isSquare({ width, height }: Size): boolean {
   return Math.abs(width - height) <= 0.01 * width;
 }
 
-export function isRadialDecoration(layer: Layer): boolean {
-  return RADIAL_LAYER_ID.test(layer.id) && isSquare(layer);
+function isSymmetric(layer: Layer): boolean {
+  return layer.kind === 'image'
+    ? layer.source.kind === 'artwork' && SYMMETRIC_ARTWORK_IDS.includes(layer.source.artworkId)
+    : SYMMETRIC_SHAPE_ID.test(layer.id);
+}
+
+/** Returns the motion that `layer` has apart from its group, such as a seal behind its text. */
+export function getOwnMotion(layer: Layer): LayerAnimation['motion'] | null {
+  if (layer.animation) {
+    return layer.animation.motion === 'spin' ? 'spin' : null;
+  }
+  if (isSquare(layer) && isSymmetric(layer)) {
+    return 'spin';
+  }
+  return isSquare(layer) && DISC_ID.test(layer.id) ? 'zoom' : null;
 }
 
 /** True if `hero` stands on the bottom of the canvas, or on a floor or platform among `layers`. */
@@ -109,9 +125,13 @@ export function getGroupAnimation(
   sceneLayers: Layer[],
   canvas: Size,
 ): LayerAnimation {
-  const animation = group.lead.animation ?? getDefaultAnimation(group, sceneLayers, canvas);
-  // A wipe would show parts of conjuncts, which read as other letters.
-  return animation.entrance === 'wipe' && group.layers.some(hasJoinedLetters)
-    ? { ...animation, entrance: 'rise' }
-    : animation;
+  const { lead, layers, box } = group;
+  const { entrance, motion } = lead.animation ?? getDefaultAnimation(group, sceneLayers, canvas);
+  // A wipe would cut through a card, or show parts of conjuncts, which read as other letters.
+  const canWipe = layers.length === 1 && !hasJoinedLetters(lead);
+  const canFloat = box.y + box.height < canvas.height;
+  return {
+    entrance: entrance === 'wipe' && !canWipe ? 'rise' : entrance,
+    motion: motion === 'float' && !canFloat ? 'zoom' : motion,
+  };
 }

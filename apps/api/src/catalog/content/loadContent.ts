@@ -46,10 +46,6 @@ export type Content = {
   languageFiles: Record<LanguageCode, LanguageFile>;
 };
 
-export function getArtworkPath(artworkId: string): string {
-  return resolvePackagePath(`assets/artwork/webp/${artworkId}.webp`);
-}
-
 /** Returns `records[id]`. `description` names the record in the error for an unknown `id`. */
 export function getRecord<TRecord>(
   records: Record<string, TRecord>,

@@ -38,6 +38,8 @@ export function createVideoRenderer({
     signal.throwIfAborted();
     const child = fork(processModulePath, {
       execArgv: [],
+      // glibc otherwise keeps freed image memory for each thread: 140 MB more in HD.
+      env: { ...process.env, MALLOC_ARENA_MAX: '1' },
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
     let killTimer: NodeJS.Timeout | undefined;

@@ -46,7 +46,7 @@ export async function createFrameDrawer(
   const timeline = createTimeline(document);
   const frameBox = { ...ORIGIN, ...getFrameSize(source) };
   const scale = outputWidth / CANVAS_WIDTH;
-  const options = { scale, resolution: 1, getImagePath };
+  const options = { scale, resolution: 1, frameBox, getImagePath };
   const brandLayers = resolveBrandLayers(
     document.brandOverlay,
     brand,
@@ -64,8 +64,7 @@ export async function createFrameDrawer(
     for (const { sceneIndex } of frameState) {
       const [scene, track] = [document.scenes[sceneIndex]!, timeline.scenes[sceneIndex]!];
       const sprites =
-        loadedSprites.get(sceneIndex) ??
-        (await createSceneSprites(scene, track, frameBox, options));
+        loadedSprites.get(sceneIndex) ?? (await createSceneSprites(scene, track, options));
       spritesByScene.set(sceneIndex, sprites);
     }
   }
@@ -92,6 +91,8 @@ export async function createFrameDrawer(
       {
         box: frameBox,
         radius: Infinity,
+        parts: [frameBox],
+        floorY: Infinity,
         draw: (context) => context.drawImage(surface.canvas, 0, 0),
       },
       sceneState.state,

@@ -1,8 +1,5 @@
 import type { Box, Size } from '@toran/design';
 
-/** Redrawing this many more pixels costs about as much as handling one more box. */
-const MERGE_SLACK_AREA = 4096;
-
 export function getArea({ width, height }: Size): number {
   return width * height;
 }
@@ -39,15 +36,15 @@ export function alignBox({ x, y, width, height }: Box): Box {
   );
 }
 
-/** Covers `boxes` with fewer boxes, wherever that adds little area. The results may overlap. */
-export function mergeBoxes(boxes: Box[]): Box[] {
+/** Covers `boxes` with fewer boxes, wherever joining two adds at most `slackArea`. They may overlap. */
+export function mergeBoxes(boxes: Box[], slackArea: number): Box[] {
   const merged: Box[] = [];
   const pending = boxes.filter((box) => getArea(box) > 0);
   for (let box = pending.pop(); box; box = pending.pop()) {
     const current = box;
     const index = merged.findIndex(
       (other) =>
-        getArea(uniteBoxes(current, other)) <= getArea(current) + getArea(other) + MERGE_SLACK_AREA,
+        getArea(uniteBoxes(current, other)) <= getArea(current) + getArea(other) + slackArea,
     );
     if (index === -1) {
       merged.push(current);

@@ -44,25 +44,43 @@ export function isSamePlacement(first: Placement, second: Placement): boolean {
   return (Object.keys(first) as (keyof Placement)[]).every((key) => first[key] === second[key]);
 }
 
-/** Returns the part of `frameBox` that `placement` can paint, aligned to even coordinates. */
-export function getPlacedBox(placement: Placement, frameBox: Box): Box {
-  const { sprite, cosine, sine } = placement;
-  if (placement.opacity === 0) {
-    return createBox(0, 0, 0, 0);
-  }
-  const { x, y, width, height } = sprite.box;
+function isUntransformed({ cosine, sine, offsetX, offsetY, clipX }: Placement): boolean {
+  return cosine === 1 && sine === 0 && offsetX === 0 && offsetY === 0 && clipX === 0;
+}
+
+/** Returns the even y from which `placement` hides everything that was drawn before it. */
+export function getFloorY(placement: Placement): number {
+  const isSolid = placement.opacity === 1 && isUntransformed(placement);
+  return isSolid ? 2 * Math.ceil(placement.sprite.floorY / 2) : Infinity;
+}
+
+/** Returns the even box around the part of `box` within `radius` of its centre, once placed. */
+function placeBox(placement: Placement, { x, y, width, height }: Box, radius: number): Box {
+  const { cosine, sine } = placement;
   const centerX = cosine * (x + width / 2) - sine * (y + height / 2) + placement.offsetX;
   const centerY = sine * (x + width / 2) + cosine * (y + height / 2) + placement.offsetY;
-  const radius = sprite.radius * Math.hypot(cosine, sine);
-  const halfWidth = Math.min(radius, (Math.abs(cosine) * width + Math.abs(sine) * height) / 2);
-  const halfHeight = Math.min(radius, (Math.abs(sine) * width + Math.abs(cosine) * height) / 2);
-  const box = createBox(
-    centerX - halfWidth - 1,
-    centerY - halfHeight - 1,
-    centerX + halfWidth + 1,
-    centerY + halfHeight + 1,
+  const limit = radius * Math.hypot(cosine, sine);
+  const halfWidth = Math.min(limit, (Math.abs(cosine) * width + Math.abs(sine) * height) / 2);
+  const halfHeight = Math.min(limit, (Math.abs(sine) * width + Math.abs(cosine) * height) / 2);
+  return alignBox(
+    createBox(
+      centerX - halfWidth - 1,
+      centerY - halfHeight - 1,
+      centerX + halfWidth + 1,
+      centerY + halfHeight + 1,
+    ),
   );
-  return intersectBoxes(alignBox(box), frameBox);
+}
+
+/** Returns boxes at even coordinates that together enclose what `placement` paints. */
+export function listPaintedBoxes(placement: Placement): Box[] {
+  const { box, radius, parts } = placement.sprite;
+  if (placement.opacity === 0) {
+    return [];
+  }
+  return placement.sine === 0
+    ? parts.map((part) => placeBox(placement, part, Infinity))
+    : [placeBox(placement, box, radius)];
 }
 
 /** Draws the part of `placement` that lies inside `box`. */

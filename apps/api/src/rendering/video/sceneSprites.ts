@@ -60,10 +60,9 @@ function isRotatingShapeRun({ layers, track: { motion } }: LayerRun): boolean {
 export async function createSceneSprites(
   scene: Scene,
   track: SceneTrack,
-  frameBox: Box,
   options: SpriteOptions,
 ): Promise<SceneSprites> {
-  const { scale } = options;
+  const { scale, frameBox } = options;
   const runs = listRuns(scene.layers, track.layers);
   const backgroundLayers = runs[0] && isStill(runs[0].track) ? runs.shift()!.layers : [];
   const { backgroundColor } = scene;

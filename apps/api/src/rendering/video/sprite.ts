@@ -2,23 +2,19 @@ import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { rotateVector, type Box, type Color, type Layer } from '@toran/design';
 
 import { drawLayer } from '../drawLayer';
+import { measureCoverage, type Coverage } from './coverage';
 import { decodeLayerImage, type GetImagePath } from './imageFiles';
 import { createBox } from './pixelBoxes';
 
 /** A picture that is prepared once and drawn in many frames. Lengths are in output pixels. */
-export type Sprite = {
-  /** Encloses everything that `draw` paints. */
-  box: Box;
-  /** So does the circle of this radius about the centre of `box`. */
-  radius: number;
-  draw: (context: SKRSContext2D) => void;
-};
+export type Sprite = Coverage & { draw: (context: SKRSContext2D) => void };
 
 export type SpriteOptions = {
   /** Output pixels per canvas unit. */
   scale: number;
   /** Bitmap pixels per output pixel, at most 1. */
   resolution: number;
+  frameBox: Box;
   getImagePath: GetImagePath;
   backgroundColor?: Color;
 };
@@ -58,44 +54,11 @@ export function getPaintBox(layer: Layer, scale: number): Box {
   );
 }
 
-/** Returns the extent of the pixels of `bitmap` that are not transparent, with a 1-pixel border. */
-function measureContent(bitmap: Canvas): Pick<Sprite, 'box' | 'radius'> {
-  const { width, height } = bitmap;
-  const rgba = bitmap.data();
-  const rows: { y: number; left: number; right: number }[] = [];
-  for (let y = 0; y < height; y += 1) {
-    let [left, right] = [0, width];
-    while (left < right && rgba[(y * width + left) * 4 + 3] === 0) {
-      left += 1;
-    }
-    while (left < right && rgba[(y * width + right) * 4 - 1] === 0) {
-      right -= 1;
-    }
-    if (left < right) {
-      rows.push({ y, left, right });
-    }
-  }
-  if (rows.length === 0) {
-    return { box: createBox(0, 0, 1, 1), radius: 1 };
-  }
-  const box = createBox(
-    Math.max(0, Math.min(...rows.map((row) => row.left)) - 1),
-    Math.max(0, rows[0]!.y - 1),
-    Math.min(width, Math.max(...rows.map((row) => row.right)) + 1),
-    Math.min(height, rows.at(-1)!.y + 2),
-  );
-  const [centerX, centerY] = [box.x + box.width / 2, box.y + box.height / 2];
-  const distances = rows.map(({ y, left, right }) =>
-    Math.hypot(Math.max(centerX - left, right - centerX), Math.abs(y - centerY)),
-  );
-  return { box, radius: Math.max(...distances) + 2 };
-}
-
-/** Draws the part of `layers` inside `area` into a bitmap, and crops that to what was painted. */
+/** Draws the part of `layers` inside `area` into a bitmap. */
 export async function rasterizeLayers(
   layers: Layer[],
   area: Box,
-  { scale, resolution, getImagePath, backgroundColor }: SpriteOptions,
+  { scale, resolution, frameBox, getImagePath, backgroundColor }: SpriteOptions,
 ): Promise<Sprite> {
   const bitmap = createCanvas(
     Math.max(1, Math.ceil(area.width * resolution)),
@@ -117,28 +80,35 @@ export async function rasterizeLayers(
     drawLayer(bitmapContext, layer, images);
   }
 
-  const { box: source, radius } = measureContent(bitmap);
-  const box = {
-    x: area.x + source.x / resolution,
-    y: area.y + source.y / resolution,
-    width: source.width / resolution,
-    height: source.height / resolution,
-  };
+  function convertToFrame({ x, y, width, height }: Box): Box {
+    return {
+      x: area.x + x / resolution,
+      y: area.y + y / resolution,
+      width: width / resolution,
+      height: height / resolution,
+    };
+  }
+
+  const { box, radius, parts, floorY } = measureCoverage(bitmap);
+  const { x, y, width, height } = convertToFrame(createBox(0, 0, bitmap.width, bitmap.height));
+  const spansFrameBottom =
+    resolution === 1 &&
+    area.x <= 0 &&
+    area.x + area.width >= frameBox.width &&
+    area.y + area.height >= frameBox.height;
   return {
-    box,
+    box: convertToFrame(box),
     radius: radius / resolution,
-    draw: (context) => {
-      const { x, y, width, height } = source;
-      context.drawImage(bitmap, x, y, width, height, box.x, box.y, box.width, box.height);
-    },
+    parts: parts.map(convertToFrame),
+    floorY: spansFrameBottom ? area.y + floorY : Infinity,
+    draw: (context) => context.drawImage(bitmap, x, y, width, height),
   };
 }
 
 /** Redraws the shapes of `sprite` from their paths, which is faster than rotating its bitmap. */
 export function replaceBitmap(sprite: Sprite, shapes: Layer[], scale: number): Sprite {
   return {
-    box: sprite.box,
-    radius: sprite.radius,
+    ...sprite,
     draw: (context) => {
       context.scale(scale, scale);
       for (const shape of shapes) {

@@ -1,8 +1,14 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import type { Box } from '@toran/design';
 
-import { getArea, intersectBoxes, mergeBoxes } from './pixelBoxes';
-import { drawPlacement, getPlacedBox, isSamePlacement, type Placement } from './placement';
+import { getArea, intersectBoxes, mergeBoxes, uniteBoxes } from './pixelBoxes';
+import {
+  drawPlacement,
+  getFloorY,
+  isSamePlacement,
+  listPaintedBoxes,
+  type Placement,
+} from './placement';
 
 export type Surface = {
   canvas: Canvas;
@@ -13,36 +19,54 @@ export type Surface = {
   update: (placements: Placement[]) => Box[];
 };
 
+/** `boxes` enclose what is visible of `placement`. */
+type VisiblePlacement = { placement: Placement; boxes: Box[] };
+
+/** Redrawing this many more pixels takes about as long as handling one more box. */
+const BOX_OVERHEAD_AREA = 12_000;
+
+function cropBoxes(boxes: Box[], limit: Box): Box[] {
+  return boxes.map((box) => intersectBoxes(box, limit)).filter((box) => getArea(box) > 0);
+}
+
+function findVisibleParts(placements: Placement[], frameBox: Box): VisiblePlacement[] {
+  const floorYs = placements.map(getFloorY);
+  return placements.map((placement, index) => {
+    const height = Math.min(frameBox.height, ...floorYs.slice(index + 1));
+    return { placement, boxes: cropBoxes(listPaintedBoxes(placement), { ...frameBox, height }) };
+  });
+}
+
 export function createSurface(frameBox: Box): Surface {
   const canvas = createCanvas(frameBox.width, frameBox.height);
   const context = canvas.getContext('2d');
-  let previousPlacements: Placement[] = [];
+  let previousItems: VisiblePlacement[] = [];
 
-  function listChangedBoxes(placements: Placement[]): Box[] {
-    if (placements.length !== previousPlacements.length) {
+  function listChangedBoxes(items: VisiblePlacement[]): Box[] {
+    if (items.length !== previousItems.length) {
       return [frameBox];
     }
-    const boxes = placements.flatMap((placement, index) => {
-      const previous = previousPlacements[index]!;
-      return isSamePlacement(placement, previous)
+    const boxes = items.flatMap((item, index) => {
+      const previous = previousItems[index]!;
+      return isSamePlacement(item.placement, previous.placement)
         ? []
-        : [getPlacedBox(placement, frameBox), getPlacedBox(previous, frameBox)];
+        : [...item.boxes, ...previous.boxes];
     });
-    return mergeBoxes(boxes);
+    return mergeBoxes(boxes, BOX_OVERHEAD_AREA);
   }
 
   function update(placements: Placement[]): Box[] {
-    const changedBoxes = listChangedBoxes(placements);
-    const placedBoxes = placements.map((placement) => getPlacedBox(placement, frameBox));
+    const items = findVisibleParts(placements, frameBox);
+    const changedBoxes = listChangedBoxes(items);
     for (const changedBox of changedBoxes) {
-      placements.forEach((placement, index) => {
-        const box = intersectBoxes(changedBox, placedBoxes[index]!);
-        if (getArea(box) > 0) {
-          drawPlacement(context, placement, box);
+      for (const { placement, boxes } of items) {
+        const changedParts = cropBoxes(boxes, changedBox);
+        if (changedParts.length > 0) {
+          drawPlacement(context, placement, changedParts.reduce(uniteBoxes));
         }
-      });
+      }
     }
-    previousPlacements = placements;
+    previousItems = items;
     return changedBoxes;
   }
 

@@ -1,3 +1,4 @@
+// The coefficients are those of BT.709 in limited range. A pixel is little-endian RGBA.
 import type { Box, Size } from '@toran/design';
 
 /** Planar yuv420p: the luma plane, then the blue and the red chroma planes at half the size. */
@@ -7,21 +8,23 @@ export function createYuvFrame({ width, height }: Size): YuvFrame {
   return { width, height, bytes: new Uint8Array(width * height * 1.5) };
 }
 
-// The coefficients are those of BT.709 in limited range, times 2^16. A pixel is little-endian RGBA.
+/** `16.5 + (47·red + 157·green + 16·blue) / 256`, summed in the top byte to save a multiplication. */
 function getLuma(pixel: number): number {
-  const [red, green, blue] = [pixel & 255, (pixel >> 8) & 255, (pixel >> 16) & 255];
-  return (11966 * red + 40254 * green + 4064 * blue + (33 << 15)) >> 16;
+  const redAndBlue = Math.imul(pixel & 0xff00ff, (47 << 16) | 16);
+  return (redAndBlue + Math.imul(pixel & 0xff00, 157 << 8) + (33 << 23)) >>> 24;
 }
 
 /** Converts the opaque `rgba` pixels of `box`, whose coordinates are even, into `frame`. */
 export function writeYuvBox(frame: YuvFrame, box: Box, rgba: Uint8ClampedArray): void {
   const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
-  const { bytes, width: stride } = frame;
-  const { width, height } = box;
-  const lumaLength = stride * frame.height;
+  const { bytes } = frame;
+  // `| 0` makes V8 compute the indices as integers, which halves the time.
+  const stride = frame.width | 0;
+  const width = box.width | 0;
+  const lumaLength = (stride * frame.height) | 0;
   const chromaLength = lumaLength >> 2;
-  for (let row = 0; row < height; row += 2) {
-    let lumaIndex = (box.y + row) * stride + box.x;
+  for (let row = 0; row < box.height; row += 2) {
+    let lumaIndex = ((box.y + row) * stride + box.x) | 0;
     let chromaIndex = lumaLength + ((box.y + row) >> 1) * (stride >> 1) + (box.x >> 1);
     const rowEnd = (row + 1) * width;
     for (let index = row * width; index < rowEnd; index += 2) {

@@ -1,0 +1,58 @@
+import type { Layer, LayerAnimation, Size, TextAlignment } from '../document/layers';
+import type { Vector } from '../geometry/frames';
+import { getBoxCenter } from './boxes';
+import { getGroupAnimation, isGrounded } from './defaultAnimations';
+import { groupLayers, type LayerGroup } from './layerGroups';
+
+export type SceneContext = {
+  canvas: Size;
+  isRightToLeft: boolean;
+  startFrame: number;
+  endFrame: number;
+  /** When the first layer enters. Null if the scene starts complete. */
+  entranceFrame: number | null;
+};
+
+export type AnimatedGroup = LayerGroup & { animation: LayerAnimation; pivot: Vector };
+
+const MAX_STAGGER_FRAMES = 4;
+const MAX_TOTAL_STAGGER_FRAMES = 30;
+/** Artwork has its shadow below its base. */
+const BASE_FRACTION = 0.92;
+const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+
+/** Text scales from its aligned edge, and a standing hero from its base. */
+function getPivot({ lead, layers, box }: LayerGroup, sceneLayers: Layer[], canvas: Size): Vector {
+  const center = getBoxCenter(box);
+  if (lead.kind === 'text' && layers.length === 1) {
+    return { ...center, x: box.x + box.width * ALIGNMENT_FRACTIONS[lead.alignment] };
+  }
+  if (lead.kind === 'image' && lead.role === 'hero' && isGrounded(lead, sceneLayers, canvas)) {
+    return { ...center, y: box.y + box.height * BASE_FRACTION };
+  }
+  return center;
+}
+
+/** Returns the delay of the group at `index`, such that the last is within `maxTotalFrames`. */
+export function getStaggerFrames(
+  index: number,
+  groupCount: number,
+  maxTotalFrames: number,
+): number {
+  const totalFrames = Math.min(maxTotalFrames, MAX_TOTAL_STAGGER_FRAMES);
+  return Math.round(
+    index * Math.min(MAX_STAGGER_FRAMES, totalFrames / Math.max(1, groupCount - 1)),
+  );
+}
+
+/** Returns the groups of `layers` in reading order. */
+export function listAnimatedGroups(
+  layers: Layer[],
+  { canvas, isRightToLeft }: SceneContext,
+): AnimatedGroup[] {
+  return groupLayers(layers, canvas, isRightToLeft).map((group) => ({
+    ...group,
+    animation: getGroupAnimation(group, layers, canvas),
+    pivot: getPivot(group, layers, canvas),
+  }));
+}
