@@ -1,43 +1,20 @@
-import { getCopy, type Content } from '../../catalog/content/loadContent';
-import { tokenize } from '../../catalog/search/tokenize';
-import type { BriefWriter, Wording } from '../posterBrief';
+import type { Content } from '../../catalog/content/loadContent';
+import { interpretPrompt } from '../interpretation/interpretPrompt';
+import { getLexicon } from '../interpretation/lexicon';
+import type { BriefWriter } from '../posterBrief';
+import { getLocale } from './locale';
+import { writeWordings } from './writeWordings';
 
+/** Writes briefs from the data in content/generation/, without a model or the network. */
 export function createBuiltInBriefWriter(content: Content): BriefWriter {
+  const lexicon = getLexicon(content);
   return {
-    writeBrief({ prompt, language }) {
-      const words = tokenize(prompt);
-      const occasion = content.occasions.find(({ name }) =>
-        Object.values(name).some((text) => tokenize(text).every((word) => words.includes(word))),
-      );
-      const figures = (prompt.match(/\d+ ?%|(?<=₹|rs\.? ?)\d+/gi) ?? []).map((text) =>
-        text.endsWith('%')
-          ? ({ role: 'discount', text } as const)
-          : ({ role: 'price', text: `₹${text}` } as const),
-      );
-      const [offer, ...extraOffers] = figures;
-      const contentType = offer || !occasion ? 'offer' : 'festival-greeting';
-      const wordings = Object.values(content.messages)
-        .filter((message) => message.contentType === contentType)
-        .filter((message) => message.categoryId === 'general')
-        .filter((message) => message.occasionId === (occasion?.id ?? null))
-        .map((message): Wording => ({
-          copy: {
-            headline: getCopy(content, message.id, language).headline,
-            offer,
-            items: [],
-            itemPrices: [],
-          },
-          factFields: offer ? ['offer'] : [],
-          extraOffers,
-          notes: [],
-        }));
-      return Promise.resolve({
-        contentType,
-        occasionId: occasion?.id ?? null,
-        heroIds: [],
-        wordings,
-        designHints: { colors: [], style: null },
-      });
+    writeBrief(request, seed) {
+      const interpretation = interpretPrompt(lexicon, request.prompt, request.language);
+      const { contentType, occasionId, heroIds, designHints } = interpretation;
+      const locale = getLocale(lexicon, request.language);
+      const wordings = writeWordings(locale, interpretation, request, seed);
+      return Promise.resolve({ contentType, occasionId, heroIds, wordings, designHints });
     },
   };
 }

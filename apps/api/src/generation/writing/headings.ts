@@ -1,0 +1,163 @@
+import { createHash } from 'node:crypto';
+import { getCopy } from '../../catalog/content/loadContent';
+import type { Copy, Message } from '../../catalog/content/schemas';
+import type { Interpretation } from '../interpretation/interpretPrompt';
+import { capitalize } from './letterCase';
+import { fillPlaceholders, type Locale } from './locale';
+import { listPlaceholders, type TopicPhrasing } from './phrasingSchema';
+import type { FactCopy } from './writeFacts';
+
+/** The words of a wording that state no fact of their own. */
+export type Heading = Pick<Copy, 'eyebrow' | 'headline' | 'subheadline' | 'body' | 'quote'> & {
+  /** The placeholders whose values the headline shows. */
+  placeholders: string[];
+};
+
+/** In characters. A longer subject gets a line of its own. */
+const MAX_SUBJECT_LENGTH = 26;
+const MAX_WHEN_LENGTH = 20;
+const MAX_HEADLINE_PART_LENGTH = 20;
+
+/** Returns `values` in an order that depends on `seed`. */
+export function rotate<TValue>(values: TValue[], seed: string): TValue[] {
+  const offset = createHash('sha256').update(seed).digest().readUInt16BE() % (values.length || 1);
+  return [...values.slice(offset), ...values.slice(0, offset)];
+}
+
+export function selectCyclically<TValue>(values: TValue[], index: number): TValue | undefined {
+  return values[index % values.length];
+}
+
+/** Starts the highlighted part at the space nearest to the middle of `text`. */
+export function breakHeadline(text: string): string {
+  const distance = (index: number): number => Math.abs(index - text.length / 2);
+  const [index] = [...text.matchAll(/ (?![+&])/g)]
+    .map((match) => match.index)
+    .sort((first, second) => distance(first) - distance(second));
+  return text.includes('\n') || index === undefined
+    ? text
+    : `${text.slice(0, index)}\n${text.slice(index + 1)}`;
+}
+
+function listMessages({ lexicon }: Locale, { contentType, occasionId }: Interpretation): Message[] {
+  const isDated = contentType === 'festival-greeting' || contentType === 'offer';
+  return Object.values(lexicon.content.messages).filter(
+    (message) =>
+      message.categoryId === 'general' &&
+      message.contentType === contentType &&
+      message.occasionId === (isDated ? occasionId : null),
+  );
+}
+
+/** The catalog's sample dates and figures are not the owner's. */
+function omitSample(text: string | undefined): string | undefined {
+  return text !== undefined && /\p{Nd}/u.test(text) ? undefined : text;
+}
+
+function listCatalogHeadings(locale: Locale, interpretation: Interpretation): Heading[] {
+  return listMessages(locale, interpretation).map(({ id, contentType }) => {
+    const { eyebrow, headline, subheadline, body, quote } = getCopy(
+      locale.lexicon.content,
+      id,
+      locale.language,
+    );
+    // The other lines of an offer make claims, such as "all week".
+    return contentType === 'offer'
+      ? { headline, placeholders: ['occasion'] }
+      : {
+          eyebrow: omitSample(eyebrow),
+          headline,
+          subheadline,
+          body: omitSample(body),
+          quote,
+          placeholders: ['occasion'],
+        };
+  });
+}
+
+function limitLength(text: string | undefined, maxLength: number): string | undefined {
+  return text !== undefined && text.length <= maxLength ? text : undefined;
+}
+
+function listPhrasedHeadings(
+  phrasing: TopicPhrasing,
+  interpretation: Interpretation,
+  facts: FactCopy,
+  seed: string,
+): Heading[] {
+  const { topic, subject, yearCount, schedules } = interpretation;
+  const subjectName = ({ event: 'event', hiring: 'role' } as const)[topic as string] ?? 'product';
+  const isTitle =
+    topic === 'event' ||
+    !subject.some(({ tags }) => tags.some(({ id }) => id === 'free' || id === 'new'));
+  const values: Partial<Record<string, string>> = {
+    [subjectName]: isTitle
+      ? limitLength(facts.subject, topic === 'event' ? 2 * MAX_SUBJECT_LENGTH : MAX_SUBJECT_LENGTH)
+      : undefined,
+    occasion: facts.occasion,
+    when: schedules.length === 1 ? limitLength(facts.date, MAX_WHEN_LENGTH) : undefined,
+    count: yearCount ?? undefined,
+  };
+  const patterns =
+    topic === 'offer' ? phrasing.headlines.toSpliced(2, 0, '{product}') : phrasing.headlines;
+  const specific = patterns.filter((pattern) => listPlaceholders(pattern).length > 0);
+  const [standard = '', ...others] = patterns.filter((pattern) => !specific.includes(pattern));
+  return [...specific, standard, ...rotate(others, seed)]
+    .filter((pattern) => listPlaceholders(pattern).every((name) => values[name] !== undefined))
+    .map((pattern) => ({
+      headline: breakHeadline(capitalize(fillPlaceholders(pattern, values))),
+      placeholders: listPlaceholders(pattern).map((name) =>
+        name === subjectName ? 'subject' : name,
+      ),
+    }))
+    .filter(
+      ({ headline, placeholders }) =>
+        placeholders.length < 2 ||
+        headline.split('\n').every((part) => part.length <= MAX_HEADLINE_PART_LENGTH),
+    )
+    .map((heading, index) => ({
+      ...heading,
+      eyebrow: selectCyclically(phrasing.eyebrows, index),
+      body: selectCyclically(rotate(phrasing.bodies, seed), index),
+    }));
+}
+
+function isSolemn(locale: Locale, interpretation: Interpretation): boolean {
+  const greeting = { ...interpretation, contentType: 'festival-greeting' } as const;
+  return listMessages(locale, greeting).some(({ moods }) => moods.includes('solemn'));
+}
+
+/** Returns the headings that suit the prompt, best first. */
+export function listHeadings(
+  locale: Locale,
+  interpretation: Interpretation,
+  facts: FactCopy,
+  seed: string,
+): Heading[] {
+  const { topic, occasionId, offers, deals } = interpretation;
+  const { topics } = locale.phrasing;
+  if (topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
+    return rotate(listCatalogHeadings(locale, interpretation), seed);
+  }
+  if (occasionId !== null && isSolemn(locale, interpretation)) {
+    const isDiscounted = deals.length > 0 || offers.some(({ role }) => role === 'discount');
+    if (topic === 'greeting') {
+      return listCatalogHeadings(locale, interpretation);
+    }
+    const solemnTopic = topic === 'offer' && !isDiscounted ? 'showcase' : topic;
+    return listPhrasedHeadings(
+      topics[solemnTopic],
+      { ...interpretation, topic: solemnTopic },
+      facts,
+      seed,
+    );
+  }
+  const headings = listPhrasedHeadings(topics[topic], interpretation, facts, seed);
+  if (occasionId === null || (topic !== 'greeting' && topic !== 'offer')) {
+    return headings;
+  }
+  const catalogHeadings = listCatalogHeadings(locale, interpretation);
+  return topic === 'greeting'
+    ? [...catalogHeadings, ...headings.filter(({ placeholders }) => placeholders.length > 0)]
+    : [...catalogHeadings, ...headings];
+}

@@ -1,0 +1,129 @@
+import type { Copy } from '../../catalog/content/schemas';
+import type { Deal } from '../interpretation/deals';
+import type { Figure } from '../interpretation/figures';
+import type { Interpretation } from '../interpretation/interpretPrompt';
+import type { Offer } from '../interpretation/offers';
+import { hasClass, isContent } from '../interpretation/tokens';
+import type { Wording } from '../posterBrief';
+import { capitalize, toTitleCase } from './letterCase';
+import { fillPattern, getName, type Locale } from './locale';
+import type { PatternId } from './phrasingSchema';
+import { writePhrase } from './writePhrase';
+
+export type OfferCopy = Pick<
+  Copy,
+  'offer' | 'offerPrefix' | 'offerSuffix' | 'items' | 'itemPrices'
+> &
+  Pick<Wording, 'extraOffers'>;
+
+/** An offer in three parts, of which the figure is drawn large. */
+type OfferText = { role: Figure['role']; prefix: string; figure: string; suffix: string };
+
+/** In characters. A longer deal is no figure, but a line. */
+const MAX_DEAL_FIGURE_LENGTH = 28;
+
+const PATTERNS_BY_QUALIFIER: Partial<Record<Figure['qualifier'], PatternId>> = {
+  upTo: 'discountUpTo',
+  flat: 'discountFlat',
+  starting: 'priceStarting',
+  only: 'priceOnly',
+};
+
+function writeFigure(locale: Locale, { digits, isPercent, multiplierId }: Figure): string {
+  const multiplier = multiplierId ? ` ${getName(locale, 'units', multiplierId)}` : '';
+  return isPercent ? `${digits}%` : `₹${digits}${multiplier}`;
+}
+
+function joinWords(...words: string[]): string {
+  return words.filter(Boolean).join(' ');
+}
+
+function selectPattern(
+  { role, qualifier, unitId, label }: Offer,
+  isSalary: boolean,
+): PatternId | undefined {
+  if (role === 'discount') {
+    return PATTERNS_BY_QUALIFIER[qualifier] ?? 'discount';
+  }
+  if (isSalary) {
+    return label.length === 0 ? 'salary' : undefined;
+  }
+  return unitId !== undefined && qualifier !== 'starting'
+    ? 'pricePerUnit'
+    : PATTERNS_BY_QUALIFIER[qualifier];
+}
+
+function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText {
+  const patternId = selectPattern(offer, isSalary);
+  const unit = offer.unitId === undefined ? '' : getName(locale, 'units', offer.unitId);
+  const pattern = patternId ? fillPattern(locale, patternId, { unit }) : '';
+  const [before = '', after = ''] = pattern.split('{figure}').map((text) => text.trim());
+  const suffix = unit && patternId !== 'pricePerUnit' ? joinWords(`/ ${unit}`, after) : after;
+  const label = writePhrase(locale, offer.label);
+  const isLabelAfter = hasClass(offer.label[0], 'preposition');
+  return {
+    role: offer.role,
+    prefix: capitalize(
+      isLabelAfter ? before : joinWords(label, label ? before.toLowerCase() : before),
+    ),
+    figure: writeFigure(locale, offer),
+    suffix: isLabelAfter ? joinWords(suffix, label) : suffix,
+  };
+}
+
+function writeDeal(locale: Locale, { bought, free }: Deal): string {
+  return fillPattern(locale, 'buyGet', {
+    bought: writePhrase(locale, bought),
+    free: writePhrase(locale, free),
+  });
+}
+
+function writeItemPrice(locale: Locale, offer: Offer): string {
+  const unit = offer.unitId === undefined ? '' : `/${getName(locale, 'units', offer.unitId)}`;
+  return `${writeFigure(locale, offer)}${offer.qualifier === 'starting' ? '+' : ''}${unit}`;
+}
+
+/** Puts labelled prices in a list, the strongest other offer in the figure, and the rest in lines. */
+export function writeOffers(
+  locale: Locale,
+  { offers, deals, conditions, topic }: Interpretation,
+): OfferCopy {
+  const labelledPrices = offers.filter(
+    ({ role, label }) => role === 'price' && label.some(isContent),
+  );
+  const listedOffers = labelledPrices.length > 1 ? labelledPrices : [];
+  const offerTexts = offers
+    .filter((offer) => !listedOffers.includes(offer))
+    .map((offer) => writeOffer(locale, offer, topic === 'hiring'));
+  const dealTexts = deals.map((deal): OfferText => ({
+    role: 'discount',
+    prefix: '',
+    figure: writeDeal(locale, deal),
+    suffix: '',
+  }));
+  const texts = [
+    ...offerTexts.filter(({ role }) => role === 'discount'),
+    ...dealTexts,
+    ...offerTexts.filter(({ role }) => role === 'price'),
+  ];
+  const main = texts.find(({ figure }) => figure.length <= MAX_DEAL_FIGURE_LENGTH);
+  return {
+    offer: main && { role: main.role, text: main.figure },
+    offerPrefix: main?.prefix || undefined,
+    offerSuffix: main?.suffix || undefined,
+    items: listedOffers.map(({ label }) => toTitleCase(writePhrase(locale, label))),
+    itemPrices: listedOffers.map((offer) => writeItemPrice(locale, offer)),
+    extraOffers: [
+      ...texts
+        .filter((text) => text !== main)
+        .map(({ role, prefix, figure, suffix }) => ({
+          role,
+          text: joinWords(prefix, figure, suffix),
+        })),
+      ...conditions.map(({ figure, words }) => ({
+        role: figure.role,
+        text: capitalize(writePhrase(locale, words)),
+      })),
+    ],
+  };
+}

@@ -1,0 +1,165 @@
+import { toWordKey } from '../interpretation/scanTokens';
+import {
+  findTag,
+  hasClass,
+  hasTag,
+  joinTokens,
+  type Phrase,
+  type Token,
+} from '../interpretation/tokens';
+import { isLatin } from '../interpretation/wordIndex';
+import { getName, getOccasionName, type Locale } from './locale';
+
+const MIN_SHOUTED_LENGTH = 4;
+
+/** Writes "Rs.499/-" and "499 रुपये" as "₹499". */
+function normalizeCurrency(phrase: Phrase): Phrase {
+  const isCurrency = (index: number): boolean => hasClass(phrase[index], 'currency');
+  const isNumber = (index: number): boolean => phrase[index]?.kind === 'number';
+  return phrase.flatMap((token, index) => {
+    if (
+      isCurrency(index) &&
+      (isNumber(index - 1) || isNumber(index + 1) || isCurrency(index - 1))
+    ) {
+      return [];
+    }
+    const isPrice =
+      isNumber(index) && (isCurrency(index - 1) || (isCurrency(index + 1) && !isNumber(index + 2)));
+    return [isPrice ? { ...token, text: `₹${token.text}`, hasSpaceBefore: true } : token];
+  });
+}
+
+/** Separates "hotel+breakfast" and "250gm", and joins "50 %". */
+function normalizeSpacing(phrase: Phrase): Phrase {
+  return phrase.map((token, index) => {
+    const [previous, next] = [phrase[index - 1], phrase[index + 1]];
+    const isPlusBetweenWords =
+      (token.key === '+' && previous?.kind === 'word' && next !== undefined) ||
+      (previous?.key === '+' && phrase[index - 2]?.kind === 'word');
+    const isUnit =
+      previous?.kind === 'number' &&
+      (hasTag(token, 'unit') || /^([ap]m|bhk)$/.test(token.key)) &&
+      token.key.length > 1;
+    const isAttached = token.key === '%' || token.key === ':';
+    return {
+      ...token,
+      hasSpaceBefore: !isAttached && (token.hasSpaceBefore || isPlusBetweenWords || isUnit),
+    };
+  });
+}
+
+/** Lowers words typed in capitals. A short unknown one, such as "MRF", may be an abbreviation. */
+function lowerCapitals(phrase: Phrase): Phrase {
+  const isUppercase = ({ kind, text }: Token): boolean =>
+    kind === 'word' && text === text.toUpperCase() && text !== text.toLowerCase();
+  const isShouted = phrase.every((token) => token.kind !== 'word' || isUppercase(token));
+  return phrase.map((token) => {
+    const isWord =
+      token.text.length > MIN_SHOUTED_LENGTH ||
+      (isShouted &&
+        (token.text.length === MIN_SHOUTED_LENGTH ||
+          (token.tags.length > 0 && token.text.length > 1)));
+    return isUppercase(token) && isWord ? { ...token, text: token.text.toLowerCase() } : token;
+  });
+}
+
+/** Returns the words of `text` as `language` spells them, or undefined for a word that it lacks. */
+function listSpellings(
+  { lexicon }: Locale,
+  language: Locale['language'],
+  text: string,
+): (string | undefined)[] {
+  return text.split(' ').map((word) => lexicon.spellings.get(language)?.get(toWordKey(word)));
+}
+
+function tidyToken(locale: Locale, token: Token, previous: Token | undefined): string {
+  if (token.kind !== 'word' || !isLatin(token.text)) {
+    return token.text;
+  }
+  const properTag = token.tags.find(
+    ({ section, language }) =>
+      language === 'en' &&
+      (section === 'calendar' || section === 'occasion' || section === 'language'),
+  );
+  if (
+    properTag?.section === 'occasion' ||
+    properTag?.section === 'language' ||
+    (properTag &&
+      /day$|^[a-z]{4,}$/.test(token.key) &&
+      /^\p{Lu}/u.test(locale.lexicon.vocabularies.en.calendar[properTag.id as 'monday'][0] ?? ''))
+  ) {
+    return token.text.replace(/(?<=^| )\p{Ll}/gu, (letter) => letter.toUpperCase());
+  }
+  if (/^[ap]m$/.test(token.key) && previous?.kind === 'number') {
+    return token.key.toUpperCase();
+  }
+  const spellings = listSpellings(locale, 'en', token.text);
+  return token.text
+    .split(' ')
+    .map((word, index) => spellings[index] ?? word)
+    .join(' ');
+}
+
+function isInLanguage(locale: Locale, token: Token): boolean {
+  if (locale.language === 'en') {
+    return (
+      isLatin(token.text) &&
+      (token.tags.length === 0 || token.tags.some(({ language }) => language === 'en'))
+    );
+  }
+  const script = getName(locale, 'calendar', 'today').codePointAt(0) ?? 0;
+  // Each Indian script has a Unicode block of 128 characters, and Arabic one of 256.
+  const blockSize = locale.language === 'ur' ? 256 : 128;
+  return (
+    Math.floor((token.text.codePointAt(0) ?? 0) / blockSize) === Math.floor(script / blockSize)
+  );
+}
+
+function translateToken(locale: Locale, token: Token): string | undefined {
+  const term = findTag(token, 'product', 'role', 'event');
+  const [perk, unit, day, occasion] = (['perk', 'unit', 'calendar', 'occasion'] as const).map(
+    (section) => findTag(token, section),
+  );
+  if (token.kind !== 'word' || (isInLanguage(locale, token) && !perk)) {
+    return token.text;
+  }
+  const termId = perk?.id ?? (term?.isName ? term.id : undefined);
+  if (termId !== undefined) {
+    return getName(locale, 'terms', termId);
+  }
+  if (occasion) {
+    return getOccasionName(locale, occasion.id);
+  }
+  if (day) {
+    return getName(locale, 'calendar', day.id);
+  }
+  if (unit) {
+    return getName(locale, 'units', unit.id);
+  }
+  const spellings = listSpellings(locale, locale.language, token.text);
+  return spellings.every(Boolean) ? spellings.join(' ') : undefined;
+}
+
+/** True if the owner typed every word of `phrase` in the poster's own Indian script. */
+export function isInPosterScript(locale: Locale, phrase: Phrase): boolean {
+  return (
+    locale.language !== 'en' &&
+    phrase.every((token) => token.kind !== 'word' || isInLanguage(locale, token))
+  );
+}
+
+/**
+ * Returns `phrase` in the poster's language if every word has a counterpart there, and otherwise in
+ * the owner's words, tidied.
+ */
+export function writePhrase(locale: Locale, phrase: Phrase): string {
+  const tidyTokens = lowerCapitals(normalizeSpacing(normalizeCurrency(phrase))).map(
+    (token, index, tokens) => ({ ...token, text: tidyToken(locale, token, tokens[index - 1]) }),
+  );
+  const translatedTokens = tidyTokens.map((token, index) => {
+    const text = translateToken(locale, token);
+    const isDetached = text !== token.text && tidyTokens[index - 1]?.kind === 'number';
+    return { ...token, text: text ?? '', hasSpaceBefore: token.hasSpaceBefore || isDetached };
+  });
+  return joinTokens(translatedTokens.every(({ text }) => text) ? translatedTokens : tidyTokens);
+}

@@ -1,0 +1,59 @@
+import type { Moment, Schedule, ScheduleEntry } from '../interpretation/schedules';
+import { fillPattern, getName, type Locale } from './locale';
+import { isInPosterScript, writePhrase } from './writePhrase';
+
+function writeTime(
+  locale: Locale,
+  { digits = '', meridiem, dayPartId, hasOClock }: Moment,
+): string {
+  if (meridiem) {
+    return `${digits} ${meridiem}`;
+  }
+  if (dayPartId) {
+    return fillPattern(locale, 'timeOfDay', {
+      time: digits,
+      dayPart: getName(locale, 'calendar', dayPartId),
+    });
+  }
+  return hasOClock ? fillPattern(locale, 'time', { time: digits }) : digits;
+}
+
+function writeDay(
+  locale: Locale,
+  { digits = '', dayId, monthId, year, dayPartId, hasThis }: Moment,
+): string {
+  const name = dayId && getName(locale, 'calendar', dayId);
+  const date = monthId
+    ? fillPattern(locale, 'dayOfMonth', {
+        day: digits,
+        month: getName(locale, 'calendar', monthId),
+      })
+    : digits;
+  const day = name && hasThis ? fillPattern(locale, 'thisDay', { day: name }) : (name ?? date);
+  return [day, year, dayPartId && getName(locale, 'calendar', dayPartId)].filter(Boolean).join(' ');
+}
+
+/** Returns the parts of a schedule that a comma separates: "Sunday" and "9 AM to 1 PM". */
+function listParts(locale: Locale, entries: ScheduleEntry[]): string[] {
+  const parts: string[] = [];
+  for (const entry of entries) {
+    const text = entry.kind === 'day' ? writeDay(locale, entry) : writeTime(locale, entry);
+    const previous = entry.link === 'none' ? undefined : parts.pop();
+    if (previous === undefined) {
+      parts.push(text);
+    } else if (entry.link === 'range') {
+      parts.push(fillPattern(locale, 'range', { start: previous, end: text }));
+    } else {
+      parts.push(fillPattern(locale, 'pair', { first: previous, second: text }));
+    }
+  }
+  return parts;
+}
+
+export function writeSchedule(locale: Locale, { entries, bound, words }: Schedule): string {
+  if (isInPosterScript(locale, words) && words.some(({ kind }) => kind === 'word')) {
+    return writePhrase(locale, words);
+  }
+  const when = listParts(locale, entries).join(', ');
+  return bound === 'none' ? when : fillPattern(locale, bound, { when });
+}

@@ -1,0 +1,185 @@
+import { listCopyFields, type Copy, type CopyField } from '../../catalog/content/schemas';
+import { tokenize } from '../../catalog/search/tokenize';
+import type { Interpretation } from '../interpretation/interpretPrompt';
+import { isStatement, isWish } from '../interpretation/topics';
+import type { PosterRequest, Wording } from '../posterBrief';
+import { breakHeadline, listHeadings, rotate, selectCyclically, type Heading } from './headings';
+import { capitalize } from './letterCase';
+import type { Locale } from './locale';
+import type { Phrasing } from './phrasingSchema';
+import { writeFacts, type FactCopy } from './writeFacts';
+
+const MAX_WORDING_COUNT = 4;
+/** In characters. */
+const MAX_SUBHEADLINE_LENGTH = 34;
+const MAX_QUOTED_HEADLINE_LENGTH = 36;
+const MIN_QUOTATION_LENGTH = 20;
+
+/** What the customers of a category do. Those of any other visit the shop. */
+const ACTIONS_BY_CATEGORY: Partial<Record<string, keyof Phrasing['callsToAction']>> = {
+  restaurant: 'order',
+  'sweets-bakery': 'order',
+  salon: 'book',
+  clinic: 'book',
+  travel: 'book',
+  'home-services': 'book',
+  coaching: 'join',
+  fitness: 'join',
+  'real-estate': 'enquire',
+  construction: 'enquire',
+  automotive: 'enquire',
+  wholesale: 'enquire',
+  'professional-services': 'enquire',
+  'startup-agency': 'enquire',
+  agriculture: 'enquire',
+  general: 'enquire',
+};
+
+function listCallsToAction(
+  { phrasing }: Locale,
+  { topic }: Interpretation,
+  categoryId: string,
+): string[] {
+  if (isWish(topic) || topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
+    return [];
+  }
+  const { callsToAction } = phrasing.topics[topic];
+  const isNotice = isStatement(topic) || topic === 'closed';
+  return callsToAction.length > 0 || isNotice
+    ? callsToAction
+    : phrasing.callsToAction[ACTIONS_BY_CATEGORY[categoryId] ?? 'visit'];
+}
+
+function haveSameWords(first: string, second: string): boolean {
+  return tokenize(first).join(' ') === tokenize(second).join(' ');
+}
+
+function sharesWord(first: string, second: string): boolean {
+  const words = tokenize(second);
+  return tokenize(first).some((word) => word.length > 3 && words.includes(word));
+}
+
+/** Puts the owner's quoted text in the quotation or the headline. Returns the quotes that are left. */
+function applyQuotes(
+  heading: Heading,
+  { topic, quotes }: Interpretation,
+  remarks: string[],
+): { heading: Heading; lines: string[] } {
+  if (topic === 'quote') {
+    const sentences =
+      quotes.length > 0
+        ? quotes
+        : [remarks.join(', ')].filter(({ length }) => length >= MIN_QUOTATION_LENGTH);
+    return {
+      heading: { ...heading, quote: sentences.join(' ') || heading.quote },
+      lines: quotes.length > 0 ? remarks : [],
+    };
+  }
+  const [first, ...others] = quotes;
+  return first !== undefined && first.length <= MAX_QUOTED_HEADLINE_LENGTH && !isWish(topic)
+    ? {
+        heading: { ...heading, headline: breakHeadline(first), placeholders: [] },
+        lines: [...others, ...remarks],
+      }
+    : { heading, lines: [...quotes, ...remarks] };
+}
+
+/** The first short line is the subheadline, the next the body, and the others are notes. */
+function assignLines(
+  lines: string[],
+  hasSubheadline: boolean,
+): Pick<Copy, 'subheadline' | 'body'> & { notes: string[] } {
+  const isShort = !hasSubheadline && (lines[0]?.length ?? Infinity) <= MAX_SUBHEADLINE_LENGTH;
+  const [body, ...notes] = lines.slice(isShort ? 1 : 0);
+  return { subheadline: isShort ? lines[0] : undefined, body, notes };
+}
+
+function createWording(
+  plainHeading: Heading,
+  interpretation: Interpretation,
+  facts: FactCopy,
+): Wording {
+  const { topic } = interpretation;
+  const { heading, lines } = applyQuotes(plainHeading, interpretation, facts.remarks);
+  const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
+  const subjectLine = !shows('subject') || facts.hasScope ? facts.subjectLine : undefined;
+  const countLine = shows('count') ? undefined : facts.yearCountLine;
+  const factLines = [subjectLine ?? [], countLine ?? [], lines].flat();
+  const { subheadline, body, notes } = assignLines(factLines, heading.subheadline !== undefined);
+  const needsOccasion = !shows('occasion') && topic !== 'closed' && !isStatement(topic);
+  const occasionEyebrow = needsOccasion ? facts.occasion : undefined;
+  const isEyebrowRepeated = !isWish(topic) && sharesWord(heading.eyebrow ?? '', heading.headline);
+
+  const factCopy = {
+    eyebrow: occasionEyebrow,
+    headline: heading.headline,
+    subheadline,
+    body,
+    offer: facts.offer,
+    offerPrefix: facts.offerPrefix,
+    offerSuffix: facts.offerSuffix,
+    items: facts.items,
+    itemPrices: facts.itemPrices,
+    date: shows('when') || facts.date === undefined ? undefined : capitalize(facts.date),
+    venue: facts.venue,
+    personName: facts.personName,
+    quote: heading.quote,
+  };
+  const factFields: CopyField[] = listCopyFields(factCopy);
+  return {
+    copy: {
+      ...factCopy,
+      eyebrow: occasionEyebrow ?? (isEyebrowRepeated ? undefined : heading.eyebrow),
+      subheadline: subheadline ?? heading.subheadline,
+      body: body ?? heading.body,
+    },
+    factFields,
+    extraOffers: facts.extraOffers,
+    notes: [...notes, ...facts.contacts],
+  };
+}
+
+/** A prompt of one sentence is not pasted as it is: a courtesy follows it. */
+function extendEcho(wording: Wording, prompt: string, courtesy: string | undefined): Wording {
+  const { subheadline, body } = wording.copy;
+  const echo = [subheadline, body].find(
+    (text) => text !== undefined && haveSameWords(text, prompt),
+  );
+  if (echo === undefined || courtesy === undefined) {
+    return wording;
+  }
+  return {
+    ...wording,
+    copy: { ...wording.copy, subheadline: undefined, body: `${echo}. ${courtesy}` },
+    factFields: [
+      ...wording.factFields.filter((field) => field !== 'subheadline' && field !== 'body'),
+      'body',
+    ],
+  };
+}
+
+/** Returns up to four wordings with different headlines, each with every fact. */
+export function writeWordings(
+  locale: Locale,
+  interpretation: Interpretation,
+  request: PosterRequest,
+  seed: string,
+): Wording[] {
+  const facts = writeFacts(locale, interpretation);
+  const callsToAction = rotate(listCallsToAction(locale, interpretation, request.categoryId), seed);
+  const headings = listHeadings(locale, interpretation, facts, seed);
+  const freshHeadings = headings.filter(({ headline }) => !haveSameWords(headline, request.prompt));
+  const courtesy =
+    isStatement(interpretation.topic) || interpretation.topic === 'closed'
+      ? locale.phrasing.topics.notice.bodies[0]
+      : locale.phrasing.topics.showcase.eyebrows[0];
+  return (freshHeadings.length > 0 && !isWish(interpretation.topic) ? freshHeadings : headings)
+    .slice(0, MAX_WORDING_COUNT)
+    .map((heading) =>
+      extendEcho(createWording(heading, interpretation, facts), request.prompt, courtesy),
+    )
+    .map((wording, index) => ({
+      ...wording,
+      copy: { ...wording.copy, callToAction: selectCyclically(callsToAction, index) },
+    }));
+}
