@@ -97,3 +97,10 @@ test('a directory lists the names of its files', async () => {
 test('a missing directory lists no file', async () => {
   expect(await fileStorage.listFileNames('media')).toEqual([]);
 });
+
+test('a directory lists the size of each file, and no subdirectory', async () => {
+  await fileStorage.writeFile('media/logo.png', BYTES);
+  await fileStorage.writeFile('media/nested/photo.png', BYTES);
+
+  expect(await fileStorage.listFiles('media')).toMatchObject([{ name: 'logo.png', byteLength: 3 }]);
+});

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { createInMemoryBackend } from '../../dev/inMemoryBackend';
-import { buildDesign } from '../../test/fixtures';
+import { buildBrandKit, buildDesign } from '../../test/fixtures';
 import {
   buildPhotoDocument,
   listDraftTitles,
@@ -24,7 +24,7 @@ async function signInWithDrafts() {
   const backend = createInMemoryBackend();
   const { services, session, account } = await signInOnNewDevice(backend);
   await saveDraftWithPhoto(account, 'Synced');
-  await account.syncDrafts(jest.fn());
+  await account.sync.syncNow();
   const unsyncedPhotoPath = await saveDraftWithPhoto(account, 'Unsynced');
   return { backend, device: services.device, session, account, unsyncedPhotoPath };
 }
@@ -51,7 +51,7 @@ test('the first sync after signing in again sends one draft and brings back the 
   await session.getState().signOut(account);
 
   const nextAccount = await signIn(session);
-  await nextAccount.syncDrafts(jest.fn());
+  await nextAccount.sync.syncNow();
 
   expect(listDraftTitles(nextAccount).sort()).toEqual(['Synced', 'Unsynced']);
   expect(backend.records.media).toHaveLength(2);
@@ -82,7 +82,7 @@ test('deleting the account leaves no value, file or token on the phone', async (
 test('a response that arrives after the deletion stores nothing', async () => {
   const { backend, session, account } = await signInWithDrafts();
   const releaseResponse = backend.holdNextResponse('saveDesign');
-  const sync = account.syncDrafts(jest.fn());
+  const sync = account.sync.syncNow();
   await new Promise(setImmediate);
 
   await session.getState().deleteAccount(account);
@@ -114,4 +114,20 @@ test('a deletion that never arrived costs no draft when the session expires late
   await expect(account.api.getProfile()).rejects.toThrow('unauthorized');
 
   expect(listDraftTitles(await signIn(session))).toContain('Unsynced');
+});
+
+test('a kit and an export that were unsynced at sign-out are sent after the next sign-in', async () => {
+  const { backend, session, account } = await signInWithDrafts();
+  const logoPath = `/media/${await account.imageFiles.importMedia('file:///cache/logo.png')}`;
+  await account.brandKits.getState().saveBrandKit(buildBrandKit({ logoPath }));
+  const image = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
+  await account.exports
+    .getState()
+    .saveExport({ design: buildDesign(), image, quality: 'standard' });
+  await session.getState().signOut(account);
+
+  await (await signIn(session)).sync.syncNow();
+
+  expect(backend.records.media.map(({ url }) => url)).toContain(logoPath);
+  expect(backend.records.exports).toHaveLength(1);
 });

@@ -39,7 +39,7 @@ test('finished onboarding is not repeated after a relaunch', async () => {
 });
 
 test('an account with a brand kit skips onboarding', async () => {
-  await account.api.saveBrandKit(buildBrandKit());
+  await account.api.saveBrandKit(buildBrandKit(), { idempotencyKey: 'key' });
 
   const secondDevice = await signInOnNewDevice(backend);
 
@@ -87,7 +87,7 @@ test("the next account neither sees nor sends another account's draft", async ()
   await expireSession();
 
   const otherAccount = await signIn(session, OTHER_PHONE);
-  await otherAccount.syncDrafts(jest.fn());
+  await otherAccount.sync.syncNow();
 
   expect(listDraftTitles(otherAccount)).toEqual([]);
   expect(backend.records.designs).toEqual([]);
@@ -98,7 +98,7 @@ test("a sync that outlives its session never uses the next account's token", asy
   await session.getState().endSession();
   await signIn(session, OTHER_PHONE);
 
-  await account.syncDrafts(jest.fn());
+  await account.sync.syncNow();
 
   expect(backend.listRequests('saveDesign')).toMatchObject([{ userId: account.initialUser.id }]);
 });

@@ -79,9 +79,9 @@ test('a script as the website is a field error', async () => {
   expect(backend.listRequests('saveBrandKit')).toEqual([]);
 });
 
-test('a refused save says why and keeps the typed text', async () => {
-  const { backend } = await openNewKit();
-  backend.failNextCall('saveBrandKit', { status: 422, code: 'brand_kit_limit_reached' });
+test('a kit beyond the limit is refused, and keeps the typed text', async () => {
+  const app = await renderApp({ brandKits: Array.from({ length: 100 }, () => ({})) });
+  await app.navigate('BrandKit', {});
 
   await fillField(NAME_LABEL, 'Meera Salon');
   await pressButton('Save brand kit');

@@ -92,7 +92,7 @@ test('an unreadable draft is reported beside the readable ones', async () => {
       AsyncStorage.setItem(getAccountStorageKey(backend.records.users[0].id, 'draft:1'), '{'),
   });
 
-  expect(screen.getByText('1 draft cannot be opened')).toBeOnTheScreen();
+  expect(screen.getByText('1 saved item cannot be opened')).toBeOnTheScreen();
   expect(listTitles()).toEqual(['Dosa']);
 });
 

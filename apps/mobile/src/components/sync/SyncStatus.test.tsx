@@ -1,0 +1,126 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+
+import { storeTombstone } from '../../../dev/inMemoryBackend';
+import { buildDesign } from '../../../test/fixtures';
+import { openTab, pressButton } from '../../../test/formActions';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+import { AccountProvider } from '../../navigation/AccountProvider';
+
+const SYNC_DELAY_MS = 1500;
+const DESIGN_LIMIT = { status: 422, code: 'design_limit_reached' };
+
+async function openProfile(options) {
+  const app = await renderApp(options);
+  await openTab('Profile');
+  return app;
+}
+
+function getAccount() {
+  return screen.UNSAFE_getByType(AccountProvider).props.account;
+}
+
+function saveDraft(fields) {
+  const { saveDraft: save } = getAccount().drafts.getState();
+  return act(() => Promise.allSettled([save(buildDesign(fields))]));
+}
+
+async function openWithRefusedDraft() {
+  const app = await openProfile();
+  app.backend.failNextCall('saveDesign', DESIGN_LIMIT);
+  await saveDraft({ id: 'design' });
+  await advanceTime(SYNC_DELAY_MS);
+  return app;
+}
+
+function openWithCorruptValue(name) {
+  return openProfile({
+    drafts: [{ title: 'Intact' }],
+    beforeLaunch: ({ backend }) =>
+      AsyncStorage.setItem(`account:${backend.records.users[0].id}:${name}`, '{"format'),
+  });
+}
+
+test('progress counts the changes that were sent and the bytes of an upload', async () => {
+  const { backend } = await openProfile();
+  const { api, exports } = getAccount();
+  api.uploadMedia = (_form, onProgress) => new Promise(() => onProgress(0.5));
+  const image = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
+
+  await act(() => exports.getState().saveExport({ design: buildDesign(), image, quality: 'hd' }));
+  await advanceTime();
+
+  expect(backend.records.designs).toHaveLength(1);
+  expect(screen.getByRole('progressbar', { name: 'Backing up 2 of 2' })).toHaveAccessibilityValue({
+    now: 75,
+  });
+});
+
+test('a refused change is reported with the reason', async () => {
+  await openWithRefusedDraft();
+
+  expect(screen.getByText('1 change is not backed up')).toBeOnTheScreen();
+  expect(screen.getByText(/^You can keep up to 5,000 designs/)).toBeOnTheScreen();
+});
+
+test('Retry sends a refused change', async () => {
+  const { backend } = await openWithRefusedDraft();
+
+  await pressButton('Retry');
+
+  expect(backend.records.designs).toHaveLength(1);
+  expect(screen.queryByText(/not backed up/)).toBeNull();
+});
+
+test('the report goes when the refused draft is deleted', async () => {
+  await openWithRefusedDraft();
+
+  await act(() => getAccount().drafts.getState().deleteRecord('design'));
+  await advanceTime(SYNC_DELAY_MS);
+
+  expect(screen.queryByText(/not backed up/)).toBeNull();
+});
+
+test('a full disk is reported until Retry has stored the draft', async () => {
+  await openProfile({ isOnline: false });
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
+
+  await saveDraft();
+  expect(screen.getByText('Your phone is full')).toBeOnTheScreen();
+
+  await pressButton('Retry');
+  expect(screen.queryByText('Your phone is full')).toBeNull();
+});
+
+test.each([
+  ['brandKit:corrupt', '1 saved item cannot be opened'],
+  ['export:corrupt', '1 saved item cannot be opened'],
+  ['deviceState', 'Some settings were reset'],
+])('a corrupt %s is reported, and costs no draft', async (name, title) => {
+  await openWithCorruptValue(name);
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(Object.keys(getAccount().drafts.getState().records)).toHaveLength(1);
+});
+
+test('a damaged item can be deleted', async () => {
+  await openWithCorruptValue('draft:corrupt');
+
+  await pressButton('Delete the damaged item');
+
+  expect(screen.queryByText(/cannot be opened/)).toBeNull();
+});
+
+test('a dropped edit is reported after a relaunch, until it is dismissed', async () => {
+  const app = await renderApp();
+  storeTombstone(app.backend.records, app.backend.records.users[0], 'design');
+  await saveDraft({ id: 'design', title: 'Dosa' });
+  await advanceTime(SYNC_DELAY_MS);
+
+  await app.relaunch();
+  await openTab('Profile');
+  expect(screen.getByText(/^“Dosa” was deleted on another phone/)).toBeOnTheScreen();
+
+  await pressButton('Got it');
+  expect(screen.queryByText(/^“Dosa” was deleted/)).toBeNull();
+});
