@@ -1,12 +1,11 @@
 import { expect, test } from 'vitest';
 import { startHookServer } from '../../../test/localServers';
+import { loadContent } from '../../catalog/content/loadContent';
 import { createLogger } from '../../logger';
 import { createLanguageModelBriefWriter } from './createLanguageModelBriefWriter';
 
-const content = {
-  occasions: [{ id: 'diwali' }],
-  artwork: { saree: { id: 'saree', kind: 'hero' } },
-};
+const content = loadContent();
+const heroId = Object.values(content.artwork).find(({ kind }) => kind === 'hero').id;
 
 const request = {
   prompt:
@@ -59,7 +58,7 @@ const modelWording = {
 
 function buildReply(wordingOverrides = {}, overrides = {}) {
   const wordings = [{ ...modelWording, ...wordingOverrides }];
-  const brief = { contentType: 'offer', occasionId: 'diwali', heroIds: ['saree'], wordings };
+  const brief = { contentType: 'offer', occasionId: 'diwali', heroIds: [heroId], wordings };
   return JSON.stringify({ ...brief, ...overrides });
 }
 
@@ -88,7 +87,7 @@ test("a reply that keeps every fact becomes the brief, with the prompt's design 
   const { brief } = await writeBrief(replyWith(buildReply()));
 
   expect(brief).toMatchObject({
-    heroIds: ['saree'],
+    heroIds: [heroId],
     designHints: builtInBrief.designHints,
     wordings: [{ copy: { headline: 'दिवाली धमाका', itemPrices: ['₹499', '₹2999'] } }],
   });
@@ -149,7 +148,7 @@ test.each([
 test.each([
   ['prose', 'Sure! Here is your poster.'],
   ['truncated JSON', buildReply().slice(0, 100)],
-  ['an unknown illustration', buildReply({}, { heroIds: ['rocket'] })],
+  ['an unknown illustration', buildReply({}, { heroIds: ['no-such-hero'] })],
   ['an overlong headline', buildReply({ headline: 'सेल '.repeat(20) })],
   ['no wording', buildReply({}, { wordings: [] })],
 ])('the built-in writer answers when the reply has %s', async (_description, text) => {

@@ -1,11 +1,14 @@
 import type { Logger } from 'pino';
 import type { Content } from '../../catalog/content/loadContent';
+import { interpretPrompt } from '../interpretation/interpretPrompt';
+import { getLexicon } from '../interpretation/lexicon';
+import { listFacts } from '../interpretation/listFacts';
 import type { BriefWriter, PosterBrief, PosterRequest } from '../posterBrief';
 import { requestCompletion, type LanguageModelOptions } from './chatCompletion';
 import { buildCompletionRequest } from './completionRequest';
 import { createModelBriefSchema } from './modelBrief';
 import { toWording } from './toWording';
-import { listOwnerFacts, listWordingFaults } from './wordingFaults';
+import { listOwnerWords, listWordingFaults } from './wordingFaults';
 
 type WriterDependencies = { content: Content; builtInWriter: BriefWriter; logger: Logger };
 
@@ -14,6 +17,7 @@ export function createLanguageModelBriefWriter(
   { content, builtInWriter, logger }: WriterDependencies,
   options: LanguageModelOptions,
 ): BriefWriter {
+  const lexicon = getLexicon(content);
   const modelBriefSchema = createModelBriefSchema(content);
 
   async function requestBrief(
@@ -25,8 +29,12 @@ export function createLanguageModelBriefWriter(
     if (!builtInWording) {
       throw new Error('The built-in brief has no wording to compare with');
     }
-    const { prompt } = request;
-    const facts = listOwnerFacts(prompt, builtInWording);
+    const { prompt, language } = request;
+    const promptFacts = listFacts(interpretPrompt(lexicon, prompt, language));
+    const facts = [
+      ...promptFacts.map(({ text }) => text),
+      ...listOwnerWords(prompt, builtInWording),
+    ];
     const completionRequest = buildCompletionRequest(request, facts, seed);
     const modelBrief = await requestCompletion(options, completionRequest, modelBriefSchema);
 

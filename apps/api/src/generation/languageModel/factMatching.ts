@@ -14,3 +14,11 @@ export function listNumbers(text: string): string[] {
 export function containsWords(text: string, words: string): boolean {
   return ` ${tokenize(text).join(' ')} `.includes(` ${tokenize(words).join(' ')} `);
 }
+
+/** A fact without letters is compared by its numbers, so that their grouping does not matter. */
+export function containsFact(text: string, fact: string): boolean {
+  const numbers = listNumbers(text);
+  return /\p{L}/u.test(fact)
+    ? containsWords(text, fact)
+    : listNumbers(fact).every((number) => numbers.includes(number));
+}

@@ -1,6 +1,6 @@
 import { listCopyFields, type Copy, type CopyField } from '../../catalog/content/schemas';
 import type { Wording } from '../posterBrief';
-import { containsWords, listNumbers } from './factMatching';
+import { containsFact, listNumbers } from './factMatching';
 import type { ModelWording } from './modelBrief';
 
 /** The fields that may hold mere decoration. Any other field is present only for a fact. */
@@ -29,7 +29,7 @@ function toCopy({ headline, offers: [offer], items, ...fields }: ModelWording): 
 function listDecorativeFields(copy: Copy, facts: string[]): CopyField[] {
   return PROSE_FIELDS.filter((field) => {
     const text = copy[field] ?? '';
-    return listNumbers(text).length === 0 && !facts.some((fact) => containsWords(text, fact));
+    return listNumbers(text).length === 0 && !facts.some((fact) => containsFact(text, fact));
   });
 }
 

@@ -2,12 +2,12 @@ import { listCopyFields } from '../../catalog/content/schemas';
 import { tokenize } from '../../catalog/search/tokenize';
 import { hasBlockedWord } from '../moderation/hasBlockedWord';
 import type { Wording } from '../posterBrief';
-import { containsWords, listNumbers } from './factMatching';
+import { containsFact, containsWords, listNumbers } from './factMatching';
 
 /** What a model's wording is compared with. */
 export type Reference = {
   prompt: string;
-  /** The owner's own words, which every wording repeats. */
+  /** The owner's own words and numbers, which every wording repeats. */
   facts: string[];
   /** Shows which of the prompt's numbers are prices, and which details the prompt gives. */
   builtInWording: Wording;
@@ -37,15 +37,10 @@ function listFigures({ copy, extraOffers }: Wording): string[] {
     .flatMap(({ role, text }) => listNumbers(text).map((number) => `${role} ${number}`));
 }
 
-function hasDroppedFact(wording: Wording, { prompt, facts, builtInWording }: Reference): boolean {
+function hasDroppedFact(wording: Wording, { facts, builtInWording }: Reference): boolean {
   const texts = listTexts(wording);
-  const numbers = listWordingNumbers(wording);
-  const promptNumbers = listNumbers(prompt);
   return (
-    facts.some((fact) => !texts.some((text) => containsWords(text, fact))) ||
-    listWordingNumbers(builtInWording).some(
-      (number) => promptNumbers.includes(number) && !numbers.includes(number),
-    ) ||
+    facts.some((fact) => !texts.some((text) => containsFact(text, fact))) ||
     DETAIL_FIELDS.some((field) => builtInWording.factFields.includes(field) && !wording.copy[field])
   );
 }
@@ -102,7 +97,7 @@ export function listWordingFaults(wording: Wording, reference: Reference): strin
 }
 
 /** The texts of `builtInWording` that carry a fact in the words of `prompt`. */
-export function listOwnerFacts(prompt: string, { copy, factFields, notes }: Wording): string[] {
+export function listOwnerWords(prompt: string, { copy, factFields, notes }: Wording): string[] {
   return [
     ...factFields.flatMap((field) => (field === 'offer' ? [] : (copy[field] ?? []))),
     ...notes,
