@@ -24,6 +24,7 @@ type TextContext = MeasuredText & {
   document: DesignDocument;
   otherTexts: MeasuredText[];
   samples: BackgroundSample[];
+  maxFailingShare: number;
 };
 
 const EDGE_MARGIN = 32;
@@ -43,10 +44,10 @@ function isHeadline({ role, fontSize }: TextLayer): boolean {
 }
 
 function isFailingShare(
-  samples: BackgroundSample[],
+  { samples, maxFailingShare }: TextContext,
   isFailing: (sample: BackgroundSample) => boolean,
 ): boolean {
-  return samples.filter(isFailing).length > samples.length * MAX_FAILING_SHARE;
+  return samples.filter(isFailing).length > samples.length * maxFailingShare;
 }
 
 /** Each rule returns true for a text that breaks it. */
@@ -69,19 +70,19 @@ const RULES = {
     getBrandZones(document.brandOverlay, document.aspect).some((zone) =>
       doFramesOverlap(glyphFrame, { ...zone, rotation: 0 }),
     ),
-  overlapsIllustration: ({ samples }) =>
-    isFailingShare(samples, (sample) => sample.isOnIllustration),
+  overlapsIllustration: (context) => isFailingShare(context, (sample) => sample.isOnIllustration),
   // A character that no bundled font has falls back to the emoji font.
   missingGlyph: ({ layout }) =>
     layout.lines
       .flatMap((line) => line.runs)
       .some((run) => run.fontId === EMOJI_FONT_ID && !/\p{Emoji}/u.test(run.text)),
   tooSmall: ({ layout }) => layout.fontSize < MIN_FONT_SIZE,
-  lowContrast: ({ layer, samples }) => {
+  lowContrast: (context) => {
+    const { layer } = context;
     const textChannels = parseChannels(layer.color);
     const minContrast = isHeadline(layer) ? MIN_HEADLINE_CONTRAST : MIN_CONTRAST;
     return isFailingShare(
-      samples,
+      context,
       (sample) => getChannelContrastRatio(textChannels, sample.rgb) < minContrast,
     );
   },
@@ -97,12 +98,14 @@ async function checkScene(
   document: DesignDocument,
   scene: Scene,
   loadImage: LoadImage,
+  maxFailingShare: number,
 ): Promise<QualityFault[]> {
   const sampleBackground = await createBackgroundSampler(scene, document.aspect, loadImage);
   const texts = scene.layers.filter((layer) => layer.kind === 'text').map(measureTextLayer);
   return texts.flatMap((text) => {
     const otherTexts = texts.filter((other) => other !== text);
-    const context = { ...text, document, otherTexts, samples: sampleBackground(text.glyphFrame) };
+    const samples = sampleBackground(text.glyphFrame);
+    const context = { ...text, document, otherTexts, samples, maxFailingShare };
     return RULE_NAMES.filter((rule) => RULES[rule](context)).map((rule) => ({
       rule,
       layerId: text.layer.id,
@@ -114,7 +117,10 @@ async function checkScene(
 export async function checkDocument(
   document: DesignDocument,
   loadImage: LoadImage = loadSampleArtwork,
+  maxFailingShare = MAX_FAILING_SHARE,
 ): Promise<QualityFault[]> {
-  const faults = document.scenes.map((scene) => checkScene(document, scene, loadImage));
+  const faults = document.scenes.map((scene) =>
+    checkScene(document, scene, loadImage, maxFailingShare),
+  );
   return (await Promise.all(faults)).flat();
 }

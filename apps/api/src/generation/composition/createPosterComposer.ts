@@ -24,6 +24,8 @@ export type PosterComposer = {
 };
 
 const POSTER_COUNT = 4;
+/** Stricter than the catalog's check, because preview artwork samples differently from the full. */
+const MAX_FAILING_SHARE = 0.005;
 
 /** Returns the wording of each result: those of `brief` in turn. */
 function listWordings({ wordings }: PosterBrief): Wording[] {
@@ -71,7 +73,8 @@ export function createPosterComposer(content: Content): PosterComposer {
           layoutScores.set(look.layoutId, score);
           return score;
         },
-        countFaults: async (document) => (await checkDocument(document, loadImage)).length,
+        countFaults: async (document) =>
+          (await checkDocument(document, loadImage, MAX_FAILING_SHARE)).length,
         isNew,
       });
       selected.push({ ...draft, wording });

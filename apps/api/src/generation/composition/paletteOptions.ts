@@ -52,7 +52,7 @@ function listDerivedOptions(
   });
 }
 
-/** An exclusive subject takes the brand colour only if one of its own palettes has that hue. */
+/** An exclusive occasion takes the brand colour only if one of its own palettes has that hue. */
 function isUsableBrandColor(content: Content, theme: Theme, color: Color): boolean {
   if (isNeutralColor(color) && !isDarkColor(color)) {
     return false;

@@ -15,7 +15,7 @@ export type Theme = {
   moods: Mood[];
   /** The moods of the occasion or time of day, which rank above those of the style. */
   subjectMoods: Mood[];
-  /** True if the subject permits no decoration or colours but its own. */
+  /** True if the occasion permits no decoration or colours but its own. */
   isExclusive: boolean;
   /** Sets that were drawn for the subject. */
   artworkSetIds: string[];
@@ -91,18 +91,14 @@ export function selectTheme(content: Content, task: CompositionTask): Theme {
   const messages = listSubjectMessages(content, task);
   const subjectMoods = [...new Set(messages.flatMap(({ moods }) => moods))];
   const isSolemn = subjectMoods.includes('solemn');
-  const isExclusive =
-    subjectMoods.some((mood) => EXCLUSIVE_MOODS.includes(mood)) ||
-    TIMES_OF_DAY.includes(brief.contentType);
+  const isExclusive = subjectMoods.some((mood) => EXCLUSIVE_MOODS.includes(mood));
+  const hasOwnMoods = isExclusive || TIMES_OF_DAY.includes(brief.contentType);
   const profile = isSolemn
     ? SOLEMN_PROFILE
     : STYLE_PROFILES[brief.designHints.style ?? input.style];
   return {
     ...selectHeroes(content, task, listOccasionHeroes(content, messages)),
-    moods:
-      isExclusive && subjectMoods.length > 0
-        ? subjectMoods
-        : [...subjectMoods, ...listStyleMoods(profile, task)],
+    moods: hasOwnMoods ? subjectMoods : [...subjectMoods, ...listStyleMoods(profile, task)],
     subjectMoods,
     isExclusive,
     artworkSetIds: [...new Set(messages.flatMap(({ artworkSetIds }) => artworkSetIds))],
