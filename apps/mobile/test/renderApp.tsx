@@ -63,7 +63,7 @@ export type RenderedApp = {
 /** Long enough for chained requests and renders; shorter than any delay that the app sets. */
 const SETTLE_STEP_COUNT = 6;
 const QUERY_CACHE_WRITE_INTERVAL_MS = 1000;
-const CHARACTER_WIDTH_EM = 0.5;
+export const CHARACTER_WIDTH_EM = 0.5;
 
 // In fake time: `findBy*` and `waitFor` outlast the sync delay and the retries of a query.
 configure({ asyncUtilTimeout: 5000 });

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { listGroupLayers, removeLayer } from './badges';
 import { createShapeLayer, createTextLayer } from './createLayer';
+import { duplicateLayer } from './edits';
 
 const SEAL_BOX = { x: 700, y: 400, width: 280, height: 280 };
 const TEXT = { ...SEAL_BOX, text: '₹99', fontId: 'anton', fontSize: 80, color: '#000000' };
@@ -41,4 +42,16 @@ test('removing the only label of a seal removes the seal', () => {
 
 test('removing one of two labels keeps the seal', () => {
   expect(removeLayer([SEAL, PRICE, NOTE], 'note')).toEqual([SEAL, PRICE]);
+});
+
+test('other texts can lie between a seal and its price in the drawing order', () => {
+  const headline = { ...PRICE, id: 'headline', role: 'headline', x: 0 };
+
+  expect(listGroupLayers([SEAL, headline, PRICE], PRICE)).toEqual([SEAL, PRICE]);
+});
+
+test('a copy of a badge is separate from the badge that it overlaps', () => {
+  const copies = [SEAL, PRICE].map((layer) => duplicateLayer(layer, `${layer.id}-copy`));
+
+  expect(listGroupLayers([SEAL, PRICE, ...copies], PRICE)).toEqual([SEAL, PRICE]);
 });

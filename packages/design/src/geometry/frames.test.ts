@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import {
+  clipFrameToCanvas,
   dragFrameCorner,
   dragRotationHandle,
   keepFrameOnCanvas,
@@ -66,4 +67,8 @@ test('a frame keeps its position relative to a frame that is scaled and rotated'
   const frame = transformFrame({ ...source, x: 50 }, source, target);
 
   expect(frame).toEqual({ ...target, x: expect.closeTo(-100), y: expect.closeTo(100) });
+});
+
+test('a frame that overhangs the canvas is clipped to it', () => {
+  expect(clipFrameToCanvas({ ...FRAME, x: -100 }, CANVAS)).toEqual({ ...FRAME, x: 0, width: 300 });
 });

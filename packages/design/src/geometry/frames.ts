@@ -58,6 +58,19 @@ export function keepFrameOnCanvas(frame: Frame, canvas: Size): Frame {
   };
 }
 
+/** Returns the part of an unrotated `frame` that is on the canvas, and a rotated one as it is. */
+export function clipFrameToCanvas(frame: Frame, canvas: Size): Frame {
+  'worklet';
+  if (frame.rotation !== 0) {
+    return frame;
+  }
+  const x = Math.max(frame.x, 0);
+  const y = Math.max(frame.y, 0);
+  const width = Math.max(Math.min(frame.x + frame.width, canvas.width) - x, 0);
+  const height = Math.max(Math.min(frame.y + frame.height, canvas.height) - y, 0);
+  return { x, y, width, height, rotation: 0 };
+}
+
 export function moveFrame(frame: Frame, offset: Vector): Frame {
   'worklet';
   return { ...frame, x: frame.x + offset.x, y: frame.y + offset.y };

@@ -2,7 +2,7 @@ import type { Layer } from '@toran/design';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { getBoxStyle } from './boxStyle';
+import { getFrameStyle } from './boxStyle';
 import { ImageLayerView, type ImageListener } from './ImageLayerView';
 import { ShapeLayerView } from './ShapeLayerView';
 import { TextLayerView } from './TextLayerView';
@@ -31,11 +31,7 @@ export const LayerView = memo(function LayerView(props: LayerViewProps) {
   return (
     <View
       testID={`layer-${layer.id}`}
-      style={{
-        ...getBoxStyle(layer, scale),
-        opacity: layer.opacity,
-        transform: [{ rotate: `${layer.rotation}deg` }],
-      }}
+      style={{ ...getFrameStyle(layer, scale), opacity: layer.opacity }}
     >
       <LayerContent {...props} />
     </View>

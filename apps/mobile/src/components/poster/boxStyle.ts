@@ -1,4 +1,4 @@
-import type { Box } from '@toran/design';
+import type { Box, Frame } from '@toran/design';
 
 export type BoxStyle = {
   position: 'absolute';
@@ -18,4 +18,11 @@ export function getBoxStyle({ x, y, width, height }: Box, scale: number): BoxSty
     width: width * scale,
     height: height * scale,
   };
+}
+
+export type FrameStyle = BoxStyle & { transform: [{ rotate: string }] };
+
+export function getFrameStyle(frame: Frame, scale: number): FrameStyle {
+  'worklet';
+  return { ...getBoxStyle(frame, scale), transform: [{ rotate: `${frame.rotation}deg` }] };
 }

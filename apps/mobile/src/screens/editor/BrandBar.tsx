@@ -6,13 +6,11 @@ import type { BrandKit } from '../../api/types';
 import { BrandAvatar } from '../../components/brand/BrandAvatar';
 import { BrandSwitcherSheet } from '../../components/brand/BrandSwitcherSheet';
 import { Icon } from '../../components/controls/Icon';
-import { IconButton } from '../../components/controls/IconButton';
 import { Switch } from '../../components/controls/Switch';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { useAccount } from '../../hooks/useAppContext';
 import { useBrandKits } from '../../hooks/useBrandKits';
-import { BrandStyleSheet } from './brand/BrandStyleSheet';
 import { editOverlay } from './brand/editOverlay';
 import { useEditor, useEditorStore } from './useEditor';
 
@@ -25,7 +23,6 @@ export function BrandBar({ brandKit }: BrandBarProps) {
   const isVisible = useEditor((state) => state.design.layersJson.brandOverlay.isVisible);
   const hasBrandKits = Boolean(useBrandKits().data?.length);
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
-  const [isStyleOpen, setIsStyleOpen] = useState(false);
   const emptyLabel = t(hasBrandKits ? 'editor.brand.choose' : 'editor.brand.add');
 
   // A kit that is added from the switcher becomes the active one, and is meant for this poster.
@@ -40,7 +37,7 @@ export function BrandBar({ brandKit }: BrandBarProps) {
   );
 
   return (
-    <View className="mx-3.5 mb-2 min-h-14 flex-row items-center gap-0.5 rounded-full bg-surface pl-2.5 pr-3">
+    <View className="mx-3.5 mb-2 min-h-14 flex-row items-center gap-3 rounded-full bg-surface px-3">
       <Touchable
         aria-label={brandKit ? t('editor.brand.switch', { name: brandKit.name }) : emptyLabel}
         className="min-h-touch flex-1 flex-row items-center gap-2"
@@ -53,23 +50,11 @@ export function BrandBar({ brandKit }: BrandBarProps) {
         <Icon name="nav-arrow-down" size={16} strokeWidth={2.4} />
       </Touchable>
       {brandKit && (
-        <>
-          <IconButton
-            icon="palette"
-            label={t('editor.brand.style')}
-            onPress={() => setIsStyleOpen(true)}
-          />
-          <Switch
-            label={t('editor.brand.show')}
-            isOn={isVisible}
-            onChange={(isOn) => editOverlay(editorStore, { isVisible: isOn })}
-          />
-          <BrandStyleSheet
-            isOpen={isStyleOpen}
-            brandKit={brandKit}
-            onClose={() => setIsStyleOpen(false)}
-          />
-        </>
+        <Switch
+          label={t('editor.brand.show')}
+          isOn={isVisible}
+          onChange={(isOn) => editOverlay(editorStore, { isVisible: isOn })}
+        />
       )}
       <BrandSwitcherSheet
         isOpen={isSwitcherOpen}

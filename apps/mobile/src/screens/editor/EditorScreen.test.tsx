@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import {
   dragGesture,
@@ -81,6 +82,22 @@ test('an edit made just before leaving is stored', async () => {
   await pressButton('Back');
 
   expect(await readStoredLayer(app, 'headline')).toMatchObject({ text: 'Sunday Feast' });
+});
+
+test('an edit is stored at once when the app goes to the background', async () => {
+  await openEditor();
+  await typeHeadline('Sunday Feast');
+  const changeListeners = AppState.addEventListener.mock.calls.filter(
+    ([type]) => type === 'change',
+  );
+  AsyncStorage.setItem.mockClear();
+
+  await act(async () => changeListeners.forEach(([, listener]) => listener('background')));
+
+  expect(AsyncStorage.setItem).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.stringContaining('Sunday Feast'),
+  );
 });
 
 test('an edit made offline opens after a relaunch', async () => {

@@ -16,7 +16,7 @@ export function describeLayer(layer: Layer, t: TFunction): string {
           : 'editor.layer.image',
       );
     case 'shape':
-      return t('editor.layer.shape');
+      return t(layer.id === 'background' ? 'editor.tools.background' : 'editor.layer.shape');
   }
 }
 

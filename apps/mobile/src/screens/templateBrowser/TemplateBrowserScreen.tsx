@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/controls/SearchField';
+import { BlankDesignSheet } from '../../components/poster/BlankDesignSheet';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { OfflineBanner } from '../../components/structure/OfflineBanner';
@@ -37,7 +38,13 @@ export function TemplateBrowserScreen({ navigation, route }: RootScreenProps<'Te
   const { filter, searchText, changeFilter, changeSearchText, submitSearch, clearAll } =
     useBrowserFilter(route.params?.filter ?? {});
   const templates = useTemplateResults(filter);
+  const [isBlankSheetOpen, setIsBlankSheetOpen] = useState(false);
   const currentResults = templates.isPlaceholderData ? undefined : templates.data;
+
+  function openBlankSheet(): void {
+    Keyboard.dismiss();
+    setIsBlankSheetOpen(true);
+  }
 
   function renderContent(): ReactNode {
     if (hasLoadFailed({ ...templates, data: currentResults })) {
@@ -86,9 +93,16 @@ export function TemplateBrowserScreen({ navigation, route }: RootScreenProps<'Te
           onChangeText={changeSearchText}
           onSubmitEditing={submitSearch}
         />
+        <IconButton
+          icon="plus"
+          label={t('editor.blank.title')}
+          variant="outlined"
+          onPress={openBlankSheet}
+        />
       </View>
       <FilterBar filter={filter} onChange={changeFilter} />
       {renderContent()}
+      <BlankDesignSheet isOpen={isBlankSheetOpen} onClose={() => setIsBlankSheetOpen(false)} />
     </Screen>
   );
 }

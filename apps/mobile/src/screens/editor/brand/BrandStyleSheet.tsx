@@ -63,9 +63,9 @@ function BrandStyleOptions({ brandKit }: BrandStyleOptionsProps) {
           );
         })}
       </View>
-      <View className="mt-3 min-h-14 flex-row items-center justify-between gap-3 rounded-container bg-surfaceInset px-3">
+      <View className="mt-3 min-h-14 flex-row items-center justify-center gap-2.5 rounded-container bg-surfaceInset px-3">
         <View
-          className="size-8 rounded-full border border-outline"
+          className="size-6 rounded-full border border-outline"
           style={{ backgroundColor: brandKit.primaryColor }}
         />
         <Switch

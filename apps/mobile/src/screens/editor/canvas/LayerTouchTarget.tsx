@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 
-import { getBoxStyle } from '../../../components/poster/boxStyle';
+import { getFrameStyle } from '../../../components/poster/boxStyle';
 import { FRAME_ADJUSTMENTS } from '../adjustments';
 import { describeLayer } from '../describeLayer';
 import { findLayer } from '../editorStore';
@@ -105,11 +105,7 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
             label: t(`editor.adjustments.${name}`),
           })),
         ]}
-        style={{
-          ...getBoxStyle(layer, scale),
-          zIndex: getTouchOrder(layer, isSelected),
-          transform: [{ rotate: `${layer.rotation}deg` }],
-        }}
+        style={{ ...getFrameStyle(layer, scale), zIndex: getTouchOrder(layer, isSelected) }}
         onAccessibilityAction={handleAccessibilityAction}
         // Without it, VoiceOver taps the centre of the layer, which another layer can cover.
         onAccessibilityTap={activateLayer}

@@ -1,7 +1,8 @@
+import { clipFrameToCanvas } from '@toran/design';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getBoxStyle } from '../../../components/poster/boxStyle';
+import { getFrameStyle } from '../../../components/poster/boxStyle';
 import { colors } from '../../../theme/tokens';
 import { SelectionOutline } from './SelectionBox';
 import type { Viewport } from './viewport';
@@ -12,22 +13,18 @@ const GUIDE_STYLE = {
   position: 'absolute',
   backgroundColor: colors.secondary,
   borderColor: colors.surface,
-  borderWidth: 0.75,
+  borderWidth: 0.5,
 } as const;
-const GUIDE_WIDTH = 3;
+const GUIDE_WIDTH = 2.5;
 
 type LiveOverlayProps = { viewport: Viewport };
 
 /** Draws the snapping guides, and the outline of the layer under the finger. */
-export function LiveOverlay({ viewport: { scale, liveEdit } }: LiveOverlayProps) {
+export function LiveOverlay({ viewport: { canvas, scale, liveEdit } }: LiveOverlayProps) {
   const outlineStyle = useAnimatedStyle(() => {
     const live = liveEdit.get();
-    const frame = live?.frame ?? EMPTY_FRAME;
-    return {
-      ...getBoxStyle(frame, scale),
-      opacity: live ? 1 : 0,
-      transform: [{ rotate: `${frame.rotation}deg` }],
-    };
+    const frame = live ? clipFrameToCanvas(live.frame, canvas) : EMPTY_FRAME;
+    return { ...getFrameStyle(frame, scale), opacity: live ? 1 : 0 };
   });
   const verticalGuideStyle = useAnimatedStyle(() => {
     const x = liveEdit.get()?.guides.x ?? null;

@@ -1,8 +1,15 @@
-import { getCenter, getFrame, rotateVector, type Anchor, type Frame } from '@toran/design';
-import { View } from 'react-native';
+import {
+  clipFrameToCanvas,
+  getCenter,
+  getFrame,
+  rotateVector,
+  type Anchor,
+  type Frame,
+} from '@toran/design';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getBoxStyle } from '../../../components/poster/boxStyle';
+import { getFrameStyle } from '../../../components/poster/boxStyle';
 import { spacing } from '../../../theme/tokens';
 import { findLayer, isPanelExpanded } from '../editorStore';
 import { useEditor, useShallowEditor } from '../useEditor';
@@ -51,7 +58,7 @@ export function SelectionOutline() {
 /** The outline and handles of the selected layer. `LiveOverlay` replaces it during a gesture. */
 export function SelectionBox(props: HandleProps) {
   const { layerId, viewport } = props;
-  const { scale, liveEdit } = viewport;
+  const { canvas, scale, liveEdit } = viewport;
   const hasHandles = !useEditor(isPanelExpanded);
   const frame = useShallowEditor((state) => {
     const layer = findLayer(state, layerId);
@@ -62,21 +69,25 @@ export function SelectionBox(props: HandleProps) {
     return null;
   }
 
-  const anchors = frame.height * scale < spacing.touch ? COMPACT_ANCHORS : ALL_ANCHORS;
-  const boxStyle = {
-    ...getBoxStyle(frame, scale),
-    transform: [{ rotate: `${frame.rotation}deg` }],
-  };
+  const visibleFrame = clipFrameToCanvas(frame, canvas);
+  const anchors = visibleFrame.height * scale < spacing.touch ? COMPACT_ANCHORS : ALL_ANCHORS;
   return (
-    <Animated.View aria-hidden pointerEvents="box-none" style={[boxStyle, visibilityStyle]}>
-      <SelectionOutline />
-      {hasHandles && (
-        <>
-          {anchors.map((anchor) => (
+    <Animated.View
+      aria-hidden
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, visibilityStyle]}
+    >
+      <View pointerEvents="box-none" style={getFrameStyle(visibleFrame, scale)}>
+        <SelectionOutline />
+        {hasHandles &&
+          anchors.map((anchor) => (
             <ResizeHandle key={`${anchor.x},${anchor.y}`} anchor={anchor} {...props} />
           ))}
+      </View>
+      {hasHandles && (
+        <View pointerEvents="box-none" style={getFrameStyle(frame, scale)}>
           <RotationHandle distance={getRotationHandleDistance(frame, viewport)} {...props} />
-        </>
+        </View>
       )}
     </Animated.View>
   );

@@ -8,6 +8,7 @@ import { PhotoAccessSheet } from '../../../components/structure/PhotoAccessSheet
 import { useAccount } from '../../../hooks/useAppContext';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import type { ImageFile } from '../../../services/types';
+import { BrandStyleTool } from '../brand/BrandStyleTool';
 import { describeLayer, sortInReadingOrder } from '../describeLayer';
 import { getLayers, getScene } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
@@ -126,7 +127,9 @@ export function PosterTools({ brandColor }: PosterToolsProps) {
           isLoading={photoPicker.isPreparing}
           onPress={() => void photoPicker.pickPhoto(addPhoto)}
         />
-        <ToolTabs tools={['artwork', 'background', 'layers']} shownTool={tool} />
+        <ToolTabs tools={['artwork', 'background']} shownTool={tool} />
+        <BrandStyleTool />
+        <ToolTabs tools={['layers']} shownTool={tool} />
       </ToolRow>
       <PhotoAccessSheet {...photoPicker.accessSheetProps} />
     </>

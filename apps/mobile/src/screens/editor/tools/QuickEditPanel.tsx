@@ -12,8 +12,11 @@ import { useLayerText } from './useLayerText';
 
 const MAX_FIELD_LINE_COUNT = 3;
 
+/** A single price or discount comes first, because it changes most often. */
 function listTextLayers(state: EditorState): TextLayer[] {
-  return sortInReadingOrder(getLayers(state).filter((layer) => layer.kind === 'text'));
+  const layers = sortInReadingOrder(getLayers(state).filter((layer) => layer.kind === 'text'));
+  const offers = layers.filter(({ role }) => role === 'price' || role === 'discount');
+  return offers.length === 1 ? [...new Set([...offers, ...layers])] : layers;
 }
 
 type QuickEditFieldProps = { layerId: string; label: string; onFocus: () => void };
@@ -49,7 +52,7 @@ export function QuickEditPanel() {
   function scrollToFocusedField(): void {
     const y = fieldOffsets.current.get(focusedLayerId.current ?? '');
     if (y !== undefined) {
-      scrollRef.current?.scrollTo({ y });
+      scrollRef.current?.scrollTo({ y, animated: false });
     }
   }
 

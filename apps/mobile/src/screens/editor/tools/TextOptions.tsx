@@ -10,7 +10,7 @@ import {
   type MeasureText,
   type TextLayer,
 } from '@toran/design';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/controls/Chip';
@@ -46,9 +46,14 @@ export function FontOptions({ layer }: TextOptionsProps) {
   const { editLayer } = useEditorStore().getState();
   const script = detectScript(layer.text) ?? 'latin';
   const currentFontId = getFontForScript(layer.fontId, script);
+  // The starting font comes first, so that it is visible without scrolling.
+  const [firstFontId] = useState(currentFontId);
+  const fontIds = listFontsForScript(script).sort(
+    (first, second) => Number(second === firstFontId) - Number(first === firstFontId),
+  );
   return (
     <OptionRow>
-      {listFontsForScript(script).map((fontId) => (
+      {fontIds.map((fontId) => (
         <FontChip
           key={fontId}
           fontId={fontId}
