@@ -1,9 +1,10 @@
-// Runs with the server's Vitest, which starts the server in the test's process.
-export default {
+// Runs with the server's Vitest. The server starts in the test's process.
+export default ({ mode }) => ({
   cacheDir: '../../output/sync-cache',
   test: {
+    include: [mode === 'timing' ? '*.benchmark.ts' : '*.test.ts'],
     globalSetup: '../../apps/api/test/globalSetup.ts',
     testTimeout: 3_600_000,
     hookTimeout: 60_000,
   },
-};
+});

@@ -31,6 +31,7 @@ test('a saved draft survives a relaunch, still waiting to be sent', async () => 
   expect(records[design.id]).toEqual({
     design: { ...design, updatedAt: expect.any(String) },
     pendingChange: 'save',
+    editId: expect.any(String),
     baseUpdatedAt: null,
   });
 });

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
-import type { FileStorage } from '../services/types';
+import type { FileStorage, Services } from '../services/types';
 import { PREVIEW_DIRECTORY } from './storageKeys';
 import { MEGABYTE, trimDirectory } from './trimDirectory';
 
@@ -17,18 +17,17 @@ export function findPreviewUri(files: FileStorage, url: string): Promise<string 
   return files.findFileUri(getPreviewPath(url));
 }
 
-/** Copies the preview that expo-image loaded from `remoteUri` to the document directory. */
-export async function keepPreview(
-  files: FileStorage,
-  url: string,
-  remoteUri: string,
-): Promise<void> {
+/** Keeps a copy of the preview at `url`. Takes it from expo-image's cache if it is there. */
+export async function keepPreview({ files, http }: Services, url: string): Promise<void> {
   if (await findPreviewUri(files, url)) {
     return;
   }
-  const cachePath = await Image.getCachePathAsync(remoteUri);
+  const cachePath = await Image.getCachePathAsync(http.getUri({ url }));
   if (cachePath) {
     await files.importFile(`file://${cachePath}`, getPreviewPath(url));
+  } else {
+    const { data } = await http.get<ArrayBuffer>(url, { responseType: 'arraybuffer' });
+    await files.writeFile(getPreviewPath(url), new Uint8Array(data));
   }
 }
 

@@ -22,7 +22,8 @@ type Fallback = { attemptKey: string; localUri: string | null };
  * again when the connection changes.
  */
 export function PreviewImage({ url }: PreviewImageProps) {
-  const { http, files } = useServices();
+  const services = useServices();
+  const { http, files } = services;
   const uri = http.getUri({ url });
   const attemptKey = `${uri} ${useIsOnline()}`;
   const [fallback, setFallback] = useState<Fallback | null>(null);
@@ -36,7 +37,8 @@ export function PreviewImage({ url }: PreviewImageProps) {
   function handleLoad(): void {
     if (!hasFailed) {
       setFallback(null);
-      keepPreview(files, url, uri).catch(reportError);
+      // A copy that fails, as without a connection, is made when the image next loads.
+      void Promise.allSettled([keepPreview(services, url)]);
     }
   }
 

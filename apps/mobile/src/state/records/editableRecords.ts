@@ -12,6 +12,8 @@ export type EditableRecord = SyncedRecord & {
    * and absent in an edit that release 1.0.0 stored.
    */
   baseUpdatedAt?: string | null;
+  /** The Idempotency-Key of a pending edit. Two phones can give their edits the same `updatedAt`. */
+  editId?: string;
   /** The content of a write that got no response, by which a pull recognises it. */
   sentContent?: string;
   /** The `updatedAt` of the last version that came from another phone. */
@@ -46,7 +48,7 @@ export function createCopy<TRecord extends EditableRecord, TValue extends Versio
   const id = randomUUID();
   const value = { ...format.getValue(record), id, updatedAt: createTimestamp(undefined) };
   const copy = { ...format.replaceValue(record, value), sentContent: undefined };
-  return { id, record: { ...copy, pendingChange: 'save', baseUpdatedAt: null } };
+  return { id, record: { ...copy, pendingChange: 'save', editId: id, baseUpdatedAt: null } };
 }
 
 /** Returns false if the server has never confirmed `record`, so that nothing can refer to it. */
@@ -90,6 +92,7 @@ export function createEditingActions<TRecord extends EditableRecord, TValue exte
       const record = {
         ...format.replaceValue(previous ?? edited, { ...format.getValue(edited), updatedAt }),
         pendingChange: 'save',
+        editId: randomUUID(),
         baseUpdatedAt: getBaseUpdatedAt(previous),
       };
       await get().applyChanges([...copyUnseenVersion(id, previous), { id, record }]);

@@ -76,6 +76,7 @@ export function mergeVersions<TRecord extends EditableRecord, TValue extends Ver
   const record = {
     ...format.replaceValue(remote, localValue),
     pendingChange: 'save',
+    editId: local.editId,
     baseUpdatedAt: remoteValue.updatedAt,
     receivedUpdatedAt,
   };

@@ -417,3 +417,18 @@ test.each([
 
   expect(await account.sync.syncDesign('design')).toMatchObject({ status });
 });
+
+test('two phones that edit in the same millisecond send different keys', async () => {
+  const phones = [account, (await signInOnNewDevice(backend)).account];
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(LATER_TIMESTAMP));
+
+  for (const { drafts, sync } of phones) {
+    await drafts.getState().saveDraft(buildDesign({ id: 'design' }));
+    backend.failNextCall('saveDesign');
+    await sync.syncNow();
+  }
+  clock.mockRestore();
+
+  const [first, second] = backend.listRequests('saveDesign');
+  expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
+});

@@ -33,10 +33,10 @@ export function createEditableCollection<
 ): Omit<SyncedCollection<TRecord>, 'fetchChanges' | 'isWaiting' | 'sendDeletion'> {
   const { recordKind, format, store, getTitle, reportConflict, writeRecord } = options;
 
-  /** Derived from stored fields, so that a retry after a relaunch repeats it. */
+  /** Also the Idempotency-Key. An edit that release 1.0.0 stored keeps the key that it was sent with. */
   function getChangeKey(record: TRecord): string {
     const { id, updatedAt } = format.getValue(record);
-    return `${id}:${updatedAt}`;
+    return record.editId ?? `${id}:${updatedAt}`;
   }
 
   function mergeRecord(id: string, remote: TRecord | null): RecordChange<TRecord>[] {
