@@ -174,3 +174,21 @@ test('an export that is only on the phone keeps its file beyond the limit', asyn
 
   expect(await getStore().findFileUri(item)).not.toBeNull();
 });
+
+test('deleting a design removes its exports, which are then not uploaded', async () => {
+  await saveExport();
+
+  await account.drafts.getState().deleteDraft(DESIGN);
+  expect(listItems()).toEqual([]);
+
+  await account.sync.syncNow();
+  expect(backend.listRequests('uploadMedia')).toEqual([]);
+});
+
+test("the design's status arrives with the sync that sends its export", async () => {
+  await saveExport();
+
+  await account.sync.syncNow();
+
+  expect(account.drafts.getState().records.design.status).toBe('ready');
+});

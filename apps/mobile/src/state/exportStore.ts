@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { ReportProgress } from '../api/accountApi';
 import type { Export } from '../api/types';
+import { reportError } from '../services/crashReporting';
 import type { ImageFile } from '../services/types';
 import type { DraftContent, DraftStore } from './draftStore';
 import { createExportFiles, type ExportFilesDependencies } from './exportFiles';
@@ -118,6 +119,13 @@ export async function loadExportStore(dependencies: ExportStoreDependencies): Pr
       });
       return item;
     }
+
+    // As on the server, deleting a design deletes its exports.
+    drafts.subscribe(({ records }) => {
+      listVisibleRecords(get().records)
+        .filter(({ item }) => records[item.designId]?.pendingChange === 'delete')
+        .forEach(({ item }) => void get().deleteExport(item.id).catch(reportError));
+    });
 
     return {
       ...createRecordState(EXPORT_FORMAT, storage, stored, set, get),

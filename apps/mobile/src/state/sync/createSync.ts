@@ -44,9 +44,22 @@ export function createSync(dependencies: SyncDependencies): Sync {
     syncBrandKits,
     createPreferenceQueue(dependencies),
     syncDesigns,
-    (options) => syncExports(options).then(exports.getState().trimFiles),
+    syncExportsAndStatuses,
   ];
   let activeRunCount = 0;
+
+  async function syncExportsAndStatuses(options: QueueOptions): Promise<void> {
+    const { records } = exports.getState();
+    const { sentCount } = status.getState();
+    await syncExports(options);
+    if (exports.getState().records !== records) {
+      await exports.getState().trimFiles();
+    }
+    if (status.getState().sentCount > sentCount) {
+      // The server derives a design's status from its exports.
+      await syncDesigns({ pullsAlways: true, retriesAll: false });
+    }
+  }
 
   /** Resolves with the errors of the queues that ended early. */
   async function runQueues(options: QueueOptions): Promise<unknown[]> {
@@ -72,8 +85,8 @@ export function createSync(dependencies: SyncDependencies): Sync {
   }
 
   /** Rejects if the server refuses `id`. */
-  async function sendRecord(syncQueue: SyncQueue, id: string): Promise<void> {
-    await syncQueue({ pullsAlways: false, retriesAll: true, onlyId: id });
+  async function sendRecord(syncQueue: SyncQueue, id: string, pullsAlways = false): Promise<void> {
+    await syncQueue({ pullsAlways, retriesAll: true, onlyId: id });
     const failure = status.getState().recordFailures.find((candidate) => candidate.id === id);
     if (failure) {
       throw failure.error;
@@ -87,7 +100,8 @@ export function createSync(dependencies: SyncDependencies): Sync {
       if (brandKitId) {
         await sendRecord(syncBrandKits, brandKitId);
       }
-      await sendRecord(syncDesigns, designId);
+      // Pulls also for an unchanged design, whose `updatedAt` another phone may have replaced.
+      await sendRecord(syncDesigns, designId, true);
 
       const record = drafts.getState().records[designId];
       if (!record || record.pendingChange === 'delete') {

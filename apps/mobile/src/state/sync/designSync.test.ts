@@ -432,3 +432,11 @@ test('two phones that edit in the same millisecond send different keys', async (
   const [first, second] = backend.listRequests('saveDesign');
   expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
 });
+
+test('syncing one unchanged design receives the edit of another phone', async () => {
+  await saveDraft({ id: 'design' });
+  await syncDrafts();
+  storeOnServer({ id: 'design', title: 'Theirs', updatedAt: LATER_TIMESTAMP });
+
+  expect(await account.sync.syncDesign('design')).toEqual({ status: 'replaced' });
+});
