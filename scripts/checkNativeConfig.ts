@@ -10,6 +10,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
   'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
@@ -65,6 +66,7 @@ function checkAndroidProject(): void {
 }
 
 function checkIosProject(): void {
+  assert.doesNotMatch(readProjectFile('ios/Toran/Info.plist'), /UIBackgroundModes/);
   const usageDescriptions = [
     ...readProjectFile('ios/Toran/Info.plist').matchAll(
       /<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g,

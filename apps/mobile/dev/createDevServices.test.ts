@@ -4,6 +4,7 @@ import { photoLibrary } from '../src/services/photoLibrary';
 import { createDevServices } from './createDevServices';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 
 beforeEach(() => {

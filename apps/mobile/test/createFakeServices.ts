@@ -9,6 +9,7 @@ import type {
   Services,
   SessionTokens,
 } from '../src/services/types';
+import { createFakeAudio, type FakeAudioPlayer } from './fakeAudio';
 
 const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
 
@@ -24,6 +25,7 @@ export type FakeDevice = {
   savedImages: ImageFile[];
   sharedImages: ImageFile[];
   printedImages: ImageFile[];
+  audioPlayers: Set<FakeAudioPlayer>;
 };
 
 export type FakeServices = Services & { device: FakeDevice };
@@ -77,12 +79,14 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
     savedImages: [],
     sharedImages: [],
     printedImages: [],
+    audioPlayers: new Set(),
   };
 
   return {
     device,
     http,
     store: sandboxStore,
+    audio: createFakeAudio(device.audioPlayers),
     tokenStorage: {
       readTokens: async () => device.tokens,
       async writeTokens(tokens) {

@@ -1,5 +1,7 @@
+import './fontFaces';
 import './textInputState';
 
+import { audio } from '../../src/services/audio';
 import { createHttpClient } from '../../src/services/httpClient';
 import { ignoreConcurrentCalls } from '../../src/services/ignoreConcurrentCalls';
 import { pickImage } from '../../src/services/imagePicker';
@@ -18,5 +20,6 @@ export function createBrowserServices(apiBaseUrl: string): Omit<Services, 'store
     sharing: { shareImage: ignoreConcurrentCalls(shareImage) },
     printing: { printImage: ignoreConcurrentCalls(printImage) },
     viewCapture: { captureView },
+    audio,
   };
 }

@@ -16,6 +16,7 @@ import type {
   Export,
   ExportPage,
   Media,
+  MusicTrack,
   Occasion,
   OccasionQuery,
   Page,
@@ -62,6 +63,7 @@ export type AccountApi = {
   deleteExport: (id: string) => Promise<void>;
   uploadMedia: (form: FormData, onProgress?: ReportProgress) => Promise<Media>;
   downloadFile: (url: string, onProgress?: ReportProgress) => Promise<ArrayBuffer>;
+  listMusicTracks: () => Promise<Page<MusicTrack>>;
   listArtwork: (query: ArtworkQuery) => Promise<Page<ArtworkSummary>>;
   listCategories: (query?: CategoryQuery) => Promise<Page<Category>>;
   listOccasions: (query: OccasionQuery) => Promise<Page<Occasion>>;
@@ -123,6 +125,7 @@ export function createAccountApi(send: SendRequest): AccountApi {
         timeout: TRANSFER_TIMEOUT_MS,
         onDownloadProgress: forwardProgress(onProgress),
       }),
+    listMusicTracks: () => send({ url: '/music' }),
     listArtwork: (params) => send({ url: '/artwork', params }),
     listCategories: (params) => send({ url: '/categories', params }),
     listOccasions: (params) => send({ url: '/occasions', params }),

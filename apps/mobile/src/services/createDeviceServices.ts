@@ -1,3 +1,4 @@
+import { audio } from './audio';
 import { fileStorage } from './fileStorage';
 import { createHttpClient } from './httpClient';
 import { photoLibrary } from './photoLibrary';
@@ -17,6 +18,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     sharing,
     printing,
     viewCapture,
+    audio,
     store: unconfiguredStore,
   };
 }

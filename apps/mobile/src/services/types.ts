@@ -69,6 +69,25 @@ export type ViewCapture = {
   captureView: (view: View, size: Size, format: ImageFormat) => Promise<ImageFile>;
 };
 
+export type AudioListener = {
+  /** Called several times a second while sound is playing, but not while it is buffering. */
+  onProgress?: (positionSec: number) => void;
+  /** Called at the end of the file, and when it cannot be played. */
+  onEnd?: () => void;
+};
+
+export type AudioPlayer = {
+  playFrom: (positionSec: number) => void;
+  pause: () => void;
+  /** From 0 to 1. */
+  setVolume: (volume: number) => void;
+  /** Stops the sound. The player cannot be used afterwards. */
+  release: () => void;
+};
+
+/** Plays local files, also while the phone is in silent mode, but never in the background. */
+export type Audio = { createPlayer: (uri: string, listener: AudioListener) => AudioPlayer };
+
 export type StoreProduct = {
   id: ProductId;
   /** Formatted by the store, in the buyer's currency. */
@@ -111,5 +130,6 @@ export type Services = {
   sharing: Sharing;
   printing: Printing;
   viewCapture: ViewCapture;
+  audio: Audio;
   store: Store;
 };

@@ -16,4 +16,6 @@ export const queryKeys = {
   templateResults: (filter: TemplateFilter) => ['templates', filter, 'results'],
   template: (id: string) => ['template', id],
   imageFile: (path: string) => ['imageFile', path],
+  musicTracks: ['musicTracks'],
+  musicFile: (url: string | undefined) => ['musicFile', url],
 } as const;

@@ -6,6 +6,8 @@ import { clamp } from 'react-native-reanimated';
 type SliderProps = {
   label: string;
   value: number;
+  /** Read by screen readers instead of a percentage. */
+  valueText?: string;
   minValue: number;
   maxValue: number;
   onChange: (value: number) => void;
@@ -17,7 +19,8 @@ const THUMB_SIZE = 26;
 const ACCESSIBILITY_STEP_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function Slider({ label, value, minValue, maxValue, onChange, onChangeEnd }: SliderProps) {
+export function Slider(props: SliderProps) {
+  const { label, value, valueText, minValue, maxValue, onChange, onChangeEnd } = props;
   const [trackWidth, setTrackWidth] = useState(0);
   const range = maxValue - minValue;
   const fraction = clamp((value - minValue) / range, 0, 1);
@@ -49,6 +52,7 @@ export function Slider({ label, value, minValue, maxValue, onChange, onChangeEnd
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}
+        aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         className="h-touch grow justify-center"
         onAccessibilityAction={handleAccessibilityAction}

@@ -12,6 +12,7 @@ import signIn from './signIn.json';
 import store from './store.json';
 import sync from './sync.json';
 import templates from './templates.json';
+import video from './video.json';
 
 export const en = {
   brand,
@@ -28,4 +29,5 @@ export const en = {
   store,
   sync,
   templates,
+  video,
 };

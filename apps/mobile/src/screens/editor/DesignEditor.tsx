@@ -4,10 +4,11 @@ import type { DraftContent } from '../../state/draftStore';
 import { createEditorStore } from './editorStore';
 import { PosterEditor, type EditorBodyProps } from './PosterEditor';
 import { EditorContext } from './useEditor';
+import { VideoEditor } from './video/VideoEditor';
 
 const EDITOR_BODIES: Record<DraftContent['type'], ComponentType<EditorBodyProps>> = {
   poster: PosterEditor,
-  video: PosterEditor,
+  video: VideoEditor,
 };
 
 type DesignEditorProps = {

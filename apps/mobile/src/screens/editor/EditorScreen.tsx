@@ -22,6 +22,7 @@ import { BlankDesignEditor, NewDesignEditor } from './NewDesignEditor';
 import { PremiumRequired } from './PremiumRequired';
 
 function createDesignFromTemplate(template: Template, brandKitId: string | null): DraftContent {
+  const layersJson = migrateDocument(template.layersJson);
   return {
     id: randomUUID(),
     brandKitId,
@@ -29,8 +30,8 @@ function createDesignFromTemplate(template: Template, brandKitId: string | null)
     source: 'template',
     type: template.type,
     title: template.title,
-    layersJson: migrateDocument(template.layersJson),
-    musicTrackId: null,
+    layersJson,
+    musicTrackId: layersJson.video?.music?.trackId ?? null,
   };
 }
 

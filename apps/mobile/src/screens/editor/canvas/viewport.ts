@@ -59,6 +59,13 @@ function getSceneGeometry(state: EditorState): SceneGeometry {
   };
 }
 
+export function getStageScale(stageSize: Size, canvas: Size): number {
+  return Math.min(
+    (stageSize.width - 2 * STAGE_MARGIN.horizontal) / canvas.width,
+    (stageSize.height - 2 * STAGE_MARGIN.vertical) / canvas.height,
+  );
+}
+
 /** Fits the canvas into `stageSize`. The result keeps its identity while layers change. */
 export function useViewport(stageSize: Size): Viewport {
   const editorStore = useEditorStore();
@@ -74,10 +81,7 @@ export function useViewport(stageSize: Size): Viewport {
 
   return useMemo(() => {
     const canvas = getCanvasSize(aspect);
-    const scale = Math.min(
-      (stageSize.width - 2 * STAGE_MARGIN.horizontal) / canvas.width,
-      (stageSize.height - 2 * STAGE_MARGIN.vertical) / canvas.height,
-    );
+    const scale = getStageScale(stageSize, canvas);
     return { canvas, scale, geometry, liveEdit, activeGestureId };
   }, [aspect, stageSize, geometry, liveEdit, activeGestureId]);
 }

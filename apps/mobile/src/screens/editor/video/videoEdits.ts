@@ -1,0 +1,67 @@
+import {
+  CANVAS_WIDTH,
+  ensureReadable,
+  getBackgroundColor,
+  getVideoDuration,
+  type DesignDocument,
+  type Layer,
+  type Scene,
+  type VideoSettings,
+} from '@toran/design';
+
+import type { MusicTrack } from '../../../api/types';
+import { createNewTextLayer } from '../tools/newLayers';
+
+export function changeSettings(
+  document: DesignDocument,
+  changes: Partial<VideoSettings>,
+): DesignDocument {
+  return document.video ? { ...document, video: { ...document.video, ...changes } } : document;
+}
+
+/** Returns the latest start, in whole seconds, from which `track` lasts for `durationSec`. */
+export function getMaxStartSec(track: MusicTrack, durationSec: number): number {
+  return Math.max(0, Math.floor(track.durationSec - durationSec));
+}
+
+/** Moves the music's start back if the video would otherwise outlast its track. */
+export function fitMusic(document: DesignDocument, tracks: MusicTrack[]): DesignDocument {
+  const music = document.video?.music;
+  const track = tracks.find(({ id }) => id === music?.trackId);
+  if (!music || !track) {
+    return document;
+  }
+  const startSec = Math.min(music.startSec, getMaxStartSec(track, getVideoDuration(document)));
+  return changeSettings(document, { music: { ...music, startSec } });
+}
+
+function isDecoration(layer: Layer): boolean {
+  return layer.kind === 'image'
+    ? layer.role === 'background' || layer.role === 'ornament'
+    : layer.kind === 'shape' && layer.width >= CANVAS_WIDTH;
+}
+
+type NewScene = { sceneId: string; layerId: string; text: string };
+
+/** Returns a scene with the backdrop and ornaments of `source`, and one text in its style. */
+export function createMatchingScene(
+  document: DesignDocument,
+  source: Scene,
+  { sceneId, layerId, text }: NewScene,
+): Scene {
+  const { backgroundColor } = source;
+  const scene = { id: sceneId, backgroundColor, layers: source.layers.filter(isDecoration) };
+  const textLayer = {
+    ...createNewTextLayer(document, layerId, text, scene),
+    role: 'headline' as const,
+  };
+  const headline = source.layers
+    .filter((layer) => layer.kind === 'text')
+    .find((layer) => layer.role === 'headline');
+  const style = headline && {
+    fontId: headline.fontId,
+    shadow: headline.shadow,
+    color: ensureReadable(headline.color, getBackgroundColor(scene, document.aspect)),
+  };
+  return { ...scene, layers: [...scene.layers, { ...textLayer, ...style }] };
+}
