@@ -17,7 +17,13 @@ export type TestAccount = {
   mobileNumber: string;
   brandKit: BrandKit;
   /** Calls the API as this account, and returns the response body. */
-  callApi: <TResponse>(method: string, path: string, data?: unknown) => Promise<TResponse>;
+  callApi: <TResponse>(
+    method: string,
+    path: string,
+    data?: unknown,
+    headers?: Record<string, string>,
+  ) => Promise<TResponse>;
+  downloadFile: (path: string) => Promise<Buffer>;
 };
 
 type AccountOptions = { profile?: ProfileInput; brandKit?: Partial<BrandKitInput> };
@@ -27,8 +33,9 @@ export function createMobileNumber(): string {
 }
 
 function createApiCaller(context: APIRequestContext, accessToken?: string): TestAccount['callApi'] {
-  const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : undefined;
-  return async (method, path, data) => {
+  const authorization = accessToken ? { Authorization: `Bearer ${accessToken}` } : undefined;
+  return async (method, path, data, extraHeaders) => {
+    const headers = { ...authorization, ...extraHeaders };
     const response = await context.fetch(path, { method, data, headers, failOnStatusCode: true });
     return response.status() === 204 ? undefined : response.json();
   };
@@ -57,7 +64,11 @@ export async function createAccount(options: AccountOptions = {}): Promise<TestA
     primaryColor: '#B5122B',
     ...options.brandKit,
   } satisfies BrandKitInput);
-  return { mobileNumber, brandKit, callApi };
+  const downloadFile = async (path: string): Promise<Buffer> => {
+    const headers = { Authorization: `Bearer ${session.accessToken}` };
+    return (await context.get(path, { headers, failOnStatusCode: true })).body();
+  };
+  return { mobileNumber, brandKit, callApi, downloadFile };
 }
 
 export async function signIn(page: Page, mobileNumber: string): Promise<void> {
