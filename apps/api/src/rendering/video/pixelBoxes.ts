@@ -8,6 +8,15 @@ export function createBox(left: number, top: number, right: number, bottom: numb
   return { x: left, y: top, width: Math.max(0, right - left), height: Math.max(0, bottom - top) };
 }
 
+export function isOverlapping(first: Box, second: Box): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
 export function intersectBoxes(first: Box, second: Box): Box {
   return createBox(
     Math.max(first.x, second.x),

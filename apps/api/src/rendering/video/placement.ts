@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { REST_STATE, type Box, type MotionState, type Vector } from '@toran/design';
 
-import { alignBox, createBox, intersectBoxes } from './pixelBoxes';
+import { alignBox, createBox } from './pixelBoxes';
 import type { Sprite } from './sprite';
 
 /** A sprite in one frame, in output pixels. */
@@ -41,7 +41,15 @@ export function placeStillSprite(sprite: Sprite): Placement {
 }
 
 export function isSamePlacement(first: Placement, second: Placement): boolean {
-  return (Object.keys(first) as (keyof Placement)[]).every((key) => first[key] === second[key]);
+  return (
+    first.sprite === second.sprite &&
+    first.opacity === second.opacity &&
+    first.cosine === second.cosine &&
+    first.sine === second.sine &&
+    first.offsetX === second.offsetX &&
+    first.offsetY === second.offsetY &&
+    first.clipX === second.clipX
+  );
 }
 
 function isUntransformed({ cosine, sine, offsetX, offsetY, clipX }: Placement): boolean {
@@ -83,16 +91,10 @@ export function listPaintedBoxes(placement: Placement): Box[] {
     : [placeBox(placement, box, radius)];
 }
 
-/** Draws the part of `placement` that lies inside `box`. */
-export function drawPlacement(context: SKRSContext2D, placement: Placement, box: Box): void {
-  const { cosine, sine, clipX } = placement;
-  const clip = intersectBoxes(box, { ...box, x: clipX, width: context.canvas.width });
-  context.save();
-  context.beginPath();
-  context.rect(clip.x, clip.y, clip.width, clip.height);
-  context.clip();
+/** Leaves the transform and the alpha of `context` changed. */
+export function drawPlacement(context: SKRSContext2D, placement: Placement): void {
+  const { cosine, sine } = placement;
   context.globalAlpha = placement.opacity;
   context.setTransform(cosine, sine, -sine, cosine, placement.offsetX, placement.offsetY);
   placement.sprite.draw(context);
-  context.restore();
 }

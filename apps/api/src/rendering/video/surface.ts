@@ -1,7 +1,7 @@
-import { createCanvas, type Canvas } from '@napi-rs/canvas';
+import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Box } from '@toran/design';
 
-import { getArea, intersectBoxes, mergeBoxes, uniteBoxes } from './pixelBoxes';
+import { getArea, intersectBoxes, isOverlapping, mergeBoxes, uniteBoxes } from './pixelBoxes';
 import {
   drawPlacement,
   getFloorY,
@@ -26,7 +26,7 @@ type VisiblePlacement = { placement: Placement; boxes: Box[] };
 const BOX_OVERHEAD_AREA = 12_000;
 
 function cropBoxes(boxes: Box[], limit: Box): Box[] {
-  return boxes.map((box) => intersectBoxes(box, limit)).filter((box) => getArea(box) > 0);
+  return boxes.filter((box) => isOverlapping(box, limit)).map((box) => intersectBoxes(box, limit));
 }
 
 function findVisibleParts(placements: Placement[], frameBox: Box): VisiblePlacement[] {
@@ -35,6 +35,16 @@ function findVisibleParts(placements: Placement[], frameBox: Box): VisiblePlacem
     const height = Math.min(frameBox.height, ...floorYs.slice(index + 1));
     return { placement, boxes: cropBoxes(listPaintedBoxes(placement), { ...frameBox, height }) };
   });
+}
+
+function drawClipped(context: SKRSContext2D, box: Box, draw: () => void): void {
+  context.save();
+  context.resetTransform();
+  context.beginPath();
+  context.rect(box.x, box.y, box.width, box.height);
+  context.clip();
+  draw();
+  context.restore();
 }
 
 export function createSurface(frameBox: Box): Surface {
@@ -55,16 +65,26 @@ export function createSurface(frameBox: Box): Surface {
     return mergeBoxes(boxes, BOX_OVERHEAD_AREA);
   }
 
+  /** Draws the part of `item` inside `changedBox`, to which the context is clipped. */
+  function drawItem({ placement, boxes }: VisiblePlacement, changedBox: Box): void {
+    const changedParts = cropBoxes(boxes, changedBox);
+    if (changedParts.length === 0) {
+      return;
+    }
+    const box = changedParts.reduce(uniteBoxes);
+    if (placement.clipX === 0 && getArea(changedBox) - getArea(box) < BOX_OVERHEAD_AREA) {
+      drawPlacement(context, placement);
+    } else {
+      const clip = intersectBoxes(box, { ...frameBox, x: placement.clipX });
+      drawClipped(context, clip, () => drawPlacement(context, placement));
+    }
+  }
+
   function update(placements: Placement[]): Box[] {
     const items = findVisibleParts(placements, frameBox);
     const changedBoxes = listChangedBoxes(items);
-    for (const changedBox of changedBoxes) {
-      for (const { placement, boxes } of items) {
-        const changedParts = cropBoxes(boxes, changedBox);
-        if (changedParts.length > 0) {
-          drawPlacement(context, placement, changedParts.reduce(uniteBoxes));
-        }
-      }
+    for (const box of changedBoxes) {
+      drawClipped(context, box, () => items.forEach((item) => drawItem(item, box)));
     }
     previousItems = items;
     return changedBoxes;
