@@ -51,6 +51,33 @@ const OPENING_STEPS = [
   { type: 'sync', phoneIndex: 1 },
 ];
 
+const EDIT = { type: 'edit', kind: 'design', index: 0 };
+const SYNC_DURING_WRITE = { type: 'otherPhoneSyncsFirst', methods: ['put'], requestIndex: 0 };
+
+/** Interleavings that a short random run rarely reaches. */
+const EXAMPLES = [
+  // The other phone writes between this phone's pull and its write.
+  [
+    [0, DAY_MS],
+    [
+      { ...EDIT, phoneIndex: 0 },
+      { ...EDIT, phoneIndex: 1 },
+      { type: 'sync', phoneIndex: 1, fault: SYNC_DURING_WRITE },
+    ],
+  ],
+  // The other phone's edit arrives while the editor is open.
+  [
+    [0, 0],
+    [
+      { ...EDIT, type: 'openEditor', phoneIndex: 0 },
+      { ...EDIT, phoneIndex: 1 },
+      { type: 'sync', phoneIndex: 1 },
+      { type: 'sync', phoneIndex: 0 },
+      { ...EDIT, phoneIndex: 0 },
+    ],
+  ],
+];
+
 function sortById(values) {
   return values.toSorted((left, right) => left.id.localeCompare(right.id));
 }
@@ -127,5 +154,5 @@ test('two phones converge, bring back nothing deleted and lose no edit silently'
       fc.array(step, { maxLength: 40, size: 'max' }),
       checkScenario,
     ),
-    { seed: SEED, numRuns: RUN_COUNT, includeErrorInReport: true },
+    { seed: SEED, numRuns: RUN_COUNT, examples: EXAMPLES, includeErrorInReport: true },
   ));
