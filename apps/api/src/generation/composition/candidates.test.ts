@@ -55,6 +55,13 @@ test('a named product excludes the other products of its category', () => {
   expect(listDistinct(looks, ({ slots }) => slots.hero)).toEqual(['dosa-on-leaf']);
 });
 
+test("a product of the shop's category excludes those of other categories", () => {
+  const heroIds = ['idli-vada-plate', 'suitcases-and-aeroplane'];
+  const looks = listLooks({ heroIds }, { categoryId: 'travel' });
+
+  expect(listDistinct(looks, ({ slots }) => slots.hero)).toEqual(['suitcases-and-aeroplane']);
+});
+
 test.each(POSTER_STYLES)('Eid has no artwork of another faith in the %s style', (style) => {
   const looks = listLooks({ occasionId: 'eid-al-fitr', heroIds: ['single-diya'] }, { style });
   const artworkIds = listDistinct(looks, ({ slots }) => Object.values(slots));

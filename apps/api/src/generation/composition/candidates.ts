@@ -22,7 +22,7 @@ const SCORES = {
   ornament: 1,
   backingShape: 0.4,
   namedHero: 1.5,
-  laterHero: -0.4,
+  laterHero: -0.6,
   /** A layout or a palette that the user has already received for the prompt. */
   repetition: -1.5,
   /** A palette that the hero does not list, although it lists one of the same lightness. */

@@ -1,6 +1,7 @@
 import type { Aspect, DesignDocument, LanguageCode } from '@toran/design';
 import { composePoster, composeWithLayout } from '../../catalog/composition/composePoster';
 import { getRecord, type Content } from '../../catalog/content/loadContent';
+import type { TypefaceId } from '../../catalog/content/schemas';
 import { LAYOUTS } from '../../catalog/layouts';
 import type { Wording } from '../posterBrief';
 import { adaptWording } from './adaptWording';
@@ -11,6 +12,16 @@ import { resolvePalette } from './palettes';
 /** A generated poster apart from its aspect, as plain JSON. */
 export type PosterComposition = { look: Look; language: LanguageCode; wording: Wording };
 
+const SCRIPT_TYPEFACE_IDS: TypefaceId[] = ['festive', 'script'];
+
+/** A script font suits a salutation, but is too hard to read for a fact. */
+function selectTypefaceId({ typefaceId }: Look, { factFields, copy }: Wording): TypefaceId {
+  const hasFactLine =
+    Boolean(copy.personName) ||
+    factFields.some((field) => field === 'eyebrow' || field === 'subheadline');
+  return hasFactLine && SCRIPT_TYPEFACE_IDS.includes(typefaceId) ? 'elegant' : typefaceId;
+}
+
 /** The same arguments always give the same document. */
 export function composeGeneratedPoster(
   content: Content,
@@ -18,7 +29,12 @@ export function composeGeneratedPoster(
   aspect: Aspect,
 ): DesignDocument {
   const palette = resolvePalette(content, look.palette);
-  const artworkSet = { ...look, id: 'generated', paletteIds: [palette.id] };
+  const artworkSet = {
+    ...look,
+    typefaceId: selectTypefaceId(look, wording),
+    id: 'generated',
+    paletteIds: [palette.id],
+  };
   const style = { artworkSet, palette, language, aspect };
   const flowLayout = FLOW_LAYOUTS[look.layoutId];
   if (flowLayout) {

@@ -1,7 +1,9 @@
 import { getCanvasSize, type DesignDocument, type TextLayer, type TextRole } from '@toran/design';
 import { getSubjectBox } from '../../catalog/composition/artworkLayers';
+import { measureCopyWidth } from '../../catalog/content/copyLimits';
 import type { Content } from '../../catalog/content/loadContent';
 import type { Wording } from '../posterBrief';
+import { DETAIL_CARD_ID } from './flow/detailCard';
 
 /** Each measure earns its whole weight at its target. Sizes are in canvas units. */
 const MEASURES = {
@@ -10,6 +12,7 @@ const MEASURES = {
   figureSize: { target: 120, weight: 2 },
   detailSize: { target: 38, weight: 3 },
   shownShare: { target: 1, weight: 2 },
+  cardTextShare: { target: 0.16, weight: 3 },
   /** The inverse of the most lines in one text: a tall, narrow paragraph is hard to read. */
   brevity: { target: 1 / 6, weight: 3 },
 };
@@ -35,6 +38,22 @@ function getHeroShare(content: Content, { aspect, scenes: [{ layers }] }: Design
   const canvas = getCanvasSize(aspect);
   const subjectArea = subject.width * subject.height * (layer.width / hero.width) ** 2;
   return subjectArea / (canvas.width * canvas.height);
+}
+
+/** The fraction of the card of a flow layout that its text covers. */
+function getCardTextShare({ scenes: [{ layers }] }: DesignDocument, texts: TextLayer[]): number {
+  const card = layers.find(({ id }) => id === DETAIL_CARD_ID);
+  if (!card) {
+    return Infinity;
+  }
+  const textArea = texts
+    .filter(({ x, y }) => x >= card.x && x < card.x + card.width && y >= card.y)
+    .reduce(
+      (area, { text, fontSize }) =>
+        area + measureCopyWidth(text.replaceAll('\n', ' ')) * fontSize ** 2,
+      0,
+    );
+  return textArea / (card.width * card.height);
 }
 
 function removeWhitespace(text: string): string {
@@ -67,6 +86,7 @@ export function scoreDocument(
       : Infinity,
     detailSize: Math.min(...detailSizes),
     shownShare: getShownShare(texts, wording),
+    cardTextShare: getCardTextShare(document, texts),
     brevity: 1 / Math.max(...texts.map(({ text }) => text.split('\n').length)),
   };
   return (Object.keys(MEASURES) as (keyof typeof MEASURES)[]).reduce((score, name) => {

@@ -46,6 +46,18 @@ function findHeroes(content: Content, heroIds: string[]): Artwork[] {
     .filter(({ kind }) => kind === 'hero');
 }
 
+/** In a travel agent's "Goa package with breakfast", the breakfast is not the product. */
+function preferCategory(
+  heroes: Artwork[],
+  categoryId: string,
+  occasionHeroes: Artwork[],
+): Artwork[] {
+  const isOfCategory = ({ subjectIds }: Artwork): boolean => subjectIds.includes(categoryId);
+  return heroes.some(isOfCategory)
+    ? heroes.filter((hero) => isOfCategory(hero) || occasionHeroes.includes(hero))
+    : heroes;
+}
+
 /** The greeting's heroes, because an occasion's offers show products. */
 function listOccasionHeroes(content: Content, messages: Message[]): Artwork[] {
   const greetings = messages.filter(({ contentType }) => contentType === 'festival-greeting');
@@ -60,7 +72,11 @@ function selectHeroes(
   { input, brief }: CompositionTask,
   occasionHeroes: Artwork[],
 ): Pick<Theme, 'heroes' | 'namedHeroCount'> {
-  const namedHeroes = findHeroes(content, brief.heroIds)
+  const namedHeroes = preferCategory(
+    findHeroes(content, brief.heroIds),
+    input.categoryId,
+    occasionHeroes,
+  )
     .filter(
       (hero) =>
         occasionHeroes.includes(hero) || !isOfOtherOccasion(content, hero, brief.occasionId),

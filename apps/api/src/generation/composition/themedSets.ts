@@ -69,7 +69,9 @@ function suitsTheme({ id, openTo, slots }: ArtworkSet, theme: Theme): boolean {
   if (openTo) {
     return openTo.moods.some((mood) => theme.moods.includes(mood));
   }
-  const showsNamedHero = theme.heroes[0]?.id === slots.hero || theme.namedHeroCount === 0;
+  const namedHeroes = theme.heroes.slice(0, theme.namedHeroCount);
+  const showsNamedHero =
+    namedHeroes.length === 0 || namedHeroes.some((hero) => hero.id === slots.hero);
   return theme.artworkSetIds.includes(id) && showsNamedHero && theme.profile.ornaments !== 'none';
 }
 

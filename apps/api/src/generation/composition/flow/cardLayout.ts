@@ -17,7 +17,8 @@ import { createOffer } from './offers';
 import { scaleGap } from './sizes';
 
 const MAX_HERO_WIDTH = 470;
-const MAX_CARD_GROWTH = 90;
+/** A fraction of the card's height. */
+const MAX_CARD_GROWTH = 0.15;
 
 function arrange(input: FlowInput): Arrangement {
   const { page, copy, heroScale } = input;
@@ -40,7 +41,7 @@ function arrange(input: FlowInput): Arrangement {
   return {
     spareHeight,
     createLayers: () => {
-      const growth = card.height > 0 ? Math.min(MAX_CARD_GROWTH, Math.max(0, spareHeight) / 3) : 0;
+      const growth = Math.min(card.height * MAX_CARD_GROWTH, Math.max(0, spareHeight) / 3);
       const cardTop = bottom - card.height - growth;
       const heroArea = { x: heroX, y: top - 10, width: heroWidth, height: cardTop - top + 24 };
       const stage = stageFlowHero(input, heroArea, { hasPlatform: card.height === 0 });

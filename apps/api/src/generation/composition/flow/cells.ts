@@ -1,5 +1,6 @@
 import type { Layer, TextAlignment } from '@toran/design';
-import type { TextStyle } from '../../../catalog/composition/fitText';
+import { createFittedLayer, type TextStyle } from '../../../catalog/composition/fitText';
+import { getBottom } from '../../../catalog/composition/page';
 import {
   alignInColumn,
   joinBlocks,
@@ -7,7 +8,7 @@ import {
   type Column,
 } from '../../../catalog/composition/stack';
 import { createFittedBlock } from '../../../catalog/composition/textItems';
-import { wrapText } from './wrapText';
+import { shrinkToOneLine, wrapText } from './wrapText';
 
 /** A block that spans from x = 0 to `width`. */
 export type Cell = Block & { width: number };
@@ -24,10 +25,17 @@ export function createParagraph(
   style: TextStyle,
   column: Column,
 ): Block | null {
-  return text ? createFittedBlock(wrapText(text, style, column.width), style, column) : null;
+  if (!text) {
+    return null;
+  }
+  const fitted = wrapText(text, shrinkToOneLine(text, style, column.width), column.width);
+  return createFittedBlock(fitted, style, column);
 }
 
-/** Text in a cell that is only as wide as its longest line. */
+/**
+ * Text in a cell that is only as wide as its longest line. The cell is centred on the lines, not
+ * on the glyphs, so that neighbouring cells share a baseline.
+ */
 export function createTextCell(
   text: string,
   style: TextStyle,
@@ -35,8 +43,11 @@ export function createTextCell(
   alignment: TextAlignment = 'left',
 ): Cell {
   const fitted = wrapText(text, style, maxWidth);
-  const { width } = fitted;
-  return { width, ...createFittedBlock(fitted, style, { x: 0, width, alignment }) };
+  const { width, glyphBox } = fitted;
+  const inset = Math.min(glyphBox.y, fitted.height - getBottom(glyphBox));
+  const box = { x: 0, y: -inset, width, height: fitted.height };
+  const layer = createFittedLayer(fitted, style, box, alignment);
+  return { width, height: fitted.height - 2 * inset, layers: [layer] };
 }
 
 /** Joins `cells` from left to right, each centred vertically. */

@@ -15,6 +15,8 @@ export type DetailCard = {
   createLayers: (top: number, height: number) => Layer[];
 };
 
+export const DETAIL_CARD_ID = 'detail-card';
+
 const CORNER_RADIUS = 32;
 const GROUND_CLEARANCE = 26;
 
@@ -34,7 +36,7 @@ export function createDetailCard(
     height: details.height > 0 ? details.height + 2 * padding : 0,
     maxBottom: Math.min(page.groundY - GROUND_CLEARANCE, page.textBottom + padding),
     createLayers: (y, height) => {
-      const card = createRectangle('card', { x, y, width, height }, color, CORNER_RADIUS);
+      const card = createRectangle(DETAIL_CARD_ID, { x, y, width, height }, color, CORNER_RADIUS);
       const text = offsetLayers(details.layers, y + (height - details.height) / 2);
       return details.height > 0 ? [...addDropShadow(input, card), ...text] : [];
     },

@@ -53,7 +53,10 @@ function flowRows(input: FlowInput, rows: IconRow[], column: Column): Block {
   const cells = rows.map((row) => createIconCell(input, row, column));
   // In a left-aligned column, a list with ragged rows is hard to scan.
   const isList = column.alignment === 'left' && input.heroScale > 0 && column.width < 700;
-  return flowCells(cells, column, { x: isList ? column.width : 36, y: scaleGap(input, 20) });
+  return flowCells(cells, column, {
+    x: isList ? column.width : 36,
+    y: scaleGap(input, isList ? 26 : 18),
+  });
 }
 
 export function createCheckList(input: FlowInput, column: Column): Block {

@@ -6,6 +6,7 @@ import { selectShadow } from '../../../catalog/composition/textItems';
 import { createTextCell, flowCells, moveLayers, type Cell } from './cells';
 import type { FlowInput } from './flowLayout';
 import { scaleGap, scaleSmallText } from './sizes';
+import { shrinkToOneLine } from './wrapText';
 
 type PillOptions = { id: string; role: TextRole; fontSize: number; isOutlined?: boolean };
 
@@ -70,7 +71,13 @@ export function createPillCell(
   const [paddingX, paddingY] = [Math.max(18, size * 0.6), Math.max(12, size * 0.42)];
   const color = isOutlined ? palette.highlight : palette.accentText;
   const style = { id, role, fontId: fonts.label, fontSize: size, color };
-  const label = createTextCell(text, style, maxWidth - 2 * paddingX, 'center');
+  const labelWidth = maxWidth - 2 * paddingX;
+  const label = createTextCell(
+    text,
+    shrinkToOneLine(text, style, labelWidth),
+    labelWidth,
+    'center',
+  );
   const height = Math.max(size * 1.9, label.height + 2 * paddingY);
   const box = { x: 0, y: 0, width: label.width + 2 * paddingX, height };
   const radius = isOutlined || height > 2 * MAX_PILL_RADIUS ? 18 : MAX_PILL_RADIUS;

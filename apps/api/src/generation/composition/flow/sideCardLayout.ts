@@ -9,7 +9,8 @@ import { getMinHeroHeight, stageFlowHero } from './heroArea';
 import { scaleGap } from './sizes';
 
 const MAX_HERO_WIDTH = 520;
-const MAX_CARD_GROWTH = 160;
+/** A fraction of the card's height. */
+const MAX_CARD_GROWTH = 0.2;
 const EDGE_MARGIN = 40;
 
 function arrange(input: FlowInput): Arrangement {
@@ -25,7 +26,8 @@ function arrange(input: FlowInput): Arrangement {
   return {
     spareHeight: Math.min(freeHeight, card.maxBottom - contentTop - getMinHeroHeight(input)),
     createLayers: () => {
-      const cardHeight = card.height + Math.min(MAX_CARD_GROWTH, Math.max(0, freeHeight));
+      const cardHeight =
+        card.height + Math.min(card.height * MAX_CARD_GROWTH, Math.max(0, freeHeight));
       const width = card.height > 0 ? heroWidth : page.width - 32;
       const heroArea = { x: 16, y: contentTop, width, height: page.groundY - 14 - contentTop };
       const stage = stageFlowHero(input, heroArea);

@@ -19,6 +19,8 @@ const WORD_PATTERN =
   /(?:\+\d{1,3} )?\d{3,5}(?: \d{3,5}){1,2}(?![^ ,.])[^ ]*|[^ ]+(?: [ap]m\b[^ ]*)?/giu;
 /** A word's measured width may differ this much from its width within a line. */
 const WIDTH_TOLERANCE = 1.02;
+/** Text shrinks to this fraction of its size to stay on one line. */
+export const MIN_ONE_LINE_SCALE = 0.76;
 const BALANCING_STEP_COUNT = 6;
 
 const graphemeSegmenter = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
@@ -76,6 +78,19 @@ function balanceLines(words: Word[], spaceWidth: number, maxWidth: number): stri
     }
   }
   return lines;
+}
+
+/** Returns `style`, a little smaller if that keeps `text` on one line. */
+export function shrinkToOneLine<TStyle extends TextStyle>(
+  text: string,
+  style: TStyle,
+  maxWidth: number,
+): TStyle {
+  const lineWidth = measureWord(text, style.fontId).width * getMaxFontSize(style);
+  const scale = maxWidth / SPARE_WIDTH_RATIO / WIDTH_TOLERANCE / lineWidth;
+  return scale >= MIN_ONE_LINE_SCALE && scale < 1
+    ? { ...style, fontSize: style.fontSize * scale }
+    : style;
 }
 
 /**
