@@ -28,6 +28,29 @@ async function expectPhotoToDominate(image) {
   expect(dominant).toEqual({ r: 24, g: 88, b: 216 });
 }
 
+/** Returns the drawn width of `locator` in each of the next `frameCount` animation frames. */
+function recordWidths(locator, frameCount) {
+  return locator.evaluate(async (element, count) => {
+    const widths = [];
+    while (widths.length < count) {
+      await new Promise(requestAnimationFrame);
+      widths.push(element.getBoundingClientRect().width);
+    }
+    return widths;
+  }, frameCount);
+}
+
+async function spreadFingers(page, { x, y }) {
+  const session = await page.context().newCDPSession(page);
+  for (let distance = 30; distance <= 130; distance += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 30 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: x + side * distance, y })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test('dragging text moves it with the pointer', async ({ page }) => {
   await openFirstTemplate(page, await createAccount());
   const text = page.getByRole('button', { name: /^Text: / }).first();
@@ -36,6 +59,34 @@ test('dragging text moves it with the pointer', async ({ page }) => {
   await dragBy(page, text, 0, 120);
 
   await expect.poll(async () => (await text.boundingBox()).y - before.y).toBeGreaterThan(100);
+});
+
+test('a layer keeps its size in every frame after a corner drag', async ({ page }) => {
+  await openFirstTemplate(page, await createAccount());
+  await getButton(page, 'Picture').last().click();
+  const picture = getCanvas(page).getByTestId(/^layer-(hero|photo)$/);
+  await page.getByTestId('handle(-1,-1)').hover();
+  await page.mouse.down();
+  await page.mouse.move(180, 460, { steps: 12 });
+  await recordWidths(picture, 5);
+
+  const [widths] = await Promise.all([recordWidths(picture, 40), page.mouse.up()]);
+
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  expect(Math.max(...widths) - Math.min(...widths)).toBeLessThan(1);
+});
+
+test('a pinch that starts on another layer scales the selected text', async ({ page }) => {
+  await openFirstTemplate(page, await createAccount());
+  const text = page.getByRole('button', { name: /^Text: / }).first();
+  await text.click();
+  const before = await text.boundingBox();
+
+  await spreadFingers(page, { x: 195, y: 450 });
+
+  await expect
+    .poll(async () => (await text.boundingBox()).width)
+    .toBeGreaterThan(before.width * 1.2);
 });
 
 test('a 6000×4000 photo replaces the picture in the exported JPG', async ({ page }) => {

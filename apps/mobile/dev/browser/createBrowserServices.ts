@@ -1,4 +1,5 @@
 import './fontFaces';
+import './textAreaHeight';
 import './textInputState';
 
 import { audio } from '../../src/services/audio';

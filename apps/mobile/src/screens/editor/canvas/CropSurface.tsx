@@ -53,6 +53,8 @@ function CropImage({ layer, imageSize, liveCrop, scale, onLoad }: CropImageProps
       {uri !== undefined && (
         <Image
           source={{ uri }}
+          // The view is enlarged by a transform, which would blur a downscaled image.
+          allowDownscaling={false}
           cachePolicy="memory"
           // Cropping here would also crop the size that `onLoad` reports.
           contentFit="contain"

@@ -1,56 +1,77 @@
-import { CANVAS_WIDTH, getCenter, type Layer } from '@toran/design';
+import { getCenter, type Layer } from '@toran/design';
 import { memo, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 
-import { getBoxStyle } from '../../../components/poster/boxStyle';
 import { LayerContent } from '../../../components/poster/LayerView';
 import { findLayer } from '../editorStore';
 import { useEditor } from '../useEditor';
 import { getPose, type Viewport } from './viewport';
 
-/** Any size will do. One near that of typical content keeps both scale factors moderate. */
-const REFERENCE_SIZE = CANVAS_WIDTH / 4;
+/** Any size will do, because the two scale factors cancel out at rest. */
+const REFERENCE_SIZE = 256;
+/** A small view around the layer's centre, about which both scale factors apply. */
+const PIVOT_RADIUS = 1;
+const PIVOT_STYLE = {
+  position: 'absolute',
+  width: 2 * PIVOT_RADIUS,
+  height: 2 * PIVOT_RADIUS,
+  marginLeft: -PIVOT_RADIUS,
+  marginTop: -PIVOT_RADIUS,
+} as const;
 
-type PosedLayerProps = { layer: Layer; viewport: Viewport };
+type PosedLayerProps = { layer: Layer; viewport: Viewport; isHidden: boolean };
 
 /**
  * Reanimated updates a style after React commits, so the animated style must stay correct when the
- * content is replaced. It scales from `REFERENCE_SIZE` to the live size, and the inner view scales
- * from the committed size to `REFERENCE_SIZE`, in the same commit as the content.
+ * content is replaced. It scales from `REFERENCE_SIZE` to the shown size, and its child scales from
+ * the committed size to `REFERENCE_SIZE`, in the same commit as the content.
  */
-function PosedLayer({ layer, viewport: { canvas, scale, liveEdit } }: PosedLayerProps) {
-  const { id: layerId, width, height } = layer;
+function PosedLayer({ layer, viewport: { canvas, scale, liveEdit }, isHidden }: PosedLayerProps) {
+  const layerId = layer.id;
   const pose = getPose(layer);
-  // Stays null while other layers move, so that their gestures do not update this style.
-  const livePose = useDerivedValue(() => liveEdit.get()?.poses[layerId] ?? null);
+  const committedPose = useSharedValue(pose);
+  // Keeps its identity while other layers move, so that their gestures do not update this style.
+  const shownPose = useDerivedValue(() => liveEdit.get()?.poses[layerId] ?? committedPose.get());
   const poseStyle = useAnimatedStyle(() => {
-    const shownPose = livePose.get() ?? pose;
-    const center = getCenter(shownPose);
+    const { rotation, contentSize } = shownPose.get();
+    const center = getCenter(shownPose.get());
     // Percentages stay valid when `scale` changes.
     return {
       left: `${(center.x / canvas.width) * 100}%`,
       top: `${(center.y / canvas.height) * 100}%`,
-      transform: [
-        { rotate: `${shownPose.rotation}deg` },
-        { scale: shownPose.contentSize / REFERENCE_SIZE },
-      ],
+      transform: [{ rotate: `${rotation}deg` }, { scale: contentSize / REFERENCE_SIZE }],
     };
   });
 
-  useEffect(() => liveEdit.set(null), [layer, liveEdit]);
+  useEffect(() => {
+    // In this order, so that the pose from before the gesture is never shown again.
+    committedPose.set(getPose(layer));
+    liveEdit.set(null);
+  }, [layer, committedPose, liveEdit]);
 
+  const width = layer.width * scale;
+  const height = layer.height * scale;
   return (
-    <Animated.View style={[{ position: 'absolute', width: 0, height: 0 }, poseStyle]}>
-      <View
-        testID={`layer-${layerId}`}
-        style={{
-          ...getBoxStyle({ x: -width / 2, y: -height / 2, width, height }, scale),
-          opacity: layer.opacity,
-          transform: [{ scale: REFERENCE_SIZE / pose.contentSize }],
-        }}
-      >
-        <LayerContent layer={layer} scale={scale} />
+    <Animated.View style={[PIVOT_STYLE, poseStyle]}>
+      <View style={{ flex: 1, transform: [{ scale: REFERENCE_SIZE / pose.contentSize }] }}>
+        <View
+          testID={`layer-${layerId}`}
+          style={{
+            position: 'absolute',
+            left: PIVOT_RADIUS - width / 2,
+            top: PIVOT_RADIUS - height / 2,
+            width,
+            height,
+            opacity: isHidden ? 0 : layer.opacity,
+          }}
+        >
+          <LayerContent layer={layer} scale={scale} />
+        </View>
       </View>
     </Animated.View>
   );
@@ -65,9 +86,6 @@ export const EditableLayer = memo(function EditableLayer(props: EditableLayerPro
   const isCropping = useEditor(
     (state) => state.activeTool === 'crop' && state.selectedLayerId === layerId,
   );
-  if (!layer) {
-    return null;
-  }
-  // `CropSurface` draws the image meanwhile.
-  return <PosedLayer layer={isCropping ? { ...layer, opacity: 0 } : layer} viewport={viewport} />;
+  // While the image is being cropped, `CropSurface` draws it.
+  return layer && <PosedLayer layer={layer} viewport={viewport} isHidden={isCropping} />;
 });

@@ -1,5 +1,5 @@
 import type { BrandDetails, Size } from '@toran/design';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -32,11 +32,12 @@ const EditorCanvas = memo(function EditorCanvas({ brand, stageSize }: EditorCanv
   );
   const viewport = useViewport(stageSize);
   const pinchGestures = usePinchGestures(viewport);
+  const pinchAndRotation = useMemo(() => Gesture.Simultaneous(...pinchGestures), [pinchGestures]);
   const gestureProps = { viewport, pinchGestures };
   const { scale } = viewport;
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(...pinchGestures)}>
+    <GestureDetector gesture={pinchAndRotation}>
       <View collapsable={false} className="absolute inset-0 items-center justify-center">
         <Pressable
           accessible={false}

@@ -116,8 +116,8 @@ export function RotationHandle(props: RotationHandleProps) {
   return (
     <HandleTarget testID={gestureId} anchor={{ x: 0, y: 0 }} outset={outset} gesture={drag}>
       <View
-        className="size-[26px] items-center justify-center rounded-full bg-surface"
-        style={shadows.medium}
+        className="size-[26px] items-center justify-center rounded-full border border-outline bg-surface"
+        style={shadows.low}
       >
         <Icon name="refresh" size={16} color="secondary" strokeWidth={2.4} />
       </View>

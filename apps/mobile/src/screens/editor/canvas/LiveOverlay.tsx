@@ -12,10 +12,9 @@ const EMPTY_FRAME = { x: 0, y: 0, width: 0, height: 0, rotation: 0 };
 const GUIDE_STYLE = {
   position: 'absolute',
   backgroundColor: colors.secondary,
-  borderColor: colors.surface,
-  borderWidth: 0.5,
+  boxShadow: '0px 0px 0px 0.5px rgba(255, 255, 255, 0.8)',
 } as const;
-const GUIDE_WIDTH = 2.5;
+const GUIDE_WIDTH = 2;
 
 type LiveOverlayProps = { viewport: Viewport };
 

@@ -49,7 +49,7 @@ function getRotationHandleDistance(frame: Frame, { canvas, scale }: Viewport): n
 
 export function SelectionOutline() {
   return (
-    <View className="pointer-events-none absolute -inset-0.5 border border-secondary">
+    <View className="pointer-events-none absolute -inset-[3px] border border-secondary">
       <View className="flex-1 border-2 border-surface" />
     </View>
   );

@@ -10,8 +10,6 @@ import { useEditorStore, useShallowEditor } from '../useEditor';
 import { PanelHeading } from './PanelParts';
 import { useLayerText } from './useLayerText';
 
-const MAX_FIELD_LINE_COUNT = 3;
-
 /** A single price or discount comes first, because it changes most often. */
 function listTextLayers(state: EditorState): TextLayer[] {
   const layers = sortInReadingOrder(getLayers(state).filter((layer) => layer.kind === 'text'));
@@ -23,10 +21,7 @@ type QuickEditFieldProps = { layerId: string; label: string; onFocus: () => void
 
 function QuickEditField({ layerId, label, onFocus }: QuickEditFieldProps) {
   const textProps = useLayerText(layerId);
-  const lineCount = Math.min(textProps.value.split('\n').length, MAX_FIELD_LINE_COUNT);
-  return (
-    <TextField label={label} multiline numberOfLines={lineCount} onFocus={onFocus} {...textProps} />
-  );
+  return <TextField label={label} multiline onFocus={onFocus} {...textProps} />;
 }
 
 /** Lists the scene's texts as fields. The focused one is outlined on the canvas. */
