@@ -2,12 +2,15 @@ import type { Schedule } from './schedules';
 import {
   extendSpan,
   hasClass,
+  hasTag,
   hasTopic,
   isContent,
   isUnknownWord,
   markUsed,
   type Token,
 } from './tokens';
+
+const MAX_BUSINESS_NAME_LENGTH = 2;
 
 /** True for "Dr Rao is on leave": the closure phrasing would say that the whole business is closed. */
 export function isPartialClosure(tokens: Token[]): boolean {
@@ -17,10 +20,14 @@ export function isPartialClosure(tokens: Token[]): boolean {
     { start: index, end: index + 1 },
     (token) => token.kind !== 'break',
   );
-  const before = tokens.slice(start, index).filter((token) => !token.isUsed);
+  const before = tokens.slice(start, Math.max(index, 0)).filter((token) => !token.isUsed);
+  const isPersonal = before.some(
+    (token) => hasClass(token, 'titleBefore') || hasTag(token, 'role'),
+  );
+  const isAboutBusiness = before.some((token) => hasClass(token, 'business', 'reason'));
   return (
-    !before.some((token) => hasClass(token, 'business', 'reason')) &&
-    before.some((token) => isUnknownWord(token) || hasClass(token, 'titleBefore'))
+    !isAboutBusiness &&
+    (isPersonal || before.filter(isUnknownWord).length > MAX_BUSINESS_NAME_LENGTH)
   );
 }
 

@@ -1,10 +1,14 @@
 import {
   extendSpan,
   hasClass,
+  hasTag,
+  hasTrailingClass,
   isAvailable,
   isContent,
+  isUnknownWord,
   markUsed,
   type Phrase,
+  type Span,
   type Token,
 } from './tokens';
 
@@ -17,8 +21,42 @@ export type Contact = {
 
 const MAX_LABEL_WORD_COUNT = 2;
 
-function isContactWord(token: Token): boolean {
+function isContactWord(token: Token | undefined): boolean {
   return hasClass(token, 'call', 'whatsapp');
+}
+
+/** Returns the span of the contact at `index` with words such as "call us on". */
+function includeContactWords(tokens: Token[], index: number): Span {
+  let { start, end } = extendSpan(
+    tokens,
+    { start: index, end: index + 1 },
+    (token) => isAvailable(token) && (isContactWord(token) || !isContent(token)),
+  );
+  // A word such as "only" or "तक" before the number completes the previous phrase.
+  while (
+    start < index &&
+    !isContactWord(tokens[start]) &&
+    !hasClass(tokens[start], 'preposition') &&
+    tokens[start]?.key !== ':'
+  ) {
+    start += 1;
+  }
+  const hasNextContact = ['phone', 'link'].includes(tokens[end]?.kind ?? '');
+  while (end > index + 1 && (hasNextContact || !isContactWord(tokens[end - 1]))) {
+    end -= 1;
+  }
+  return { start, end };
+}
+
+/** Returns the index of the label in "… closed, emergency 90000 00012", or else `span.start`. */
+function findLabelStart(tokens: Token[], span: Span): number {
+  const { start } = extendSpan(tokens, span, (token) => isAvailable(token) && isUnknownWord(token));
+  const previous = tokens[start - 1];
+  const endsSentence =
+    previous?.kind === 'break' ||
+    hasTrailingClass(previous, 'connector') ||
+    hasTag(previous, 'topic');
+  return endsSentence && span.start - start <= MAX_LABEL_WORD_COUNT ? start : span.start;
 }
 
 /** Takes phone numbers, e-mail addresses and websites, with the words that introduce them. */
@@ -27,41 +65,17 @@ export function takeContacts(tokens: Token[]): Contact[] {
     if (token.kind !== 'phone' && token.kind !== 'link') {
       return [];
     }
-    const span = extendSpan(
-      tokens,
-      { start: index, end: index + 1 },
-      (word) => isAvailable(word) && (isContactWord(word) || !isContent(word)),
-    );
-    while (span.end > index + 1 && !tokens.slice(span.end - 1, span.end).some(isContactWord)) {
-      span.end -= 1;
-    }
-    // Words such as "only" and "तक" before a number complete the previous phrase.
-    while (span.start < index && tokens.slice(span.start, span.start + 1).some(completesPhrase)) {
-      span.start += 1;
-    }
+    const span = includeContactWords(tokens, index);
     const words = tokens.slice(span.start, span.end);
-    markUsed(tokens, span);
-
-    const clauseStart = extendSpan(tokens, span, isAvailable).start;
-    const label = tokens.slice(clauseStart, span.start);
-    const hasLabel =
-      label.length <= MAX_LABEL_WORD_COUNT &&
-      clauseStart > 0 &&
-      label.every((word) => word.kind === 'word' && word.tags.length === 0);
-    if (hasLabel) {
-      markUsed(tokens, { start: clauseStart, end: span.start });
-    }
+    const labelStart = words.some(isContactWord) ? span.start : findLabelStart(tokens, span);
+    markUsed(tokens, { start: labelStart, end: span.end });
     const phoneKind = words.some((word) => hasClass(word, 'whatsapp')) ? 'whatsapp' : 'phone';
     return [
       {
         kind: token.kind === 'link' ? 'link' : phoneKind,
         text: token.text.replace(/^https?:\/\//i, ''),
-        label: hasLabel ? label : [],
+        label: tokens.slice(labelStart, span.start),
       },
     ];
   });
-}
-
-function completesPhrase(token: Token): boolean {
-  return !isContactWord(token) && !hasClass(token, 'preposition') && token.key !== ':';
 }

@@ -1,11 +1,11 @@
 import {
   extendSpan,
   hasClass,
+  hasId,
   hasLeadingClass,
   hasTag,
   hasTopic,
   isAvailable,
-  isClauseEdge,
   isContent,
   listSpans,
   markUsed,
@@ -27,6 +27,7 @@ const RELATED_TOPICS: Partial<Record<PosterTopic, Topic[]>> = {
   closed: ['notice'],
   special: ['menu'],
   rates: ['menu', 'special'],
+  menu: ['rates'],
   milestone: ['anniversary'],
 };
 
@@ -43,7 +44,7 @@ function accompaniesCue(token: Token, topic: PosterTopic): boolean {
     hasClass(token, 'wish') ||
     hasTopic(token, 'greeting') ||
     (isAboutBusiness && hasClass(token, 'business')) ||
-    (isWish(topic) && hasClass(token, 'all', 'relation'))
+    (isWish(topic) && hasId(token, 'unit', ['day']))
   );
 }
 
@@ -58,22 +59,29 @@ function isInsideSentence(tokens: Token[], span: Span): boolean {
   return isLinked && before.some(isContent) && after.some(isContent);
 }
 
+/** True in "50th birthday", where the number needs the cue. */
+function isNumbered(tokens: Token[], { start }: Span): boolean {
+  return (
+    isAvailable(tokens[start - 1]) &&
+    hasClass(tokens[start - 1], 'ordinal') &&
+    tokens[start - 2]?.kind === 'number'
+  );
+}
+
 /** In a statement, only a heading is a cue: "Notice:" or "Dear customers,". */
 function isHeading(tokens: Token[], { start, end }: Span, topic: PosterTopic): boolean {
   const next = tokens[end];
-  const isLabel = tokens
-    .slice(start, end)
-    .some(
-      (token) =>
-        hasTopic(token, 'quote') ||
-        (hasTopic(token, 'notice', 'timings') && (token.key.includes(' ') || start === 0)),
-    );
   const startsClause = !isAvailable(tokens[start - 1]);
-  const endsClause =
-    isClauseEdge(next) || next?.isUsed === true || next?.key === ':' || next?.key === '-';
-  return topic === 'quote'
-    ? startsClause || endsClause
-    : startsClause && (endsClause || (isLabel && !hasClass(next, 'connector')));
+  const endsClause = !isAvailable(next) || next.key === ':' || next.key === '-';
+  if (topic === 'quote') {
+    return startsClause || endsClause;
+  }
+  const isLabel =
+    start === 0 &&
+    hasTopic(tokens[start], 'notice', 'timings') &&
+    !hasClass(tokens[start], 'negation') &&
+    !tokens[start]?.innerTags?.some(({ id }) => id === 'negation');
+  return isLabel || (startsClause && endsClause);
 }
 
 /** Takes the words that the topic's phrasing says better, such as "happy birthday". */
@@ -91,7 +99,7 @@ export function takeCues(tokens: Token[], topic: PosterTopic): void {
     return;
   }
   const spans = listSpans(tokens, (token) => isAvailable(token) && isCue(token, topic))
-    .filter((span) => !isInsideSentence(tokens, span))
+    .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span))
     .map((span) => {
       const hasOccasion = tokens
         .slice(span.start, span.end)
@@ -101,7 +109,8 @@ export function takeCues(tokens: Token[], topic: PosterTopic): void {
         span,
         (token) =>
           isAvailable(token) &&
-          (accompaniesCue(token, topic) || (hasOccasion && hasClass(token, 'reason'))),
+          (accompaniesCue(token, topic) ||
+            (hasOccasion && (hasClass(token, 'reason') || token.key === 'day'))),
       );
     });
   spans.forEach((span) => markUsed(tokens, span));

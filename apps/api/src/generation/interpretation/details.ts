@@ -1,6 +1,7 @@
-import { countWords, trimPhrase } from './remainders';
+import { countWords, trimPhrase, type Remainder } from './remainders';
 import {
   hasClass,
+  hasId,
   hasLeadingClass,
   hasTag,
   isContent,
@@ -8,7 +9,7 @@ import {
   type Phrase,
   type Token,
 } from './tokens';
-import { isStatement, isWish, type PosterTopic } from './topics';
+import { getSubjectKind, isStatement, isWish, type PosterTopic } from './topics';
 
 export type Details = {
   /** The goods, job or event that the poster is about. */
@@ -20,6 +21,10 @@ export type Details = {
   remarks: Phrase[];
 };
 
+/** `sources` are the phrases that `items` were taken from. */
+type ItemList = { items: Phrase[]; sources: Phrase[] };
+
+const NO_ITEMS: ItemList = { items: [], sources: [] };
 const MAX_SUBJECT_WORD_COUNT = 8;
 const MAX_ITEM_WORD_COUNT = 3;
 const MIN_ITEM_COUNT = 3;
@@ -42,7 +47,12 @@ function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
   const hasVenue = ['event', 'opening', 'hiring', 'admission'].includes(topic);
   return splitPhrase(phrase, (token, index) => {
     const previous = phrase[index - 1];
-    const isAfterEvent = topic === 'event' && hasTag(previous, 'event') && !hasTag(token, 'event');
+    const isAfterEvent =
+      topic === 'event' &&
+      hasTag(previous, 'event') &&
+      !hasTag(token, 'event') &&
+      token.key !== 'on' &&
+      !hasClass(token, 'and');
     const isAfterPerk =
       hasTag(previous, 'perk') && isContent(token) && !hasClass(token, 'condition', 'place');
     const isPerk =
@@ -55,10 +65,8 @@ function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
 }
 
 function isVenue(phrase: Phrase): boolean {
-  return (
-    phrase.length > 1 &&
-    (hasClass(phrase[0], 'venue') || phrase.some((word) => hasClass(word, 'place')))
-  );
+  const isPlace = hasClass(phrase[0], 'venue') || phrase.some((word) => hasClass(word, 'place'));
+  return isPlace && phrase.length > 1 && !phrase.some((word) => hasTag(word, 'event'));
 }
 
 function isItem(phrase: Phrase): boolean {
@@ -68,66 +76,114 @@ function isItem(phrase: Phrase): boolean {
   return isPlain && countWords(phrase) <= MAX_ITEM_WORD_COUNT;
 }
 
-/** Returns the first series of short phrases. Its last may be "idli and dosa". */
-function findItems(phrases: Phrase[], topic: PosterTopic): { items: Phrase[]; sources: Phrase[] } {
-  const parts = phrases.map((phrase) =>
-    listSpans(phrase, (word) => !hasClass(word, 'and')).map(({ start, end }) =>
-      phrase.slice(start, end),
-    ),
+function splitAtAnd(phrase: Phrase): Phrase[] {
+  return listSpans(phrase, (word) => !hasClass(word, 'and')).map(({ start, end }) =>
+    phrase.slice(start, end),
   );
-  const isListed = (part: Phrase): boolean =>
-    topic === 'hiring'
-      ? part.some((word) => hasTag(word, 'role')) && countWords(part) <= MAX_ITEM_WORD_COUNT + 1
-      : isItem(part);
-  const sources = phrases.filter((_, index) => parts[index]?.every(isListed));
-  const items = parts.filter((group) => group.every(isListed)).flat();
-  const hasGoods =
-    items.filter((item) => item.some((word) => hasTag(word, 'product', 'role'))).length > 1;
-  const isList =
-    topic === 'hiring'
-      ? items.length > 1
-      : items.length >= MIN_ITEM_COUNT &&
-        (hasGoods || topic === 'menu' || items.length > MIN_ITEM_COUNT + 1);
-  return isList ? { items, sources } : { items: [], sources: [] };
 }
 
-function findSubject(phrases: Phrase[], topic: PosterTopic): Phrase | undefined {
+/** Returns the jobs of "2 cooks 3 waiters" or "cook, helper and driver". */
+function findJobs(phrases: Phrase[]): ItemList {
+  const listJobs = (phrase: Phrase): Phrase[] =>
+    splitAtAnd(phrase).flatMap((part) =>
+      splitPhrase(
+        part,
+        (word, index) =>
+          hasTag(part[index - 1], 'role') &&
+          (word.kind === 'number' || hasTag(word, 'role')) &&
+          !hasId(word, 'role', ['staff']),
+      ),
+    );
+  const isJob = (part: Phrase): boolean =>
+    part.some((word) => hasTag(word, 'role')) && countWords(part) <= MAX_ITEM_WORD_COUNT + 1;
+  const sources = phrases.filter((phrase) => listJobs(phrase).every(isJob));
+  const items = sources.flatMap(listJobs);
+  return items.length > 1 ? { items, sources } : NO_ITEMS;
+}
+
+/** Returns the first series of short phrases. Its last may be "idli and dosa". */
+function findSeries(remainders: Remainder[]): ItemList {
+  const isListed = ({ words }: Remainder): boolean => splitAtAnd(words).every(isItem);
+  const series: Phrase[][] = [];
+  for (const remainder of remainders) {
+    if (!remainder.continuesSeries || !isListed(remainder)) {
+      series.push([]);
+    }
+    if (isListed(remainder)) {
+      series.at(-1)?.push(remainder.words);
+    }
+  }
+  const sources = series.find(
+    (phrases) => phrases.length > 1 && phrases.flatMap(splitAtAnd).length >= MIN_ITEM_COUNT,
+  );
+  const hasGoods = sources?.some((phrase) => phrase.some((word) => hasTag(word, 'product')));
+  return sources && (hasGoods || sources.length >= MIN_ITEM_COUNT)
+    ? { items: sources.flatMap(splitAtAnd), sources }
+    : NO_ITEMS;
+}
+
+/** Keeps "topics are science, commerce and law" together, which its commas had split. */
+function rejoinSeries(remainders: Remainder[]): Phrase[] {
+  const comma: Token = {
+    kind: 'symbol',
+    text: ',',
+    key: ',',
+    hasSpaceBefore: false,
+    tags: [],
+    isUsed: false,
+  };
+  const phrases: Phrase[] = [];
+  for (const { words, continuesSeries } of remainders) {
+    const [first] = words;
+    const isLoneWord = words.length === 1 && !hasTag(first, 'perk');
+    const previous = continuesSeries && isLoneWord ? phrases.pop() : undefined;
+    phrases.push(
+      previous && first ? [...previous, comma, { ...first, hasSpaceBefore: true }] : words,
+    );
+  }
+  return phrases;
+}
+
+function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): Phrase | undefined {
   const candidates = phrases.filter(
     (phrase) =>
       countWords(phrase) <= MAX_SUBJECT_WORD_COUNT && !phrase.some((word) => hasTag(word, 'perk')),
   );
-  const termKind = ({ event: 'event', hiring: 'role' } as const)[topic as string] ?? 'product';
   const [first] = candidates;
   const isFirstPlain =
-    first !== undefined && first === phrases[0] && !hasLeadingClass(first[0], 'connector');
+    first !== undefined &&
+    first === phrases[0] &&
+    !hasLeadingClass(first[0], 'connector') &&
+    !hasList;
   return (
-    candidates.find((phrase) => phrase.some((word) => hasTag(word, termKind))) ??
+    candidates.find((phrase) => phrase.some((word) => hasTag(word, getSubjectKind(topic)))) ??
     (isFirstPlain ? first : undefined)
   );
 }
 
 /** Sorts the owner's remaining phrases by their part on the poster. */
-export function classifyDetails(remainders: Phrase[], topic: PosterTopic): Details {
+export function classifyDetails(
+  remainders: Remainder[],
+  topic: PosterTopic,
+  hasPriceList: boolean,
+): Details {
   if (isStatement(topic) || isWish(topic) || topic === 'closed') {
-    return { subject: [], venue: [], items: [], remarks: remainders };
+    return { subject: [], venue: [], items: [], remarks: rejoinSeries(remainders) };
   }
-  const phrases = remainders.flatMap((phrase) => splitDetails(phrase, topic));
   const hasVenue = topic === 'event' || topic === 'opening';
-  const venue = hasVenue
-    ? phrases.find((phrase) => isVenue(phrase) && !phrase.some((word) => hasTag(word, 'event')))
-    : undefined;
-  const unplaced = phrases.filter((phrase) => phrase !== venue);
-  const { items, sources } = findItems(hasVenue ? [] : unplaced, topic);
-  const unlisted = unplaced.filter((phrase) => !sources.includes(phrase));
-  const subject = items.length > 0 ? undefined : findSubject(unlisted, topic);
+  const series = hasVenue || topic === 'hiring' ? NO_ITEMS : findSeries(remainders);
+  const unlisted = remainders.filter(({ words }) => !series.sources.includes(words));
+  const phrases = (
+    topic === 'hiring' ? unlisted.map(({ words }) => words) : rejoinSeries(unlisted)
+  ).flatMap((phrase) => splitDetails(phrase, topic));
+  const { items, sources } = topic === 'hiring' ? findJobs(phrases) : series;
+  const venue = hasVenue ? phrases.find(isVenue) : undefined;
+  const unplaced = phrases.filter((phrase) => phrase !== venue && !sources.includes(phrase));
+  const subject = findSubject(unplaced, topic, hasPriceList || items.length > 0);
   return {
     subject: subject ?? [],
-    venue: trimPhrase(
-      venue?.filter((word, index) => index > 0 || !hasClass(word, 'venue')) ?? [],
-      false,
-      false,
-    ),
+    venue: trimPhrase(venue?.slice(hasClass(venue[0], 'venue') ? 1 : 0) ?? [], false, false),
     items,
-    remarks: unlisted.filter((phrase) => phrase !== subject),
+    remarks: unplaced.filter((phrase) => phrase !== subject),
   };
 }

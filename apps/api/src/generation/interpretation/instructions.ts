@@ -26,10 +26,12 @@ export type Instructions = {
   languages: LanguageCode[];
 };
 
+const MAX_STRAY_LENGTH = 5;
+
 function isInstructionWord(token: Token | undefined): boolean {
   return (
     hasTag(token, 'color', 'style', 'language', 'picture') ||
-    hasClass(token, 'filler', 'design', 'picture')
+    hasClass(token, 'filler', 'design', 'look', 'picture')
   );
 }
 
@@ -93,29 +95,32 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
   const group = tokens.slice(start, end);
   const [previous, next] = [tokens[start - 1], tokens[end]];
   const wordCount = group.filter((token) => isInstructionWord(token) && isContent(token)).length;
-  const hasLook = group.some((token) => hasTag(token, 'color', 'style', 'picture'));
+  const isAtStart = isClauseEdge(previous);
   const isAtEnd = !isAvailable(next);
   const isBesideCue = [previous, next].some((token) => hasTag(token, 'topic', 'occasion'));
-  const isLinked = group.some((token) => hasClass(token, 'connector', 'picture'));
+  const includes = (isMatch: (token: Token) => boolean): boolean => group.some(isMatch);
 
-  if (group.some((token) => hasClass(token, 'filler'))) {
-    return wordCount > 1 || isClauseEdge(previous) || isAtEnd || isBesideCue;
+  if (includes((token) => hasClass(token, 'filler'))) {
+    return wordCount > 1 || isAtStart || isAtEnd || isBesideCue || previous?.isUsed === true;
   }
   // "Red colour sarees" and "rose milk" describe goods.
-  if (hasTag(next, 'product') && isInstructionWord(group.at(-1))) {
+  if (wordCount === 0 || (hasTag(next, 'product') && isInstructionWord(group.at(-1)))) {
     return false;
   }
-  if (hasLook && group.some((token) => hasClass(token, 'design') || isPictureNoun(token))) {
+  const namesLook = includes((token) => hasTag(token, 'color', 'style', 'picture', 'language'));
+  if (namesLook && includes((token) => hasClass(token, 'design', 'look') || isPictureNoun(token))) {
     return true;
   }
-  const isClause = isClauseEdge(previous) || isBesideCue;
-  const isProduct = group.some((token) => hasTag(token, 'product'));
-  const isSubject = hasLook || group.some((token) => hasTag(token, 'language'));
+  if (!isAtEnd || includes((token) => hasTag(token, 'product'))) {
+    return false;
+  }
+  const isLinked = includes((token) => hasClass(token, 'connector', 'picture'));
+  const isOnItsOwn = isAtStart || previous?.isUsed === true || previous?.kind === 'number';
   return (
-    wordCount > 0 &&
-    !isProduct &&
-    isAtEnd &&
-    (isSubject ? isLinked || isClauseEdge(previous) : isClause)
+    isOnItsOwn ||
+    (namesLook
+      ? isLinked || wordCount > 1
+      : isBesideCue || includes((token) => hasClass(token, 'design')))
   );
 }
 
@@ -135,6 +140,22 @@ function releaseEdges(tokens: Token[], span: Span): Span {
     end -= 1;
   }
   return { start, end };
+}
+
+/** Takes what is left of a longer instruction: "because that is the colour of our board". */
+export function takeStrayInstructions(tokens: Token[]): void {
+  for (const span of listSpans(tokens, isAvailable)) {
+    const words = tokens.slice(span.start, span.end);
+    const hasFact = words.some(
+      (word) => word.kind === 'number' || hasTag(word, 'product', 'perk', 'event', 'role'),
+    );
+    const followsInstruction =
+      tokens[span.start - 1]?.isUsed === true && isInstructionWord(tokens[span.start - 1]);
+    const hasDesignWord = words.some((word) => hasLeadingClass(word, 'design'));
+    if (!hasFact && hasDesignWord && (followsInstruction || words.length <= MAX_STRAY_LENGTH)) {
+      markUsed(tokens, span);
+    }
+  }
 }
 
 function listTagIds(tokens: Token[], section: Tag['section']): string[] {

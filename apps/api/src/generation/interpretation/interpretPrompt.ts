@@ -7,19 +7,31 @@ import { takeCues } from './cues';
 import { takeDeals, type Deal } from './deals';
 import { classifyDetails, type Details } from './details';
 import { findFigures, type Figure } from './figures';
-import { takeInstructions } from './instructions';
+import { listHeroIds } from './heroes';
+import { takeInstructions, takeStrayInstructions } from './instructions';
 import type { Lexicon } from './lexicon';
 import { findOccasionHint, findOccasionId } from './occasions';
-import { labelFigures, selectFigures, type Offer } from './offers';
+import { labelFigures, takeFigures, type Offer } from './offers';
 import { readTokens } from './readTokens';
 import { listRemainders } from './remainders';
-import { findSchedules, type Schedule } from './schedules';
-import { findTag, hasClass, hasTag, markUsed, type Phrase, type Tag, type Token } from './tokens';
+import { takeSchedules, type Schedule } from './schedules';
+import {
+  findTag,
+  hasTag,
+  hasTopic,
+  isAvailable,
+  isContent,
+  markUnused,
+  markUsed,
+  type Phrase,
+  type Token,
+} from './tokens';
 import {
   CONTENT_TYPES_BY_TOPIC,
   detectTopic,
   isStatement,
   isWish,
+  type Evidence,
   type PosterTopic,
 } from './topics';
 import { takePersonName, takePleasantries, takeSender, takeYearCount } from './wishes';
@@ -62,15 +74,80 @@ function takeQuotes(tokens: Token[]): string[] {
   });
 }
 
-function listHeroIds(lexicon: Lexicon, tags: Tag[]): string[] {
-  const { product, picture } = lexicon.terms;
-  return [...new Set(tags.flatMap(({ id }) => product[id] ?? picture[id] ?? []))];
-}
-
 /** "Today" adds nothing to "Today's special" or to a birthday wish. */
 function isRedundant({ entries, bound }: Schedule, topic: PosterTopic): boolean {
   const isToday = entries.length === 1 && entries[0]?.dayId === 'today' && bound === 'none';
   return isToday && (isWish(topic) || CONTENT_TYPES_BY_TOPIC[topic] === 'daily-update');
+}
+
+/** Returns the poster's own dates. Those of a statement, or after a label, return to their phrase. */
+function keepMainSchedules(tokens: Token[], schedules: Schedule[], topic: PosterTopic): Schedule[] {
+  const mainSchedules = schedules.filter((schedule, index) => {
+    const label = tokens
+      .slice(0, schedule.start)
+      .findLast((token) => token.kind === 'break' || isContent(token));
+    const isLabelled =
+      isAvailable(label) &&
+      (hasTopic(label, 'timings', 'reminder') ||
+        (index > 0 && label.kind === 'word' && !hasTag(label, 'topic') && topic !== 'closed'));
+    return !isStatement(topic) && !isLabelled;
+  });
+  schedules
+    .filter((schedule) => !mainSchedules.includes(schedule))
+    .forEach((schedule) => markUnused(tokens, schedule));
+  return mainSchedules.filter((schedule) => !isRedundant(schedule, topic));
+}
+
+/** Pongal is also a dish: "idli 30 pongal 40". */
+function untagPricedOccasions(tokens: Token[], figures: Figure[]): void {
+  const prices = figures.filter(({ role }) => role === 'price');
+  for (const { start } of prices.slice(1)) {
+    const token = tokens[start - 1];
+    if (token) {
+      token.tags = token.tags.filter(({ section }) => section !== 'occasion');
+    }
+  }
+}
+
+function detectPurpose(
+  lexicon: Lexicon,
+  prompt: string,
+  language: LanguageCode,
+  evidence: Omit<Evidence, 'hasOccasion'>,
+): Pick<Interpretation, 'topic' | 'occasionId'> {
+  const namedId = findOccasionId(lexicon, evidence.tokens, language);
+  const topic = detectTopic({ ...evidence, hasOccasion: namedId !== null });
+  if (namedId !== null || (topic !== 'greeting' && topic !== 'showcase')) {
+    return { topic, occasionId: PERSONAL_TOPICS.includes(topic) ? null : namedId };
+  }
+  const occasionId = findOccasionHint(lexicon, prompt, evidence.tokens, language);
+  return { topic: detectTopic({ ...evidence, hasOccasion: occasionId !== null }), occasionId };
+}
+
+/** Divides the words that no step has taken among the figures and the poster's details. */
+function assignRemainders(
+  tokens: Token[],
+  figures: Figure[],
+  topic: PosterTopic,
+): Details & Pick<Interpretation, 'offers' | 'conditions'> {
+  const allRemainders = listRemainders(tokens);
+  if (isStatement(topic)) {
+    // A figure stays in its sentence, and is also shown on its own.
+    const offers = figures.map((figure) => ({ ...figure, label: [] }));
+    return { ...classifyDetails(allRemainders, topic, false), offers, conditions: [] };
+  }
+  const conditions = allRemainders.flatMap(({ start, end, words }) => {
+    const inside = figures.filter(
+      (figure) => figure.isConditional && figure.start < end && figure.end > start,
+    );
+    return inside[0] ? [{ figure: inside[0], words }] : [];
+  });
+  const { offers, remainders } = labelFigures(
+    figures.filter(({ isConditional }) => !isConditional),
+    allRemainders.filter(({ words }) => !conditions.some((condition) => condition.words === words)),
+  );
+  const hasPriceList = offers.filter(({ label }) => label.length > 0).length > 1;
+  return { ...classifyDetails(remainders, topic, hasPriceList), offers, conditions };
 }
 
 /**
@@ -89,92 +166,54 @@ export function interpretPrompt(
   const { designHints, pictureTags, languages } = takeInstructions(tokens);
   const statedTokens = [...tokens.filter(({ isUsed }) => !isUsed), ...quotedTokens];
 
-  const schedules = findSchedules(tokens);
-  schedules.forEach((schedule) => markUsed(tokens, schedule));
+  const allSchedules = takeSchedules(tokens);
   const deals = takeDeals(tokens);
   const candidates = findFigures(tokens);
   const quotedFigures = findFigures(quotedTokens).filter(({ isMarked }) => isMarked);
+  untagPricedOccasions(tokens, candidates);
 
-  const namedOccasionId = findOccasionId(lexicon, statedTokens, language);
-  const evidence = {
+  const purpose = detectPurpose(lexicon, prompt, language, {
     tokens: statedTokens,
     figures: [...candidates, ...quotedFigures],
-    schedules,
+    schedules: allSchedules,
     hasDeal: deals.length > 0,
-  };
-  let topic = detectTopic({ ...evidence, hasOccasion: namedOccasionId !== null });
-  const takesHint = namedOccasionId === null && ['greeting', 'showcase'].includes(topic);
-  const occasionId = takesHint
-    ? findOccasionHint(lexicon, prompt, statedTokens, language)
-    : namedOccasionId;
-  topic = detectTopic({ ...evidence, hasOccasion: occasionId !== null });
-  if (topic === 'closed' && isPartialClosure(tokens)) {
-    topic = 'notice';
-  }
+  });
+  const topic = purpose.topic === 'closed' && isPartialClosure(tokens) ? 'notice' : purpose.topic;
 
-  const figures = selectFigures(tokens, candidates, topic);
-  const plainFigures = figures.filter(({ isConditional }) => !isConditional);
-  if (isStatement(topic)) {
-    schedules.flatMap(({ words }) => words).forEach((word) => (word.isUsed = false));
-  } else {
-    plainFigures.forEach((figure) => markUsed(tokens, figure));
-  }
+  const figures = takeFigures(tokens, candidates, topic);
+  const schedules = keepMainSchedules(tokens, allSchedules, topic);
   const reopening = topic === 'closed' ? takeReopening(tokens, schedules) : undefined;
   const sender = isWish(topic) ? takeSender(tokens) : [];
   const yearCount = topic === 'milestone' || topic === 'anniversary' ? takeYearCount(tokens) : null;
   const personName = PERSONAL_TOPICS.includes(topic) ? takePersonName(lexicon, tokens) : null;
   takeCues(tokens, topic);
+  takeStrayInstructions(tokens);
   if (isWish(topic)) {
     takePleasantries(tokens);
   }
-  if (topic === 'hiring' && plainFigures.length > 0) {
-    tokens.filter((token) => hasClass(token, 'salary')).forEach((token) => (token.isUsed = true));
-  }
+  const details = assignRemainders(tokens, figures, topic);
 
-  const allRemainders = listRemainders(tokens);
-  const conditions = allRemainders.flatMap(({ start, end, words }) => {
-    const figure = figures.find(
-      (other) => other.isConditional && other.start < end && other.end > start,
-    );
-    return figure && !isStatement(topic) ? [{ figure, words }] : [];
-  });
-  const { offers, remainders } = labelFigures(
-    isStatement(topic) ? [] : plainFigures,
-    allRemainders.filter(({ words }) => !conditions.some((condition) => condition.words === words)),
-  );
-  // A figure inside a sentence or a quotation stays there, and is also shown on its own.
-  const repeatedFigures = [...(isStatement(topic) ? figures : []), ...quotedFigures];
-  const details = classifyDetails(
-    [...remainders.map(({ words }) => words), sender].filter(({ length }) => length > 0),
-    topic,
-  );
-
-  const productTags = statedTokens.flatMap((token) => findTag(token, 'product') ?? []);
-  const subjectTags = details.subject.flatMap((token) => findTag(token, 'product') ?? []);
-  const mentionedPictures = statedTokens
-    .filter((token) => !token.isUsed && !hasTag(token, 'product'))
-    .flatMap((token) => findTag(token, 'picture') ?? []);
-  const shownTags = isWish(topic)
-    ? mentionedPictures
-    : [...subjectTags.toReversed(), ...productTags];
   return {
     ...details,
     topic,
     contentType: CONTENT_TYPES_BY_TOPIC[topic],
-    occasionId: PERSONAL_TOPICS.includes(topic) ? null : occasionId,
-    productIds: [...new Set(productTags.map(({ id }) => id))],
-    heroIds: listHeroIds(lexicon, [...pictureTags, ...shownTags]),
+    occasionId: purpose.occasionId,
+    productIds: [...new Set(statedTokens.flatMap((token) => findTag(token, 'product')?.id ?? []))],
+    heroIds: listHeroIds(lexicon, {
+      topic,
+      pictureTags,
+      subject: details.subject,
+      tokens: isWish(topic) ? details.remarks.flat() : statedTokens,
+    }),
     designHints,
     languages,
     numbers: [...tokens, ...quotedTokens]
       .filter(({ kind }) => ['number', 'date', 'phone'].includes(kind))
       .map(({ text }) => text),
-    offers: [...offers, ...repeatedFigures.map((figure) => ({ ...figure, label: [] }))],
+    offers: [...details.offers, ...quotedFigures.map((figure) => ({ ...figure, label: [] }))],
+    remarks: sender.length > 0 ? [...details.remarks, sender] : details.remarks,
     deals,
-    conditions,
-    schedules: isStatement(topic)
-      ? []
-      : schedules.filter((schedule) => schedule !== reopening && !isRedundant(schedule, topic)),
+    schedules: schedules.filter((schedule) => schedule !== reopening),
     reopening: reopening ?? null,
     contacts,
     quotes,

@@ -20,7 +20,7 @@ export type Lexicon = GenerationData & {
 /** The word classes that are nouns or verbs, and so inflect. */
 const INFLECTED_CLASSES = [
   ...['currency', 'percent', 'off', 'price', 'free', 'salary', 'oClock', 'ordinal', 'business'],
-  ...['place', 'titleAfter', 'relation', 'filler', 'design', 'picture', 'whatsapp'],
+  ...['place', 'titleAfter', 'relation', 'filler', 'design', 'look', 'picture', 'whatsapp'],
 ];
 
 const MIN_SHARED_STEM_LENGTH = 3;
@@ -99,6 +99,9 @@ export function getLexicon(content: Content): Lexicon {
     spellings: new Map(),
   };
   LANGUAGE_CODES.forEach((language) => addVocabulary(lexicon, language));
+  lexicon.spellings
+    .get('en')
+    ?.forEach((spelling, key) => lexicon.matcher.addAbbreviation(key, toWordKey(spelling)));
   lexiconsByContent.set(content, lexicon);
   return lexicon;
 }

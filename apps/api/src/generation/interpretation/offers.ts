@@ -1,43 +1,55 @@
 import type { Figure } from './figures';
 import { countWords, type Remainder } from './remainders';
-import { hasClass, hasTag, isAvailable, isContent, type Phrase, type Token } from './tokens';
+import {
+  extendSpan,
+  hasClass,
+  hasTag,
+  isAvailable,
+  isContent,
+  markUsed,
+  type Phrase,
+  type Token,
+} from './tokens';
 import { isStatement, isWish, type PosterTopic } from './topics';
 
 /** A price or discount. With several, each has the words that say what it applies to. */
 export type Offer = Figure & { label: Phrase };
 
-const MAX_LABEL_WORD_COUNT = 7;
+const MAX_LABEL_WORD_COUNT = 9;
 const MIN_LONE_PRICE = 100;
+const MIN_SALARY = 3000;
 
-/** "Dosa 50" is a price; the numbers of "Redmi 13 at ₹9999" and "50 seats" are not. */
+/** "Dosa 50" is a price; the number of "Redmi 13 at ₹9999" is not. */
 function isBarePrice(tokens: Token[], figure: Figure, figures: Figure[]): boolean {
-  const previous = tokens[figure.start - 1];
-  const label = previous?.kind === 'symbol' ? tokens[figure.start - 2] : previous;
-  const next = tokens[figure.end];
-  const value = Number.parseFloat(figure.digits.replaceAll(',', ''));
-  const following = figures.find(({ start }) => start >= figure.end);
-  const isBeforeFigure =
-    following !== undefined &&
-    tokens
-      .slice(figure.end, following.start)
-      .every((token) => isAvailable(token) && (!isContent(token) || hasClass(token, 'price')));
+  const [previous, next] = [tokens[figure.start - 1], tokens[figure.end]];
+  const label =
+    previous?.kind === 'symbol' && previous.key !== ')' ? tokens[figure.start - 2] : previous;
+  const following = figures.find(({ start, role }) => start >= figure.end && role === 'price');
+  const gap = following && tokens.slice(figure.end, following.start);
+  if (
+    gap?.every((token) => isAvailable(token) && (!isContent(token) || hasClass(token, 'price')))
+  ) {
+    return false;
+  }
   const isAfterWord = label?.kind === 'word' || label?.key === ')';
-  const isListed =
-    figures.filter(({ role }) => role === 'price').length > 1 &&
-    !figures.some(
-      ({ isMarked, role }) =>
-        isMarked && role === 'price' && value < MIN_LONE_PRICE && !hasTag(label, 'product'),
-    );
-  const isAtEnd = !isAvailable(next) || !isContent(next);
-  const isPlausible = isAtEnd
-    ? isAfterWord
-    : hasTag(label, 'product', 'unit') && value >= MIN_LONE_PRICE;
-  return !isBeforeFigure && (isPlausible || (isListed && isAfterWord && isContent(label)));
+  const isLarge = figure.value >= MIN_LONE_PRICE;
+  const hasOtherPrice = figures.some((other) => other !== figure && other.role === 'price');
+  const endsPhrase = !isAvailable(next) || !isContent(next) || hasTag(next, 'perk', 'topic');
+  if (!isAfterWord) {
+    return isLarge && (endsPhrase || label?.kind === 'number');
+  }
+  return endsPhrase || hasOtherPrice || isLarge;
 }
 
-/** Returns the figures that are prices or discounts in a prompt about `topic`. */
-export function selectFigures(tokens: Token[], figures: Figure[], topic: PosterTopic): Figure[] {
-  const takesBareNumbers = [
+function isOffer(tokens: Token[], figure: Figure, figures: Figure[], topic: PosterTopic): boolean {
+  if (figure.isMarked) {
+    // "1 lakh customers" in a message of thanks is no price.
+    return !isWish(topic) || figure.multiplierId === undefined;
+  }
+  if (figure.isPercent) {
+    return topic === 'offer';
+  }
+  const isAboutGoods = [
     'offer',
     'showcase',
     'special',
@@ -46,17 +58,28 @@ export function selectFigures(tokens: Token[], figures: Figure[], topic: PosterT
     'arrival',
     'launch',
   ].includes(topic);
-  return figures.filter((figure) => {
-    if (figure.isMarked) {
-      return !isWish(topic) || figure.multiplierId === undefined;
+  const isSalary = topic === 'hiring' && figure.value >= MIN_SALARY;
+  return (
+    isSalary || (isAboutGoods && (figure.isConditional || isBarePrice(tokens, figure, figures)))
+  );
+}
+
+/** Takes the figures that are prices or discounts, unless their sentence needs them. */
+export function takeFigures(tokens: Token[], candidates: Figure[], topic: PosterTopic): Figure[] {
+  const figures = candidates.filter((figure) => isOffer(tokens, figure, candidates, topic));
+  for (const { start, end, isConditional } of isStatement(topic) ? [] : figures) {
+    if (!isConditional) {
+      markUsed(
+        tokens,
+        extendSpan(
+          tokens,
+          { start, end },
+          (token) => topic === 'hiring' && hasClass(token, 'salary'),
+        ),
+      );
     }
-    if (isStatement(topic) || !takesBareNumbers) {
-      return false;
-    }
-    return figure.isPercent
-      ? topic === 'offer'
-      : figure.isConditional || isBarePrice(tokens, figure, figures);
-  });
+  }
+  return figures;
 }
 
 function isPriceName(phrase: Phrase): boolean {
@@ -97,13 +120,21 @@ export function labelFigures(
   function needsLabel(figure: Figure, label: Remainder): boolean {
     const hasProduct = ({ words }: Remainder): boolean =>
       words.some((word) => hasTag(word, 'product'));
+    const isScope = ({ words }: Remainder): boolean => hasClass(words[0], 'preposition');
+    const isRestriction =
+      figure.role === 'discount' &&
+      isScope(label) &&
+      !hasProduct(label) &&
+      !label.words.some((word) => hasClass(word, 'all'));
     const hasRival = [...labels].some(
       ([other, otherLabel]) =>
         other !== figure &&
-        (other.role === figure.role || (hasProduct(label) && hasProduct(otherLabel))),
+        (other.role === figure.role ||
+          [label, otherLabel].every((words) => hasProduct(words) || words.words[0]?.key === 'on')),
     );
     return (
       hasRival ||
+      (isRestriction && figures.length > 1) ||
       (figure.role === 'price' && isPriceName(label.words) && label.end === figure.start)
     );
   }

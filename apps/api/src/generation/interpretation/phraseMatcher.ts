@@ -8,6 +8,8 @@ type Match = { length: number; tags: Tag[] };
 export type PhraseMatcher = {
   /** Without `suffixes`, the words of `form` match neither inflected nor misspelt. */
   addForm: (form: string, tag: Tag, suffixes?: ReadonlySet<string>) => void;
+  /** Makes `abbreviation` match wherever `word` does. Both are keys. */
+  addAbbreviation: (abbreviation: string, word: string) => void;
   /** Merges the tokens of each longest known phrase into one token with the phrase's tags. */
   tagTokens: (tokens: Token[]) => Token[];
 };
@@ -32,6 +34,7 @@ export function createPhraseMatcher(): PhraseMatcher {
   const root = createNode();
   const wordIndex = createWordIndex();
   const knownWords = new Set<string>();
+  const wordsByAbbreviation = new Map<string, string>();
 
   function insertKeys(keys: string[], tag: Tag): void {
     let node = root;
@@ -49,7 +52,7 @@ export function createPhraseMatcher(): PhraseMatcher {
     if (kind !== 'word') {
       return [key];
     }
-    const baseWords = wordIndex.listBaseWords(key);
+    const baseWords = [wordsByAbbreviation.get(key) ?? [], wordIndex.listBaseWords(key)].flat();
     const isKnown = knownWords.has(key) || baseWords.length > 0;
     return [...new Set([key, ...(isKnown ? baseWords : wordIndex.listCorrections(key))])];
   }
@@ -72,10 +75,9 @@ export function createPhraseMatcher(): PhraseMatcher {
   }
 
   /** "Gold rate" announces today's rates, and also names a product. */
-  function listInnerProducts(phrase: Token[], tags: Tag[]): Tag[] {
-    const isCue = phrase.length > 1 && tags.some(({ section }) => section === 'topic');
-    return (isCue ? phrase : [])
-      .flatMap(({ key }) => root.children.get(key)?.tags ?? [])
+  function listInnerProducts(tags: Tag[], innerTags: Tag[]): Tag[] {
+    const isCue = tags.some(({ section }) => section === 'topic');
+    return (isCue ? innerTags : [])
       .filter(({ section }) => section === 'product')
       .map((tag) => ({ ...tag, isName: false }));
   }
@@ -99,6 +101,10 @@ export function createPhraseMatcher(): PhraseMatcher {
       }
     },
 
+    addAbbreviation(abbreviation, word) {
+      wordsByAbbreviation.set(abbreviation, word);
+    },
+
     tagTokens(tokens) {
       const readings = tokens.map(listReadings);
       const taggedTokens: Token[] = [];
@@ -109,12 +115,15 @@ export function createPhraseMatcher(): PhraseMatcher {
         }
         const { length, tags } = findLongestMatch(tokens, readings, index);
         const phrase = tokens.slice(index, index + length);
+        const innerTags =
+          length > 1 ? phrase.flatMap(({ key }) => root.children.get(key)?.tags ?? []) : [];
         taggedTokens.push({
           ...token,
           kind: length > 1 ? 'word' : token.kind,
           text: joinTokens(phrase),
           key: phrase.map(({ key }) => key).join(' '),
-          tags: [...tags, ...listInnerProducts(phrase, tags)],
+          tags: [...tags, ...listInnerProducts(tags, innerTags)],
+          innerTags,
         });
         nextIndex = index + length;
       });

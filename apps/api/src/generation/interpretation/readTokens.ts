@@ -35,6 +35,14 @@ export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
       }
       return [];
     }
+    // The letters of "3N/4D" and "5G" are no words.
+    if (
+      previous?.kind === 'number' &&
+      !token.hasSpaceBefore &&
+      hasClass(token, 'and', 'connector')
+    ) {
+      return [{ ...token, tags: [] }];
+    }
     return [isClauseDash(token, previous, next) ? { ...token, kind: 'break' } : token];
   });
 }

@@ -12,7 +12,11 @@ import {
 } from './tokens';
 
 /** Words that no step has taken. The span includes the connectors that `words` omits. */
-export type Remainder = Span & { words: Phrase };
+export type Remainder = Span & {
+  words: Phrase;
+  /** True if only a comma or a line break separates it from the previous remainder. */
+  continuesSeries: boolean;
+};
 
 const KEPT_SYMBOLS = /^[₹$%()+]$|^\/-$/;
 
@@ -27,7 +31,7 @@ function isDanglingStart(token: Token, isCut: boolean): boolean {
   return (
     isLooseSymbol(token) ||
     /^[)+]$/.test(token.key) ||
-    (isCut && !isContent(token) && !isKept && token.kind === 'word')
+    ((isCut || hasClass(token, 'and')) && !isContent(token) && !isKept && token.kind === 'word')
   );
 }
 
@@ -56,17 +60,25 @@ export function countWords(phrase: Phrase): number {
   return phrase.filter(({ kind }) => kind !== 'symbol').flatMap(({ key }) => key.split(' ')).length;
 }
 
+function isMeaningful(words: Phrase): boolean {
+  return (
+    words.some(isContent) || words.some((word) => hasClass(word, 'all') && word.key.length > 3)
+  );
+}
+
 /** Returns the unused parts of each clause that say something. */
 export function listRemainders(tokens: Token[]): Remainder[] {
   return listSpans(tokens, isAvailable)
     .map(({ start, end }) => {
-      const [isStartCut, isEndCut] = [tokens[start - 1], tokens[end]].map(
-        (token) => !isClauseEdge(token),
+      const [previous, next] = [tokens[start - 1], tokens[end]];
+      const words = trimPhrase(
+        tokens.slice(start, end),
+        !isClauseEdge(previous),
+        !isClauseEdge(next),
       );
-      return { start, end, words: trimPhrase(tokens.slice(start, end), isStartCut, isEndCut) };
+      const continuesSeries =
+        /^[,\n،•|]$/.test(previous?.key ?? '') && isAvailable(tokens[start - 2]);
+      return { start, end, words, continuesSeries };
     })
-    .filter(
-      ({ words }) =>
-        words.some(isContent) || words.some((word) => hasClass(word, 'all') && word.key.length > 3),
-    );
+    .filter(({ words }) => isMeaningful(words));
 }

@@ -30,6 +30,8 @@ export type Token = {
   key: string;
   hasSpaceBefore: boolean;
   tags: Tag[];
+  /** The tags of a phrase's single words. */
+  innerTags?: Tag[];
   /** Set by the step that has understood the token. Unused tokens remain in the owner's words. */
   isUsed: boolean;
 };
@@ -108,6 +110,12 @@ export function getNumber(token: OptionalToken): number | undefined {
 export function markUsed(tokens: Token[], { start, end }: Span): void {
   for (const token of tokens.slice(start, end)) {
     token.isUsed = true;
+  }
+}
+
+export function markUnused(tokens: Token[], { start, end }: Span): void {
+  for (const token of tokens.slice(start, end)) {
+    token.isUsed = false;
   }
 }
 

@@ -22,7 +22,7 @@ export const CONTENT_TYPES_BY_TOPIC: Record<PosterTopic, ContentType> = {
   notice: 'notice',
   special: 'daily-update',
   rates: 'daily-update',
-  menu: 'daily-update',
+  menu: 'offer',
   birthday: 'birthday',
   anniversary: 'anniversary',
   milestone: 'anniversary',
@@ -44,6 +44,8 @@ export type Evidence = {
   hasOccasion: boolean;
 };
 
+const MIN_MENU_LENGTH = 3;
+
 /** Returns the topic of the first rule that holds. */
 export function detectTopic({
   tokens,
@@ -61,6 +63,9 @@ export function detectTopic({
   const entries = schedules.flatMap((schedule) => schedule.entries);
   const isToday = schedules.some(
     ({ entries: [first], bound }) => first?.dayId === 'today' && bound === 'none',
+  );
+  const mentionsToday = tokens.some(({ tags, innerTags = [] }) =>
+    [...tags, ...innerTags].some(({ id }) => id === 'today'),
   );
   const hasTime = entries.some(({ kind }) => kind === 'time');
   const hasDay = entries.some(({ kind, dayId }) => kind === 'day' && dayId !== 'daily');
@@ -80,6 +85,7 @@ export function detectTopic({
       hasClass(token, 'new') &&
       tokens.slice(index + 1, index + 4).some((word) => hasTag(word, 'product')),
   );
+  const hasBullion = tokens.some((token) => hasId(token, 'product', ['gold', 'silver']));
   const hasJob = hasTerm('role') || hasWord('salary');
   const priceCount = figures.filter(({ role }) => role === 'price').length;
 
@@ -97,7 +103,13 @@ export function detectTopic({
     ['launch', hasCue('launch') && !hasCue('offer') && !hasTerm('event')],
     ['arrival', hasCue('arrival') && !hasCue('offer', 'special', 'rates')],
     ['special', hasCue('special') && !hasDiscount],
-    ['rates', hasCue('rates') && !isSelling],
+    [
+      'rates',
+      hasCue('rates') &&
+        !isSelling &&
+        (mentionsToday || priceCount < MIN_MENU_LENGTH || hasBullion),
+    ],
+    ['special', hasCue('menu') && mentionsToday && !isSelling],
     ['offer', isSelling],
     ['milestone', hasCue('milestone') && (hasYears || !hasTerm('product'))],
     ['milestone', hasCue('thanks') && hasYears],
@@ -108,12 +120,13 @@ export function detectTopic({
     ['event', (hasTerm('event') || hasCue('event')) && (schedules.length > 0 || !hasPrice)],
     ['timings', hasCue('timings') && !hasPrice],
     ['congratulations', hasCue('congratulations') && !hasOccasion],
-    ['menu', hasCue('menu')],
+    ['menu', hasCue('menu', 'rates')],
     ['hiring', hasCue('hiring') && !hasPrice],
     ['rates', isToday && priceCount > 0 && (hasWord('price') || priceCount > 1)],
     ['special', isToday && hasTerm('product') && !hasOccasion],
     ['arrival', hasNewProduct],
-    ['menu', priceCount > 2 && !hasOccasion],
+    ['rates', hasBullion && hasWord('price') && priceCount > 0],
+    ['menu', priceCount >= MIN_MENU_LENGTH && !hasOccasion],
     ['offer', hasPrice || isSellingGoods],
     ['timings', hasWord('open') && schedules.length > 0],
     ['greeting', hasOccasion && hasCue('greeting')],
@@ -141,4 +154,12 @@ export function isWish(topic: PosterTopic): boolean {
   return ['birthday', 'anniversary', 'good-morning', 'good-night', 'festival-greeting'].includes(
     contentType,
   );
+}
+
+/** Returns the kind of term that a headline on `topic` names. */
+export function getSubjectKind(topic: PosterTopic): 'event' | 'role' | 'product' {
+  if (topic === 'event') {
+    return 'event';
+  }
+  return topic === 'hiring' ? 'role' : 'product';
 }

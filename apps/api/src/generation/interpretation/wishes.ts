@@ -24,11 +24,23 @@ export function isCapitalized({ text }: Token): boolean {
   return /^\p{Lu}\p{Ll}/u.test(text);
 }
 
-/** A name may also be a colour, a flower or a festival: Lal, Rose, Rakhi. */
-function canBeName(token: Token): boolean {
-  const isOtherWord = hasTag(token, 'word', 'topic', 'role', 'calendar', 'unit', 'perk', 'event');
-  const isProduct = hasTag(token, 'product') && !isCapitalized(token);
-  return isAvailable(token) && token.kind === 'word' && !isOtherWord && !isProduct;
+/** A name may also be a colour, a flower, a festival or, beside a title, a word: "Hardik bhai". */
+function canBeName(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!isAvailable(token) || token.kind !== 'word' || !isContent(token)) {
+    return false;
+  }
+  if (hasTag(token, 'topic', 'role') || hasClass(token, 'titleBefore', 'titleAfter', 'relation')) {
+    return false;
+  }
+  const isTitled =
+    hasClass(tokens[index - 1], 'titleBefore') || hasClass(tokens[index + 1], 'titleAfter');
+  const isOtherWord = hasTag(token, 'word', 'calendar', 'unit', 'perk', 'event', 'product');
+  const isStressed =
+    index > 0 && isCapitalized(token) && !hasClass(token, 'wish', 'business', 'sender');
+  return (
+    !isOtherWord || isStressed || (isTitled && (isCapitalized(token) || !hasClass(token, 'wish')))
+  );
 }
 
 /** Takes "from all of us at Sri Stores" and "शर्मा परिवार की ओर से". */
@@ -92,7 +104,7 @@ function scoreName(tokens: Token[], { start, end }: Span): number {
 
 /** Returns the runs of words that may be a name. Capitals, where typed, delimit a name. */
 function listNameSpans(tokens: Token[]): Span[] {
-  return listSpans(tokens, canBeName).flatMap((span) => {
+  return listSpans(tokens, (_, index) => canBeName(tokens, index)).flatMap((span) => {
     const capitalizedSpans = listSpans(
       tokens,
       (token, index) => index >= span.start && index < span.end && isCapitalized(token),
@@ -118,6 +130,26 @@ function removeNameEnding(lexicon: Lexicon, name: string): string {
   return name.slice(0, name.length - ending.length) + replacement;
 }
 
+/** Returns `span` with the honorifics around it. */
+function includeTitles(tokens: Token[], span: Span): Span {
+  return extendSpan(
+    tokens,
+    span,
+    (token) => isAvailable(token) && hasClass(token, 'titleBefore', 'titleAfter'),
+  );
+}
+
+/** Returns `span` with the names that "and" joins to it: "Ravi and Priya", "Mr & Mrs Rao". */
+function includePartners(tokens: Token[], span: Span, candidates: Span[]): Span {
+  const titles = listSpans(tokens, (token) => hasClass(token, 'titleBefore', 'titleAfter'));
+  const others = [...candidates.map((other) => includeTitles(tokens, other)), ...titles];
+  const before = others.find(({ end }) => end === span.start - 1 && hasClass(tokens[end], 'and'));
+  const after = others.find(
+    ({ start }) => start === span.end + 1 && hasClass(tokens[span.end], 'and'),
+  );
+  return { start: before?.start ?? span.start, end: after?.end ?? span.end };
+}
+
 /** Takes the name of the person or couple that a wish addresses, with its honorifics. */
 export function takePersonName(lexicon: Lexicon, tokens: Token[]): string | null {
   const spans = listNameSpans(tokens);
@@ -130,30 +162,11 @@ export function takePersonName(lexicon: Lexicon, tokens: Token[]): string | null
   ) {
     return null;
   }
-  const span = extendSpan(tokens, best, (token) => {
-    const index = tokens.indexOf(token);
-    const isNamePart = (position: number): boolean =>
-      hasClass(tokens[position], 'titleBefore', 'titleAfter') ||
-      spans.some(
-        ({ start, end }) => position >= start && position < end && end - start < MAX_NAME_LENGTH,
-      );
-    const isPartner =
-      isNamePart(index) &&
-      [index - 1, index + 1, index - 2, index + 2].some((position) =>
-        hasClass(tokens[position], 'and'),
-      );
-    const joinsCouple = hasClass(token, 'and') && isNamePart(index - 1) && isNamePart(index + 1);
-    return (
-      isAvailable(token) &&
-      (hasClass(token, 'titleBefore', 'titleAfter') || joinsCouple || isPartner)
-    );
-  });
+  const span = includePartners(tokens, includeTitles(tokens, best), spans);
   markUsed(tokens, span);
-  const words = tokens.slice(span.start, span.end);
-  const name = joinTokens(words).replace(/['’]s$/i, '');
-  const hasCaseEnding =
-    !hasTrailingClass(tokens[span.end], 'connector') && !hasTag(tokens[span.start - 1], 'topic');
-  return hasCaseEnding ? removeNameEnding(lexicon, name) : name;
+  const name = joinTokens(tokens.slice(span.start, span.end)).replace(/['’]s$/i, '');
+  const hasSeparateEnding = hasTrailingClass(tokens[span.end], 'connector');
+  return hasSeparateEnding ? name : removeNameEnding(lexicon, name);
 }
 
 /** Takes what is left of "wishing all our dear customers a prosperous …", which says nothing new. */
@@ -163,9 +176,9 @@ export function takePleasantries(tokens: Token[]): void {
       (word) =>
         isContent(word) &&
         !hasClass(word, 'wish', 'relation', 'business', 'titleAfter') &&
-        !hasTag(word, 'calendar', 'role', 'picture'),
+        !hasTag(word, 'calendar', 'role', 'picture', 'topic'),
     );
-    const isCut = tokens[end]?.isUsed === true;
+    const isCut = tokens[end]?.isUsed === true || ['to', 'for'].includes(tokens[start]?.key ?? '');
     const isStrayWord =
       contentWords.length === 1 &&
       isCut &&

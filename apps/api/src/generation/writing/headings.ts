@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { getCopy } from '../../catalog/content/loadContent';
 import type { Copy, Message } from '../../catalog/content/schemas';
 import type { Interpretation } from '../interpretation/interpretPrompt';
+import { getSubjectKind } from '../interpretation/topics';
 import { capitalize } from './letterCase';
 import { fillPlaceholders, type Locale } from './locale';
 import { listPlaceholders, type TopicPhrasing } from './phrasingSchema';
@@ -13,10 +14,9 @@ export type Heading = Pick<Copy, 'eyebrow' | 'headline' | 'subheadline' | 'body'
   placeholders: string[];
 };
 
-/** In characters. A longer subject gets a line of its own. */
-const MAX_SUBJECT_LENGTH = 26;
+/** In characters. */
 const MAX_WHEN_LENGTH = 20;
-const MAX_HEADLINE_PART_LENGTH = 20;
+const MAX_HEADLINE_PART_LENGTH = 21;
 
 /** Returns `values` in an order that depends on `seed`. */
 export function rotate<TValue>(values: TValue[], seed: string): TValue[] {
@@ -85,15 +85,10 @@ function listPhrasedHeadings(
   facts: FactCopy,
   seed: string,
 ): Heading[] {
-  const { topic, subject, yearCount, schedules } = interpretation;
-  const subjectName = ({ event: 'event', hiring: 'role' } as const)[topic as string] ?? 'product';
-  const isTitle =
-    topic === 'event' ||
-    !subject.some(({ tags }) => tags.some(({ id }) => id === 'free' || id === 'new'));
+  const { topic, yearCount, schedules } = interpretation;
+  const subjectName = getSubjectKind(topic);
   const values: Partial<Record<string, string>> = {
-    [subjectName]: isTitle
-      ? limitLength(facts.subject, topic === 'event' ? 2 * MAX_SUBJECT_LENGTH : MAX_SUBJECT_LENGTH)
-      : undefined,
+    [subjectName]: facts.subject,
     occasion: facts.occasion,
     when: schedules.length === 1 ? limitLength(facts.date, MAX_WHEN_LENGTH) : undefined,
     count: yearCount ?? undefined,
@@ -112,7 +107,8 @@ function listPhrasedHeadings(
     }))
     .filter(
       ({ headline, placeholders }) =>
-        placeholders.length < 2 ||
+        placeholders.length === 0 ||
+        topic === 'event' ||
         headline.split('\n').every((part) => part.length <= MAX_HEADLINE_PART_LENGTH),
     )
     .map((heading, index) => ({

@@ -1,32 +1,27 @@
 import { tokenize } from '../../catalog/search/tokenize';
 import type { Contact } from '../interpretation/contacts';
 import type { Interpretation } from '../interpretation/interpretPrompt';
-import { trimPhrase } from '../interpretation/remainders';
-import { hasClass, isContent, type Phrase } from '../interpretation/tokens';
+import { isContent } from '../interpretation/tokens';
 import { isStatement } from '../interpretation/topics';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, fillPlaceholders, getOccasionName, type Locale } from './locale';
 import { writeOffers, type OfferCopy } from './writeOffers';
 import { writePhrase } from './writePhrase';
 import { writeSchedule } from './writeSchedule';
+import { writeSubject, type SubjectCopy } from './writeSubject';
 
 /** What the prompt says, in the poster's language, before it is assigned to fields. */
-export type FactCopy = OfferCopy & {
-  /** The goods, job or event, as a headline names it. */
-  subject?: string;
-  /** The subject as a line of its own: "On all sarees". */
-  subjectLine?: string;
-  /** True if `subjectLine` says more than `subject`. */
-  hasScope: boolean;
-  occasion?: string;
-  date?: string;
-  venue?: string;
-  personName?: string;
-  /** The years of an anniversary, for a headline without them. */
-  yearCountLine?: string;
-  remarks: string[];
-  contacts: string[];
-};
+export type FactCopy = OfferCopy &
+  SubjectCopy & {
+    occasion?: string;
+    date?: string;
+    venue?: string;
+    personName?: string;
+    /** The years of an anniversary, for a headline without them. */
+    yearCountLine?: string;
+    remarks: string[];
+    contacts: string[];
+  };
 
 function writeContact(locale: Locale, { kind, text, label }: Contact): string {
   if (label.length > 0) {
@@ -35,55 +30,6 @@ function writeContact(locale: Locale, { kind, text, label }: Contact): string {
   return kind === 'link'
     ? text
     : fillPattern(locale, kind === 'phone' ? 'call' : 'whatsapp', { phone: text });
-}
-
-/** Writes what a discount applies to. Returns undefined if `phrase` has no "on" or "all". */
-function writeScope(locale: Locale, phrase: Phrase, product: string): string | undefined {
-  const hasAll = phrase.some((word) => hasClass(word, 'all'));
-  const hasOn = phrase[0]?.key === 'on' || hasClass(phrase.at(-1), 'postposition');
-  if (!product) {
-    return hasAll ? locale.phrasing.patterns.onEverything : undefined;
-  }
-  const isOwnWording =
-    writePhrase(locale, phrase).includes(product) &&
-    !/[a-z]/i.test(product) &&
-    phrase.every(({ text }) => !/[a-z]/i.test(text));
-  if (isOwnWording || (!hasAll && !hasOn)) {
-    return undefined;
-  }
-  return fillPattern(locale, hasAll ? 'onAllProducts' : 'onProduct', { product });
-}
-
-function trimToContent(phrase: Phrase): Phrase {
-  return trimPhrase(
-    phrase.slice(Math.max(phrase.findIndex(isContent), 0), phrase.findLastIndex(isContent) + 1),
-  );
-}
-
-function writeSubject(
-  locale: Locale,
-  { subject, offers, deals }: Interpretation,
-): Pick<FactCopy, 'subject' | 'subjectLine' | 'hasScope'> {
-  const core = subject.some(isContent) ? trimToContent(subject) : [];
-  const product = writePhrase(locale, core);
-  const isDiscounted = deals.length > 0 || offers.some(({ role }) => role === 'discount');
-  const scope = isDiscounted
-    ? writeScope(
-        locale,
-        subject,
-        locale.language === 'en' &&
-          core.length === 1 &&
-          core[0]?.text !== product &&
-          product !== product.toUpperCase()
-          ? product.toLowerCase()
-          : product,
-      )
-    : undefined;
-  return {
-    subject: toTitleCase(product) || undefined,
-    subjectLine: capitalize(scope ?? writePhrase(locale, subject)) || undefined,
-    hasScope: subject.some((word) => hasClass(word, 'all', 'only')),
-  };
 }
 
 /** True for "book now": the phrasing has its own call to action. */
@@ -125,7 +71,7 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     topic === 'closed' && occasion ? fillPattern(locale, 'reason', { occasion }) : '',
     hasPriceList ? itemTexts.join(', ') : '',
     ...remarks.map((remark) =>
-      remark.some(isContent) ? writePhrase(locale, remark) : (writeScope(locale, remark, '') ?? ''),
+      remark.some(isContent) ? writePhrase(locale, remark) : locale.phrasing.patterns.onEverything,
     ),
     reopening ? fillPattern(locale, 'reopening', { when: writeSchedule(locale, reopening) }) : '',
   ];

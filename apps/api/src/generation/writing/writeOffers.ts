@@ -3,7 +3,7 @@ import type { Deal } from '../interpretation/deals';
 import type { Figure } from '../interpretation/figures';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import type { Offer } from '../interpretation/offers';
-import { hasClass, isContent } from '../interpretation/tokens';
+import { findTag, hasClass, isContent } from '../interpretation/tokens';
 import type { Wording } from '../posterBrief';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
@@ -34,12 +34,17 @@ function writeFigure(locale: Locale, { digits, isPercent, multiplierId }: Figure
   return isPercent ? `${digits}%` : `₹${digits}${multiplier}`;
 }
 
+function writeUnit(locale: Locale, { unit }: Figure): string {
+  const unitId = findTag(unit, 'unit')?.id;
+  return unitId === undefined ? (unit?.text.toLowerCase() ?? '') : getName(locale, 'units', unitId);
+}
+
 function joinWords(...words: string[]): string {
   return words.filter(Boolean).join(' ');
 }
 
 function selectPattern(
-  { role, qualifier, unitId, label }: Offer,
+  { role, qualifier, unit, label }: Offer,
   isSalary: boolean,
 ): PatternId | undefined {
   if (role === 'discount') {
@@ -48,14 +53,14 @@ function selectPattern(
   if (isSalary) {
     return label.length === 0 ? 'salary' : undefined;
   }
-  return unitId !== undefined && qualifier !== 'starting'
+  return unit !== undefined && qualifier !== 'starting'
     ? 'pricePerUnit'
     : PATTERNS_BY_QUALIFIER[qualifier];
 }
 
 function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText {
   const patternId = selectPattern(offer, isSalary);
-  const unit = offer.unitId === undefined ? '' : getName(locale, 'units', offer.unitId);
+  const unit = writeUnit(locale, offer);
   const pattern = patternId ? fillPattern(locale, patternId, { unit }) : '';
   const [before = '', after = ''] = pattern.split('{figure}').map((text) => text.trim());
   const suffix = unit && patternId !== 'pricePerUnit' ? joinWords(`/ ${unit}`, after) : after;
@@ -79,7 +84,7 @@ function writeDeal(locale: Locale, { bought, free }: Deal): string {
 }
 
 function writeItemPrice(locale: Locale, offer: Offer): string {
-  const unit = offer.unitId === undefined ? '' : `/${getName(locale, 'units', offer.unitId)}`;
+  const unit = offer.unit ? `/${writeUnit(locale, offer)}` : '';
   return `${writeFigure(locale, offer)}${offer.qualifier === 'starting' ? '+' : ''}${unit}`;
 }
 

@@ -1,4 +1,5 @@
-import type { Moment, Schedule, ScheduleEntry } from '../interpretation/schedules';
+import type { Moment } from '../interpretation/moments';
+import type { Schedule, ScheduleEntry } from '../interpretation/schedules';
 import { fillPattern, getName, type Locale } from './locale';
 import { isInPosterScript, writePhrase } from './writePhrase';
 

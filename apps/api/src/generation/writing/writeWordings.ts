@@ -10,6 +10,7 @@ import type { Phrasing } from './phrasingSchema';
 import { writeFacts, type FactCopy } from './writeFacts';
 
 const MAX_WORDING_COUNT = 4;
+const MIN_SPLIT_WORD_COUNT = 3;
 /** In characters. */
 const MAX_SUBHEADLINE_LENGTH = 34;
 const MAX_QUOTED_HEADLINE_LENGTH = 36;
@@ -98,13 +99,14 @@ function createWording(
   plainHeading: Heading,
   interpretation: Interpretation,
   facts: FactCopy,
+  prompt: string,
 ): Wording {
   const { topic } = interpretation;
   const { heading, lines } = applyQuotes(plainHeading, interpretation, facts.remarks);
   const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
-  const subjectLine = !shows('subject') || facts.hasScope ? facts.subjectLine : undefined;
+  const subjectLine = !shows('subject') || facts.hasLongerLine ? facts.subjectLine : undefined;
   const countLine = shows('count') ? undefined : facts.yearCountLine;
-  const factLines = [subjectLine ?? [], countLine ?? [], lines].flat();
+  const factLines = splitEcho([subjectLine ?? [], countLine ?? [], lines].flat(), prompt);
   const { subheadline, body, notes } = assignLines(factLines, heading.subheadline !== undefined);
   const needsOccasion = !shows('occasion') && topic !== 'closed' && !isStatement(topic);
   const occasionEyebrow = needsOccasion ? facts.occasion : undefined;
@@ -139,23 +141,14 @@ function createWording(
   };
 }
 
-/** A prompt of one sentence is not pasted as it is: a courtesy follows it. */
-function extendEcho(wording: Wording, prompt: string, courtesy: string | undefined): Wording {
-  const { subheadline, body } = wording.copy;
-  const echo = [subheadline, body].find(
-    (text) => text !== undefined && haveSameWords(text, prompt),
-  );
-  if (echo === undefined || courtesy === undefined) {
-    return wording;
-  }
-  return {
-    ...wording,
-    copy: { ...wording.copy, subheadline: undefined, body: `${echo}. ${courtesy}` },
-    factFields: [
-      ...wording.factFields.filter((field) => field !== 'subheadline' && field !== 'body'),
-      'body',
-    ],
-  };
+/** A prompt of one sentence is not pasted as it is: it becomes a lead line and its continuation. */
+function splitEcho(lines: string[], prompt: string): string[] {
+  const [line] = lines;
+  const isEcho =
+    line !== undefined && lines.length === 1 && tokenize(line).length >= tokenize(prompt).length;
+  return isEcho && tokenize(line).length >= MIN_SPLIT_WORD_COUNT
+    ? breakHeadline(line).split('\n')
+    : lines;
 }
 
 /** Returns up to four wordings with different headlines, each with every fact. */
@@ -169,15 +162,14 @@ export function writeWordings(
   const callsToAction = rotate(listCallsToAction(locale, interpretation, request.categoryId), seed);
   const headings = listHeadings(locale, interpretation, facts, seed);
   const freshHeadings = headings.filter(({ headline }) => !haveSameWords(headline, request.prompt));
-  const courtesy =
-    isStatement(interpretation.topic) || interpretation.topic === 'closed'
-      ? locale.phrasing.topics.notice.bodies[0]
-      : locale.phrasing.topics.showcase.eyebrows[0];
-  return (freshHeadings.length > 0 && !isWish(interpretation.topic) ? freshHeadings : headings)
+  return (
+    freshHeadings.length > 0 &&
+    (!isWish(interpretation.topic) || tokenize(request.prompt).length >= MIN_SPLIT_WORD_COUNT)
+      ? freshHeadings
+      : headings
+  )
     .slice(0, MAX_WORDING_COUNT)
-    .map((heading) =>
-      extendEcho(createWording(heading, interpretation, facts), request.prompt, courtesy),
-    )
+    .map((heading) => createWording(heading, interpretation, facts, request.prompt))
     .map((wording, index) => ({
       ...wording,
       copy: { ...wording.copy, callToAction: selectCyclically(callsToAction, index) },

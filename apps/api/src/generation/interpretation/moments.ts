@@ -1,0 +1,170 @@
+import {
+  findTag,
+  getNumber,
+  hasClass,
+  hasId,
+  hasLeadingClass,
+  hasTag,
+  hasTrailingClass,
+  isAvailable,
+  isContent,
+  isDash,
+  type Span,
+  type Token,
+} from './tokens';
+import { DAY_PARTS, MONTHS, RELATIVE_DAYS, WEEKDAYS } from './vocabularySchema';
+
+/** One day or one time of day. The ids are those of the vocabulary's calendar. */
+export type Moment = Span & {
+  kind: 'day' | 'time';
+  /** The digits as typed: a day of the month, a whole date or an hour. */
+  digits?: string;
+  dayId?: string;
+  monthId?: string;
+  year?: string;
+  dayPartId?: string;
+  meridiem?: string;
+  hasThis?: boolean;
+  hasOClock?: boolean;
+};
+
+function findCalendarId(token: Token | undefined, ids: readonly string[]): string | undefined {
+  return isAvailable(token)
+    ? token.tags.find((tag) => tag.section === 'calendar' && ids.includes(tag.id))?.id
+    : undefined;
+}
+
+/** True if the number at `index` is a price, a percentage or a quantity. */
+function isAmount(tokens: Token[], index: number): boolean {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  const isNextCurrency = hasClass(next, 'currency') && tokens[index + 2]?.kind !== 'number';
+  const isAfterCurrency = hasClass(previous, 'currency') && tokens[index - 2]?.kind !== 'number';
+  return (
+    isAfterCurrency ||
+    isNextCurrency ||
+    hasClass(next, 'percent', 'measure') ||
+    hasTag(next, 'unit')
+  );
+}
+
+export function readDigits(tokens: Token[], index: number, maximum: number): string | undefined {
+  const token = tokens[index];
+  const isInRange =
+    isAvailable(token) && token.kind === 'number' && Number(getNumber(token)) <= maximum;
+  return isInRange && !isAmount(tokens, index) ? token.text : undefined;
+}
+
+function readMeridiem(token: Token | undefined): string | undefined {
+  return token && /^[ap]m$/.test(token.key) ? token.key.toUpperCase() : undefined;
+}
+
+function readTime(tokens: Token[], start: number): Moment | undefined {
+  const dayPartId = findCalendarId(tokens[start], DAY_PARTS);
+  const index = dayPartId ? start + 1 : start;
+  const next = tokens[index + 1];
+  const hasOClock = hasClass(next, 'oClock');
+  const spokenHour = hasOClock ? findTag(tokens[index], 'number')?.id : undefined;
+  const digits = spokenHour ?? readDigits(tokens, index, 24);
+  const meridiem = readMeridiem(next);
+  const isNoon = next?.key === 'noon';
+  if (digits === undefined || findCalendarId(next, MONTHS)) {
+    return undefined;
+  }
+  if (!dayPartId && !hasOClock && !meridiem && !isNoon && !digits.includes(':')) {
+    return undefined;
+  }
+  const end = index + (hasOClock || meridiem || isNoon ? 2 : 1);
+  return {
+    kind: 'time',
+    start,
+    end,
+    digits,
+    dayPartId,
+    hasOClock,
+    meridiem: isNoon ? 'PM' : meridiem,
+  };
+}
+
+function skipOrdinal(tokens: Token[], index: number): number {
+  const ordinalIndex = isDash(tokens[index]) ? index + 1 : index;
+  return hasClass(tokens[ordinalIndex], 'ordinal') ? ordinalIndex + 1 : index;
+}
+
+/** "25th" is a day in "till 25th", and not in "25th anniversary". */
+function readOrdinalDay(tokens: Token[], start: number, digits: string): Moment | undefined {
+  const end = skipOrdinal(tokens, start + 1);
+  const [previous, next] = [tokens[start - 1], tokens[end]];
+  const isBeforeNoun =
+    isAvailable(next) && isContent(next) && !hasTag(next, 'calendar') && next.kind !== 'number';
+  if (end === start + 1 || isBeforeNoun) {
+    return undefined;
+  }
+  if (!hasLeadingClass(tokens[start + 1], 'ordinal')) {
+    return { kind: 'day', start, end, digits };
+  }
+  const isDated =
+    hasClass(previous, 'until', 'from') || previous?.key === 'on' || hasTag(previous, 'calendar');
+  return isDated
+    ? { kind: 'day', start, end, digits: `${digits}${tokens[start + 1]?.key}` }
+    : undefined;
+}
+
+function readDate(tokens: Token[], start: number): Moment | undefined {
+  const leadingMonthId = findCalendarId(tokens[start], MONTHS);
+  const digitsIndex = leadingMonthId ? start + 1 : start;
+  const digits = readDigits(tokens, digitsIndex, 31);
+  if (digits === undefined || readTime(tokens, digitsIndex)) {
+    return undefined;
+  }
+  const afterDay = skipOrdinal(tokens, digitsIndex + 1);
+  const monthIndex = tokens[afterDay]?.key === 'of' ? afterDay + 1 : afterDay;
+  const monthId = leadingMonthId ?? findCalendarId(tokens[monthIndex], MONTHS);
+  if (!monthId) {
+    return readOrdinalDay(tokens, start, digits);
+  }
+  const end = leadingMonthId ? afterDay : monthIndex + 1;
+  const year = readDigits(tokens, end, 2049)?.match(/^20[2-4]\d$/)?.[0];
+  return { kind: 'day', start, end: year ? end + 1 : end, digits, monthId, year };
+}
+
+function readNamedDay(tokens: Token[], start: number): Moment | undefined {
+  const hasThis = hasClass(tokens[start], 'this') && hasId(tokens[start + 1], 'calendar', WEEKDAYS);
+  const index = hasThis ? start + 1 : start;
+  const dayId = findCalendarId(tokens[index], [...WEEKDAYS, ...RELATIVE_DAYS]);
+  const next = tokens[index + 1];
+  // "Sun" before another word is no day: "sun cream".
+  const isAbbreviation =
+    /^[a-z]{3}$/.test(tokens[index]?.key ?? '') && hasId(tokens[index], 'calendar', WEEKDAYS);
+  const isBeforeNoun = next?.kind === 'word' && !hasTag(next, 'calendar', 'topic', 'word');
+  if (!dayId || (isAbbreviation && isBeforeNoun)) {
+    return undefined;
+  }
+  const dayPartId = readTime(tokens, index + 1) ? undefined : findCalendarId(next, DAY_PARTS);
+  return { kind: 'day', start, end: index + (dayPartId ? 2 : 1), dayId, dayPartId, hasThis };
+}
+
+export function readMoment(tokens: Token[], start: number): Moment | undefined {
+  const token = tokens[start];
+  if (!isAvailable(token)) {
+    return undefined;
+  }
+  if (token.kind === 'date') {
+    return { kind: 'day', start, end: start + 1, digits: token.text };
+  }
+  return readDate(tokens, start) ?? readTime(tokens, start) ?? readNamedDay(tokens, start);
+}
+
+export function isJoiner(token: Token | undefined): boolean {
+  return isDash(token) || hasClass(token, 'from', 'until', 'and');
+}
+
+/** Reads a number that is a day or an hour only by its neighbour: the 22 of "22 and 23 March". */
+export function readBareMoment(
+  tokens: Token[],
+  index: number,
+  kind: Moment['kind'],
+): Moment | undefined {
+  const digits = readDigits(tokens, index, kind === 'day' ? 31 : 12);
+  const end = skipOrdinal(tokens, index + 1);
+  return digits === undefined ? undefined : { kind, start: index, end, digits };
+}
