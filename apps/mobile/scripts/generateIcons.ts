@@ -14,6 +14,7 @@ const ICON_NAMES = [
   'warning-triangle', 'wifi-off', 'xmark',
   'arrow-left', 'arrow-right', 'drag', 'fill-color', 'flower', 'lock-slash', 'multiple-pages-empty',
   'refresh', 'crop-rotate-tl', 'crop-rotate-tr', 'square', 'text-square', 'zoom-in', 'zoom-out',
+  'chat-lines', 'white-flag',
   'music-double-note', 'pause-solid', 'play-solid', 'sound-high', 'sound-off',
 ];
 

@@ -2,12 +2,18 @@ import type { AxiosProgressEvent } from 'axios';
 
 import type { SendRequest } from './transport';
 import type {
+  AiJob,
+  AiJobInput,
+  AiJobPage,
   ArtworkQuery,
   ArtworkSummary,
   BrandKit,
   BrandKitInput,
   Category,
   CategoryQuery,
+  ChatExchange,
+  ChatMessageInput,
+  ChatMessagePage,
   CreatedExport,
   CreditPage,
   Design,
@@ -24,6 +30,7 @@ import type {
   ProfileInput,
   PurchaseInput,
   PurchaseResult,
+  ReportInput,
   Template,
   TemplateFilter,
   TemplatePage,
@@ -71,6 +78,13 @@ export type AccountApi = {
   getTemplate: (id: string) => Promise<Template>;
   /** `input.designId` is also the idempotency key. */
   unlockTemplate: (id: string, input: UnlockInput) => Promise<UnlockResult>;
+  createAiJob: (input: AiJobInput, idempotencyKey: string) => Promise<AiJob>;
+  getAiJob: (id: string) => Promise<AiJob>;
+  listAiJobs: (cursor?: string) => Promise<AiJobPage>;
+  listChatMessages: (cursor?: string) => Promise<ChatMessagePage>;
+  sendChatMessage: (input: ChatMessageInput, idempotencyKey: string) => Promise<ChatExchange>;
+  clearChat: () => Promise<void>;
+  createReport: (input: ReportInput) => Promise<void>;
 };
 
 /** A 10 MB export takes this long at 140 kbit/s. */
@@ -138,5 +152,19 @@ export function createAccountApi(send: SendRequest): AccountApi {
         data,
         headers: { 'Idempotency-Key': data.designId },
       }),
+    createAiJob: (data, idempotencyKey) =>
+      send({ method: 'post', url: '/ai/jobs', data, headers: getWriteHeaders({ idempotencyKey }) }),
+    getAiJob: (id) => send({ url: `/ai/jobs/${id}` }),
+    listAiJobs: (cursor) => send({ url: '/ai/jobs', params: { cursor } }),
+    listChatMessages: (cursor) => send({ url: '/assistant/messages', params: { cursor } }),
+    sendChatMessage: (data, idempotencyKey) =>
+      send({
+        method: 'post',
+        url: '/assistant/messages',
+        data,
+        headers: getWriteHeaders({ idempotencyKey }),
+      }),
+    clearChat: () => send({ method: 'delete', url: '/assistant/messages' }),
+    createReport: (data) => send({ method: 'post', url: '/reports', data }),
   };
 }

@@ -5,6 +5,15 @@ import type { ImageFiles } from '../state/imageFiles';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 
+export const LOCAL_FILE_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  // The file may be on the phone already; if not, the download is repeated on reconnect.
+  networkMode: 'always',
+  refetchOnReconnect: true,
+  // A URI is valid for one launch only.
+  meta: { isPersisted: false },
+} as const;
+
 export function getImageUriOptions(
   imageFiles: ImageFiles,
   source: ImageSource,
@@ -12,12 +21,7 @@ export function getImageUriOptions(
   return queryOptions<string>({
     queryKey: queryKeys.imageFile(imageFiles.getPath(source)),
     queryFn: () => imageFiles.loadUri(source),
-    staleTime: Infinity,
-    // The file may be on the phone already; if not, the download is repeated on reconnect.
-    networkMode: 'always',
-    refetchOnReconnect: true,
-    // A URI is valid for one launch only.
-    meta: { isPersisted: false },
+    ...LOCAL_FILE_QUERY_OPTIONS,
   });
 }
 

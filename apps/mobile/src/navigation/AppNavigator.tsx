@@ -8,7 +8,9 @@ import { useState, type ReactElement } from 'react';
 import { UnlockProvider } from '../components/catalog/UnlockProvider';
 import { useSession } from '../hooks/useAppContext';
 import { useTokenRevocation } from '../hooks/useTokenRevocation';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { BrandKitScreen } from '../screens/brandKit/BrandKitScreen';
+import { AiJobScreen } from '../screens/createWithAi/job/AiJobScreen';
 import { CreditHistoryScreen } from '../screens/creditHistory/CreditHistoryScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
@@ -58,6 +60,8 @@ function RootStack({ flow }: RootStackProps) {
             <Stack.Group screenLayout={renderWithUnlockSheets}>
               <Stack.Screen name="MainTabs" component={MainTabs} />
               <Stack.Screen name="TemplateBrowser" component={TemplateBrowserScreen} />
+              <Stack.Screen name="AiJob" component={AiJobScreen} />
+              <Stack.Screen name="Assistant" component={AssistantScreen} />
               <Stack.Screen name="BrandKit" component={BrandKitScreen} />
               {/* The back swipe would compete with dragging a layer. */}
               <Stack.Screen

@@ -11,6 +11,7 @@ import type { MainTabParamList } from './types';
 
 const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
   Home: 'home-simple',
+  CreateWithAi: 'sparks',
   MyDesigns: 'view-grid',
   Profile: 'profile-circle',
 };
@@ -56,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isSelected ? 'bg-accentSubtle' : ''}`}
+              className={`flex-auto items-center justify-center gap-0.5 rounded-full px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
               onPress={() => selectTab(route)}
             >
               <Icon name={TAB_ICONS[name]} size={24} color={color} />

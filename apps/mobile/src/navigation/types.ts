@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Aspect } from '@toran/design';
 
-import type { CodeDelivery, Credentials, TemplateFilter } from '../api/types';
+import type { CodeDelivery, Credentials, Suggestion, TemplateFilter } from '../api/types';
 import type { DraftContent } from '../state/draftStore';
 
 /** By default, the design has the active brand kit and no template. */
@@ -11,6 +11,7 @@ export type NewDesign = Pick<DraftContent, 'layersJson' | 'title' | 'source'> &
 
 export type MainTabParamList = {
   Home: undefined;
+  CreateWithAi: undefined;
   MyDesigns: undefined;
   Profile: undefined;
 };
@@ -24,11 +25,15 @@ export type RootStackParamList = {
   MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
   TemplateBrowser: { filter?: TemplateFilter; focusesSearch?: boolean } | undefined;
   /** `blankAspect` and `newDesign` start a design that becomes a draft when it is first changed. */
-  Editor:
+  Editor: (
     | { templateId: string }
     | { designId: string; opensExport?: boolean }
     | { blankAspect: Aspect }
-    | { newDesign: NewDesign; opensExport?: boolean };
+    | { newDesign: NewDesign; opensExport?: boolean }
+  ) & { suggestion?: Suggestion };
+  AiJob: { jobId: string };
+  /** With `isFromEditor`, a suggestion goes to the Editor below this screen. */
+  Assistant: { isFromEditor: boolean } | undefined;
   /** Adds a kit when `brandKitId` is absent. */
   BrandKit: { brandKitId?: string };
   Store: undefined;

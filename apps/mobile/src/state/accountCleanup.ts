@@ -3,6 +3,7 @@ import { listMediaIds, parseMediaPath } from '@toran/design';
 
 import type { FileStorage } from '../services/types';
 import type { Account } from './account';
+import { INITIAL_AI_STATE } from './aiForm';
 import { listPendingRecords, type RecordStore, type SyncedRecord } from './records/recordStore';
 import { getAccountDirectory, getAccountStorageKey, getMediaDirectory } from './storageKeys';
 
@@ -38,6 +39,7 @@ export async function removeSyncedData(account: Account, files: FileStorage): Pr
     .pendingMediaIds.filter((mediaId) => hasUnreadable || usedIds.includes(mediaId));
   // Reset first, so that the next sync brings back every record that is removed below.
   await deviceState.setState({
+    ...INITIAL_AI_STATE,
     syncCursor: null,
     exportCursor: null,
     hasBrandKitList: false,

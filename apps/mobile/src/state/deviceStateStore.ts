@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ProfileInput } from '../api/types';
 import { reportError } from '../services/crashReporting';
+import { INITIAL_AI_STATE, type AiDeviceState } from './aiForm';
 import { throwStorageError } from './storageError';
 import { getAccountStorageKey } from './storageKeys';
 import type { SyncConflict } from './sync/conflicts';
@@ -12,7 +13,7 @@ import type { SyncConflict } from './sync/conflicts';
 export type Preferences = Pick<ProfileInput, 'language' | 'categoryId' | 'defaultBrandKitId'>;
 
 /** What this phone remembers about an account, besides its records and its query cache. */
-export type DeviceState = {
+export type DeviceState = AiDeviceState & {
   /** Null selects the account's default kit. */
   activeBrandKitId: string | null;
   /** Photos, logos and exported posters that exist only on this phone. */
@@ -36,6 +37,7 @@ export type DeviceState = {
 };
 
 const INITIAL_STATE: DeviceState = {
+  ...INITIAL_AI_STATE,
   activeBrandKitId: null,
   pendingMediaIds: [],
   pendingPreferences: null,
@@ -52,7 +54,7 @@ const INITIAL_STATE: DeviceState = {
 function mergeStoredState(stored: unknown, initialState: DeviceState): DeviceState {
   const state = { ...initialState, ...(stored as Partial<DeviceState>) };
   const lists = [state.pendingMediaIds, state.refetchedIds, state.conflicts];
-  if (!lists.every(Array.isArray) || !state.pendingUnlocks) {
+  if (!lists.every(Array.isArray) || !state.pendingUnlocks || !state.pendingAiRequests) {
     throw new Error('The stored device state has a field of the wrong type');
   }
   return state;

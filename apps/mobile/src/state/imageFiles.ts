@@ -12,6 +12,8 @@ export type ImageFiles = {
   getPath: (source: ImageSource) => string;
   /** Returns the URI of the local file, after downloading it if necessary. */
   loadUri: (source: ImageSource) => Promise<string>;
+  /** Like `loadUri`, for an image that needs the access token. `url` is relative to the API. */
+  loadPrivateUri: (url: string) => Promise<string>;
   /** Copies a picked image into the account's directory, and returns its new media id. */
   importMedia: (uri: string) => Promise<string>;
   /** The paths that were loaded or imported since launch. A screen may still show them. */
@@ -42,22 +44,29 @@ export function createImageFiles(dependencies: ImageFilesDependencies): ImageFil
       : `${getMediaDirectory(userId)}/${source.mediaId}`;
   }
 
-  async function findOrDownload(source: ImageSource, path: string): Promise<string> {
+  async function findOrDownload(url: string, path: string): Promise<string> {
     const uri = await files.findFileUri(path);
     if (uri) {
       return uri;
     }
-    const bytes = new Uint8Array(await api.downloadFile(getDownloadUrl(source)));
+    const bytes = new Uint8Array(await api.downloadFile(url));
     return files.writeFile(path, bytes).catch(throwStorageError);
   }
 
-  function loadUri(source: ImageSource): Promise<string> {
-    const path = getPath(source);
+  function loadFile(url: string, path: string): Promise<string> {
     usedPaths.add(path);
     const load =
-      loadsByPath.get(path) ?? findOrDownload(source, path).finally(() => loadsByPath.delete(path));
+      loadsByPath.get(path) ?? findOrDownload(url, path).finally(() => loadsByPath.delete(path));
     loadsByPath.set(path, load);
     return load;
+  }
+
+  function loadUri(source: ImageSource): Promise<string> {
+    return loadFile(getDownloadUrl(source), getPath(source));
+  }
+
+  function loadPrivateUri(url: string): Promise<string> {
+    return loadFile(url, `${getMediaDirectory(userId)}/${url.replace(/[^\w.-]/g, '_')}`);
   }
 
   async function importMedia(uri: string): Promise<string> {
@@ -68,5 +77,5 @@ export function createImageFiles(dependencies: ImageFilesDependencies): ImageFil
     return mediaId;
   }
 
-  return { getPath, loadUri, importMedia, usedPaths };
+  return { getPath, loadUri, loadPrivateUri, importMedia, usedPaths };
 }

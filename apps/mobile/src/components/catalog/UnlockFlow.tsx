@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/apiError';
-import type { TemplateSummary } from '../../api/types';
+import type { Suggestion, TemplateSummary } from '../../api/types';
 import { useAccount } from '../../hooks/useAppContext';
 import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
 import { useCredits } from '../../hooks/useCredits';
@@ -15,9 +15,9 @@ import { InsufficientCreditsSheet } from '../credits/InsufficientCreditsSheet';
 import { BottomSheet } from '../structure/BottomSheet';
 import { UnlockOffer } from './UnlockOffer';
 
-type UnlockFlowProps = { template: TemplateSummary };
+type UnlockFlowProps = { template: TemplateSummary; suggestion?: Suggestion };
 
-export function UnlockFlow({ template }: UnlockFlowProps) {
+export function UnlockFlow({ template, suggestion }: UnlockFlowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
@@ -34,7 +34,7 @@ export function UnlockFlow({ template }: UnlockFlowProps) {
 
   function openDesign(designId: string): void {
     setStep('closed');
-    navigation.navigate('Editor', { designId });
+    navigation.navigate('Editor', { designId, suggestion });
   }
 
   function handleFailure(error: Error): void {

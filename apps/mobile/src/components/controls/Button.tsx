@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { colors, type ColorToken } from '../../theme/tokens';
@@ -24,6 +25,9 @@ export type ButtonProps = {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  /** Shown after the label. `accessibilityLabel` must then describe it. */
+  accessory?: ReactNode;
+  accessibilityLabel?: string;
   isCompact?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -36,6 +40,8 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  accessory,
+  accessibilityLabel = label,
   isCompact = false,
   isDisabled = false,
   isLoading = false,
@@ -46,7 +52,7 @@ export function Button({
   const sizeClassName = isCompact ? 'min-h-touch gap-1.5 px-4' : 'min-h-14 gap-2 px-6';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       className={`flex-row items-center justify-center rounded-full ${sizeClassName} ${appearance.className} ${className}`}
@@ -61,6 +67,7 @@ export function Button({
       >
         {label}
       </Text>
+      {accessory}
     </Touchable>
   );
 }

@@ -1,3 +1,5 @@
+import ai from './ai.json';
+import assistant from './assistant.json';
 import brand from './brand.json';
 import common from './common.json';
 import credits from './credits.json';
@@ -15,6 +17,8 @@ import templates from './templates.json';
 import video from './video.json';
 
 export const en = {
+  ai,
+  assistant,
   brand,
   common,
   credits,

@@ -19,6 +19,9 @@ const APPEARANCES: Record<CreditEntry['reason'], Appearance> = {
 };
 
 function describeSubject({ reason, refundedReason, description }: CreditEntry): string | null {
+  if (refundedReason === 'ai_generate' && description !== null) {
+    return i18n.t('credits.history.aiRefund', { prompt: description });
+  }
   if (refundedReason !== null) {
     return i18n.t(`credits.history.refunds.${refundedReason}`);
   }

@@ -4,6 +4,7 @@ import type { DraftContent } from '../../state/draftStore';
 import { createEditorStore } from './editorStore';
 import { PosterEditor, type EditorBodyProps } from './PosterEditor';
 import { EditorContext } from './useEditor';
+import { useSuggestionParam } from './useSuggestionParam';
 import { VideoEditor } from './video/VideoEditor';
 
 const EDITOR_BODIES: Record<DraftContent['type'], ComponentType<EditorBodyProps>> = {
@@ -20,6 +21,7 @@ type DesignEditorProps = {
 /** Owns the editor's store, and shows the body that suits the design's type. */
 export function DesignEditor({ createDesign, opensExport = false }: DesignEditorProps) {
   const [editorStore] = useState(() => createEditorStore(createDesign()));
+  useSuggestionParam(editorStore);
   const EditorBody = EDITOR_BODIES[editorStore.getInitialState().design.type];
   return (
     <EditorContext value={editorStore}>

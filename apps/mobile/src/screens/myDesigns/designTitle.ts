@@ -15,6 +15,10 @@ export const renameFormSchema = z.object({
     }),
 });
 
+export function truncateTitle(title: string): string {
+  return [...title].slice(0, MAX_TITLE_LENGTH).join('').trim();
+}
+
 export function createCopyTitle(title: string): string {
-  return [...i18n.t('myDesigns.copyTitle', { title })].slice(0, MAX_TITLE_LENGTH).join('').trim();
+  return truncateTitle(i18n.t('myDesigns.copyTitle', { title }));
 }

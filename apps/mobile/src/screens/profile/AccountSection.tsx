@@ -3,11 +3,12 @@ import { LANGUAGES } from '@toran/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CategorySheet } from '../../components/catalog/CategorySheet';
 import { LanguageSheet } from '../../components/catalog/LanguageSheet';
 import { ListGroup, ListRow } from '../../components/structure/ListRow';
 import { useCategories } from '../../hooks/useCategories';
+import { useSavePreferences } from '../../hooks/usePreferences';
 import { useProfile } from '../../hooks/useProfile';
-import { CategorySheet } from './CategorySheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ProfileSection } from './ProfileSection';
 import { SignOutSheet } from './SignOutSheet';
@@ -19,10 +20,16 @@ export function AccountSection() {
   const navigation = useNavigation();
   const { language, categoryId } = useProfile();
   const categories = useCategories(language);
+  const savePreferences = useSavePreferences();
   const [openSheet, setOpenSheet] = useState<Sheet | null>(null);
 
   function closeSheet(): void {
     setOpenSheet(null);
+  }
+
+  function selectCategory(selectedId: string): void {
+    closeSheet();
+    savePreferences({ categoryId: selectedId });
   }
 
   return (
@@ -65,7 +72,10 @@ export function AccountSection() {
       <LanguageSheet isOpen={openSheet === 'language'} onClose={closeSheet} />
       <CategorySheet
         isOpen={openSheet === 'category'}
+        subtitle={t('profile.category.subtitle')}
         categories={categories}
+        selectedCategoryId={categoryId}
+        onSelect={selectCategory}
         onClose={closeSheet}
       />
       <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />

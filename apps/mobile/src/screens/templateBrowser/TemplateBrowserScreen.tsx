@@ -63,6 +63,13 @@ export function TemplateBrowserScreen({ navigation, route }: RootScreenProps<'Te
             body={t('templates.empty.body')}
           >
             <Button label={t('templates.empty.action')} onPress={clearAll} />
+            <Button
+              label={t('ai.title')}
+              icon="sparks"
+              variant="link"
+              isCompact
+              onPress={() => navigation.popTo('MainTabs', { screen: 'CreateWithAi' })}
+            />
           </EmptyState>
         </MessageArea>
       );

@@ -3,28 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Category } from '../../api/types';
-import { CategoryGrid, CategoryGridSkeleton } from '../../components/catalog/CategoryGrid';
-import { BottomSheet } from '../../components/structure/BottomSheet';
-import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { GENERAL_CATEGORY_ID } from '../../hooks/useCategories';
-import { useSavePreferences } from '../../hooks/usePreferences';
-import { useProfile } from '../../hooks/useProfile';
+import { BottomSheet } from '../structure/BottomSheet';
+import { hasLoadFailed, LoadFailure } from '../structure/LoadFailure';
+import { CategoryGrid, CategoryGridSkeleton } from './CategoryGrid';
 
 type CategorySheetProps = {
   isOpen: boolean;
+  subtitle: string;
   categories: UseQueryResult<Category[]>;
+  selectedCategoryId: string | null;
+  onSelect: (categoryId: string) => void;
   onClose: () => void;
 };
 
-export function CategorySheet({ isOpen, categories, onClose }: CategorySheetProps) {
+export function CategorySheet(props: CategorySheetProps) {
+  const { isOpen, subtitle, categories, selectedCategoryId, onSelect, onClose } = props;
   const { t } = useTranslation();
-  const profile = useProfile();
-  const savePreferences = useSavePreferences();
-
-  function selectCategory(categoryId: string): void {
-    onClose();
-    savePreferences({ categoryId });
-  }
 
   function renderContent(): ReactNode {
     if (!categories.data) {
@@ -37,8 +32,8 @@ export function CategorySheet({ isOpen, categories, onClose }: CategorySheetProp
     return (
       <CategoryGrid
         categories={categories.data.filter(({ id }) => id !== GENERAL_CATEGORY_ID)}
-        selectedCategoryId={profile.categoryId}
-        onSelect={selectCategory}
+        selectedCategoryId={selectedCategoryId}
+        onSelect={onSelect}
       />
     );
   }
@@ -47,7 +42,7 @@ export function CategorySheet({ isOpen, categories, onClose }: CategorySheetProp
     <BottomSheet
       isOpen={isOpen}
       title={t('profile.category.title')}
-      subtitle={t('profile.category.subtitle')}
+      subtitle={subtitle}
       onClose={onClose}
     >
       {renderContent()}

@@ -1,0 +1,62 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AiJobSummary } from '../../api/types';
+import { CreditBalance } from '../../components/credits/CreditBalance';
+import { AppBar } from '../../components/structure/AppBar';
+import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure';
+import { Screen } from '../../components/structure/Screen';
+import { SectionHeader } from '../../components/structure/SectionHeader';
+import { useAiJobs } from '../../hooks/useAiJobs';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { getPaging } from '../../state/paging';
+import { PromptForm } from './form/PromptForm';
+import { RecentJobRow } from './RecentJobRow';
+
+export function CreateWithAiScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const jobs = useAiJobs();
+  const { hasPageFailed, loadNextPage } = getPaging(jobs);
+  const listRef = useRef<FlashListRef<AiJobSummary>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <Screen>
+      <AppBar title={t('ai.title')}>
+        <CreditBalance onOpenStore={() => navigation.navigate('Store')} />
+      </AppBar>
+      <FlashList
+        ref={listRef}
+        data={jobs.data}
+        keyExtractor={(job) => job.id}
+        renderItem={({ item }) => <RecentJobRow job={item} />}
+        ListHeaderComponent={
+          <>
+            <PromptForm />
+            {Boolean(jobs.data?.length) && <SectionHeader title={t('ai.recent.title')} />}
+          </>
+        }
+        ListFooterComponent={
+          hasPageFailed || jobs.isLoadingError ? (
+            <View className="px-screenInset pt-2">
+              <InlineLoadFailure
+                subject="aiJobs"
+                isOffline={jobs.isPaused}
+                onRetry={hasPageFailed ? loadNextPage : () => void jobs.refetch()}
+              />
+            </View>
+          ) : null
+        }
+        contentContainerStyle={{ paddingBottom: useTabBarInset() }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={hasPageFailed ? undefined : loadNextPage}
+      />
+    </Screen>
+  );
+}

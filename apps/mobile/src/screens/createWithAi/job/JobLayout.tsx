@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { AiJobSummary } from '../../../api/types';
+import { PromptSummary } from './PromptSummary';
+
+const MIN_BOTTOM_PADDING = 16;
+
+type JobLayoutProps = { job: AiJobSummary; footer: ReactNode; children: ReactNode };
+
+/** Scrolls the prompt and `children` above a fixed footer. */
+export function JobLayout({ job, footer, children }: JobLayoutProps) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  return (
+    <>
+      <ScrollView className="flex-1" contentContainerClassName="grow gap-4 pb-3 pt-1">
+        <PromptSummary job={job} />
+        {children}
+      </ScrollView>
+      <View className="gap-2.5 px-screenInset pt-2.5" style={{ paddingBottom }}>
+        {footer}
+      </View>
+    </>
+  );
+}
