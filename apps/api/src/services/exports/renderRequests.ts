@@ -40,8 +40,8 @@ async function findBrandDetails(
   if (!brandKit) {
     return null;
   }
-  const { name, logoPath, phone, email, website, address, tagline } = brandKit;
-  return { name, logoPath, phone, email, website, address, tagline };
+  const { name, logoPath, phone, email, website, address, tagline, primaryColor } = brandKit;
+  return { name, logoPath, phone, email, website, address, tagline, primaryColor };
 }
 
 /**
