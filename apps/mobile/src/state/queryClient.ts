@@ -21,9 +21,6 @@ const MAX_PERSISTED_LIST_COUNT = 30;
 /** Release 1.0.0 cached the brand kits under this key. `migrateCachedBrandKits` reads it. */
 export const LEGACY_BRAND_KITS_KEY = 'brandKits';
 
-/** How often a background sync is repeated after it has used up its retries. */
-export const FAILURE_RETRY_INTERVAL_MS = 30_000;
-
 export function shouldRetry(failureCount: number, error: Error): boolean {
   return failureCount < MAX_RETRY_COUNT && isTransientError(error);
 }
