@@ -9,12 +9,15 @@ import {
   isContent,
   listSpans,
   markUsed,
+  type Phrase,
   type Span,
   type Token,
 } from './tokens';
 import { isStatement, isWish, type PosterTopic } from './topics';
 import type { Topic } from './vocabularySchema';
 
+/** In tokens, without the word "sale". */
+const MAX_TITLE_LENGTH = 2;
 const WISH_TOPICS: Topic[] = ['greeting', 'thanks', 'congratulations'];
 
 /** By topic: the other topics whose cues its phrasing also replaces. */
@@ -34,7 +37,8 @@ const RELATED_TOPICS: Partial<Record<PosterTopic, Topic[]>> = {
 function isCue(token: Token, topic: PosterTopic): boolean {
   const topics = [...(RELATED_TOPICS[topic] ?? []), ...(isWish(topic) ? WISH_TOPICS : [])];
   const isOwnCue = topic !== 'showcase' && hasTopic(token, topic, ...topics);
-  return (isOwnCue && !hasTag(token, 'product')) || hasTag(token, 'occasion');
+  const isReplaced = hasClass(token, 'action') || (topic === 'hiring' && hasClass(token, 'need'));
+  return (isOwnCue && !hasTag(token, 'product')) || isReplaced || hasTag(token, 'occasion');
 }
 
 /** The words that a cue takes with it: "our shop" is closed, "heartfelt" wishes. */
@@ -68,6 +72,25 @@ function isNumbered(tokens: Token[], { start }: Span): boolean {
   );
 }
 
+/** True in "summer camp" and "dandiya night". */
+function startsEventName(tokens: Token[], { end }: Span): boolean {
+  const next = tokens[end];
+  return (
+    hasTag(tokens[end - 1], 'occasion') &&
+    isAvailable(next) &&
+    next.kind === 'word' &&
+    isContent(next)
+  );
+}
+
+/** True for "notice" and "kindly note", and false for a cue that is the news: "postponed". */
+function isNoticeLabel(token: Token | undefined): boolean {
+  const tags = [token?.tags ?? [], token?.innerTags ?? []].flat();
+  const isAddress = token?.innerTags?.some(({ id }) => id === 'relation' || id === 'announcement');
+  const isName = tags.some(({ id, isName }) => isName && (id === 'notice' || id === 'timings'));
+  return !tags.some(({ id }) => id === 'negation') && (isName || isAddress === true);
+}
+
 /** In a statement, only a heading is a cue: "Notice:" or "Dear customers,". */
 function isHeading(tokens: Token[], { start, end }: Span, topic: PosterTopic): boolean {
   const next = tokens[end];
@@ -76,12 +99,31 @@ function isHeading(tokens: Token[], { start, end }: Span, topic: PosterTopic): b
   if (topic === 'quote') {
     return startsClause || endsClause;
   }
-  const isLabel =
-    start === 0 &&
-    hasTopic(tokens[start], 'notice', 'timings') &&
-    !hasClass(tokens[start], 'negation') &&
-    !tokens[start]?.innerTags?.some(({ id }) => id === 'negation');
-  return isLabel || (startsClause && endsClause);
+  const isTitle = start === 0 && endsClause && tokens[start]?.innerTags?.length === 0;
+  return isTitle || (startsClause && isNoticeLabel(tokens[start]));
+}
+
+/** Takes the owner's own name for a sale: "anniversary sale", "student offer". */
+export function takeSaleTitle(tokens: Token[]): Phrase {
+  const index = tokens.findIndex((token) => isAvailable(token) && hasTopic(token, 'offer'));
+  const start =
+    tokens.slice(0, Math.max(index, 0)).findLastIndex((token) => !isAvailable(token)) + 1;
+  const words = tokens.slice(start, Math.max(index, 0));
+  const isName = (word: Token): boolean =>
+    word.kind === 'word' &&
+    isContent(word) &&
+    !hasTag(word, 'product', 'occasion') &&
+    !hasClass(word, 'wish', 'filler', 'new');
+  if (words.length === 0 || words.length > MAX_TITLE_LENGTH || !words.every(isName)) {
+    return [];
+  }
+  const { end } = extendSpan(
+    tokens,
+    { start: index, end: index + 1 },
+    (token) => isAvailable(token) && hasTopic(token, 'offer'),
+  );
+  markUsed(tokens, { start, end });
+  return tokens.slice(start, end);
 }
 
 /** Takes the words that the topic's phrasing says better, such as "happy birthday". */
@@ -100,6 +142,7 @@ export function takeCues(tokens: Token[], topic: PosterTopic): void {
   }
   const spans = listSpans(tokens, (token) => isAvailable(token) && isCue(token, topic))
     .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span))
+    .filter((span) => topic !== 'event' || !startsEventName(tokens, span))
     .map((span) => {
       const hasOccasion = tokens
         .slice(span.start, span.end)

@@ -60,12 +60,18 @@ function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
       previous !== undefined &&
       isContent(previous) &&
       !hasClass(previous, 'free', 'price', 'negation');
-    return isAfterEvent || isAfterPerk || isPerk || (hasVenue && hasClass(token, 'venue'));
+    const isAfterJob = topic === 'hiring' && startsAfterJob(phrase, index);
+    return (
+      isAfterEvent || isAfterJob || isAfterPerk || isPerk || (hasVenue && hasClass(token, 'venue'))
+    );
   });
 }
 
 function isVenue(phrase: Phrase): boolean {
-  const isPlace = hasClass(phrase[0], 'venue') || phrase.some((word) => hasClass(word, 'place'));
+  const isPlace =
+    hasClass(phrase[0], 'venue') ||
+    phrase[0]?.key === 'in' ||
+    phrase.some((word) => hasClass(word, 'place'));
   return isPlace && phrase.length > 1 && !phrase.some((word) => hasTag(word, 'event'));
 }
 
@@ -82,23 +88,25 @@ function splitAtAnd(phrase: Phrase): Phrase[] {
   );
 }
 
-/** Returns the jobs of "2 cooks 3 waiters" or "cook, helper and driver". */
+/** Separates the jobs of "2 cooks 3 waiters" and "helper and driver with licence". */
+function startsAfterJob(phrase: Phrase, index: number): boolean {
+  const [previous, word] = [phrase[index - 1], phrase[index]];
+  const isNextJob = hasTag(word, 'role') && !hasId(word, 'role', ['staff']);
+  const isBetweenJobs =
+    hasClass(word, 'and') &&
+    [previous, ...phrase.slice(index + 1, index + 3)].some((other) => hasTag(other, 'role'));
+  return (
+    isBetweenJobs ||
+    (hasTag(previous, 'role') &&
+      (isNextJob || word?.kind === 'number' || hasClass(word, 'preposition')))
+  );
+}
+
 function findJobs(phrases: Phrase[]): ItemList {
-  const listJobs = (phrase: Phrase): Phrase[] =>
-    splitAtAnd(phrase).flatMap((part) =>
-      splitPhrase(
-        part,
-        (word, index) =>
-          hasTag(part[index - 1], 'role') &&
-          (word.kind === 'number' || hasTag(word, 'role')) &&
-          !hasId(word, 'role', ['staff']),
-      ),
-    );
-  const isJob = (part: Phrase): boolean =>
-    part.some((word) => hasTag(word, 'role')) && countWords(part) <= MAX_ITEM_WORD_COUNT + 1;
-  const sources = phrases.filter((phrase) => listJobs(phrase).every(isJob));
-  const items = sources.flatMap(listJobs);
-  return items.length > 1 ? { items, sources } : NO_ITEMS;
+  const isJob = (phrase: Phrase): boolean =>
+    phrase.some((word) => hasTag(word, 'role')) && countWords(phrase) <= MAX_ITEM_WORD_COUNT + 1;
+  const jobs = phrases.filter(isJob);
+  return jobs.length > 1 ? { items: jobs, sources: jobs } : NO_ITEMS;
 }
 
 /** Returns the first series of short phrases. Its last may be "idli and dosa". */
@@ -136,9 +144,14 @@ function rejoinSeries(remainders: Remainder[]): Phrase[] {
   for (const { words, continuesSeries } of remainders) {
     const [first] = words;
     const isLoneWord = words.length === 1 && !hasTag(first, 'perk');
-    const previous = continuesSeries && isLoneWord ? phrases.pop() : undefined;
+    const isAddressPart =
+      words.some((word) => hasClass(word, 'place')) &&
+      phrases.at(-1)?.some((word) => hasClass(word, 'place', 'venue'));
+    const previous = continuesSeries && (isLoneWord || isAddressPart) ? phrases.pop() : undefined;
     phrases.push(
-      previous && first ? [...previous, comma, { ...first, hasSpaceBefore: true }] : words,
+      previous && first
+        ? [...previous, comma, { ...first, hasSpaceBefore: true }, ...words.slice(1)]
+        : words,
     );
   }
   return phrases;
@@ -181,7 +194,7 @@ export function classifyDetails(
   const unplaced = phrases.filter((phrase) => phrase !== venue && !sources.includes(phrase));
   const subject = findSubject(unplaced, topic, hasPriceList || items.length > 0);
   return {
-    subject: subject ?? [],
+    subject: trimPhrase(subject ?? [], true, false),
     venue: trimPhrase(venue?.slice(hasClass(venue[0], 'venue') ? 1 : 0) ?? [], false, false),
     items,
     remarks: unplaced.filter((phrase) => phrase !== subject),

@@ -3,37 +3,30 @@ import type { ContentType } from '../../catalog/content/schemas';
 import type { DesignHints } from '../posterBrief';
 import { isPartialClosure, takeReopening } from './closure';
 import { takeContacts, type Contact } from './contacts';
-import { takeCues } from './cues';
+import { takeCues, takeSaleTitle } from './cues';
 import { takeDeals, type Deal } from './deals';
+import { detectTopic, type Evidence } from './detectTopic';
 import { classifyDetails, type Details } from './details';
 import { findFigures, type Figure } from './figures';
 import { listHeroIds } from './heroes';
 import { takeInstructions, takeStrayInstructions } from './instructions';
 import type { Lexicon } from './lexicon';
-import { findOccasionHint, findOccasionId } from './occasions';
-import { labelFigures, takeFigures, type Offer } from './offers';
+import { findOccasionByDate, findOccasionHint, findOccasionId } from './occasions';
+import { labelOffers, takeFigures, type Offer } from './offers';
 import { readTokens } from './readTokens';
-import { listRemainders } from './remainders';
-import { takeSchedules, type Schedule } from './schedules';
+import { listRemainders, splitVerbatim } from './remainders';
+import { releaseSchedule, takeSchedules, type Schedule } from './schedules';
 import {
   findTag,
   hasTag,
   hasTopic,
   isAvailable,
   isContent,
-  markUnused,
   markUsed,
   type Phrase,
   type Token,
 } from './tokens';
-import {
-  CONTENT_TYPES_BY_TOPIC,
-  detectTopic,
-  isStatement,
-  isWish,
-  type Evidence,
-  type PosterTopic,
-} from './topics';
+import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
 import { takePersonName, takePleasantries, takeSender, takeYearCount } from './wishes';
 
 export type Interpretation = Details & {
@@ -48,6 +41,10 @@ export type Interpretation = Details & {
   languages: LanguageCode[];
   /** Every number, date and phone number of the prompt, with ASCII digits. */
   numbers: string[];
+  /** True if the owner spoke of a sale or a discount, and not only of a price. */
+  isSale: boolean;
+  /** The owner's own name for it: "anniversary sale". */
+  saleTitle: Phrase;
   offers: Offer[];
   deals: Deal[];
   /** Phrases whose figure needs its words: "on orders above ₹999". */
@@ -88,13 +85,13 @@ function keepMainSchedules(tokens: Token[], schedules: Schedule[], topic: Poster
       .findLast((token) => token.kind === 'break' || isContent(token));
     const isLabelled =
       isAvailable(label) &&
-      (hasTopic(label, 'timings', 'reminder') ||
+      ((hasTopic(label, 'timings', 'reminder') && topic !== 'closed') ||
         (index > 0 && label.kind === 'word' && !hasTag(label, 'topic') && topic !== 'closed'));
-    return !isStatement(topic) && !isLabelled;
+    return !isStatement(topic) && !isLabelled && topic !== 'goodMorning' && topic !== 'goodNight';
   });
   schedules
     .filter((schedule) => !mainSchedules.includes(schedule))
-    .forEach((schedule) => markUnused(tokens, schedule));
+    .forEach((schedule) => releaseSchedule(schedule));
   return mainSchedules.filter((schedule) => !isRedundant(schedule, topic));
 }
 
@@ -127,14 +124,14 @@ function detectPurpose(
 /** Divides the words that no step has taken among the figures and the poster's details. */
 function assignRemainders(
   tokens: Token[],
-  figures: Figure[],
+  figures: Offer[],
   topic: PosterTopic,
 ): Details & Pick<Interpretation, 'offers' | 'conditions'> {
-  const allRemainders = listRemainders(tokens);
+  const allRemainders = splitVerbatim(tokens, listRemainders(tokens), isStatement(topic));
   if (isStatement(topic)) {
     // A figure stays in its sentence, and is also shown on its own.
-    const offers = figures.map((figure) => ({ ...figure, label: [] }));
-    return { ...classifyDetails(allRemainders, topic, false), offers, conditions: [] };
+
+    return { ...classifyDetails(allRemainders, topic, false), offers: figures, conditions: [] };
   }
   const conditions = allRemainders.flatMap(({ start, end, words }) => {
     const inside = figures.filter(
@@ -142,7 +139,7 @@ function assignRemainders(
     );
     return inside[0] ? [{ figure: inside[0], words }] : [];
   });
-  const { offers, remainders } = labelFigures(
+  const { offers, remainders } = labelOffers(
     figures.filter(({ isConditional }) => !isConditional),
     allRemainders.filter(({ words }) => !conditions.some((condition) => condition.words === words)),
   );
@@ -186,6 +183,7 @@ export function interpretPrompt(
   const sender = isWish(topic) ? takeSender(tokens) : [];
   const yearCount = topic === 'milestone' || topic === 'anniversary' ? takeYearCount(tokens) : null;
   const personName = PERSONAL_TOPICS.includes(topic) ? takePersonName(lexicon, tokens) : null;
+  const saleTitle = topic === 'offer' ? takeSaleTitle(tokens) : [];
   takeCues(tokens, topic);
   takeStrayInstructions(tokens);
   if (isWish(topic)) {
@@ -197,7 +195,7 @@ export function interpretPrompt(
     ...details,
     topic,
     contentType: CONTENT_TYPES_BY_TOPIC[topic],
-    occasionId: purpose.occasionId,
+    occasionId: purpose.occasionId ?? findOccasionByDate(lexicon, tokens, schedules),
     productIds: [...new Set(statedTokens.flatMap((token) => findTag(token, 'product')?.id ?? []))],
     heroIds: listHeroIds(lexicon, {
       topic,
@@ -209,9 +207,14 @@ export function interpretPrompt(
     languages,
     numbers: [...tokens, ...quotedTokens]
       .filter(({ kind }) => ['number', 'date', 'phone'].includes(kind))
-      .map(({ text }) => text),
+      .map(({ key }) => key),
     offers: [...details.offers, ...quotedFigures.map((figure) => ({ ...figure, label: [] }))],
     remarks: sender.length > 0 ? [...details.remarks, sender] : details.remarks,
+    isSale:
+      deals.length > 0 ||
+      figures.some(({ role }) => role === 'discount') ||
+      statedTokens.some((token) => hasTopic(token, 'offer')),
+    saleTitle,
     deals,
     schedules: schedules.filter((schedule) => schedule !== reopening),
     reopening: reopening ?? null,

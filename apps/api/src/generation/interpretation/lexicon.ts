@@ -23,13 +23,15 @@ const INFLECTED_CLASSES = [
   ...['place', 'titleAfter', 'relation', 'filler', 'design', 'look', 'picture', 'whatsapp'],
 ];
 
-const MIN_SHARED_STEM_LENGTH = 3;
+const MIN_STEM_LENGTH = 3;
+const MAX_ENDING_LENGTH = 5;
 
 /** "Saree" and the Hinglish "sadi" name the term "Sarees"; "salwar" is only related to "Kurtis". */
 function isNameForm(form: string, name: string, language: LanguageCode): boolean {
   const [key, nameKey] = [toWordKey(form), toWordKey(name)];
-  const stemLength = Math.max(Math.max(key.length, nameKey.length) - 3, MIN_SHARED_STEM_LENGTH);
-  const hasSameStem = key.slice(0, stemLength) === nameKey.slice(0, stemLength);
+  const [shorter, longer] = key.length < nameKey.length ? [key, nameKey] : [nameKey, key];
+  const stem = shorter.length > MIN_STEM_LENGTH ? shorter.slice(0, -1) : shorter;
+  const hasSameStem = longer.startsWith(stem) && longer.length - stem.length <= MAX_ENDING_LENGTH;
   return hasSameStem || (language !== 'en' && isLatin(form));
 }
 

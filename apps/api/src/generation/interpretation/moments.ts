@@ -25,6 +25,8 @@ export type Moment = Span & {
   dayPartId?: string;
   meridiem?: string;
   hasThis?: boolean;
+  /** The "every" of "every Sunday", as typed. */
+  modifier?: string;
   hasOClock?: boolean;
 };
 
@@ -128,19 +130,31 @@ function readDate(tokens: Token[], start: number): Moment | undefined {
 }
 
 function readNamedDay(tokens: Token[], start: number): Moment | undefined {
-  const hasThis = hasClass(tokens[start], 'this') && hasId(tokens[start + 1], 'calendar', WEEKDAYS);
-  const index = hasThis ? start + 1 : start;
-  const dayId = findCalendarId(tokens[index], [...WEEKDAYS, ...RELATIVE_DAYS]);
-  const next = tokens[index + 1];
-  // "Sun" before another word is no day: "sun cream".
-  const isAbbreviation =
-    /^[a-z]{3}$/.test(tokens[index]?.key ?? '') && hasId(tokens[index], 'calendar', WEEKDAYS);
+  const isBeforeWeekday = hasId(tokens[start + 1], 'calendar', WEEKDAYS);
+  const hasThis = isBeforeWeekday && hasClass(tokens[start], 'this');
+  const modifier =
+    isBeforeWeekday && hasClass(tokens[start], 'dayModifier', 'all')
+      ? tokens[start]?.text.toLowerCase()
+      : undefined;
+  const index = hasThis || modifier ? start + 1 : start;
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  const dayId = findCalendarId(token, [...WEEKDAYS, ...RELATIVE_DAYS]);
+  // "Sun" before a noun is no day: "sun cream".
+  const isAbbreviation = /^[a-z]{3}$/.test(token?.key ?? '') && hasId(token, 'calendar', WEEKDAYS);
   const isBeforeNoun = next?.kind === 'word' && !hasTag(next, 'calendar', 'topic', 'word');
   if (!dayId || (isAbbreviation && isBeforeNoun)) {
     return undefined;
   }
   const dayPartId = readTime(tokens, index + 1) ? undefined : findCalendarId(next, DAY_PARTS);
-  return { kind: 'day', start, end: index + (dayPartId ? 2 : 1), dayId, dayPartId, hasThis };
+  return {
+    kind: 'day',
+    start,
+    end: index + (dayPartId ? 2 : 1),
+    dayId,
+    dayPartId,
+    hasThis,
+    modifier,
+  };
 }
 
 export function readMoment(tokens: Token[], start: number): Moment | undefined {

@@ -2,7 +2,9 @@ import type { LanguageCode } from '@toran/design';
 import type { CatalogOccasion } from '../../catalog/content/loadContent';
 import type { Lexicon } from './lexicon';
 import { scanTokens } from './scanTokens';
-import { hasTopic, type Token } from './tokens';
+import type { Schedule } from './schedules';
+import { hasTag, hasTopic, type Token } from './tokens';
+import { MONTHS } from './vocabularySchema';
 
 /** In "Ugadi new year wishes" and "summer Eid sale", the more specific occasion is meant. */
 function isGeneral({ id, fixedDate, dates }: CatalogOccasion): boolean {
@@ -29,7 +31,7 @@ export function findOccasionId(
 
 /**
  * Finds an occasion by the catalog's search terms. One word, such as "mother", counts only in a
- * greeting; a phrase, such as "Jai Shri Ram", counts alone unless it is a date.
+ * greeting. A phrase, such as "Jai Shri Ram" or "15 August", counts unless goods are named.
  */
 export function findOccasionHint(
   lexicon: Lexicon,
@@ -38,8 +40,32 @@ export function findOccasionHint(
   language: LanguageCode,
 ): string | null {
   const isGreeting = tokens.some((token) => hasTopic(token, 'greeting'));
+  const hasProduct = tokens.some((token) => hasTag(token, 'product'));
   const hints = lexicon.hintMatcher
     .tagTokens(scanTokens(prompt))
-    .filter(({ key }) => isGreeting || (key.includes(' ') && !/\d/.test(key)));
+    .filter(({ key }) => isGreeting || (key.includes(' ') && !hasProduct));
   return findOccasionId(lexicon, hints, language);
+}
+
+/** Finds the occasion of "26 January sale", where the date is the name of the sale. */
+export function findOccasionByDate(
+  lexicon: Lexicon,
+  tokens: Token[],
+  schedules: Schedule[],
+): string | null {
+  const dates = schedules
+    .filter(
+      ({ entries, bound, end }) =>
+        entries.length === 1 && bound === 'none' && hasTopic(tokens[end], 'offer'),
+    )
+    .flatMap(({ entries }) => entries)
+    .map(({ monthId, digits = '' }) => {
+      const month = String(MONTHS.findIndex((id) => id === monthId) + 1);
+      return `${month.padStart(2, '0')}-${digits.padStart(2, '0')}`;
+    });
+  return (
+    lexicon.content.occasions.find(
+      ({ fixedDate }) => fixedDate !== null && dates.includes(fixedDate),
+    )?.id ?? null
+  );
 }

@@ -64,22 +64,42 @@ function isOffer(tokens: Token[], figure: Figure, figures: Figure[], topic: Post
   );
 }
 
-/** Takes the figures that are prices or discounts, unless their sentence needs them. */
-export function takeFigures(tokens: Token[], candidates: Figure[], topic: PosterTopic): Figure[] {
-  const figures = candidates.filter((figure) => isOffer(tokens, figure, candidates, topic));
-  for (const { start, end, isConditional } of isStatement(topic) ? [] : figures) {
-    if (!isConditional) {
-      markUsed(
-        tokens,
-        extendSpan(
-          tokens,
-          { start, end },
-          (token) => topic === 'hiring' && hasClass(token, 'salary'),
-        ),
-      );
-    }
+/** Takes the figure, and returns it with the word that names it in an invitation: "entry fee". */
+function takeFigure(tokens: Token[], figure: Figure, topic: PosterTopic): Offer {
+  const previous = tokens[figure.start - 1];
+  const isFee =
+    ['event', 'admission', 'opening'].includes(topic) &&
+    isAvailable(previous) &&
+    hasClass(previous, 'price');
+  const span = extendSpan(
+    tokens,
+    figure,
+    (token) => (topic === 'hiring' && hasClass(token, 'salary')) || (isFee && token === previous),
+  );
+  markUsed(tokens, span);
+  return { ...figure, label: isFee ? [previous] : [] };
+}
+
+/** Gives the bare price of "above 999" its sign, since it stays in the owner's words. */
+function addCurrencySign(tokens: Token[], { start, end, isPercent }: Figure): void {
+  const words = tokens.slice(start, end);
+  const number = words.find(({ kind }) => kind === 'number');
+  if (number && !isPercent && !words.some((word) => hasClass(word, 'currency'))) {
+    number.text = `₹${number.text}`;
   }
-  return figures;
+}
+
+/** Takes the figures that are prices or discounts, unless their sentence needs them. */
+export function takeFigures(tokens: Token[], candidates: Figure[], topic: PosterTopic): Offer[] {
+  return candidates
+    .filter((figure) => isOffer(tokens, figure, candidates, topic))
+    .map((figure) => {
+      if (!figure.isConditional && !isStatement(topic)) {
+        return takeFigure(tokens, figure, topic);
+      }
+      addCurrencySign(tokens, figure);
+      return { ...figure, label: [] };
+    });
 }
 
 function isPriceName(phrase: Phrase): boolean {
@@ -90,57 +110,68 @@ function isPriceName(phrase: Phrase): boolean {
   );
 }
 
-/** Pairs each figure with the remainder beside it, and returns the remainders that are left. */
-export function labelFigures(
-  figures: Figure[],
-  remainders: Remainder[],
-): { offers: Offer[]; remainders: Remainder[] } {
-  const labels = new Map<Figure, Remainder>();
-  const findLabel = (isBeside: (remainder: Remainder) => boolean): Remainder | undefined =>
-    remainders.find(
-      (remainder) =>
-        isBeside(remainder) &&
-        countWords(remainder.words) <= MAX_LABEL_WORD_COUNT &&
-        ![...labels.values()].includes(remainder),
-    );
+function namesProduct({ words }: Remainder): boolean {
+  return words.some((word) => hasTag(word, 'product'));
+}
 
-  for (const figure of figures) {
-    const before = findLabel(({ end }) => end === figure.start);
-    const after = findLabel(({ start }) => start === figure.end);
+/** Returns the remainder beside each offer: the one before it, or else "on shirts" after it. */
+function findNeighbours(offers: Offer[], remainders: Remainder[]): Map<Offer, Remainder> {
+  const neighbours = new Map<Offer, Remainder>();
+  for (const offer of offers.filter(({ label }) => label.length === 0)) {
+    const candidates = remainders.filter(
+      (remainder) =>
+        countWords(remainder.words) <= MAX_LABEL_WORD_COUNT &&
+        ![...neighbours.values()].includes(remainder),
+    );
+    const before = candidates.find(({ end }) => end === offer.start);
+    const after = candidates.find(({ start }) => start === offer.end);
+    const [firstWord] = after?.words ?? [];
     const isScopeAfter =
-      after?.words[0]?.key === 'on' ||
-      (figure.role === 'discount' && hasClass(after?.words[0], 'preposition'));
-    const label = isScopeAfter ? after : (before ?? after);
-    if (label) {
-      labels.set(figure, label);
+      firstWord?.key === 'on' || (offer.role === 'discount' && hasClass(firstWord, 'preposition'));
+    const neighbour = isScopeAfter ? after : (before ?? after);
+    if (neighbour) {
+      neighbours.set(offer, neighbour);
     }
   }
+  return neighbours;
+}
 
-  // One figure, or a discount with a starting price, applies to the poster's subject.
-  function needsLabel(figure: Figure, label: Remainder): boolean {
-    const hasProduct = ({ words }: Remainder): boolean =>
-      words.some((word) => hasTag(word, 'product'));
-    const isScope = ({ words }: Remainder): boolean => hasClass(words[0], 'preposition');
-    const isRestriction =
-      figure.role === 'discount' &&
-      isScope(label) &&
-      !hasProduct(label) &&
-      !label.words.some((word) => hasClass(word, 'all'));
-    const hasRival = [...labels].some(
-      ([other, otherLabel]) =>
-        other !== figure &&
-        (other.role === figure.role ||
-          [label, otherLabel].every((words) => hasProduct(words) || words.words[0]?.key === 'on')),
-    );
-    return (
-      hasRival ||
-      (isRestriction && figures.length > 1) ||
-      (figure.role === 'price' && isPriceName(label.words) && label.end === figure.start)
-    );
+/** One figure, or a discount with a starting price, applies to the poster's subject instead. */
+function needsLabel(
+  offer: Offer,
+  label: Remainder,
+  neighbours: Map<Offer, Remainder>,
+  offerCount: number,
+): boolean {
+  const isGoods = (remainder: Remainder): boolean =>
+    namesProduct(remainder) ||
+    remainder.words[0]?.key === 'on' ||
+    hasClass(remainder.words.at(-1), 'postposition');
+  const hasRival = [...neighbours].some(
+    ([other, otherLabel]) =>
+      other !== offer && (other.role === offer.role || (isGoods(label) && isGoods(otherLabel))),
+  );
+  if (offer.role === 'price') {
+    return hasRival || (isPriceName(label.words) && label.end === offer.start);
   }
-  const keptLabels = new Map([...labels].filter(([figure, label]) => needsLabel(figure, label)));
+  const isRestriction =
+    hasClass(label.words[0], 'preposition') &&
+    !namesProduct(label) &&
+    !label.words.some((word) => hasClass(word, 'all'));
+  return hasRival || (isRestriction && offerCount > 1);
+}
+
+/** Gives offers the words that tell them apart, and returns the remainders that are left. */
+export function labelOffers(
+  offers: Offer[],
+  remainders: Remainder[],
+): { offers: Offer[]; remainders: Remainder[] } {
+  const neighbours = findNeighbours(offers, remainders);
+  const labels = new Map(
+    [...neighbours].filter(([offer, label]) => needsLabel(offer, label, neighbours, offers.length)),
+  );
   return {
-    offers: figures.map((figure) => ({ ...figure, label: keptLabels.get(figure)?.words ?? [] })),
-    remainders: remainders.filter((remainder) => ![...keptLabels.values()].includes(remainder)),
+    offers: offers.map((offer) => ({ ...offer, label: labels.get(offer)?.words ?? offer.label })),
+    remainders: remainders.filter((remainder) => ![...labels.values()].includes(remainder)),
   };
 }

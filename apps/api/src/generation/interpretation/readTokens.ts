@@ -41,7 +41,7 @@ export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
       !token.hasSpaceBefore &&
       hasClass(token, 'and', 'connector')
     ) {
-      return [{ ...token, tags: [] }];
+      return [{ ...token, tags: token.tags.filter(({ section }) => section === 'unit') }];
     }
     return [isClauseDash(token, previous, next) ? { ...token, kind: 'break' } : token];
   });

@@ -1,6 +1,8 @@
 import {
   hasClass,
   hasLeadingClass,
+  hasTag,
+  hasTopic,
   hasTrailingClass,
   isAvailable,
   isClauseEdge,
@@ -18,6 +20,11 @@ export type Remainder = Span & {
   continuesSeries: boolean;
 };
 
+/** In tokens. */
+const MIN_SENTENCE_LENGTH = 2;
+const MIN_TITLE_LENGTH = 5;
+/** In characters: longer than "all" and "every", which say nothing alone. */
+const MIN_EVERYTHING_LENGTH = 8;
 const KEPT_SYMBOLS = /^[₹$%()+]$|^\/-$/;
 
 function isLooseSymbol(token: Token): boolean {
@@ -60,9 +67,13 @@ export function countWords(phrase: Phrase): number {
   return phrase.filter(({ kind }) => kind !== 'symbol').flatMap(({ key }) => key.split(' ')).length;
 }
 
+/** "On everything" is meaningful, and "our shop will be" is not. */
 function isMeaningful(words: Phrase): boolean {
+  const isInformative = (word: Token): boolean =>
+    isContent(word) && !hasClass(word, 'business', 'negation', 'announcement');
   return (
-    words.some(isContent) || words.some((word) => hasClass(word, 'all') && word.key.length > 3)
+    words.some(isInformative) ||
+    words.some((word) => hasClass(word, 'all') && word.key.length >= MIN_EVERYTHING_LENGTH)
   );
 }
 
@@ -73,7 +84,7 @@ export function listRemainders(tokens: Token[]): Remainder[] {
       const [previous, next] = [tokens[start - 1], tokens[end]];
       const words = trimPhrase(
         tokens.slice(start, end),
-        !isClauseEdge(previous),
+        !isClauseEdge(previous) && !hasTopic(previous, 'notice', 'quote'),
         !isClauseEdge(next),
       );
       const continuesSeries =
@@ -81,4 +92,51 @@ export function listRemainders(tokens: Token[]): Remainder[] {
       return { start, end, words, continuesSeries };
     })
     .filter(({ words }) => isMeaningful(words));
+}
+
+/** True if a line may begin at `index`: before "due to" or a day, or after a postposition. */
+function isJoint(words: Phrase, index: number): boolean {
+  const [previous, word] = [words[index - 1], words[index]];
+  const startsPhrase =
+    hasLeadingClass(word, 'preposition', 'reason', 'and', 'until') || hasTopic(word, 'notice');
+  const endsPhrase =
+    hasTrailingClass(previous, 'postposition', 'reason', 'from', 'until') ||
+    hasTag(previous, 'topic');
+  const isInsideDate =
+    hasTag(previous, 'calendar') || hasClass(previous, 'ordinal') || previous?.kind === 'number';
+  return (
+    (startsPhrase && !(isInsideDate && hasClass(word, 'until'))) ||
+    (endsPhrase && !hasTrailingClass(word, 'connector'))
+  );
+}
+
+/** No line of a poster is the whole prompt: one that no step has divided becomes two lines. */
+export function splitVerbatim(
+  tokens: Token[],
+  remainders: Remainder[],
+  isSentence: boolean,
+): Remainder[] {
+  const [remainder] = remainders;
+  const isVerbatim = remainders.length === 1 && !tokens.some(({ isUsed }) => isUsed);
+  if (
+    !remainder ||
+    !isVerbatim ||
+    remainder.words.length < (isSentence ? MIN_SENTENCE_LENGTH : MIN_TITLE_LENGTH)
+  ) {
+    return remainders;
+  }
+  const { words, start } = remainder;
+  const getCost = (index: number): number =>
+    Math.abs(index - words.length / 2) +
+    (isJoint(words, index) ? 0 : words.length) +
+    (hasLeadingClass(words[index - 1], 'connector') ? 1 : 0);
+  const [index = 0] = words
+    .flatMap((word, position) => (position > 0 && word.hasSpaceBefore ? [position] : []))
+    .sort((first, second) => getCost(first) - getCost(second));
+  return index === 0
+    ? remainders
+    : [
+        { ...remainder, end: start + index, words: words.slice(0, index) },
+        { ...remainder, start: start + index, words: words.slice(index) },
+      ];
 }

@@ -1,6 +1,7 @@
 import { isJoiner, readBareMoment, readDigits, readMoment, type Moment } from './moments';
 import {
   hasClass,
+  hasId,
   hasLeadingClass,
   hasTrailingClass,
   isAvailable,
@@ -10,6 +11,7 @@ import {
   type Span,
   type Token,
 } from './tokens';
+import { MONTHS, WEEKDAYS } from './vocabularySchema';
 
 /** A day or time, with its relation to the one before it. */
 export type ScheduleEntry = Moment & { link: 'range' | 'and' | 'none' };
@@ -152,4 +154,14 @@ export function takeSchedules(tokens: Token[]): Schedule[] {
     }
   }
   return schedules;
+}
+
+/** Returns the words of `schedule` to their phrase. "Sat" and "May" are now known to be names. */
+export function releaseSchedule({ words }: Schedule): void {
+  for (const word of words) {
+    word.isUsed = false;
+    if (hasId(word, 'calendar', [...WEEKDAYS, ...MONTHS])) {
+      word.text = word.text.charAt(0).toUpperCase() + word.text.slice(1);
+    }
+  }
 }

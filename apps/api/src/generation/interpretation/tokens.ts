@@ -113,12 +113,6 @@ export function markUsed(tokens: Token[], { start, end }: Span): void {
   }
 }
 
-export function markUnused(tokens: Token[], { start, end }: Span): void {
-  for (const token of tokens.slice(start, end)) {
-    token.isUsed = false;
-  }
-}
-
 /** Returns the longest spans whose tokens all satisfy `isMember`. */
 export function listSpans(
   tokens: Token[],

@@ -152,7 +152,12 @@ function includePartners(tokens: Token[], span: Span, candidates: Span[]): Span 
 
 /** Takes the name of the person or couple that a wish addresses, with its honorifics. */
 export function takePersonName(lexicon: Lexicon, tokens: Token[]): string | null {
-  const spans = listNameSpans(tokens);
+  const nameSpans = listNameSpans(tokens);
+  // A parent is addressed by a title alone.
+  const spans =
+    nameSpans.length > 0
+      ? nameSpans
+      : listSpans(tokens, (token) => isAvailable(token) && hasClass(token, 'titleAfter'));
   const [best] = spans.toSorted(
     (first, second) => scoreName(tokens, second) - scoreName(tokens, first),
   );

@@ -75,8 +75,16 @@ function listCatalogHeadings(locale: Locale, interpretation: Interpretation): He
   });
 }
 
-function limitLength(text: string | undefined, maxLength: number): string | undefined {
-  return text !== undefined && text.length <= maxLength ? text : undefined;
+/** Patterns with placeholders come first, then the topic's standard headline, then the others. */
+function listPatterns(
+  { headlines }: TopicPhrasing,
+  { topic, isSale }: Interpretation,
+  seed: string,
+): string[] {
+  const specific = headlines.filter((pattern) => listPlaceholders(pattern).length > 0);
+  const [standard = '', ...others] = headlines.filter((pattern) => !specific.includes(pattern));
+  const offerPatterns = isSale ? ['{title}', ...specific, '{product}'] : ['{product}', ...specific];
+  return [...(topic === 'offer' ? offerPatterns : specific), standard, ...rotate(others, seed)];
 }
 
 function listPhrasedHeadings(
@@ -89,15 +97,15 @@ function listPhrasedHeadings(
   const subjectName = getSubjectKind(topic);
   const values: Partial<Record<string, string>> = {
     [subjectName]: facts.subject,
+    title: facts.saleTitle,
     occasion: facts.occasion,
-    when: schedules.length === 1 ? limitLength(facts.date, MAX_WHEN_LENGTH) : undefined,
+    when:
+      schedules.length === 1 && Number(facts.date?.length) <= MAX_WHEN_LENGTH
+        ? facts.date
+        : undefined,
     count: yearCount ?? undefined,
   };
-  const patterns =
-    topic === 'offer' ? phrasing.headlines.toSpliced(2, 0, '{product}') : phrasing.headlines;
-  const specific = patterns.filter((pattern) => listPlaceholders(pattern).length > 0);
-  const [standard = '', ...others] = patterns.filter((pattern) => !specific.includes(pattern));
-  return [...specific, standard, ...rotate(others, seed)]
+  return listPatterns(phrasing, interpretation, seed)
     .filter((pattern) => listPlaceholders(pattern).every((name) => values[name] !== undefined))
     .map((pattern) => ({
       headline: breakHeadline(capitalize(fillPlaceholders(pattern, values))),
@@ -130,17 +138,16 @@ export function listHeadings(
   facts: FactCopy,
   seed: string,
 ): Heading[] {
-  const { topic, occasionId, offers, deals } = interpretation;
+  const { topic, occasionId, isSale } = interpretation;
   const { topics } = locale.phrasing;
   if (topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
     return rotate(listCatalogHeadings(locale, interpretation), seed);
   }
   if (occasionId !== null && isSolemn(locale, interpretation)) {
-    const isDiscounted = deals.length > 0 || offers.some(({ role }) => role === 'discount');
     if (topic === 'greeting') {
       return listCatalogHeadings(locale, interpretation);
     }
-    const solemnTopic = topic === 'offer' && !isDiscounted ? 'showcase' : topic;
+    const solemnTopic = topic === 'offer' && !isSale ? 'showcase' : topic;
     return listPhrasedHeadings(
       topics[solemnTopic],
       { ...interpretation, topic: solemnTopic },

@@ -1,8 +1,7 @@
-import { tokenize } from '../../catalog/search/tokenize';
 import type { Contact } from '../interpretation/contacts';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import { isContent } from '../interpretation/tokens';
-import { isStatement } from '../interpretation/topics';
+
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, fillPlaceholders, getOccasionName, type Locale } from './locale';
 import { writeOffers, type OfferCopy } from './writeOffers';
@@ -14,6 +13,7 @@ import { writeSubject, type SubjectCopy } from './writeSubject';
 export type FactCopy = OfferCopy &
   SubjectCopy & {
     occasion?: string;
+    saleTitle?: string;
     date?: string;
     venue?: string;
     personName?: string;
@@ -30,14 +30,6 @@ function writeContact(locale: Locale, { kind, text, label }: Contact): string {
   return kind === 'link'
     ? text
     : fillPattern(locale, kind === 'phone' ? 'call' : 'whatsapp', { phone: text });
-}
-
-/** True for "book now": the phrasing has its own call to action. */
-function isCallToAction({ lexicon }: Locale, remark: string): boolean {
-  const key = tokenize(remark).join(' ');
-  return Object.values(lexicon.phrasings.en.callsToAction)
-    .flat()
-    .some((text) => text.toLowerCase() === key);
 }
 
 function writeName(name: string): string {
@@ -80,14 +72,13 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     ...writeSubject(locale, interpretation),
     items: hasPriceList ? offerCopy.items : itemTexts,
     occasion,
+    saleTitle: toTitleCase(writePhrase(locale, interpretation.saleTitle)) || undefined,
     date: schedules.map((schedule) => writeSchedule(locale, schedule)).join(', ') || undefined,
     venue: toTitleCase(writePhrase(locale, venue)) || undefined,
     personName: personName === null ? undefined : writeName(personName),
     yearCountLine:
       yearCount === null ? undefined : writeYearCount(locale, yearCount, topic === 'milestone'),
-    remarks: [...new Set(lines)]
-      .filter((line) => line && (isStatement(topic) || !isCallToAction(locale, line)))
-      .map(capitalize),
+    remarks: [...new Set(lines)].filter((line) => line !== '').map(capitalize),
     contacts: contacts.map((contact) => writeContact(locale, contact)),
   };
 }

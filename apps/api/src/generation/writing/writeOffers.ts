@@ -30,7 +30,8 @@ const PATTERNS_BY_QUALIFIER: Partial<Record<Figure['qualifier'], PatternId>> = {
 };
 
 function writeFigure(locale: Locale, { digits, isPercent, multiplierId }: Figure): string {
-  const multiplier = multiplierId ? ` ${getName(locale, 'units', multiplierId)}` : '';
+  const name = multiplierId ? ` ${getName(locale, 'units', multiplierId)}` : '';
+  const multiplier = multiplierId === 'thousand' && locale.language === 'en' ? 'K' : name;
   return isPercent ? `${digits}%` : `₹${digits}${multiplier}`;
 }
 

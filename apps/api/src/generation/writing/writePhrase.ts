@@ -2,15 +2,20 @@ import { toWordKey } from '../interpretation/scanTokens';
 import {
   findTag,
   hasClass,
+  hasId,
   hasTag,
   joinTokens,
   type Phrase,
   type Token,
 } from '../interpretation/tokens';
+import { MONTHS, WEEKDAYS } from '../interpretation/vocabularySchema';
 import { isLatin } from '../interpretation/wordIndex';
+import { toTitleCase } from './letterCase';
 import { getName, getOccasionName, type Locale } from './locale';
 
 const MIN_SHOUTED_LENGTH = 4;
+/** "Sun" and "may" are also common words. */
+const MAX_DAY_ABBREVIATION_LENGTH = 3;
 
 /** Writes "Rs.499/-" and "499 रुपये" as "₹499". */
 function normalizeCurrency(phrase: Phrase): Phrase {
@@ -72,28 +77,25 @@ function listSpellings(
   return text.split(' ').map((word) => lexicon.spellings.get(language)?.get(toWordKey(word)));
 }
 
+function isProperNoun(token: Token): boolean {
+  const isAbbreviation = token.key.length <= MAX_DAY_ABBREVIATION_LENGTH;
+  const isDay = hasId(token, 'calendar', [...WEEKDAYS, ...MONTHS]) && !isAbbreviation;
+  return isDay || hasTag(token, 'occasion', 'language');
+}
+
 function tidyToken(locale: Locale, token: Token, previous: Token | undefined): string {
   if (token.kind !== 'word' || !isLatin(token.text)) {
     return token.text;
   }
-  const properTag = token.tags.find(
-    ({ section, language }) =>
-      language === 'en' &&
-      (section === 'calendar' || section === 'occasion' || section === 'language'),
-  );
-  if (
-    properTag?.section === 'occasion' ||
-    properTag?.section === 'language' ||
-    (properTag &&
-      /day$|^[a-z]{4,}$/.test(token.key) &&
-      /^\p{Lu}/u.test(locale.lexicon.vocabularies.en.calendar[properTag.id as 'monday'][0] ?? ''))
-  ) {
-    return token.text.replace(/(?<=^| )\p{Ll}/gu, (letter) => letter.toUpperCase());
+  if (isProperNoun(token)) {
+    return toTitleCase(token.text);
   }
-  if (/^[ap]m$/.test(token.key) && previous?.kind === 'number') {
+  if (previous?.kind === 'number' && /^[ap]m$/.test(token.key)) {
     return token.key.toUpperCase();
   }
-  const spellings = listSpellings(locale, 'en', token.text);
+  // The letter of "3N" is no abbreviation of a word.
+  const spellings =
+    previous && !token.hasSpaceBefore ? [] : listSpellings(locale, 'en', token.text);
   return token.text
     .split(' ')
     .map((word, index) => spellings[index] ?? word)
@@ -125,7 +127,10 @@ function translateToken(locale: Locale, token: Token): string | undefined {
   }
   const termId = perk?.id ?? (term?.isName ? term.id : undefined);
   if (termId !== undefined) {
-    return getName(locale, 'terms', termId);
+    // An English name is listed as a headline writes it.
+    return getName(locale, 'terms', termId).replace(/\p{Lu}(?=\p{Ll})/gu, (letter) =>
+      letter.toLowerCase(),
+    );
   }
   if (occasion) {
     return getOccasionName(locale, occasion.id);

@@ -1,5 +1,6 @@
 import type { Moment } from '../interpretation/moments';
 import type { Schedule, ScheduleEntry } from '../interpretation/schedules';
+import { hasClass } from '../interpretation/tokens';
 import { fillPattern, getName, type Locale } from './locale';
 import { isInPosterScript, writePhrase } from './writePhrase';
 
@@ -21,7 +22,7 @@ function writeTime(
 
 function writeDay(
   locale: Locale,
-  { digits = '', dayId, monthId, year, dayPartId, hasThis }: Moment,
+  { digits = '', dayId, monthId, year, dayPartId, hasThis, modifier }: Moment,
 ): string {
   const name = dayId && getName(locale, 'calendar', dayId);
   const date = monthId
@@ -31,7 +32,9 @@ function writeDay(
       })
     : digits;
   const day = name && hasThis ? fillPattern(locale, 'thisDay', { day: name }) : (name ?? date);
-  return [day, year, dayPartId && getName(locale, 'calendar', dayPartId)].filter(Boolean).join(' ');
+  return [modifier, day, year, dayPartId && getName(locale, 'calendar', dayPartId)]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns the parts of a schedule that a comma separates: "Sunday" and "9 AM to 1 PM". */
@@ -55,6 +58,9 @@ export function writeSchedule(locale: Locale, { entries, bound, words }: Schedul
   if (isInPosterScript(locale, words) && words.some(({ kind }) => kind === 'word')) {
     return writePhrase(locale, words);
   }
-  const when = listParts(locale, entries).join(', ');
-  return bound === 'none' ? when : fillPattern(locale, bound, { when });
+  const parts = listParts(locale, entries);
+  // In "Saturday 7 pm onwards", only the time is a start.
+  const isTimeStart = bound === 'from' && hasClass(words.at(-1), 'from', 'starting');
+  const when = parts.splice(isTimeStart ? -1 : 0).join(', ');
+  return [...parts, bound === 'none' ? when : fillPattern(locale, bound, { when })].join(', ');
 }

@@ -4,11 +4,13 @@ import {
   findTag,
   hasClass,
   hasTag,
+  hasTopic,
   isContent,
   listSpans,
   type Phrase,
 } from '../interpretation/tokens';
 import { getSubjectKind } from '../interpretation/topics';
+import type { TermKind } from '../interpretation/vocabularySchema';
 import { isLatin } from '../interpretation/wordIndex';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
@@ -27,6 +29,7 @@ export type SubjectCopy = {
 const MAX_NAME_LENGTH = 26;
 const MAX_EVENT_NAME_LENGTH = 44;
 const MAX_NAME_WORD_COUNT = 4;
+const MAX_UNKNOWN_NAME_WORD_COUNT = 3;
 
 function trimToContent(phrase: Phrase): Phrase {
   return phrase.slice(
@@ -44,34 +47,43 @@ function writeUninflected(locale: Locale, phrase: Phrase): string {
     : writePhrase(locale, phrase);
 }
 
-/** Returns the words of `phrase` that a headline can name: all of them, or else only the goods. */
+function isNounPhrase(phrase: Phrase): boolean {
+  return phrase.every((word) => {
+    const isPart = isContent(word) || word.kind === 'symbol' || hasClass(word, 'and');
+    return isPart && !hasClass(word, 'free', 'new', 'price') && !hasTopic(word, 'offer', 'rates');
+  });
+}
+
+/** Returns the goods of a long phrase, if it names one kind: "suit stitching". */
+function findGoods(phrase: Phrase, kind: TermKind): Phrase {
+  const spans = listSpans(phrase, (word) => hasTag(word, kind) && !hasTag(word, 'topic'));
+  const goods = spans.length === 1 ? phrase.slice(spans[0]?.start, spans[0]?.end) : [];
+  return goods.some((word) => findTag(word, kind)?.isName) ? goods : [];
+}
+
+/** Returns the words of `phrase` that a headline can name. */
 function selectName(locale: Locale, phrase: Phrase, { topic }: Interpretation): Phrase {
   const kind = getSubjectKind(topic);
-  const text = writePhrase(locale, phrase);
+  const prepositionIndex = phrase.findIndex(
+    (word) => hasClass(word, 'preposition') || word.key === 'to',
+  );
+  const head = prepositionIndex > 0 ? phrase.slice(0, prepositionIndex) : phrase;
   if (topic === 'event') {
-    return text.length <= MAX_EVENT_NAME_LENGTH ? phrase : [];
+    return (
+      [phrase, head].find((name) => writePhrase(locale, name).length <= MAX_EVENT_NAME_LENGTH) ?? []
+    );
   }
-  const isShort = text.length <= MAX_NAME_LENGTH && countWords(phrase) <= MAX_NAME_WORD_COUNT;
-  const isNoun = phrase.every(
-    (word) =>
-      (isContent(word) || word.kind === 'symbol' || hasClass(word, 'and')) &&
-      !hasClass(word, 'free', 'new', 'price') &&
-      !hasTag(word, 'topic'),
-  );
-  // An unknown word in an Indian script may be inflected, unless it stands alone before a price.
-  const isUninflected =
-    hasTag(phrase.at(-1), kind) || isLatin(text) || topic === 'special' || topic === 'showcase';
-  if (isShort && isNoun && isUninflected) {
-    return phrase;
+  function isName(name: Phrase): boolean {
+    const text = writePhrase(locale, name);
+    const hasTerm = name.some((word) => hasTag(word, kind));
+    // An unknown last word in an Indian script may carry a case ending.
+    const isUninflected = hasTag(name.at(-1), kind) || isLatin(text) || topic === 'special';
+    const isShort =
+      text.length <= MAX_NAME_LENGTH &&
+      countWords(name) <= (hasTerm ? MAX_NAME_WORD_COUNT : MAX_UNKNOWN_NAME_WORD_COUNT);
+    return isShort && isUninflected && isNounPhrase(name) && (hasTerm || name === phrase);
   }
-  const goods = listSpans(phrase, (word) => hasTag(word, kind) && !hasTag(word, 'topic')).map(
-    ({ start, end }) => phrase.slice(start, end),
-  );
-  const [onlyGoods = []] = goods.length === 1 ? goods : [];
-  return writePhrase(locale, onlyGoods).length <= MAX_NAME_LENGTH &&
-    onlyGoods.some((word) => findTag(word, kind)?.isName)
-    ? onlyGoods
-    : [];
+  return [phrase, head, findGoods(phrase, kind)].find(isName) ?? [];
 }
 
 /** Writes what a discount applies to, in the poster's language, if `phrase` has "on" or "all". */

@@ -10,7 +10,8 @@ import type { Phrasing } from './phrasingSchema';
 import { writeFacts, type FactCopy } from './writeFacts';
 
 const MAX_WORDING_COUNT = 4;
-const MIN_SPLIT_WORD_COUNT = 3;
+/** "Happy birthday" is the best headline for the prompt "happy birthday". */
+const MAX_STOCK_PHRASE_WORD_COUNT = 2;
 /** In characters. */
 const MAX_SUBHEADLINE_LENGTH = 34;
 const MAX_QUOTED_HEADLINE_LENGTH = 36;
@@ -99,21 +100,26 @@ function createWording(
   plainHeading: Heading,
   interpretation: Interpretation,
   facts: FactCopy,
-  prompt: string,
 ): Wording {
   const { topic } = interpretation;
   const { heading, lines } = applyQuotes(plainHeading, interpretation, facts.remarks);
   const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
   const subjectLine = !shows('subject') || facts.hasLongerLine ? facts.subjectLine : undefined;
   const countLine = shows('count') ? undefined : facts.yearCountLine;
-  const factLines = splitEcho([subjectLine ?? [], countLine ?? [], lines].flat(), prompt);
+  const factLines = [subjectLine ?? [], countLine ?? [], lines].flat();
+  const titleEyebrow = shows('title') ? undefined : facts.saleTitle;
   const { subheadline, body, notes } = assignLines(factLines, heading.subheadline !== undefined);
   const needsOccasion = !shows('occasion') && topic !== 'closed' && !isStatement(topic);
-  const occasionEyebrow = needsOccasion ? facts.occasion : undefined;
+  const isOccasionNamed = sharesWord(
+    facts.occasion ?? '',
+    [heading.headline, ...factLines].join(' '),
+  );
+  const factEyebrow =
+    titleEyebrow ?? (needsOccasion && !isOccasionNamed ? facts.occasion : undefined);
   const isEyebrowRepeated = !isWish(topic) && sharesWord(heading.eyebrow ?? '', heading.headline);
 
   const factCopy = {
-    eyebrow: occasionEyebrow,
+    eyebrow: factEyebrow,
     headline: heading.headline,
     subheadline,
     body,
@@ -131,7 +137,7 @@ function createWording(
   return {
     copy: {
       ...factCopy,
-      eyebrow: occasionEyebrow ?? (isEyebrowRepeated ? undefined : heading.eyebrow),
+      eyebrow: factEyebrow ?? (isEyebrowRepeated ? undefined : heading.eyebrow),
       subheadline: subheadline ?? heading.subheadline,
       body: body ?? heading.body,
     },
@@ -139,16 +145,6 @@ function createWording(
     extraOffers: facts.extraOffers,
     notes: [...notes, ...facts.contacts],
   };
-}
-
-/** A prompt of one sentence is not pasted as it is: it becomes a lead line and its continuation. */
-function splitEcho(lines: string[], prompt: string): string[] {
-  const [line] = lines;
-  const isEcho =
-    line !== undefined && lines.length === 1 && tokenize(line).length >= tokenize(prompt).length;
-  return isEcho && tokenize(line).length >= MIN_SPLIT_WORD_COUNT
-    ? breakHeadline(line).split('\n')
-    : lines;
 }
 
 /** Returns up to four wordings with different headlines, each with every fact. */
@@ -161,17 +157,18 @@ export function writeWordings(
   const facts = writeFacts(locale, interpretation);
   const callsToAction = rotate(listCallsToAction(locale, interpretation, request.categoryId), seed);
   const headings = listHeadings(locale, interpretation, facts, seed);
-  const freshHeadings = headings.filter(({ headline }) => !haveSameWords(headline, request.prompt));
-  return (
-    freshHeadings.length > 0 &&
-    (!isWish(interpretation.topic) || tokenize(request.prompt).length >= MIN_SPLIT_WORD_COUNT)
-      ? freshHeadings
-      : headings
-  )
+  const isStockPhrase =
+    isWish(interpretation.topic) && tokenize(request.prompt).length <= MAX_STOCK_PHRASE_WORD_COUNT;
+  const freshHeadings = headings.filter(
+    ({ headline }) => isStockPhrase || !haveSameWords(headline, request.prompt),
+  );
+  return (freshHeadings.length > 0 ? freshHeadings : headings)
     .slice(0, MAX_WORDING_COUNT)
-    .map((heading) => createWording(heading, interpretation, facts, request.prompt))
-    .map((wording, index) => ({
-      ...wording,
-      copy: { ...wording.copy, callToAction: selectCyclically(callsToAction, index) },
-    }));
+    .map((heading, index) => {
+      const wording = createWording(heading, interpretation, facts);
+      return {
+        ...wording,
+        copy: { ...wording.copy, callToAction: selectCyclically(callsToAction, index) },
+      };
+    });
 }

@@ -1,0 +1,153 @@
+import type { Figure } from './figures';
+import type { Schedule } from './schedules';
+import { hasClass, hasId, hasTag, hasTopic, type Section, type Token } from './tokens';
+import type { PosterTopic } from './topics';
+import type { Topic, WordClass } from './vocabularySchema';
+
+export type Evidence = {
+  /** Without instructions, so that "no offer" is no cue. */
+  tokens: Token[];
+  figures: Figure[];
+  schedules: Schedule[];
+  hasDeal: boolean;
+  hasOccasion: boolean;
+};
+
+const MIN_MENU_LENGTH = 3;
+const MAX_NEW_PRODUCT_LENGTH = 3;
+
+/** True for "10 years" and "10th". */
+function countsYears(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      tokens[index - 1]?.kind === 'number' &&
+      (hasClass(token, 'ordinal') || hasId(token, 'unit', ['year'])),
+  );
+}
+
+function namesNewProduct(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      hasClass(token, 'new') &&
+      tokens
+        .slice(index + 1, index + 1 + MAX_NEW_PRODUCT_LENGTH)
+        .some((word) => hasTag(word, 'product')),
+  );
+}
+
+/** Also true for a cue such as "today's rate". */
+function mentionsToday(tokens: Token[]): boolean {
+  return tokens.some(({ tags, innerTags = [] }) =>
+    [...tags, ...innerTags].some(({ id }) => id === 'today'),
+  );
+}
+
+/** Returns the topic of the first rule that holds. Explicit cues come before inferences. */
+export function detectTopic({
+  tokens,
+  figures,
+  schedules,
+  hasDeal,
+  hasOccasion,
+}: Evidence): PosterTopic {
+  const hasCue = (...topics: Topic[]): boolean =>
+    tokens.some((token) => hasTopic(token, ...topics));
+  const hasWord = (...wordClasses: WordClass[]): boolean =>
+    tokens.some((token) => hasClass(token, ...wordClasses));
+  const hasTerm = (...sections: Section[]): boolean =>
+    tokens.some((token) => hasTag(token, ...sections));
+
+  const entries = schedules.flatMap((schedule) => schedule.entries);
+  const hasSchedule = schedules.length > 0;
+  const isToday = schedules.some(
+    ({ entries: [first], bound }) => first?.dayId === 'today' && bound === 'none',
+  );
+  const hasStartDate = schedules.some(({ bound }) => bound === 'from');
+  const hasTime = entries.some(({ kind }) => kind === 'time');
+  const hasDay = entries.some(({ kind, dayId }) => kind === 'day' && dayId !== 'daily');
+  const hasDiscount =
+    hasDeal || figures.some(({ role, isMarked }) => role === 'discount' && isMarked);
+  const hasPrice = figures.some(({ role, isMarked }) => role === 'price' && isMarked);
+  const priceCount = figures.filter(({ role }) => role === 'price').length;
+  const hasProduct = hasTerm('product');
+  const hasBullion = tokens.some((token) => hasId(token, 'product', ['gold', 'silver']));
+  const isSelling = hasDiscount || hasCue('offer');
+  const isSellingGoods = isSelling || (figures.length > 0 && hasProduct);
+  const hasGreeting = hasOccasion && hasCue('greeting');
+
+  const rules: [PosterTopic, boolean][] = [
+    ['hiring', hasCue('hiring') && (hasTerm('role') || hasWord('salary')) && !hasCue('birthday')],
+    [
+      'hiring',
+      hasTerm('role') &&
+        hasWord('salary', 'need') &&
+        !isSelling &&
+        !hasCue('birthday', 'anniversary', 'greeting'),
+    ],
+    ['opening', hasCue('opening') && !hasCue('offer', 'closed', 'admission', 'moved')],
+    ['birthday', hasCue('birthday') && !isSellingGoods],
+    [
+      'milestone',
+      hasCue('anniversary') &&
+        (hasWord('business') || hasCue('thanks', 'milestone')) &&
+        !isSellingGoods,
+    ],
+    ['anniversary', hasCue('anniversary') && !isSellingGoods],
+    ['goodMorning', hasCue('goodMorning') && !isSelling && !hasPrice],
+    ['goodNight', hasCue('goodNight') && !isSelling && !hasPrice],
+    ['quote', hasCue('quote') && !isSelling && !hasPrice],
+    ['admission', hasCue('admission') && !hasCue('offer') && !hasTerm('event')],
+    ['launch', hasCue('launch') && !hasCue('offer') && !hasTerm('event')],
+    ['arrival', hasCue('arrival') && !hasCue('offer', 'special', 'rates')],
+    ['special', hasCue('special') && !hasDiscount && !(hasOccasion && !mentionsToday(tokens))],
+    [
+      'rates',
+      hasCue('rates') &&
+        !isSelling &&
+        !hasStartDate &&
+        (mentionsToday(tokens) || hasBullion || priceCount < MIN_MENU_LENGTH),
+    ],
+    ['special', hasCue('menu') && mentionsToday(tokens) && !isSelling],
+    ['offer', isSelling],
+    ['milestone', hasCue('milestone') && (countsYears(tokens) || !hasProduct)],
+    ['milestone', hasCue('thanks') && countsYears(tokens)],
+    ['moved', hasCue('moved')],
+    ['timings', hasCue('timings') && hasTime && !hasPrice && !hasTerm('event')],
+    [
+      'closed',
+      hasCue('closed') &&
+        !hasPrice &&
+        !hasCue('reminder') &&
+        (hasSchedule || hasWord('business') || !hasCue('notice')),
+    ],
+    ['greeting', hasGreeting && !hasSchedule && !hasPrice && !hasTerm('event')],
+    ['reminder', hasCue('reminder') && !hasTerm('event')],
+    ['notice', hasCue('notice')],
+    ['event', (hasTerm('event') || hasCue('event')) && (hasSchedule || !hasPrice)],
+    ['timings', hasCue('timings') && !hasPrice],
+    ['congratulations', hasCue('congratulations') && !hasOccasion],
+    ['menu', hasCue('menu', 'rates') && !hasStartDate],
+    ['hiring', hasCue('hiring') && !hasPrice],
+    ['notice', hasWord('announcement') && hasWord('price') && hasStartDate],
+    ['rates', isToday && priceCount > 0 && (hasWord('price') || priceCount > 1)],
+    ['special', isToday && hasProduct && !hasOccasion && !hasWord('negation')],
+    ['arrival', namesNewProduct(tokens)],
+    ['rates', hasBullion && hasWord('price') && priceCount > 0],
+    ['menu', priceCount >= MIN_MENU_LENGTH && !hasOccasion],
+    ['event', hasDay && hasTime && !hasProduct && !hasWord('negation', 'open')],
+    ['offer', hasPrice || isSellingGoods],
+    ['timings', hasWord('open') && hasSchedule],
+    ['greeting', hasGreeting],
+    ['event', hasDay && hasTime && !hasWord('negation')],
+    ['greeting', hasOccasion && !hasProduct],
+    ['thanks', hasCue('thanks')],
+    ['hiring', hasTerm('role') && !hasProduct && !hasCue('greeting') && !hasWord('announcement')],
+    ['offer', figures.some(({ isPercent }) => isPercent) || priceCount > 1 || hasWord('free')],
+    ['greeting', hasCue('greeting') && !hasProduct],
+    ['event', hasTerm('event')],
+    ['notice', hasWord('announcement', 'negation') && (hasSchedule || !hasProduct)],
+    ['showcase', hasTerm('product', 'perk')],
+    ['timings', hasTime],
+  ];
+  return rules.find(([, isMet]) => isMet)?.[0] ?? 'showcase';
+}
