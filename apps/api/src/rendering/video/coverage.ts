@@ -83,3 +83,8 @@ export function measureCoverage(canvas: Canvas): Coverage {
     floorY: findFloorY(bitmap),
   };
 }
+
+/** The coverage of a picture about which only its box is known. */
+export function getBoxCoverage(box: Box): Coverage {
+  return { box, radius: Infinity, parts: [box], floorY: Infinity };
+}

@@ -12,6 +12,7 @@ import {
 } from '@toran/design';
 
 import { measureText } from '../measureText';
+import { getBoxCoverage } from './coverage';
 import type { GetImagePath } from './imageFiles';
 import { placeSprite, placeStillSprite, type Placement } from './placement';
 import { createSceneSprites, type SceneSprites } from './sceneSprites';
@@ -89,10 +90,7 @@ export async function createFrameDrawer(
     surface.update(placeSceneContent(sceneState));
     const placement = placeSprite(
       {
-        box: frameBox,
-        radius: Infinity,
-        parts: [frameBox],
-        floorY: Infinity,
+        ...getBoxCoverage(frameBox),
         draw: (context) => context.drawImage(surface.canvas, 0, 0),
       },
       sceneState.state,

@@ -3,9 +3,10 @@ import type { Box, Layer, LayerTrack, Scene, SceneTrack } from '@toran/design';
 
 import { getArea, intersectBoxes, uniteBoxes } from './pixelBoxes';
 import {
+  createParticleSprite,
+  createVectorSprite,
   getPaintBox,
   rasterizeLayers,
-  replaceBitmap,
   type Sprite,
   type SpriteOptions,
 } from './sprite';
@@ -69,7 +70,7 @@ export async function createSceneSprites(
   const sprites: SceneSprites = {
     background: await rasterizeLayers(backgroundLayers, frameBox, { ...options, backgroundColor }),
     layers: [],
-    particles: [],
+    particles: track.particles.map(({ layer }) => createParticleSprite(layer, scale)),
   };
 
   const pixelCount = runs.reduce((sum, run) => sum + getArea(getRunArea(run, frameBox, scale)), 0);
@@ -78,12 +79,9 @@ export async function createSceneSprites(
     const area = getRunArea(run, frameBox, scale);
     const sprite = await rasterizeLayers(run.layers, area, { ...options, resolution });
     sprites.layers.push({
-      sprite: isRotatingShapeRun(run) ? replaceBitmap(sprite, run.layers, scale) : sprite,
+      sprite: isRotatingShapeRun(run) ? createVectorSprite(sprite, run.layers, scale) : sprite,
       layerIndex: run.layerIndex,
     });
-  }
-  for (const { layer } of track.particles) {
-    sprites.particles.push(await rasterizeLayers([layer], getPaintBox(layer, scale), options));
   }
   return sprites;
 }

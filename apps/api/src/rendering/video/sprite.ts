@@ -2,7 +2,7 @@ import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { rotateVector, type Box, type Color, type Layer } from '@toran/design';
 
 import { drawLayer } from '../drawLayer';
-import { measureCoverage, type Coverage } from './coverage';
+import { getBoxCoverage, measureCoverage, type Coverage } from './coverage';
 import { decodeLayerImage, type GetImagePath } from './imageFiles';
 import { createBox } from './pixelBoxes';
 
@@ -64,7 +64,7 @@ export async function rasterizeLayers(
     Math.max(1, Math.ceil(area.width * resolution)),
     Math.max(1, Math.ceil(area.height * resolution)),
   );
-  const bitmapContext = bitmap.getContext('2d');
+  const bitmapContext = bitmap.getContext('2d', { alpha: !backgroundColor });
   if (backgroundColor) {
     bitmapContext.fillStyle = backgroundColor;
     bitmapContext.fillRect(0, 0, bitmap.width, bitmap.height);
@@ -105,10 +105,10 @@ export async function rasterizeLayers(
   };
 }
 
-/** Redraws the shapes of `sprite` from their paths, which is faster than rotating its bitmap. */
-export function replaceBitmap(sprite: Sprite, shapes: Layer[], scale: number): Sprite {
+/** Fills the paths of `shapes` in each frame, which is faster than rotating a bitmap of them. */
+export function createVectorSprite(coverage: Coverage, shapes: Layer[], scale: number): Sprite {
   return {
-    ...sprite,
+    ...coverage,
     draw: (context) => {
       context.scale(scale, scale);
       for (const shape of shapes) {
@@ -116,4 +116,11 @@ export function replaceBitmap(sprite: Sprite, shapes: Layer[], scale: number): S
       }
     },
   };
+}
+
+/** `layer` is a filled shape that stays inside its box. */
+export function createParticleSprite(layer: Layer, scale: number): Sprite {
+  const { x, y, width, height } = layer;
+  const box = { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+  return createVectorSprite(getBoxCoverage(box), [layer], scale);
 }

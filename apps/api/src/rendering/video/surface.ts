@@ -23,7 +23,7 @@ export type Surface = {
 type VisiblePlacement = { placement: Placement; boxes: Box[] };
 
 /** Redrawing this many more pixels takes about as long as handling one more box. */
-const BOX_OVERHEAD_AREA = 12_000;
+const BOX_OVERHEAD_AREA = 5000;
 
 function cropBoxes(boxes: Box[], limit: Box): Box[] {
   return boxes.filter((box) => isOverlapping(box, limit)).map((box) => intersectBoxes(box, limit));
@@ -49,7 +49,7 @@ function drawClipped(context: SKRSContext2D, box: Box, draw: () => void): void {
 
 export function createSurface(frameBox: Box): Surface {
   const canvas = createCanvas(frameBox.width, frameBox.height);
-  const context = canvas.getContext('2d');
+  const context = canvas.getContext('2d', { alpha: false });
   let previousItems: VisiblePlacement[] = [];
 
   function listChangedBoxes(items: VisiblePlacement[]): Box[] {
