@@ -41,16 +41,19 @@ function createApiCaller(context: APIRequestContext, accessToken?: string): Test
   };
 }
 
-/** Creates a restaurant's account with one brand kit, through the API. */
-export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
+export async function signInToApi(mobileNumber: string): Promise<TestAccount['callApi']> {
   const context = await request.newContext({ baseURL: API_URL });
-  const mobileNumber = createMobileNumber();
   const phone = `+91${mobileNumber}`;
   const callPublicApi = createApiCaller(context);
   await callPublicApi('POST', '/auth/code', { phone });
   const session = await callPublicApi<Session>('POST', '/auth/verify', { phone, code: FIXED_CODE });
+  return createApiCaller(context, session.accessToken);
+}
 
-  const callApi = createApiCaller(context, session.accessToken);
+/** Creates a restaurant's account with one brand kit, through the API. */
+export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
+  const mobileNumber = createMobileNumber();
+  const callApi = await signInToApi(mobileNumber);
   await callApi('PATCH', '/profile', { categoryId: 'restaurant', ...options.profile });
   const brandKit = await callApi<BrandKit>('PUT', '/brand-kits', {
     id: randomUUID(),

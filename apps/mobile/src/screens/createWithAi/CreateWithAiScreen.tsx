@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,7 @@ export function CreateWithAiScreen() {
   const jobs = useAiJobs();
   const { hasPageFailed, loadNextPage } = getPaging(jobs);
   const listRef = useRef<FlashListRef<AiJobSummary>>(null);
+  const scrollToPrompt = useCallback(() => listRef.current?.scrollToTop({ animated: true }), []);
   useScrollToTop(listRef);
 
   return (
@@ -36,7 +37,7 @@ export function CreateWithAiScreen() {
         renderItem={({ item }) => <RecentJobRow job={item} />}
         ListHeaderComponent={
           <>
-            <PromptForm />
+            <PromptForm onPromptBlocked={scrollToPrompt} />
             {Boolean(jobs.data?.length) && <SectionHeader title={t('ai.recent.title')} />}
           </>
         }

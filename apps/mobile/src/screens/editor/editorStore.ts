@@ -23,7 +23,12 @@ import {
   clampSceneIndex,
   type History,
 } from './history';
-import { createSuggestionLayer, findSuggestionTarget, type Suggestion } from './suggestions';
+import {
+  createSuggestionLayer,
+  fillSuggestion,
+  findSuggestionTarget,
+  type Suggestion,
+} from './suggestions';
 
 /** Consecutive edits with the same `stepKey`, such as keystrokes, are undone as one step. */
 type EditOptions = { stepKey?: string };
@@ -165,8 +170,8 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
         const state = get();
         const target = findSuggestionTarget(getLayers(state), state.selectedLayerId, suggestion);
         if (target) {
-          state.editLayer({ ...target, text: suggestion.text });
           state.selectLayer(target.id);
+          state.editLayers((layers) => fillSuggestion(layers, target, suggestion));
         } else {
           const { layersJson } = state.design;
           state.addLayer(

@@ -9,7 +9,7 @@ import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { Garland } from '../../components/structure/Garland';
 
-const BENEFITS = ['templates', 'noCredits'] as const;
+const BENEFITS = ['templates', 'assistant'] as const;
 
 /** In drawing order. */
 const POSTERS = [

@@ -61,7 +61,8 @@ export function PromptField({ value, categoryId, error, onChange }: PromptFieldP
             variant="body"
             style={{
               flexGrow: 1,
-              fontSize: 17,
+              fontSize: 16,
+              lineHeight: 24,
               maxHeight: MAX_INPUT_HEIGHT,
               paddingHorizontal: 16,
               paddingVertical: 6,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +23,12 @@ import { AudiencePickers } from './AudiencePickers';
 import { PromptField } from './PromptField';
 import { StylePicker } from './StylePicker';
 
-export function PromptForm() {
+type PromptFormProps = {
+  /** On a small phone, the prompt's error is out of view when the button is in view. */
+  onPromptBlocked: () => void;
+};
+
+export function PromptForm({ onPromptBlocked }: PromptFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -33,6 +39,12 @@ export function PromptForm() {
   const isTooLong = promptLength > MAX_PROMPT_LENGTH;
   const isBlocked = hasErrorCode(generation.error, 'prompt_blocked');
   const requestError = generation.error ? describeError(generation.error) : undefined;
+
+  useEffect(() => {
+    if (isBlocked) {
+      onPromptBlocked();
+    }
+  }, [isBlocked, onPromptBlocked]);
 
   function changePrompt(prompt: string): void {
     generation.clearError();

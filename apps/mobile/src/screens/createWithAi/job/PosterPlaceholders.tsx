@@ -74,7 +74,7 @@ export function PosterPlaceholders({ aspect }: PosterPlaceholdersProps) {
           style={{ width, height }}
         >
           <LinearGradient
-            colors={[background, colors.background, background]}
+            colors={[background, `${background}80`, background]}
             start={{ x: 0, y: 0.3 }}
             end={{ x: 1, y: 0.7 }}
             style={StyleSheet.absoluteFill}

@@ -13,6 +13,7 @@ import { describeLayer, sortInReadingOrder } from '../describeLayer';
 import { getLayers, getScene } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
+import { IdeasButton } from './IdeasButton';
 import { createNewPhotoLayer, createNewTextLayer } from './newLayers';
 import { OptionRow, PanelHeading, SliderRow, ToolButton, ToolRow, ToolTabs } from './PanelParts';
 import { useAddLayer } from './useAddLayer';
@@ -121,6 +122,7 @@ export function PosterTools({ brandColor }: PosterToolsProps) {
       {tool === 'background' ? <BackgroundOptions brandColor={brandColor} /> : <LayerShortcuts />}
       <ToolRow>
         <ToolButton icon="text" label={t('editor.idle.addText')} onPress={addText} />
+        <IdeasButton />
         <ToolButton
           icon="media-image-plus"
           label={t('editor.idle.addPhoto')}

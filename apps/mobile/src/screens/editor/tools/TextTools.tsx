@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
+import { IdeasButton } from './IdeasButton';
 import { LayerHeading } from './LayerHeading';
 import { ToolButton, ToolRow, ToolTabs } from './PanelParts';
 import { PositionOptions } from './PositionOptions';
@@ -36,6 +37,7 @@ export function TextTools({ layer, brandColor }: TextToolsProps) {
           label={t('editor.tools.edit')}
           onPress={() => startTyping(layer.id)}
         />
+        <IdeasButton />
         <ToolTabs
           tools={['font', 'size', 'color', 'alignment', 'shadow', 'position', 'layers']}
           shownTool={tool}
