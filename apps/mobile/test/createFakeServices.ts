@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import { sandboxStore } from '../dev/sandboxStore';
 import type {
+  ExportFile,
   FileEntry,
   FileStorage,
   ImageFile,
@@ -22,8 +23,8 @@ export type FakeDevice = {
   pickImageResult: PickImageResult;
   hasSavePermission: boolean;
   capturedImages: ImageFile[];
-  savedImages: ImageFile[];
-  sharedImages: ImageFile[];
+  savedFiles: ExportFile[];
+  sharedFiles: ExportFile[];
   printedImages: ImageFile[];
   audioPlayers: Set<FakeAudioPlayer>;
 };
@@ -76,8 +77,8 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
     pickImageResult: { status: 'cancelled' },
     hasSavePermission: true,
     capturedImages: [],
-    savedImages: [],
-    sharedImages: [],
+    savedFiles: [],
+    sharedFiles: [],
     printedImages: [],
     audioPlayers: new Set(),
   };
@@ -103,17 +104,17 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
     files: createFakeFileStorage(device.bytesByPath),
     photoLibrary: {
       pickImage: async () => device.pickImageResult,
-      async saveImage(image) {
+      async saveFile(file) {
         if (!device.hasSavePermission) {
           return 'denied';
         }
-        device.savedImages.push(image);
+        device.savedFiles.push(file);
         return 'saved';
       },
     },
     sharing: {
-      async shareImage(image) {
-        device.sharedImages.push(image);
+      async shareFile(file) {
+        device.sharedFiles.push(file);
       },
     },
     printing: {

@@ -29,8 +29,16 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('@shopify/flash-list', () => jest.requireActual('./standIns/flashList'));
 jest.mock('expo-image', () => jest.requireActual('./standIns/expoImage'));
+jest.mock('expo-video', () => jest.requireActual('./standIns/expoVideo'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageManipulator'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm: string, text: string) => hash(algorithm, text),
+  };
+});
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,

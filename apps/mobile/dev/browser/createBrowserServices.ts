@@ -8,7 +8,7 @@ import { ignoreConcurrentCalls } from '../../src/services/ignoreConcurrentCalls'
 import { pickImage } from '../../src/services/imagePicker';
 import type { Services } from '../../src/services/types';
 import { fileStorage } from './fileStorage';
-import { printImage, saveImage, shareImage } from './imageOutput';
+import { printImage, saveFile, shareFile } from './imageOutput';
 import { tokenStorage } from './tokenStorage';
 import { captureView } from './viewCapture';
 
@@ -17,8 +17,8 @@ export function createBrowserServices(apiBaseUrl: string): Omit<Services, 'store
     http: createHttpClient(apiBaseUrl),
     tokenStorage,
     files: fileStorage,
-    photoLibrary: { pickImage, saveImage },
-    sharing: { shareImage: ignoreConcurrentCalls(shareImage) },
+    photoLibrary: { pickImage, saveFile },
+    sharing: { shareFile: ignoreConcurrentCalls(shareFile) },
     printing: { printImage: ignoreConcurrentCalls(printImage) },
     viewCapture: { captureView },
     audio,

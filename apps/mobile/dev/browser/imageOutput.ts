@@ -1,26 +1,26 @@
-import { MIME_TYPES } from '../../src/services/imageFormats';
+import { MIME_TYPES } from '../../src/services/mimeTypes';
 import { buildPrintHtml } from '../../src/services/printHtml';
-import type { ImageFile } from '../../src/services/types';
+import type { ExportFile, ImageFile } from '../../src/services/types';
 import { fetchBlob } from './fetchBlob';
 
-function getFileName(image: ImageFile): string {
-  return `toran-poster.${image.format}`;
+function getFileName(file: ExportFile): string {
+  return `toran-export.${file.format}`;
 }
 
-export async function saveImage(image: ImageFile): Promise<'saved'> {
+export async function saveFile(file: ExportFile): Promise<'saved'> {
   const link = document.createElement('a');
-  link.href = image.uri;
-  link.download = getFileName(image);
+  link.href = file.uri;
+  link.download = getFileName(file);
   link.click();
   return 'saved';
 }
 
-/** Opens the browser's share sheet, or downloads the image in a browser that has none. */
-export async function shareImage(image: ImageFile): Promise<void> {
-  const type = MIME_TYPES[image.format];
-  const files = [new File([await fetchBlob(image.uri)], getFileName(image), { type })];
+/** Opens the browser's share sheet, or downloads the file in a browser that has none. */
+export async function shareFile(file: ExportFile): Promise<void> {
+  const type = MIME_TYPES[file.format];
+  const files = [new File([await fetchBlob(file.uri)], getFileName(file), { type })];
   if (!navigator.canShare?.({ files })) {
-    await saveImage(image);
+    await saveFile(file);
     return;
   }
   try {

@@ -2,7 +2,7 @@ import type { Size } from '@toran/design';
 import { toBlob } from 'html-to-image';
 import { PixelRatio, type View } from 'react-native';
 
-import { MIME_TYPES } from '../../src/services/imageFormats';
+import { MIME_TYPES } from '../../src/services/mimeTypes';
 import type { ImageFile, ImageFormat } from '../../src/services/types';
 
 export async function captureView(view: View, size: Size, format: ImageFormat): Promise<ImageFile> {

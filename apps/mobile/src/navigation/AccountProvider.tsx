@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '../hooks/useAppContext';
 import { useUnfinishedPurchases } from '../hooks/usePurchases';
+import { useRenderPolling } from '../hooks/useRenderPolling';
 import { useBackgroundSync } from '../hooks/useSync';
 import type { Account } from '../state/account';
 
 function BackgroundTasks(): null {
   useBackgroundSync();
   useUnfinishedPurchases();
+  useRenderPolling();
   return null;
 }
 

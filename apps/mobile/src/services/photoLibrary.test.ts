@@ -56,14 +56,14 @@ test('closing the picker is a cancellation', async () => {
 test('saving adds the file to the library', async () => {
   setUpPhone({ isGranted: true });
 
-  expect(await photoLibrary.saveImage(POSTER)).toBe('saved');
+  expect(await photoLibrary.saveFile(POSTER)).toBe('saved');
   expect(Asset.create).toHaveBeenCalledWith(POSTER.uri);
 });
 
 test('saving requests write-only access', async () => {
   setUpPhone({ isGranted: true });
 
-  await photoLibrary.saveImage(POSTER);
+  await photoLibrary.saveFile(POSTER);
 
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
 });
@@ -71,12 +71,12 @@ test('saving requests write-only access', async () => {
 test('nothing is saved when the permission is denied', async () => {
   setUpPhone({ isGranted: false });
 
-  expect(await photoLibrary.saveImage(POSTER)).toBe('denied');
+  expect(await photoLibrary.saveFile(POSTER)).toBe('denied');
   expect(Asset.create).not.toHaveBeenCalled();
 });
 
 test('a current phone needs the permission on iOS but not on Android', async () => {
   setUpPhone({ isGranted: false, androidApiLevel: 30 });
 
-  expect(await photoLibrary.saveImage(POSTER)).toBe(Platform.OS === 'ios' ? 'denied' : 'saved');
+  expect(await photoLibrary.saveFile(POSTER)).toBe(Platform.OS === 'ios' ? 'denied' : 'saved');
 });

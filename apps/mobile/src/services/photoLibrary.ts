@@ -2,7 +2,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import { pickImage } from './imagePicker';
-import type { ImageFile, PhotoLibrary } from './types';
+import type { ExportFile, PhotoLibrary } from './types';
 
 /** From Android 11, adding to MediaStore needs no permission. */
 const ANDROID_11_API_LEVEL = 30;
@@ -16,12 +16,12 @@ async function requestSavePermission(): Promise<boolean> {
   return granted;
 }
 
-async function saveImage(image: ImageFile): Promise<'saved' | 'denied'> {
+async function saveFile(file: ExportFile): Promise<'saved' | 'denied'> {
   if (!(await requestSavePermission())) {
     return 'denied';
   }
-  await Asset.create(image.uri);
+  await Asset.create(file.uri);
   return 'saved';
 }
 
-export const photoLibrary: PhotoLibrary = { pickImage, saveImage };
+export const photoLibrary: PhotoLibrary = { pickImage, saveFile };

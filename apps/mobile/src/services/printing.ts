@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 
 import { ignoreConcurrentCalls } from './ignoreConcurrentCalls';
-import { MIME_TYPES } from './imageFormats';
+import { MIME_TYPES } from './mimeTypes';
 import { buildPrintHtml } from './printHtml';
 import type { ImageFile, Printing } from './types';
 

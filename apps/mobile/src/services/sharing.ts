@@ -1,11 +1,11 @@
 import { shareAsync } from 'expo-sharing';
 
 import { ignoreConcurrentCalls } from './ignoreConcurrentCalls';
-import { MIME_TYPES } from './imageFormats';
-import type { ImageFile, Sharing } from './types';
+import { MIME_TYPES } from './mimeTypes';
+import type { ExportFile, Sharing } from './types';
 
-function shareImage(image: ImageFile): Promise<void> {
-  return shareAsync(image.uri, { mimeType: MIME_TYPES[image.format] });
+function shareFile(file: ExportFile): Promise<void> {
+  return shareAsync(file.uri, { mimeType: MIME_TYPES[file.format] });
 }
 
-export const sharing: Sharing = { shareImage: ignoreConcurrentCalls(shareImage) };
+export const sharing: Sharing = { shareFile: ignoreConcurrentCalls(shareFile) };

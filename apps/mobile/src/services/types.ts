@@ -43,17 +43,20 @@ export type ImageFormat = 'jpg' | 'png';
 
 export type ImageFile = Size & { uri: string; format: ImageFormat };
 
+/** A local file, whose name ends in `format`. */
+export type ExportFile = { uri: string; format: ImageFormat | 'mp4' };
+
 export type PickImageResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export type PhotoLibrary = {
   pickImage: () => Promise<PickImageResult>;
-  saveImage: (image: ImageFile) => Promise<'saved' | 'denied'>;
+  saveFile: (file: ExportFile) => Promise<'saved' | 'denied'>;
 };
 
 export type Sharing = {
   /** Resolves when the share sheet closes, also on cancel. Ignored while a sheet is open. */
-  shareImage: (image: ImageFile) => Promise<void>;
+  shareFile: (file: ExportFile) => Promise<void>;
 };
 
 export type Printing = {

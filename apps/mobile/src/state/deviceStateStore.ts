@@ -12,6 +12,9 @@ import type { SyncConflict } from './sync/conflicts';
 /** The fields of the profile that can be changed without a connection. */
 export type Preferences = Pick<ProfileInput, 'language' | 'categoryId' | 'defaultBrandKitId'>;
 
+/** `contentHash` identifies the design and the brand kit that were sent for rendering. */
+export type PendingRender = { idempotencyKey: string; contentHash: string };
+
 /** What this phone remembers about an account, besides its records and its query cache. */
 export type DeviceState = AiDeviceState & {
   /** Null selects the account's default kit. */
@@ -22,6 +25,8 @@ export type DeviceState = AiDeviceState & {
   pendingPreferences: Preferences | null;
   /** The design id of each unlock whose result is unknown, by template id. */
   pendingUnlocks: Record<string, string>;
+  /** The render requests whose result is unknown, by design id and quality. */
+  pendingRenders: Record<string, PendingRender>;
   /** The position after the last design change received from the server. */
   syncCursor: string | null;
   /** The position after the last export change received from the server. */
@@ -42,6 +47,7 @@ const INITIAL_STATE: DeviceState = {
   pendingMediaIds: [],
   pendingPreferences: null,
   pendingUnlocks: {},
+  pendingRenders: {},
   syncCursor: null,
   exportCursor: null,
   hasBrandKitList: false,
@@ -54,7 +60,7 @@ const INITIAL_STATE: DeviceState = {
 function mergeStoredState(stored: unknown, initialState: DeviceState): DeviceState {
   const state = { ...initialState, ...(stored as Partial<DeviceState>) };
   const lists = [state.pendingMediaIds, state.refetchedIds, state.conflicts];
-  if (!lists.every(Array.isArray) || !state.pendingUnlocks || !state.pendingAiRequests) {
+  if (!lists.every(Array.isArray) || !state.pendingUnlocks || !state.pendingRenders || !state.pendingAiRequests) {
     throw new Error('The stored device state has a field of the wrong type');
   }
   return state;

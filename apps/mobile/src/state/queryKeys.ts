@@ -18,6 +18,9 @@ export const queryKeys = {
   /** Starts with `templates`, so that invalidating a row also invalidates it. */
   templateResults: (filter: TemplateFilter) => ['templates', filter, 'results'],
   template: (id: string) => ['template', id],
+  render: (exportId: string) => ['render', exportId],
+  exportFile: (exportId: string) => ['exportFile', exportId],
+  exportThumbnail: (exportId: string, url: string | null) => ['exportThumbnail', exportId, url],
   imageFile: (path: string) => ['imageFile', path],
   musicTracks: ['musicTracks'],
   musicFile: (url: string | undefined) => ['musicFile', url],

@@ -10,6 +10,7 @@ const TONES = {
   success: { className: 'bg-successSubtle', color: 'success' },
   info: { className: 'bg-infoSubtle', color: 'info' },
   error: { className: 'bg-errorSubtle', color: 'error' },
+  premium: { className: 'bg-textPrimary', color: 'premiumAccent' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
 type BadgeProps = { label: string; tone: keyof typeof TONES; icon?: IconName };

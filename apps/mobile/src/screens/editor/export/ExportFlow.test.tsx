@@ -21,7 +21,7 @@ test.each([
 
   await pressButton(/^Save$/);
 
-  expect(device.savedImages).toMatchObject([{ format, width: 1080, height: 1350 }]);
+  expect(device.savedFiles).toMatchObject([{ format, width: 1080, height: 1350 }]);
 });
 
 test.each([2, 2.75])(
@@ -70,7 +70,7 @@ test('Share opens the share sheet with the exported file', async () => {
 
   await pressButton('Share');
 
-  expect(device.sharedImages).toEqual([device.capturedImages[0]]);
+  expect(device.sharedFiles).toEqual([device.capturedImages[0]]);
 });
 
 test('Print sends the exported file to the printer', async () => {
@@ -91,7 +91,7 @@ test('a second tap on Save stores no second copy', async () => {
   fireEvent.press(saveButton);
   await advanceTime();
 
-  expect(device.savedImages).toHaveLength(1);
+  expect(device.savedFiles).toHaveLength(1);
 });
 
 test('denied photo access links to Settings', async () => {

@@ -1,78 +1,154 @@
-import { useMutation } from '@tanstack/react-query';
-import type { BrandDetails, DesignDocument } from '@toran/design';
-import { useState } from 'react';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { extractScene, type BrandDetails, type DesignDocument } from '@toran/design';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { hasErrorCode } from '../../../api/apiError';
+import type { Export } from '../../../api/types';
+import { ExportSheet, type ExportSheetState } from '../../../components/export/ExportSheet';
+import { RenderButton } from '../../../components/export/RenderButton';
+import { RenderCreditsSheet } from '../../../components/export/RenderCreditsSheet';
 import { BottomSheet } from '../../../components/structure/BottomSheet';
-import { reportError } from '../../../services/crashReporting';
-import type { ImageFile, ImageFormat } from '../../../services/types';
-import { ExportDoneSheet } from './ExportDoneSheet';
-import { ExportOptions } from './ExportOptions';
-import { usePosterCapture } from './usePosterCapture';
+import { useRenderRequest } from '../../../hooks/useRenderRequest';
+import type { NewDesign } from '../../../navigation/types';
+import type { ImageFormat } from '../../../services/types';
+import { useEditor, useEditorStore } from '../useEditor';
+import { AnimationOffer } from './AnimationOffer';
+import { FormatOptions } from './FormatOptions';
+import { PosterButton } from './PosterButton';
+import { PosterResultSheet, type PosterResultState } from './PosterResultSheet';
+import { QualityOptions } from './QualityOptions';
+import { usePosterExport } from './usePosterExport';
 
 type ExportFlowProps = {
-  /** The document to export; null closes the sheets. */
+  /** The document to export; null closes the options. */
   document: DesignDocument | null;
   brand: BrandDetails | null;
+  /** Must save the design as a draft. */
   onStart: () => void;
   onClose: () => void;
 };
 
-/** Asks for the format, makes the file on the phone, and then offers to share, save or print it. */
+/** Asks for the format and quality, and then makes a poster on the phone or a video on the server. */
 export function ExportFlow({ document, brand, onStart, onClose }: ExportFlowProps) {
   const { t } = useTranslation();
-  const { capturePoster, captureCanvas } = usePosterCapture();
-  const [progress, setProgress] = useState(0);
-  const [exportedImage, setExportedImage] = useState<ImageFile | null>(null);
-  const [isResultOpen, setIsResultOpen] = useState(false);
-  const capture = useMutation({
-    mutationFn: capturePoster,
-    onError: (error) => reportError(error),
+  const navigation = useNavigation();
+  const editorStore = useEditorStore();
+  const { id: designId, type, layersJson } = editorStore.getState().design;
+  const sceneIndex = useEditor((state) => state.sceneIndex);
+  const [format, setFormat] = useState<Export['format']>(type === 'video' ? 'mp4' : 'png');
+  const [quality, setQuality] = useState<Export['quality']>('standard');
+  const [posterResult, setPosterResult] = useState<PosterResultState | null>(null);
+  const [renderSheet, setRenderSheet] = useState<ExportSheetState | null>(null);
+  const posterExport = usePosterExport((poster) => {
+    onClose();
+    setPosterResult({ poster, isOpen: true });
   });
-
-  function startExport(format: ImageFormat): void {
-    if (!document) {
-      return;
-    }
-    onStart();
-    setProgress(0);
-    capture.mutate(
-      { document, brand, format, onProgress: setProgress },
-      {
-        onSuccess: (image) => {
-          onClose();
-          setExportedImage(image);
-          setIsResultOpen(true);
-        },
-      },
-    );
-  }
+  const renderRequest = useRenderRequest(designId, (item) => {
+    onClose();
+    setRenderSheet({ item, isOpen: true });
+  });
+  const isBusy = posterExport.progress !== null || renderRequest.isPending;
+  const lacksCredits = hasErrorCode(renderRequest.error, 'insufficient_credits');
+  // A sheet would cover the Store, so it closes while the Store is open and returns afterwards.
+  // Each action checks this too, because a closing sheet still receives taps.
+  const isVisible = useIsFocused() && document !== null;
 
   function closeOptions(): void {
-    if (capture.isError) {
-      capture.reset();
-    }
+    posterExport.clearError();
+    renderRequest.reset();
     onClose();
   }
 
-  const errorKey = hasErrorCode(capture.error, 'unreachable') ? 'imagesUnavailable' : 'failed';
+  function openStore(): void {
+    renderRequest.reset();
+    navigation.navigate('Store');
+  }
+
+  function exportPoster(imageFormat: ImageFormat): void {
+    if (isVisible) {
+      onStart();
+      const scene = document.video ? extractScene(document, sceneIndex) : document;
+      posterExport.startExport({ document: scene, brand, format: imageFormat, quality });
+    }
+  }
+
+  function exportVideo(): void {
+    if (isVisible) {
+      onStart();
+      renderRequest.sendRequest(quality);
+    }
+  }
+
+  function openAnimatedCopy(video: DesignDocument): void {
+    if (isVisible) {
+      const { title, source, brandKitId, templateId } = editorStore.getState().design;
+      const newDesign: NewDesign = { title, source, brandKitId, templateId, layersJson: video };
+      closeOptions();
+      navigation.dispatch(StackActions.push('Editor', { newDesign }));
+    }
+  }
+
+  function renderChoices(): ReactNode {
+    if (type === 'poster' && format === 'mp4') {
+      return <AnimationOffer poster={document ?? layersJson} onAnimate={openAnimatedCopy} />;
+    }
+    const labelKey = type === 'video' && format !== 'mp4' ? 'export.startScene' : 'export.start';
+    const names = { format: t(`export.formats.${format}.name`), number: sceneIndex + 1 };
+    const buttonProps = { label: t(labelKey, names), quality, onOpenStore: openStore };
+    return (
+      <>
+        <QualityOptions
+          kind={format === 'mp4' ? 'video' : 'poster'}
+          selectedQuality={quality}
+          onSelect={(selected) => !isBusy && setQuality(selected)}
+        />
+        {format === 'mp4' ? (
+          <RenderButton {...buttonProps} request={renderRequest} onPress={exportVideo} />
+        ) : (
+          <PosterButton
+            {...buttonProps}
+            posterExport={posterExport}
+            onPress={() => exportPoster(format)}
+          />
+        )}
+      </>
+    );
+  }
+
   return (
     <>
-      {captureCanvas}
-      <BottomSheet isOpen={document !== null} title={t('export.title')} onClose={closeOptions}>
-        <ExportOptions
-          progress={capture.isPending ? progress : null}
-          errorMessage={capture.isError ? t(`export.${errorKey}`) : null}
-          onExport={startExport}
-        />
+      {posterExport.captureCanvas}
+      <BottomSheet
+        isOpen={isVisible && !lacksCredits}
+        title={t(`export.${type}.title`)}
+        onClose={closeOptions}
+      >
+        <View className="gap-4">
+          <FormatOptions
+            designType={type}
+            selectedFormat={format}
+            onSelect={(selected) => !isBusy && setFormat(selected)}
+          />
+          {renderChoices()}
+        </View>
       </BottomSheet>
-      {exportedImage && (
-        <ExportDoneSheet
-          key={exportedImage.uri}
-          image={exportedImage}
-          isOpen={isResultOpen}
-          onClose={() => setIsResultOpen(false)}
+      {type === 'video' && (
+        <RenderCreditsSheet
+          isOpen={isVisible && lacksCredits}
+          onOpenStore={openStore}
+          onClose={renderRequest.reset}
+        />
+      )}
+      {posterResult && <PosterResultSheet state={posterResult} onChange={setPosterResult} />}
+      {renderSheet && (
+        <ExportSheet
+          state={renderSheet}
+          onChange={setRenderSheet}
+          onOpenMyDesigns={() =>
+            navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'MyDesigns' }))
+          }
         />
       )}
     </>

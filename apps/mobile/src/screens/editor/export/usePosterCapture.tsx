@@ -6,10 +6,12 @@ import {
   type BrandDetails,
   type DesignDocument,
   type Layer,
+  type Size,
 } from '@toran/design';
 import { useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 
+import type { Export } from '../../../api/types';
 import type { ImageListener } from '../../../components/poster/ImageLayerView';
 import { PosterCanvas } from '../../../components/poster/PosterCanvas';
 import { useAccount, useServices } from '../../../hooks/useAppContext';
@@ -21,6 +23,7 @@ export type CaptureRequest = {
   document: DesignDocument;
   brand: BrandDetails | null;
   format: ImageFormat;
+  quality: Export['quality'];
   /** From 0 to 1. */
   onProgress: (progress: number) => void;
 };
@@ -36,6 +39,12 @@ type MountedPoster = CaptureRequest & { imageListener: ImageListener; onLayout: 
 
 const DISPLAY_TIMEOUT_MS = 30_000;
 const OFF_SCREEN_LEFT = -10_000;
+const PIXELS_PER_UNIT = { standard: 1, hd: 2 };
+
+function getOutputSize({ document, quality }: CaptureRequest): Size {
+  const { width, height } = getCanvasSize(document.aspect);
+  return { width: width * PIXELS_PER_UNIT[quality], height: height * PIXELS_PER_UNIT[quality] };
+}
 
 /** Loads every font and measures every word, so that the canvas is complete on its first render. */
 function prepareLayers({ document, brand }: CaptureRequest): Promise<Layer[]> {
@@ -50,7 +59,7 @@ function waitForNextFrame(): Promise<void> {
   return new Promise((resolve) => requestAnimationFrame(() => resolve()));
 }
 
-/** Draws a poster off screen with one pixel per canvas unit, and captures it to a file. */
+/** Draws a poster off screen at its output size, and captures it to a file. */
 export function usePosterCapture(): PosterCapture {
   const { viewCapture } = useServices();
   const { imageFiles, queryClient } = useAccount();
@@ -101,8 +110,7 @@ export function usePosterCapture(): PosterCapture {
       if (!canvasRef.current) {
         throw new Error('The export canvas was unmounted before its capture');
       }
-      const size = getCanvasSize(request.document.aspect);
-      return await viewCapture.captureView(canvasRef.current, size, request.format);
+      return await viewCapture.captureView(canvasRef.current, getOutputSize(request), request.format);
     } finally {
       setPoster(null);
     }
@@ -118,7 +126,7 @@ export function usePosterCapture(): PosterCapture {
         ref={canvasRef}
         document={poster.document}
         brand={poster.brand}
-        width={getCanvasSize(poster.document.aspect).width / PixelRatio.get()}
+        width={getOutputSize(poster).width / PixelRatio.get()}
         imageListener={poster.imageListener}
       />
     </View>

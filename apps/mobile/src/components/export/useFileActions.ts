@@ -1,17 +1,17 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../../hooks/useAppContext';
-import { describeError } from '../../../i18n/describeError';
-import { reportError } from '../../../services/crashReporting';
-import type { ImageFile } from '../../../services/types';
-import { showToast } from '../../../state/toastStore';
+import { useServices } from '../../hooks/useAppContext';
+import { describeError } from '../../i18n/describeError';
+import { reportError } from '../../services/crashReporting';
+import type { ExportFile, ImageFile } from '../../services/types';
+import { showToast } from '../../state/toastStore';
 
-export type ImageActions = {
-  shareImage: () => void;
-  printImage: () => void;
-  /** Does nothing while the image is being saved, or once it has been. */
-  saveImage: () => void;
+export type FileActions = {
+  shareFile: (file: ExportFile) => void;
+  printImage: (image: ImageFile) => void;
+  /** Does nothing while a file is being saved, or once one has been. */
+  saveFile: (file: ExportFile) => void;
   isSaved: boolean;
   isSaveDenied: boolean;
   dismissDenial: () => void;
@@ -22,18 +22,18 @@ function showFailure(error: unknown): void {
   showToast(describeError(error), 'error');
 }
 
-export function useImageActions(image: ImageFile): ImageActions {
+export function useFileActions(): FileActions {
   const { t } = useTranslation();
   const { photoLibrary, printing, sharing } = useServices();
   const [saveStatus, setSaveStatus] = useState<'saved' | 'denied' | null>(null);
   const isSavingRef = useRef(false);
 
-  async function saveImage(): Promise<void> {
+  async function saveFile(file: ExportFile): Promise<void> {
     if (isSavingRef.current || saveStatus === 'saved') {
       return;
     }
     isSavingRef.current = true;
-    const status = await photoLibrary.saveImage(image).finally(() => {
+    const status = await photoLibrary.saveFile(file).finally(() => {
       isSavingRef.current = false;
     });
     setSaveStatus(status);
@@ -43,9 +43,9 @@ export function useImageActions(image: ImageFile): ImageActions {
   }
 
   return {
-    shareImage: () => void sharing.shareImage(image).catch(showFailure),
-    printImage: () => void printing.printImage(image).catch(showFailure),
-    saveImage: () => void saveImage().catch(showFailure),
+    shareFile: (file) => void sharing.shareFile(file).catch(showFailure),
+    printImage: (image) => void printing.printImage(image).catch(showFailure),
+    saveFile: (file) => void saveFile(file).catch(showFailure),
     isSaved: saveStatus === 'saved',
     isSaveDenied: saveStatus === 'denied',
     dismissDenial: () => setSaveStatus(null),

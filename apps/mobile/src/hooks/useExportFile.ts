@@ -1,0 +1,69 @@
+import { useQuery } from '@tanstack/react-query';
+import { parseMediaPath } from '@toran/design';
+import { useState } from 'react';
+
+import type { Export } from '../api/types';
+import { queryKeys } from '../state/queryKeys';
+import { useAccount } from './useAppContext';
+
+export type ExportFileState =
+  | { status: 'loaded'; uri: string }
+  /** `progress` is from 0 to 1. */
+  | { status: 'loading'; progress: number }
+  | { status: 'failed'; error: Error; retry: () => void };
+
+const LOCAL_FILE_OPTIONS = {
+  staleTime: Infinity,
+  // The file may be on the phone already; if not, the download is repeated on reconnect.
+  networkMode: 'always',
+  refetchOnReconnect: true,
+  retry: false,
+  // An unused file can be trimmed, and a URI is valid for one launch only.
+  gcTime: 0,
+  meta: { isPersisted: false },
+} as const;
+
+/** Returns the local file of a ready export, after downloading it if necessary. */
+export function useExportFile(item: Export): ExportFileState {
+  const { exports } = useAccount();
+  const [progress, setProgress] = useState(0);
+  const { data, error, isFetching, refetch } = useQuery({
+    ...LOCAL_FILE_OPTIONS,
+    queryKey: queryKeys.exportFile(item.id),
+    queryFn: () => {
+      setProgress(0);
+      return exports.getState().loadFileUri(item, setProgress);
+    },
+  });
+  if (data !== undefined) {
+    return { status: 'loaded', uri: data };
+  }
+  return error && !isFetching
+    ? { status: 'failed', error, retry: () => void refetch() }
+    : { status: 'loading', progress };
+}
+
+/** Returns the server's small picture of `item`, or else a poster's own file if the phone has it. */
+export function useExportThumbnailUri(item: Export): string | null {
+  const { exports, imageFiles } = useAccount();
+  const { thumbnailUrl } = item;
+
+  async function findPosterUri(): Promise<string | null> {
+    return item.format === 'mp4' ? null : exports.getState().findFileUri(item);
+  }
+
+  async function loadThumbnailUri(url: string): Promise<string> {
+    try {
+      return await imageFiles.loadUri(parseMediaPath(url));
+    } catch (error) {
+      return (await findPosterUri()) ?? Promise.reject(error);
+    }
+  }
+
+  const { data } = useQuery({
+    ...LOCAL_FILE_OPTIONS,
+    queryKey: queryKeys.exportThumbnail(item.id, thumbnailUrl),
+    queryFn: () => (thumbnailUrl === null ? findPosterUri() : loadThumbnailUri(thumbnailUrl)),
+  });
+  return data ?? null;
+}

@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ExportDetails } from '../../../components/export/describeExport';
+import { useAccount } from '../../../hooks/useAppContext';
+import { reportError } from '../../../services/crashReporting';
+import { showToast } from '../../../state/toastStore';
+import { useEditorStore } from '../useEditor';
+import { usePosterCapture, type CaptureRequest } from './usePosterCapture';
+
+export type ExportedPoster = ExportDetails & { uri: string };
+
+type PosterRequest = Omit<CaptureRequest, 'onProgress'>;
+
+export type PosterExport = {
+  /** Ignored while an export is running. */
+  startExport: (request: PosterRequest) => void;
+  /** From 0 to 1. Null unless an export is running. */
+  progress: number | null;
+  error: Error | null;
+  clearError: () => void;
+  /** The off-screen canvas, which the screen must render. */
+  captureCanvas: ReactNode;
+};
+
+/** Makes a poster's file on the phone, and keeps it among the design's exports. */
+export function usePosterExport(onExported: (poster: ExportedPoster) => void): PosterExport {
+  const { t } = useTranslation();
+  const { exports, queryClient } = useAccount();
+  const editorStore = useEditorStore();
+  const { capturePoster, captureCanvas } = usePosterCapture();
+  const [progress, setProgress] = useState(0);
+  const mutationKey = ['posterExport', editorStore.getState().design.id];
+
+  async function exportPoster(request: PosterRequest): Promise<ExportedPoster> {
+    const { quality } = request;
+    const { design } = editorStore.getState();
+    setProgress(0);
+    const image = await capturePoster({ ...request, onProgress: setProgress });
+    try {
+      await exports.getState().saveExport({ design, image, quality });
+    } catch (error) {
+      reportError(error);
+      showToast(t('export.poster.notKept'), 'error');
+    }
+    return { ...image, quality, durationSec: null };
+  }
+
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationKey,
+    mutationFn: exportPoster,
+    onError: (failure) => reportError(failure),
+  });
+
+  function startExport(request: PosterRequest): void {
+    if (queryClient.isMutating({ mutationKey }) === 0) {
+      mutate(request, { onSuccess: onExported });
+    }
+  }
+
+  return {
+    startExport,
+    progress: isPending ? progress : null,
+    error,
+    clearError: () => error && reset(),
+    captureCanvas,
+  };
+}
