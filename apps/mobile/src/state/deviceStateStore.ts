@@ -60,7 +60,12 @@ const INITIAL_STATE: DeviceState = {
 function mergeStoredState(stored: unknown, initialState: DeviceState): DeviceState {
   const state = { ...initialState, ...(stored as Partial<DeviceState>) };
   const lists = [state.pendingMediaIds, state.refetchedIds, state.conflicts];
-  if (!lists.every(Array.isArray) || !state.pendingUnlocks || !state.pendingRenders || !state.pendingAiRequests) {
+  if (
+    !lists.every(Array.isArray) ||
+    !state.pendingUnlocks ||
+    !state.pendingRenders ||
+    !state.pendingAiRequests
+  ) {
     throw new Error('The stored device state has a field of the wrong type');
   }
   return state;

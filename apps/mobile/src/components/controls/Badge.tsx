@@ -18,9 +18,11 @@ type BadgeProps = { label: string; tone: keyof typeof TONES; icon?: IconName };
 export function Badge({ label, tone, icon }: BadgeProps) {
   const { className, color } = TONES[tone];
   return (
-    <View className={`min-h-6 flex-row items-center gap-1 rounded-full px-2.5 ${className}`}>
+    <View
+      className={`min-h-6 max-w-full flex-row items-center gap-1 rounded-full px-2.5 ${className}`}
+    >
       {icon && <Icon name={icon} size={13} color={color} strokeWidth={2.2} />}
-      <Text variant="label" color={color} style={{ fontSize: 12 }}>
+      <Text variant="label" color={color} className="shrink" style={{ fontSize: 12 }}>
         {label}
       </Text>
     </View>

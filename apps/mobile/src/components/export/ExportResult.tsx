@@ -89,7 +89,13 @@ export function ExportResult({ details, file, renderThumbnail, onDone }: ExportR
       ) : (
         <DownloadStatus file={file} />
       )}
-      <Button label={t('common.done')} variant="plain" isCompact className="mt-1" onPress={onDone} />
+      <Button
+        label={t('common.done')}
+        variant="plain"
+        isCompact
+        className="mt-1"
+        onPress={onDone}
+      />
     </>
   );
 }

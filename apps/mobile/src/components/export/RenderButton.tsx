@@ -34,7 +34,12 @@ export function RenderButton({ label, quality, request, onPress, onOpenStore }: 
         <ExportError message={describeRenderError(error)} />
       )}
       {hasErrorCode(error, 'premium_required') ? (
-        <Button label={t('export.getPremium')} icon="crown" variant="accent" onPress={onOpenStore} />
+        <Button
+          label={t('export.getPremium')}
+          icon="crown"
+          variant="accent"
+          onPress={onOpenStore}
+        />
       ) : (
         <Button
           label={isPending ? t('export.render.sending') : idleLabel}

@@ -1,67 +1,54 @@
-import { useNavigation } from '@react-navigation/native';
-import { getCanvasSize, type Aspect } from '@toran/design';
+import { getCanvasSize, getVideoDuration } from '@toran/design';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { DesignInput } from '../../api/types';
-import { Badge } from '../../components/controls/Badge';
+import type { DesignInput, Export } from '../../api/types';
 import { Icon } from '../../components/controls/Icon';
-import { IconButton } from '../../components/controls/IconButton';
-import { Text } from '../../components/controls/Text';
-import { Touchable } from '../../components/controls/Touchable';
-import { PosterCanvas } from '../../components/poster/PosterCanvas';
-import { ThumbnailOutline } from '../../components/poster/ThumbnailOutline';
-import { useBrandKit } from '../../hooks/useBrandKits';
+import { DesignThumbnail } from '../../components/export/DesignThumbnail';
 import { formatPastDate, getLocalDate, type CalendarDate } from '../../i18n/dates';
 import type { DraftRecord } from '../../state/draftStorage';
+import type { ExportRecord } from '../../state/exportStore';
+import { CardCaption } from './CardCaption';
+import { CardTile, getPictureBounds } from './CardTile';
 
-/** Every tile is 4:5, the aspect of most posters. */
-export const TILE_ASPECT_RATIO = 4 / 5;
-const TILE_PADDING = 10;
+type DesignTileProps = { design: DesignInput; width: number; onOpen: (designId: string) => void };
 
-/** A 4:5 poster fills its tile. Any other is shown whole, inside a margin. */
-function getPosterWidth(aspect: Aspect, tileWidth: number): number {
-  if (aspect === '4:5') {
-    return tileWidth;
-  }
-  const { width, height } = getCanvasSize(aspect);
-  const maxHeight = tileWidth / TILE_ASPECT_RATIO - 2 * TILE_PADDING;
-  return Math.min(tileWidth - 2 * TILE_PADDING, (maxHeight * width) / height);
-}
+/** A render's progress changes the caption only, so the poster is not drawn again. */
+const DesignTile = memo(function DesignTile({ design, width, onOpen }: DesignTileProps) {
+  const { layersJson } = design;
+  return (
+    <CardTile
+      label={design.title}
+      durationSec={layersJson.video ? getVideoDuration(layersJson) : null}
+      onPress={() => onOpen(design.id)}
+    >
+      <DesignThumbnail
+        design={design}
+        bounds={getPictureBounds(getCanvasSize(layersJson.aspect), width)}
+      />
+    </CardTile>
+  );
+});
 
 type DesignCardProps = {
-  record: DraftRecord;
+  draft: DraftRecord;
+  /** The export that gives the design its status. */
+  exportRecord: ExportRecord | null;
   width: number;
   today: CalendarDate;
+  onOpenDesign: (designId: string) => void;
+  onOpenExport: (item: Export) => void;
   onOpenMenu: (design: DesignInput) => void;
 };
 
 export const DesignCard = memo(function DesignCard(props: DesignCardProps) {
-  const { record, width, today, onOpenMenu } = props;
-  const { design, pendingChange } = record;
+  const { draft, exportRecord, width, today, onOpenDesign, onOpenExport, onOpenMenu } = props;
+  const { design, pendingChange } = draft;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const brandKit = useBrandKit(design.brandKitId);
   return (
     <View style={{ width }}>
-      <Touchable
-        aria-label={design.title}
-        className="items-center justify-center overflow-hidden rounded-thumbnail bg-editorBackground"
-        style={{ aspectRatio: TILE_ASPECT_RATIO }}
-        onPress={() => navigation.navigate('Editor', { designId: design.id })}
-      >
-        <View className="overflow-hidden rounded-md">
-          <PosterCanvas
-            // While it measures new words, a recycled canvas would keep the previous draft's text.
-            key={design.id}
-            document={design.layersJson}
-            brand={brandKit}
-            width={getPosterWidth(design.layersJson.aspect, width)}
-          />
-        </View>
-        <ThumbnailOutline />
-      </Touchable>
+      <DesignTile design={design} width={width} onOpen={onOpenDesign} />
       {pendingChange !== null && (
         <View
           accessible
@@ -72,31 +59,17 @@ export const DesignCard = memo(function DesignCard(props: DesignCardProps) {
           <Icon name="cloud-sync" size={16} color="textSecondary" />
         </View>
       )}
-      <View className="flex-row items-center pb-1.5 pt-2">
-        <View className="flex-1 gap-1">
-          <Text
-            variant="label"
-            numberOfLines={1}
-            className="self-start"
-            style={{ fontSize: 14, lineHeight: 20, maxWidth: '100%' }}
-          >
-            {design.title}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Badge label={t('myDesigns.draft')} tone="neutral" icon="edit-pencil" />
-            <Text variant="caption" color="textTertiary">
-              {formatPastDate(getLocalDate(new Date(design.updatedAt)), today)}
-            </Text>
-          </View>
-        </View>
-        <View className="-ml-2.5 -mr-3">
-          <IconButton
-            icon="more-vert"
-            label={t('myDesigns.openMenu', { title: design.title })}
-            onPress={() => onOpenMenu(design)}
-          />
-        </View>
-      </View>
+      <CardCaption
+        title={design.title}
+        exportRecord={exportRecord}
+        detail={
+          exportRecord
+            ? t(`export.formats.${exportRecord.item.format}.name`)
+            : formatPastDate(getLocalDate(new Date(design.updatedAt)), today)
+        }
+        onPress={() => (exportRecord ? onOpenExport(exportRecord.item) : onOpenDesign(design.id))}
+        onOpenMenu={() => onOpenMenu(design)}
+      />
     </View>
   );
 });

@@ -1,36 +1,66 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 
-import type { DesignInput } from '../../api/types';
+import type { DesignInput, Export } from '../../api/types';
 import { CardGrid } from '../../components/structure/CardGrid';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useToday } from '../../hooks/useToday';
-import type { DraftRecord } from '../../state/draftStorage';
 import { DesignCard } from './DesignCard';
+import { ExportCard } from './ExportCard';
+import type { GridEntry } from './listEntries';
 
-type DesignGridProps = {
-  records: DraftRecord[];
-  onRefresh: () => Promise<unknown>;
-  onOpenMenu: (design: DesignInput) => void;
+/** Each function must keep its identity, or every card renders again. */
+export type CardActions = {
+  openDesign: (designId: string) => void;
+  openDesignMenu: (design: DesignInput) => void;
+  openExport: (item: Export) => void;
+  openExportMenu: (item: Export) => void;
 };
 
-export function DesignGrid({ records, onRefresh, onOpenMenu }: DesignGridProps) {
-  const listRef = useRef<FlashListRef<DraftRecord>>(null);
+type DesignGridProps = {
+  entries: GridEntry[];
+  actions: CardActions;
+  onRefresh: () => Promise<unknown>;
+};
+
+export function DesignGrid({ entries, actions, onRefresh }: DesignGridProps) {
+  const listRef = useRef<FlashListRef<GridEntry>>(null);
   const today = useToday();
   const tabBarInset = useTabBarInset();
   const pullToRefresh = usePullToRefresh(onRefresh);
   useScrollToTop(listRef);
+
+  function renderCard(entry: GridEntry, width: number): ReactNode {
+    return entry.kind === 'design' ? (
+      <DesignCard
+        draft={entry.draft}
+        exportRecord={entry.exportRecord}
+        width={width}
+        today={today}
+        onOpenDesign={actions.openDesign}
+        onOpenExport={actions.openExport}
+        onOpenMenu={actions.openDesignMenu}
+      />
+    ) : (
+      <ExportCard
+        title={entry.draft.design.title}
+        exportRecord={entry.exportRecord}
+        width={width}
+        onOpen={actions.openExport}
+        onOpenMenu={actions.openExportMenu}
+      />
+    );
+  }
+
   return (
     <CardGrid
       {...pullToRefresh}
       ref={listRef}
-      data={records}
-      keyExtractor={({ design }) => design.id}
-      renderCard={(record, width) => (
-        <DesignCard record={record} width={width} today={today} onOpenMenu={onOpenMenu} />
-      )}
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderCard={renderCard}
       bottomInset={tabBarInset}
     />
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { TileGrid } from '../../components/catalog/TileGrid';
 import { Skeleton } from '../../components/structure/Skeleton';
-import { TILE_ASPECT_RATIO } from './DesignCard';
+import { TILE_ASPECT_RATIO } from './CardTile';
 
 const SKELETON_COUNT = 4;
 

@@ -2,25 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { DesignInput } from '../../api/types';
+import type { DesignInput, Export } from '../../api/types';
 import { BottomSheet } from '../../components/structure/BottomSheet';
 import { ConfirmSheet } from '../../components/structure/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/structure/ListRow';
 import { useAccount } from '../../hooks/useAppContext';
-import { reportError } from '../../services/crashReporting';
+import type { ExportRecord } from '../../state/exportStore';
 import { showToast } from '../../state/toastStore';
 import { createCopyTitle } from './designTitle';
+import { ExportRow } from './ExportRow';
 import { RenameSheet } from './RenameSheet';
+import { reportWriteFailure } from './reportWriteFailure';
 
 export type DesignMenuState = {
   /** Outlives the draft and `openSheet`, so that a sheet keeps its text while it closes. */
   design: DesignInput;
-  openSheet: 'actions' | 'rename' | 'delete' | null;
+  openSheet: 'actions' | 'exports' | 'rename' | 'delete' | null;
 };
 
-type DesignMenuProps = { state: DesignMenuState; onChange: (state: DesignMenuState) => void };
+type DesignMenuProps = {
+  state: DesignMenuState;
+  /** The design's exports, newest first. */
+  exportRecords: ExportRecord[];
+  onChange: (state: DesignMenuState) => void;
+  onOpenExport: (item: Export) => void;
+  onDeleteExport: (item: Export) => void;
+};
 
-export function DesignMenu({ state, onChange }: DesignMenuProps) {
+export function DesignMenu(props: DesignMenuProps) {
+  const { state, exportRecords, onChange, onOpenExport, onDeleteExport } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { drafts } = useAccount();
@@ -45,10 +55,7 @@ export function DesignMenu({ state, onChange }: DesignMenuProps) {
       return;
     }
     closeSheet();
-    writeChange().catch((error: unknown) => {
-      reportError(error);
-      showToast(t('myDesigns.writeFailed'), 'error');
-    });
+    writeChange().catch(reportWriteFailure);
   }
 
   async function duplicateDesign(): Promise<void> {
@@ -59,6 +66,11 @@ export function DesignMenu({ state, onChange }: DesignMenuProps) {
   function exportDesign(): void {
     closeSheet();
     navigation.navigate('Editor', { designId: design.id, opensExport: true });
+  }
+
+  function closeAndCall(action: (item: Export) => void, item: Export): void {
+    closeSheet();
+    action(item);
   }
 
   return (
@@ -85,12 +97,38 @@ export function DesignMenu({ state, onChange }: DesignMenuProps) {
             label={t('myDesigns.menu.exportAgain')}
             onPress={exportDesign}
           />
+          {exportRecords.length > 0 && (
+            <ListRow
+              icon="media-image"
+              label={t('myDesigns.exports.title')}
+              value={String(exportRecords.length)}
+              hasChevron
+              onPress={() => showSheet('exports')}
+            />
+          )}
           <ListRow
             icon="trash"
             label={t('common.delete')}
             isDestructive
             onPress={() => showSheet('delete')}
           />
+        </ListGroup>
+      </BottomSheet>
+      <BottomSheet
+        isOpen={state.openSheet === 'exports'}
+        title={t('myDesigns.exports.title')}
+        subtitle={design.title}
+        onClose={closeSheet}
+      >
+        <ListGroup>
+          {exportRecords.map((record) => (
+            <ExportRow
+              key={record.item.id}
+              exportRecord={record}
+              onOpen={() => closeAndCall(onOpenExport, record.item)}
+              onDelete={() => closeAndCall(onDeleteExport, record.item)}
+            />
+          ))}
         </ListGroup>
       </BottomSheet>
       <RenameSheet

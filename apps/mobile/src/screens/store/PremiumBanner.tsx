@@ -9,7 +9,7 @@ import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { Garland } from '../../components/structure/Garland';
 
-const BENEFITS = ['templates', 'assistant'] as const;
+const BENEFITS = ['templates', 'hd', 'music', 'assistant'] as const;
 
 /** In drawing order. */
 const POSTERS = [

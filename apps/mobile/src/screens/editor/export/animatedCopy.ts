@@ -26,7 +26,7 @@ function listMoods(layers: Layer[]): string[] {
   const artworkMoods = MOOD_KEYWORDS.filter(([, keywords]) =>
     keywords.some((keyword) => words.includes(keyword)),
   ).map(([mood]) => mood);
-  const hasOffer = layers.some(({ role }) => role === 'offer' || role === 'price');
+  const hasOffer = layers.some(({ role }) => role === 'discount' || role === 'price');
   return [...artworkMoods, ...(hasOffer ? ['upbeat'] : []), FALLBACK_MOOD];
 }
 

@@ -110,7 +110,11 @@ export function usePosterCapture(): PosterCapture {
       if (!canvasRef.current) {
         throw new Error('The export canvas was unmounted before its capture');
       }
-      return await viewCapture.captureView(canvasRef.current, getOutputSize(request), request.format);
+      return await viewCapture.captureView(
+        canvasRef.current,
+        getOutputSize(request),
+        request.format,
+      );
     } finally {
       setPoster(null);
     }
