@@ -11,9 +11,11 @@ type ChipProps = {
   isSelected?: boolean;
   icon?: IconName;
   labelStyle?: TextStyle;
+  /** Has a smaller label, and shares its row's spare width with the other chips. */
+  isCompact?: boolean;
 };
 
-export function Chip({ label, onPress, isSelected, icon, labelStyle }: ChipProps) {
+export function Chip({ label, onPress, isSelected, icon, labelStyle, isCompact }: ChipProps) {
   const color = isSelected ? 'textInverse' : 'textPrimary';
   const stateClassName = isSelected
     ? 'border-textPrimary bg-textPrimary'
@@ -23,12 +25,12 @@ export function Chip({ label, onPress, isSelected, icon, labelStyle }: ChipProps
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      className={`min-h-touch max-w-56 flex-row items-center gap-1.5 rounded-full border px-4 ${stateClassName}`}
+      className={`min-h-touch max-w-56 flex-row items-center gap-1.5 rounded-full border ${isCompact ? 'grow justify-center px-2.5' : 'px-4'} ${stateClassName}`}
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text
-        variant="bodyStrong"
+        variant={isCompact ? 'label' : 'bodyStrong'}
         color={color}
         numberOfLines={1}
         className="shrink"

@@ -31,14 +31,12 @@ function ChipRow({ label, children }: ChipRowProps) {
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName="grow justify-between gap-1 px-4"
+      contentContainerClassName="grow gap-1.5 px-4"
     >
       {children}
     </ScrollView>
   );
 }
-
-const CHIP_LABEL_STYLE = { fontSize: 13 };
 
 /** Choosing a transition plays the one into the selected scene, or else into the second. */
 export function TransitionOptions() {
@@ -66,7 +64,7 @@ export function TransitionOptions() {
         <Chip
           key={transition}
           label={t(`video.transitions.${transition}`)}
-          labelStyle={CHIP_LABEL_STYLE}
+          isCompact
           isSelected={transition === selected}
           onPress={() => selectTransition(transition)}
         />
@@ -96,7 +94,7 @@ export function EffectOptions() {
         <Chip
           key={kind}
           label={t(`video.effects.${kind}`)}
-          labelStyle={CHIP_LABEL_STYLE}
+          isCompact
           isSelected={kind === selected}
           onPress={() => selectEffect(kind)}
         />

@@ -27,7 +27,7 @@ export function PreviewOverlay({ brand }: PreviewOverlayProps) {
     <View
       testID="video-stage"
       className="absolute inset-0 items-center justify-center"
-      style={{ pointerEvents: 'box-none' }}
+      pointerEvents="box-none"
       onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
     >
       {scale > 0 && (

@@ -1,4 +1,4 @@
-import { extractScene, getSceneDuration, type DesignDocument } from '@toran/design';
+import { extractScene, getCanvasSize, getSceneDuration, type DesignDocument } from '@toran/design';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,13 +10,23 @@ import { PosterCanvas } from '../../../components/poster/PosterCanvas';
 
 export const SCENE_CARD_WIDTH = 144;
 const THUMBNAIL_SIZE = 48;
+/** The part of a tall scene's excess height that is cut from its top, where the headline is. */
+const TOP_CROP_FRACTION = 0.25;
 
 type ThumbnailProps = { document: DesignDocument; index: number };
 
 const Thumbnail = memo(function Thumbnail({ document, index }: ThumbnailProps) {
+  const { width, height } = getCanvasSize(document.aspect);
+  const excessHeight = THUMBNAIL_SIZE * (height / width - 1);
   return (
-    <View className="size-12 justify-center overflow-hidden rounded-[10px]">
-      <PosterCanvas document={extractScene(document, index)} brand={null} width={THUMBNAIL_SIZE} />
+    <View className="size-12 overflow-hidden rounded-[10px]">
+      <View style={{ marginTop: -excessHeight * TOP_CROP_FRACTION }}>
+        <PosterCanvas
+          document={extractScene(document, index)}
+          brand={null}
+          width={THUMBNAIL_SIZE}
+        />
+      </View>
     </View>
   );
 });

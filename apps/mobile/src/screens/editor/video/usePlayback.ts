@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { getTimeline } from '../../../components/video/getTimeline';
 import { useRequiredContext } from '../../../hooks/useAppContext';
+import { hasOpenPanel } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
 import {
   createPlaybackStore,
@@ -36,7 +37,10 @@ export function useNewPlaybackStore(): PlaybackStore {
   useEffect(() => {
     const { pause, followEditor } = playbackStore.getState();
     const unsubscribeFromEditor = editorStore.subscribe((state, previous) => {
-      if (state.design !== previous.design || state.sceneIndex !== previous.sceneIndex) {
+      const hasChanged =
+        state.design !== previous.design || state.sceneIndex !== previous.sceneIndex;
+      // An open panel hides the player, so a keystroke need not build a timeline.
+      if (hasOpenPanel(state) !== hasOpenPanel(previous) || (hasChanged && !hasOpenPanel(state))) {
         followEditor();
       }
     });

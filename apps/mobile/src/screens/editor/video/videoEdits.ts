@@ -2,10 +2,12 @@ import {
   CANVAS_WIDTH,
   ensureReadable,
   getBackgroundColor,
+  getCanvasSize,
   getVideoDuration,
   type DesignDocument,
   type Layer,
   type Scene,
+  type TextLayer,
   type VideoSettings,
 } from '@toran/design';
 
@@ -41,6 +43,10 @@ function isDecoration(layer: Layer): boolean {
     : layer.kind === 'shape' && layer.width >= CANVAS_WIDTH;
 }
 
+const NEW_HEADLINE = { role: 'headline', x: 90, width: 900, height: 260, fontSize: 150 } as const;
+/** A fraction of the canvas height, which leaves the middle free for a picture. */
+const NEW_HEADLINE_CENTER = 0.28;
+
 type NewScene = { sceneId: string; layerId: string; text: string };
 
 /** Returns a scene with the backdrop and ornaments of `source`, and one text in its style. */
@@ -51,9 +57,10 @@ export function createMatchingScene(
 ): Scene {
   const { backgroundColor } = source;
   const scene = { id: sceneId, backgroundColor, layers: source.layers.filter(isDecoration) };
-  const textLayer = {
+  const textLayer: TextLayer = {
     ...createNewTextLayer(document, layerId, text, scene),
-    role: 'headline' as const,
+    ...NEW_HEADLINE,
+    y: getCanvasSize(document.aspect).height * NEW_HEADLINE_CENTER - NEW_HEADLINE.height / 2,
   };
   const headline = source.layers
     .filter((layer) => layer.kind === 'text')
