@@ -11,7 +11,7 @@ export type NewDesign = Pick<DraftContent, 'layersJson' | 'title' | 'source'> &
 
 export type MainTabParamList = {
   Home: undefined;
-  CreateWithAi: undefined;
+  CreateWithAi: { scrollsToPrompt: boolean } | undefined;
   MyDesigns: undefined;
   Profile: undefined;
 };

@@ -1,6 +1,7 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,11 +13,14 @@ import { Screen } from '../../components/structure/Screen';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { useAiJobs } from '../../hooks/useAiJobs';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import type { MainTabParamList } from '../../navigation/types';
 import { getPaging } from '../../state/paging';
 import { PromptForm } from './form/PromptForm';
 import { RecentJobRow } from './RecentJobRow';
 
-export function CreateWithAiScreen() {
+type CreateWithAiScreenProps = BottomTabScreenProps<MainTabParamList, 'CreateWithAi'>;
+
+export function CreateWithAiScreen({ route: { params } }: CreateWithAiScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const jobs = useAiJobs();
@@ -24,6 +28,12 @@ export function CreateWithAiScreen() {
   const listRef = useRef<FlashListRef<AiJobSummary>>(null);
   const scrollToPrompt = useCallback(() => listRef.current?.scrollToTop({ animated: true }), []);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    if (params?.scrollsToPrompt) {
+      scrollToPrompt();
+    }
+  }, [params, scrollToPrompt]);
 
   return (
     <Screen>

@@ -68,7 +68,12 @@ export function TemplateBrowserScreen({ navigation, route }: RootScreenProps<'Te
               icon="sparks"
               variant="link"
               isCompact
-              onPress={() => navigation.popTo('MainTabs', { screen: 'CreateWithAi' })}
+              onPress={() =>
+                navigation.popTo('MainTabs', {
+                  screen: 'CreateWithAi',
+                  params: { scrollsToPrompt: true },
+                })
+              }
             />
           </EmptyState>
         </MessageArea>

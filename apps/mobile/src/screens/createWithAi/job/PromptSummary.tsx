@@ -30,7 +30,9 @@ export function PromptSummary({ job }: PromptSummaryProps) {
     const { brandKitId, ...params } = job.params;
     setIsConfirming(false);
     changeForm({ ...params, prompt: job.prompt });
-    navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'CreateWithAi' }));
+    navigation.dispatch(
+      StackActions.popTo('MainTabs', { screen: 'CreateWithAi', params: { scrollsToPrompt: true } }),
+    );
   }
 
   return (
