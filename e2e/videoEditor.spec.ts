@@ -60,7 +60,7 @@ async function renderOnServer(account, design) {
   const getExport = () => account.callApi('GET', `/exports/${id}`);
   await expect.poll(async () => (await getExport()).status, { timeout: 60_000 }).toBe('ready');
   const videoPath = test.info().outputPath('server.mp4');
-  await writeFile(videoPath, await account.downloadFile((await getExport()).fileUrl));
+  await writeFile(videoPath, await account.callApi('GET', (await getExport()).fileUrl));
   return videoPath;
 }
 

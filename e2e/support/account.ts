@@ -16,14 +16,13 @@ export type TestAccount = {
   /** The ten digits that the user types. */
   mobileNumber: string;
   brandKit: BrandKit;
-  /** Calls the API as this account, and returns the response body. */
+  /** Calls the API as this account, and returns the response body: JSON, or a file's bytes. */
   callApi: <TResponse>(
     method: string,
     path: string,
     data?: unknown,
     headers?: Record<string, string>,
   ) => Promise<TResponse>;
-  downloadFile: (path: string) => Promise<Buffer>;
 };
 
 type AccountOptions = { profile?: ProfileInput; brandKit?: Partial<BrandKitInput> };
@@ -37,7 +36,10 @@ function createApiCaller(context: APIRequestContext, accessToken?: string): Test
   return async (method, path, data, extraHeaders) => {
     const headers = { ...authorization, ...extraHeaders };
     const response = await context.fetch(path, { method, data, headers, failOnStatusCode: true });
-    return response.status() === 204 ? undefined : response.json();
+    if (response.status() === 204) {
+      return undefined;
+    }
+    return response.headers()['content-type']?.includes('json') ? response.json() : response.body();
   };
 }
 
@@ -67,11 +69,7 @@ export async function createAccount(options: AccountOptions = {}): Promise<TestA
     primaryColor: '#B5122B',
     ...options.brandKit,
   } satisfies BrandKitInput);
-  const downloadFile = async (path: string): Promise<Buffer> => {
-    const headers = { Authorization: `Bearer ${session.accessToken}` };
-    return (await context.get(path, { headers, failOnStatusCode: true })).body();
-  };
-  return { mobileNumber, brandKit, callApi, downloadFile };
+  return { mobileNumber, brandKit, callApi };
 }
 
 export async function signIn(page: Page, mobileNumber: string): Promise<void> {
