@@ -126,6 +126,7 @@ export function createParticles(
     const height = Math.round(width * style.heightRatio);
     const x = sampleRange([20, canvas.width - 20], sampleIndex, 0.7548777);
     const y = sampleRange([60, canvas.height - 120], sampleIndex, 0.5698403);
+    const color = colors[index % colors.length]!;
     return {
       layer: createShapeLayer({
         id: `particle-${index + 1}`,
@@ -136,8 +137,9 @@ export function createParticles(
         opacity: sampleRange(style.opacity, sampleIndex, Math.PI),
         isLocked: true,
         geometry: style.geometry,
-        fill: { kind: 'solid', color: colors[index % colors.length]! },
+        fill: { kind: 'solid', color },
       }),
+      color,
       start: { x, y: style.travel === null ? -width : y },
       end: { x, y: style.travel === null ? canvas.height : y + style.travel },
       periodFrames: convertToFrames(sampleRange(style.periodSec, sampleIndex, Math.E)),

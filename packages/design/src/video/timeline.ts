@@ -1,6 +1,6 @@
 // A timeline is plain data, so that a worklet can capture it. Frames count from the video's start.
 import type { Transition } from '../document/document';
-import type { Box, LayerAnimation, ShapeLayer, Size } from '../document/layers';
+import type { Box, Color, LayerAnimation, ShapeLayer, Size } from '../document/layers';
 import type { Vector } from '../geometry/frames';
 
 export const FRAMES_PER_SECOND = 30;
@@ -48,6 +48,8 @@ export type LayerTrack = {
 export type Particle = {
   /** Centred on the canvas origin, so that its state's translation is its position. */
   layer: ShapeLayer;
+  /** The solid fill of `layer`. */
+  color: Color;
   /** It crosses from `start` to `end` once in each period, and fades at both. */
   start: Vector;
   end: Vector;

@@ -15,7 +15,7 @@ import { measureText } from '../measureText';
 import { getBoxCoverage } from './coverage';
 import type { GetImagePath } from './imageFiles';
 import { placeSprite, placeStillSprite, type Placement } from './placement';
-import { createSceneSprites, type SceneSprites } from './sceneSprites';
+import { createSceneSprites, releaseSceneSprites, type SceneSprites } from './sceneSprites';
 import { rasterizeLayers } from './sprite';
 import { createSurface, type Surface } from './surface';
 import type { VideoJob } from './videoJob';
@@ -57,16 +57,19 @@ export async function createFrameDrawer(
   const brandPlacement = placeStillSprite(await rasterizeLayers(brandLayers, frameBox, options));
   const output = createSurface(frameBox);
   const transitionSurfaces: Surface[] = [];
-  let spritesByScene = new Map<number, SceneSprites>();
+  const spritesByScene = new Map<number, SceneSprites>();
 
   async function loadSprites(frameState: SceneFrameState[]): Promise<void> {
-    const loadedSprites = spritesByScene;
-    spritesByScene = new Map();
-    for (const { sceneIndex } of frameState) {
+    const sceneIndices = frameState.map(({ sceneIndex }) => sceneIndex);
+    for (const [sceneIndex, sprites] of spritesByScene) {
+      if (!sceneIndices.includes(sceneIndex)) {
+        releaseSceneSprites(sprites);
+        spritesByScene.delete(sceneIndex);
+      }
+    }
+    for (const sceneIndex of sceneIndices.filter((index) => !spritesByScene.has(index))) {
       const [scene, track] = [document.scenes[sceneIndex]!, timeline.scenes[sceneIndex]!];
-      const sprites =
-        loadedSprites.get(sceneIndex) ?? (await createSceneSprites(scene, track, options));
-      spritesByScene.set(sceneIndex, sprites);
+      spritesByScene.set(sceneIndex, await createSceneSprites(scene, track, options));
     }
   }
 

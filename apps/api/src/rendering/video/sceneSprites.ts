@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Box, Layer, LayerTrack, Scene, SceneTrack } from '@toran/design';
 
+import { createParticleSprite } from './particleSprite';
 import { getArea, intersectBoxes, uniteBoxes } from './pixelBoxes';
+import { releaseCanvas } from './releaseCanvas';
 import {
-  createParticleSprite,
-  createVectorSprite,
+  convertToVectorSprite,
   getPaintBox,
   rasterizeLayers,
   type Sprite,
@@ -70,7 +71,7 @@ export async function createSceneSprites(
   const sprites: SceneSprites = {
     background: await rasterizeLayers(backgroundLayers, frameBox, { ...options, backgroundColor }),
     layers: [],
-    particles: track.particles.map(({ layer }) => createParticleSprite(layer, scale)),
+    particles: track.particles.map((particle) => createParticleSprite(particle, scale)),
   };
 
   const pixelCount = runs.reduce((sum, run) => sum + getArea(getRunArea(run, frameBox, scale)), 0);
@@ -79,9 +80,14 @@ export async function createSceneSprites(
     const area = getRunArea(run, frameBox, scale);
     const sprite = await rasterizeLayers(run.layers, area, { ...options, resolution });
     sprites.layers.push({
-      sprite: isRotatingShapeRun(run) ? createVectorSprite(sprite, run.layers, scale) : sprite,
+      sprite: isRotatingShapeRun(run) ? convertToVectorSprite(sprite, run.layers, scale) : sprite,
       layerIndex: run.layerIndex,
     });
   }
   return sprites;
+}
+
+export function releaseSceneSprites({ background, layers }: SceneSprites): void {
+  const sprites = [background, ...layers.map(({ sprite }) => sprite)];
+  sprites.flatMap(({ bitmap }) => bitmap ?? []).forEach(releaseCanvas);
 }

@@ -2,12 +2,13 @@ import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { rotateVector, type Box, type Color, type Layer } from '@toran/design';
 
 import { drawLayer } from '../drawLayer';
-import { getBoxCoverage, measureCoverage, type Coverage } from './coverage';
+import { measureCoverage, type Coverage } from './coverage';
 import { decodeLayerImage, type GetImagePath } from './imageFiles';
 import { createBox } from './pixelBoxes';
+import { releaseCanvas } from './releaseCanvas';
 
 /** A picture that is prepared once and drawn in many frames. Lengths are in output pixels. */
-export type Sprite = Coverage & { draw: (context: SKRSContext2D) => void };
+export type Sprite = Coverage & { draw: (context: SKRSContext2D) => void; bitmap?: Canvas };
 
 export type SpriteOptions = {
   /** Output pixels per canvas unit. */
@@ -78,6 +79,7 @@ export async function rasterizeLayers(
       images.set(layer.id, await decodeLayerImage(layer, scale * resolution, getImagePath));
     }
     drawLayer(bitmapContext, layer, images);
+    images.forEach(releaseCanvas);
   }
 
   function convertToFrame({ x, y, width, height }: Box): Box {
@@ -101,12 +103,20 @@ export async function rasterizeLayers(
     radius: radius / resolution,
     parts: parts.map(convertToFrame),
     floorY: spansFrameBottom ? area.y + floorY : Infinity,
+    bitmap,
     draw: (context) => context.drawImage(bitmap, x, y, width, height),
   };
 }
 
-/** Fills the paths of `shapes` in each frame, which is faster than rotating a bitmap of them. */
-export function createVectorSprite(coverage: Coverage, shapes: Layer[], scale: number): Sprite {
+/** Replaces the bitmap of `shapes` with their paths, which are faster to fill than it is to rotate. */
+export function convertToVectorSprite(
+  { bitmap, ...coverage }: Sprite,
+  shapes: Layer[],
+  scale: number,
+): Sprite {
+  if (bitmap) {
+    releaseCanvas(bitmap);
+  }
   return {
     ...coverage,
     draw: (context) => {
@@ -116,11 +126,4 @@ export function createVectorSprite(coverage: Coverage, shapes: Layer[], scale: n
       }
     },
   };
-}
-
-/** `layer` is a filled shape that stays inside its box. */
-export function createParticleSprite(layer: Layer, scale: number): Sprite {
-  const { x, y, width, height } = layer;
-  const box = { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
-  return createVectorSprite(getBoxCoverage(box), [layer], scale);
 }

@@ -30,11 +30,13 @@ function cropBoxes(boxes: Box[], limit: Box): Box[] {
 }
 
 function findVisibleParts(placements: Placement[], frameBox: Box): VisiblePlacement[] {
-  const floorYs = placements.map(getFloorY);
-  return placements.map((placement, index) => {
-    const height = Math.min(frameBox.height, ...floorYs.slice(index + 1));
-    return { placement, boxes: cropBoxes(listPaintedBoxes(placement), { ...frameBox, height }) };
-  });
+  const items: VisiblePlacement[] = [];
+  const uncoveredBox = { ...frameBox };
+  for (const placement of placements.toReversed()) {
+    items.push({ placement, boxes: cropBoxes(listPaintedBoxes(placement), uncoveredBox) });
+    uncoveredBox.height = Math.min(uncoveredBox.height, getFloorY(placement));
+  }
+  return items.reverse();
 }
 
 function drawClipped(context: SKRSContext2D, box: Box, draw: () => void): void {
@@ -67,11 +69,10 @@ export function createSurface(frameBox: Box): Surface {
 
   /** Draws the part of `item` inside `changedBox`, to which the context is clipped. */
   function drawItem({ placement, boxes }: VisiblePlacement, changedBox: Box): void {
-    const changedParts = cropBoxes(boxes, changedBox);
-    if (changedParts.length === 0) {
+    if (!boxes.some((box) => isOverlapping(box, changedBox))) {
       return;
     }
-    const box = changedParts.reduce(uniteBoxes);
+    const box = cropBoxes(boxes, changedBox).reduce(uniteBoxes);
     if (placement.clipX === 0 && getArea(changedBox) - getArea(box) < BOX_OVERHEAD_AREA) {
       drawPlacement(context, placement);
     } else {
