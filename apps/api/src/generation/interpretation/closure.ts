@@ -12,8 +12,8 @@ import {
 
 const MAX_BUSINESS_NAME_LENGTH = 2;
 
-/** True for "Dr Rao is on leave": the closure phrasing would say that the whole business is closed. */
-export function isPartialClosure(tokens: Token[]): boolean {
+/** True for "Dr Rao is on leave" and "we close at 6 pm", which the closure phrasing would overstate. */
+export function isPartialClosure(tokens: Token[], schedules: Schedule[]): boolean {
   const index = tokens.findIndex((token) => hasTopic(token, 'closed'));
   const { start } = extendSpan(
     tokens,
@@ -25,9 +25,13 @@ export function isPartialClosure(tokens: Token[]): boolean {
     (token) => hasClass(token, 'titleBefore') || hasTag(token, 'role'),
   );
   const isAboutBusiness = before.some((token) => hasClass(token, 'business', 'reason'));
+  const hasClosingTime =
+    schedules[0]?.entries.some(({ kind }) => kind === 'time') === true &&
+    !tokens.some((token) => hasClass(token, 'open'));
   return (
-    !isAboutBusiness &&
-    (isPersonal || before.filter(isUnknownWord).length > MAX_BUSINESS_NAME_LENGTH)
+    hasClosingTime ||
+    (!isAboutBusiness &&
+      (isPersonal || before.filter(isUnknownWord).length > MAX_BUSINESS_NAME_LENGTH))
   );
 }
 

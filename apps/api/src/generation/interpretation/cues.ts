@@ -63,13 +63,11 @@ function isInsideSentence(tokens: Token[], span: Span): boolean {
   return isLinked && before.some(isContent) && after.some(isContent);
 }
 
-/** True in "50th birthday", where the number needs the cue. */
-function isNumbered(tokens: Token[], { start }: Span): boolean {
-  return (
-    isAvailable(tokens[start - 1]) &&
-    hasClass(tokens[start - 1], 'ordinal') &&
-    tokens[start - 2]?.kind === 'number'
-  );
+/** True in "50th birthday" and "1000 happy customers", where the number needs the cue. */
+function isNumbered(tokens: Token[], { start }: Span, topic: PosterTopic): boolean {
+  const previous = tokens[start - 1];
+  const isOrdinal = hasClass(previous, 'ordinal') && tokens[start - 2]?.kind === 'number';
+  return isAvailable(previous) && (isOrdinal || (topic === 'thanks' && previous.kind === 'number'));
 }
 
 /** True in "summer camp" and "dandiya night". */
@@ -100,7 +98,7 @@ function isHeading(tokens: Token[], { start, end }: Span, topic: PosterTopic): b
     return startsClause || endsClause;
   }
   const isTitle = start === 0 && endsClause && tokens[start]?.innerTags?.length === 0;
-  return isTitle || (startsClause && isNoticeLabel(tokens[start]));
+  return isTitle || ((start === 0 || (startsClause && endsClause)) && isNoticeLabel(tokens[start]));
 }
 
 /** Takes the owner's own name for a sale: "anniversary sale", "student offer". */
@@ -141,7 +139,7 @@ export function takeCues(tokens: Token[], topic: PosterTopic): void {
     return;
   }
   const spans = listSpans(tokens, (token) => isAvailable(token) && isCue(token, topic))
-    .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span))
+    .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span, topic))
     .filter((span) => topic !== 'event' || !startsEventName(tokens, span))
     .map((span) => {
       const hasOccasion = tokens

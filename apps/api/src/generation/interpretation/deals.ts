@@ -1,3 +1,4 @@
+import { trimPhrase } from './remainders';
 import {
   extendSpan,
   getNumber,
@@ -14,7 +15,12 @@ import {
 } from './tokens';
 
 /** "Buy 2 get 1 free". */
-export type Deal = Span & { bought: Phrase; free: Phrase };
+export type Deal = Span & {
+  bought: Phrase;
+  free: Phrase;
+  /** With several deals, what each applies to: "on shirts". */
+  scope?: Phrase;
+};
 
 const MAX_SIDE_LENGTH = 5;
 const MAX_PLUS_COUNT = 5;
@@ -114,12 +120,24 @@ function readDeal(tokens: Token[], index: number): Deal | undefined {
     : readShortDeal(tokens, index);
 }
 
+function takeScope(tokens: Token[], { end }: Deal): Phrase {
+  const span = { start: end, end: extendSpan(tokens, { start: end, end }, isAvailable).end };
+  if (tokens[end]?.key !== 'on') {
+    return [];
+  }
+  markUsed(tokens, span);
+  return trimPhrase(tokens.slice(span.start, span.end));
+}
+
 export function takeDeals(tokens: Token[]): Deal[] {
-  return tokens.flatMap((token, index) => {
+  const deals = tokens.flatMap((token, index) => {
     const deal = isAvailable(token) ? readDeal(tokens, index) : undefined;
     if (deal) {
       markUsed(tokens, deal);
     }
     return deal ?? [];
   });
+  return deals.length > 1
+    ? deals.map((deal) => ({ ...deal, scope: takeScope(tokens, deal) }))
+    : deals;
 }

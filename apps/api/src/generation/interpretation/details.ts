@@ -54,7 +54,10 @@ function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
       token.key !== 'on' &&
       !hasClass(token, 'and');
     const isAfterPerk =
-      hasTag(previous, 'perk') && isContent(token) && !hasClass(token, 'condition', 'place');
+      hasTag(previous, 'perk') &&
+      isContent(token) &&
+      index < phrase.length - 1 &&
+      !hasClass(token, 'condition', 'place');
     const isPerk =
       hasTag(token, 'perk') &&
       previous !== undefined &&
@@ -106,7 +109,9 @@ function findJobs(phrases: Phrase[]): ItemList {
   const isJob = (phrase: Phrase): boolean =>
     phrase.some((word) => hasTag(word, 'role')) && countWords(phrase) <= MAX_ITEM_WORD_COUNT + 1;
   const jobs = phrases.filter(isJob);
-  return jobs.length > 1 ? { items: jobs, sources: jobs } : NO_ITEMS;
+  return jobs.length > 1
+    ? { items: jobs.map((job) => job.slice(job.findIndex(isContent))), sources: jobs }
+    : NO_ITEMS;
 }
 
 /** Returns the first series of short phrases. Its last may be "idli and dosa". */

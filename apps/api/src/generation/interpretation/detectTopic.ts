@@ -10,6 +10,7 @@ export type Evidence = {
   figures: Figure[];
   schedules: Schedule[];
   hasDeal: boolean;
+  hasQuote: boolean;
   hasOccasion: boolean;
 };
 
@@ -48,6 +49,7 @@ export function detectTopic({
   figures,
   schedules,
   hasDeal,
+  hasQuote,
   hasOccasion,
 }: Evidence): PosterTopic {
   const hasCue = (...topics: Topic[]): boolean =>
@@ -145,6 +147,7 @@ export function detectTopic({
     ['offer', figures.some(({ isPercent }) => isPercent) || priceCount > 1 || hasWord('free')],
     ['greeting', hasCue('greeting') && !hasProduct],
     ['event', hasTerm('event')],
+    ['quote', hasQuote && !hasProduct && !hasSchedule],
     ['notice', hasWord('announcement', 'negation') && (hasSchedule || !hasProduct)],
     ['showcase', hasTerm('product', 'perk')],
     ['timings', hasTime],

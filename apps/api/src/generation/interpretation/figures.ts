@@ -28,6 +28,8 @@ export type Figure = Span & {
 
 const MIN_BARE_PRICE = 10;
 const MIN_PRICE_BEFORE_WORD = 100;
+/** "iPhone 17" is a model, and "iPhone 59999" a price. */
+const MIN_PRICE_AFTER_NAME = 1000;
 
 /** Reads "per bag" or "/kg", and after money also "kg" alone. Returns the index of the unit. */
 function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number | undefined {
@@ -40,7 +42,10 @@ function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number
     return hasTag(next, 'unit') || isPlainPer ? index + 1 : undefined;
   }
   const leadsNextItem = isAvailable(next) && next.kind === 'number';
-  return isMoney && isAvailable(token) && hasTag(token, 'unit') && !leadsNextItem
+  return isMoney &&
+    isAvailable(token) &&
+    (hasTag(token, 'unit') || hasClass(token, 'measure')) &&
+    !leadsNextItem
     ? index
     : undefined;
 }
@@ -118,15 +123,13 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
   const isBeforeNoun = isAvailable(next) && next.kind === 'word' && !hasTag(next, 'word');
   const isCount =
     hasClass(previous, 'only') && isBeforeNoun && amount.value < MIN_PRICE_BEFORE_WORD;
-  const isLargeEnough = amount.value >= MIN_BARE_PRICE || amount.multiplierId !== undefined;
-  return (
-    isLargeEnough &&
-    !isJoined &&
-    !isQuantity &&
-    !isYear &&
-    !isCount &&
-    !hasClass(previous, 'numbering', 'place')
-  );
+  const isLargeEnough =
+    amount.value >= MIN_BARE_PRICE || amount.multiplierId !== undefined || hasClass(next, 'per');
+  const isIdentifier =
+    hasClass(previous, 'numbering', 'place') &&
+    (amount.value < MIN_PRICE_AFTER_NAME || /^\d{6}$/.test(amount.digits)) &&
+    !amount.multiplierId;
+  return isLargeEnough && !isJoined && !isQuantity && !isYear && !isCount && !isIdentifier;
 }
 
 function hasCondition(

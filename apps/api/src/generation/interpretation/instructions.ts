@@ -18,6 +18,7 @@ import {
   type Token,
 } from './tokens';
 import { COLORS } from './vocabularySchema';
+import { isLatin } from './wordIndex';
 
 export type Instructions = {
   designHints: DesignHints;
@@ -111,7 +112,8 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
   if (namesLook && includes((token) => hasClass(token, 'design', 'look') || isPictureNoun(token))) {
     return true;
   }
-  if (!isAtEnd || includes((token) => hasTag(token, 'product'))) {
+  const hasColorPair = group.filter((token) => hasTag(token, 'color')).length > 1;
+  if (!isAtEnd || (includes((token) => hasTag(token, 'product')) && !hasColorPair)) {
     return false;
   }
   const isLinked = includes((token) => hasClass(token, 'connector', 'picture'));
@@ -152,7 +154,16 @@ export function takeStrayInstructions(tokens: Token[]): void {
     const followsInstruction =
       tokens[span.start - 1]?.isUsed === true && isInstructionWord(tokens[span.start - 1]);
     const hasDesignWord = words.some((word) => hasLeadingClass(word, 'design'));
-    if (!hasFact && hasDesignWord && (followsInstruction || words.length <= MAX_STRAY_LENGTH)) {
+    // Indian languages end an instruction with its verb.
+    const isVerb =
+      words.length === 1 &&
+      !isLatin(words[0]?.text ?? '') &&
+      span.end === tokens.length &&
+      hasClass(tokens[span.start - 1], 'design');
+    const isStray = followsInstruction
+      ? hasDesignWord || isVerb
+      : hasDesignWord && words.length <= MAX_STRAY_LENGTH;
+    if (isStray && !hasFact) {
       markUsed(tokens, span);
     }
   }

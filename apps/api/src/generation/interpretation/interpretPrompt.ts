@@ -11,21 +11,13 @@ import { findFigures, type Figure } from './figures';
 import { listHeroIds } from './heroes';
 import { takeInstructions, takeStrayInstructions } from './instructions';
 import type { Lexicon } from './lexicon';
+import { keepMainSchedules } from './mainSchedules';
 import { findOccasionByDate, findOccasionHint, findOccasionId } from './occasions';
 import { labelOffers, takeFigures, type Offer } from './offers';
 import { readTokens } from './readTokens';
 import { listRemainders, splitVerbatim } from './remainders';
-import { releaseSchedule, takeSchedules, type Schedule } from './schedules';
-import {
-  findTag,
-  hasTag,
-  hasTopic,
-  isAvailable,
-  isContent,
-  markUsed,
-  type Phrase,
-  type Token,
-} from './tokens';
+import { takeSchedules, type Schedule } from './schedules';
+import { findTag, hasTopic, markUsed, type Phrase, type Token } from './tokens';
 import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
 import { takePersonName, takePleasantries, takeSender, takeYearCount } from './wishes';
 
@@ -69,30 +61,6 @@ function takeQuotes(tokens: Token[]): string[] {
     markUsed(tokens, { start: index, end: index + 1 });
     return token.text.slice(1, -1).replace(/\s+/g, ' ').trim() || [];
   });
-}
-
-/** "Today" adds nothing to "Today's special" or to a birthday wish. */
-function isRedundant({ entries, bound }: Schedule, topic: PosterTopic): boolean {
-  const isToday = entries.length === 1 && entries[0]?.dayId === 'today' && bound === 'none';
-  return isToday && (isWish(topic) || CONTENT_TYPES_BY_TOPIC[topic] === 'daily-update');
-}
-
-/** Returns the poster's own dates. Those of a statement, or after a label, return to their phrase. */
-function keepMainSchedules(tokens: Token[], schedules: Schedule[], topic: PosterTopic): Schedule[] {
-  const mainSchedules = schedules.filter((schedule, index) => {
-    const label = tokens
-      .slice(0, schedule.start)
-      .findLast((token) => token.kind === 'break' || isContent(token));
-    const isLabelled =
-      isAvailable(label) &&
-      ((hasTopic(label, 'timings', 'reminder') && topic !== 'closed') ||
-        (index > 0 && label.kind === 'word' && !hasTag(label, 'topic') && topic !== 'closed'));
-    return !isStatement(topic) && !isLabelled && topic !== 'goodMorning' && topic !== 'goodNight';
-  });
-  schedules
-    .filter((schedule) => !mainSchedules.includes(schedule))
-    .forEach((schedule) => releaseSchedule(schedule));
-  return mainSchedules.filter((schedule) => !isRedundant(schedule, topic));
 }
 
 /** Pongal is also a dish: "idli 30 pongal 40". */
@@ -174,8 +142,10 @@ export function interpretPrompt(
     figures: [...candidates, ...quotedFigures],
     schedules: allSchedules,
     hasDeal: deals.length > 0,
+    hasQuote: quotes.length > 0,
   });
-  const topic = purpose.topic === 'closed' && isPartialClosure(tokens) ? 'notice' : purpose.topic;
+  const isPartial = purpose.topic === 'closed' && isPartialClosure(tokens, allSchedules);
+  const topic = isPartial ? 'notice' : purpose.topic;
 
   const figures = takeFigures(tokens, candidates, topic);
   const schedules = keepMainSchedules(tokens, allSchedules, topic);

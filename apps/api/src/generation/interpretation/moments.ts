@@ -5,7 +5,6 @@ import {
   hasId,
   hasLeadingClass,
   hasTag,
-  hasTrailingClass,
   isAvailable,
   isContent,
   isDash,

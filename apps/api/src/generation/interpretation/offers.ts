@@ -34,11 +34,14 @@ function isBarePrice(tokens: Token[], figure: Figure, figures: Figure[]): boolea
   const isAfterWord = label?.kind === 'word' || label?.key === ')';
   const isLarge = figure.value >= MIN_LONE_PRICE;
   const hasOtherPrice = figures.some((other) => other !== figure && other.role === 'price');
-  const endsPhrase = !isAvailable(next) || !isContent(next) || hasTag(next, 'perk', 'topic');
+  const endsPhrase = !isAvailable(next) || !isContent(next) || hasTag(next, 'perk');
   if (!isAfterWord) {
     return isLarge && (endsPhrase || label?.kind === 'number');
   }
-  return endsPhrase || hasOtherPrice || isLarge;
+  const isBeforeDiscount = figures.some(
+    ({ start, role }) => start === figure.end && role === 'discount',
+  );
+  return isLarge || hasOtherPrice || (endsPhrase && !isBeforeDiscount);
 }
 
 function isOffer(tokens: Token[], figure: Figure, figures: Figure[], topic: PosterTopic): boolean {

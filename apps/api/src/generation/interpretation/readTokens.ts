@@ -24,6 +24,14 @@ function isClauseDash(token: Token, previous?: Token, next?: Token): boolean {
   return token.key === '-' && token.hasSpaceBefore && isBeforeWord && !isRange;
 }
 
+/** A colon ends a heading, but not the label of a value: "Venue: Town Hall". */
+function isClauseColon(token: Token, previous?: Token, next?: Token): boolean {
+  const isLabel = hasClass(previous, 'venue', 'call', 'whatsapp', 'price', 'salary');
+  const isValue =
+    next?.kind !== 'word' || hasClass(next, 'currency', 'titleBefore') || hasTag(next, 'calendar');
+  return token.key === ':' && !isLabel && !isValue;
+}
+
 /** Returns the tokens of `prompt`, each with its meanings in every language. */
 export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
   const tokens = lexicon.matcher.tagTokens(scanTokens(prompt));
@@ -43,6 +51,7 @@ export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
     ) {
       return [{ ...token, tags: token.tags.filter(({ section }) => section === 'unit') }];
     }
-    return [isClauseDash(token, previous, next) ? { ...token, kind: 'break' } : token];
+    const isBreak = isClauseDash(token, previous, next) || isClauseColon(token, previous, next);
+    return [isBreak ? { ...token, kind: 'break' } : token];
   });
 }

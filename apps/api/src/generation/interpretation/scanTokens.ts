@@ -20,7 +20,7 @@ const TOKEN_PATTERNS: [Token['kind'], RegExp][] = [
   ['phone', new RegExp(`(?:${PHONE_PATTERNS.map(({ source }) => source).join('|')})(?!\\d)`, 'y')],
   ['date', /[0-3]?\d([/.-])[01]?\d\1(?:20)?\d\d(?!\d)|[0-3]\d\/(?:0\d|1[0-2])(?![\d/])/y],
   ['number', /\d{1,3}(?:,\d\d){0,3}(?:,\d{3}){1,3}(?!\d)|\d{1,2}:[0-5]\d|\d+(?:\.\d+)?/y],
-  ['word', /[ap]\.m\b\.?|\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’]\p{L}+)?/iuy],
+  ['word', /[ap]\.m\b\.?|\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’]\p{L}*)?/iuy],
   ['symbol', /\/[-=]/y],
   ['break', /[\n,;.!?|।॥۔،؟•…]|\p{Extended_Pictographic}|\p{Regional_Indicator}/uy],
   ['symbol', /[\p{P}\p{Sc}\p{Sm}°]/uy],

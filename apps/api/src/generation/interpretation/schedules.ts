@@ -23,7 +23,9 @@ export type Schedule = Span & {
   words: Phrase;
 };
 
+/** In tokens. */
 const MAX_GAP_LENGTH = 2;
+const MAX_SERIES_LENGTH = 10;
 const BOUND_CLASSES = ['from', 'until', 'starting', 'valid'] as const;
 
 function readLink(gap: Token[]): ScheduleEntry['link'] {
@@ -52,7 +54,12 @@ function readFirstOfSeries(tokens: Token[], index: number): Moment | undefined {
   ) {
     return first;
   }
-  for (let last = first; last; last = readBareMoment(tokens, last.end + 1, 'day')) {
+  const maxEnd = index + MAX_SERIES_LENGTH;
+  for (
+    let last = first;
+    last && last.end < maxEnd;
+    last = readBareMoment(tokens, last.end + 1, 'day')
+  ) {
     const isComma = tokens[last.end]?.key === ',';
     if (!isComma && !isJoiner(tokens[last.end])) {
       return undefined;

@@ -35,7 +35,10 @@ function canBeName(tokens: Token[], index: number): boolean {
   }
   const isTitled =
     hasClass(tokens[index - 1], 'titleBefore') || hasClass(tokens[index + 1], 'titleAfter');
-  const isOtherWord = hasTag(token, 'word', 'calendar', 'unit', 'perk', 'event', 'product');
+  // Mani and Roopa mean "o'clock" and "rupees" only after a number.
+  const isOtherWord =
+    hasTag(token, 'word', 'calendar', 'unit', 'perk', 'event', 'product') &&
+    !hasClass(token, 'oClock', 'currency');
   const isStressed =
     index > 0 && isCapitalized(token) && !hasClass(token, 'wish', 'business', 'sender');
   return (
@@ -75,7 +78,8 @@ export function takeYearCount(tokens: Token[]): string | null {
       hasId(next, 'unit', ['year']) ||
       hasClass(next, 'ordinal') ||
       hasId(next, 'topic', ['milestone', 'anniversary']);
-    return isAvailable(token) && getNumber(token) !== undefined && isCounted;
+    // The phrasing counts in the plural, so a first anniversary stays in the owner's words.
+    return isAvailable(token) && Number(getNumber(token)) > 1 && isCounted;
   });
   if (index < 0) {
     return null;
@@ -169,9 +173,15 @@ export function takePersonName(lexicon: Lexicon, tokens: Token[]): string | null
   }
   const span = includePartners(tokens, includeTitles(tokens, best), spans);
   markUsed(tokens, span);
-  const name = joinTokens(tokens.slice(span.start, span.end)).replace(/['’]s$/i, '');
+  // An honorific with a case ending has no form that stands alone.
+  const words = tokens
+    .slice(span.start, span.end)
+    .filter(
+      (word) => !hasClass(word, 'titleAfter') || removeNameEnding(lexicon, word.text) === word.text,
+    );
+  const name = joinTokens(words).replace(/['’]s?$/i, '');
   const hasSeparateEnding = hasTrailingClass(tokens[span.end], 'connector');
-  return hasSeparateEnding ? name : removeNameEnding(lexicon, name);
+  return (hasSeparateEnding ? name : removeNameEnding(lexicon, name)) || null;
 }
 
 /** Takes what is left of "wishing all our dear customers a prosperous …", which says nothing new. */

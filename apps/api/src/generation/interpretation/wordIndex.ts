@@ -106,10 +106,16 @@ export function createWordIndex(): WordIndex {
       if (word.length < MIN_RESPELLED_LENGTH || !isLatin(word)) {
         return [];
       }
+      // No deletion finds a swap of the last two letters, since it keeps the last.
+      const swappedEnd = word.slice(0, -2) + word.slice(-1) + word.slice(-2, -1);
       const nearWords = [word, ...listDeletions(word)]
         .flatMap((key) => [...(wordsByDeletion.get(key) ?? [])])
         .filter((nearWord) => isTypo(word, nearWord));
-      return [...(wordsBySound.get(toSoundKey(word)) ?? []), ...nearWords];
+      return [
+        ...(wordsBySound.get(toSoundKey(word)) ?? []),
+        ...nearWords,
+        ...(word.length >= MIN_SUBSTITUTION_LENGTH ? [swappedEnd] : []),
+      ];
     },
   };
 }

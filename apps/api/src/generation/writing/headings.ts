@@ -83,8 +83,17 @@ function listPatterns(
 ): string[] {
   const specific = headlines.filter((pattern) => listPlaceholders(pattern).length > 0);
   const [standard = '', ...others] = headlines.filter((pattern) => !specific.includes(pattern));
-  const offerPatterns = isSale ? ['{title}', ...specific, '{product}'] : ['{product}', ...specific];
-  return [...(topic === 'offer' ? offerPatterns : specific), standard, ...rotate(others, seed)];
+  const general = [standard, ...rotate(others, seed)];
+  if (topic !== 'offer' && topic !== 'showcase') {
+    return [...specific, ...general];
+  }
+  // Names alone need no translation, and claim no sale.
+  const names = ['{occasion}\n{product}', '{product}'];
+  return [
+    ...new Set(
+      isSale ? ['{title}', ...specific, ...names, ...general] : [...names, ...specific, ...general],
+    ),
+  ];
 }
 
 function listPhrasedHeadings(
@@ -131,6 +140,13 @@ function isSolemn(locale: Locale, interpretation: Interpretation): boolean {
   return listMessages(locale, greeting).some(({ moods }) => moods.includes('solemn'));
 }
 
+function removeDuplicates(headings: Heading[]): Heading[] {
+  return headings.filter(
+    (heading, index) =>
+      headings.findIndex(({ headline }) => headline === heading.headline) === index,
+  );
+}
+
 /** Returns the headings that suit the prompt, best first. */
 export function listHeadings(
   locale: Locale,
@@ -143,24 +159,22 @@ export function listHeadings(
   if (topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
     return rotate(listCatalogHeadings(locale, interpretation), seed);
   }
-  if (occasionId !== null && isSolemn(locale, interpretation)) {
-    if (topic === 'greeting') {
-      return listCatalogHeadings(locale, interpretation);
-    }
-    const solemnTopic = topic === 'offer' && !isSale ? 'showcase' : topic;
-    return listPhrasedHeadings(
-      topics[solemnTopic],
-      { ...interpretation, topic: solemnTopic },
-      facts,
-      seed,
-    );
+  const isSolemnDay = occasionId !== null && isSolemn(locale, interpretation);
+  if (isSolemnDay && topic === 'offer' && !isSale) {
+    return listPhrasedHeadings(topics.showcase, interpretation, facts, seed);
   }
   const headings = listPhrasedHeadings(topics[topic], interpretation, facts, seed);
   if (occasionId === null || (topic !== 'greeting' && topic !== 'offer')) {
     return headings;
   }
   const catalogHeadings = listCatalogHeadings(locale, interpretation);
-  return topic === 'greeting'
-    ? [...catalogHeadings, ...headings.filter(({ placeholders }) => placeholders.length > 0)]
-    : [...catalogHeadings, ...headings];
+  const specific = headings.filter(({ placeholders }) => placeholders.length > 0);
+  if (topic === 'greeting') {
+    return removeDuplicates([...catalogHeadings, ...(isSolemnDay ? [] : specific)]);
+  }
+  return removeDuplicates([
+    ...(isSale ? [] : specific.slice(0, 1)),
+    ...catalogHeadings,
+    ...headings,
+  ]);
 }

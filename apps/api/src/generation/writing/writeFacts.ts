@@ -1,6 +1,6 @@
 import type { Contact } from '../interpretation/contacts';
 import type { Interpretation } from '../interpretation/interpretPrompt';
-import { isContent } from '../interpretation/tokens';
+import { hasClass, isContent, type Phrase } from '../interpretation/tokens';
 
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, fillPlaceholders, getOccasionName, type Locale } from './locale';
@@ -30,6 +30,10 @@ function writeContact(locale: Locale, { kind, text, label }: Contact): string {
   return kind === 'link'
     ? text
     : fillPattern(locale, kind === 'phone' ? 'call' : 'whatsapp', { phone: text });
+}
+
+function isEverything(phrase: Phrase): boolean {
+  return !phrase.some(isContent) && phrase.some((word) => hasClass(word, 'all'));
 }
 
 function writeName(name: string): string {
@@ -63,7 +67,7 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     topic === 'closed' && occasion ? fillPattern(locale, 'reason', { occasion }) : '',
     hasPriceList ? itemTexts.join(', ') : '',
     ...remarks.map((remark) =>
-      remark.some(isContent) ? writePhrase(locale, remark) : locale.phrasing.patterns.onEverything,
+      isEverything(remark) ? locale.phrasing.patterns.onEverything : writePhrase(locale, remark),
     ),
     reopening ? fillPattern(locale, 'reopening', { when: writeSchedule(locale, reopening) }) : '',
   ];

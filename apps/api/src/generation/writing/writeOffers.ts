@@ -105,7 +105,7 @@ export function writeOffers(
     role: 'discount',
     prefix: '',
     figure: writeDeal(locale, deal),
-    suffix: '',
+    suffix: writePhrase(locale, deal.scope ?? []),
   }));
   const texts = [
     ...offerTexts.filter(({ role }) => role === 'discount'),

@@ -122,7 +122,7 @@ function translateToken(locale: Locale, token: Token): string | undefined {
   const [perk, unit, day, occasion] = (['perk', 'unit', 'calendar', 'occasion'] as const).map(
     (section) => findTag(token, section),
   );
-  if (token.kind !== 'word' || (isInLanguage(locale, token) && !perk)) {
+  if (token.kind !== 'word' || isInLanguage(locale, token)) {
     return token.text;
   }
   const termId = perk?.id ?? (term?.isName ? term.id : undefined);

@@ -50,7 +50,11 @@ function writeUninflected(locale: Locale, phrase: Phrase): string {
 function isNounPhrase(phrase: Phrase): boolean {
   return phrase.every((word) => {
     const isPart = isContent(word) || word.kind === 'symbol' || hasClass(word, 'and');
-    return isPart && !hasClass(word, 'free', 'new', 'price') && !hasTopic(word, 'offer', 'rates');
+    return (
+      isPart &&
+      !hasClass(word, 'free', 'new', 'price', 'negation') &&
+      !hasTopic(word, 'offer', 'rates')
+    );
   });
 }
 
@@ -81,7 +85,13 @@ function selectName(locale: Locale, phrase: Phrase, { topic }: Interpretation): 
     const isShort =
       text.length <= MAX_NAME_LENGTH &&
       countWords(name) <= (hasTerm ? MAX_NAME_WORD_COUNT : MAX_UNKNOWN_NAME_WORD_COUNT);
-    return isShort && isUninflected && isNounPhrase(name) && (hasTerm || name === phrase);
+    return (
+      isShort &&
+      isUninflected &&
+      isNounPhrase(name) &&
+      (hasTerm ||
+        (name === phrase && topic !== 'hiring' && name.some(({ kind }) => kind === 'word')))
+    );
   }
   return [phrase, head, findGoods(phrase, kind)].find(isName) ?? [];
 }

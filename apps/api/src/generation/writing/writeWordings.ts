@@ -56,26 +56,40 @@ function haveSameWords(first: string, second: string): boolean {
   return tokenize(first).join(' ') === tokenize(second).join(' ');
 }
 
+/** True if the heading already says `line`, as the catalog's greetings may. */
+function isRepeated(line: string, { eyebrow, headline }: Heading): boolean {
+  const words = tokenize(`${eyebrow ?? ''} ${headline}`);
+  return tokenize(line).every((word) => words.includes(word));
+}
+
 function sharesWord(first: string, second: string): boolean {
   const words = tokenize(second);
   return tokenize(first).some((word) => word.length > 3 && words.includes(word));
 }
 
-/** Puts the owner's quoted text in the quotation or the headline. Returns the quotes that are left. */
+/** A short remark without a number, such as "hard work", only names the theme of a quotation. */
+function applyQuotation(
+  heading: Heading,
+  quotes: string[],
+  remarks: string[],
+): { heading: Heading; lines: string[] } {
+  if (quotes.length > 0) {
+    return { heading: { ...heading, quote: quotes.join(' ') }, lines: remarks };
+  }
+  const sentence = remarks.join(', ');
+  return sentence.length >= MIN_QUOTATION_LENGTH
+    ? { heading: { ...heading, quote: sentence }, lines: [] }
+    : { heading, lines: remarks.filter((remark) => /\d/.test(remark)) };
+}
+
+/** Puts the owner's quoted text in the quotation or the headline. Returns the other lines. */
 function applyQuotes(
   heading: Heading,
   { topic, quotes }: Interpretation,
   remarks: string[],
 ): { heading: Heading; lines: string[] } {
   if (topic === 'quote') {
-    const sentences =
-      quotes.length > 0
-        ? quotes
-        : [remarks.join(', ')].filter(({ length }) => length >= MIN_QUOTATION_LENGTH);
-    return {
-      heading: { ...heading, quote: sentences.join(' ') || heading.quote },
-      lines: quotes.length > 0 ? remarks : [],
-    };
+    return applyQuotation(heading, quotes, remarks);
   }
   const [first, ...others] = quotes;
   return first !== undefined && first.length <= MAX_QUOTED_HEADLINE_LENGTH && !isWish(topic)
@@ -106,7 +120,9 @@ function createWording(
   const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
   const subjectLine = !shows('subject') || facts.hasLongerLine ? facts.subjectLine : undefined;
   const countLine = shows('count') ? undefined : facts.yearCountLine;
-  const factLines = [subjectLine ?? [], countLine ?? [], lines].flat();
+  const factLines = [subjectLine ?? [], countLine ?? [], lines]
+    .flat()
+    .filter((line) => !isWish(topic) || !isRepeated(line, heading));
   const titleEyebrow = shows('title') ? undefined : facts.saleTitle;
   const { subheadline, body, notes } = assignLines(factLines, heading.subheadline !== undefined);
   const needsOccasion = !shows('occasion') && topic !== 'closed' && !isStatement(topic);

@@ -1,0 +1,51 @@
+import { releaseSchedule, type Schedule } from './schedules';
+import { hasTag, hasTopic, isAvailable, isContent, type Token } from './tokens';
+import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
+
+function isLoneDay({ entries, bound }: Schedule, dayIds: string[]): boolean {
+  return entries.length === 1 && dayIds.includes(entries[0]?.dayId ?? '') && bound === 'none';
+}
+
+/** "Today" adds nothing to "Today's special" or to a birthday wish. */
+function isRedundant(schedule: Schedule, topic: PosterTopic): boolean {
+  return (
+    isLoneDay(schedule, ['today']) &&
+    (isWish(topic) || CONTENT_TYPES_BY_TOPIC[topic] === 'daily-update')
+  );
+}
+
+/** True for the dates of "last date 5 May", "order before Friday" and "book yours today". */
+function belongsToPhrase(
+  tokens: Token[],
+  schedule: Schedule,
+  isFirst: boolean,
+  topic: PosterTopic,
+): boolean {
+  const label = tokens
+    .slice(0, schedule.start)
+    .findLast((token) => token.kind === 'break' || isContent(token));
+  if (!isAvailable(label) || label.kind !== 'word' || topic === 'closed') {
+    return false;
+  }
+  if (hasTag(label, 'topic')) {
+    return hasTopic(label, 'timings', 'reminder');
+  }
+  const isAdverb =
+    isLoneDay(schedule, ['today', 'daily']) && topic !== 'event' && !hasTag(label, 'product');
+  return !isFirst || isAdverb || schedule.words[0]?.key === 'before';
+}
+
+/** Returns the poster's own dates. The others return to the owner's phrases. */
+export function keepMainSchedules(
+  tokens: Token[],
+  schedules: Schedule[],
+  topic: PosterTopic,
+): Schedule[] {
+  const hasNoDate = isStatement(topic) || topic === 'goodMorning' || topic === 'goodNight';
+  const informative = schedules.filter((schedule) => !isRedundant(schedule, topic));
+  const released = informative.filter(
+    (schedule, index) => hasNoDate || belongsToPhrase(tokens, schedule, index === 0, topic),
+  );
+  released.forEach(releaseSchedule);
+  return informative.filter((schedule) => !released.includes(schedule));
+}

@@ -1,0 +1,220 @@
+import type { LanguageCode } from '@toran/design';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { loadContent } from '../../catalog/content/loadContent';
+import type { Wording } from '../posterBrief';
+import { createBuiltInBriefWriter } from './createBuiltInBriefWriter';
+
+const content = loadContent();
+const writer = createBuiltInBriefWriter(content);
+
+async function writeWordings(prompt: string, language: LanguageCode = 'en', seed = 'seed') {
+  const request = {
+    prompt,
+    language,
+    categoryId: 'clothing',
+    style: 'bold',
+    aspect: '4:5',
+    brandColor: null,
+  } as const;
+  return (await writer.writeBrief(request, seed)).wordings;
+}
+
+async function writeWording(prompt: string, language?: LanguageCode) {
+  const [wording] = await writeWordings(prompt, language);
+  return wording as Wording;
+}
+
+function listLines({ copy: { offer, ...words }, extraOffers, notes }: Wording) {
+  return [...Object.values(words), offer?.text, extraOffers.map(({ text }) => text), notes]
+    .flat()
+    .filter((line) => line !== undefined);
+}
+
+test('a discount is the figure, and a starting price a further offer', async () => {
+  expect(await writeWording('diwali offer 30% off on all sarees starting Rs.499/-')).toMatchObject({
+    copy: {
+      subheadline: 'On all sarees',
+      offer: { role: 'discount', text: '30%' },
+      offerSuffix: 'off',
+    },
+    extraOffers: [{ role: 'price', text: 'Starting at ₹499' }],
+  });
+});
+
+test('an English prompt gives Hindi copy on a Hindi poster', async () => {
+  const { copy } = await writeWording('upto 30% off on all sarees till 5 may', 'hi');
+
+  expect(copy).toMatchObject({
+    subheadline: 'सभी साड़ी पर',
+    offerSuffix: 'तक की छूट',
+    date: '5 मई तक',
+  });
+});
+
+test('Tanglish products are written in Tamil', async () => {
+  const { copy } = await writeWording('inniku special chicken biryani 120 rs mattum', 'ta');
+
+  expect(copy.headline).toBe('சிக்கன்\nபிரியாணி');
+});
+
+test('a related product keeps its own name', async () => {
+  const wording = await writeWording('massage 999 only', 'hi');
+
+  expect(listLines(wording)).toContain('Massage');
+});
+
+test.each([
+  'idli 30, vada 15, dosa 50',
+  'idli - 30\nvada - 15\ndosa - 50',
+  'IDLI RS 30 VADA RS 15 DOSA RS 50',
+])('%j is a price list', async (prompt) => {
+  const { copy } = await writeWording(prompt);
+
+  expect(copy).toMatchObject({
+    items: ['Idli', 'Vada', 'Dosa'],
+    itemPrices: ['₹30', '₹15', '₹50'],
+  });
+});
+
+test('each of several discounts stays with its product', async () => {
+  expect(await writeWording('20% off on shirts, 30% off on jeans')).toMatchObject({
+    copy: { offer: { text: '20%' }, offerSuffix: 'off on shirts' },
+    extraOffers: [{ role: 'discount', text: '30% off on jeans' }],
+  });
+});
+
+test('a minimum order stays with its words', async () => {
+  const { extraOffers } = await writeWording('10% off on orders above 999');
+
+  expect(extraOffers).toEqual([{ role: 'price', text: 'On orders above ₹999' }]);
+});
+
+test.each([
+  ['workshop 21/02/2027 9:30am to 1pm', '21/02/2027, 9:30 AM to 1 PM'],
+  ['workshop on 5th and 6th march', '5th and 6 March'],
+  ['workshop mon-sat 10 to 6', 'Monday to Saturday, 10 to 6'],
+  ['workshop every sunday 7pm onwards', 'Every Sunday, from 7 PM'],
+  ['workshop kal subah 10 baje', 'Tomorrow, 10 in the morning'],
+])('the date of "%s" is "%s"', async (prompt, date) => {
+  expect((await writeWording(prompt)).copy.date).toBe(date);
+});
+
+test('an event has its name as the headline, and its place as the venue', async () => {
+  const { copy } = await writeWording('yoga workshop sunday at town hall entry fee 200');
+
+  expect(copy).toMatchObject({
+    headline: 'Yoga\nWorkshop',
+    venue: 'Town Hall',
+    offerPrefix: 'Entry fee',
+  });
+});
+
+test('a closure and its reopening are told apart', async () => {
+  const { copy } = await writeWording('shop closed tomorrow, reopens on monday');
+
+  expect(copy).toMatchObject({ headline: 'Closed\ntomorrow', subheadline: 'Open again Monday' });
+});
+
+test("one person's leave does not close the business", async () => {
+  const wordings = await writeWordings('Dr Rao on leave till monday');
+
+  expect(wordings.flatMap(listLines).join(' ')).not.toMatch(/closed/i);
+});
+
+test('several jobs are a list', async () => {
+  const { copy } = await writeWording('wanted 2 cooks 3 waiters salary 15,000');
+
+  expect(copy).toMatchObject({ items: ['2 Cooks', '3 Waiters'], offer: { text: '₹15,000' } });
+});
+
+test('quoted text is kept verbatim', async () => {
+  const { copy } = await writeWording('quote post “a rupee saved is a RUPEE earned”');
+
+  expect(copy.quote).toBe('a rupee saved is a RUPEE earned');
+});
+
+test('a sentence stays in the words of the owner, tidied', async () => {
+  const wording = await writeWording('Notice: pls send ur documents before 25th');
+
+  expect(listLines(wording)).toContain('Please send your documents before 25th');
+});
+
+test.each([
+  ['make a poster for holi wishes in pink colour', /poster|pink/i],
+  ['good morning with flowers, no price', /flowers|price/i],
+  ['ganesh chaturthi wishes with photo of lord ganesha', /photo|lord/i],
+])('the instructions of "%s" are not copy', async (prompt, instructionPattern) => {
+  const wordings = await writeWordings(prompt);
+
+  expect(wordings.flatMap(listLines).join(' ')).not.toMatch(instructionPattern);
+});
+
+test('no line is the whole prompt', async () => {
+  const wordings = await writeWordings('classes cancelled due to heavy rain');
+
+  expect(wordings.flatMap(listLines)).not.toContain('Classes cancelled due to heavy rain');
+});
+
+test('no greeting or sale has a number that the prompt lacks', async () => {
+  const prompts = content.occasions.flatMap(({ name }) => [`${name.en} wishes`, `${name.en} sale`]);
+
+  const wordings = await Promise.all(prompts.map((prompt) => writeWordings(prompt)));
+
+  expect(
+    wordings
+      .flat()
+      .flatMap(listLines)
+      .filter((line) => /\d/.test(line)),
+  ).toEqual([]);
+});
+
+test('a price on a solemn day gets no sale wording', async () => {
+  const wordings = await writeWordings('good friday hot cross buns 30 rs');
+
+  expect(wordings.flatMap(listLines).join(' ')).not.toMatch(/sale|offer|deal|save/i);
+});
+
+test('an offer has four different headlines', async () => {
+  const wordings = await writeWordings('20% off on shoes');
+
+  expect(new Set(wordings.map(({ copy }) => copy.headline)).size).toBe(4);
+});
+
+test('another seed gives other phrasing', async () => {
+  const [first, second] = await Promise.all(
+    ['a', 'b'].map((seed) => writeWordings('good morning', 'en', seed)),
+  );
+
+  expect(first).not.toEqual(second);
+});
+
+test('every number of a prompt is in every wording', async () => {
+  const fragments = fc.constantFrom(
+    ...[
+      'diwali',
+      'offer',
+      'happy birthday',
+      'Ravi',
+      'closed',
+      'workshop',
+      'wanted',
+      'cook',
+      'quote',
+    ],
+    ...['sarees', 'only', 'rs', '%', 'off', 'from', 'to', 'and', 'buy', 'get', 'free', 'per', 'kg'],
+    ...['may', 'pm', 'th', 'years', 'above', 'call', 'blue colour', 'photo of', 'no', ',', '-'],
+    ...['से', 'तक', 'के साथ', 'बजे', '2', '11', '25', '499', '2028', '9000000012'],
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fragments, { minLength: 1, maxLength: 10 }), async (words) => {
+      const prompt = words.join(' ');
+      for (const wording of await writeWordings(prompt)) {
+        const numbers = listLines(wording).join(' ').match(/\d+/g) ?? [];
+        expect(numbers).toEqual(expect.arrayContaining(prompt.match(/\d+/g) ?? []));
+      }
+    }),
+    { numRuns: 300, seed: 1 },
+  );
+});
