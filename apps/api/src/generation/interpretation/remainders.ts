@@ -7,6 +7,7 @@ import {
   isAvailable,
   isClauseEdge,
   isContent,
+  joinTokens,
   listSpans,
   type Phrase,
   type Span,
@@ -64,7 +65,9 @@ export function trimPhrase(phrase: Phrase, isStartCut = true, isEndCut = true): 
 }
 
 export function countWords(phrase: Phrase): number {
-  return phrase.filter(({ kind }) => kind !== 'symbol').flatMap(({ key }) => key.split(' ')).length;
+  return joinTokens(phrase)
+    .split(' ')
+    .filter((word) => /[\p{L}\d]/u.test(word)).length;
 }
 
 /** "On everything" is meaningful, and "our shop will be" is not. */

@@ -218,3 +218,13 @@ test('every number of a prompt is in every wording', async () => {
     { numRuns: 300, seed: 1 },
   );
 });
+
+test('an offer for another day does not ask for a visit today', async () => {
+  const wordings = await writeWordings('20% off on shoes this sunday only');
+
+  expect(wordings.flatMap(listLines).join(' ')).not.toMatch(/today/i);
+});
+
+test('the number of a model is not a price', async () => {
+  expect((await writeWording('iphone 17 now available')).copy.offer).toBeUndefined();
+});

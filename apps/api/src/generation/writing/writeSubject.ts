@@ -62,7 +62,7 @@ function isNounPhrase(phrase: Phrase): boolean {
 function findGoods(phrase: Phrase, kind: TermKind): Phrase {
   const spans = listSpans(phrase, (word) => hasTag(word, kind) && !hasTag(word, 'topic'));
   const goods = spans.length === 1 ? phrase.slice(spans[0]?.start, spans[0]?.end) : [];
-  return goods.some((word) => findTag(word, kind)?.isName) ? goods : [];
+  return goods.length > 1 || findTag(goods[0], kind)?.isName ? goods : [];
 }
 
 /** Returns the words of `phrase` that a headline can name. */
@@ -121,10 +121,19 @@ export function writeSubject(locale: Locale, interpretation: Interpretation): Su
   const name = selectName(locale, core, interpretation);
   const isDiscounted = deals.length > 0 || offers.some(({ role }) => role === 'discount');
   const scope = isDiscounted ? writeScope(locale, subject, core) : undefined;
+  // "Offer on All Sarees" needs no line that repeats it.
+  const allWord = subject.find((word) => hasClass(word, 'all'));
+  const namesAll =
+    locale.language === 'en' &&
+    allWord?.key === 'all' &&
+    name.length === core.length &&
+    name.length > 0;
+  const hasScope =
+    (allWord !== undefined && !namesAll) || subject.some((word) => hasClass(word, 'only'));
   return {
-    subject: toTitleCase(writeUninflected(locale, name)) || undefined,
+    subject:
+      toTitleCase(writeUninflected(locale, namesAll ? [allWord, ...name] : name)) || undefined,
     subjectLine: capitalize(scope ?? writePhrase(locale, subject)) || undefined,
-    hasLongerLine:
-      name.length < core.length || subject.some((word) => hasClass(word, 'all', 'only')),
+    hasLongerLine: name.length < core.length || hasScope,
   };
 }

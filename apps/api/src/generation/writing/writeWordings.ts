@@ -5,7 +5,7 @@ import { isStatement, isWish } from '../interpretation/topics';
 import type { PosterRequest, Wording } from '../posterBrief';
 import { breakHeadline, listHeadings, rotate, selectCyclically, type Heading } from './headings';
 import { capitalize } from './letterCase';
-import type { Locale } from './locale';
+import { getName, type Locale } from './locale';
 import type { Phrasing } from './phrasingSchema';
 import { writeFacts, type FactCopy } from './writeFacts';
 
@@ -13,7 +13,7 @@ const MAX_WORDING_COUNT = 4;
 /** "Happy birthday" is the best headline for the prompt "happy birthday". */
 const MAX_STOCK_PHRASE_WORD_COUNT = 2;
 /** In characters. */
-const MAX_SUBHEADLINE_LENGTH = 34;
+const MAX_SUBHEADLINE_LENGTH = 42;
 const MAX_QUOTED_HEADLINE_LENGTH = 36;
 const MIN_QUOTATION_LENGTH = 20;
 
@@ -38,18 +38,23 @@ const ACTIONS_BY_CATEGORY: Partial<Record<string, keyof Phrasing['callsToAction'
 };
 
 function listCallsToAction(
-  { phrasing }: Locale,
-  { topic }: Interpretation,
+  locale: Locale,
+  { topic, schedules }: Interpretation,
   categoryId: string,
 ): string[] {
   if (isWish(topic) || topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
     return [];
   }
-  const { callsToAction } = phrasing.topics[topic];
-  const isNotice = isStatement(topic) || topic === 'closed';
-  return callsToAction.length > 0 || isNotice
-    ? callsToAction
-    : phrasing.callsToAction[ACTIONS_BY_CATEGORY[categoryId] ?? 'visit'];
+  const { topics, callsToAction } = locale.phrasing;
+  const hasOwnCalls =
+    topics[topic].callsToAction.length > 0 || isStatement(topic) || topic === 'closed';
+  const calls = hasOwnCalls
+    ? topics[topic].callsToAction
+    : callsToAction[ACTIONS_BY_CATEGORY[categoryId] ?? 'visit'];
+  // "Visit us today" would contradict "Sunday only". An inflection may replace the last letter.
+  const todayStem = getName(locale, 'calendar', 'today').replace(/\p{M}$/u, '');
+  const hasOwnDay = schedules.some(({ bound }) => bound !== 'until');
+  return calls.filter((call) => !hasOwnDay || !call.includes(todayStem));
 }
 
 function haveSameWords(first: string, second: string): boolean {
