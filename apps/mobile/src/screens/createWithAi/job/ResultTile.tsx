@@ -43,7 +43,7 @@ export function ResultTile({ job, resultIndex, isSelected, onSelect, onEnlarge }
       {isSelected && (
         <Touchable
           aria-label={t('ai.results.enlarge')}
-          className="absolute left-0 top-0 size-touch items-center justify-center"
+          className="absolute bottom-0 right-0 size-touch items-center justify-center"
           onPress={onEnlarge}
         >
           <View className="size-[30px] items-center justify-center rounded-full bg-textPrimary/80">
