@@ -18,6 +18,7 @@ import type { Topic } from './vocabularySchema';
 
 /** In tokens, without the word "sale". */
 const MAX_TITLE_LENGTH = 2;
+const MAX_THEME_LENGTH = 2;
 const WISH_TOPICS: Topic[] = ['greeting', 'thanks', 'congratulations'];
 
 /** By topic: the other topics whose cues its phrasing also replaces. */
@@ -90,13 +91,10 @@ function isNoticeLabel(token: Token | undefined): boolean {
 }
 
 /** In a statement, only a heading is a cue: "Notice:" or "Dear customers,". */
-function isHeading(tokens: Token[], { start, end }: Span, topic: PosterTopic): boolean {
+function isHeading(tokens: Token[], { start, end }: Span): boolean {
   const next = tokens[end];
   const startsClause = !isAvailable(tokens[start - 1]);
   const endsClause = !isAvailable(next) || next.key === ':' || next.key === '-';
-  if (topic === 'quote') {
-    return startsClause || endsClause;
-  }
   const isTitle = start === 0 && endsClause && tokens[start]?.innerTags?.length === 0;
   return isTitle || ((start === 0 || (startsClause && endsClause)) && isNoticeLabel(tokens[start]));
 }
@@ -124,34 +122,62 @@ export function takeSaleTitle(tokens: Token[]): Phrase {
   return tokens.slice(start, end);
 }
 
+/** Takes the request for a quotation with its theme: "a good quote for students". */
+function takeQuoteRequest(tokens: Token[]): void {
+  const index = tokens.findIndex((token) => hasTopic(token, 'quote'));
+  if (index < 0) {
+    return;
+  }
+  const cue = extendSpan(
+    tokens,
+    { start: index, end: index + 1 },
+    (token) => hasTopic(token, 'quote') || hasClass(token, 'filler'),
+  );
+  const clause = extendSpan(tokens, cue, (token) => isAvailable(token) && token.kind === 'word');
+  const hasTheme =
+    ['for', 'on'].includes(tokens[cue.end]?.key ?? '') || tokens[cue.end - 1]?.key === 'about';
+  const start = cue.start - clause.start <= MAX_THEME_LENGTH ? clause.start : cue.start;
+  markUsed(tokens, { start, end: hasTheme ? clause.end : cue.end });
+}
+
+/** True for the second wish of "merry Christmas and happy new year". */
+function namesOtherOccasion(words: Phrase, occasionId: string | null): boolean {
+  const occasions = words.filter((word) => hasTag(word, 'occasion'));
+  return (
+    occasions.length > 0 && !occasions.some((word) => hasId(word, 'occasion', [occasionId ?? '']))
+  );
+}
+
 /** Takes the words that the topic's phrasing says better, such as "happy birthday". */
-export function takeCues(tokens: Token[], topic: PosterTopic): void {
+export function takeCues(tokens: Token[], topic: PosterTopic, occasionId: string | null): void {
+  if (topic === 'quote') {
+    takeQuoteRequest(tokens);
+    return;
+  }
   if (isStatement(topic)) {
     listSpans(
       tokens,
-      (token) =>
-        isAvailable(token) &&
-        (isCue(token, topic) || hasTopic(token, 'notice')) &&
-        !hasTag(token, 'occasion'),
+      (token) => isAvailable(token) && hasTopic(token, 'notice', 'timings', 'reminder', 'moved'),
     )
-      .filter((span) => isHeading(tokens, span, topic))
+      .filter((span) => isHeading(tokens, span))
       .forEach((span) => markUsed(tokens, span));
     return;
   }
   const spans = listSpans(tokens, (token) => isAvailable(token) && isCue(token, topic))
     .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span, topic))
     .filter((span) => topic !== 'event' || !startsEventName(tokens, span))
+    .filter(({ start, end }) => !namesOtherOccasion(tokens.slice(start, end), occasionId))
     .map((span) => {
       const hasOccasion = tokens
         .slice(span.start, span.end)
         .some((token) => hasTag(token, 'occasion'));
+      const accompaniesOccasion = (token: Token): boolean =>
+        hasOccasion && (hasClass(token, 'reason') || token.key === 'day');
       return extendSpan(
         tokens,
         span,
         (token) =>
-          isAvailable(token) &&
-          (accompaniesCue(token, topic) ||
-            (hasOccasion && (hasClass(token, 'reason') || token.key === 'day'))),
+          isAvailable(token) && (accompaniesCue(token, topic) || accompaniesOccasion(token)),
       );
     });
   spans.forEach((span) => markUsed(tokens, span));

@@ -22,7 +22,9 @@ function countsYears(tokens: Token[]): boolean {
   return tokens.some(
     (token, index) =>
       tokens[index - 1]?.kind === 'number' &&
-      (hasClass(token, 'ordinal') || hasId(token, 'unit', ['year'])),
+      (hasClass(token, 'ordinal') ||
+        hasId(token, 'unit', ['year']) ||
+        hasTopic(token, 'milestone')),
   );
 }
 

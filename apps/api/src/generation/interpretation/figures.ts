@@ -53,11 +53,14 @@ function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number
 function isTrailingQualifier(tokens: Token[], index: number, isDiscount: boolean): boolean {
   const token = tokens[index];
   const isLinkToOff = hasTrailingClass(token, 'connector') && hasClass(tokens[index + 1], 'off');
-  const leadsNextPrice =
-    hasLeadingClass(token, 'starting') && readAmount(tokens, index + 1) !== undefined;
+  // "Starting" and "save" belong to the amount after them, and "off" to the one before.
+  const canLead =
+    hasLeadingClass(token, 'starting') ||
+    (hasLeadingClass(token, 'off') && token?.key !== 'off' && !isDiscount);
+  const leadsNextAmount = canLead && readAmount(tokens, index + 1) !== undefined;
   const isPriceWord = hasClass(token, 'only', 'starting') || hasTrailingClass(token, 'from');
   const isDiscountWord = hasClass(token, 'off') || hasTrailingClass(token, 'upTo') || isLinkToOff;
-  return isAvailable(token) && (isDiscountWord || (isPriceWord && !isDiscount && !leadsNextPrice));
+  return isAvailable(token) && !leadsNextAmount && (isDiscountWord || (isPriceWord && !isDiscount));
 }
 
 function isLeadingQualifier(tokens: Token[], index: number, isDiscount: boolean): boolean {

@@ -101,6 +101,13 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
   const isBesideCue = [previous, next].some((token) => hasTag(token, 'topic', 'occasion'));
   const includes = (isMatch: (token: Token) => boolean): boolean => group.some(isMatch);
 
+  // In "logo 999 banner design 499", the words are an item of a price list.
+  const isBetweenFigures = [previous, next].every(
+    (token) => token?.kind === 'number' || hasClass(token, 'currency'),
+  );
+  if (isBetweenFigures && group.every(isContent)) {
+    return false;
+  }
   if (includes((token) => hasClass(token, 'filler'))) {
     return wordCount > 1 || isAtStart || isAtEnd || isBesideCue || previous?.isUsed === true;
   }

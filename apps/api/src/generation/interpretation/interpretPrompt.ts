@@ -154,7 +154,7 @@ export function interpretPrompt(
   const yearCount = topic === 'milestone' || topic === 'anniversary' ? takeYearCount(tokens) : null;
   const personName = PERSONAL_TOPICS.includes(topic) ? takePersonName(lexicon, tokens) : null;
   const saleTitle = topic === 'offer' ? takeSaleTitle(tokens) : [];
-  takeCues(tokens, topic);
+  takeCues(tokens, topic, purpose.occasionId);
   takeStrayInstructions(tokens);
   if (isWish(topic)) {
     takePleasantries(tokens);

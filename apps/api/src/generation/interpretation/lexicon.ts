@@ -26,13 +26,12 @@ const INFLECTED_CLASSES = [
 const MIN_STEM_LENGTH = 3;
 const MAX_ENDING_LENGTH = 5;
 
-/** "Saree" and the Hinglish "sadi" name the term "Sarees"; "salwar" is only related to "Kurtis". */
-function isNameForm(form: string, name: string, language: LanguageCode): boolean {
+/** "Saree" names the term "Sarees", while "salwar" is only related to "Kurtis". */
+function hasSameStem(form: string, name: string): boolean {
   const [key, nameKey] = [toWordKey(form), toWordKey(name)];
   const [shorter, longer] = key.length < nameKey.length ? [key, nameKey] : [nameKey, key];
   const stem = shorter.length > MIN_STEM_LENGTH ? shorter.slice(0, -1) : shorter;
-  const hasSameStem = longer.startsWith(stem) && longer.length - stem.length <= MAX_ENDING_LENGTH;
-  return hasSameStem || (language !== 'en' && isLatin(form));
+  return longer.startsWith(stem) && longer.length - stem.length <= MAX_ENDING_LENGTH;
 }
 
 function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
@@ -41,7 +40,13 @@ function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
 
   function addForms(section: Section, id: string, forms: string[], isInflected: boolean): void {
     for (const form of forms) {
-      const tag = { section, id, language, isName: isNameForm(form, forms[0] ?? '', language) };
+      const isTransliteration = language !== 'en' && isLatin(form) && section !== 'event';
+      const tag = {
+        section,
+        id,
+        language,
+        isName: isTransliteration || hasSameStem(form, forms[0] ?? ''),
+      };
       const isAbbreviation = section === 'calendar' && form.length <= 3 && isLatin(form);
       lexicon.matcher.addForm(form, tag, isInflected && !isAbbreviation ? suffixes : undefined);
     }

@@ -131,7 +131,10 @@ function findNeighbours(offers: Offer[], remainders: Remainder[]): Map<Offer, Re
     const [firstWord] = after?.words ?? [];
     const isScopeAfter =
       firstWord?.key === 'on' || (offer.role === 'discount' && hasClass(firstWord, 'preposition'));
-    const neighbour = isScopeAfter ? after : (before ?? after);
+    const followsLabelledPrice = [...neighbours].some(
+      ([other, { end }]) => other.role === offer.role && end === other.start,
+    );
+    const neighbour = isScopeAfter ? after : (before ?? (followsLabelledPrice ? undefined : after));
     if (neighbour) {
       neighbours.set(offer, neighbour);
     }

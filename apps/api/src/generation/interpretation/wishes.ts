@@ -20,15 +20,22 @@ import {
 
 const MAX_NAME_LENGTH = 4;
 
-export function isCapitalized({ text }: Token): boolean {
-  return /^\p{Lu}\p{Ll}/u.test(text);
+function isInitial({ text }: Token): boolean {
+  return /^[A-Z]\.$|^[B-HJ-MO-TV-Z]$/.test(text);
+}
+
+function isCapitalized(token: Token): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(token.text) || isInitial(token);
 }
 
 /** A name may also be a colour, a flower, a festival or, beside a title, a word: "Hardik bhai". */
 function canBeName(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!isAvailable(token) || token.kind !== 'word' || !isContent(token)) {
+  if (!isAvailable(token) || token.kind !== 'word') {
     return false;
+  }
+  if (!isContent(token)) {
+    return isInitial(token);
   }
   if (hasTag(token, 'topic', 'role') || hasClass(token, 'titleBefore', 'titleAfter', 'relation')) {
     return false;
