@@ -12,14 +12,16 @@ export type ExportFileState =
   | { status: 'loading'; progress: number }
   | { status: 'failed'; error: Error; retry: () => void };
 
+/** A card that scrolls back into view within this time shows its picture on its first render. */
+const THUMBNAIL_CACHE_TIME_MS = 60_000;
+
 const LOCAL_FILE_OPTIONS = {
   staleTime: Infinity,
   // The file may be on the phone already; if not, the download is repeated on reconnect.
   networkMode: 'always',
   refetchOnReconnect: true,
   retry: false,
-  // An unused file can be trimmed, and a URI is valid for one launch only.
-  gcTime: 0,
+  // A URI is valid for one launch only.
   meta: { isPersisted: false },
 } as const;
 
@@ -30,6 +32,8 @@ export function useExportFile(item: Export): ExportFileState {
   const { data, error, isFetching, refetch } = useQuery({
     ...LOCAL_FILE_OPTIONS,
     queryKey: queryKeys.exportFile(item.id),
+    // A file that no sheet shows can be trimmed.
+    gcTime: 0,
     queryFn: () => {
       setProgress(0);
       return exports.getState().loadFileUri(item, setProgress);
@@ -63,6 +67,7 @@ export function useExportThumbnailUri(item: Export): string | null {
   const { data } = useQuery({
     ...LOCAL_FILE_OPTIONS,
     queryKey: queryKeys.exportThumbnail(item.id, thumbnailUrl),
+    gcTime: THUMBNAIL_CACHE_TIME_MS,
     queryFn: () => (thumbnailUrl === null ? findPosterUri() : loadThumbnailUri(thumbnailUrl)),
   });
   return data ?? null;

@@ -67,6 +67,9 @@ export function useRenderPolling(): void {
       queryFn: () => pollRender(account, id),
       refetchInterval: ({ state }: { state: { error: Error | null } }) =>
         state.error ? FAILURE_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+      // The first poll also waits, because the stored export has usually just arrived.
+      initialData: null,
+      staleTime: POLL_INTERVAL_MS,
       retry: false,
       gcTime: 0,
       meta: { isPersisted: false },

@@ -72,6 +72,8 @@ export function ExportSheet({ state, onChange, onOpenMyDesigns }: ExportSheetPro
       <BottomSheet
         isOpen={isVisible && !lacksCredits}
         decoration={isReady && <ResultDecoration />}
+        // The player's seek bar has its own drag gesture.
+        isDraggable={!isReady || item.format !== 'mp4'}
         onClose={closeSheet}
       >
         {isReady && <StoredResult key={item.id} item={item} onDone={closeSheet} />}

@@ -11,7 +11,7 @@ import { fitSize } from './DesignThumbnail';
 
 /** The points that everything but the preview takes, with the system bars. */
 const RESERVED_HEIGHT = 460;
-const MIN_PREVIEW_HEIGHT = 200;
+const MIN_PREVIEW_HEIGHT = 224;
 const MAX_PREVIEW_WIDTH_RATIO = 0.72;
 
 /** The `decoration` of a sheet that shows a finished export. */

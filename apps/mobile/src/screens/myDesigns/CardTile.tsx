@@ -37,7 +37,7 @@ export function CardTile({ label, durationSec, onPress, children }: CardTileProp
       {children}
       <ThumbnailOutline />
       {durationSec !== null && (
-        <View className="absolute bottom-2 left-2 min-h-6 flex-row items-center gap-1 rounded-full bg-textPrimary pl-[7px] pr-[9px]">
+        <View className="absolute bottom-2 left-2 min-h-6 flex-row items-center gap-1 rounded-full border border-textInverse/25 bg-textPrimary pl-[7px] pr-[9px]">
           <Icon name="play-solid" size={12} color="textInverse" />
           <Text variant="label" color="textInverse" style={{ fontSize: 12 }}>
             {formatTime(durationSec)}

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { storeDesign } from '../../../dev/inMemoryBackend';
 import { buildDesign } from '../../../test/fixtures';
-import { openTab, pressButton } from '../../../test/formActions';
+import { openTab, pressButton, selectOption } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { getAccountStorageKey } from '../../state/storageKeys';
 
@@ -49,7 +49,7 @@ test("a thumbnail shows the draft's own brand, not the default one", async () =>
     drafts: [{ title: 'Dosa', brandKitId: 'second-kit' }],
   });
 
-  const thumbnail = within(screen.getByRole('button', { name: 'Dosa' }));
+  const thumbnail = within(screen.getByLabelText('Dosa'));
   expect(thumbnail.getByText('Meera', { includeHiddenElements: true })).toBeTruthy();
 });
 
@@ -60,6 +60,37 @@ test('without drafts, Create opens all templates', async () => {
   await pressButton('Create');
 
   expect(screen.getByLabelText('Search templates')).toBeOnTheScreen();
+});
+
+test('without drafts, a blank design can be started', async () => {
+  await openMyDesigns({});
+  await pressButton('Start with a blank design');
+
+  await pressButton('Square');
+
+  expect(screen.getByTestId('editor-stage')).toBeOnTheScreen();
+});
+
+test("the brand filter lists only that kit's designs", async () => {
+  await openMyDesigns({
+    brandKits: [{ name: 'Malli' }, { id: 'second-kit', name: 'Meera' }],
+    drafts: [{ title: 'Dosa' }, { title: 'Haircut', brandKitId: 'second-kit' }],
+  });
+  await pressButton('Filter by brand: All brands');
+
+  await selectOption('Meera');
+
+  expect(listTitles()).toEqual(['Haircut']);
+});
+
+test('a section without items leads back to all designs', async () => {
+  await openMyDesigns();
+  await selectOption('Exports');
+  expect(screen.getByText('No exports yet')).toBeOnTheScreen();
+
+  await pressButton('Show all designs');
+
+  expect(listTitles()).toEqual(['Dosa']);
 });
 
 test('until the first sync has brought the designs, the screen shows that it is loading', async () => {

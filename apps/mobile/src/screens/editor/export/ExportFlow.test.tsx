@@ -7,7 +7,7 @@ import {
   openEditor,
   readStoredDrafts,
 } from '../../../../test/editorActions';
-import { pressButton } from '../../../../test/formActions';
+import { openTab, pressButton, selectOption } from '../../../../test/formActions';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 afterEach(() => jest.mocked(PixelRatio.get).mockRestore?.());
@@ -104,6 +104,83 @@ test('denied photo access links to Settings', async () => {
   await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('sharing works after photo access was denied', async () => {
+  const { device } = await openEditor();
+  device.hasSavePermission = false;
+  await exportPoster('PNG');
+  await pressButton(/^Save$/);
+  await pressButton('Not now');
+
+  await pressButton('Share');
+
+  expect(device.sharedFiles).toHaveLength(1);
+});
+
+test("a subscriber's HD poster is laid out and captured at 2160×2700 pixels", async () => {
+  const { device } = await openEditor({ premiumUntil: '2099-01-01T00:00:00.000Z' });
+  await pressButton('Export');
+  await selectOption('HD, Included');
+
+  await pressButton('Export PNG');
+  const exportCanvas = screen.getByTestId('export-canvas');
+  const { width } = exportCanvas.find(({ props }) => props.collapsable === false).props.style;
+  fireEvent(exportCanvas, 'layout');
+  await advanceTime(100);
+
+  expect(width * PixelRatio.get()).toBeCloseTo(2160);
+  expect(device.capturedImages).toMatchObject([{ width: 2160, height: 2700 }]);
+});
+
+test('HD offers a free user Premium instead of the export', async () => {
+  await openEditor({ creditBalance: 10 });
+  await pressButton('Export');
+
+  await selectOption('HD, Premium');
+
+  expect(screen.queryByRole('button', { name: 'Export PNG' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Get Premium' })).toBeOnTheScreen();
+});
+
+test('MP4 opens an animated copy with a free track, and leaves the poster as it is', async () => {
+  const app = await renderApp({ drafts: [{ id: 'poster' }] });
+  await app.navigate('Editor', { designId: 'poster', opensExport: true });
+  await selectOption('MP4');
+
+  await pressButton('Make a video');
+  await pressButton('Save draft');
+
+  expect(await readStoredDrafts(app)).toMatchObject([
+    { id: 'poster', type: 'poster' },
+    { type: 'video', musicTrackId: 'dhol-dhamaka' },
+  ]);
+});
+
+test('a poster exported offline waits in My Designs, and is uploaded on reconnect', async () => {
+  const app = await openEditor();
+  await app.setOnline(false);
+  await exportPoster('PNG');
+  await app.relaunch();
+  await openTab('My Designs');
+  expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
+
+  await app.setOnline(true);
+
+  expect(await screen.findByText('Ready')).toBeOnTheScreen();
+});
+
+test('a poster that the phone has no room to keep can still be shared', async () => {
+  const { device } = await openEditor();
+  jest.spyOn(device.bytesByPath, 'set').mockImplementation(() => {
+    throw new Error('Disk full');
+  });
+  await exportPoster('PNG');
+
+  await pressButton('Share');
+
+  expect(screen.getByText(/My Designs has no copy/)).toBeOnTheScreen();
+  expect(device.sharedFiles).toHaveLength(1);
 });
 
 test('an exported poster is kept as a draft', async () => {

@@ -26,7 +26,9 @@ function listMoods(layers: Layer[]): string[] {
   const artworkMoods = MOOD_KEYWORDS.filter(([, keywords]) =>
     keywords.some((keyword) => words.includes(keyword)),
   ).map(([mood]) => mood);
-  const hasOffer = layers.some(({ role }) => role === 'discount' || role === 'price');
+  const hasOffer = layers.some(
+    (layer) => layer.kind === 'text' && ['discount', 'price'].includes(layer.role),
+  );
   return [...artworkMoods, ...(hasOffer ? ['upbeat'] : []), FALLBACK_MOOD];
 }
 
