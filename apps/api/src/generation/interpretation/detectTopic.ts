@@ -40,8 +40,10 @@ function namesNewProduct(tokens: Token[]): boolean {
 
 /** Also true for a cue such as "today's rate". */
 function mentionsToday(tokens: Token[]): boolean {
-  return tokens.some(({ tags, innerTags = [] }) =>
-    [...tags, ...innerTags].some(({ id }) => id === 'today'),
+  return tokens.some(
+    ({ tags, innerTags = [] }) =>
+      [...tags, ...innerTags].some(({ id }) => id === 'today') ||
+      (innerTags.length > 0 && tags.some(({ id, isName }) => id === 'rates' && isName)),
   );
 }
 

@@ -45,6 +45,7 @@ test.each([
   ['rakshabandan wishes', 'raksha-bandhan'],
   ['CHRISTMSA SALE', 'christmas'],
   ['பொங்கலுக்கு சிறப்புச் சலுகை', 'pongal'],
+  ['महाशीवरात्रि की बधाई', 'maha-shivaratri'],
   ['ugadi new year wishes', 'ugadi'],
   ['26 january sale', 'republic-day'],
   ['jai shri ram', 'ram-navami'],

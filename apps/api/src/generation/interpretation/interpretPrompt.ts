@@ -98,7 +98,6 @@ function assignRemainders(
   const allRemainders = splitVerbatim(tokens, listRemainders(tokens), isStatement(topic));
   if (isStatement(topic)) {
     // A figure stays in its sentence, and is also shown on its own.
-
     return { ...classifyDetails(allRemainders, topic, false), offers: figures, conditions: [] };
   }
   const conditions = allRemainders.flatMap(({ start, end, words }) => {

@@ -63,7 +63,9 @@ function readTime(tokens: Token[], start: number): Moment | undefined {
   const dayPartId = findCalendarId(tokens[start], DAY_PARTS);
   const index = dayPartId ? start + 1 : start;
   const next = tokens[index + 1];
-  const hasOClock = hasClass(next, 'oClock');
+  // In Marathi, one abbreviation means "o'clock" and "-th".
+  const isOrdinal = hasClass(next, 'ordinal') && hasTag(tokens[index + 2], 'topic', 'occasion');
+  const hasOClock = hasClass(next, 'oClock') && !isOrdinal;
   const spokenHour = hasOClock ? findTag(tokens[index], 'number')?.id : undefined;
   const digits = spokenHour ?? readDigits(tokens, index, 24);
   const meridiem = readMeridiem(next);

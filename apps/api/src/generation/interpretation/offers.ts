@@ -149,13 +149,15 @@ function needsLabel(
   neighbours: Map<Offer, Remainder>,
   offerCount: number,
 ): boolean {
-  const isGoods = (remainder: Remainder): boolean =>
+  const isGoods = ({ role, start }: Offer, remainder: Remainder): boolean =>
+    (role === 'price' && remainder.end === start) ||
     namesProduct(remainder) ||
     remainder.words[0]?.key === 'on' ||
     hasClass(remainder.words.at(-1), 'postposition');
   const hasRival = [...neighbours].some(
     ([other, otherLabel]) =>
-      other !== offer && (other.role === offer.role || (isGoods(label) && isGoods(otherLabel))),
+      other !== offer &&
+      (other.role === offer.role || (isGoods(offer, label) && isGoods(other, otherLabel))),
   );
   if (offer.role === 'price') {
     return hasRival || (isPriceName(label.words) && label.end === offer.start);

@@ -116,7 +116,12 @@ export function createPhraseMatcher(): PhraseMatcher {
         const { length, tags } = findLongestMatch(tokens, readings, index);
         const phrase = tokens.slice(index, index + length);
         const innerTags =
-          length > 1 ? phrase.flatMap(({ key }) => root.children.get(key)?.tags ?? []) : [];
+          length > 1
+            ? readings
+                .slice(index, index + length)
+                .flat()
+                .flatMap((key) => root.children.get(key)?.tags ?? [])
+            : [];
         taggedTokens.push({
           ...token,
           kind: length > 1 ? 'word' : token.kind,

@@ -73,7 +73,7 @@ export function countWords(phrase: Phrase): number {
 /** "On everything" is meaningful, and "our shop will be" is not. */
 function isMeaningful(words: Phrase): boolean {
   const isInformative = (word: Token): boolean =>
-    isContent(word) && !hasClass(word, 'business', 'negation', 'announcement');
+    isContent(word) && !hasClass(word, 'business', 'negation', 'announcement', 'new');
   return (
     words.some(isInformative) ||
     words.some((word) => hasClass(word, 'all') && word.key.length >= MIN_EVERYTHING_LENGTH)

@@ -28,6 +28,16 @@ function listStems(word: string): string[] {
   return [...new Set([word, word.replace(/\p{M}$/u, ''), word.replace(/ம்$/u, '')])];
 }
 
+/** Writes the long vowel signs i and u of the northern scripts as short ones, which people confuse. */
+function shortenVowels(word: string): string {
+  return word.length < MIN_RESPELLED_LENGTH
+    ? word
+    : word.replace(
+        /\u0940|\u0942|\u09C0|\u09C2|\u0A40|\u0A42|\u0AC0|\u0AC2|\u0B40|\u0B42/gu,
+        (sign) => String.fromCharCode(sign.charCodeAt(0) - 1),
+      );
+}
+
 /** Indian words have no fixed Latin spelling: "deepawali" and "dipavali" have the same sound. */
 function toSoundKey(word: string): string {
   return word
@@ -74,7 +84,7 @@ export function createWordIndex(): WordIndex {
   return {
     addWord(word, suffixes) {
       addToGroup(suffixSetsByWord, word, suffixes);
-      listStems(word).forEach((stem) => addToGroup(wordsByStem, stem, word));
+      listStems(word).forEach((stem) => addToGroup(wordsByStem, shortenVowels(stem), word));
       if (isLatin(word) && word.length >= MIN_RESPELLED_LENGTH) {
         addToGroup(wordsBySound, toSoundKey(word), word);
       }
@@ -94,9 +104,14 @@ export function createWordIndex(): WordIndex {
         if (prefixes.has(stem)) {
           baseWords.push(`${stem}*`);
         }
-        if (length >= MIN_STEM_LENGTH || suffix.length >= MIN_LONG_SUFFIX_LENGTH) {
-          const words = [...(wordsByStem.get(stem) ?? [])];
-          baseWords.push(...words.filter((baseWord) => takesSuffix(baseWord, suffix)));
+        const isDistinctive = length >= MIN_STEM_LENGTH || suffix.length >= MIN_LONG_SUFFIX_LENGTH;
+        for (const baseWord of wordsByStem.get(shortenVowels(stem)) ?? []) {
+          const isWhole = baseWord.length === length && !isLatin(stem);
+          if (
+            suffix === '' ? isWhole : (isDistinctive || isWhole) && takesSuffix(baseWord, suffix)
+          ) {
+            baseWords.push(baseWord);
+          }
         }
       }
       return baseWords;

@@ -14,6 +14,7 @@ export type Heading = Pick<Copy, 'eyebrow' | 'headline' | 'subheadline' | 'body'
   placeholders: string[];
 };
 
+const MIN_GREETING_COUNT = 3;
 /** In characters. */
 const MAX_WHEN_LENGTH = 20;
 const MAX_HEADLINE_PART_LENGTH = 21;
@@ -170,7 +171,10 @@ export function listHeadings(
   const catalogHeadings = listCatalogHeadings(locale, interpretation);
   const specific = headings.filter(({ placeholders }) => placeholders.length > 0);
   if (topic === 'greeting') {
-    return removeDuplicates([...catalogHeadings, ...(isSolemnDay ? [] : specific)]);
+    const named = removeDuplicates([...catalogHeadings, ...(isSolemnDay ? [] : specific)]);
+    return isSolemnDay || named.length >= MIN_GREETING_COUNT
+      ? named
+      : removeDuplicates([...named, ...headings]).slice(0, MIN_GREETING_COUNT);
   }
   return removeDuplicates([
     ...(isSale ? [] : specific.slice(0, 1)),
