@@ -104,7 +104,10 @@ export function detectTopic({
     ['quote', hasCue('quote') && !isSelling && !hasPrice],
     ['admission', hasCue('admission') && !hasCue('offer') && !hasTerm('event')],
     ['launch', hasCue('launch') && !hasCue('offer') && !hasTerm('event')],
-    ['arrival', hasCue('arrival') && !hasCue('offer', 'special', 'rates')],
+    [
+      'arrival',
+      hasCue('arrival') && !hasCue('offer', 'special', 'rates') && (hasProduct || !hasGreeting),
+    ],
     ['special', hasCue('special') && !hasDiscount && !(hasOccasion && !mentionsToday(tokens))],
     [
       'rates',

@@ -46,6 +46,7 @@ test.each([
   ['CHRISTMSA SALE', 'christmas'],
   ['பொங்கலுக்கு சிறப்புச் சலுகை', 'pongal'],
   ['महाशीवरात्रि की बधाई', 'maha-shivaratri'],
+  ['அன்னையர் தின வாழ்த்துகள்', 'mothers-day'],
   ['ugadi new year wishes', 'ugadi'],
   ['26 january sale', 'republic-day'],
   ['jai shri ram', 'ram-navami'],

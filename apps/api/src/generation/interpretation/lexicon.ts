@@ -11,7 +11,7 @@ import { isLatin, toSuffixSet } from './wordIndex';
 export type Lexicon = GenerationData & {
   content: Content;
   matcher: PhraseMatcher;
-  /** Matches the catalog's search terms of occasions, which are as loose as "brother". */
+  /** Matches the catalog's greetings and search terms of occasions, some as loose as "brother". */
   hintMatcher: PhraseMatcher;
   /** By language and key: the spelling that a poster shows. */
   spellings: Map<LanguageCode, Map<string, string>>;
@@ -25,6 +25,7 @@ const INFLECTED_CLASSES = [
 
 const MIN_STEM_LENGTH = 3;
 const MAX_ENDING_LENGTH = 5;
+const MIN_OCCASION_STEM_LENGTH = 6;
 
 /** "Saree" names the term "Sarees", while "salwar" is only related to "Kurtis". */
 function hasSameStem(form: string, name: string): boolean {
@@ -32,6 +33,14 @@ function hasSameStem(form: string, name: string): boolean {
   const [shorter, longer] = key.length < nameKey.length ? [key, nameKey] : [nameKey, key];
   const stem = shorter.length > MIN_STEM_LENGTH ? shorter.slice(0, -1) : shorter;
   return longer.startsWith(stem) && longer.length - stem.length <= MAX_ENDING_LENGTH;
+}
+
+/** Occasions join any ending, and other words, so a long name also matches by its stem. */
+function listStemForms(name: string): string[] {
+  const stem = name.replace(/ம்$|\p{M}$/u, '');
+  const isDistinctive =
+    !isLatin(name) && !name.endsWith('*') && stem.length >= MIN_OCCASION_STEM_LENGTH;
+  return isDistinctive ? [...new Set([`${stem}*`, `${stem.replaceAll(' ', '')}*`])] : [];
 }
 
 function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
@@ -62,14 +71,17 @@ function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
     }
   }
 
-  const { occasions, searchTerms } = lexicon.content.languageFiles[language];
+  const { occasions, searchTerms, messages } = lexicon.content.languageFiles[language];
   for (const [id, name] of Object.entries(occasions)) {
-    addForms('occasion', id, [name], true);
-    for (const term of searchTerms[id] ?? []) {
-      lexicon.hintMatcher.addForm(term, { section: 'occasion', id, language, isName: false });
+    const forms = [name, ...(vocabulary.occasions[id] ?? [])];
+    addForms('occasion', id, [...forms, ...forms.flatMap(listStemForms)], true);
+    const greeting = messages[`${id}-greeting`]?.headline.replaceAll('\n', ' ');
+    for (const hint of [searchTerms[id] ?? [], greeting ?? []].flat()) {
+      const tag = { section: 'occasion', id, language, isName: false } as const;
+      lexicon.hintMatcher.addForm(hint, tag, isLatin(hint) ? undefined : suffixes);
     }
   }
-  addSection('occasion', vocabulary.occasions);
+
   addSection('topic', vocabulary.topics);
   addSection('word', vocabulary.words);
   addSection('calendar', vocabulary.calendar);
