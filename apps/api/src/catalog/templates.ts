@@ -13,6 +13,8 @@ import type { Appearance } from './lookalikes';
 import { insertHero } from './openSets';
 import type { Variant } from './selectVariants';
 import type { ListedVariant } from './variants';
+import { composeVideo, createVideoBrandOverlay } from './video/composeVideo';
+import type { StoryboardId } from './video/storyboards';
 
 /** The parameters from which a template's document is built. The artwork set names the layout. */
 export type Composition = {
@@ -23,11 +25,13 @@ export type Composition = {
   paletteId: string;
   language: LanguageCode;
   aspect: Aspect;
+  /** Absent for a poster. The artwork set lays out a video's first scene, and this the others. */
+  storyboardId?: StoryboardId;
 };
 
 export type CatalogTemplate = Appearance & {
   id: string;
-  type: 'poster';
+  type: 'poster' | 'video';
   title: string;
   messageId: string;
   categoryId: string;
@@ -37,6 +41,8 @@ export type CatalogTemplate = Appearance & {
   aspect: Aspect;
   tier: Variant['tier'];
   creditCost: number;
+  /** Null for a poster. */
+  durationSec: number | null;
   brandOverlay: BrandOverlay;
   /** A unique integer. Lists are ordered by it, ascending. */
   sortKey: number;
@@ -69,14 +75,15 @@ export function createShortHash(value: unknown): string {
 
 /** A name-based UUID (version 8). Designs store template ids, so its input must not change. */
 function createTemplateId(composition: Composition): string {
-  const { messageId, artworkSetId, heroId, paletteId, language, aspect } = composition;
-  return hashJson([messageId, artworkSetId, heroId, paletteId, language, aspect]).replace(
+  const { messageId, artworkSetId, heroId, paletteId, language, aspect, storyboardId } = composition;
+  const parameters = [messageId, artworkSetId, heroId, paletteId, language, aspect];
+  return hashJson(storyboardId ? [...parameters, storyboardId] : parameters).replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/,
     '$1-$2-8$3-8$4-$5',
   );
 }
 
-function getPosterStyle(content: Content, composition: Composition): PosterStyle {
+export function getPosterStyle(content: Content, composition: Composition): PosterStyle {
   const artworkSet = getRecord(content.artworkSets, composition.artworkSetId, 'artwork set');
   return {
     artworkSet: insertHero(artworkSet, composition.heroId),
@@ -87,8 +94,11 @@ function getPosterStyle(content: Content, composition: Composition): PosterStyle
 }
 
 export function composeTemplate(content: Content, composition: Composition): DesignDocument {
-  const copy = getCopy(content, composition.messageId, composition.language);
-  return composePoster(content, getPosterStyle(content, composition), copy);
+  const { messageId, language, storyboardId } = composition;
+  const style = getPosterStyle(content, composition);
+  return storyboardId
+    ? composeVideo(content, getRecord(content.messages, messageId, 'message'), style, storyboardId)
+    : composePoster(content, style, getCopy(content, messageId, language));
 }
 
 /** A greeting is titled after its occasion, and any other template after its headline. */
@@ -100,7 +110,7 @@ function getTitle(content: Content, message: Message, language: LanguageCode): s
 }
 
 export function getComposition(
-  { message, artworkSet, heroId, paletteId }: Variant,
+  { message, artworkSet, heroId, paletteId, video }: ListedVariant,
   language: LanguageCode,
   aspect: Aspect,
 ): Composition {
@@ -111,6 +121,7 @@ export function getComposition(
     paletteId,
     language,
     aspect,
+    ...(video && { storyboardId: video.storyboardId }),
   };
 }
 
@@ -129,11 +140,12 @@ export function listTemplates(
     ),
   );
   return entries.map(({ variant, composition }, sortKey) => {
-    const { message, tier, creditCost, layoutId, mainArtworkId } = variant;
+    const { message, tier, creditCost, layoutId, mainArtworkId, video } = variant;
+    const style = getPosterStyle(content, composition);
     const id = createTemplateId(composition);
     return {
       id,
-      type: 'poster',
+      type: video ? 'video' : 'poster',
       title: getTitle(content, message, composition.language),
       messageId: message.id,
       categoryId: message.categoryId,
@@ -143,7 +155,8 @@ export function listTemplates(
       aspect: composition.aspect,
       tier,
       creditCost,
-      brandOverlay: createBrandOverlay(getPosterStyle(content, composition)),
+      durationSec: video?.durationSec ?? null,
+      brandOverlay: video ? createVideoBrandOverlay(style) : createBrandOverlay(style),
       layoutId,
       mainArtworkId,
       sortKey,

@@ -8,7 +8,7 @@ import {
   type DesignDocument,
 } from '@toran/design';
 import { z } from 'zod';
-import { colorSchema, languageSchema, slugSchema } from './common';
+import { colorSchema, createTextSchema, languageSchema, slugSchema, uuidSchema } from './common';
 import { elementIdSchema, fontIdSchema, layerSchema } from './layers';
 
 export const aspectSchema = z.enum(ASPECTS);
@@ -46,6 +46,16 @@ const videoSettingsSchema = z.object({
   music: z.object({ trackId: slugSchema, startSec: z.number().min(0).max(3600) }).nullable(),
 });
 
+/** A headline has several layers, each of which can hold the longest text. */
+const MAX_OWN_TEXT_LENGTH = 10 * DOCUMENT_LIMITS.textLength;
+
+const originSchema = z.object({
+  aiResult: z.object({ jobId: uuidSchema, resultIndex: z.int().min(0).max(9) }).optional(),
+  layoutId: slugSchema.optional(),
+  ownTexts: z.record(slugSchema, createTextSchema(0, MAX_OWN_TEXT_LENGTH)).optional(),
+  brandStyle: z.enum(BRAND_OVERLAY_STYLES).optional(),
+});
+
 export const designDocumentSchema = z
   .object({
     version: z.literal(DOCUMENT_VERSION),
@@ -59,6 +69,7 @@ export const designDocumentSchema = z
       .transform((scenes) => scenes as [ParsedScene, ...ParsedScene[]]),
     brandOverlay: brandOverlaySchema,
     video: videoSettingsSchema.optional(),
+    origin: originSchema.optional(),
   })
   .refine(
     (document) => Buffer.byteLength(JSON.stringify(document)) <= DOCUMENT_LIMITS.byteLength,

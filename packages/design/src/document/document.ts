@@ -68,6 +68,17 @@ export type VideoSettings = {
   music: { trackId: string; startSec: number } | null;
 };
 
+/** What the server needs, besides the design's template id, to lay a document out again. */
+export type DocumentOrigin = {
+  aiResult?: { jobId: string; resultIndex: number };
+  /** In a copy: the layout that it was composed with. */
+  layoutId?: string;
+  /** In a copy: the owner's texts that it was composed with, by slot. A deleted text is empty. */
+  ownTexts?: Record<string, string>;
+  /** In a copy: the overlay style that the owner chose. */
+  brandStyle?: BrandOverlayStyle;
+};
+
 /** The `layersJson` of templates and designs. A poster has one scene and no `video`. */
 export type DesignDocument = {
   version: typeof DOCUMENT_VERSION;
@@ -78,4 +89,5 @@ export type DesignDocument = {
   scenes: [Scene, ...Scene[]];
   brandOverlay: BrandOverlay;
   video?: VideoSettings;
+  origin?: DocumentOrigin;
 };

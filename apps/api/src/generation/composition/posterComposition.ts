@@ -1,5 +1,9 @@
 import type { Aspect, DesignDocument, LanguageCode } from '@toran/design';
-import { composePoster, composeWithLayout } from '../../catalog/composition/composePoster';
+import {
+  composePoster,
+  composeWithLayout,
+  type PosterStyle,
+} from '../../catalog/composition/composePoster';
 import { getRecord, type Content } from '../../catalog/content/loadContent';
 import type { TypefaceId } from '../../catalog/content/schemas';
 import { LAYOUTS } from '../../catalog/layouts';
@@ -22,12 +26,11 @@ function selectTypefaceId({ typefaceId }: Look, { factFields, copy }: Wording): 
   return hasFactLine && SCRIPT_TYPEFACE_IDS.includes(typefaceId) ? 'elegant' : typefaceId;
 }
 
-/** The same arguments always give the same document. */
-export function composeGeneratedPoster(
+export function getGeneratedStyle(
   content: Content,
   { look, language, wording }: PosterComposition,
   aspect: Aspect,
-): DesignDocument {
+): PosterStyle {
   const palette = resolvePalette(content, look.palette);
   const artworkSet = {
     ...look,
@@ -35,7 +38,17 @@ export function composeGeneratedPoster(
     id: 'generated',
     paletteIds: [palette.id],
   };
-  const style = { artworkSet, palette, language, aspect };
+  return { artworkSet, palette, language, aspect };
+}
+
+/** The same arguments always give the same document. */
+export function composeGeneratedPoster(
+  content: Content,
+  composition: PosterComposition,
+  aspect: Aspect,
+): DesignDocument {
+  const { look, wording } = composition;
+  const style = getGeneratedStyle(content, composition, aspect);
   const flowLayout = FLOW_LAYOUTS[look.layoutId];
   if (flowLayout) {
     const { copy, ...facts } = wording;
