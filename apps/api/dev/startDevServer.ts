@@ -3,6 +3,7 @@ import { loadCatalog } from '../src/catalog';
 import { appConfigSchema, parseConfig } from '../src/config/config';
 import type { Dependencies } from '../src/dependencies';
 import { startComposerThreads } from '../src/generation/composition/startComposerThreads';
+import { startCopyThread } from '../src/generation/copies/startCopyThread';
 import { createConfiguredGenerator } from '../src/generation/createConfiguredGenerator';
 import type { PosterGenerator } from '../src/generation/posterGenerator';
 import { startHttpServer } from '../src/httpServer';
@@ -76,6 +77,7 @@ export async function startDevServer(
     isRenderingAvailable: videoRenderer.isAvailable,
     previewCache: createDirectoryPreviewCache(config, logger),
     previewRenderer: startPreviewThreads(resolvePackagePath('dev/previewThread.mjs')),
+    copyComposer: startCopyThread(resolvePackagePath('dev/copyThread.mjs')),
     smsSender: consoleSender,
     emailSender: consoleSender,
     purchaseVerifier: createSandboxPurchaseVerifier(database),
@@ -101,6 +103,7 @@ export async function startDevServer(
     await Promise.all([server.stop(), worker.stop(), renderWorker.stop()]);
     await Promise.all([
       dependencies.previewRenderer.stop(),
+      dependencies.copyComposer.stop(),
       posterComposer.stop(),
       database.$client.end(),
     ]);

@@ -9,6 +9,7 @@ await build({
     'src/previewThread.ts',
     'src/videoProcess.ts',
     'src/composerThread.ts',
+    'src/copyThread.ts',
   ],
   outdir: 'dist',
   bundle: true,

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Catalog } from './catalog';
 import type { AppConfig } from './config/config';
+import type { CopyComposer } from './generation/copies/copyTask';
 import type { Database } from './persistence/database';
 import type { CodeSender } from './providers/codeSender';
 import type { MediaStorage } from './providers/mediaStorage';
@@ -21,6 +22,7 @@ export type Dependencies = {
   isRenderingAvailable: boolean;
   previewCache: PreviewCache;
   previewRenderer: PreviewRenderer;
+  copyComposer: CopyComposer;
   smsSender: CodeSender;
   emailSender: CodeSender;
   purchaseVerifier: PurchaseVerifier;

@@ -29,6 +29,7 @@ export const ERROR_STATUSES = {
   brand_kit_limit_reached: 422,
   design_limit_reached: 422,
   design_not_found: 422,
+  copy_unavailable: 422,
   video_invalid: 422,
   music_track_not_found: 422,
   render_limit_reached: 422,

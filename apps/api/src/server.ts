@@ -1,6 +1,7 @@
 import { createApp } from './app';
 import { loadCatalog } from './catalog';
 import { parseConfig, serverConfigSchema } from './config/config';
+import { startCopyThread } from './generation/copies/startCopyThread';
 import { startHttpServer } from './httpServer';
 import { createLogger } from './logger';
 import { resolvePackagePath } from './packagePaths';
@@ -23,6 +24,7 @@ const config = parseConfig(serverConfigSchema, process.env);
 const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
 const previewRenderer = startPreviewThreads(resolvePackagePath('dist/previewThread.js'));
+const copyComposer = startCopyThread(resolvePackagePath('dist/copyThread.js'));
 const videoRenderer = createVideoRenderer({
   processModulePath: resolvePackagePath('dist/videoProcess.js'),
 });
@@ -37,6 +39,7 @@ const app = createApp({
   isRenderingAvailable: videoRenderer.isAvailable,
   previewCache: createDirectoryPreviewCache(config, logger),
   previewRenderer,
+  copyComposer,
   smsSender: createSmsHookSender({ url: config.SMS_HOOK_URL, secret: config.SMS_HOOK_SECRET }),
   emailSender: createSmtpSender({ url: config.SMTP_URL, fromAddress: config.MAIL_FROM }),
   purchaseVerifier:
@@ -57,5 +60,5 @@ if (!videoRenderer.isAvailable) {
 
 registerShutdown(logger, async () => {
   await server.stop();
-  await Promise.all([previewRenderer.stop(), database.$client.end()]);
+  await Promise.all([previewRenderer.stop(), copyComposer.stop(), database.$client.end()]);
 });

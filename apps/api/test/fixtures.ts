@@ -97,6 +97,13 @@ export async function createDesign(client, overrides = {}) {
   return (await client.put('/designs').send(buildDesign(overrides)).expect(200)).body;
 }
 
+export function requestDesignCopy(client, templateId, origin = undefined, overrides = {}) {
+  const layersJson = { ...buildDocument([buildTextLayer()]), origin };
+  return client
+    .post('/design-copies')
+    .send({ templateId, layersJson, aspect: '9:16', language: 'hi', ...overrides });
+}
+
 export function createImage(width, height, background = 'red') {
   return sharp({ create: { width, height, channels: 3, background } });
 }

@@ -69,6 +69,12 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     isRenderingAvailable: true,
     previewCache: createDirectoryPreviewCache(config, logger),
     previewRenderer: { render: async () => Buffer.from('preview'), stop: async () => {} },
+    copyComposer: {
+      composeCopy: async ({ document, aspect, language }) => ({
+        layersJson: { ...document, aspect, language },
+        keptLayerIds: [],
+      }),
+    },
     posterGenerator: createFakePosterGenerator(),
     smsSender: codeSender,
     emailSender: codeSender,

@@ -36,6 +36,7 @@ export const appConfigSchema = workerConfigSchema.extend({
   VERIFICATIONS_PER_ADDRESS_PER_HOUR: limitSchema.default(300),
   FAILED_LOGINS_PER_RECIPIENT_PER_HOUR: limitSchema.default(10),
   PURCHASE_CHECKS_PER_USER_PER_HOUR: limitSchema.default(120),
+  DESIGN_COPIES_PER_USER_PER_HOUR: limitSchema.default(300),
   ASSISTANT_MESSAGES_PER_USER_PER_HOUR: limitSchema.default(120),
 });
 

@@ -13,6 +13,7 @@ import {
   buyProduct,
   createImage,
   getOutcome,
+  requestDesignCopy,
   uploadFile,
 } from '../../test/fixtures';
 import { populateAccount, PREMIUM_TEMPLATE } from '../../test/populatedAccount';
@@ -130,6 +131,19 @@ const CROSS_USER_CASES = {
     ],
   ],
   listDesigns: [['no input', '200', (client) => client.get('/designs')]],
+  composeDesignCopy: [
+    [
+      "the owner's AI job",
+      '404 not_found',
+      (client) =>
+        requestDesignCopy(client, null, { aiResult: { jobId: owner.aiJob.id, resultIndex: 0 } }),
+    ],
+    [
+      'the premium template that the owner unlocked',
+      '402 premium_required',
+      (client) => requestDesignCopy(client, PREMIUM_TEMPLATE.id),
+    ],
+  ],
   saveDesign: [
     [
       "the owner's design id",

@@ -6,6 +6,7 @@ import { brandKitRoutes } from './brandKits';
 import { catalogRoutes } from './catalog';
 import { creditRoutes } from './credits';
 import type { Route } from './defineRoute';
+import { designCopyRoutes } from './designCopies';
 import { designRoutes } from './designs';
 import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...brandKitRoutes,
   ...mediaRoutes,
   ...designRoutes,
+  ...designCopyRoutes,
   ...exportRoutes,
   ...musicRoutes,
   ...creditRoutes,

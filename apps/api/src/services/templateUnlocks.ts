@@ -4,6 +4,7 @@ import { ApiError } from '../errors';
 import { getCreditBalance } from '../persistence/creditLedger';
 import type { Transaction } from '../persistence/database';
 import { findDesign } from '../persistence/designs';
+import { insertTemplateGrant } from '../persistence/templateGrants';
 import { findUnlock, insertUnlock } from '../persistence/templateUnlocks';
 import { lockUser } from '../persistence/users';
 import type { UnlockInput, UnlockResult } from '../schemas/catalog';
@@ -39,6 +40,7 @@ async function createUnlockedDesign(
       description: template.title,
     });
   }
+  const layersJson = catalog.composeDocument(template.composition);
   const design = await writeDesign(transaction, user.id, {
     id: designId,
     brandKitId,
@@ -46,11 +48,12 @@ async function createUnlockedDesign(
     source: 'template',
     type: template.type,
     title: template.title,
-    layersJson: catalog.composeDocument(template.composition),
-    musicTrackId: null,
+    layersJson,
+    musicTrackId: layersJson.video?.music?.trackId ?? null,
     updatedAt: new Date().toISOString(),
   });
   await insertUnlock(transaction, { userId: user.id, designId, templateId, idempotencyKey });
+  await insertTemplateGrant(transaction, { userId: user.id, templateId });
   return design;
 }
 

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import type { Executor } from '../persistence/database';
+import { insertTemplateGrant } from '../persistence/templateGrants';
 import { findTemplate, type ListedTemplateRow, type TemplateRow } from '../persistence/templates';
 import type { Template, TemplateSummary } from '../schemas/catalog';
 import type { User } from '../schemas/users';
@@ -51,6 +52,9 @@ export async function getTemplate(
   const row = await getTemplateRow(database, templateId);
   if (requiresPayment(row, await getProfile(database, userId))) {
     throw new ApiError('premium_required', `Template ${templateId} requires Premium or an unlock`);
+  }
+  if (row.tier === 'premium') {
+    await insertTemplateGrant(database, { userId, templateId });
   }
   return { ...toTemplateSummary(row), layersJson: catalog.composeDocument(row.composition) };
 }

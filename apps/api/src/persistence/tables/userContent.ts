@@ -96,6 +96,13 @@ export const templateUnlocks = pgTable(
   (table) => [uniqueIndex().on(table.userId, table.idempotencyKey)],
 );
 
+/** The premium templates whose document a user has received, by an unlock or with Premium. */
+export const templateGrants = pgTable(
+  'template_grants',
+  { ...ownershipColumns, templateId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.templateId] })],
+);
+
 /** The synced writes that were applied, so that a retry is recognized. */
 export const appliedWrites = pgTable(
   'applied_writes',
