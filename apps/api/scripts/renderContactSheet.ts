@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { extractScene } from '@toran/design';
 import { loadCatalog } from '../src/catalog';
 import { writeContactSheet } from './contactSheet';
 import { FILTER_OPTIONS, filterTemplates } from './templateFilter';
@@ -8,6 +9,7 @@ const MAX_TEMPLATE_COUNT = 120;
 const { values: options } = parseArgs({
   options: {
     ...FILTER_OPTIONS,
+    type: { type: 'string', default: 'poster' },
     language: { type: 'string', default: 'en' },
     aspect: { type: 'string', default: '4:5' },
     brand: { type: 'string', default: 'typical' },
@@ -22,7 +24,8 @@ const templates = filterTemplates(catalog.listTemplates(), options).slice(0, MAX
 if (templates.length === 0) {
   throw new Error('No template matches the filters');
 }
+const documents = templates.map(({ composition }) => catalog.composeDocument(composition));
 await writeContactSheet(
-  templates.map(({ composition }) => catalog.composeDocument(composition)),
+  documents.flatMap((document) => document.scenes.map((_, index) => extractScene(document, index))),
   options,
 );

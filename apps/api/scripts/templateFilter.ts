@@ -2,6 +2,8 @@ import type { CatalogTemplate } from '../src/catalog';
 import { createShortHash } from '../src/catalog/templates';
 
 const FILTERED_VALUES = {
+  type: (template) => template.type,
+  storyboard: (template) => template.composition.storyboardId ?? null,
   language: (template) => template.language,
   aspect: (template) => template.aspect,
   category: (template) => template.categoryId,

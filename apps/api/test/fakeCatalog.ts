@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { createBlankDocument, LANGUAGE_CODES } from '@toran/design';
+import { animatePoster, createBlankDocument, LANGUAGE_CODES } from '@toran/design';
 import type { Catalog } from '../src/catalog';
 
 const document = createBlankDocument('4:5', 'en');
+const video = animatePoster(document);
+const videoDocument = {
+  ...video,
+  video: { ...video.video, music: { trackId: 'bazaar-bounce', startSec: 0 } },
+};
 
 let nextSortKey = 0;
 
@@ -29,7 +34,7 @@ export function buildTemplate(overrides = {}) {
   };
 }
 
-/** Each call has a new `version`. Every template composes to a blank document. */
+/** Each call has a new `version`. Every template composes to a blank poster or video. */
 export function createFakeCatalog(templates: unknown[] = []): Catalog {
   return {
     version: randomUUID(),
@@ -59,7 +64,7 @@ export function createFakeCatalog(templates: unknown[] = []): Catalog {
       },
     ],
     listTemplates: () => templates,
-    composeDocument: () => document,
+    composeDocument: (composition) => (composition?.storyboardId ? videoDocument : document),
     searchMessages: () => null,
     searchArtwork: () => [],
     thumbnails: new Map([['pongal', { artworkId: 'pot', backdropId: null, paletteId: 'gold' }]]),

@@ -10,8 +10,9 @@ import {
   type Composition,
 } from './templates';
 import { selectThumbnails, type Thumbnail } from './thumbnails';
-import { listVariants } from './variants';
+import { interleave, listVariants } from './variants';
 import { computeVersion } from './version';
+import { listVideoVariants } from './video/videoVariants';
 
 export type { CatalogCategory, CatalogOccasion, CatalogTemplate, Composition, Thumbnail };
 
@@ -34,7 +35,8 @@ export type Catalog = {
 /** Reads and validates the files in content/ and assets/artwork/. */
 export function loadCatalog(): Catalog {
   const content = loadContent();
-  const variants = listVariants(content);
+  const posterVariants = listVariants(content);
+  const variants = interleave([posterVariants, listVideoVariants(content)]);
   const version = computeVersion(content, variants);
   const searchMessages = createMessageSearch(content);
   return {
@@ -45,7 +47,7 @@ export function loadCatalog(): Catalog {
     composeDocument: (composition) => composeTemplate(content, composition),
     searchMessages,
     searchArtwork: createArtworkSearch(content, searchMessages),
-    thumbnails: selectThumbnails(content, variants),
+    thumbnails: selectThumbnails(content, posterVariants),
     findArtworkPath: (artworkId) =>
       Object.hasOwn(content.artwork, artworkId) ? getArtworkPath(artworkId) : null,
   };

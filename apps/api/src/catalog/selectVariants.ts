@@ -21,7 +21,7 @@ type Candidate = Look & { usages: Usage[]; basePenalty: number };
 
 const VARIANTS_PER_MESSAGE = 8;
 const PREMIUM_INTERVAL = 4;
-const PREMIUM_CREDIT_COST = 2;
+export const PREMIUM_CREDIT_COST = 2;
 
 /** Returns the traits of a variant, each with the penalty for every earlier use. */
 function listTraits({ message, artworkSet, heroId, paletteId }: Look): Trait[] {

@@ -1,8 +1,13 @@
 import type { Content } from './content/loadContent';
 import { findLeastSimilarIndex, separateLookalikes, type Appearance } from './lookalikes';
 import { selectVariants, type Variant } from './selectVariants';
+import type { StoryboardId } from './video/storyboards';
 
-export type ListedVariant = Variant & Appearance;
+export type ListedVariant = Variant &
+  Appearance & {
+    /** Absent for a poster. */
+    video?: { storyboardId: StoryboardId; durationSec: number };
+  };
 
 function getMainArtworkId({ artworkSet: { slots }, heroId }: Variant): string | null {
   return heroId ?? slots.photo ?? slots.hero ?? slots.frame ?? null;
@@ -12,7 +17,7 @@ function getContentType({ message }: Variant): string {
   return message.contentType;
 }
 
-function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Item[][] {
+export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Item[][] {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const group = groups.get(getKey(item)) ?? [];
@@ -64,7 +69,7 @@ function orderCategory(variants: ListedVariant[]): ListedVariant[] {
   return separateLookalikes(interleave(groupBy(bestFirst, getContentType)));
 }
 
-/** Returns every variant in list order: best first, with the categories mixed. */
+/** Returns every poster variant in list order: best first, with the categories mixed. */
 export function listVariants(content: Content): ListedVariant[] {
   const variants = selectVariants(content).map((variant) => ({
     ...variant,

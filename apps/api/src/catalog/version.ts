@@ -6,9 +6,11 @@ import { getArtworkPath } from './imagePaths';
 import { composeTemplate, createShortHash, getComposition, type Composition } from './templates';
 import type { ListedVariant } from './variants';
 
-/** One composition for each layout and aspect, cycling through the languages. */
+/** One composition for each layout or storyboard and each aspect, cycling through the languages. */
 function listSampleCompositions(variants: ListedVariant[]): Composition[] {
-  const variantsByLayout = new Map(variants.map((variant) => [variant.layoutId, variant]));
+  const variantsByLayout = new Map(
+    variants.map((variant) => [variant.video?.storyboardId ?? variant.layoutId, variant]),
+  );
   return [...variantsByLayout.values()]
     .flatMap((variant) => ASPECTS.map((aspect) => ({ variant, aspect })))
     .map(({ variant, aspect }, index) =>
@@ -29,6 +31,7 @@ export function computeVersion(content: Content, variants: ListedVariant[]): str
   const variantRows = variants.map((variant) => [
     getComposition(variant, 'en', '4:5'),
     variant.creditCost,
+    variant.video?.durationSec,
   ]);
   return createShortHash([content, variantRows, FONTS, FONT_METRICS, checksums, documents]);
 }

@@ -40,13 +40,13 @@ function selectMessageIds(messages: MessageSummary[], pickDate: string): string[
   return interleave([ownIds, generalIds.slice(0, MAX_PICK_COUNT - ownIds.length)]);
 }
 
-/** Returns one template each of several messages that have no occasion. `pickDate` is the seed. */
+/** Returns one poster each of several messages that have no occasion. `pickDate` is the seed. */
 export async function listDailyPicks(
   database: Database,
   pickDate: string,
   { categoryId = GENERAL_CATEGORY_ID, language = 'en', aspect = '4:5', ...rest }: TemplateFilters,
 ): Promise<ListedTemplateRow[]> {
-  const filters = { ...rest, language, aspect };
+  const filters: TemplateFilters = { ...rest, language, aspect, type: 'poster' };
   const messages = await listEverydayMessages(database, [categoryId, GENERAL_CATEGORY_ID], filters);
   if (messages.length === 0) {
     return [];

@@ -1,3 +1,4 @@
+import { getVideoDuration } from '@toran/design';
 import { expect, test } from 'vitest';
 import { loadPartialCatalog } from '../../test/partialCatalog';
 import { createTestContext } from '../../test/testContext';
@@ -13,6 +14,7 @@ const FILTERS = [
   {},
   { tier: 'free' },
   { tier: 'premium' },
+  { type: 'video' },
   ...catalog.categories.map(({ id }) => ({ categoryId: id })),
   ...catalog.occasions.map(({ id }) => ({ occasionId: id })),
   ...CONTENT_TYPES.map((contentType) => ({ contentType })),
@@ -95,6 +97,27 @@ test.each([{}, { tier: 'free' }, { tier: 'premium' }, { contentType: 'offer' }])
   },
 );
 
+test('an unfiltered page has a few videos among its posters', async () => {
+  const videos = (await listFirstPage({ language: 'ta' })).filter(({ type }) => type === 'video');
+
+  expect(videos.length).toBeGreaterThanOrEqual(2);
+  expect(videos.length).toBeLessThanOrEqual(5);
+});
+
+test('the video filter lists only videos', async () => {
+  const types = (await listFirstPage({ type: 'video', language: 'ta' })).map(({ type }) => type);
+
+  expect(types).toEqual(Array(30).fill('video'));
+});
+
+test('a listed video opens with the duration that the list states', async () => {
+  const [{ id, durationSec }] = (await client.get('/templates?type=video&tier=free')).body.items;
+
+  const { body } = await client.get(`/templates/${id}`).expect(200);
+
+  expect(getVideoDuration(body.layersJson)).toBe(durationSec);
+});
+
 test('the dosa flat-lay is the first restaurant template', async () => {
   const [first] = await listFirstPage({ categoryId: 'restaurant', language: 'ta' });
 
@@ -160,6 +183,12 @@ test('no pick belongs to an occasion', async () => {
   const occasionIds = (await listPicks('2027-10-29')).map(({ occasionId }) => occasionId);
 
   expect(new Set(occasionIds)).toEqual(new Set([null]));
+});
+
+test('every pick is a poster', async () => {
+  const types = (await listPicks('2027-03-01')).map(({ type }) => type);
+
+  expect(new Set(types)).toEqual(new Set(['poster']));
 });
 
 test('picks are 20 different messages', async () => {

@@ -19,7 +19,13 @@ import { MAX_DESIGN_COUNT } from './designs';
 
 const template = buildTemplate({ tier: 'premium', creditCost: 3, title: 'Hiring post' });
 const freeTemplate = buildTemplate();
-const catalog = createFakeCatalog([template, freeTemplate]);
+const videoTemplate = buildTemplate({
+  type: 'video',
+  tier: 'premium',
+  creditCost: 2,
+  composition: { storyboardId: 'burst' },
+});
+const catalog = createFakeCatalog([template, freeTemplate, videoTemplate]);
 const { database, dependencies, signIn } = await createTestContext(catalog);
 
 async function signInWithProduct(productId = 'credits-20') {
@@ -67,6 +73,14 @@ test('an unlock charges the cost and returns a design with the document', async 
       layersJson: catalog.composeDocument(),
     },
   });
+});
+
+test('an unlocked video is a video design with its track', async () => {
+  const { client } = await signInWithProduct();
+
+  const { body } = await postUnlock(client, { templateId: videoTemplate.id });
+
+  expect(body.design).toMatchObject({ type: 'video', musicTrackId: 'bazaar-bounce' });
 });
 
 test('the history names the unlocked design', async () => {

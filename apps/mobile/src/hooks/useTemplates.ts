@@ -35,7 +35,10 @@ function flattenPages({ pages }: InfiniteData<TemplatePage>): TemplateSummary[] 
 }
 
 /** Returns the first page, which is persisted for use offline. */
-export function useTemplateRow(filter: TemplateFilter): UseInfiniteQueryResult<TemplateSummary[]> {
+export function useTemplateRow(
+  filter: TemplateFilter,
+  isEnabled = true,
+): UseInfiniteQueryResult<TemplateSummary[]> {
   const { api } = useAccount();
   const fullFilter = useFullFilter(filter);
   // The persisted cache limits the number of paged lists, so a row is stored as one.
@@ -45,6 +48,7 @@ export function useTemplateRow(filter: TemplateFilter): UseInfiniteQueryResult<T
     initialPageParam: null,
     getNextPageParam: () => null,
     select: flattenPages,
+    enabled: isEnabled,
   });
 }
 

@@ -19,6 +19,8 @@ import {
 import { alignInColumn, createStack, type StackItem } from './stack';
 import { listOfferItems, type TextInput } from './textItems';
 
+type PillOptions = { role: TextRole; fontSize?: number; gap?: number; maxPadding?: number };
+
 const PILL_PADDING = 34;
 const MAX_PILL_PADDING_RATIO = 0.06;
 const MIN_GLYPH_CLEARANCE = 4;
@@ -40,7 +42,7 @@ function getPillHeight({ fontSize, height, glyphBox }: FittedText): number {
 export function createPillItem(
   { fonts, palette }: TextInput,
   text: string | undefined,
-  { role, fontSize = 34, gap = 36 }: { role: TextRole; fontSize?: number; gap?: number },
+  { role, fontSize = 34, gap = 36, maxPadding = PILL_PADDING }: PillOptions,
 ): StackItem | null {
   if (!text) {
     return null;
@@ -55,7 +57,7 @@ export function createPillItem(
         fontSize: fontSize * Math.sqrt(scale),
         color: palette.accentText,
       };
-      const padding = Math.min(PILL_PADDING, column.width * MAX_PILL_PADDING_RATIO);
+      const padding = Math.min(maxPadding, column.width * MAX_PILL_PADDING_RATIO);
       const fitted = fitText(text, style, column.width - 2 * padding);
       const width = fitted.width + 2 * padding;
       const box = { x: alignInColumn(column, width), y: 0, width, height: getPillHeight(fitted) };

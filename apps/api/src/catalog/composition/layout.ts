@@ -13,6 +13,8 @@ export type LayoutInput<TCopy extends Copy = Copy> = {
   framePalette: Palette;
   fonts: PosterFonts;
   copy: TCopy;
+  /** Multiplies the size of an eyebrow in capitals. Absent means 1. */
+  eyebrowScale?: number;
 };
 
 export type BaseLayout<TCopy extends Copy = Copy> = {

@@ -29,7 +29,7 @@ type HeadlineOptions = {
 };
 
 /** The part of `LayoutInput` that text needs. Text in a frame substitutes the frame's palette. */
-export type TextInput = Pick<LayoutInput, 'copy' | 'fonts' | 'palette'>;
+export type TextInput = Pick<LayoutInput, 'copy' | 'fonts' | 'palette' | 'eyebrowScale'>;
 
 const HEADLINE_LINE_GAP = 0.14;
 /** A headline part wraps only if one line would be smaller than this fraction of its size. */
@@ -120,13 +120,14 @@ export function createHeadlineItem(
 }
 
 /** A small line above the headline: spaced capitals in Latin script. */
-export function createEyebrowItem({ copy, fonts, palette }: TextInput): StackItem | null {
+export function createEyebrowItem(input: TextInput): StackItem | null {
+  const { copy, fonts, palette, eyebrowScale = 1 } = input;
   const isLatin = detectScript(copy.eyebrow ?? '') === 'latin';
   return createTextItem(copy.eyebrow?.toUpperCase(), {
     id: 'eyebrow',
     role: 'eyebrow',
     fontId: fonts.strong,
-    fontSize: isLatin ? 30 : 40,
+    fontSize: (isLatin ? 30 : 40) * eyebrowScale,
     letterSpacing: isLatin ? 0.16 : 0,
     color: palette.eyebrow,
     maxLineCount: 2,

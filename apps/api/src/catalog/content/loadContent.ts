@@ -10,11 +10,13 @@ import {
   messageSchema,
   occasionSchema,
   paletteSchema,
+  videoCopySchema,
   type ArtworkSet,
   type Copy,
   type LanguageFile,
   type Message,
   type Palette,
+  type VideoCopy,
 } from './schemas';
 
 export type LocalizedName = Record<LanguageCode, string>;
@@ -44,6 +46,7 @@ export type Content = {
   palettes: Record<string, Palette>;
   messages: Record<string, Message>;
   languageFiles: Record<LanguageCode, LanguageFile>;
+  videoCopy: VideoCopy;
 };
 
 /** Returns `records[id]`. `description` names the record in the error for an unknown `id`. */
@@ -138,5 +141,6 @@ export function loadContent(): Content {
     palettes: indexById(readDataFile('content/palettes.json', paletteSchema.array())),
     messages: indexById(readDataFile('content/messages.json', messageSchema.array())),
     languageFiles,
+    videoCopy: readDataFile('content/video/copy.json', videoCopySchema),
   };
 }

@@ -53,6 +53,18 @@ export const BACKING_SHAPES = [
   'tricolour',
 ] as const;
 
+const CLOSING_IDS = [
+  'offer',
+  'service',
+  'event',
+  'hiring',
+  'notice',
+  'greeting',
+  'solemn',
+  'morning',
+  'night',
+] as const;
+
 const textSchema = z.string().trim().min(1);
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 const languageSchema = z.enum(LANGUAGE_CODES);
@@ -171,6 +183,22 @@ export const languageFileSchema = z.strictObject({
   messages: z.record(idSchema, copySchema),
 });
 
+/** By language: the words that a video needs and a message lacks. */
+export const videoCopySchema = z.record(
+  languageSchema,
+  z.strictObject({
+    /** The headline of the last scene. */
+    closings: z.record(z.enum(CLOSING_IDS), textSchema),
+    callToAction: textSchema,
+    /** Follows the closing of a greeting, above the brand. */
+    sender: textSchema,
+    /** For a greeting without a body. */
+    wish: textSchema,
+  }),
+);
+
+export type ClosingId = (typeof CLOSING_IDS)[number];
+export type VideoCopy = z.infer<typeof videoCopySchema>;
 export type ContentType = (typeof CONTENT_TYPES)[number];
 export type TypefaceId = (typeof TYPEFACE_IDS)[number];
 export type Mood = (typeof MOODS)[number];

@@ -10,12 +10,16 @@ import { useRequestUnlock } from './UnlockProvider';
 
 export const TemplateCard = memo(function TemplateCard(props: TemplatePreviewProps) {
   const { template } = props;
-  const { id, title, tier, creditCost } = template;
+  const { id, tier, creditCost, durationSec } = template;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestUnlock = useRequestUnlock();
   const { isPremium } = useProfile();
   const isLocked = tier === 'premium' && !isPremium;
+  const title =
+    durationSec === null
+      ? template.title
+      : t('templates.video', { title: template.title, count: durationSec });
   return (
     <Touchable
       aria-label={isLocked ? t('templates.locked', { title, count: creditCost }) : title}

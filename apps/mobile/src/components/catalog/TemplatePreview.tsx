@@ -6,6 +6,7 @@ import { colors } from '../../theme/tokens';
 import { BrandLayers } from '../poster/BrandLayers';
 import { CanvasFrame } from '../poster/CanvasFrame';
 import { ThumbnailOutline } from '../poster/ThumbnailOutline';
+import { DurationBadge } from '../video/DurationBadge';
 import { PreviewImage } from './PreviewImage';
 
 export type TemplatePreviewProps = {
@@ -16,7 +17,7 @@ export type TemplatePreviewProps = {
 };
 
 export function TemplatePreview({ template, brand, width }: TemplatePreviewProps) {
-  const { aspect, previewUrl, brandOverlay } = template;
+  const { aspect, previewUrl, brandOverlay, durationSec } = template;
   const scale = width / CANVAS_WIDTH;
   return (
     <View className="overflow-hidden rounded-thumbnail">
@@ -32,6 +33,7 @@ export function TemplatePreview({ template, brand, width }: TemplatePreviewProps
         />
       </CanvasFrame>
       <ThumbnailOutline />
+      {durationSec !== null && <DurationBadge durationSec={durationSec} />}
     </View>
   );
 }

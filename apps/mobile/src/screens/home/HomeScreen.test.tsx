@@ -237,3 +237,38 @@ test('a template opens in the editor', async () => {
 
   expect(backend.listRequests('getTemplate')).toMatchObject([{ path: { id: 'restaurant-en' } }]);
 });
+
+function renderWithVideos() {
+  return renderApp({
+    beforeLaunch: ({ backend: { records } }) => {
+      const videos = records.templates.map((template) => ({
+        ...template,
+        id: `${template.id}-video`,
+        type: 'video',
+        durationSec: 12,
+      }));
+      records.templates = [...records.templates, ...videos];
+      records.occasions = records.occasions.map((occasion) => ({
+        ...occasion,
+        thumbnailUrl: occasion.id === 'diwali' ? '/diwali.webp' : null,
+      }));
+    },
+  });
+}
+
+test("the video row has the user's category and the coming festival", async () => {
+  await renderWithVideos();
+
+  const cards = within(screen.getByTestId('row-Videos')).getAllByRole('button', { name: /video/ });
+
+  expect(cards.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Weekend Thali, video, 12 seconds',
+    'Happy Diwali, video, 12 seconds',
+  ]);
+});
+
+test('a video card shows its duration', async () => {
+  await renderWithVideos();
+
+  expect(queryPreviewText('Weekend Thali, video, 12 seconds', '0:12')).not.toBeNull();
+});

@@ -23,6 +23,7 @@ import { HomeSkeleton } from './HomeSkeleton';
 import { SearchButton } from './SearchButton';
 import { listSections, type HomeSection } from './sections';
 import { TemplateRow } from './TemplateRow';
+import { VideoRow } from './VideoRow';
 
 /** In points. A row requests its templates when it comes this close to the screen. */
 const ROW_PRELOAD_DISTANCE = 200;
@@ -33,6 +34,8 @@ function renderSection({ item }: ListRenderItemInfo<HomeSection>): ReactElement 
       return <FestivalStrip />;
     case 'businesses':
       return <BusinessStrip categories={item.categories} />;
+    case 'videos':
+      return <VideoRow categoryId={item.categoryId} festivalIds={item.festivalIds} />;
     case 'templates':
       return <TemplateRow title={item.title} filter={item.filter} />;
   }

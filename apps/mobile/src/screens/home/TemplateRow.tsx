@@ -3,7 +3,7 @@ import { getCanvasSize, type Aspect } from '@toran/design';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { TemplateFilter } from '../../api/types';
+import type { TemplateFilter, TemplateSummary } from '../../api/types';
 import { TemplateCard } from '../../components/catalog/TemplateCard';
 import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure';
 import { hasLoadFailed } from '../../components/structure/LoadFailure';
@@ -25,10 +25,33 @@ export function TemplateRowSkeleton() {
   return <CardRowSkeleton cardWidth={getCardWidth('4:5')} cardHeight={CARD_HEIGHT} />;
 }
 
-type TemplateRowProps = { title: string; filter: TemplateFilter };
+/** Takes one of each list in turn, and each template once. */
+function alternateTemplates(
+  first: TemplateSummary[],
+  second: TemplateSummary[],
+): TemplateSummary[] {
+  const templates = [
+    ...first.flatMap((template, index) => [template, ...second.slice(index, index + 1)]),
+    ...second.slice(first.length),
+  ];
+  return [...new Map(templates.map((template) => [template.id, template])).values()];
+}
+
+type TemplateRowProps = {
+  title: string;
+  filter: TemplateFilter;
+  seeAllFilter?: TemplateFilter;
+  /** Shown between the first matches of `filter`. */
+  extraTemplates?: TemplateSummary[];
+};
 
 /** Loads its templates when it is mounted, which Home's list does just before it comes into view. */
-export function TemplateRow({ title, filter }: TemplateRowProps) {
+export function TemplateRow({
+  title,
+  filter,
+  seeAllFilter = filter,
+  extraTemplates = [],
+}: TemplateRowProps) {
   const navigation = useNavigation();
   const brandKit = useActiveBrandKit();
   const templates = useTemplateRow(filter);
@@ -55,7 +78,7 @@ export function TemplateRow({ title, filter }: TemplateRowProps) {
     return (
       <View style={{ height: CARD_HEIGHT }}>
         <CardRow
-          items={templates.data.slice(0, MAX_CARD_COUNT)}
+          items={alternateTemplates(templates.data, extraTemplates).slice(0, MAX_CARD_COUNT)}
           renderItem={({ item }) => (
             <TemplateCard template={item} brand={brandKit} width={getCardWidth(item.aspect)} />
           )}
@@ -68,7 +91,7 @@ export function TemplateRow({ title, filter }: TemplateRowProps) {
     <View testID={`row-${title}`} className="pb-2.5">
       <SectionHeader
         title={title}
-        onSeeAll={() => navigation.navigate('TemplateBrowser', { filter })}
+        onSeeAll={() => navigation.navigate('TemplateBrowser', { filter: seeAllFilter })}
       />
       {renderContent()}
     </View>

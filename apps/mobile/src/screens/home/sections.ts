@@ -6,6 +6,7 @@ import type { CalendarDate } from '../../i18n/dates';
 export type HomeSection = { id: string } & (
   | { kind: 'festivals' }
   | { kind: 'businesses'; categories: Category[] }
+  | { kind: 'videos'; categoryId: string | undefined; festivalIds: string[] }
   | { kind: 'templates'; title: string; filter: TemplateFilter }
 );
 
@@ -52,6 +53,12 @@ export function listSections(content: HomeContent): HomeSection[] {
     { id: 'festivals', kind: 'festivals' },
     createRow('picks', i18n.t('home.picks'), picksFilter),
     ...businesses.filter(({ id }) => id === ownCategoryId).map(createCategoryRow),
+    {
+      id: 'videos',
+      kind: 'videos',
+      categoryId: businesses.find(({ id }) => id === ownCategoryId)?.id,
+      festivalIds: festivals.map(({ id }) => id),
+    },
     { id: 'businesses', kind: 'businesses', categories },
     ...festivals.slice(0, GREETING_ROW_COUNT).map(createGreetingRow),
     ...ROW_CONTENT_TYPES.map(createContentRow),

@@ -21,6 +21,11 @@ const TIER_PICTURES = [
   { tier: 'premium', icon: 'crown', color: 'premiumAccent', className: 'bg-premiumSurface' },
 ] as const;
 
+const TYPE_ICONS = [
+  { type: 'poster', icon: 'media-image' },
+  { type: 'video', icon: 'media-video' },
+] as const;
+
 // prettier-ignore
 const CONTENT_TYPES: TemplateSummary['contentType'][] = [
   'offer', 'festival-greeting', 'launch', 'event', 'daily-update', 'notice', 'hiring',
@@ -29,6 +34,28 @@ const CONTENT_TYPES: TemplateSummary['contentType'][] = [
 
 const PICTURE_CLASS_NAME = 'size-12 items-center justify-center rounded-thumbnail';
 const ASPECT_PICTURE_SCALE = 1 / 56;
+
+function TypeOptions({ filter, onSelect }: OptionsProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" className="gap-2.5">
+      {TYPE_ICONS.map(({ type, icon }) => (
+        <OptionRow
+          key={type}
+          picture={
+            <View className={`${PICTURE_CLASS_NAME} bg-secondarySubtle`}>
+              <Icon name={icon} size={24} color="secondary" />
+            </View>
+          }
+          name={t(`templates.types.${type}.name`)}
+          detail={t(`templates.types.${type}.detail`)}
+          isSelected={filter.type === type}
+          onSelect={() => onSelect({ type })}
+        />
+      ))}
+    </View>
+  );
+}
 
 function CategoryOptions({ filter, onSelect }: OptionsProps) {
   const categories = useCategories(useProfile().language);
@@ -135,6 +162,8 @@ type FilterOptionsProps = OptionsProps & { filterKey: FilterKey };
 /** The content of one filter's sheet. */
 export function FilterOptions({ filterKey, ...props }: FilterOptionsProps) {
   switch (filterKey) {
+    case 'type':
+      return <TypeOptions {...props} />;
     case 'occasionId':
       return (
         <OccasionOptions

@@ -168,7 +168,7 @@ test('an active chip moves first', async () => {
 
   const labels = listLabels(screen.getByTestId('filter-bar'), 'button');
 
-  expect(labels.slice(0, 3)).toEqual(['Size: Portrait', 'Remove Portrait', 'Occasion']);
+  expect(labels.slice(0, 3)).toEqual(['Size: Portrait', 'Remove Portrait', 'Type']);
 });
 
 test("a chip's clear mark removes only its filter", async () => {
@@ -267,4 +267,15 @@ test('unused results are dropped from memory after two minutes', async () => {
   await search('diwali');
 
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('the Video option lists only videos', async () => {
+  await openBrowser({}, { offerFields: { type: 'video', durationSec: 14 } });
+
+  await pressButton('Type');
+  await selectOption(/^Video/);
+
+  expect(listLabels(screen.getByTestId('template-grid'), 'button')).toEqual(
+    [0, 1, 2].map((index) => `Offer ${index}, video, 14 seconds`),
+  );
 });

@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 
 /** In the order of the chips. */
 export const FILTER_KEYS = [
+  'type',
   'occasionId',
   'categoryId',
   'language',
@@ -26,10 +27,11 @@ type NameSources = { occasions: Occasion[] | undefined; categories: Category[] |
 
 /** Returns the name of each value of `filter`. A name is undefined while its list has not loaded. */
 export function getValueNames(
-  { occasionId, categoryId, language, tier, contentType, aspect }: TemplateFilter,
+  { type, occasionId, categoryId, language, tier, contentType, aspect }: TemplateFilter,
   { occasions, categories }: NameSources,
 ): Record<FilterKey, string | undefined> {
   return {
+    type: type && i18n.t(`templates.types.${type}.name`),
     occasionId: occasions?.find(({ id }) => id === occasionId)?.name.en,
     categoryId: categories?.find(({ id }) => id === categoryId)?.name.en,
     language: language && LANGUAGES[language].englishName,
