@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { createAccount } from './support/account';
 import { createDesign, openMyDesigns } from './support/designs';
-import { getButton, saveExportedFile } from './support/editor';
+import { exportAndSave, getButton, getCanvas, saveExportedFile } from './support/editor';
 
 const SLIDER_THUMB_RADIUS = 14;
 
@@ -62,6 +62,25 @@ test('7. Video export: a 15 s video with two scenes and music renders and plays'
     .toEqual({ hasAdvanced: true, hasAudio: true, durationSec: 15, videoWidth: 720 });
   const { items } = await account.callApi('GET', '/designs');
   expect(items.find(({ type }) => type === 'video').layersJson.scenes).toHaveLength(2);
+});
+
+test('a poster exported offline is the same file as one exported online', async ({
+  page,
+  context,
+}) => {
+  const account = await createAccount();
+  await createDesign(account, { title: 'Breakfast' });
+  await openMyDesigns(page, account);
+  await getButton(page, 'Breakfast').click();
+  await expect(getCanvas(page).getByTestId('layer-brand-name')).toHaveText('Sample Cafe');
+  await page.waitForLoadState('networkidle');
+
+  await context.setOffline(true);
+  const offlineBytes = await exportAndSave(page, 'PNG');
+  await getButton(page, 'Done').click();
+  await context.setOffline(false);
+
+  expect((await exportAndSave(page, 'PNG')).equals(offlineBytes)).toBe(true);
 });
 
 test("a subscriber's HD poster is 2160 pixels wide", async ({ page }) => {

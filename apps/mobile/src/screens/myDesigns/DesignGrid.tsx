@@ -1,12 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { DesignInput, Export } from '../../api/types';
 import { CardGrid } from '../../components/structure/CardGrid';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../theme/tokens';
 import { DesignCard } from './DesignCard';
 import { ExportCard } from './ExportCard';
 import type { GridEntry } from './listEntries';
@@ -19,13 +21,17 @@ export type CardActions = {
   openExportMenu: (item: Export) => void;
 };
 
+const GRID_PADDING = spacing.screenInset - spacing.cardGap / 2;
+
 type DesignGridProps = {
   entries: GridEntry[];
+  /** Scrolls with the cards, and is as wide as the screen. */
+  header: ReactNode;
   actions: CardActions;
   onRefresh: () => Promise<unknown>;
 };
 
-export function DesignGrid({ entries, actions, onRefresh }: DesignGridProps) {
+export function DesignGrid({ entries, header, actions, onRefresh }: DesignGridProps) {
   const listRef = useRef<FlashListRef<GridEntry>>(null);
   const today = useToday();
   const tabBarInset = useTabBarInset();
@@ -61,6 +67,7 @@ export function DesignGrid({ entries, actions, onRefresh }: DesignGridProps) {
       data={entries}
       keyExtractor={({ id }) => id}
       renderCard={renderCard}
+      ListHeaderComponent={<View style={{ marginHorizontal: -GRID_PADDING }}>{header}</View>}
       bottomInset={tabBarInset}
     />
   );

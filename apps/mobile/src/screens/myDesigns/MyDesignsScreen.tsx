@@ -29,6 +29,13 @@ import { SectionTabs } from './SectionTabs';
 
 const NO_FILTER: DesignFilter = { section: 'all', brandKitId: null };
 
+const NOTICES = (
+  <>
+    <OfflineBanner />
+    <SyncStatus />
+  </>
+);
+
 export function MyDesignsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -110,18 +117,18 @@ export function MyDesignsScreen() {
           />
         </View>
       )}
-      <OfflineBanner />
-      <SyncStatus />
       {entries.length > 0 ? (
         <DesignGrid
           // Another filter starts at the top.
           key={`${section} ${brandKitId}`}
           entries={entries}
+          header={NOTICES}
           actions={actions}
           onRefresh={sync.refetch}
         />
       ) : (
         <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>
+          {NOTICES}
           {renderPlaceholder()}
         </ScrollView>
       )}

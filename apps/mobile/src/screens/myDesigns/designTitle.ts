@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '../../i18n';
-
-/** In Unicode code points, as the server counts them. */
-const MAX_TITLE_LENGTH = 80;
+import { MAX_TITLE_LENGTH, truncateTitle } from '../../validation/designTitle';
 
 export const renameFormSchema = z.object({
   title: z
@@ -14,10 +12,6 @@ export const renameFormSchema = z.object({
       error: () => i18n.t('myDesigns.rename.tooLong', { maxLength: MAX_TITLE_LENGTH }),
     }),
 });
-
-export function truncateTitle(title: string): string {
-  return [...title].slice(0, MAX_TITLE_LENGTH).join('').trim();
-}
 
 export function createCopyTitle(title: string): string {
   return truncateTitle(i18n.t('myDesigns.copyTitle', { title }));
