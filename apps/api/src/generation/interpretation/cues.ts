@@ -7,6 +7,7 @@ import {
   hasTopic,
   isAvailable,
   isContent,
+  isUnknownWord,
   listSpans,
   markUsed,
   type Phrase,
@@ -15,6 +16,7 @@ import {
 } from './tokens';
 import { isStatement, isWish, type PosterTopic } from './topics';
 import type { Topic } from './vocabularySchema';
+import { isLatin } from './wordIndex';
 
 /** In tokens, without the word "sale". */
 const MAX_TITLE_LENGTH = 2;
@@ -80,6 +82,18 @@ function startsEventName(tokens: Token[], { end }: Span): boolean {
     next.kind === 'word' &&
     isContent(next)
   );
+}
+
+/** True for the "iftar" of "iftar box", without which the goods have no name. */
+function startsGoodsName(tokens: Token[], index: number, topic: PosterTopic): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  const isSecondMention = tokens.slice(0, index).some((other) => hasTag(other, 'occasion'));
+  // After the first mention in an Indian script, an unknown word may be a postposition.
+  const isBeforeNoun =
+    isAvailable(next) &&
+    (isUnknownWord(next) || hasClass(next, 'measure')) &&
+    (isSecondMention || isLatin(next.text));
+  return (topic === 'offer' || topic === 'showcase') && hasTag(token, 'occasion') && isBeforeNoun;
 }
 
 /** True for "notice" and "kindly note", and false for a cue that is the news: "postponed". */
@@ -163,7 +177,11 @@ export function takeCues(tokens: Token[], topic: PosterTopic, occasionId: string
       .forEach((span) => markUsed(tokens, span));
     return;
   }
-  const spans = listSpans(tokens, (token) => isAvailable(token) && isCue(token, topic))
+  const spans = listSpans(
+    tokens,
+    (token, index) =>
+      isAvailable(token) && isCue(token, topic) && !startsGoodsName(tokens, index, topic),
+  )
     .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span, topic))
     .filter((span) => topic !== 'event' || !startsEventName(tokens, span))
     .filter(({ start, end }) => !namesOtherOccasion(tokens.slice(start, end), occasionId))

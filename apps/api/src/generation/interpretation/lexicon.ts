@@ -23,15 +23,14 @@ const INFLECTED_CLASSES = [
   ...['place', 'titleAfter', 'relation', 'filler', 'design', 'look', 'picture', 'whatsapp'],
 ];
 
-const MIN_STEM_LENGTH = 3;
 const MAX_ENDING_LENGTH = 5;
 const MIN_OCCASION_STEM_LENGTH = 6;
 
-/** "Saree" names the term "Sarees", while "salwar" is only related to "Kurtis". */
+/** "Saree" and "साड़ियों" name the term "Sarees", while "kurta" is only related to "Kurtis". */
 function hasSameStem(form: string, name: string): boolean {
   const [key, nameKey] = [toWordKey(form), toWordKey(name)];
   const [shorter, longer] = key.length < nameKey.length ? [key, nameKey] : [nameKey, key];
-  const stem = shorter.length > MIN_STEM_LENGTH ? shorter.slice(0, -1) : shorter;
+  const stem = shorter.length < longer.length ? shorter.replace(/\p{M}$/u, '') : shorter;
   return longer.startsWith(stem) && longer.length - stem.length <= MAX_ENDING_LENGTH;
 }
 

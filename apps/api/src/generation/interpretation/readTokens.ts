@@ -1,3 +1,4 @@
+import { resolveHomographs } from './homographs';
 import type { Lexicon } from './lexicon';
 import { scanTokens } from './scanTokens';
 import { hasClass, hasTag, type Token } from './tokens';
@@ -34,7 +35,7 @@ function isClauseColon(token: Token, previous?: Token, next?: Token): boolean {
 
 /** Returns the tokens of `prompt`, each with its meanings in every language. */
 export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
-  const tokens = lexicon.matcher.tagTokens(scanTokens(prompt));
+  const tokens = resolveHomographs(lexicon.matcher.tagTokens(scanTokens(prompt)));
   return tokens.flatMap((token, index): Token[] => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     if (isAbbreviationMark(token, previous, next)) {

@@ -1,4 +1,4 @@
-import type { LanguageCode } from '@toran/design';
+import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadContent } from '../../catalog/content/loadContent';
@@ -227,4 +227,23 @@ test('an offer for another day does not ask for a visit today', async () => {
 
 test('the number of a model is not a price', async () => {
   expect((await writeWording('iphone 17 now available')).copy.offer).toBeUndefined();
+});
+
+test('goods that are named after an occasion keep their name', async () => {
+  expect((await writeWording('iftar box 149 only')).copy.headline).toBe('Iftar\nBox');
+});
+
+test.each(LANGUAGE_CODES)('every placeholder of the %s phrasing is filled', async (language) => {
+  const prompts = [
+    'diwali sale upto 20% off on all sarees till sunday call 9000000012',
+    'shop closed tomorrow for holi, reopens monday morning 9',
+    'cook wanted salary 9000',
+    'yoga camp 5 to 7 may',
+    'completed 10 years',
+    'buy 2 get 1 rice 50 per kg',
+  ];
+
+  const wordings = await Promise.all(prompts.map((prompt) => writeWordings(prompt, language)));
+
+  expect(wordings.flat().flatMap(listLines).join(' ')).not.toMatch(/[{}]/);
 });

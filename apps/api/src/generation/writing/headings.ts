@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { getCopy } from '../../catalog/content/loadContent';
 import type { Copy, Message } from '../../catalog/content/schemas';
 import type { Interpretation } from '../interpretation/interpretPrompt';
+import { hasTag } from '../interpretation/tokens';
 import { getSubjectKind } from '../interpretation/topics';
 import { capitalize } from './letterCase';
 import { fillPlaceholders, type Locale } from './locale';
@@ -103,12 +104,12 @@ function listPhrasedHeadings(
   facts: FactCopy,
   seed: string,
 ): Heading[] {
-  const { topic, yearCount, schedules } = interpretation;
+  const { topic, subject, yearCount, schedules } = interpretation;
   const subjectName = getSubjectKind(topic);
   const values: Partial<Record<string, string>> = {
     [subjectName]: facts.subject,
     title: facts.saleTitle,
-    occasion: facts.occasion,
+    occasion: subject.some((word) => hasTag(word, 'occasion')) ? undefined : facts.occasion,
     when:
       schedules.length === 1 && Number(facts.date?.length) <= MAX_WHEN_LENGTH
         ? facts.date

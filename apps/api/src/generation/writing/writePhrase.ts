@@ -132,7 +132,7 @@ function translateToken(locale: Locale, token: Token): string | undefined {
       letter.toLowerCase(),
     );
   }
-  if (occasion) {
+  if (occasion?.isName) {
     return getOccasionName(locale, occasion.id);
   }
   if (day) {
