@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listAddedNumbers, listCopyFaults } from './copyFaults';
+import { listAddedNumbers, listCopyFaults, listPosterTexts } from './copyFaults';
 
 const labels = {
   prompt: 'sarees 1299 only, blue colour',
@@ -42,4 +42,15 @@ test('a discount that the prompt lacks is an added number', () => {
   expect(listAddedNumbers(labels.prompt, [price, { role: 'discount', text: '20% off' }])).toEqual([
     '20',
   ]);
+});
+
+test('the parts of a headline are one text, from top to bottom', () => {
+  const part = { kind: 'text', role: 'headline' };
+
+  expect(
+    listPosterTexts([
+      { ...part, y: 200, text: 'Nights' },
+      { ...part, y: 100, text: 'Sufi' },
+    ]),
+  ).toEqual([{ role: 'headline', text: 'Sufi Nights' }]);
 });

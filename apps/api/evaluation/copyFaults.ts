@@ -1,5 +1,5 @@
 // Shares no code with the interpreter, so that a fault in one cannot hide itself in the other.
-import type { TextLayer, TextRole } from '@toran/design';
+import type { Layer, TextLayer, TextRole } from '@toran/design';
 import type { LabelledPrompt } from './labelledPrompts';
 
 type PosterText = Pick<TextLayer, 'role' | 'text'>;
@@ -27,6 +27,18 @@ function listTokens(text: string): string[] {
 function hasPhrase(texts: PosterText[], phrase: string): boolean {
   const joinTokens = (text: string): string => ` ${listTokens(text).join(' ')} `;
   return texts.some(({ text }) => joinTokens(text).includes(joinTokens(phrase)));
+}
+
+/** A headline in two colours has a layer for each part, but reads as one text. */
+export function listPosterTexts(layers: Layer[]): PosterText[] {
+  const texts = layers.filter((layer) => layer.kind === 'text');
+  const headlineParts = texts
+    .filter(({ role }) => role === 'headline')
+    .sort((first, second) => first.y - second.y);
+  return [
+    { role: 'headline', text: headlineParts.map(({ text }) => text).join(' ') },
+    ...texts.filter(({ role }) => role !== 'headline'),
+  ];
 }
 
 /** Returns each way in which the `texts` of one poster depart from the labels of its prompt. */

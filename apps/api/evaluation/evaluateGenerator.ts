@@ -8,7 +8,7 @@ import { createBuiltInGenerator } from '../src/generation/createBuiltInGenerator
 import { hasBlockedWord } from '../src/generation/moderation/hasBlockedWord';
 import { POSTER_STYLES } from '../src/generation/posterBrief';
 import { createBuiltInBriefWriter } from '../src/generation/writing/createBuiltInBriefWriter';
-import { listAddedNumbers, listCopyFaults } from './copyFaults';
+import { listAddedNumbers, listCopyFaults, listPosterTexts } from './copyFaults';
 import { PROMPT_SET_NAMES, readPromptSet, type LabelledPrompt } from './labelledPrompts';
 
 /** The least share of prompts without a fault, in percent. */
@@ -55,9 +55,7 @@ async function evaluatePrompt(labels: LabelledPrompt, index: number): Promise<Fa
     seed: labels.id,
     excludedCombinationKeys: [],
   });
-  const textsByPoster = posters.map(({ document }) =>
-    document.scenes[0].layers.filter((layer) => layer.kind === 'text'),
-  );
+  const textsByPoster = posters.map(({ document }) => listPosterTexts(document.scenes[0].layers));
   const qualityFaults = await Promise.all(posters.map(({ document }) => checkDocument(document)));
   return {
     facts: textsByPoster.flatMap((texts) => listCopyFaults(labels, texts)),
