@@ -16,6 +16,7 @@ const ICON_NAMES = [
   'refresh', 'crop-rotate-tl', 'crop-rotate-tr', 'square', 'text-square', 'zoom-in', 'zoom-out',
   'chat-lines', 'white-flag',
   'music-double-note', 'pause-solid', 'play-solid', 'sound-high', 'sound-off',
+  'bell', 'bell-notification', 'bell-off',
 ];
 
 const rows = ICON_NAMES.map((name) => {

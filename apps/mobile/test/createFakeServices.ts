@@ -11,6 +11,11 @@ import type {
   SessionTokens,
 } from '../src/services/types';
 import { createFakeAudio, type FakeAudioPlayer } from './fakeAudio';
+import {
+  createFakeNotificationCenter,
+  createFakeNotifications,
+  type FakeNotificationCenter,
+} from './fakeNotifications';
 
 const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
 
@@ -27,6 +32,7 @@ export type FakeDevice = {
   sharedFiles: ExportFile[];
   printedImages: ImageFile[];
   audioPlayers: Set<FakeAudioPlayer>;
+  notificationCenter: FakeNotificationCenter;
 };
 
 export type FakeServices = Services & { device: FakeDevice };
@@ -81,6 +87,7 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
     sharedFiles: [],
     printedImages: [],
     audioPlayers: new Set(),
+    notificationCenter: createFakeNotificationCenter(),
   };
 
   return {
@@ -88,6 +95,7 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
     http,
     store: sandboxStore,
     audio: createFakeAudio(device.audioPlayers),
+    notifications: createFakeNotifications(device.notificationCenter),
     tokenStorage: {
       readTokens: async () => device.tokens,
       async writeTokens(tokens) {

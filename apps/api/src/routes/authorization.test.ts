@@ -269,6 +269,9 @@ const CROSS_USER_CASES = {
   ],
   listArtwork: [['no input', '200', (client) => client.get('/artwork')]],
   listCategories: [['no input', '200', (client) => client.get('/categories')]],
+  listDailyPosters: [
+    ['no input', '200', (client) => client.get('/daily-posters?from=2027-01-26&language=en')],
+  ],
   listOccasions: [['no input', '200', (client) => client.get('/occasions')]],
   listTemplates: [['no input', '200', (client) => client.get('/templates')]],
   getTemplate: [

@@ -16,8 +16,10 @@ import {
   idParamsSchema,
   slugSchema,
 } from '../schemas/common';
+import { dailyPosterQuerySchema, dailyPosterSchema } from '../schemas/dailyPosters';
 import { getArtworkFile, getPreviewFile, getThumbnailFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
+import { listDailyPosters } from '../services/dailyPosters';
 import { listOccasions } from '../services/occasions';
 import { listTemplates } from '../services/templateLists';
 import { getTemplate } from '../services/templates';
@@ -51,6 +53,15 @@ export const catalogRoutes = [
     querySchema: templateQuerySchema,
     responseSchema: templatePageSchema,
     handleRequest: ({ query }, dependencies) => listTemplates(dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'listDailyPosters',
+    summary: 'List one free poster for a date and for each of the next seven days',
+    method: 'get',
+    path: '/daily-posters',
+    querySchema: dailyPosterQuerySchema,
+    responseSchema: createPageSchema(dailyPosterSchema),
+    handleRequest: ({ query }, dependencies) => listDailyPosters(dependencies, query),
   }),
   defineRoute({
     operationId: 'getTemplate',

@@ -9,6 +9,7 @@ import { pickImage } from '../../src/services/imagePicker';
 import type { Services } from '../../src/services/types';
 import { fileStorage } from './fileStorage';
 import { printImage, saveFile, shareFile } from './imageOutput';
+import { notifications } from './notifications';
 import { tokenStorage } from './tokenStorage';
 import { captureView } from './viewCapture';
 
@@ -22,5 +23,6 @@ export function createBrowserServices(apiBaseUrl: string): Omit<Services, 'store
     printing: { printImage: ignoreConcurrentCalls(printImage) },
     viewCapture: { captureView },
     audio,
+    notifications,
   };
 }

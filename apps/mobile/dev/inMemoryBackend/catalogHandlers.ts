@@ -38,6 +38,15 @@ export const catalogHandlers: Handlers = {
       };
     },
   },
+  listDailyPosters: {
+    route: 'get /daily-posters',
+    handleRequest: ({ records, query: { from, language } }) => ({
+      items: records.dailyPosters.filter(
+        ({ date, template }) => date >= from && template.language === language,
+      ),
+      nextCursor: null,
+    }),
+  },
   getTemplate: {
     route: 'get /templates/{id}',
     handleRequest: ({ records, path }) =>

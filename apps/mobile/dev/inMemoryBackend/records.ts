@@ -7,6 +7,7 @@ import type {
   Category,
   ChatMessage,
   CreditPage,
+  DailyPoster,
   Design,
   DesignInput,
   Export,
@@ -41,6 +42,7 @@ export type Records = {
   purchases: { userId: string; productId: string; storeTransactionId: string }[];
   categories: Omit<Category, 'templateCount'>[];
   occasions: Occasion[];
+  dailyPosters: DailyPoster[];
   templates: Template[];
   /** Newest first. */
   aiJobs: (Omit<AiJob, 'balance'> & { idempotencyKey: string | null })[];
@@ -64,6 +66,7 @@ export function createRecords(): Records {
     purchases: [],
     categories: [...SAMPLE_CATEGORIES],
     occasions: [...SAMPLE_OCCASIONS],
+    dailyPosters: [],
     templates: [...SAMPLE_TEMPLATES],
     aiJobs: [],
     chatMessages: [],

@@ -16,7 +16,11 @@ import type {
   ChatMessagePage,
   CreatedExport,
   CreditPage,
+  DailyPoster,
+  DailyPosterQuery,
   Design,
+  DesignCopy,
+  DesignCopyInput,
   DesignInput,
   DesignPage,
   Export,
@@ -70,11 +74,13 @@ export type AccountApi = {
   deleteExport: (id: string) => Promise<void>;
   uploadMedia: (form: FormData, onProgress?: ReportProgress) => Promise<Media>;
   downloadFile: (url: string, onProgress?: ReportProgress) => Promise<ArrayBuffer>;
+  composeDesignCopy: (input: DesignCopyInput) => Promise<DesignCopy>;
   listMusicTracks: () => Promise<Page<MusicTrack>>;
   listArtwork: (query: ArtworkQuery) => Promise<Page<ArtworkSummary>>;
   listCategories: (query?: CategoryQuery) => Promise<Page<Category>>;
   listOccasions: (query: OccasionQuery) => Promise<Page<Occasion>>;
   listTemplates: (filter: TemplateFilter, cursor?: string) => Promise<TemplatePage>;
+  listDailyPosters: (query: DailyPosterQuery) => Promise<Page<DailyPoster>>;
   getTemplate: (id: string) => Promise<Template>;
   /** `input.designId` is also the idempotency key. */
   unlockTemplate: (id: string, input: UnlockInput) => Promise<UnlockResult>;
@@ -139,11 +145,13 @@ export function createAccountApi(send: SendRequest): AccountApi {
         timeout: TRANSFER_TIMEOUT_MS,
         onDownloadProgress: forwardProgress(onProgress),
       }),
+    composeDesignCopy: (data) => send({ method: 'post', url: '/design-copies', data }),
     listMusicTracks: () => send({ url: '/music' }),
     listArtwork: (params) => send({ url: '/artwork', params }),
     listCategories: (params) => send({ url: '/categories', params }),
     listOccasions: (params) => send({ url: '/occasions', params }),
     listTemplates: (filter, cursor) => send({ url: '/templates', params: { ...filter, cursor } }),
+    listDailyPosters: (params) => send({ url: '/daily-posters', params }),
     getTemplate: (id) => send({ url: `/templates/${id}` }),
     unlockTemplate: (id, data) =>
       send({

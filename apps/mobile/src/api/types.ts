@@ -21,6 +21,7 @@ export type CodeVerification = Schemas['CodeVerification'];
 export type Credentials = Schemas['Credentials'];
 export type CreditEntry = Schemas['CreditEntry'];
 export type CreditPage = Schemas['CreditPage'];
+export type DailyPoster = Schemas['DailyPoster'];
 export type Design = Schemas['Design'];
 export type DesignInput = Schemas['DesignInput'];
 export type DesignPage = Schemas['DesignPage'];
@@ -28,6 +29,8 @@ export type ErrorBody = Schemas['ApiError'];
 export type CreatedExport = Schemas['CreatedExport'];
 export type Export = Schemas['Export'];
 export type ExportPage = Schemas['ExportPage'];
+export type DesignCopyInput = Schemas['DesignCopyInput'];
+export type DesignCopy = Schemas['DesignCopy'];
 export type MusicTrack = Schemas['MusicTrack'];
 export type PosterExportInput = Schemas['PosterExportInput'];
 export type VideoExportInput = Schemas['VideoExportInput'];
@@ -57,6 +60,7 @@ type QueryOf<TOperation extends keyof operations> = NonNullable<
 >;
 
 export type CategoryQuery = QueryOf<'listCategories'>;
+export type DailyPosterQuery = QueryOf<'listDailyPosters'>;
 export type OccasionQuery = QueryOf<'listOccasions'>;
 export type TemplateFilter = Omit<QueryOf<'listTemplates'>, 'cursor'>;
 

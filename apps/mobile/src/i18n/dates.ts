@@ -16,6 +16,10 @@ export function getMillisecondsUntilMidnight(instant: Date): number {
   return new Date(instant).setHours(24, 0, 0, 0) - instant.getTime();
 }
 
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
 function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
@@ -30,6 +34,11 @@ function formatDate(date: CalendarDate, options: Intl.DateTimeFormatOptions): st
   });
 }
 
+/** Returns, for example, "Tue, 26 Jan". */
+export function formatWeekdayDate(date: CalendarDate): string {
+  return formatDate(date, { weekday: 'short' });
+}
+
 /** Returns "Today", "Tomorrow" or, for example, "Tue, 26 Jan". */
 export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
   switch (countDaysBetween(today, date)) {
@@ -38,7 +47,7 @@ export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): str
     case 1:
       return i18n.t('common.dates.tomorrow');
     default:
-      return formatDate(date, { weekday: 'short' });
+      return formatWeekdayDate(date);
   }
 }
 
@@ -56,6 +65,11 @@ export function formatFullDate(date: CalendarDate): string {
   return formatDate(date, { year: 'numeric' });
 }
 
+/** Returns, for example, "December 2026". */
+export function formatMonth(date: CalendarDate): string {
+  return formatDate(date, { day: undefined, month: 'long', year: 'numeric' });
+}
+
 /** Returns "Today", "Earlier this month" or, for example, "December 2026". */
 export function formatPastPeriod(date: CalendarDate, today: CalendarDate): string {
   if (date >= today) {
@@ -63,5 +77,5 @@ export function formatPastPeriod(date: CalendarDate, today: CalendarDate): strin
   }
   return date.slice(0, 7) === today.slice(0, 7)
     ? i18n.t('common.dates.earlierThisMonth')
-    : formatDate(date, { day: undefined, month: 'long', year: 'numeric' });
+    : formatMonth(date);
 }

@@ -13,6 +13,7 @@ import { BrandKitScreen } from '../screens/brandKit/BrandKitScreen';
 import { AiJobScreen } from '../screens/createWithAi/job/AiJobScreen';
 import { CreditHistoryScreen } from '../screens/creditHistory/CreditHistoryScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { FestivalCalendarScreen } from '../screens/festivalCalendar/FestivalCalendarScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { LicensesScreen } from '../screens/legal/LicensesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -60,6 +61,7 @@ function RootStack({ flow }: RootStackProps) {
             <Stack.Group screenLayout={renderWithUnlockSheets}>
               <Stack.Screen name="MainTabs" component={MainTabs} />
               <Stack.Screen name="TemplateBrowser" component={TemplateBrowserScreen} />
+              <Stack.Screen name="FestivalCalendar" component={FestivalCalendarScreen} />
               <Stack.Screen name="AiJob" component={AiJobScreen} />
               <Stack.Screen name="Assistant" component={AssistantScreen} />
               <Stack.Screen name="BrandKit" component={BrandKitScreen} />

@@ -30,7 +30,13 @@ export type RootStackParamList = {
     | { designId: string; opensExport?: boolean }
     | { blankAspect: Aspect }
     | { newDesign: NewDesign; opensExport?: boolean }
-  ) & { suggestion?: Suggestion };
+  ) & {
+    suggestion?: Suggestion;
+    opensQuickEdit?: boolean;
+    /** The texts that a translated copy left as they were. Quick edit opens with them first. */
+    keptLayerIds?: string[];
+  };
+  FestivalCalendar: undefined;
   AiJob: { jobId: string };
   /** With `isFromEditor`, a suggestion goes to the Editor below this screen. */
   Assistant: { isFromEditor: boolean } | undefined;

@@ -1,6 +1,7 @@
 import { audio } from './audio';
 import { fileStorage } from './fileStorage';
 import { createHttpClient } from './httpClient';
+import { createNotifications } from './notifications';
 import { photoLibrary } from './photoLibrary';
 import { printing } from './printing';
 import { sharing } from './sharing';
@@ -19,6 +20,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     printing,
     viewCapture,
     audio,
+    notifications: createNotifications(),
     store: unconfiguredStore,
   };
 }

@@ -123,6 +123,22 @@ export type Store = {
   finishTransaction: (transaction: StoreTransaction) => Promise<void>;
 };
 
+/** `undetermined` means that the system's prompt can still be shown. */
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
+
+/** `triggerAt` is in milliseconds since the epoch. */
+export type Reminder = { occasionId: string; title: string; body: string; triggerAt: number };
+
+/** Local notifications. No push token is requested. */
+export type Notifications = {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  /** Cancels every scheduled reminder and schedules `reminders`. Calls are applied in order. */
+  replaceReminders: (reminders: Reminder[]) => Promise<void>;
+  /** Also reports, once, the tap that launched the app. Returns a function that unsubscribes. */
+  subscribeToTaps: (listener: (occasionId: string) => void) => () => void;
+};
+
 /** Everything that the entry point supplies to `createApp`. */
 export type Services = {
   /** Has `baseURL` set to the API's address, and no interceptors. */
@@ -134,5 +150,6 @@ export type Services = {
   printing: Printing;
   viewCapture: ViewCapture;
   audio: Audio;
+  notifications: Notifications;
   store: Store;
 };

@@ -5,6 +5,7 @@ import type { FileStorage } from '../services/types';
 import type { Account } from './account';
 import { INITIAL_AI_STATE } from './aiForm';
 import { listPendingRecords, type RecordStore, type SyncedRecord } from './records/recordStore';
+import { NO_REMINDERS } from './reminders';
 import { getAccountDirectory, getAccountStorageKey, getMediaDirectory } from './storageKeys';
 
 /** Returns the ids of the files that the unsynced records name. */
@@ -46,6 +47,7 @@ export async function removeSyncedData(account: Account, files: FileStorage): Pr
     activeBrandKitId: null,
     pendingMediaIds,
     pendingPreferences: null,
+    reminderSettings: NO_REMINDERS,
   });
   await account.persistOptions.persister.removeClient();
   await account.templates.clear();

@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ProfileInput } from '../api/types';
 import { reportError } from '../services/crashReporting';
 import { INITIAL_AI_STATE, type AiDeviceState } from './aiForm';
+import { NO_REMINDERS, type ReminderSettings } from './reminders';
 import { throwStorageError } from './storageError';
 import { getAccountStorageKey } from './storageKeys';
 import type { SyncConflict } from './sync/conflicts';
@@ -39,6 +40,7 @@ export type DeviceState = AiDeviceState & {
   conflicts: SyncConflict[];
   /** The stored value was unreadable, and the user has yet to dismiss that. */
   wasReset: boolean;
+  reminderSettings: ReminderSettings;
 };
 
 const INITIAL_STATE: DeviceState = {
@@ -54,6 +56,7 @@ const INITIAL_STATE: DeviceState = {
   refetchedIds: [],
   conflicts: [],
   wasReset: false,
+  reminderSettings: NO_REMINDERS,
 };
 
 /** Throws if `stored` has a field of the wrong type. */
@@ -64,6 +67,7 @@ function mergeStoredState(stored: unknown, initialState: DeviceState): DeviceSta
     !lists.every(Array.isArray) ||
     !state.pendingUnlocks ||
     !state.pendingRenders ||
+    !state.reminderSettings?.overrides ||
     !state.pendingAiRequests
   ) {
     throw new Error('The stored device state has a field of the wrong type');

@@ -35,7 +35,9 @@ export type SessionState = {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore({ http, tokenStorage, files }: Services): SessionStore {
+export function createSessionStore(services: Services): SessionStore {
+  const { http, tokenStorage, files, notifications } = services;
+
   async function openAccount(user: User, tokens: SessionTokens): Promise<Account> {
     const isCurrent = (): boolean => store.getState().account === account;
     const send = createSessionTransport(http, tokens, {
@@ -82,6 +84,7 @@ export function createSessionStore({ http, tokenStorage, files }: Services): Ses
   async function endSession(): Promise<void> {
     store.setState({ user: null, account: null });
     await tokenStorage.clearTokens();
+    await notifications.replaceReminders([]).catch(reportError);
   }
 
   async function closeAccount(account: Account, removeData: typeof removeAllData): Promise<void> {

@@ -46,12 +46,10 @@ type FestivalCardProps = {
   today: CalendarDate;
   /** Selects the tint, so that neighbouring cards differ. */
   index: number;
-  /** In a grid, the card fills its cell and its text wraps. In a row, it widens to fit its text. */
-  isInGrid: boolean;
   onPress: () => void;
 };
 
-export function FestivalCard({ occasion, today, index, isInGrid, onPress }: FestivalCardProps) {
+export function FestivalCard({ occasion, today, index, onPress }: FestivalCardProps) {
   const tint = TINTS[index % TINTS.length] ?? TINTS[0];
   const name = occasion.name.en;
   const date = formatOccasionDate(occasion, today);
@@ -62,13 +60,7 @@ export function FestivalCard({ occasion, today, index, isInGrid, onPress }: Fest
       style={{ ...FESTIVAL_CARD_SIZE, backgroundColor: colors[tint.fill] }}
       onPress={() => onPress()}
     >
-      {isInGrid ? (
-        <View className="bg-outline" style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}>
-          <PreviewImage url={occasion.thumbnailUrl} />
-        </View>
-      ) : (
-        <RowThumbnail url={occasion.thumbnailUrl} />
-      )}
+      <RowThumbnail url={occasion.thumbnailUrl} />
       <View className="px-2.5 py-[7px]">
         <Text variant="label">{name}</Text>
         <Text variant="label" color={tint.text} style={{ fontSize: 12 }}>

@@ -5,12 +5,18 @@ import { colors, durations } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type SwitchProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
+type SwitchProps = {
+  label: string;
+  /** For a switch whose label is already shown beside it. */
+  isLabelHidden?: boolean;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 
-export function Switch({ label, isOn, onChange }: SwitchProps) {
+export function Switch({ label, isLabelHidden = false, isOn, onChange }: SwitchProps) {
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durations.selectionChange }) },
@@ -30,9 +36,11 @@ export function Switch({ label, isOn, onChange }: SwitchProps) {
       className="min-h-touch flex-row items-center gap-2.5"
       onPress={() => onChange(!isOn)}
     >
-      <Text variant="detail" color="textSecondary">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="detail" color="textSecondary">
+          {label}
+        </Text>
+      )}
       <View
         className={`w-[50px] rounded-full p-[3px] ${isOn ? 'bg-textPrimary' : 'bg-outlineInput'}`}
       >

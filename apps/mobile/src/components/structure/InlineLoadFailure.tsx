@@ -5,7 +5,7 @@ import { Button } from '../controls/Button';
 import { Text } from '../controls/Text';
 
 type InlineLoadFailureProps = {
-  subject: 'templates' | 'brandKits' | 'creditHistory' | 'aiJobs' | 'chat';
+  subject: 'templates' | 'todayPoster' | 'brandKits' | 'creditHistory' | 'aiJobs' | 'chat';
   /** The request then resumes on reconnect, so there is nothing to retry. */
   isOffline: boolean;
   onRetry: () => void;

@@ -3,8 +3,10 @@ import assistant from './assistant.json';
 import brand from './brand.json';
 import common from './common.json';
 import credits from './credits.json';
+import designCopy from './designCopy.json';
 import editor from './editor.json';
 import exportSheet from './export.json';
+import festivalCalendar from './festivalCalendar.json';
 import home from './home.json';
 import legal from './legal.json';
 import myDesigns from './myDesigns.json';
@@ -22,8 +24,10 @@ export const en = {
   brand,
   common,
   credits,
+  designCopy,
   editor,
   export: exportSheet,
+  festivalCalendar,
   home,
   legal,
   myDesigns,

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { migrateDocument } from '@toran/design';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '../../api/apiError';
-import type { Template } from '../../api/types';
 import { AppBar } from '../../components/structure/AppBar';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
@@ -16,24 +13,10 @@ import { useAccount } from '../../hooks/useAppContext';
 import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
 import { useTemplate } from '../../hooks/useTemplate';
 import type { RootScreenProps } from '../../navigation/types';
-import type { DraftContent } from '../../state/draftStore';
+import { createDesignFromTemplate } from '../../state/templateDesign';
 import { DesignEditor } from './DesignEditor';
 import { BlankDesignEditor, NewDesignEditor } from './NewDesignEditor';
 import { PremiumRequired } from './PremiumRequired';
-
-function createDesignFromTemplate(template: Template, brandKitId: string | null): DraftContent {
-  const layersJson = migrateDocument(template.layersJson);
-  return {
-    id: randomUUID(),
-    brandKitId,
-    templateId: template.id,
-    source: 'template',
-    type: template.type,
-    title: template.title,
-    layersJson,
-    musicTrackId: layersJson.video?.music?.trackId ?? null,
-  };
-}
 
 type EditorPlaceholderProps = { children: ReactNode };
 

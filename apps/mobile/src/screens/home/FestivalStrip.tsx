@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,8 +7,7 @@ import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { useUpcomingFestivals } from '../../hooks/useOccasions';
 import { useToday } from '../../hooks/useToday';
-import { CardRowSkeleton } from './CardRow';
-import { ShortcutSection } from './ShortcutSection';
+import { CardRow, CardRowSkeleton } from './CardRow';
 
 export function FestivalStripSkeleton() {
   const { minWidth, minHeight } = FESTIVAL_CARD_SIZE;
@@ -16,34 +16,36 @@ export function FestivalStripSkeleton() {
 
 export function FestivalStrip() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const festivals = useUpcomingFestivals();
   const today = useToday();
 
   if (hasLoadFailed(festivals) || festivals.data?.length === 0) {
     return null;
   }
-  if (!festivals.data) {
-    return (
-      <View className="pb-2.5">
-        <SectionHeader title={t('home.festivals')} />
-        <FestivalStripSkeleton />
-      </View>
-    );
-  }
   return (
-    <ShortcutSection
-      title={t('home.festivals')}
-      items={festivals.data}
-      sheetColumnCount={2}
-      renderShortcut={(occasion, { index, isInGrid, openTemplates }) => (
-        <FestivalCard
-          occasion={occasion}
-          today={today}
-          index={index}
-          isInGrid={isInGrid}
-          onPress={() => openTemplates({ occasionId: occasion.id })}
+    <View className="pb-2.5">
+      <SectionHeader
+        title={t('home.festivals')}
+        onSeeAll={() => navigation.navigate('FestivalCalendar')}
+      />
+      {festivals.data ? (
+        <CardRow
+          items={festivals.data}
+          renderItem={({ item, index }) => (
+            <FestivalCard
+              occasion={item}
+              today={today}
+              index={index}
+              onPress={() =>
+                navigation.navigate('TemplateBrowser', { filter: { occasionId: item.id } })
+              }
+            />
+          )}
         />
+      ) : (
+        <FestivalStripSkeleton />
       )}
-    />
+    </View>
   );
 }

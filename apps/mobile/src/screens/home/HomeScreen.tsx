@@ -23,6 +23,7 @@ import { HomeSkeleton } from './HomeSkeleton';
 import { SearchButton } from './SearchButton';
 import { listSections, type HomeSection } from './sections';
 import { TemplateRow } from './TemplateRow';
+import { TodaySection } from './today/TodaySection';
 import { VideoRow } from './VideoRow';
 
 /** In points. A row requests its templates when it comes this close to the screen. */
@@ -70,6 +71,7 @@ export function HomeScreen() {
       queryKeys.credits,
       queryKeys.categories(language),
       queryKeys.occasions(language),
+      queryKeys.dailyPosters({ language }),
       queryKeys.templates({ language }),
     ];
     return Promise.all(
@@ -111,6 +113,7 @@ export function HomeScreen() {
           <>
             <SearchButton />
             {sections.length > 0 && <OfflineBanner />}
+            {sections.length > 0 && <TodaySection />}
           </>
         }
         ListEmptyComponent={renderPlaceholder()}

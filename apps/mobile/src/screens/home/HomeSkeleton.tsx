@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Skeleton } from '../../components/structure/Skeleton';
 import { FestivalStripSkeleton } from './FestivalStrip';
 import { TemplateRowSkeleton } from './TemplateRow';
+import { TodayCardSkeleton } from './today/TodayCard';
 
 type SectionSkeletonProps = { children: ReactNode };
 
@@ -23,6 +24,9 @@ export function HomeSkeleton() {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <View className="px-screenInset py-1">
+        <TodayCardSkeleton />
+      </View>
       <SectionSkeleton>
         <FestivalStripSkeleton />
       </SectionSkeleton>

@@ -70,7 +70,8 @@ export function ExportFlow({ document, brand, onStart, onClose }: ExportFlowProp
     if (isVisible) {
       onStart();
       const scene = document.video ? extractScene(document, sceneIndex) : document;
-      posterExport.startExport({ document: scene, brand, format: imageFormat, quality });
+      const { design } = editorStore.getState();
+      posterExport.startExport({ design, document: scene, brand, format: imageFormat, quality });
     }
   }
 

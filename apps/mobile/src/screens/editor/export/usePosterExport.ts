@@ -1,17 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExportDetails } from '../../../components/export/describeExport';
 import { useAccount } from '../../../hooks/useAppContext';
 import { reportError } from '../../../services/crashReporting';
+import type { DraftContent } from '../../../state/draftStore';
 import { showToast } from '../../../state/toastStore';
-import { useEditorStore } from '../useEditor';
 import { usePosterCapture, type CaptureRequest } from './usePosterCapture';
 
 export type ExportedPoster = ExportDetails & { uri: string };
 
-type PosterRequest = Omit<CaptureRequest, 'onProgress'>;
+/** The export is kept under `design`, which becomes a draft if it is not one yet. */
+type PosterRequest = Omit<CaptureRequest, 'onProgress'> & { design: DraftContent };
 
 export type PosterExport = {
   /** Ignored while an export is running. */
@@ -28,14 +29,12 @@ export type PosterExport = {
 export function usePosterExport(onExported: (poster: ExportedPoster) => void): PosterExport {
   const { t } = useTranslation();
   const { exports, queryClient } = useAccount();
-  const editorStore = useEditorStore();
   const { capturePoster, captureCanvas } = usePosterCapture();
   const [progress, setProgress] = useState(0);
-  const mutationKey = ['posterExport', editorStore.getState().design.id];
+  const mutationKey = ['posterExport', useId()];
 
   async function exportPoster(request: PosterRequest): Promise<ExportedPoster> {
-    const { quality } = request;
-    const { design } = editorStore.getState();
+    const { design, quality } = request;
     setProgress(0);
     const image = await capturePoster({ ...request, onProgress: setProgress });
     try {

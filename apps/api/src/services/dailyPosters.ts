@@ -1,0 +1,90 @@
+import type { ContentType } from '../catalog/content/schemas';
+import type { Dependencies } from '../dependencies';
+import type { Database } from '../persistence/database';
+import {
+  countTemplates,
+  listEverydayMessages,
+  type MessageSummary,
+} from '../persistence/templateCounts';
+import type { TemplateFilters } from '../persistence/templateFilters';
+import { sampleTemplatePerMessage, type ListedTemplateRow } from '../persistence/templates';
+import type { Page } from '../schemas/common';
+import type { DailyPoster, DailyPosterQuery } from '../schemas/dailyPosters';
+import { listOccasions } from './occasions';
+import { toTemplateSummary } from './templates';
+
+const GENERAL_CATEGORY_ID = 'general';
+/** `from` and the seven days after it. */
+const DAY_COUNT = 8;
+const DAY_MS = 24 * 3600 * 1000;
+
+/** Events, notices and vacancies are omitted, because their sample details are never true. */
+const CATEGORY_CONTENT_TYPES: ContentType[] = ['offer', 'launch', 'daily-update'];
+const GENERAL_CONTENT_TYPES: ContentType[] = ['good-morning', 'quote'];
+
+/** Takes `items` in turn, so that consecutive dates differ. */
+function selectForDate<TItem>(items: TItem[], date: string): TItem | undefined {
+  return items[(Date.parse(date) / DAY_MS) % items.length];
+}
+
+/** Returns the category's own messages or, if it has none, those that suit any business. */
+async function listRotationMessages(
+  database: Database,
+  categoryId: string,
+  filters: TemplateFilters,
+): Promise<MessageSummary[]> {
+  const messages = await listEverydayMessages(database, [categoryId, GENERAL_CATEGORY_ID], filters);
+  messages.sort((first, second) => first.messageId.localeCompare(second.messageId));
+  const ownMessages = messages.filter(
+    (message) =>
+      message.categoryId !== GENERAL_CATEGORY_ID &&
+      CATEGORY_CONTENT_TYPES.includes(message.contentType),
+  );
+  return ownMessages.length > 0
+    ? ownMessages
+    : messages.filter(({ contentType }) => GENERAL_CONTENT_TYPES.includes(contentType));
+}
+
+async function findTemplateForDate(
+  database: Database,
+  filters: TemplateFilters,
+  date: string,
+): Promise<ListedTemplateRow | undefined> {
+  const { totalCount, ...range } = await countTemplates(database, filters);
+  return selectForDate(await sampleTemplatePerMessage(database, filters, range, date, []), date);
+}
+
+/** Returns one free poster a day. An observed occasion gets a greeting, never an offer. */
+export async function listDailyPosters(
+  dependencies: Dependencies,
+  { from, language, categoryId = GENERAL_CATEGORY_ID }: DailyPosterQuery,
+): Promise<Page<DailyPoster>> {
+  const { database } = dependencies;
+  const filters: TemplateFilters = { language, aspect: '4:5', type: 'poster', tier: 'free' };
+  const occasions = (await listOccasions(dependencies, { from, language })).items;
+  const messages = await listRotationMessages(database, categoryId, filters);
+
+  async function findPoster(date: string): Promise<DailyPoster | null> {
+    for (const occasion of occasions.filter((item) => item.isObserved && item.date === date)) {
+      const greeting = await findTemplateForDate(
+        database,
+        { ...filters, occasionId: occasion.id, contentType: 'festival-greeting' },
+        date,
+      );
+      if (greeting) {
+        return { date, occasion, template: toTemplateSummary(greeting) };
+      }
+    }
+    const message = selectForDate(messages, date);
+    const row =
+      message &&
+      (await findTemplateForDate(database, { ...filters, messageIds: [message.messageId] }, date));
+    return row ? { date, template: toTemplateSummary(row) } : null;
+  }
+
+  const dates = Array.from({ length: DAY_COUNT }, (_value, index) =>
+    new Date(Date.parse(from) + index * DAY_MS).toISOString().slice(0, 10),
+  );
+  const posters = await Promise.all(dates.map(findPoster));
+  return { items: posters.filter((poster) => poster !== null), nextCursor: null };
+}
