@@ -1,8 +1,6 @@
-import { existsSync } from 'node:fs';
 import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import type { z } from 'zod';
 import { readDataFile } from '../../catalog/content/loadContent';
-import { resolvePackagePath } from '../../packagePaths';
 import { phrasingSchema, type Phrasing } from '../writing/phrasingSchema';
 import { termsSchema, vocabularySchema, type Terms, type Vocabulary } from './vocabularySchema';
 
@@ -16,14 +14,10 @@ function readLanguageFiles<TData>(
   directory: string,
   schema: z.ZodType<TData>,
 ): Record<LanguageCode, TData> {
-  const entries = LANGUAGE_CODES.map((language) => {
-    const path = `content/generation/${directory}/${language}.json`;
-    const fallbackPath = `content/generation/${directory}/en.json`;
-    return [
-      language,
-      readDataFile(existsSync(resolvePackagePath(path)) ? path : fallbackPath, schema),
-    ];
-  });
+  const entries = LANGUAGE_CODES.map((language) => [
+    language,
+    readDataFile(`content/generation/${directory}/${language}.json`, schema),
+  ]);
   return Object.fromEntries(entries) as Record<LanguageCode, TData>;
 }
 
