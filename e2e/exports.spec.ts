@@ -64,7 +64,7 @@ test('7. Video export: a 15 s video with two scenes and music renders and plays'
   expect(items.find(({ type }) => type === 'video').layersJson.scenes).toHaveLength(2);
 });
 
-test('a poster exported offline is the same file as one exported online', async ({
+test('an offline export and a second one, online, are the same file', async ({
   page,
   context,
 }) => {

@@ -40,6 +40,8 @@ export function ImageLayerView({ layer, scale, listener }: ImageLayerViewProps) 
           cachePolicy="memory"
           contentFit={fit}
           contentPosition={{ left: `${focusX * 100}%`, top: `${focusY * 100}%` }}
+          // The export canvas is off screen, where a lazy image never loads.
+          loading="eager"
           recyclingKey={uri}
           style={getBoxStyle(getZoomedBox(layer), scale)}
           onDisplay={() => listener?.onImageDisplay(layer.id)}
