@@ -17,6 +17,7 @@ import type { BrandKitInput, DesignInput, User } from '../src/api/types';
 import type { RootStackParamList } from '../src/navigation/types';
 import type { Store } from '../src/services/types';
 import { createDraftStorage } from '../src/state/draftStorage';
+import { saveLanguageChoice, type LanguageChoice } from '../src/state/interfaceLanguageStore';
 import { createSessionStore } from '../src/state/sessionStore';
 import { useMeasurementQueue } from '../src/state/textMeasurements';
 import { hideToast } from '../src/state/toastStore';
@@ -41,6 +42,8 @@ export type RenderAppOptions = {
   store?: Store;
   /** The phone's language tag, such as `ta-IN`. */
   deviceLocale?: string;
+  /** The stored choice. Defaults to English, so that `deviceLocale` does not change the labels. */
+  interfaceLanguage?: LanguageChoice;
   isOnline?: boolean;
   /** Changes the backend or the phone before the first launch. */
   beforeLaunch?: (context: Pick<RenderedApp, 'backend' | 'device'>) => void | Promise<void>;
@@ -49,8 +52,8 @@ export type RenderAppOptions = {
 export type RenderedApp = {
   backend: InMemoryBackend;
   device: FakeDevice;
-  /** Quits the app and starts it again on the same phone. */
-  relaunch: () => Promise<void>;
+  /** Quits the app and starts it again on the same phone, at `launchTime` if it is given. */
+  relaunch: (launchTime?: Date) => Promise<void>;
   /** Switches airplane mode. `backend.setReachable` fails requests without the phone knowing. */
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Opens a screen without going through the ones that lead to it. */
@@ -141,6 +144,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   }
 
   applyConnection(isOnline);
+  saveLanguageChoice(options.interfaceLanguage ?? 'en');
   if (isSignedIn) {
     await signIn(backend, services, options);
   }
@@ -150,10 +154,12 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   return {
     backend,
     device,
-    async relaunch() {
+    async relaunch(launchTime) {
       await advanceTime(QUERY_CACHE_WRITE_INTERVAL_MS);
       await screen.unmountAsync();
+      // This also resets the fake clock.
       jest.clearAllTimers();
+      jest.setSystemTime(launchTime ?? Date.now());
       await launchApp(services);
     },
     async setOnline(isConnected) {

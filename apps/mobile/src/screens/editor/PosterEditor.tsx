@@ -14,6 +14,7 @@ import { ToolPanel } from './tools/ToolPanel';
 import { useAutosave } from './useAutosave';
 import { useEditor, useEditorStore } from './useEditor';
 import { usePanelBack } from './usePanelBack';
+import { useQuickEditParam } from './useQuickEditParam';
 
 export type EditorBodyProps = { opensExport: boolean };
 
@@ -29,6 +30,7 @@ export function PosterEditor({ opensExport }: EditorBodyProps) {
   );
 
   usePanelBack();
+  useQuickEditParam();
 
   async function saveDraft(): Promise<void> {
     if (await saveNow()) {

@@ -45,7 +45,7 @@ function expectDiwaliTemplates() {
 test('the months are followed by the seasons, also after a launch offline', async () => {
   const { relaunch, setOnline } = await renderHome();
   await setOnline(false);
-  await relaunch();
+  await relaunch(new Date(2030, 0, 17));
 
   await pressButton(/See all.*Festivals/);
 
@@ -99,9 +99,8 @@ test('a launch schedules the next date of an occasion that has passed', async ()
   const { backend, center, relaunch } = await openCalendar({ permission: 'granted' });
   await toggleSwitch('Remind me of Holi');
   backend.records.occasions[0].date = '2031-03-09';
-  jest.setSystemTime(new Date(2030, 3, 1));
 
-  await relaunch();
+  await relaunch(new Date(2030, 3, 1));
 
   expect(center.reminders).toMatchObject([{ triggerAt: new Date(2031, 2, 8, 19).getTime() }]);
 });
@@ -114,8 +113,7 @@ test('signing out cancels the reminders', async () => {
   await openTab('Profile');
 
   await pressButton('Sign out');
-  await act(async () => screen.getAllByRole('button', { name: 'Sign out' }).at(-1).props.onClick());
-  await advanceTime();
+  await pressButton('Yes, sign out');
 
   expect(center.reminders).toEqual([]);
 });

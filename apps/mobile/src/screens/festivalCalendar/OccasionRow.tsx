@@ -11,6 +11,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { ThumbnailOutline } from '../../components/poster/ThumbnailOutline';
 import type { OccasionWithTemplates } from '../../hooks/useOccasions';
 import { addDays, type CalendarDate } from '../../i18n/dates';
+import { getLocalName } from '../../i18n/names';
 
 export const THUMBNAIL_SIZE = { width: 64 * THUMBNAIL_ASPECT_RATIO, height: 64 };
 
@@ -24,7 +25,7 @@ type OccasionRowProps = {
 export function OccasionRow({ occasion, today, hasReminder, onChangeReminder }: OccasionRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = occasion.name.en;
+  const name = getLocalName(occasion);
   const date = formatOccasionDate(occasion, today) ?? t('festivalCalendar.seasonDate');
   const isImminent = occasion.date !== null && occasion.date <= addDays(today, 1);
   return (

@@ -6,6 +6,7 @@ import type { Occasion } from '../../api/types';
 import { useAccount, useServices } from '../../hooks/useAppContext';
 import { useNotificationPermission, useReminderSettings } from '../../hooks/useReminders';
 import { describeError } from '../../i18n/describeError';
+import { getLocalName } from '../../i18n/names';
 import { reportError } from '../../services/crashReporting';
 import { updateDeviceState } from '../../state/deviceStateStore';
 import { queryKeys } from '../../state/queryKeys';
@@ -64,7 +65,7 @@ export function useReminderControls(): ReminderControls {
     const isInTime = listReminders([occasion], changed, Date.now()).length > 0;
     const confirmation = t(
       `festivalCalendar.reminders.${isInTime ? 'added' : 'addedForNextTime'}`,
-      { name: occasion.name.en },
+      { name: getLocalName(occasion) },
     );
     requestChange({ settings: changed, confirmation: isOn ? confirmation : undefined }, isOn);
   }

@@ -16,6 +16,7 @@ import { Skeleton } from '../../../components/structure/Skeleton';
 import { useAccount } from '../../../hooks/useAppContext';
 import { useActiveBrandKit, useNewDesignBrandKitId } from '../../../hooks/useBrandKits';
 import { formatWeekdayDate } from '../../../i18n/dates';
+import { getLocalName } from '../../../i18n/names';
 import { colors, radii, shadows } from '../../../theme/tokens';
 import { SampleOfferSheet } from './SampleOfferSheet';
 import { findTodayDraft } from './selectDrafts';
@@ -51,7 +52,7 @@ export function TodayCard({ poster: { date, occasion, template } }: TodayCardPro
     findTodayDraft(records, template, brandKitId, date),
   );
   const share = useTodayShare(template.id, draft);
-  const title = occasion?.name.en ?? draft?.title ?? template.title;
+  const title = occasion ? getLocalName(occasion) : (draft?.title ?? template.title);
   const dateText = formatWeekdayDate(date);
 
   function openEditor(opensQuickEdit: boolean): void {

@@ -5,7 +5,6 @@ import { pressButton, selectOption } from '../../../../test/formActions';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 const SHARE = 'Share today’s poster';
-const DAY_MS = 86_400_000;
 const findTemplate = (id) => SAMPLE_TEMPLATES.find((template) => template.id === id);
 const DIWALI = { ...SAMPLE_OCCASIONS[1], isDateApproximate: true };
 const POSTERS = [
@@ -37,13 +36,9 @@ function addSamplePrice({ backend: { records } }) {
   }));
 }
 
-/** Jest fires no layout or image events. */
+/** Jest fires no layout events. */
 async function finishCapture() {
   fireEvent(await screen.findByTestId('export-canvas', { includeHiddenElements: true }), 'layout');
-  screen
-    .getByTestId('export-canvas', { includeHiddenElements: true })
-    .findAll(({ props }) => props.onDisplay)
-    .forEach((image) => image.props.onDisplay());
   await advanceTime(100);
 }
 
@@ -106,8 +101,7 @@ test("the festival's poster replaces it at the phone's midnight", async () => {
 test("a later day's poster is shared after a launch offline", async () => {
   const { device, relaunch, setOnline } = await renderToday();
   await setOnline(false);
-  jest.setSystemTime(Date.now() + DAY_MS);
-  await relaunch();
+  await relaunch(new Date(2030, 9, 26, 9));
 
   await sharePoster();
 
@@ -117,9 +111,8 @@ test("a later day's poster is shared after a launch offline", async () => {
 test('offline past the last prefetched day, Home says when the poster returns', async () => {
   const { relaunch, setOnline } = await renderToday();
   await setOnline(false);
-  jest.setSystemTime(Date.now() + 2 * DAY_MS);
 
-  await relaunch();
+  await relaunch(new Date(2030, 9, 27, 9));
 
   expect(screen.getByText('Today’s poster loads when you are back online.')).toBeOnTheScreen();
 });
