@@ -72,7 +72,7 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     copyComposer: {
       composeCopy: async ({ document, aspect, language }) => ({
         layersJson: { ...document, aspect, language },
-        keptLayerIds: [],
+        keptTexts: [],
       }),
     },
     posterGenerator: createFakePosterGenerator(),

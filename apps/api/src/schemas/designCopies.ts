@@ -16,9 +16,9 @@ export const designCopyInputSchema = z
 export const designCopySchema = z
   .object({
     layersJson: designDocumentSchema,
-    keptLayerIds: z.array(z.string()).meta({
-      description: "The text layers that a change of language left in the owner's words.",
-    }),
+    keptTexts: z
+      .array(z.object({ sceneId: z.string(), layerId: z.string(), text: z.string() }))
+      .meta({ description: "The texts that a change of language left in the owner's words." }),
   })
   .meta({ id: 'DesignCopy' });
 

@@ -31,11 +31,21 @@ export const brandOverlaySchema = z
   })
   .meta({ id: 'BrandOverlay' });
 
+/** A headline has several layers, each of which can hold the longest text. */
+const MAX_OWN_TEXT_LENGTH = 10 * DOCUMENT_LIMITS.textLength;
+
+const sceneOriginSchema = z.object({
+  sceneIndex: z.int().min(0).max(DOCUMENT_LIMITS.sceneCount),
+  layoutId: slugSchema,
+  ownTexts: z.record(slugSchema, createTextSchema(0, MAX_OWN_TEXT_LENGTH)),
+});
+
 const sceneSchema = z.object({
   id: elementIdSchema,
   backgroundColor: colorSchema,
   layers: z.array(layerSchema).max(DOCUMENT_LIMITS.layersPerScene),
   durationSec: z.number().positive().max(30).optional(),
+  origin: sceneOriginSchema.optional(),
 });
 
 type ParsedScene = z.output<typeof sceneSchema>;
@@ -46,13 +56,8 @@ const videoSettingsSchema = z.object({
   music: z.object({ trackId: slugSchema, startSec: z.number().min(0).max(3600) }).nullable(),
 });
 
-/** A headline has several layers, each of which can hold the longest text. */
-const MAX_OWN_TEXT_LENGTH = 10 * DOCUMENT_LIMITS.textLength;
-
 const originSchema = z.object({
   aiResult: z.object({ jobId: uuidSchema, resultIndex: z.int().min(0).max(9) }).optional(),
-  layoutId: slugSchema.optional(),
-  ownTexts: z.record(slugSchema, createTextSchema(0, MAX_OWN_TEXT_LENGTH)).optional(),
   brandStyle: z.enum(BRAND_OVERLAY_STYLES).optional(),
 });
 

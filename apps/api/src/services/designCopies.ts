@@ -26,9 +26,6 @@ async function getTemplateSource(
   if (isLocked) {
     throw new ApiError('premium_required', `Template ${templateId} requires Premium or an unlock`);
   }
-  if (template.type !== 'poster') {
-    throw new ApiError('copy_unavailable', `Template ${templateId} is a video`);
-  }
   return { kind: 'template', composition: template.composition };
 }
 
@@ -57,9 +54,6 @@ function getSource(
   userId: string,
   { templateId, layersJson }: DesignCopyInput,
 ): Promise<CopySource> {
-  if (layersJson.scenes.length > 1) {
-    throw new ApiError('copy_unavailable', 'layersJson has more than one scene');
-  }
   if (templateId) {
     return getTemplateSource(database, userId, templateId);
   }

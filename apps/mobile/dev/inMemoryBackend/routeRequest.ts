@@ -7,6 +7,7 @@ import { assistantHandlers } from './assistantHandlers';
 import { catalogHandlers } from './catalogHandlers';
 import { contentHandlers } from './contentHandlers';
 import { creditHandlers } from './creditHandlers';
+import { designCopyHandlers } from './designCopyHandlers';
 import { exportHandlers } from './exportHandlers';
 import { Refusal, type OperationId } from './handler';
 import { musicHandlers } from './musicHandlers';
@@ -19,6 +20,7 @@ const HANDLERS = {
   ...creditHandlers,
   ...exportHandlers,
   ...musicHandlers,
+  ...designCopyHandlers,
   ...aiJobHandlers,
   ...assistantHandlers,
 };

@@ -31,6 +31,7 @@ export type Export = Schemas['Export'];
 export type ExportPage = Schemas['ExportPage'];
 export type DesignCopyInput = Schemas['DesignCopyInput'];
 export type DesignCopy = Schemas['DesignCopy'];
+export type KeptText = DesignCopy['keptTexts'][number];
 export type MusicTrack = Schemas['MusicTrack'];
 export type PosterExportInput = Schemas['PosterExportInput'];
 export type VideoExportInput = Schemas['VideoExportInput'];

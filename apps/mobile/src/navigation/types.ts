@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Aspect } from '@toran/design';
 
-import type { CodeDelivery, Credentials, Suggestion, TemplateFilter } from '../api/types';
+import type { CodeDelivery, Credentials, KeptText, Suggestion, TemplateFilter } from '../api/types';
 import type { DraftContent } from '../state/draftStore';
 
 /** By default, the design has the active brand kit and no template. */
@@ -34,7 +34,7 @@ export type RootStackParamList = {
     suggestion?: Suggestion;
     opensQuickEdit?: boolean;
     /** The texts that a translated copy left as they were. Quick edit opens with them first. */
-    keptLayerIds?: string[];
+    keptTexts?: KeptText[];
   };
   FestivalCalendar: undefined;
   AiJob: { jobId: string };

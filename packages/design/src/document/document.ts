@@ -46,6 +46,15 @@ export type BrandOverlay = {
   bottomInset: number;
 };
 
+/** What a scene of a resized or translated copy was composed from. */
+export type SceneOrigin = {
+  /** The index of the scene in the template. */
+  sceneIndex: number;
+  layoutId: string;
+  /** The owner's texts, by slot. A deleted text is empty. */
+  ownTexts: Record<string, string>;
+};
+
 export type Scene = {
   id: string;
   backgroundColor: Color;
@@ -53,6 +62,7 @@ export type Scene = {
   layers: Layer[];
   /** Present in every scene of a video, and absent in a poster. */
   durationSec?: number;
+  origin?: SceneOrigin;
 };
 
 export const TRANSITIONS = ['none', 'fade', 'slide', 'zoom', 'wipe'] as const;
@@ -71,10 +81,6 @@ export type VideoSettings = {
 /** What the server needs, besides the design's template id, to lay a document out again. */
 export type DocumentOrigin = {
   aiResult?: { jobId: string; resultIndex: number };
-  /** In a copy: the layout that it was composed with. */
-  layoutId?: string;
-  /** In a copy: the owner's texts that it was composed with, by slot. A deleted text is empty. */
-  ownTexts?: Record<string, string>;
   /** In a copy: the overlay style that the owner chose. */
   brandStyle?: BrandOverlayStyle;
 };

@@ -20,7 +20,7 @@ import {
   listSentenceItems,
   type ListSceneItems,
 } from './sceneItems';
-import { writeScript, type SceneKind } from './script';
+import { writeScript, type SceneKind, type ScriptedScene } from './script';
 import { STORYBOARDS, type Storyboard, type StoryboardId } from './storyboards';
 import type { CreateSurface } from './surfaces/surface';
 
@@ -83,6 +83,24 @@ function getLaterStyle(
   return { ...style, artworkSet: { ...artworkSet, slots, backingShape } };
 }
 
+export type ScenePlan = ScriptedScene & { style: PosterStyle; layout: BaseLayout };
+
+/** Returns what each scene of the video is composed from. */
+export function planScenes(
+  content: Content,
+  message: Message,
+  style: PosterStyle,
+  storyboardId: StoryboardId,
+): ScenePlan[] {
+  const openingLayout = getOpeningLayout(style);
+  const sceneLayouts = getSceneLayouts(openingLayout, STORYBOARDS[storyboardId]);
+  return writeScript(content, message, style.language).map((scene, index) => ({
+    ...scene,
+    style: index === 0 ? style : getLaterStyle(content, message, style, index),
+    layout: { ...openingLayout, createLayers: sceneLayouts[scene.kind] },
+  }));
+}
+
 /** The same arguments always give the same document. */
 export function composeVideo(
   content: Content,
@@ -91,16 +109,9 @@ export function composeVideo(
   storyboardId: StoryboardId,
 ): DesignDocument {
   const storyboard = STORYBOARDS[storyboardId];
-  const openingLayout = getOpeningLayout(style);
-  const sceneLayouts = getSceneLayouts(openingLayout, storyboard);
-  const script = writeScript(content, message, style.language);
-  const posters = script.map(({ kind, copy }, index) =>
-    composeWithLayout(
-      content,
-      index === 0 ? style : getLaterStyle(content, message, style, index),
-      { ...openingLayout, createLayers: sceneLayouts[kind] },
-      copy,
-    ),
+  const script = planScenes(content, message, style, storyboardId);
+  const posters = script.map((plan) =>
+    composeWithLayout(content, plan.style, plan.layout, plan.copy),
   ) as [DesignDocument, ...DesignDocument[]];
   const scenes = posters.map(({ scenes: [scene] }, index) => ({
     ...scene,

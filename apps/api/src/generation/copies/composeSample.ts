@@ -5,6 +5,7 @@ import {
   type DesignDocument,
   type DocumentOrigin,
   type Layer,
+  type SceneOrigin,
 } from '@toran/design';
 import { composeWithLayout, type PosterStyle } from '../../catalog/composition/composePoster';
 import { getRecord, type Content } from '../../catalog/content/loadContent';
@@ -87,7 +88,8 @@ function getFlowStyle(content: Content, style: PosterStyle, layoutId: string): P
   }
   const { hero, backdrop, halo, header } = artworkSet.slots;
   const { maxHeaderHeight } = getRecord(FLOW_LAYOUTS, layoutId, 'layout');
-  const hasShortHeader = (content.artwork[header ?? '']?.height ?? Infinity) <= maxHeaderHeight;
+  const hasShortHeader =
+    header && getRecord(content.artwork, header, 'artwork').height <= maxHeaderHeight;
   const slots = {
     hero,
     ...(backdrop && { backdrop }),
@@ -102,13 +104,13 @@ function getFlowStyle(content: Content, style: PosterStyle, layoutId: string): P
 export function composeSample(
   content: Content,
   sample: Sample,
-  { ownTexts = {}, ...origin }: DocumentOrigin,
+  { ownTexts = {}, ...origin }: Partial<SceneOrigin> & DocumentOrigin,
 ): ComposedPoster {
   const layoutId = sample.layoutIds.find((id) => id === origin.layoutId) ?? sample.layoutIds[0];
   const wording = applyOwnTexts(sample.wording, ownTexts);
   const { copy, ...facts } = wording;
   const flowLayout = FLOW_LAYOUTS[layoutId];
-  const layout = flowLayout ?? getRecord(LAYOUTS, layoutId, 'layout');
+  const layout = sample.sceneLayout ?? flowLayout ?? getRecord(LAYOUTS, layoutId, 'layout');
   const composed = composeWithLayout(
     content,
     flowLayout ? getFlowStyle(content, sample.style, layoutId) : sample.style,

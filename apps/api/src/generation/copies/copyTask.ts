@@ -16,13 +16,12 @@ export type CopySource = { kind: 'template'; composition: Composition } | AiResu
 
 export type Edition = { aspect: Aspect; language: LanguageCode };
 
-/** Asks for the owner's `document`, which has one scene, in another edition. */
+/** Asks for the owner's `document` in another edition. */
 export type CopyTask = Edition & { source: CopySource; document: DesignDocument };
 
-export type DesignCopy = {
-  layersJson: DesignDocument;
-  /** The text layers that a change of language left in the owner's words. */
-  keptLayerIds: string[];
-};
+/** A text that a change of language left in the owner's words. */
+export type KeptText = { sceneId: string; layerId: string; text: string };
+
+export type DesignCopy = { layersJson: DesignDocument; keptTexts: KeptText[] };
 
 export type CopyComposer = { composeCopy: (task: CopyTask) => Promise<DesignCopy> };

@@ -1,8 +1,10 @@
 import type { PosterStyle } from '../../catalog/composition/composePoster';
-import { getCopy, type Content } from '../../catalog/content/loadContent';
+import type { BaseLayout } from '../../catalog/composition/layout';
+import { getCopy, getRecord, type Content } from '../../catalog/content/loadContent';
 import { listCopyFields, type Copy } from '../../catalog/content/schemas';
 import { LAYOUTS } from '../../catalog/layouts';
 import { getPosterStyle } from '../../catalog/templates';
+import { planScenes } from '../../catalog/video/composeVideo';
 import { adaptWording } from '../composition/adaptWording';
 import { listDefaultHeroIds } from '../composition/defaultHeroes';
 import { FLOW_LAYOUTS } from '../composition/flow';
@@ -12,12 +14,14 @@ import type { Wording } from '../posterBrief';
 import { createBuiltInBriefWriter } from '../writing/createBuiltInBriefWriter';
 import type { AiResultSource, CopySource, Edition } from './copyTask';
 
-/** A template or an AI result in one edition, without the owner's edits. */
+/** One scene of a template or of an AI result in one edition, without the owner's edits. */
 export type Sample = {
   style: PosterStyle;
   wording: Wording;
   /** The layouts that can show `wording`, the design's own first. */
   layoutIds: [string, ...string[]];
+  /** The only layout of a video template's scene, whatever `layoutIds` names. */
+  sceneLayout?: BaseLayout;
 };
 
 const FLOW_LAYOUT_IDS = Object.keys(FLOW_LAYOUTS) as Sample['layoutIds'];
@@ -61,15 +65,26 @@ async function createAiSample(
   return { style: { ...style, artworkSet }, wording, layoutIds: FLOW_LAYOUT_IDS };
 }
 
-export async function createSample(
+/** Returns one sample for each scene. Their count is the same in every edition. */
+export async function createSamples(
   content: Content,
   source: CopySource,
   { aspect, language }: Edition,
-): Promise<Sample> {
+): Promise<Sample[]> {
   if (source.kind === 'aiResult') {
-    return createAiSample(content, source, { aspect, language });
+    return [await createAiSample(content, source, { aspect, language })];
   }
+  const { messageId, storyboardId } = source.composition;
   const style = getPosterStyle(content, { ...source.composition, aspect, language });
-  const wording = toWording(getCopy(content, source.composition.messageId, language));
-  return { style, wording, layoutIds: listLayoutIds(style) };
+  if (!storyboardId) {
+    const wording = toWording(getCopy(content, messageId, language));
+    return [{ style, wording, layoutIds: listLayoutIds(style) }];
+  }
+  const message = getRecord(content.messages, messageId, 'message');
+  return planScenes(content, message, style, storyboardId).map((plan) => ({
+    style: plan.style,
+    wording: toWording(plan.copy),
+    layoutIds: [plan.kind],
+    sceneLayout: plan.layout,
+  }));
 }

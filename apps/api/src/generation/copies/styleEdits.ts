@@ -49,7 +49,7 @@ function restyleText(layer: TextLayer, { fontId, ...changes }: Partial<TextLayer
 }
 
 /** Returns the part of the layer's box that its artwork fills. Text may cover the rest. */
-export function getVisibleBox(content: Content, layer: ImageLayer): Box {
+function getVisibleBox(content: Content, layer: ImageLayer): Box {
   const { x, y, width, height, source, role, isMirrored } = layer;
   const artwork = source.kind === 'artwork' ? content.artwork[source.artworkId] : undefined;
   if (!artwork || role !== 'hero') {

@@ -3,7 +3,7 @@ import { LANGUAGES, type DesignDocument } from '@toran/design';
 import type { AiJobSummary } from '../../api/types';
 import { i18n } from '../../i18n';
 import { normalizeLine } from '../../validation/text';
-import { truncateTitle } from '../myDesigns/designTitle';
+import { truncateTitle } from '../../validation/designTitle';
 
 /** Returns, for example, "Festive · English · 4:5". */
 export function describeParams({ style, language, aspect }: AiJobSummary['params']): string {

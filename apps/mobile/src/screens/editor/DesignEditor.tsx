@@ -4,6 +4,7 @@ import type { DraftContent } from '../../state/draftStore';
 import { createEditorStore } from './editorStore';
 import { PosterEditor, type EditorBodyProps } from './PosterEditor';
 import { EditorContext } from './useEditor';
+import { useKeptTexts } from './useKeptTexts';
 import { useSuggestionParam } from './useSuggestionParam';
 import { VideoEditor } from './video/VideoEditor';
 
@@ -20,7 +21,16 @@ type DesignEditorProps = {
 
 /** Owns the editor's store, and shows the body that suits the design's type. */
 export function DesignEditor({ createDesign, opensExport = false }: DesignEditorProps) {
-  const [editorStore] = useState(() => createEditorStore(createDesign()));
+  const [keptText] = useKeptTexts();
+  const [editorStore] = useState(() => {
+    const store = createEditorStore(createDesign());
+    if (keptText) {
+      const { design, selectScene, openTool } = store.getState();
+      selectScene(design.layersJson.scenes.findIndex(({ id }) => id === keptText.sceneId));
+      openTool('quickEdit');
+    }
+    return store;
+  });
   useSuggestionParam(editorStore);
   const EditorBody = EDITOR_BODIES[editorStore.getInitialState().design.type];
   return (

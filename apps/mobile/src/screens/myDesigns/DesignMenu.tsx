@@ -3,6 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { DesignInput, Export } from '../../api/types';
+import {
+  canComposeCopy,
+  COPY_ICONS,
+  COPY_KINDS,
+  type CopyKind,
+} from '../../components/designCopy/copyOptions';
+import { DesignCopySheet } from '../../components/designCopy/DesignCopySheet';
 import { BottomSheet } from '../../components/structure/BottomSheet';
 import { ConfirmSheet } from '../../components/structure/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/structure/ListRow';
@@ -17,7 +24,7 @@ import { reportWriteFailure } from './reportWriteFailure';
 export type DesignMenuState = {
   /** Outlives the draft and `openSheet`, so that a sheet keeps its text while it closes. */
   design: DesignInput;
-  openSheet: 'actions' | 'exports' | 'rename' | 'delete' | null;
+  openSheet: 'actions' | 'exports' | 'rename' | 'delete' | CopyKind | null;
 };
 
 type DesignMenuProps = {
@@ -92,6 +99,15 @@ export function DesignMenu(props: DesignMenuProps) {
             label={t('myDesigns.menu.duplicate')}
             onPress={() => applyChange(duplicateDesign)}
           />
+          {canComposeCopy(design) &&
+            COPY_KINDS.map((kind) => (
+              <ListRow
+                key={kind}
+                icon={COPY_ICONS[kind]}
+                label={t(`designCopy.${kind}.menu`)}
+                onPress={() => showSheet(kind)}
+              />
+            ))}
           <ListRow
             icon="share-ios"
             label={t('myDesigns.menu.exportAgain')}
@@ -131,6 +147,15 @@ export function DesignMenu(props: DesignMenuProps) {
           ))}
         </ListGroup>
       </BottomSheet>
+      {COPY_KINDS.map((kind) => (
+        <DesignCopySheet
+          key={kind}
+          isOpen={state.openSheet === kind}
+          kind={kind}
+          design={design}
+          onClose={closeSheet}
+        />
+      ))}
       <RenameSheet
         isOpen={state.openSheet === 'rename'}
         title={design.title}

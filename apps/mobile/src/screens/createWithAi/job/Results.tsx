@@ -30,8 +30,9 @@ export function Results({ job, query }: ResultsProps) {
   function openEditor(): void {
     if (document) {
       const title = getResultTitle(document, job.prompt);
+      const layersJson = { ...document, origin: { aiResult: { jobId: job.id, resultIndex } } };
       setOpenSheet(null);
-      navigation.navigate('Editor', { newDesign: { layersJson: document, title, source: 'ai' } });
+      navigation.navigate('Editor', { newDesign: { layersJson, title, source: 'ai' } });
     }
   }
 

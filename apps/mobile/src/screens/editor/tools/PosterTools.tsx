@@ -13,6 +13,7 @@ import { describeLayer, sortInReadingOrder } from '../describeLayer';
 import { getLayers, getScene } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
+import { CopyTools } from './CopyTools';
 import { IdeasButton } from './IdeasButton';
 import { createNewPhotoLayer, createNewTextLayer } from './newLayers';
 import { OptionRow, PanelHeading, SliderRow, ToolButton, ToolRow, ToolTabs } from './PanelParts';
@@ -132,6 +133,7 @@ export function PosterTools({ brandColor }: PosterToolsProps) {
         <ToolTabs tools={['artwork', 'background']} shownTool={tool} />
         <BrandStyleTool />
         <ToolTabs tools={['layers']} shownTool={tool} />
+        <CopyTools />
       </ToolRow>
       <PhotoAccessSheet {...photoPicker.accessSheetProps} />
     </>

@@ -5,16 +5,18 @@ import { ScrollView, View } from 'react-native';
 
 import { TextField } from '../../../components/controls/TextField';
 import { sortInReadingOrder } from '../describeLayer';
-import { getLayers, type EditorState } from '../editorStore';
-import { useEditorStore, useShallowEditor } from '../useEditor';
+import { getLayers, getScene, type EditorState } from '../editorStore';
+import { useEditor, useEditorStore, useShallowEditor } from '../useEditor';
+import { useKeptTexts } from '../useKeptTexts';
 import { PanelHeading } from './PanelParts';
 import { useLayerText } from './useLayerText';
 
-/** A single price or discount comes first, because it changes most often. */
-function listTextLayers(state: EditorState): TextLayer[] {
+/** Untranslated texts come first, and then a single price or discount, which changes most often. */
+function listTextLayers(state: EditorState, keptLayerIds: string[]): TextLayer[] {
   const layers = sortInReadingOrder(getLayers(state).filter((layer) => layer.kind === 'text'));
   const offers = layers.filter(({ role }) => role === 'price' || role === 'discount');
-  return offers.length === 1 ? [...new Set([...offers, ...layers])] : layers;
+  const keptLayers = layers.filter(({ id }) => keptLayerIds.includes(id));
+  return [...new Set([...keptLayers, ...(offers.length === 1 ? offers : []), ...layers])];
 }
 
 type QuickEditFieldProps = { layerId: string; label: string; onFocus: () => void };
@@ -28,9 +30,13 @@ function QuickEditField({ layerId, label, onFocus }: QuickEditFieldProps) {
 export function QuickEditPanel() {
   const { t } = useTranslation();
   const { closePanel, openTool } = useEditorStore().getState();
+  const sceneId = useEditor((state) => getScene(state).id);
+  const keptLayerIds = useKeptTexts()
+    .filter((keptText) => keptText.sceneId === sceneId)
+    .map(({ layerId }) => layerId);
   // Ids and roles, not layers, so that a keystroke renders only its own field.
   const rolesById = useShallowEditor((state) =>
-    Object.fromEntries(listTextLayers(state).map(({ id, role }) => [id, role])),
+    Object.fromEntries(listTextLayers(state, keptLayerIds).map(({ id, role }) => [id, role])),
   );
   const scrollRef = useRef<ScrollView>(null);
   const fieldOffsets = useRef(new Map<string, number>());
@@ -39,9 +45,11 @@ export function QuickEditPanel() {
   function getLabel(layerId: string, role: TextRole): string {
     const peerIds = Object.keys(rolesById).filter((id) => rolesById[id] === role);
     const name = t(`editor.roles.${role}`);
-    return peerIds.length === 1
-      ? name
-      : t('editor.numberedRole', { name, number: peerIds.indexOf(layerId) + 1 });
+    const label =
+      peerIds.length === 1
+        ? name
+        : t('editor.numberedRole', { name, number: peerIds.indexOf(layerId) + 1 });
+    return keptLayerIds.includes(layerId) ? t('designCopy.kept.fieldLabel', { label }) : label;
   }
 
   function scrollToFocusedField(): void {

@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+import { animatePoster, getCanvasSize, moveScene, replaceImage } from '@toran/design';
+import { expect, test } from 'vitest';
+import {
+  addLayer,
+  applyRealisticEdits,
+  buildAddedText,
+  editLayers,
+  generateAiDesigns,
+  listOtherEditions,
+  sampleTemplateDesigns,
+} from '../../../test/copyFixtures';
+import { loadContent } from '../../catalog/content/loadContent';
+import { checkDocument } from '../../catalog/quality/checkDocument';
+import { composeTemplate, getComposition } from '../../catalog/templates';
+import { listVariants } from '../../catalog/variants';
+import { listVideoVariants } from '../../catalog/video/videoVariants';
+import { designDocumentSchema } from '../../schemas/document';
+import { createCheckImageLoader } from './checkImages';
+import { createCopyComposer } from './createCopyComposer';
+
+const SAMPLE_TIMEOUT_MS = 120_000;
+const LONG_BODY = 'Open till 10 pm on all days, with free home delivery within 3 km of the shop';
+
+const content = loadContent();
+const variants = listVariants(content);
+const videoVariants = listVideoVariants(content);
+const composer = createCopyComposer(content);
+const loadImage = createCheckImageLoader(content);
+const aiDesigns = await generateAiDesigns(content, 'Masala dosa at ₹49 this Sunday');
+const layoutCount = new Set(variants.map(({ layoutId }) => layoutId)).size;
+const sampleDesigns = [
+  ...sampleTemplateDesigns(content, variants, layoutCount),
+  ...sampleTemplateDesigns(content, videoVariants, 2),
+  ...aiDesigns,
+];
+
+/** Returns the first of `candidates` that has a layer with each of `layerIds`, in English and 4:5. */
+function findTemplateDesign(candidates, layerIds) {
+  for (const variant of candidates) {
+    const composition = getComposition(variant, 'en', '4:5');
+    const document = composeTemplate(content, composition);
+    if (layerIds.every((id) => findLayer(document, id))) {
+      return { source: { kind: 'template', composition }, document };
+    }
+  }
+  throw new Error(`No template has the layers ${layerIds}`);
+}
+
+const offer = findTemplateDesign(variants, ['hero', 'eyebrow', 'headline-2', 'body', 'offer']);
+const video = findTemplateDesign(videoVariants, ['body']);
+
+function findLayer(document, id) {
+  return document.scenes.flatMap(({ layers }) => layers).find((layer) => layer.id === id);
+}
+
+function getText(document, id) {
+  return findLayer(document, id).text.replaceAll('\n', ' ');
+}
+
+function changeLayer(document, id, changes) {
+  return editLayers(document, (layer) => (layer.id === id ? { ...layer, ...changes } : layer));
+}
+
+function deleteLayer(document, id) {
+  return editLayers(document, (layer) => (layer.id === id ? [] : layer));
+}
+
+function composeCopy(document, edition, source = offer.source) {
+  const { aspect, language } = document;
+  return composer.composeCopy({ source, document, aspect, language, ...edition });
+}
+
+async function resize(document, source = offer.source) {
+  return (await composeCopy(document, { aspect: '9:16' }, source)).layersJson;
+}
+
+async function listSampleFaults(editDocument) {
+  const faults = [];
+  for (const { name, source, document } of sampleDesigns) {
+    for (const edition of listOtherEditions(document, name)) {
+      const { layersJson } = await composeCopy(editDocument(document), edition, source);
+      const copyFaults = await checkDocument(designDocumentSchema.parse(layersJson), loadImage);
+      faults.push(...copyFaults.map((fault) => ({ name, ...edition, ...fault })));
+    }
+  }
+  return faults;
+}
+
+test(
+  'resized and translated copies of a seeded sample pass the quality check',
+  { timeout: SAMPLE_TIMEOUT_MS },
+  async () => {
+    expect(await listSampleFaults((document) => document)).toEqual([]);
+  },
+);
+
+test(
+  'copies of the sample with longer texts and a photo pass the quality check',
+  { timeout: SAMPLE_TIMEOUT_MS },
+  async () => {
+    expect(await listSampleFaults(applyRealisticEdits)).toEqual([]);
+  },
+);
+
+test('the copy of an unedited template has the layers of that edition', async () => {
+  const edition = { aspect: '1:1', language: 'ta' };
+
+  const { layersJson, keptTexts } = await composeCopy(offer.document, edition);
+
+  const expected = composeTemplate(content, { ...offer.source.composition, ...edition });
+  expect(layersJson.scenes[0].layers).toEqual(expected.scenes[0].layers);
+  expect(keptTexts).toEqual([]);
+});
+
+test('a long text gets a taller box than the sample has', async () => {
+  const copy = await resize(changeLayer(offer.document, 'body', { text: LONG_BODY }));
+
+  const uneditedCopy = await resize(offer.document);
+  expect(getText(copy, 'body')).toBe(LONG_BODY);
+  expect(findLayer(copy, 'body').height).toBeGreaterThan(findLayer(uneditedCopy, 'body').height);
+});
+
+test('a text of the maximum length is kept whole', async () => {
+  const text = 'a b '.repeat(250).trim();
+
+  const copy = await resize(changeLayer(offer.document, 'body', { text }));
+
+  expect(getText(copy, 'body')).toBe(text);
+});
+
+test("the owner's letter case is kept where the layout uses capitals", async () => {
+  const copy = await resize(changeLayer(offer.document, 'eyebrow', { text: 'New iPhone' }));
+
+  expect(getText(copy, 'eyebrow')).toBe('New iPhone');
+});
+
+test("the owner's font and colour are kept", async () => {
+  const changes = { fontId: 'anton', color: '#00FF00' };
+
+  const copy = await resize(changeLayer(offer.document, 'body', changes));
+
+  expect(findLayer(copy, 'body')).toMatchObject(changes);
+});
+
+test("the owner's photo is kept with its crop and mask", async () => {
+  const { source } = replaceImage(findLayer(offer.document, 'hero'), randomUUID());
+  const crop = { fit: 'cover', zoom: 2, focusX: 0.2, focusY: 0.8 };
+
+  const copy = await resize(changeLayer(offer.document, 'hero', { source, crop, mask: 'circle' }));
+
+  expect(findLayer(copy, 'hero')).toMatchObject({ source, crop, mask: 'circle' });
+});
+
+test.each(['body', 'offer', 'hero'])('the deleted layer %s stays deleted', async (id) => {
+  const copy = await resize(deleteLayer(offer.document, id));
+
+  expect(findLayer(copy, id)).toBeUndefined();
+});
+
+test("the owner's overlay choices are kept", async () => {
+  const choices = { style: 'tab', usesBrandColor: true, isVisible: false };
+  const brandOverlay = { ...offer.document.brandOverlay, ...choices };
+
+  const copy = await resize({ ...offer.document, brandOverlay });
+
+  expect(copy.brandOverlay).toMatchObject(choices);
+});
+
+test('an added text moves to a free position on a shorter canvas', async () => {
+  const layer = buildAddedText({ y: 1280 });
+
+  const { layersJson } = await composeCopy(addLayer(offer.document, layer), { aspect: '1:1' });
+
+  const { y, height } = findLayer(layersJson, layer.id);
+  expect(y + height).toBeLessThan(getCanvasSize('1:1').height);
+  expect(await checkDocument(layersJson, loadImage)).toEqual([]);
+});
+
+test('a translation names the edited and the added texts', async () => {
+  const edited = addLayer(
+    changeLayer(offer.document, 'body', { text: LONG_BODY }),
+    buildAddedText(),
+  );
+
+  const { keptTexts } = await composeCopy(edited, { language: 'hi' });
+
+  expect(keptTexts.map(({ text }) => text).sort()).toEqual(['Closed on Monday', LONG_BODY]);
+});
+
+test("a translation of a resized copy keeps the owner's text and swaps the rest", async () => {
+  const resized = await resize(changeLayer(offer.document, 'body', { text: LONG_BODY }));
+
+  const { layersJson } = await composeCopy(resized, { language: 'hi' });
+
+  expect(getText(layersJson, 'body')).toBe(LONG_BODY);
+  expect(getText(layersJson, 'headline-1')).toMatch(/\p{Script=Devanagari}/u);
+});
+
+test('resizing there and back gives the layers of the original', async () => {
+  const { layersJson } = await composeCopy(await resize(offer.document), { aspect: '4:5' });
+
+  expect(layersJson.scenes[0].layers).toEqual(offer.document.scenes[0].layers);
+});
+
+test('an AI poster is written again in the other language with its facts', async () => {
+  const [{ document, source }] = aiDesigns;
+
+  const { layersJson } = await composeCopy(document, { language: 'hi' }, source);
+
+  const text = layersJson.scenes[0].layers.map((layer) => layer.text).join(' ');
+  expect(text).toContain('₹49');
+  expect(text).toContain('रविवार');
+});
+
+test('an animated poster stays a video of the same duration', async () => {
+  const animated = animatePoster(offer.document);
+
+  const copy = await resize(animated);
+
+  expect(copy.video).toEqual(animated.video);
+  expect(copy.scenes[0].durationSec).toBe(animated.scenes[0].durationSec);
+});
+
+test('a video keeps the order that the owner gave its scenes', async () => {
+  const copy = await resize(moveScene(video.document, 0, 2), video.source);
+
+  const resized = composeTemplate(content, { ...video.source.composition, aspect: '9:16' });
+  expect(copy.scenes).toMatchObject(moveScene(resized, 0, 2).scenes);
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { hasErrorCode } from '../../api/apiError';
+import { describeError } from '../../i18n/describeError';
+import { Button } from '../controls/Button';
+import { Text } from '../controls/Text';
+
+/** A retry would get the same answer. */
+const FINAL_ERROR_CODES = ['not_found', 'copy_unavailable', 'premium_required'] as const;
+
+type CopyFailureProps = { error: Error; onRetry: () => void };
+
+export function CopyFailure({ error, onRetry }: CopyFailureProps) {
+  const { t } = useTranslation();
+  const finalCode = FINAL_ERROR_CODES.find((code) => hasErrorCode(error, code));
+  return (
+    <>
+      <View role="alert" className="rounded-input bg-errorSubtle px-3.5 py-3">
+        <Text variant="detail">
+          {finalCode ? t(`designCopy.errors.${finalCode}`) : describeError(error)}
+        </Text>
+      </View>
+      {!finalCode && <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />}
+    </>
+  );
+}
