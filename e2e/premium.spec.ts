@@ -7,7 +7,7 @@ import { createAccount, signIn, type TestAccount } from './support/account';
 import { getButton, getCanvas, getRestaurantRow } from './support/editor';
 
 async function findPremiumTemplate(account: TestAccount): Promise<TemplateSummary> {
-  const path = '/templates?categoryId=restaurant&language=en';
+  const path = '/templates?categoryId=restaurant&language=en&type=poster';
   const { items } = await account.callApi<TemplatePage>('GET', path);
   return items.find(({ tier }) => tier === 'premium')!;
 }

@@ -33,7 +33,7 @@ export async function openFirstTemplate(
   account: TestAccount,
 ): Promise<TemplateSummary> {
   const { language } = await account.callApi<{ language: string }>('GET', '/profile');
-  const path = `/templates?categoryId=restaurant&language=${language}`;
+  const path = `/templates?categoryId=restaurant&language=${language}&type=poster`;
   const { items } = await account.callApi<TemplatePage>('GET', path);
   const template = items.find(({ tier }) => tier === 'free');
   await signIn(page, account.mobileNumber);

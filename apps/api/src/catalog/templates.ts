@@ -75,7 +75,8 @@ export function createShortHash(value: unknown): string {
 
 /** A name-based UUID (version 8). Designs store template ids, so its input must not change. */
 function createTemplateId(composition: Composition): string {
-  const { messageId, artworkSetId, heroId, paletteId, language, aspect, storyboardId } = composition;
+  const { messageId, artworkSetId, heroId, paletteId, language, aspect, storyboardId } =
+    composition;
   const parameters = [messageId, artworkSetId, heroId, paletteId, language, aspect];
   return hashJson(storyboardId ? [...parameters, storyboardId] : parameters).replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/,

@@ -85,11 +85,11 @@ test('every video has a free track', () => {
   expect(new Set(tiers)).toEqual(new Set(['free']));
 });
 
-test('an offer has a hook, details, its figure and a call to action', () => {
+test('an offer has a hook, its figure, details and a call to action', () => {
   expect(listSceneTexts(composeMessage('weekend-sale'))).toEqual([
     expect.arrayContaining(['two days only']),
-    ['across the whole store'],
     ['30%', 'up to', 'off'],
+    ['across the whole store'],
     expect.arrayContaining(['contact us today']),
   ]);
 });

@@ -28,12 +28,15 @@ const EYEBROW_SCALE = 1.6;
 /** These overlays reach into the top or the middle of the page, which later scenes use. */
 const REPLACED_BRAND_STYLES: BrandOverlayStyle[] = ['split', 'crest'];
 
-/** The set's poster layout. */
-function getOpeningLayout({ artworkSet }: PosterStyle): BaseLayout {
-  const { brandStyle, createLayers } = getRecord(LAYOUTS, artworkSet.layoutId, 'layout');
+/** The set's poster layout. A square podium is replaced, because its text column is too narrow. */
+function getOpeningLayout({ artworkSet, aspect }: PosterStyle): BaseLayout {
+  const isSquarePodium = artworkSet.layoutId === 'podium' && aspect === '1:1';
+  const layoutId = isSquarePodium ? 'rising-hero' : artworkSet.layoutId;
+  const options = isSquarePodium ? { ...artworkSet, backingShape: 'disc' as const } : artworkSet;
+  const { brandStyle, createLayers } = getRecord(LAYOUTS, layoutId, 'layout');
   return {
     brandStyle: REPLACED_BRAND_STYLES.includes(brandStyle) ? 'bar' : brandStyle,
-    createLayers: (input) => createLayers({ ...input, eyebrowScale: EYEBROW_SCALE }),
+    createLayers: (input) => createLayers({ ...input, options, eyebrowScale: EYEBROW_SCALE }),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { FontId } from '@toran/design';
+import { detectScript, type FontId } from '@toran/design';
 import { createPillItem } from '../composition/badges';
 import { createRuleItem } from '../composition/ruleItem';
 import type { StackItem } from '../composition/stack';
@@ -39,7 +39,9 @@ export function listSentenceItems(input: TextInput): (StackItem | null)[] {
 export function listDateItems(input: TextInput): (StackItem | null)[] {
   const { copy, fonts, palette } = input;
   const [day, ...timeParts] = copy.date?.split(/[,،] /) ?? [];
-  const style = { role: 'date', fontId: getSentenceFontId(input), maxLineCount: 2 } as const;
+  // Three lines of Nastaliq would have to be small.
+  const fontId = detectScript(day ?? '') === 'arabic' ? fonts.label : getSentenceFontId(input);
+  const style = { role: 'date', fontId, maxLineCount: 2 } as const;
   return [
     createTextItem(day, { ...style, id: 'day', fontSize: 190, color: palette.highlight, gap: 0 }),
     createTextItem(timeParts.join(', '), {

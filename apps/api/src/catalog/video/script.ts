@@ -55,6 +55,17 @@ function hasSameWords(first: string, second: string): boolean {
   return first.replace(/\s/g, '').toLowerCase() === second.replace(/\s/g, '').toLowerCase();
 }
 
+/** A greeting whose hook already says its closing, also in other words, takes the general one. */
+function selectClosingId(content: Content, message: Message, language: LanguageCode): ClosingId {
+  const closingId = isSolemn(message) ? 'solemn' : CLOSING_IDS[message.contentType];
+  const isRepetition = [language, 'en' as const].some((comparedLanguage) => {
+    const { eyebrow = '', headline } = getCopy(content, message.id, comparedLanguage);
+    const closing = content.videoCopy[comparedLanguage].closings[closingId];
+    return hasSameWords(eyebrow, closing) || hasSameWords(headline, closing);
+  });
+  return isRepetition && isGreeting(message) ? 'greeting' : closingId;
+}
+
 function createScene(
   kind: SceneKind,
   words: Partial<Copy>,
@@ -63,19 +74,19 @@ function createScene(
   return { kind, copy: { headline: '', items: [], itemPrices: [], ...words }, durationSec };
 }
 
-/** A list takes the place of the sentence, which would make the video too long beside it. */
+/** The figure comes first, because a body often continues it. A list replaces the sentence. */
 function listDetailScenes(copy: Copy): ScriptedScene[] {
   const { offer, offerPrefix, offerSuffix, date, venue, body } = copy;
   const items = copy.items.slice(0, MAX_ROW_COUNT);
   const itemPrices = copy.itemPrices.slice(0, MAX_ROW_COUNT);
   return [
+    offer ? createScene('figure', { offer, offerPrefix, offerSuffix }) : null,
+    date ? createScene('date', { date, venue }) : null,
     items.length > 0 ? createScene('list', { items, itemPrices }) : null,
     items.length === 0 && body ? createScene('sentence', { body }) : null,
-    date ? createScene('date', { date, venue }) : null,
-    offer ? createScene('figure', { offer, offerPrefix, offerSuffix }) : null,
   ]
     .filter((scene) => scene !== null)
-    .slice(-MAX_DETAIL_SCENE_COUNT);
+    .slice(0, MAX_DETAIL_SCENE_COUNT);
 }
 
 /** Divides a message into a hook, its details and a closing. The kinds are the same in every language. */
@@ -87,22 +98,23 @@ export function writeScript(
   const copy = getCopy(content, message.id, language);
   const { eyebrow, headline, subheadline } = copy;
   const { closings, callToAction, sender, wish } = content.videoCopy[language];
-  const closing = closings[isSolemn(message) ? 'solemn' : CLOSING_IDS[message.contentType]];
+  const closing = closings[selectClosingId(content, message, language)];
+  // Two lines of Nastaliq are so tall that one line can be set larger.
+  const hook = language === 'ur' ? headline.replace('\n', ' ') : headline;
   if (isGreeting(message)) {
-    const isRepetition = [eyebrow, headline].some((text) => text && hasSameWords(text, closing));
     return [
       // In some languages, the subheadline completes the headline's sentence.
-      createScene('opening', { eyebrow, headline, subheadline }),
+      createScene('opening', { eyebrow, headline: hook, subheadline }),
       createScene('sentence', { body: copy.body ?? wish }, WISH_DURATION_SEC),
       createScene('closing', {
-        headline: isRepetition ? closings.greeting : closing,
+        headline: closing,
         subheadline: message.contentType === 'good-night' || isSolemn(message) ? undefined : sender,
       }),
     ];
   }
   const defaultCallToAction = message.contentType === 'notice' ? undefined : callToAction;
   return [
-    createScene('opening', { eyebrow, headline }),
+    createScene('opening', { eyebrow, headline: hook }),
     ...listDetailScenes(copy),
     createScene('closing', {
       headline: closing,

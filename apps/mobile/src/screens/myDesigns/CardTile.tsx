@@ -1,12 +1,9 @@
 import type { Size } from '@toran/design';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Icon } from '../../components/controls/Icon';
-import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { ThumbnailOutline } from '../../components/poster/ThumbnailOutline';
-import { formatTime } from '../../components/video/formatTime';
+import { DurationBadge } from '../../components/video/DurationBadge';
 
 /** Every tile is 4:5, the aspect of most posters. */
 export const TILE_ASPECT_RATIO = 4 / 5;
@@ -36,14 +33,7 @@ export function CardTile({ label, durationSec, onPress, children }: CardTileProp
     >
       {children}
       <ThumbnailOutline />
-      {durationSec !== null && (
-        <View className="absolute bottom-2 left-2 min-h-6 flex-row items-center gap-1 rounded-full border border-textInverse/25 bg-textPrimary pl-[7px] pr-[9px]">
-          <Icon name="play-solid" size={12} color="textInverse" />
-          <Text variant="label" color="textInverse" style={{ fontSize: 12 }}>
-            {formatTime(durationSec)}
-          </Text>
-        </View>
-      )}
+      {durationSec !== null && <DurationBadge durationSec={durationSec} />}
     </Touchable>
   );
 }
