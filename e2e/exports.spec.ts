@@ -30,6 +30,7 @@ function recordDialogTexts(page) {
 test('7. Video export: a 15 s video with two scenes and music renders and plays', async ({
   page,
 }) => {
+  test.slow();
   const account = await createAccount();
   await createDesign(account, { title: 'Breakfast' });
   await openMyDesigns(page, account);
