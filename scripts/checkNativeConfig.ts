@@ -29,7 +29,7 @@ function readProjectFile(relativePath: string): string {
 
 function generateNativeProjects(): void {
   rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
-  for (const entry of ['app.json', 'package.json', 'plugins', 'assets/app-icon']) {
+  for (const entry of ['app.json', 'package.json', 'plugins', 'assets/app-icon', 'src/i18n']) {
     cpSync(path.join(APP_DIRECTORY, entry), path.join(PROJECT_DIRECTORY, entry), {
       recursive: true,
     });

@@ -1,4 +1,5 @@
 import { i18n } from '.';
+import { convertDigitsToAscii } from '../validation/text';
 
 /** `YYYY-MM-DD`. It names the same day in every time zone, and sorts as a string. */
 export type CalendarDate = string;
@@ -26,12 +27,14 @@ function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
 
 /** A date without a time is parsed as midnight in UTC, so it is also formatted in UTC. */
 function formatDate(date: CalendarDate, options: Intl.DateTimeFormatOptions): string {
-  return new Date(date).toLocaleDateString(`${i18n.language}-IN`, {
+  const text = new Date(date).toLocaleDateString(`${i18n.language}-IN`, {
     day: 'numeric',
     month: 'short',
     timeZone: 'UTC',
     ...options,
   });
+  // Hermes on iOS ignores the `numberingSystem` option.
+  return convertDigitsToAscii(text);
 }
 
 /** Returns, for example, "Tue, 26 Jan". */

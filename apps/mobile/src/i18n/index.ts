@@ -22,3 +22,6 @@ void i18n.init({
   // React Native draws strings as text, so HTML escaping would only corrupt users' names.
   interpolation: { escapeValue: false },
 });
+
+// Indian digit grouping. The locales of Bengali and Marathi would also change the digits.
+i18n.services.formatter?.add('number', (value: number) => value.toLocaleString('en-IN'));

@@ -1,6 +1,7 @@
 import type { Occasion } from '../api/types';
 import { i18n } from '../i18n';
 import type { CalendarDate } from '../i18n/dates';
+import { getLocalName } from '../i18n/names';
 import type { Reminder } from '../services/types';
 
 export type ReminderSettings = {
@@ -35,7 +36,7 @@ function createReminder({ id, name, isDateApproximate }: Occasion, date: Calenda
   const titleKey = isDateApproximate ? 'approximateTitle' : 'title';
   return {
     occasionId: id,
-    title: i18n.t(`festivalCalendar.notification.${titleKey}`, { name: name.en }),
+    title: i18n.t(`festivalCalendar.notification.${titleKey}`, { name: getLocalName({ name }) }),
     body: i18n.t('festivalCalendar.notification.body'),
     triggerAt: getTriggerTime(date),
   };

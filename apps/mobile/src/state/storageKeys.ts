@@ -1,4 +1,5 @@
 export const SESSION_STORAGE_KEY = 'session';
+export const INTERFACE_LANGUAGE_STORAGE_KEY = 'interfaceLanguage';
 
 /** Artwork and previews are public, so the accounts on a phone share them. */
 export const ARTWORK_DIRECTORY = 'artwork';

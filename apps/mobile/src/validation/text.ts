@@ -22,9 +22,13 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
+export function convertDigitsToAscii(text: string): string {
+  return text.replace(/\p{Nd}/gu, convertDigit);
+}
+
 /** Like `normalizeLine`, for a phone number, code or address: digits become ASCII. */
 export function normalizeIdentifier(text: string): string {
-  return normalizeLine(text.replace(/\p{Cf}/gu, '')).replace(/\p{Nd}/gu, convertDigit);
+  return convertDigitsToAscii(normalizeLine(text.replace(/\p{Cf}/gu, '')));
 }
 
 export function countCodePoints(text: string): number {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Category } from '../../api/types';
+import { getLocalName } from '../../i18n/names';
 import { radii } from '../../theme/tokens';
 import { OptionTile } from '../controls/OptionTile';
 import { Text } from '../controls/Text';
@@ -28,7 +29,7 @@ export function CategoryGrid({ categories, selectedCategoryId, onSelect }: Categ
           return (
             <OptionTile
               key={id}
-              label={name.en}
+              label={getLocalName({ name })}
               isSelected={isSelected}
               className="grow items-center gap-2 px-1 py-2.5"
               onSelect={() => onSelect(id)}
@@ -41,7 +42,7 @@ export function CategoryGrid({ categories, selectedCategoryId, onSelect }: Categ
                   className="text-center"
                   maxFontSizeMultiplier={1.1}
                 >
-                  {name.en}
+                  {getLocalName({ name })}
                 </Text>
               </View>
               {isSelected && <CheckMark size={22} className="absolute right-2 top-2" />}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { UpcomingFestival } from '../../hooks/useOccasions';
 import type { CalendarDate } from '../../i18n/dates';
+import { getLocalName } from '../../i18n/names';
 import { colors, type ColorToken } from '../../theme/tokens';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
@@ -51,7 +52,7 @@ type FestivalCardProps = {
 
 export function FestivalCard({ occasion, today, index, onPress }: FestivalCardProps) {
   const tint = TINTS[index % TINTS.length] ?? TINTS[0];
-  const name = occasion.name.en;
+  const name = getLocalName(occasion);
   const date = formatOccasionDate(occasion, today);
   return (
     <Touchable

@@ -63,7 +63,7 @@ export function Button({
       <Text
         variant={isCompact ? 'bodyStrong' : 'action'}
         color={contentColor}
-        className="shrink text-center"
+        className="shrink py-1 text-center"
       >
         {label}
       </Text>

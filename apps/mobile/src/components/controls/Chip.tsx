@@ -25,7 +25,7 @@ export function Chip({ label, onPress, isSelected, icon, labelStyle, isCompact }
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      className={`min-h-touch max-w-56 flex-row items-center gap-1.5 rounded-full border ${isCompact ? 'grow justify-center px-2.5' : 'px-4'} ${stateClassName}`}
+      className={`min-h-touch max-w-72 flex-row items-center gap-1.5 rounded-full border ${isCompact ? 'grow justify-center px-2.5' : 'px-4'} ${stateClassName}`}
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={18} color={color} />}

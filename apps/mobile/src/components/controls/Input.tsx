@@ -28,7 +28,10 @@ export function Input({
   ...props
 }: InputProps) {
   // A line height moves the text of an iOS input off its vertical centre.
-  const { lineHeight, ...textStyle } = useTextStyle(variant, props.value);
+  const { lineHeight, ...textStyle } = useTextStyle(
+    variant,
+    props.value || (props.placeholder ?? ''),
+  );
   return (
     <InputComponent
       cursorColor={colors.secondary}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
@@ -5,8 +6,16 @@ import { colors, MAX_FONT_SCALE, type ColorToken, type TypographyToken } from '.
 
 export type TextProps = NativeTextProps & { variant?: TypographyToken; color?: ColorToken };
 
+/** Omits nested elements, which choose their own font. */
+function getOwnText(children: ReactNode): string {
+  return [children]
+    .flat()
+    .filter((child) => typeof child === 'string')
+    .join('');
+}
+
 export function Text({ variant = 'body', color = 'textPrimary', style, ...props }: TextProps) {
-  const textStyle = useTextStyle(variant, typeof props.children === 'string' ? props.children : '');
+  const textStyle = useTextStyle(variant, getOwnText(props.children));
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

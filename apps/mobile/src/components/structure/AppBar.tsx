@@ -29,7 +29,12 @@ export function AppBar({ title, onBack, isModal = false, children }: AppBarProps
       )}
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+            numberOfLines={2}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         )}

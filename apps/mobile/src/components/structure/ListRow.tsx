@@ -33,7 +33,7 @@ export function ListRow(props: ListRowProps) {
         {label}
       </Text>
       {value !== undefined && (
-        <Text variant="detail" color="textSecondary" numberOfLines={1} className="max-w-[30%]">
+        <Text variant="detail" color="textSecondary" className="max-w-[40%] text-right">
           {value}
         </Text>
       )}

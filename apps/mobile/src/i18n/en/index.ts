@@ -8,10 +8,13 @@ import editor from './editor.json';
 import exportSheet from './export.json';
 import festivalCalendar from './festivalCalendar.json';
 import home from './home.json';
+import language from './language.json';
 import legal from './legal.json';
+import musicTitles from './musicTitles.json';
 import myDesigns from './myDesigns.json';
 import onboarding from './onboarding.json';
 import profile from './profile.json';
+import qrCode from './qrCode.json';
 import signIn from './signIn.json';
 import store from './store.json';
 import sync from './sync.json';
@@ -29,10 +32,13 @@ export const en = {
   export: exportSheet,
   festivalCalendar,
   home,
+  language,
   legal,
+  musicTitles,
   myDesigns,
   onboarding,
   profile,
+  qrCode,
   signIn,
   store,
   sync,

@@ -1,10 +1,10 @@
-import { LANGUAGES } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Suggestion } from '../../api/types';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { getLanguageName } from '../../i18n/names';
 
 type SuggestionRowProps = { suggestion: Suggestion; onApply: () => void };
 
@@ -14,7 +14,7 @@ export function SuggestionRow({
 }: SuggestionRowProps) {
   const { t } = useTranslation();
   const kindLabel = t(`assistant.kinds.${kind}`);
-  const languageName = LANGUAGES[language].englishName;
+  const languageName = getLanguageName(language);
   return (
     <Touchable
       aria-label={t('assistant.useText', { text })}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,7 @@ export function CreditHistoryScreen({ navigation }: RootScreenProps<'CreditHisto
   const bottomInset = useSafeAreaInsets().bottom;
   const history = useCreditHistory();
   const { hasPageFailed, isPageExpected, loadNextPage } = getPaging(history);
-  const items = useMemo(() => listHistoryItems(history.data ?? [], today), [history.data, today]);
+  const items = listHistoryItems(history.data ?? [], today);
   const pullToRefresh = usePullToRefresh(() =>
     queryClient.invalidateQueries({ queryKey: queryKeys.credits }),
   );

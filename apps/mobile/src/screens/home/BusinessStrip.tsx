@@ -10,6 +10,7 @@ import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { BottomSheet } from '../../components/structure/BottomSheet';
 import { SectionHeader } from '../../components/structure/SectionHeader';
+import { getLocalName } from '../../i18n/names';
 import { CardRow } from './CardRow';
 
 type BusinessStripProps = { categories: Category[] };
@@ -29,13 +30,13 @@ export function BusinessStrip({ categories }: BusinessStripProps) {
   function renderShortcut(category: Category): ReactElement {
     return (
       <Touchable
-        aria-label={category.name.en}
+        aria-label={getLocalName(category)}
         className="min-w-[68px] items-center gap-1.5"
         onPress={() => openTemplates(category.id)}
       >
         <CategoryPicture categoryId={category.id} size={64} />
-        <Text variant="tabLabel" className="text-center" style={{ fontSize: 12, lineHeight: 16 }}>
-          {category.name.en}
+        <Text variant="tabLabel" className="text-center" style={{ fontSize: 12 }}>
+          {getLocalName(category)}
         </Text>
       </Touchable>
     );

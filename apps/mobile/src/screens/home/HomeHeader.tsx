@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { LANGUAGES } from '@toran/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { CreditBalance } from '../../components/credits/CreditBalance';
 import { useProfile } from '../../hooks/useProfile';
+import { getLanguageName } from '../../i18n/names';
 import { BrandButton } from './BrandButton';
 
 type HomeHeaderProps = { categoryName: string | undefined; hasDivider: boolean };
@@ -27,7 +27,7 @@ export function HomeHeader({ categoryName, hasDivider }: HomeHeaderProps) {
         <BrandButton categoryName={categoryName} />
       </View>
       <Touchable
-        aria-label={t('home.language', { language: LANGUAGES[language].englishName })}
+        aria-label={t('home.language', { language: getLanguageName(language) })}
         className="min-h-touch flex-row items-center gap-1 rounded-full border border-outline bg-surface px-3"
         onPress={() => setIsLanguageSheetOpen(true)}
       >

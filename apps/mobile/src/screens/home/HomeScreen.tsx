@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { LANGUAGES } from '@toran/design';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +14,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useToday } from '../../hooks/useToday';
+import { findLocalName, getLanguageName } from '../../i18n/names';
 import { queryKeys } from '../../state/queryKeys';
 import { BusinessStrip } from './BusinessStrip';
 import { FestivalStrip } from './FestivalStrip';
@@ -51,13 +51,16 @@ export function HomeScreen() {
   const today = useToday();
   const sections = useMemo(
     () =>
-      listSections({
-        categories: categories.data ?? [],
-        festivals: festivals.data ?? [],
-        ownCategoryId: categoryId,
-        today,
-      }),
-    [categories.data, festivals.data, categoryId, today],
+      listSections(
+        {
+          categories: categories.data ?? [],
+          festivals: festivals.data ?? [],
+          ownCategoryId: categoryId,
+          today,
+        },
+        t,
+      ),
+    [categories.data, festivals.data, categoryId, today, t],
   );
   const [isScrolled, setIsScrolled] = useState(false);
   const listRef = useRef<FlashListRef<HomeSection>>(null);
@@ -90,7 +93,7 @@ export function HomeScreen() {
       <EmptyState
         illustration="noResults"
         title={t('home.empty.title')}
-        body={t('home.empty.body', { language: LANGUAGES[language].englishName })}
+        body={t('home.empty.body', { language: getLanguageName(language) })}
       />
     );
   }
@@ -98,7 +101,7 @@ export function HomeScreen() {
   return (
     <Screen>
       <HomeHeader
-        categoryName={categories.data?.find(({ id }) => id === categoryId)?.name.en}
+        categoryName={findLocalName(categories.data, categoryId)}
         hasDivider={isScrolled}
       />
       <FlashList

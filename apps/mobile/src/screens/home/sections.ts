@@ -1,7 +1,9 @@
+import type { TFunction } from 'i18next';
+
 import type { Category, Occasion, TemplateFilter } from '../../api/types';
 import { GENERAL_CATEGORY_ID } from '../../hooks/useCategories';
-import { i18n } from '../../i18n';
 import type { CalendarDate } from '../../i18n/dates';
+import { getLocalName } from '../../i18n/names';
 
 export type HomeSection = { id: string } & (
   | { kind: 'festivals' }
@@ -25,22 +27,25 @@ function createRow(id: string, title: string, filter: TemplateFilter): HomeSecti
   return { id, kind: 'templates', title, filter };
 }
 
-function createCategoryRow({ id, name }: Category): HomeSection {
-  const title = i18n.t(`home.categoryRows.${id}`, { defaultValue: name.en });
+function createCategoryRow({ id, name }: Category, t: TFunction): HomeSection {
+  const title = t(`home.categoryRows.${id}`, { defaultValue: getLocalName({ name }) });
   return createRow(id, title, { categoryId: id });
 }
 
-function createGreetingRow({ id, name }: Occasion): HomeSection {
-  const title = i18n.t('home.greetings', { name: name.en });
+function createGreetingRow({ id, name }: Occasion, t: TFunction): HomeSection {
+  const title = t('home.greetings', { name: getLocalName({ name }) });
   return createRow(id, title, { occasionId: id, contentType: 'festival-greeting' });
 }
 
-function createContentRow(contentType: (typeof ROW_CONTENT_TYPES)[number]): HomeSection {
-  return createRow(contentType, i18n.t(`home.contentRows.${contentType}`), { contentType });
+function createContentRow(
+  contentType: (typeof ROW_CONTENT_TYPES)[number],
+  t: TFunction,
+): HomeSection {
+  return createRow(contentType, t(`home.contentRows.${contentType}`), { contentType });
 }
 
 /** Omits categories without templates. Returns no section if there is no template at all. */
-export function listSections(content: HomeContent): HomeSection[] {
+export function listSections(content: HomeContent, t: TFunction): HomeSection[] {
   const { festivals, ownCategoryId, today } = content;
   const categories = content.categories.filter(({ templateCount }) => templateCount > 0);
   if (categories.length === 0) {
@@ -51,8 +56,10 @@ export function listSections(content: HomeContent): HomeSection[] {
   const picksFilter = { pickDate: today, categoryId: ownCategoryId ?? undefined };
   return [
     { id: 'festivals', kind: 'festivals' },
-    createRow('picks', i18n.t('home.picks'), picksFilter),
-    ...businesses.filter(({ id }) => id === ownCategoryId).map(createCategoryRow),
+    createRow('picks', t('home.picks'), picksFilter),
+    ...businesses
+      .filter(({ id }) => id === ownCategoryId)
+      .map((category) => createCategoryRow(category, t)),
     {
       id: 'videos',
       kind: 'videos',
@@ -60,8 +67,10 @@ export function listSections(content: HomeContent): HomeSection[] {
       festivalIds: festivals.map(({ id }) => id),
     },
     { id: 'businesses', kind: 'businesses', categories },
-    ...festivals.slice(0, GREETING_ROW_COUNT).map(createGreetingRow),
-    ...ROW_CONTENT_TYPES.map(createContentRow),
-    ...businesses.filter(({ id }) => id !== ownCategoryId).map(createCategoryRow),
+    ...festivals.slice(0, GREETING_ROW_COUNT).map((festival) => createGreetingRow(festival, t)),
+    ...ROW_CONTENT_TYPES.map((contentType) => createContentRow(contentType, t)),
+    ...businesses
+      .filter(({ id }) => id !== ownCategoryId)
+      .map((category) => createCategoryRow(category, t)),
   ];
 }

@@ -28,7 +28,7 @@ function LegalSection({ heading, paragraphs }: LegalSectionProps) {
 
 export function LegalScreen({ navigation, route }: RootScreenProps<'Legal'>) {
   const { documentId } = route.params;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + 32;
   const supportEmail = readSupportEmail();
   const sendsCrashReports = readSentryDsn() !== undefined;
@@ -43,6 +43,11 @@ export function LegalScreen({ navigation, route }: RootScreenProps<'Legal'>) {
           paddingBottom,
         }}
       >
+        {i18n.language !== 'en' && (
+          <Text variant="detail" color="textSecondary" className="mb-3">
+            {t('language.englishOnly')}
+          </Text>
+        )}
         <View className="gap-1 rounded-banner bg-accentSubtle p-4">
           <Text variant="label" color="accentText">
             {t('legal.summary')}

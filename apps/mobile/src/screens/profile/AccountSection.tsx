@@ -5,20 +5,24 @@ import { useTranslation } from 'react-i18next';
 
 import { CategorySheet } from '../../components/catalog/CategorySheet';
 import { LanguageSheet } from '../../components/catalog/LanguageSheet';
+import { InterfaceLanguageSheet } from '../../components/language/InterfaceLanguageSheet';
 import { ListGroup, ListRow } from '../../components/structure/ListRow';
 import { useCategories } from '../../hooks/useCategories';
+import { useInterfaceLanguage } from '../../hooks/useInterfaceLanguage';
 import { useSavePreferences } from '../../hooks/usePreferences';
 import { useProfile } from '../../hooks/useProfile';
+import { findLocalName, getLanguageName } from '../../i18n/names';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ProfileSection } from './ProfileSection';
 import { SignOutSheet } from './SignOutSheet';
 
-type Sheet = 'language' | 'category' | 'signOut' | 'deleteAccount';
+type Sheet = 'interfaceLanguage' | 'language' | 'category' | 'signOut' | 'deleteAccount';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { language, categoryId } = useProfile();
+  const interfaceLanguage = useInterfaceLanguage();
   const categories = useCategories(language);
   const savePreferences = useSavePreferences();
   const [openSheet, setOpenSheet] = useState<Sheet | null>(null);
@@ -37,15 +41,22 @@ export function AccountSection() {
       <ListGroup>
         <ListRow
           icon="translate"
+          label={t('language.title')}
+          value={LANGUAGES[interfaceLanguage ?? 'en'].nativeName}
+          hasChevron
+          onPress={() => setOpenSheet('interfaceLanguage')}
+        />
+        <ListRow
+          icon="text"
           label={t('templates.languageSheet.title')}
-          value={LANGUAGES[language].englishName}
+          value={getLanguageName(language)}
           hasChevron
           onPress={() => setOpenSheet('language')}
         />
         <ListRow
           icon="shop"
           label={t('profile.category.title')}
-          value={categories.data?.find(({ id }) => id === categoryId)?.name.en}
+          value={findLocalName(categories.data, categoryId)}
           hasChevron
           onPress={() => setOpenSheet('category')}
         />
@@ -69,6 +80,7 @@ export function AccountSection() {
           onPress={() => setOpenSheet('deleteAccount')}
         />
       </ListGroup>
+      <InterfaceLanguageSheet isOpen={openSheet === 'interfaceLanguage'} onClose={closeSheet} />
       <LanguageSheet isOpen={openSheet === 'language'} onClose={closeSheet} />
       <CategorySheet
         isOpen={openSheet === 'category'}

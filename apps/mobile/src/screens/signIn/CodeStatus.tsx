@@ -44,14 +44,20 @@ export function CodeStatus({ delivery, isResending, onResend }: CodeStatusProps)
           : t('signIn.code.expired')}
       </Text>
       {resendDelaySec > 0 ? (
-        <Text variant="detail" color="textSecondary">
-          {t('signIn.code.resendIn')}{' '}
-          <Text variant="label" color="textSecondary" style={{ fontVariant: ['tabular-nums'] }}>
-            {formatDuration(resendDelaySec)}
-          </Text>
+        <Text
+          variant="detail"
+          color="textSecondary"
+          className="max-w-[50%] text-right"
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
+          {t('signIn.code.resendIn', { time: formatDuration(resendDelaySec) })}
         </Text>
       ) : (
-        <Touchable disabled={isResending} className="min-h-touch justify-center" onPress={onResend}>
+        <Touchable
+          disabled={isResending}
+          className="min-h-touch max-w-[50%] justify-center"
+          onPress={onResend}
+        >
           <Text variant="label" color={isResending ? 'textTertiary' : 'secondary'}>
             {t(isResending ? 'signIn.code.resending' : 'signIn.code.resend')}
           </Text>

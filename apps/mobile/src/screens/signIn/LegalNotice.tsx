@@ -6,10 +6,12 @@ import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import type { RootStackParamList } from '../../navigation/types';
 
-type LegalLinkProps = RootStackParamList['Legal'];
+/** Splits a sentence into its words and its `<terms>` and `<privacy>` elements. */
+const SENTENCE_PART = /<(terms|privacy)>(.*?)<\/\1>|[^\s<]+/g;
 
-function LegalLink({ documentId }: LegalLinkProps) {
-  const { t } = useTranslation();
+type LegalLinkProps = RootStackParamList['Legal'] & { label: string };
+
+function LegalLink({ documentId, label }: LegalLinkProps) {
   const navigation = useNavigation();
   return (
     // The padding makes a 44-point target, and the negative margin keeps the line's spacing.
@@ -19,24 +21,26 @@ function LegalLink({ documentId }: LegalLinkProps) {
       onPress={() => navigation.navigate('Legal', { documentId })}
     >
       <Text variant="caption" color="textSecondary" className="underline">
-        {t(`signIn.legal.${documentId}`)}
+        {label}
       </Text>
     </Touchable>
   );
 }
 
+/** A row of views, because a link inside a `Text` cannot have a larger target. */
 export function LegalNotice() {
   const { t } = useTranslation();
   return (
     <View className="-mx-3 flex-row flex-wrap items-center justify-center gap-x-[3px] py-3.5">
-      <Text variant="caption" color="textTertiary">
-        {t('signIn.legal.lead')}
-      </Text>
-      <LegalLink documentId="terms" />
-      <Text variant="caption" color="textTertiary">
-        {t('signIn.legal.and')}
-      </Text>
-      <LegalLink documentId="privacy" />
+      {[...t('signIn.legalNotice').matchAll(SENTENCE_PART)].map(([word, tag, label = ''], index) =>
+        tag === 'terms' || tag === 'privacy' ? (
+          <LegalLink key={index} documentId={tag} label={label} />
+        ) : (
+          <Text key={index} variant="caption" color="textTertiary">
+            {word}
+          </Text>
+        ),
+      )}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { Garland } from '../../components/structure/Garland';
 import { Screen } from '../../components/structure/Screen';
 import { colors, typography } from '../../theme/tokens';
 import { EmailForm } from './EmailForm';
+import { LanguageButton } from './LanguageButton';
 import { LegalNotice } from './LegalNotice';
 import { PhoneForm } from './PhoneForm';
 import { PosterCollage } from './PosterCollage';
@@ -68,6 +69,7 @@ export function SignInScreen() {
         >
           {!isKeyboardVisible && <Garland />}
           <PosterCollage />
+          {!isKeyboardVisible && <LanguageButton />}
           <View
             className="px-screenInset pt-4"
             style={{ paddingBottom: isKeyboardVisible ? 12 : bottomInset + 4 }}

@@ -14,6 +14,7 @@ import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { filterUpcoming, useOccasions, type OccasionWithTemplates } from '../../hooks/useOccasions';
 import { useToday } from '../../hooks/useToday';
 import type { CalendarDate } from '../../i18n/dates';
+import { getLocalName } from '../../i18n/names';
 import { radii } from '../../theme/tokens';
 import { OptionRow } from './OptionRow';
 
@@ -90,7 +91,7 @@ export function OccasionOptions({ selectedOccasionId, onSelect }: OccasionOption
                   <PreviewImage url={occasion.thumbnailUrl} />
                 </View>
               }
-              name={occasion.name.en}
+              name={getLocalName(occasion)}
               detail={formatOccasionDate(occasion, today)}
               isSelected={occasion.id === selectedOccasionId}
               onSelect={() => onSelect(occasion.id)}

@@ -1,10 +1,10 @@
-import { LANGUAGES } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
 import { Skeleton } from '../../components/structure/Skeleton';
 import type { TemplateResults } from '../../hooks/useTemplates';
+import { getLanguageName } from '../../i18n/names';
 import { colors, spacing } from '../../theme/tokens';
 
 type ResultSummaryProps = {
@@ -26,7 +26,7 @@ export function ResultSummary({ results, isOutdated }: ResultSummaryProps) {
         <Text variant="detail" color="textSecondary" className="shrink">
           {t(results.isFallback ? 'templates.generalResultCount' : 'templates.resultCount', {
             count: results.totalCount,
-            language: LANGUAGES[language].englishName,
+            language: getLanguageName(language),
           })}
         </Text>
       ) : (

@@ -1,7 +1,8 @@
-import { LANGUAGES, type Aspect } from '@toran/design';
+import { type Aspect } from '@toran/design';
 
 import type { Category, Occasion, TemplateFilter } from '../../api/types';
 import { i18n } from '../../i18n';
+import { findLocalName, getLanguageName } from '../../i18n/names';
 
 /** In the order of the chips. */
 export const FILTER_KEYS = [
@@ -32,9 +33,9 @@ export function getValueNames(
 ): Record<FilterKey, string | undefined> {
   return {
     type: type && i18n.t(`templates.types.${type}.name`),
-    occasionId: occasions?.find(({ id }) => id === occasionId)?.name.en,
-    categoryId: categories?.find(({ id }) => id === categoryId)?.name.en,
-    language: language && LANGUAGES[language].englishName,
+    occasionId: findLocalName(occasions, occasionId),
+    categoryId: findLocalName(categories, categoryId),
+    language: language && getLanguageName(language),
     tier: tier && i18n.t(`templates.tiers.${tier}.name`),
     contentType: contentType && i18n.t(`templates.contentTypes.${contentType}`),
     aspect: aspect && i18n.t(`templates.aspects.${ASPECT_KEYS[aspect]}.name`),

@@ -12,6 +12,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { BottomSheet } from '../../../components/structure/BottomSheet';
 import { useCategories } from '../../../hooks/useCategories';
 import { useProfile } from '../../../hooks/useProfile';
+import { getLocalName } from '../../../i18n/names';
 import type { AiForm } from '../../../state/aiForm';
 
 type PickerButtonProps = { label: string; value: string; picture: ReactNode; onPress: () => void };
@@ -64,7 +65,7 @@ export function AudiencePickers({
     <View className="flex-row gap-2.5">
       <PickerButton
         label={t('ai.category.label')}
-        value={category?.name.en ?? t('ai.category.unknown')}
+        value={category ? getLocalName(category) : t('ai.category.unknown')}
         picture={<CategoryPicture categoryId={categoryId} size={30} />}
         onPress={() => setOpenSheet('category')}
       />

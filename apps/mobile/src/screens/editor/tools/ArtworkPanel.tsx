@@ -10,6 +10,7 @@ import { SearchField } from '../../../components/controls/SearchField';
 import { useCategories } from '../../../hooks/useCategories';
 import { useUpcomingFestivals } from '../../../hooks/useOccasions';
 import { useProfile } from '../../../hooks/useProfile';
+import { getLocalName } from '../../../i18n/names';
 import { useEditorStore } from '../useEditor';
 import { ArtworkGrid } from './ArtworkGrid';
 import { OptionRow } from './PanelParts';
@@ -25,7 +26,7 @@ type SubjectChipsProps = {
 
 /** Offers the user's category first, then the next festivals, then the other categories. */
 function SubjectChips({ subjectId, onSelect }: SubjectChipsProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { categoryId } = useProfile();
   const categories = useCategories().data ?? [];
   const festivals = useUpcomingFestivals().data ?? [];
@@ -44,7 +45,7 @@ function SubjectChips({ subjectId, onSelect }: SubjectChipsProps) {
       {subjects.map(({ id, name }) => (
         <Chip
           key={id}
-          label={name[i18n.language] ?? name.en}
+          label={getLocalName({ name })}
           isSelected={id === subjectId}
           onPress={() => onSelect(id)}
         />

@@ -9,6 +9,7 @@ import { Text } from '../../../components/controls/Text';
 import { TextLink } from '../../../components/controls/TextLink';
 import { formatTime } from '../../../components/video/formatTime';
 import { useProfile } from '../../../hooks/useProfile';
+import { getTrackTitle } from '../../../i18n/names';
 import { useEditor } from '../useEditor';
 import { AudioTrimmer } from './AudioTrimmer';
 import { MusicSheet } from './MusicSheet';
@@ -66,7 +67,9 @@ export function MusicOptions() {
         </View>
         <View className="flex-1">
           <Text variant="label" numberOfLines={1}>
-            {track?.title ?? t(status === 'none' ? 'video.music.none' : 'video.music.title')}
+            {track
+              ? getTrackTitle(track)
+              : t(status === 'none' ? 'video.music.none' : 'video.music.title')}
           </Text>
           <Text
             variant="caption"

@@ -8,6 +8,7 @@ import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
 import { formatTime } from '../../../components/video/formatTime';
 import { describeError } from '../../../i18n/describeError';
+import { getTrackTitle } from '../../../i18n/names';
 import { colors } from '../../../theme/tokens';
 import { isKnownMood } from './musicMoods';
 import type { Listening } from './useListening';
@@ -34,7 +35,8 @@ type TrackRowProps = {
 
 export function TrackRow({ track, isSelected, isLocked, listening, onPress }: TrackRowProps) {
   const { t } = useTranslation();
-  const { title, mood } = track;
+  const { mood } = track;
+  const title = getTrackTitle(track);
   const status = listening.getStatus(track);
   const isPlaying = status === 'playing';
   const isStoppable = isPlaying || status === 'loading';
