@@ -49,7 +49,7 @@ export function answerNeed(turn: Turn, need: Need, occasionId: string | null): A
   const idea = createIdea(turn, need, occasionId);
   const { interpretation, product } = getIdeaFacts(knowledge, idea, replyLanguage);
   const occasion = request.upcomingOccasions.find(({ id }) => id === occasionId);
-  const lacksFigure = isSellingNeed(need) && !hasFigure(interpretation);
+  const lacksFigure = need !== 'offer' && isSellingNeed(need) && !hasFigure(interpretation);
   const sentences = [
     writeOccasionDate(phrasebook, occasion, replyLanguage),
     need === 'orders' && product

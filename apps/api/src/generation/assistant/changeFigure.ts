@@ -37,7 +37,7 @@ export function changeFigure(current: Interpretation, change: Message): Interpre
   // "20% instead of 10%" repeats the old figure.
   const isNew = (digits: string): boolean => !current.offers.some((old) => old.digits === digits);
   const offer = offers.find(({ digits }) => isNew(digits)) ?? offers[0];
-  const isMarked = offer?.isMarked === true;
+  const isMarked = offer !== undefined && (offer.isMarked || offer.isPercent);
   const oldOffer =
     findLabelledOffer(current.offers, change) ??
     current.offers.find(({ role }) => !isMarked || role === offer.role);

@@ -2,7 +2,7 @@ import type { Content } from '../../catalog/content/loadContent';
 import { hasTag } from '../interpretation/tokens';
 import type { PosterTopic } from '../interpretation/topics';
 import type { Need } from './phrasebook';
-import { hasCue, hasFigure, type Message } from './readMessage';
+import { hasCue, hasFigure, isFreeOffer, type Message } from './readMessage';
 
 const NEEDS_BY_TOPIC: Partial<Record<PosterTopic, Need>> = {
   opening: 'launch',
@@ -74,7 +74,7 @@ function detectStatedNeed(message: Message): Need | undefined {
     ['orders', isAboutTrade && hasCue(message, 'increase', 'more') && !hasFigure(interpretation)],
     [topicNeed, topicNeed !== undefined && !(topicNeed === 'hiring' && isAboutTrade)],
     ['launch', hasCue(message, 'launch')],
-    ['offer', hasFigure(interpretation)],
+    ['offer', hasFigure(interpretation) || isFreeOffer(interpretation)],
     ['orders', isAboutTrade || hasProduct || hasCue(message, 'breakfast', 'lunch', 'dinner')],
     [
       'orders',

@@ -2,10 +2,13 @@ import type { Interpretation } from '../interpretation/interpretPrompt';
 import { capitalize } from '../writing/letterCase';
 import { fillPattern, type Locale } from '../writing/locale';
 import { writeFacts } from '../writing/writeFacts';
-import { hasFigure } from './readMessage';
+import { hasFigure, isFreeOffer } from './readMessage';
 
 /** The owner's figures and dates as one line, in three lengths. */
 export type FactLines = { short: string; standard: string; long: string };
+
+/** An English remark that continues the offer: "with every dosa". */
+const QUALIFIER_PATTERN = /^(With|On|For) /;
 
 function joinParts(parts: (string | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
@@ -37,9 +40,21 @@ export function writeFactLines(locale: Locale, interpretation: Interpretation): 
   const offerText = isDiscount
     ? writeDiscount(locale, figure, scope)
     : joinParts([goods, figure], ': ');
-  const mainOffer = hasFigure(interpretation) ? offerText : '';
-  const reopening = interpretation.reopening ? facts.remarks.at(-1) : undefined;
-  const details = [date && capitalize(date), venue, reopening];
+  const hasOffer = hasFigure(interpretation) || isFreeOffer(interpretation);
+  const qualifier = hasOffer
+    ? facts.remarks.find((remark) => QUALIFIER_PATTERN.test(remark))
+    : undefined;
+  const mainOffer = hasOffer
+    ? joinParts(
+        [offerText, qualifier?.replace(QUALIFIER_PATTERN, (word) => word.toLowerCase())],
+        ' ',
+      )
+    : '';
+  const details = [
+    date && capitalize(date),
+    venue,
+    ...facts.remarks.filter((remark) => remark !== qualifier),
+  ];
   return {
     short: joinParts([figure, ...otherFigures], ', '),
     standard: joinParts([mainOffer, ...otherFigures, ...details], ' · '),

@@ -2,6 +2,7 @@ import type { LanguageCode } from '@toran/design';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import {
   findTag,
+  hasClass,
   hasId,
   hasTag,
   isContent,
@@ -53,6 +54,11 @@ function selectTopic(need: Need, { topic, contentType }: Interpretation): Poster
   return need === 'launch' && contentType !== 'launch' ? 'launch' : (TOPICS_BY_NEED[need] ?? topic);
 }
 
+/** False for a remark to the Assistant: "need a catchy line". */
+function isForCustomers(remark: Phrase): boolean {
+  return !remark.some((word) => hasClass(word, 'need'));
+}
+
 /** Beside a figure the owner's phrase names the goods; in a question only known terms do. */
 function findSubject({ interpretation, tokens, cueTokens }: Message, topic: PosterTopic): Phrase {
   const cueKeys = cueTokens
@@ -98,14 +104,15 @@ function writeDay(
 export function getIdeaFacts(knowledge: Knowledge, idea: Idea, language: LanguageCode): IdeaFacts {
   const message = readMessage(knowledge, idea.prompt, idea.language);
   const topic = selectTopic(idea.need, message.interpretation);
+  const isStatedOffer = idea.need === 'offer';
   const stated: Interpretation = {
     ...message.interpretation,
     topic,
     contentType: CONTENT_TYPES_BY_TOPIC[topic],
     occasionId: idea.occasionId,
-    subject: findSubject(message, topic),
+    subject: isStatedOffer ? message.interpretation.subject : findSubject(message, topic),
     saleTitle: hasFigure(message.interpretation) ? message.interpretation.saleTitle : [],
-    remarks: [],
+    remarks: isStatedOffer ? message.interpretation.remarks.filter(isForCustomers) : [],
   };
   const interpretation = idea.figureChanges
     .map((text) => readMessage(knowledge, text, idea.language))

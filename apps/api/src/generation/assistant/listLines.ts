@@ -103,6 +103,10 @@ function listHeadlines(
     default:
       return [
         ...toneHeadlines,
+        ...listCatalogHeadlines(
+          locale,
+          interpretation.topic === 'goodMorning' ? ['good-morning'] : [],
+        ),
         ...(needHeadlines.length > 0
           ? needHeadlines
           : listCopywriterHeadlines(locale, interpretation)),
@@ -121,7 +125,7 @@ function listOfferLines(
     return [];
   }
   const { short, standard, long } = writeFactLines(locale, interpretation);
-  if (hasFigure(interpretation) || !isSellingNeed(need)) {
+  if (need === 'offer' || hasFigure(interpretation) || !isSellingNeed(need)) {
     return [
       ...toLines('offer', [standard]),
       ...toLines('offer', standard ? [short, long] : [], true),

@@ -2,7 +2,7 @@ import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import { interpretPrompt, type Interpretation } from '../interpretation/interpretPrompt';
 import { readTokens } from '../interpretation/readTokens';
 import { scanTokens } from '../interpretation/scanTokens';
-import { hasId, hasTag, joinTokens, type Token } from '../interpretation/tokens';
+import { hasClass, hasId, hasTag, joinTokens, type Token } from '../interpretation/tokens';
 import type { Knowledge } from './knowledge';
 import { CUES, type Cue } from './phrasebook';
 
@@ -41,14 +41,23 @@ export function readMessage(
 ): Message {
   const cueTokens = cueMatcher.tagTokens(scanTokens(text));
   const tokens = readTokens(lexicon, text);
-  const prompt = joinTokens(cueTokens.filter((token) => !hasId(token, 'word', INSTRUCTION_CUES)));
+  const promptTokens = cueTokens.filter((token) => !hasId(token, 'word', INSTRUCTION_CUES));
+  // On its own, the Bengali for "Punjabi" is the language and not the garment.
+  const isLanguageName = promptTokens.length === 1 && hasTag(promptTokens[0], 'language');
+  const prompt = isLanguageName ? '' : joinTokens(promptTokens);
+  // A percentage on its own is a discount: "make it 20%".
+  const isBarePercentage = /^[\d.]+ ?%\P{L}*$/u.test(prompt);
   return {
     prompt,
-    interpretation: interpretPrompt(lexicon, prompt, posterLanguage),
+    interpretation: interpretPrompt(
+      lexicon,
+      isBarePercentage ? prompt.replace('%', '% off') : prompt,
+      posterLanguage,
+    ),
     tokens,
     cueTokens,
     cues: CUES.filter((cue) => cueTokens.some((token) => hasId(token, 'word', [cue]))),
-    requestedLanguage: findRequestedLanguage(tokens, cueTokens),
+    requestedLanguage: findRequestedLanguage(isLanguageName ? [] : tokens, cueTokens),
   };
 }
 
@@ -58,4 +67,11 @@ export function hasCue(message: Message, ...cues: Cue[]): boolean {
 
 export function hasFigure({ offers, deals }: Interpretation): boolean {
   return offers.length > 0 || deals.length > 0;
+}
+
+/** True for "free coffee with every dosa", an offer without a figure. */
+export function isFreeOffer({ subject, remarks, productIds }: Interpretation): boolean {
+  return (
+    productIds.length > 0 && [subject, ...remarks].flat().some((word) => hasClass(word, 'free'))
+  );
 }

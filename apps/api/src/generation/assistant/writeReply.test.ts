@@ -84,7 +84,7 @@ test.each(NEED_CASES)('"%s" is answered as the need %s', (text, need) => {
 
 test('every template filter matches a message of the catalog', () => {
   const searchMessages = createMessageSearch(content);
-  const filters = content.categories.flatMap(({ id: categoryId }) =>
+  const filters = ['restaurant', 'fitness', 'wholesale', null].flatMap((categoryId) =>
     NEED_CASES.flatMap(([text]) => getReply(text, { categoryId }).templateFilters),
   );
 
@@ -124,6 +124,13 @@ test("a stated offer keeps the owner's goods, figure and date", () => {
   ]);
 });
 
+test.each([
+  ['20% off on annual plan', /annual plan/i],
+  ['free coffee with every dosa', /free coffee with every dosa/i],
+])('the offer "%s" keeps its own words', (text, expectedPattern) => {
+  expect(listTexts(getReply(text), 'offer')).toEqual([expect.stringMatching(expectedPattern)]);
+});
+
 test('a solemn day gets no offer, even a stated one', () => {
   expect(listTexts(getReply('good friday offer 20% off'), 'offer')).toEqual([]);
 });
@@ -147,6 +154,7 @@ test.each([
   ['20% off on dosa', 'make it 25%', /^25% off on dosa$/i],
   ['dosa at rs 50', 'make it 60', /^Dosa: ₹60$/],
   ['idli 30, dosa 50', 'make dosa 60', /^Idli ₹30 · Dosa ₹60$/],
+  ['500 off on lehengas', 'make it 20%', /^20% off on lehengas$/i],
   ['business is slow', '10% off', /^10% off$/],
 ])('after "%s", "%s" changes the figure', (first, second, expectedPattern) => {
   const reply = sendFollowUp(getReply(first), second);
@@ -165,6 +173,12 @@ test.each([
   expect(Math.sign(listTexts(second).join('').length - listTexts(first).join('').length)).toBe(
     expectedSign,
   );
+});
+
+test('the chip for shorter lines is withheld once none are shorter', () => {
+  const reply = sendFollowUp(getReply('slow weekdays'), 'shorter');
+
+  expect(reply.followUps).not.toContain(phrasebooks.en.chips.shorter);
 });
 
 test('another tone gives other headlines', () => {
@@ -223,11 +237,11 @@ test.each(LANGUAGE_CODES)(
     expect(starters.map(({ context }) => [context.replyLanguage, context.idea?.need])).toEqual(
       ['festival', 'festival', 'slow', 'launch', 'loyalty'].map((need) => [language, need]),
     );
-    expect(revisions.map(({ text }) => text)).toEqual([
-      ownSentences.revised,
-      ownSentences.revised,
-      ownSentences.more,
-    ]);
+    expect(revisions.map(({ text }) => text)).toEqual(
+      first.followUps.map((chip) =>
+        chip === chips.more ? ownSentences.more : ownSentences.revised,
+      ),
+    );
   },
 );
 

@@ -8,9 +8,11 @@ import { parseChatContext, type ChatContext, type Idea } from './chatContext';
 import { detectLanguage } from './detectLanguage';
 import { getIdeaFacts } from './ideaFacts';
 import { getKnowledge, getLanguageName, type Knowledge } from './knowledge';
+import { listLines } from './listLines';
 import type { CategoryProfile } from './phrasebook';
 import { readMessage } from './readMessage';
 import { selectAnswer } from './selectAnswer';
+import { selectResizedLines } from './selectLines';
 import { listTemplateFilters } from './templateFilters';
 
 export type ReplyRequest = {
@@ -67,14 +69,22 @@ function listStarterChips({ phrasebook: { chips }, request, replyLanguage }: Tur
   return [chips.plan, festivalName ?? [], chips.slow, chips.launch, chips.loyalty].flat();
 }
 
-function listRevisionChips(
-  { phrasebook: { chips }, request, replyLanguage }: Turn,
-  idea: Idea,
-): string[] {
+function listRevisionChips(turn: Turn, idea: Idea, currentLineIds: string[]): string[] {
+  const { knowledge, business, request, replyLanguage } = turn;
+  const { chips } = turn.phrasebook;
+  const shorterLines = selectResizedLines(
+    listLines(knowledge, idea, business),
+    currentLineIds,
+    'shorter',
+  );
   const otherLanguage =
     ([request.language, replyLanguage, 'en'] as const).find((id) => id !== idea.language) ?? 'hi';
   const language = getLanguageName(otherLanguage, replyLanguage);
-  return [chips.shorter, fillPlaceholders(chips.language, { language }), chips.more];
+  return [
+    ...(shorterLines.length > 0 ? [chips.shorter] : []),
+    fillPlaceholders(chips.language, { language }),
+    chips.more,
+  ];
 }
 
 /** Answers by rules over content/assistant/, without a model or the network. */
@@ -110,7 +120,7 @@ export function writeReply(request: ReplyRequest): Reply {
     text,
     suggestions: lines.map((line) => ({ kind: line.kind, text: line.text, language })),
     templateFilters: filters.map((filter) => ({ ...filter, language })),
-    followUps: listRevisionChips(turn, idea),
+    followUps: listRevisionChips(turn, idea, currentLineIds),
     context,
   };
 }
