@@ -83,6 +83,7 @@ export function buildBrandKit(overrides = {}) {
     website: null,
     address: null,
     tagline: null,
+    upiId: null,
     primaryColor: '#8E0F35',
     updatedAt: '2020-01-01T10:00:00.000Z',
     ...overrides,

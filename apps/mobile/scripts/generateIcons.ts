@@ -15,6 +15,7 @@ const ICON_NAMES = [
   'arrow-left', 'arrow-right', 'drag', 'fill-color', 'flower', 'lock-slash', 'multiple-pages-empty',
   'refresh', 'crop-rotate-tl', 'crop-rotate-tr', 'square', 'text-square', 'zoom-in', 'zoom-out',
   'chat-lines', 'white-flag',
+  'link', 'qr-code',
   'music-double-note', 'pause-solid', 'play-solid', 'sound-high', 'sound-off',
   'bell', 'bell-notification', 'bell-off',
 ];

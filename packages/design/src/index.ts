@@ -15,6 +15,7 @@ export * from './geometry/imageCrop';
 export * from './geometry/outlines';
 export * from './geometry/snapping';
 export * from './languages';
+export * from './qrCode';
 export * from './text/fontCoverage';
 export * from './text/fontMetrics.generated';
 export * from './text/fonts';

@@ -25,7 +25,7 @@ export function listActiveBrandKits(executor: Executor, userId: string): Promise
     .orderBy(brandKits.createdAt, brandKits.id);
 }
 
-/** Returns undefined when `values.id` belongs to another user. */
+/** An absent value keeps the stored one. Returns undefined when `values.id` belongs to another user. */
 export async function upsertBrandKit(
   executor: Executor,
   values: typeof brandKits.$inferInsert,
@@ -54,6 +54,7 @@ export async function markBrandKitDeleted(executor: Executor, brandKitId: string
       website: null,
       address: null,
       tagline: null,
+      upiId: null,
       deletedAt: sql`now()`,
     })
     .where(eq(brandKits.id, brandKitId));

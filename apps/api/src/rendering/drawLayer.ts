@@ -109,6 +109,9 @@ export function drawLayer(context: SKRSContext2D, layer: Layer, images: LayerIma
     case 'text':
       drawText(context, layer);
       break;
+    case 'qrCode':
+      // Drawn as the layers that `resolveQrCodeLayers` returns.
+      break;
   }
   context.restore();
 }

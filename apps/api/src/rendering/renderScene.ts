@@ -11,6 +11,7 @@ import {
 import sharp from 'sharp';
 
 import { drawLayer, type LayerImages } from './drawLayer';
+import { encodeQrCode } from './encodeQrCode';
 import { measureText } from './measureText';
 
 /** Returns the decoded image of `source`, at any resolution. */
@@ -62,7 +63,7 @@ export async function renderScene(
   { outputWidth, brand, loadImage }: RenderOptions,
 ): Promise<Canvas> {
   const [scene] = document.scenes;
-  const layers = resolveSceneLayers(document, scene, brand, measureText);
+  const layers = resolveSceneLayers(document, scene, brand, measureText, encodeQrCode);
   const size = getCanvasSize(document.aspect);
   return renderLayers({ ...scene, layers, size }, outputWidth, loadImage);
 }

@@ -38,6 +38,7 @@ test.each([
   ['a landline', { phone: '+914428520012' }],
   ['an e-mail address', { email: 'owner@example.com' }],
   ['an http website', { website: 'http://samplecafe.example/menu?day=1' }],
+  ['a UPI id', { upiId: 'sample.cafe-2@okbank' }],
   ['markup and SQL as text', { name: `<b>A&B</b> "'; --` }],
   ['a name of 60 emoji', { name: '🎉'.repeat(60) }],
   ['maximum lengths', { name: 'മ'.repeat(60), address: 'ല'.repeat(160), tagline: 'ള'.repeat(80) }],
@@ -59,6 +60,8 @@ test.each([
   { website: 'javascript:alert(1)' },
   { website: 'samplecafe.example' },
   { website: 'https://' },
+  { upiId: 'owner@example.com' },
+  { upiId: 'cafe@okbank&am=500' },
   { primaryColor: 'red' },
   { logoPath: 'https://samplecafe.example/logo.png' },
 ])('a kit with %j is refused, naming the field', async (fields) => {
@@ -68,6 +71,24 @@ test.each([
 
   expect(getOutcome(response)).toBe('422 invalid_request');
   expect(response.body.error.message).toContain(Object.keys(fields)[0]);
+});
+
+test('an edit from a release without the UPI field keeps the stored UPI id', async () => {
+  const { client } = await signIn();
+  const { id } = await createBrandKit(client, { upiId: 'cafe@okbank' });
+
+  await putBrandKit(client, { id, name: 'Newer', upiId: undefined, updatedAt: LATER_TIME });
+
+  expect(await listBrandKits(client)).toMatchObject([{ name: 'Newer', upiId: 'cafe@okbank' }]);
+});
+
+test('an edit with a null UPI id erases it', async () => {
+  const { client } = await signIn();
+  const { id } = await createBrandKit(client, { upiId: 'cafe@okbank' });
+
+  const { body } = await putBrandKit(client, { id, upiId: null, updatedAt: LATER_TIME });
+
+  expect(body.upiId).toBeNull();
 });
 
 test('an older edit does not replace a newer one', async () => {

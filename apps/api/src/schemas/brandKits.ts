@@ -1,3 +1,4 @@
+import { UPI_ID_PATTERN } from '@toran/design';
 import { z } from 'zod';
 import {
   colorSchema,
@@ -18,6 +19,8 @@ const websiteSchema = createTextSchema(1, 200).refine(
   'Expected a URL that starts with http:// or https://',
 );
 
+const upiIdSchema = z.string().regex(UPI_ID_PATTERN, 'Expected a lower-case UPI id, as name@bank');
+
 export const brandKitInputSchema = z
   .object({
     id: uuidSchema,
@@ -28,6 +31,10 @@ export const brandKitInputSchema = z
     website: websiteSchema.nullable(),
     address: createTextSchema(0, 160).nullable(),
     tagline: createTextSchema(0, 80).nullable(),
+    upiId: upiIdSchema
+      .nullable()
+      .optional()
+      .meta({ description: 'A write without it keeps the stored value; null erases it.' }),
     primaryColor: colorSchema,
     updatedAt: timestampSchema.optional().meta({ description: 'Defaults to the current time.' }),
   })

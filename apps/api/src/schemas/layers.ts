@@ -5,6 +5,7 @@ import {
   IMAGE_ROLES,
   LAYER_ENTRANCES,
   LAYER_MOTIONS,
+  QR_TARGETS,
   TEXT_ALIGNMENTS,
   TEXT_ROLES,
 } from '@toran/design';
@@ -103,8 +104,15 @@ const textLayerSchema = layerBaseSchema.extend({
     .nullable(),
 });
 
+const qrCodeLayerSchema = layerBaseSchema.extend({
+  kind: z.literal('qrCode'),
+  target: z.enum(QR_TARGETS),
+  color: colorSchema,
+});
+
 export const layerSchema = z.discriminatedUnion('kind', [
   imageLayerSchema,
+  qrCodeLayerSchema,
   shapeLayerSchema,
   textLayerSchema,
 ]);

@@ -4,6 +4,7 @@ import type { Aspect } from '@toran/design';
 
 import type { CodeDelivery, Credentials, KeptText, Suggestion, TemplateFilter } from '../api/types';
 import type { DraftContent } from '../state/draftStore';
+import type { BrandTextField } from '../validation/brandKitForm';
 
 /** By default, the design has the active brand kit and no template. */
 export type NewDesign = Pick<DraftContent, 'layersJson' | 'title' | 'source'> &
@@ -41,7 +42,7 @@ export type RootStackParamList = {
   /** With `isFromEditor`, a suggestion goes to the Editor below this screen. */
   Assistant: { isFromEditor: boolean } | undefined;
   /** Adds a kit when `brandKitId` is absent. */
-  BrandKit: { brandKitId?: string };
+  BrandKit: { brandKitId?: string; focusedField?: BrandTextField };
   Store: undefined;
   CreditHistory: undefined;
   Legal: { documentId: 'terms' | 'privacy' };

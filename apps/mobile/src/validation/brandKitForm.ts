@@ -6,11 +6,13 @@ import { i18n } from '../i18n';
 import { parseEmail } from './email';
 import { formatInternationalPhone, parsePhone } from './phone';
 import { countCodePoints, normalizeLine } from './text';
+import { parseUpiId } from './upiId';
 import { parseWebsite } from './website';
 
 export type BrandKitFields = Omit<BrandKitInput, 'id' | 'updatedAt'>;
 
-export type BrandTextField = 'name' | 'phone' | 'address' | 'email' | 'website' | 'tagline';
+export type BrandTextField =
+  'name' | 'phone' | 'address' | 'email' | 'website' | 'tagline' | 'upiId';
 
 export type BrandKitFormValues = Record<BrandTextField, string> &
   Pick<BrandKitFields, 'logoPath' | 'primaryColor'>;
@@ -29,6 +31,7 @@ function normalizeBrandDetails(values: BrandKitFormValues, callingCode: string):
     website: parseWebsite(values.website),
     address: normalizeLine(values.address) || null,
     tagline: normalizeLine(values.tagline) || null,
+    upiId: parseUpiId(values.upiId),
   };
 }
 
@@ -42,7 +45,7 @@ function createLineSchema(maxLength: number): z.ZodString {
 }
 
 function createContactSchema(
-  field: 'phone' | 'email' | 'website',
+  field: 'phone' | 'email' | 'website' | 'upiId',
   parseText: (text: string) => unknown,
 ): z.ZodString {
   return z.string().refine((text) => normalizeLine(text) === '' || parseText(text) !== null, {
@@ -63,6 +66,7 @@ export function createBrandKitFormSchema(callingCode: string): BrandKitFormSchem
       email: createContactSchema('email', parseEmail),
       website: createContactSchema('website', parseWebsite),
       tagline: createLineSchema(MAX_LENGTHS.tagline),
+      upiId: createContactSchema('upiId', parseUpiId),
       primaryColor: z.string(),
     })
     .transform((values) => ({
@@ -98,6 +102,7 @@ export function getFormValues(
     // The form adds https:// again, but cannot restore http://.
     website: brandKit.website?.replace(/^https:\/\//, '') ?? '',
     tagline: brandKit.tagline ?? '',
+    upiId: brandKit.upiId ?? '',
     primaryColor: brandKit.primaryColor,
   };
 }

@@ -1,4 +1,4 @@
-/** The fields of a brand kit that an overlay shows. */
+/** The fields of a brand kit that a design shows. */
 export type BrandDetails = {
   name: string;
   logoPath: string | null;
@@ -9,6 +9,8 @@ export type BrandDetails = {
   tagline: string | null;
   /** Needed only by an overlay with `usesBrandColor`. */
   primaryColor?: string;
+  /** Needed only by a QR code. Absent in a kit or a render that an earlier release stored. */
+  upiId?: string | null;
 };
 
 export type ContactField = 'phone' | 'address' | 'email' | 'website';

@@ -7,6 +7,7 @@ import {
   type Scene,
 } from '../document/document';
 import type { Box, Layer } from '../document/layers';
+import { resolveQrCodeLayers, type EncodeQrCode } from '../qrCode/resolveQrCodeLayers';
 import type { MeasureText } from '../text/paragraphs';
 import { applyBrandColor } from './applyBrandColor';
 import type { BrandDetails } from './brandDetails';
@@ -50,6 +51,7 @@ export function resolveSceneLayers(
   scene: Scene,
   brand: BrandDetails | null,
   measureText: MeasureText,
+  encodeQrCode: EncodeQrCode,
 ): Layer[] {
   const brandLayers = resolveBrandLayers(
     document.brandOverlay,
@@ -57,7 +59,8 @@ export function resolveSceneLayers(
     document.aspect,
     measureText,
   );
-  return [...scene.layers, ...brandLayers];
+  const qrCodeLayers = resolveQrCodeLayers(scene.layers, document, brand, encodeQrCode);
+  return [...scene.layers, ...brandLayers, ...qrCodeLayers];
 }
 
 /** Returns the boxes that `overlay` can occupy when every field of the brand kit is filled. */

@@ -1,4 +1,12 @@
-import type { Box, ImageCrop, ImageLayer, Layer, ShapeLayer, TextLayer } from './layers';
+import type {
+  Box,
+  ImageCrop,
+  ImageLayer,
+  Layer,
+  QrCodeLayer,
+  ShapeLayer,
+  TextLayer,
+} from './layers';
 
 type LayerInput<TLayer extends Layer, TRequired extends keyof TLayer> = Box &
   Pick<TLayer, 'id' | TRequired> &
@@ -34,4 +42,8 @@ export function createImageLayer(input: LayerInput<ImageLayer, 'role' | 'source'
 
 export function createShapeLayer(input: LayerInput<ShapeLayer, 'geometry'>): ShapeLayer {
   return { kind: 'shape', ...BASE_DEFAULTS, fill: null, stroke: null, ...input };
+}
+
+export function createQrCodeLayer(input: LayerInput<QrCodeLayer, 'target' | 'color'>): QrCodeLayer {
+  return { kind: 'qrCode', ...BASE_DEFAULTS, ...input };
 }

@@ -118,4 +118,16 @@ export type TextLayer = LayerBase & {
   shadow: TextShadow | null;
 };
 
-export type Layer = ImageLayer | ShapeLayer | TextLayer;
+export const QR_TARGETS = ['whatsApp', 'upi', 'website'] as const;
+
+export type QrTarget = (typeof QR_TARGETS)[number];
+
+/** Holds no link: `resolveQrCodeLayers` builds it from the design's brand kit. */
+export type QrCodeLayer = LayerBase & {
+  kind: 'qrCode';
+  target: QrTarget;
+  /** Of the card around the code, which itself is always black on white. */
+  color: Color;
+};
+
+export type Layer = ImageLayer | QrCodeLayer | ShapeLayer | TextLayer;

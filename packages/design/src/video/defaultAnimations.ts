@@ -56,7 +56,7 @@ export function isGrounded(hero: Layer, layers: Layer[], canvas: Size): boolean 
   const { x } = getBoxCenter(hero);
   const bottom = hero.y + hero.height;
   const isFloor = (layer: Layer): boolean =>
-    layer.kind !== 'text' &&
+    (layer.kind === 'image' || layer.kind === 'shape') &&
     layer.y > hero.y &&
     layer.y < bottom &&
     layer.x < x &&
@@ -112,6 +112,8 @@ function getDefaultAnimation(
       return getImageAnimation(group.lead, sceneLayers, canvas);
     case 'shape':
       return getShapeAnimation(group, canvas);
+    case 'qrCode':
+      return STILL;
   }
 }
 

@@ -84,10 +84,22 @@ export type SceneTrack = {
   particles: Particle[];
 };
 
-/** Later scenes are drawn above earlier ones, and the brand overlay, still, above them all. */
+/** Later scenes are drawn above earlier ones, and the brand overlay and QR codes above them all. */
 export type Timeline = { frameCount: number; canvas: Size; scenes: SceneTrack[] };
 
 export function convertToFrames(seconds: number): number {
   'worklet';
   return Math.round(seconds * FRAMES_PER_SECOND);
+}
+
+/** True if the scene's QR codes are drawn. They change in the middle of a transition, unmoved. */
+export function areQrCodesShown(
+  track: Pick<SceneTrack, 'startFrame' | 'endFrame' | 'enterFrameCount' | 'exitFrameCount'>,
+  frameIndex: number,
+): boolean {
+  'worklet';
+  return (
+    frameIndex >= track.startFrame + track.enterFrameCount / 2 &&
+    frameIndex < track.endFrame + track.exitFrameCount / 2
+  );
 }

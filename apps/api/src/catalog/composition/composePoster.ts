@@ -39,6 +39,7 @@ function mirrorLayer(layer: Layer): Layer {
       return { ...layer, ...placement, alignment: MIRRORED_ALIGNMENTS[layer.alignment] };
     case 'image':
       return { ...layer, ...placement, isMirrored: layer.role !== 'photo' && !layer.isMirrored };
+    case 'qrCode':
     case 'shape':
       return { ...layer, ...placement };
   }

@@ -50,6 +50,7 @@ export const brandKits = pgTable(
     website: text(),
     address: text(),
     tagline: text(),
+    upiId: text(),
     primaryColor: text().notNull(),
     updatedAt: isoTimestamp().notNull(),
     deletedAt: isoTimestamp(),

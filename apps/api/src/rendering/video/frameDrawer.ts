@@ -1,16 +1,19 @@
 import type { Canvas } from '@napi-rs/canvas';
 import {
+  areQrCodesShown,
   CANVAS_WIDTH,
   createTimeline,
   getCanvasSize,
   getFrameState,
   resolveBrandLayers,
+  resolveQrCodeLayers,
   type Box,
   type SceneFrameState,
   type Size,
   type Timeline,
 } from '@toran/design';
 
+import { encodeQrCode } from '../encodeQrCode';
 import { measureText } from '../measureText';
 import { getBoxCoverage } from './coverage';
 import type { GetImagePath } from './imageFiles';
@@ -69,7 +72,8 @@ export async function createFrameDrawer(
     }
     for (const sceneIndex of sceneIndices.filter((index) => !spritesByScene.has(index))) {
       const [scene, track] = [document.scenes[sceneIndex]!, timeline.scenes[sceneIndex]!];
-      spritesByScene.set(sceneIndex, await createSceneSprites(scene, track, options));
+      const qrCodeLayers = resolveQrCodeLayers(scene.layers, document, brand, encodeQrCode);
+      spritesByScene.set(sceneIndex, await createSceneSprites(scene, track, qrCodeLayers, options));
     }
   }
 
@@ -110,7 +114,11 @@ export async function createFrameDrawer(
     await loadSprites(frameState);
     const placements =
       frameState.length === 1 ? placeSceneContent(frameState[0]!) : frameState.map(placeWholeScene);
-    return output.update([...placements, brandPlacement]);
+    const qrCodePlacements = frameState
+      .filter(({ sceneIndex }) => areQrCodesShown(timeline.scenes[sceneIndex]!, frameIndex))
+      .flatMap(({ sceneIndex }) => spritesByScene.get(sceneIndex)!.qrCodes)
+      .map((sprite) => placeStillSprite(sprite));
+    return output.update([...placements, brandPlacement, ...qrCodePlacements]);
   }
 
   return { timeline, canvas: output.canvas, drawFrame };

@@ -18,6 +18,8 @@ export type SceneSprites = {
   /** Each sprite moves as the scene's layer at `layerIndex` does. */
   layers: { sprite: Sprite; layerIndex: number }[];
   particles: Sprite[];
+  /** Still, and drawn above the brand overlay. */
+  qrCodes: Sprite[];
 };
 
 /** Adjacent layers that never move relative to each other. */
@@ -59,9 +61,18 @@ function isRotatingShapeRun({ layers, track: { motion } }: LayerRun): boolean {
   return isRotating && layers.every((layer) => layer.kind === 'shape');
 }
 
+async function createQrCodeSprites(layers: Layer[], options: SpriteOptions): Promise<Sprite[]> {
+  if (layers.length === 0) {
+    return [];
+  }
+  const area = layers.map((layer) => getPaintBox(layer, options.scale)).reduce(uniteBoxes);
+  return [await rasterizeLayers(layers, intersectBoxes(area, options.frameBox), options)];
+}
+
 export async function createSceneSprites(
   scene: Scene,
   track: SceneTrack,
+  qrCodeLayers: Layer[],
   options: SpriteOptions,
 ): Promise<SceneSprites> {
   const { scale, frameBox } = options;
@@ -72,6 +83,7 @@ export async function createSceneSprites(
     background: await rasterizeLayers(backgroundLayers, frameBox, { ...options, backgroundColor }),
     layers: [],
     particles: track.particles.map((particle) => createParticleSprite(particle, scale)),
+    qrCodes: await createQrCodeSprites(qrCodeLayers, options),
   };
 
   const pixelCount = runs.reduce((sum, run) => sum + getArea(getRunArea(run, frameBox, scale)), 0);
@@ -87,7 +99,7 @@ export async function createSceneSprites(
   return sprites;
 }
 
-export function releaseSceneSprites({ background, layers }: SceneSprites): void {
-  const sprites = [background, ...layers.map(({ sprite }) => sprite)];
+export function releaseSceneSprites({ background, layers, qrCodes }: SceneSprites): void {
+  const sprites = [background, ...layers.map(({ sprite }) => sprite), ...qrCodes];
   sprites.flatMap(({ bitmap }) => bitmap ?? []).forEach(releaseCanvas);
 }

@@ -28,6 +28,7 @@ const SHAPE_MARGIN = 16;
 function getPaintMargin(layer: Layer): number {
   switch (layer.kind) {
     case 'image':
+    case 'qrCode':
       return 1;
     case 'shape':
       return SHAPE_MARGIN + (layer.stroke?.width ?? 0);

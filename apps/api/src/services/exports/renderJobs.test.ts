@@ -90,7 +90,11 @@ test('the file is served as video/mp4, in ranges', async () => {
 test('the renderer receives the design and the kit as they were at the request', async () => {
   const { client, user } = await signIn();
   const [photo, logo] = [await createMedia(client), await createMedia(client)];
-  const brandKit = await createBrandKit(client, { name: 'Old name', logoPath: logo.url });
+  const brandKit = await createBrandKit(client, {
+    name: 'Old name',
+    logoPath: logo.url,
+    upiId: 'old@okbank',
+  });
   const design = await createVideoDesign(
     client,
     { layers: [buildPhotoLayer(photo.id)], music: { trackId: FREE_TRACK.id, startSec: 3 } },
@@ -105,7 +109,7 @@ test('the renderer receives the design and the kit as they were at the request',
 
   expect(runningJob.job).toMatchObject({
     document: design.layersJson,
-    brand: { name: 'Old name', logoPath: logo.url },
+    brand: { name: 'Old name', logoPath: logo.url, upiId: 'old@okbank' },
     outputWidth: 720,
     mediaPaths: {
       [photo.id]: mediaStorage.getFilePath(user.id, photo.id),

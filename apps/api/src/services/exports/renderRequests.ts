@@ -40,8 +40,8 @@ async function findBrandDetails(
   if (!brandKit) {
     return null;
   }
-  const { name, logoPath, phone, email, website, address, tagline, primaryColor } = brandKit;
-  return { name, logoPath, phone, email, website, address, tagline, primaryColor };
+  const { name, logoPath, phone, email, website, address, tagline, upiId, primaryColor } = brandKit;
+  return { name, logoPath, phone, email, website, address, tagline, upiId, primaryColor };
 }
 
 /**

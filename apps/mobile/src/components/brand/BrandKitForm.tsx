@@ -15,6 +15,7 @@ const INPUT_PROPS: Record<BrandTextField, TextInputProps> = {
   email: { autoCapitalize: 'none', autoComplete: 'email', autoCorrect: false, inputMode: 'email' },
   website: { autoCapitalize: 'none', autoCorrect: false, inputMode: 'url', textContentType: 'URL' },
   tagline: { autoCapitalize: 'sentences', autoComplete: 'off' },
+  upiId: { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false, inputMode: 'email' },
 };
 
 type BrandFieldProps = {
@@ -48,9 +49,13 @@ function BrandField({ form, name, nextName, className }: BrandFieldProps) {
   );
 }
 
-type BrandKitFormProps = { model: BrandKitFormModel };
+type BrandKitFormProps = {
+  model: BrandKitFormModel;
+  /** Onboarding asks only for what a poster's footer shows. */
+  hasUpiField?: boolean;
+};
 
-export function BrandKitForm({ model }: BrandKitFormProps) {
+export function BrandKitForm({ model, hasUpiField }: BrandKitFormProps) {
   const { form } = model;
   return (
     <View className="gap-2.5">
@@ -65,7 +70,8 @@ export function BrandKitForm({ model }: BrandKitFormProps) {
         <BrandField form={form} name="email" nextName="website" className="flex-1" />
         <BrandField form={form} name="website" nextName="tagline" className="flex-1" />
       </View>
-      <BrandField form={form} name="tagline" />
+      <BrandField form={form} name="tagline" nextName={hasUpiField ? 'upiId' : undefined} />
+      {hasUpiField && <BrandField form={form} name="upiId" />}
     </View>
   );
 }

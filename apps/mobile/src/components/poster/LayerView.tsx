@@ -23,6 +23,9 @@ export function LayerContent({ layer, scale, imageListener }: LayerViewProps) {
       return <ShapeLayerView layer={layer} scale={scale} />;
     case 'text':
       return <TextLayerView layer={layer} scale={scale} />;
+    case 'qrCode':
+      // `QrCodeLayers` draws it, above the brand overlay.
+      return null;
   }
 }
 

@@ -6,6 +6,7 @@ import { BrandLayers } from './BrandLayers';
 import { CanvasFrame } from './CanvasFrame';
 import type { ImageListener } from './ImageLayerView';
 import { LayerView } from './LayerView';
+import { QrCodeLayers } from './QrCodeLayers';
 
 type PosterCanvasProps = {
   document: DesignDocument;
@@ -37,6 +38,7 @@ export function PosterCanvas({ document, brand, width, imageListener, ref }: Pos
         scale={scale}
         imageListener={imageListener}
       />
+      <QrCodeLayers layers={scenes[0].layers} context={document} brand={brand} scale={scale} />
     </CanvasFrame>
   );
 }

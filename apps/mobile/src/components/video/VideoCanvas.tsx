@@ -7,6 +7,7 @@ import { BrandLayers } from '../poster/BrandLayers';
 import { CanvasFrame } from '../poster/CanvasFrame';
 import { getTimeline } from './getTimeline';
 import { MovingScene } from './MovingScene';
+import { SceneQrCodes } from './SceneQrCodes';
 
 /** The visible scene and the next one, whose images are then decoded before it enters. */
 const MOUNTED_SCENE_COUNT = 2;
@@ -39,9 +40,10 @@ export const VideoCanvas = memo(function VideoCanvas(props: VideoCanvasProps) {
     },
   );
 
+  const mountedScenes = scenes.slice(firstIndex, firstIndex + MOUNTED_SCENE_COUNT);
   return (
     <CanvasFrame aspect={aspect} scale={scale} backgroundColor={scenes[0].backgroundColor}>
-      {scenes.slice(firstIndex, firstIndex + MOUNTED_SCENE_COUNT).map((scene, offset) => (
+      {mountedScenes.map((scene, offset) => (
         <MovingScene
           key={scene.id}
           scene={scene}
@@ -51,6 +53,20 @@ export const VideoCanvas = memo(function VideoCanvas(props: VideoCanvasProps) {
         />
       ))}
       <BrandLayers overlay={brandOverlay} brand={brand} aspect={aspect} scale={scale} />
+      {mountedScenes.map(
+        (scene, offset) =>
+          scene.layers.some(({ kind }) => kind === 'qrCode') && (
+            <SceneQrCodes
+              key={scene.id}
+              scene={scene}
+              track={tracks[firstIndex + offset]!}
+              context={document}
+              brand={brand}
+              frameIndex={frameIndex}
+              scale={scale}
+            />
+          ),
+      )}
     </CanvasFrame>
   );
 });

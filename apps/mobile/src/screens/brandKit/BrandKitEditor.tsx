@@ -16,11 +16,12 @@ import { useSaveBrandKit } from '../../hooks/useBrandKits';
 import { describeError } from '../../i18n/describeError';
 import { updateDeviceState } from '../../state/deviceStateStore';
 import { showToast } from '../../state/toastStore';
+import type { BrandTextField } from '../../validation/brandKitForm';
 
 /** Adds a kit when `brandKit` is null. */
-type BrandKitEditorProps = { brandKit: BrandKit | null };
+type BrandKitEditorProps = { brandKit: BrandKit | null; focusedField?: BrandTextField };
 
-export function BrandKitEditor({ brandKit }: BrandKitEditorProps) {
+export function BrandKitEditor({ brandKit, focusedField }: BrandKitEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { brandKits, deviceState } = useAccount();
@@ -38,6 +39,12 @@ export function BrandKitEditor({ brandKit }: BrandKitEditorProps) {
     () => brandKits.getState().beginEditing(model.brandKitId),
     [brandKits, model.brandKitId],
   );
+
+  useEffect(() => {
+    if (focusedField) {
+      model.form.setFocus(focusedField);
+    }
+  }, [focusedField, model.form]);
 
   // An effect, so that `usePreventRemove` has been lifted when the screen closes.
   useEffect(() => {
@@ -78,7 +85,7 @@ export function BrandKitEditor({ brandKit }: BrandKitEditorProps) {
           </>
         }
       >
-        <BrandKitForm model={model} />
+        <BrandKitForm model={model} hasUpiField />
         <BrandColorField form={model.form} />
       </FormLayout>
       <ConfirmSheet

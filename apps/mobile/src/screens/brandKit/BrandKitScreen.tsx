@@ -10,7 +10,7 @@ import { BrandKitEditor } from './BrandKitEditor';
 
 export function BrandKitScreen({ navigation, route }: RootScreenProps<'BrandKit'>) {
   const { t } = useTranslation();
-  const { brandKitId = null } = route.params;
+  const { brandKitId = null, focusedField } = route.params;
   // A kit is opened from a list of kits, so it is missing only after a sync found it deleted.
   const brandKit = useBrandKit(brandKitId);
   const isDeleted = brandKitId !== null && brandKit === null;
@@ -29,7 +29,7 @@ export function BrandKitScreen({ navigation, route }: RootScreenProps<'BrandKit'
           <Button label={t('common.close')} onPress={navigation.goBack} />
         </EmptyState>
       ) : (
-        <BrandKitEditor brandKit={brandKit} />
+        <BrandKitEditor brandKit={brandKit} focusedField={focusedField} />
       )}
     </Screen>
   );

@@ -1,4 +1,11 @@
-import { moveFrame, rotateFrame, scaleFrame, type Frame, type Vector } from '@toran/design';
+import {
+  moveFrame,
+  rotateFrame,
+  scaleFrame,
+  type Frame,
+  type Layer,
+  type Vector,
+} from '@toran/design';
 
 import type { IconName } from '../../components/controls/Icon';
 
@@ -23,7 +30,7 @@ type FrameAdjustment = {
   adjustFrame: (frame: Frame) => Frame;
 };
 
-export const FRAME_ADJUSTMENTS: FrameAdjustment[] = [
+const MOVES_AND_SCALES: FrameAdjustment[] = [
   ...NUDGES.map(({ name, icon, offset }) => ({
     name,
     icon,
@@ -39,6 +46,9 @@ export const FRAME_ADJUSTMENTS: FrameAdjustment[] = [
     icon: 'zoom-in',
     adjustFrame: (frame) => scaleFrame(frame, SCALE_STEP, CENTER),
   },
+];
+
+const ROTATIONS: FrameAdjustment[] = [
   {
     name: 'rotateLeft',
     icon: 'crop-rotate-tl',
@@ -50,3 +60,8 @@ export const FRAME_ADJUSTMENTS: FrameAdjustment[] = [
     adjustFrame: (frame) => rotateFrame(frame, ROTATION_STEP),
   },
 ];
+
+/** A QR code stays upright. */
+export function listFrameAdjustments({ kind }: Layer): FrameAdjustment[] {
+  return kind === 'qrCode' ? MOVES_AND_SCALES : [...MOVES_AND_SCALES, ...ROTATIONS];
+}

@@ -15,6 +15,8 @@ export function describeLayer(layer: Layer, t: TFunction): string {
           ? `editor.layer.${layer.role}`
           : 'editor.layer.image',
       );
+    case 'qrCode':
+      return t('qrCode.name');
     case 'shape':
       return t(layer.id === 'background' ? 'editor.tools.background' : 'editor.layer.shape');
   }

@@ -1,5 +1,6 @@
 import {
   applyFrame,
+  fitQrCodeFrame,
   getCanvasSize,
   keepFrameOnCanvas,
   listGroupLayers,
@@ -43,6 +44,7 @@ export type ToolName =
   | 'layers'
   | 'mask'
   | 'position'
+  | 'qrTarget'
   | 'quickEdit'
   | 'shadow'
   | 'size';
@@ -114,6 +116,13 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
       return { ...frame, x, y };
     }
 
+    /** A QR code also stays upright, whole and large enough to scan. */
+    function constrainLayer(layer: Layer): Layer {
+      return layer.kind === 'qrCode'
+        ? { ...layer, ...fitQrCodeFrame(layer, getCanvasSize(get().design.layersJson.aspect)) }
+        : keepOnCanvas(layer);
+    }
+
     function setPanel(selectedLayerId: string | null, activeTool: ToolName | null): void {
       set({ selectedLayerId, activeTool, isTyping: false, openStepKey: null });
     }
@@ -147,12 +156,16 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
       },
       editLayer: (layer, options) => {
         if (JSON.stringify(layer) !== JSON.stringify(findLayer(get(), layer.id))) {
-          get().editLayers((layers) => replaceLayer(layers, keepOnCanvas(layer)), options);
+          get().editLayers((layers) => replaceLayer(layers, constrainLayer(layer)), options);
         }
       },
       transformLayer: (layerId, frame) => {
         const source = findLayer(get(), layerId);
-        if (source) {
+        if (source?.kind === 'qrCode') {
+          get().editLayers((layers) =>
+            replaceLayer(layers, constrainLayer(applyFrame(source, frame))),
+          );
+        } else if (source) {
           const target = keepOnCanvas(frame);
           get().editLayers((layers) =>
             listGroupLayers(layers, source)
@@ -162,7 +175,7 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
         }
       },
       addLayer: (layer) => {
-        get().editLayers((layers) => [...layers, keepOnCanvas(layer)]);
+        get().editLayers((layers) => [...layers, constrainLayer(layer)]);
         get().selectLayer(layer.id);
       },
       removeLayer: (layerId) => get().editLayers((layers) => removeLayer(layers, layerId)),

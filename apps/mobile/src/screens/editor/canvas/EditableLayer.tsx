@@ -9,6 +9,7 @@ import Animated, {
 
 import { LayerContent } from '../../../components/poster/LayerView';
 import { findLayer } from '../editorStore';
+import { EditableQrCode } from '../qrCode/EditableQrCode';
 import { useEditor } from '../useEditor';
 import { getPose, type Viewport } from './viewport';
 
@@ -70,7 +71,11 @@ function PosedLayer({ layer, viewport: { canvas, scale, liveEdit }, isHidden }: 
             opacity: isHidden ? 0 : layer.opacity,
           }}
         >
-          <LayerContent layer={layer} scale={scale} />
+          {layer.kind === 'qrCode' ? (
+            <EditableQrCode layer={layer} scale={scale} />
+          ) : (
+            <LayerContent layer={layer} scale={scale} />
+          )}
         </View>
       </View>
     </Animated.View>

@@ -1,5 +1,5 @@
 import type { BrandDetails, Size } from '@toran/design';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -26,6 +26,9 @@ const EditorCanvas = memo(function EditorCanvas({ brand, stageSize }: EditorCanv
   const overlay = useEditor((state) => state.design.layersJson.brandOverlay);
   const backgroundColor = useEditor((state) => getScene(state).backgroundColor);
   const layerIds = useShallowEditor((state) => getLayers(state).map(({ id }) => id));
+  const qrCodeIds = useShallowEditor((state) =>
+    getLayers(state).flatMap(({ id, kind }) => (kind === 'qrCode' ? id : [])),
+  );
   const selectedLayerId = useEditor((state) => state.selectedLayerId);
   const croppedLayer = useEditor((state) =>
     state.activeTool === 'crop' ? getSelectedLayer(state) : undefined,
@@ -35,6 +38,9 @@ const EditorCanvas = memo(function EditorCanvas({ brand, stageSize }: EditorCanv
   const pinchAndRotation = useMemo(() => Gesture.Simultaneous(...pinchGestures), [pinchGestures]);
   const gestureProps = { viewport, pinchGestures };
   const { scale } = viewport;
+  const renderLayer = (layerId: string): ReactNode => (
+    <EditableLayer key={layerId} layerId={layerId} viewport={viewport} />
+  );
 
   return (
     <GestureDetector gesture={pinchAndRotation}>
@@ -48,10 +54,9 @@ const EditorCanvas = memo(function EditorCanvas({ brand, stageSize }: EditorCanv
         <View testID="editor-canvas" style={{ pointerEvents: 'box-none' }}>
           <View className="pointer-events-none overflow-hidden rounded-md" style={shadows.medium}>
             <CanvasFrame aspect={aspect} scale={scale} backgroundColor={backgroundColor}>
-              {layerIds.map((layerId) => (
-                <EditableLayer key={layerId} layerId={layerId} viewport={viewport} />
-              ))}
+              {layerIds.filter((layerId) => !qrCodeIds.includes(layerId)).map(renderLayer)}
               <BrandLayers overlay={overlay} brand={brand} aspect={aspect} scale={scale} />
+              {qrCodeIds.map(renderLayer)}
             </CanvasFrame>
           </View>
           {croppedLayer?.kind === 'image' ? (

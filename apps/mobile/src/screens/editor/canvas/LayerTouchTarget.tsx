@@ -11,7 +11,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 
 import { getFrameStyle } from '../../../components/poster/boxStyle';
-import { FRAME_ADJUSTMENTS } from '../adjustments';
+import { listFrameAdjustments } from '../adjustments';
 import { describeLayer } from '../describeLayer';
 import { findLayer } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
@@ -29,12 +29,14 @@ const WIDTH_ADJUSTMENTS = [
   { name: 'widen', distance: 48 },
 ] as const;
 
+const TOUCH_ORDERS: Record<Layer['kind'], number> = { image: 0, shape: 0, text: 2, qrCode: 4 };
+
 /**
  * Text is above pictures, so that a transparent corner cannot take a tap meant for it. The selected
  * layer is above the others of its kind, so that it can be dragged even if they cover it.
  */
 function getTouchOrder(layer: Layer, isSelected: boolean): number {
-  return (layer.kind === 'text' ? 2 : 0) + (isSelected ? 1 : 0);
+  return TOUCH_ORDERS[layer.kind] + (isSelected ? 1 : 0);
 }
 
 type LayerTouchTargetProps = { layerId: string; viewport: Viewport; pinchGestures: GestureType[] };
@@ -52,6 +54,8 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
 
   const { selectLayer, startTyping, transformLayer } = editorStore.getState();
   const { canvas, scale } = viewport;
+  const frameAdjustments = listFrameAdjustments(layer);
+  const widthAdjustments = layer.kind === 'qrCode' ? [] : WIDTH_ADJUSTMENTS;
 
   const activateLayer = (): void => {
     if (isSelected && layer.kind === 'text') {
@@ -63,7 +67,7 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
   };
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    const frameAdjustment = FRAME_ADJUSTMENTS.find(({ name }) => name === nativeEvent.actionName);
+    const frameAdjustment = frameAdjustments.find(({ name }) => name === nativeEvent.actionName);
     const widthAdjustment = WIDTH_ADJUSTMENTS.find(({ name }) => name === nativeEvent.actionName);
     if (frameAdjustment) {
       transformLayer(layerId, frameAdjustment.adjustFrame(layer));
@@ -100,7 +104,7 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
         }
         accessibilityActions={[
           { name: 'activate' },
-          ...[...FRAME_ADJUSTMENTS, ...WIDTH_ADJUSTMENTS].map(({ name }) => ({
+          ...[...frameAdjustments, ...widthAdjustments].map(({ name }) => ({
             name,
             label: t(`editor.adjustments.${name}`),
           })),

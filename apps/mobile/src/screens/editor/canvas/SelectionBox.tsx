@@ -24,6 +24,11 @@ const ALL_ANCHORS: Anchor[] = [
   { x: -1, y: 0 },
   { x: 1, y: 0 },
 ];
+/** A QR code keeps its proportions, and two handles leave room to drag it. */
+const QR_CODE_ANCHORS: Anchor[] = [
+  { x: -1, y: -1 },
+  { x: 1, y: 1 },
+];
 /** A box lower than a touch target has room for only two handles. */
 const COMPACT_ANCHORS: Anchor[] = [
   { x: -1, y: -1 },
@@ -64,13 +69,15 @@ export function SelectionBox(props: HandleProps) {
     const layer = findLayer(state, layerId);
     return layer && getFrame(layer);
   });
+  const isQrCode = useEditor((state) => findLayer(state, layerId)?.kind === 'qrCode');
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: liveEdit.get() ? 0 : 1 }));
   if (!frame) {
     return null;
   }
 
   const visibleFrame = clipFrameToCanvas(frame, canvas);
-  const anchors = visibleFrame.height * scale < spacing.touch ? COMPACT_ANCHORS : ALL_ANCHORS;
+  const boxAnchors = visibleFrame.height * scale < spacing.touch ? COMPACT_ANCHORS : ALL_ANCHORS;
+  const anchors = isQrCode ? QR_CODE_ANCHORS : boxAnchors;
   return (
     <Animated.View
       aria-hidden
@@ -84,7 +91,7 @@ export function SelectionBox(props: HandleProps) {
             <ResizeHandle key={`${anchor.x},${anchor.y}`} anchor={anchor} {...props} />
           ))}
       </View>
-      {hasHandles && (
+      {hasHandles && !isQrCode && (
         <View pointerEvents="box-none" style={getFrameStyle(frame, scale)}>
           <RotationHandle distance={getRotationHandleDistance(frame, viewport)} {...props} />
         </View>

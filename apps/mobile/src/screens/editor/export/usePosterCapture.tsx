@@ -12,6 +12,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 import type { Export } from '../../../api/types';
+import { encodeQrCode } from '../../../components/poster/encodeQrCode';
 import type { ImageListener } from '../../../components/poster/ImageLayerView';
 import { PosterCanvas } from '../../../components/poster/PosterCanvas';
 import { useAccount, useServices } from '../../../hooks/useAppContext';
@@ -49,7 +50,13 @@ function getOutputSize({ document, quality }: CaptureRequest): Size {
 /** Loads every font and measures every word, so that the canvas is complete on its first render. */
 function prepareLayers({ document, brand }: CaptureRequest): Promise<Layer[]> {
   return computeWithMeasurements((measureText) => {
-    const layers = resolveSceneLayers(document, document.scenes[0], brand, measureText);
+    const layers = resolveSceneLayers(
+      document,
+      document.scenes[0],
+      brand,
+      measureText,
+      encodeQrCode,
+    );
     layers.forEach((layer) => layer.kind === 'text' && layoutText(layer, measureText));
     return layers;
   });

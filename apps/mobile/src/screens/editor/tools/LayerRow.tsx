@@ -22,8 +22,8 @@ function LayerThumbnail({ layer }: LayerThumbnailProps) {
       aria-hidden
       className="size-10 items-center justify-center overflow-hidden rounded-[10px] bg-outline"
     >
-      {layer.kind === 'text' ? (
-        <Icon name="text" size={20} />
+      {layer.kind === 'text' || layer.kind === 'qrCode' ? (
+        <Icon name={layer.kind === 'text' ? 'text' : 'qr-code'} size={20} />
       ) : (
         <View style={{ width: layer.width * scale, height: layer.height * scale }}>
           <LayerContent layer={layer} scale={scale} />

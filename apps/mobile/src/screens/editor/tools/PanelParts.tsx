@@ -99,6 +99,7 @@ const TOOL_ICONS: Record<ToolName, IconName> = {
   layers: 'multiple-pages-empty',
   mask: 'square',
   position: 'drag',
+  qrTarget: 'link',
   quickEdit: 'edit-pencil',
   shadow: 'text-square',
   size: 'text-size',

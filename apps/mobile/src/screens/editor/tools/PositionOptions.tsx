@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
-import { FRAME_ADJUSTMENTS } from '../adjustments';
+import { listFrameAdjustments } from '../adjustments';
 import { useEditorStore } from '../useEditor';
 
 type PositionOptionsProps = { layer: Layer };
@@ -13,7 +13,7 @@ export function PositionOptions({ layer }: PositionOptionsProps) {
   const { transformLayer } = useEditorStore().getState();
   return (
     <View className="h-14 flex-row justify-evenly px-1 pt-0.5">
-      {FRAME_ADJUSTMENTS.map(({ name, icon, adjustFrame }) => (
+      {listFrameAdjustments(layer).map(({ name, icon, adjustFrame }) => (
         <IconButton
           key={name}
           icon={icon}

@@ -1,8 +1,9 @@
-import { getBackgroundColor, setBackgroundColor, type Color } from '@toran/design';
+import { getBackgroundColor, setBackgroundColor, type Color, type Layer } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
+import type { IconName } from '../../../components/controls/Icon';
 import { Text } from '../../../components/controls/Text';
 import { PhotoAccessSheet } from '../../../components/structure/PhotoAccessSheet';
 import { useAccount } from '../../../hooks/useAppContext';
@@ -11,6 +12,7 @@ import type { ImageFile } from '../../../services/types';
 import { BrandStyleTool } from '../brand/BrandStyleTool';
 import { describeLayer, sortInReadingOrder } from '../describeLayer';
 import { getLayers, getScene } from '../editorStore';
+import { AddQrCodeTool } from '../qrCode/AddQrCodeTool';
 import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
 import { CopyTools } from './CopyTools';
@@ -18,6 +20,11 @@ import { IdeasButton } from './IdeasButton';
 import { createNewPhotoLayer, createNewTextLayer } from './newLayers';
 import { OptionRow, PanelHeading, SliderRow, ToolButton, ToolRow, ToolTabs } from './PanelParts';
 import { useAddLayer } from './useAddLayer';
+
+const SHORTCUT_ICONS: Partial<Record<Layer['kind'], IconName>> = {
+  image: 'media-image',
+  qrCode: 'qr-code',
+};
 
 /** The chips reach layers that are too small to tap. */
 function LayerShortcuts() {
@@ -55,7 +62,7 @@ function LayerShortcuts() {
           <Chip
             key={layer.id}
             label={describeLayer(layer, t)}
-            icon={layer.kind === 'image' ? 'media-image' : undefined}
+            icon={SHORTCUT_ICONS[layer.kind]}
             onPress={() => (layer.kind === 'text' ? startTyping : selectLayer)(layer.id)}
           />
         ))}
@@ -130,6 +137,7 @@ export function PosterTools({ brandColor }: PosterToolsProps) {
           isLoading={photoPicker.isPreparing}
           onPress={() => void photoPicker.pickPhoto(addPhoto)}
         />
+        <AddQrCodeTool />
         <ToolTabs tools={['artwork', 'background']} shownTool={tool} />
         <BrandStyleTool />
         <ToolTabs tools={['layers']} shownTool={tool} />

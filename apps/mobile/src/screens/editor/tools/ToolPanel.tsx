@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getSelectedLayer, isPanelExpanded } from '../editorStore';
+import { QrCodeTools } from '../qrCode/QrCodeTools';
 import { useEditor } from '../useEditor';
 import { ArtworkPanel } from './ArtworkPanel';
 import { ImageTools } from './ImageTools';
@@ -30,6 +31,7 @@ function SelectionTools({ brandColor }: ToolPanelProps) {
       {!layer && <PosterTools brandColor={brandColor} />}
       {layer?.kind === 'text' && <TextTools layer={layer} brandColor={brandColor} />}
       {layer?.kind === 'image' && <ImageTools layer={layer} />}
+      {layer?.kind === 'qrCode' && <QrCodeTools layer={layer} brandColor={brandColor} />}
       {layer?.kind === 'shape' && <ShapeTools layer={layer} brandColor={brandColor} />}
     </View>
   );

@@ -1,0 +1,1 @@
+ALTER TABLE "brand_kits" ADD COLUMN "upi_id" text;

@@ -1,0 +1,4 @@
+export * from './placeQrCode';
+export * from './qrCodeFrame';
+export * from './qrPayload';
+export * from './resolveQrCodeLayers';
