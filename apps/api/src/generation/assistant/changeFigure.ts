@@ -16,6 +16,7 @@ export function isFigureChange(
     current.offers.length > 0 &&
     tokens.length <= MAX_UNMARKED_CHANGE_LENGTH;
   const hasOwnSubject =
+    interpretation.conditions.length > 0 ||
     productIds.some((id) => !current.productIds.includes(id)) ||
     (productIds.length === 0 && tokens.length > MAX_UNMARKED_CHANGE_LENGTH) ||
     (occasionId !== null && occasionId !== current.occasionId);

@@ -1,5 +1,5 @@
 import type { Content } from '../../catalog/content/loadContent';
-import { hasTag } from '../interpretation/tokens';
+import { hasTag, hasTopic } from '../interpretation/tokens';
 import type { PosterTopic } from '../interpretation/topics';
 import type { Need } from './phrasebook';
 import { hasCue, hasFigure, isFreeOffer, type Message } from './readMessage';
@@ -55,7 +55,10 @@ export function getOccasionNeed(content: Content, occasionId: string): Need {
 /** Returns the need of the first rule that holds. */
 function detectStatedNeed(message: Message): Need | undefined {
   const { interpretation, tokens } = message;
-  const topicNeed = NEEDS_BY_TOPIC[interpretation.topic];
+  const { topic } = interpretation;
+  // Quotation marks alone do not ask for a quote post.
+  const lacksQuoteCue = topic === 'quote' && !tokens.some((token) => hasTopic(token, 'quote'));
+  const topicNeed = lacksQuoteCue ? undefined : NEEDS_BY_TOPIC[topic];
   const isAboutTrade = hasCue(message, 'customers', 'orders', 'weekday');
   const hasRole = tokens.some((token) => hasTag(token, 'role'));
   const hasProduct = interpretation.productIds.length > 0;
@@ -73,6 +76,7 @@ function detectStatedNeed(message: Message): Need | undefined {
     ['slow', hasCue(message, 'slow') || (isAboutTrade && hasCue(message, 'few'))],
     ['orders', isAboutTrade && hasCue(message, 'increase', 'more') && !hasFigure(interpretation)],
     [topicNeed, topicNeed !== undefined && !(topicNeed === 'hiring' && isAboutTrade)],
+    ['wish', topic === 'thanks' && hasCue(message, 'customers')],
     ['launch', hasCue(message, 'launch')],
     ['offer', hasFigure(interpretation) || isFreeOffer(interpretation)],
     ['orders', isAboutTrade || hasProduct || hasCue(message, 'breakfast', 'lunch', 'dinner')],

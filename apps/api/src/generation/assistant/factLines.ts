@@ -53,7 +53,10 @@ export function writeFactLines(locale: Locale, interpretation: Interpretation): 
   const details = [
     date && capitalize(date),
     venue,
-    ...facts.remarks.filter((remark) => remark !== qualifier),
+    facts.remarks
+      .filter((remark) => remark !== qualifier)
+      .join(' · ')
+      .replace(' · To ', ' to '),
   ];
   return {
     short: joinParts([figure, ...otherFigures], ', '),

@@ -112,7 +112,10 @@ export function getIdeaFacts(knowledge: Knowledge, idea: Idea, language: Languag
     occasionId: idea.occasionId,
     subject: isStatedOffer ? message.interpretation.subject : findSubject(message, topic),
     saleTitle: hasFigure(message.interpretation) ? message.interpretation.saleTitle : [],
-    remarks: isStatedOffer ? message.interpretation.remarks.filter(isForCustomers) : [],
+    remarks:
+      isStatedOffer || idea.need === 'notice'
+        ? message.interpretation.remarks.filter(isForCustomers)
+        : [],
   };
   const interpretation = idea.figureChanges
     .map((text) => readMessage(knowledge, text, idea.language))

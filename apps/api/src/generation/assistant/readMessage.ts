@@ -65,8 +65,8 @@ export function hasCue(message: Message, ...cues: Cue[]): boolean {
   return cues.some((cue) => message.cues.includes(cue));
 }
 
-export function hasFigure({ offers, deals }: Interpretation): boolean {
-  return offers.length > 0 || deals.length > 0;
+export function hasFigure({ offers, deals, conditions }: Interpretation): boolean {
+  return offers.length > 0 || deals.length > 0 || conditions.length > 0;
 }
 
 /** True for "free coffee with every dosa", an offer without a figure. */

@@ -1,3 +1,4 @@
+import { hasId } from '../interpretation/tokens';
 import {
   answerFigureChange,
   answerNeed,
@@ -14,12 +15,20 @@ import { getIdeaFacts } from './ideaFacts';
 import type { Need } from './phrasebook';
 import { hasCue } from './readMessage';
 
-/** The named occasion, or the next one for a message about "the festival". */
-function findOccasionId({ message, request }: Turn): string | null {
-  const nextOccasion = hasCue(message, 'festival')
-    ? findNextOccasion(request.upcomingOccasions)
-    : undefined;
-  return message.interpretation.occasionId ?? nextOccasion?.id ?? null;
+/**
+ * Returns the named occasion, or the next one for a message about "the festival". Of occasions that
+ * share a name, the sooner is meant.
+ */
+function findOccasionId({ message, request: { upcomingOccasions } }: Turn): string | null {
+  const { occasionId } = message.interpretation;
+  if (occasionId === null) {
+    return hasCue(message, 'festival') ? (findNextOccasion(upcomingOccasions)?.id ?? null) : null;
+  }
+  const name = message.tokens.find((token) => hasId(token, 'occasion', [occasionId]));
+  const sooner = upcomingOccasions.find(
+    ({ id, isObserved }) => isObserved && hasId(name, 'occasion', [id]),
+  );
+  return sooner?.id ?? occasionId;
 }
 
 /** "More offers" and "shorter Diwali lines" name a need, but no new one. */
@@ -27,11 +36,11 @@ function continuesIdea(turn: Turn, idea: Idea, need: Need | undefined): boolean 
   const { message, knowledge } = turn;
   const { productIds, occasionId, numbers } = message.interpretation;
   const current = getIdeaFacts(knowledge, idea, idea.language).interpretation;
-  const isVague =
-    need === 'orders' && !hasCue(message, 'orders', 'customers', 'breakfast', 'lunch', 'dinner');
+  const namesTrade = hasCue(message, 'orders', 'customers', 'breakfast', 'lunch', 'dinner');
   return (
     numbers.length === 0 &&
-    (need === undefined || need === idea.need || isVague) &&
+    !namesTrade &&
+    (need === undefined || need === idea.need || need === 'orders') &&
     (occasionId === null || occasionId === idea.occasionId) &&
     productIds.every((id) => current.productIds.includes(id))
   );
@@ -61,7 +70,7 @@ export function selectAnswer(turn: Turn, idea: Idea | null): Answer {
   if (need !== undefined && !(isHello && message.prompt === '')) {
     return answerNeed(turn, need, occasionId);
   }
-  if (hasCue(message, 'plan') && !hasCue(message, 'thanks')) {
+  if (hasCue(message, 'plan', 'more') && !hasCue(message, 'thanks')) {
     return answerPlan(turn);
   }
   if (hasCue(message, 'thanks') || message.interpretation.topic === 'thanks') {

@@ -67,6 +67,8 @@ const NEED_CASES = [
   ['our shop completes 10 years', 'wish'],
   ['good morning post', 'daily'],
   ['motivational quote', 'daily'],
+  ['thank you post for customers', 'wish'],
+  ['biryani price is now 180', 'priceChange'],
   ['yoga workshop on sunday', 'notice'],
   ['20% off on dosa', 'offer'],
   ['ideas for diwali', 'festival'],
@@ -126,6 +128,7 @@ test("a stated offer keeps the owner's goods, figure and date", () => {
 
 test.each([
   ['20% off on annual plan', /annual plan/i],
+  ['free delivery above 499', /above ₹499/i],
   ['free coffee with every dosa', /free coffee with every dosa/i],
 ])('the offer "%s" keeps its own words', (text, expectedPattern) => {
   expect(listTexts(getReply(text), 'offer')).toEqual([expect.stringMatching(expectedPattern)]);
