@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       <View
         role="tablist"
-        className="h-[68px] flex-row overflow-hidden rounded-full border border-outline p-1.5"
+        className="min-h-[68px] flex-row overflow-hidden rounded-full border border-outline p-1.5"
       >
         {/* Blur is too slow on inexpensive Android phones. */}
         {Platform.OS === 'ios' ? (
@@ -52,12 +52,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const name = route.name as keyof MainTabParamList;
           const isSelected = index === state.index;
           const color = isSelected ? 'textPrimary' : 'textSecondary';
+          const label = t(`common.tabs.${name}`);
+          // A single word cannot wrap, so its tab keeps its width.
+          const widthClassName = label.includes(' ') ? 'flex-auto' : 'grow';
           return (
             <Touchable
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              className={`flex-auto items-center justify-center gap-0.5 rounded-full px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
+              className={`${widthClassName} items-center justify-center gap-0.5 rounded-full px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
               onPress={() => selectTab(route)}
             >
               <Icon name={TAB_ICONS[name]} size={24} color={color} />
@@ -65,10 +68,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant="tabLabel"
                 color={color}
                 adjustsFontSizeToFit
-                numberOfLines={1}
+                numberOfLines={2}
+                className="text-center"
                 maxFontSizeMultiplier={1.2}
               >
-                {t(`common.tabs.${name}`)}
+                {label}
               </Text>
             </Touchable>
           );

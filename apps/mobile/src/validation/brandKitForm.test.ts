@@ -1,15 +1,17 @@
+import * as v from 'valibot';
+
 import { createBrandKitFormSchema, getFormValues, getPreviewDetails } from './brandKitForm';
 
 const schema = createBrandKitFormSchema('91');
 const NAME_ONLY = getFormValues({ name: 'Sample Cafe', primaryColor: '#CC1269' });
 
 function listErrors(values) {
-  const issues = schema.safeParse({ ...NAME_ONLY, ...values }).error?.issues ?? [];
-  return issues.map(({ path, message }) => `${path}: ${message}`);
+  const issues = v.safeParse(schema, { ...NAME_ONLY, ...values }).issues ?? [];
+  return issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
 }
 
 test('blank optional fields are saved as null', () => {
-  expect(schema.parse({ ...NAME_ONLY, address: '  ', phone: '\u200E' })).toEqual({
+  expect(v.parse(schema, { ...NAME_ONLY, address: '  ', phone: '\u200E' })).toEqual({
     name: 'Sample Cafe',
     logoPath: null,
     phone: null,
@@ -17,6 +19,7 @@ test('blank optional fields are saved as null', () => {
     website: null,
     address: null,
     tagline: null,
+    upiId: null,
     primaryColor: '#CC1269',
   });
 });
@@ -39,24 +42,24 @@ test.each([
 test('pasted line breaks, NUL and lone surrogates leave one clean line', () => {
   const address = ' 12, Market Road,\r\n\0Madurai\uD83C ';
 
-  expect(schema.parse({ ...NAME_ONLY, address }).address).toBe('12, Market Road, Madurai');
+  expect(v.parse(schema, { ...NAME_ONLY, address }).address).toBe('12, Market Road, Madurai');
 });
 
 test.each(['<b>A&B</b> "\'; --', 'അവന്\u200D കട', 'दुकान नं. १२'])(
   'the name %j is saved unchanged',
   (name) => {
-    expect(schema.parse({ ...NAME_ONLY, name }).name).toBe(name);
+    expect(v.parse(schema, { ...NAME_ONLY, name }).name).toBe(name);
   },
 );
 
 test('a saved kit is unchanged after a pass through the form', () => {
   const brandKit = {
-    ...schema.parse(NAME_ONLY),
+    ...v.parse(schema, NAME_ONLY),
     phone: '+971501234567',
     website: 'http://samplecafe.example/Menu',
   };
 
-  expect(schema.parse(getFormValues(brandKit))).toEqual(brandKit);
+  expect(v.parse(schema, getFormValues(brandKit))).toEqual(brandKit);
 });
 
 test('the preview hides a contact that would not be saved', () => {

@@ -1,5 +1,5 @@
 import type { BrandDetails } from '@toran/design';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { BrandKitInput } from '../api/types';
 import { i18n } from '../i18n';
@@ -17,7 +17,7 @@ export type BrandTextField =
 export type BrandKitFormValues = Record<BrandTextField, string> &
   Pick<BrandKitFields, 'logoPath' | 'primaryColor'>;
 
-export type BrandKitFormSchema = z.ZodType<BrandKitFields, BrandKitFormValues>;
+export type BrandKitFormSchema = v.GenericSchema<BrandKitFormValues, BrandKitFields>;
 
 const MAX_LENGTHS = { name: 60, address: 160, tagline: 80 };
 
@@ -35,44 +35,55 @@ function normalizeBrandDetails(values: BrandKitFormValues, callingCode: string):
   };
 }
 
-function createLineSchema(maxLength: number): z.ZodString {
-  return z.string().superRefine((text, context) => {
-    const count = countCodePoints(normalizeLine(text)) - maxLength;
-    if (count > 0) {
-      context.addIssue(i18n.t('brand.form.errors.tooLong', { count, maxLength }));
-    }
-  });
+function createLineSchema(maxLength: number): v.GenericSchema<string> {
+  const countExcess = (text: string): number => countCodePoints(normalizeLine(text)) - maxLength;
+  return v.pipe(
+    v.string(),
+    v.check(
+      (text) => countExcess(text) <= 0,
+      ({ input }) => i18n.t('brand.form.errors.tooLong', { count: countExcess(input), maxLength }),
+    ),
+  );
 }
 
 function createContactSchema(
   field: 'phone' | 'email' | 'website' | 'upiId',
   parseText: (text: string) => unknown,
-): z.ZodString {
-  return z.string().refine((text) => normalizeLine(text) === '' || parseText(text) !== null, {
-    error: () => i18n.t(`brand.form.errors.${field}`),
-  });
+): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(
+      (text) => normalizeLine(text) === '' || parseText(text) !== null,
+      () => i18n.t(`brand.form.errors.${field}`),
+    ),
+  );
 }
 
 /** `callingCode` applies to a phone number that is typed without one. */
 export function createBrandKitFormSchema(callingCode: string): BrandKitFormSchema {
-  return z
-    .object({
-      name: createLineSchema(MAX_LENGTHS.name).refine((name) => normalizeLine(name) !== '', {
-        error: () => i18n.t('brand.form.errors.name'),
-      }),
-      logoPath: z.string().nullable(),
+  return v.pipe(
+    v.object({
+      name: v.pipe(
+        createLineSchema(MAX_LENGTHS.name),
+        v.check(
+          (name) => normalizeLine(name) !== '',
+          () => i18n.t('brand.form.errors.name'),
+        ),
+      ),
+      logoPath: v.nullable(v.string()),
       phone: createContactSchema('phone', (text) => parsePhone(text, callingCode)),
       address: createLineSchema(MAX_LENGTHS.address),
       email: createContactSchema('email', parseEmail),
       website: createContactSchema('website', parseWebsite),
       tagline: createLineSchema(MAX_LENGTHS.tagline),
       upiId: createContactSchema('upiId', parseUpiId),
-      primaryColor: z.string(),
-    })
-    .transform((values) => ({
+      primaryColor: v.string(),
+    }),
+    v.transform((values) => ({
       ...normalizeBrandDetails(values, callingCode),
       primaryColor: values.primaryColor,
-    }));
+    })),
+  );
 }
 
 function truncateText(text: string, maxLength: number): string {

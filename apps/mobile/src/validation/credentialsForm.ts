@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../i18n';
 import { parseEmail } from './email';
@@ -7,32 +7,41 @@ import { countCodePoints } from './text';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-const emailSchema = z.string().transform((text, context) => {
-  const email = parseEmail(text);
-  if (email === null) {
-    context.addIssue(i18n.t(text.trim() ? 'signIn.email.invalid' : 'signIn.email.required'));
-    return z.NEVER;
-  }
-  return email;
-});
+const emailSchema = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset: { value: text }, addIssue, NEVER }) => {
+    const email = parseEmail(text);
+    if (email === null) {
+      addIssue({ message: i18n.t(text.trim() ? 'signIn.email.invalid' : 'signIn.email.required') });
+      return NEVER;
+    }
+    return email;
+  }),
+);
 
 /** Counts as the server does. The password itself is sent as it was typed. */
-function createPasswordSchema(minLength: number): z.ZodString {
-  return z.string().superRefine((password, context) => {
-    const length = countCodePoints(password.normalize('NFKC'));
-    if (length === 0) {
-      context.addIssue(i18n.t('signIn.password.required'));
-    } else if (length < minLength) {
-      context.addIssue(i18n.t('signIn.password.tooShort', { minLength }));
-    } else if (length > MAX_PASSWORD_LENGTH) {
-      context.addIssue(i18n.t('signIn.password.tooLong', { maxLength: MAX_PASSWORD_LENGTH }));
-    }
-  });
+function getPasswordLength(password: string): number {
+  return countCodePoints(password.normalize('NFKC'));
 }
 
-export const logInFormSchema = z.object({ email: emailSchema, password: createPasswordSchema(1) });
+function createPasswordSchema(minLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.nonEmpty(() => i18n.t('signIn.password.required')),
+    v.check(
+      (password) => getPasswordLength(password) >= minLength,
+      () => i18n.t('signIn.password.tooShort', { minLength }),
+    ),
+    v.check(
+      (password) => getPasswordLength(password) <= MAX_PASSWORD_LENGTH,
+      () => i18n.t('signIn.password.tooLong', { maxLength: MAX_PASSWORD_LENGTH }),
+    ),
+  );
+}
 
-export const newPasswordFormSchema = z.object({
+export const logInFormSchema = v.object({ email: emailSchema, password: createPasswordSchema(1) });
+
+export const newPasswordFormSchema = v.object({
   email: emailSchema,
   password: createPasswordSchema(MIN_PASSWORD_LENGTH),
 });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { signInFormSchema } from './signInForm';
 
 test.each([
@@ -6,11 +8,11 @@ test.each([
   ['91', '९०००० ०००१२', '+919000000012'],
   ['971', '050 123 4567', '+971501234567'],
 ])('with +%s, %j signs in as %s', (callingCode, phone, expectedPhone) => {
-  expect(signInFormSchema.parse({ callingCode, phone })).toEqual({ phone: expectedPhone });
+  expect(v.parse(signInFormSchema, { callingCode, phone })).toEqual({ phone: expectedPhone });
 });
 
 test('an Indian landline cannot sign in', () => {
-  const { error } = signInFormSchema.safeParse({ callingCode: '91', phone: '044 2345 6789' });
+  const { issues } = v.safeParse(signInFormSchema, { callingCode: '91', phone: '044 2345 6789' });
 
-  expect(error?.issues).toMatchObject([{ path: ['phone'] }]);
+  expect(issues?.map(v.getDotPath)).toEqual(['phone']);
 });

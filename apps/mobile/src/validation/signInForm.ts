@@ -1,19 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../i18n';
 import { canReceiveSms, parsePhone } from './phone';
 
-/** Outputs the number in E.164 format. */
-export const signInFormSchema = z
-  .object({ callingCode: z.string(), phone: z.string() })
-  .transform(({ callingCode, phone }, context) => {
-    const parsedPhone = parsePhone(phone, callingCode);
-    if (parsedPhone && canReceiveSms(parsedPhone)) {
-      return { phone: parsedPhone.number };
-    }
-    const message = i18n.t(phone.trim() ? 'signIn.phone.invalid' : 'signIn.phone.required');
-    context.addIssue({ code: 'custom', path: ['phone'], message });
-    return z.NEVER;
-  });
+const fieldsSchema = v.object({ callingCode: v.string(), phone: v.string() });
 
-export type SignInFormValues = z.input<typeof signInFormSchema>;
+export type SignInFormValues = v.InferInput<typeof fieldsSchema>;
+
+function isMobileNumber({ callingCode, phone }: SignInFormValues): boolean {
+  const parsedPhone = parsePhone(phone, callingCode);
+  return parsedPhone !== null && canReceiveSms(parsedPhone);
+}
+
+/** Outputs the number in E.164 format. */
+export const signInFormSchema = v.pipe(
+  fieldsSchema,
+  v.forward(
+    v.check(isMobileNumber, ({ input }) =>
+      i18n.t(input.phone.trim() ? 'signIn.phone.invalid' : 'signIn.phone.required'),
+    ),
+    ['phone'],
+  ),
+  v.transform(({ callingCode, phone }) => ({
+    phone: parsePhone(phone, callingCode)?.number ?? phone,
+  })),
+);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -11,6 +10,7 @@ import {
   type BrandKitFields,
   type BrandKitFormValues,
 } from '../../validation/brandKitForm';
+import { createResolver } from '../../validation/createResolver';
 import { INDIA_CALLING_CODE, parsePhone } from '../../validation/phone';
 import { DEFAULT_BRAND_COLOR } from './brandColors';
 
@@ -28,7 +28,7 @@ export function useBrandKitForm(brandKit: BrandKit | null): BrandKitFormModel {
   const [brandKitId] = useState(() => brandKit?.id ?? randomUUID());
   const callingCode = parsePhone(phone ?? '')?.countryCallingCode ?? INDIA_CALLING_CODE;
   const form = useForm({
-    resolver: zodResolver(createBrandKitFormSchema(callingCode)),
+    resolver: createResolver(createBrandKitFormSchema(callingCode)),
     defaultValues: getFormValues(brandKit ?? { phone, primaryColor: DEFAULT_BRAND_COLOR }),
     mode: 'onTouched',
   });

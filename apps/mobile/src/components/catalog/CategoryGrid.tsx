@@ -31,11 +31,11 @@ export function CategoryGrid({ categories, selectedCategoryId, onSelect }: Categ
               key={id}
               label={getLocalName({ name })}
               isSelected={isSelected}
-              className="grow items-center gap-2 px-1 py-2.5"
+              className="grow items-center gap-2 px-0.5 py-2.5"
               onSelect={() => onSelect(id)}
             >
               <CategoryPicture categoryId={id} size={62} />
-              <View className="grow justify-center">
+              <View className="grow justify-center self-stretch">
                 <Text
                   variant="label"
                   color={isSelected ? 'textInverse' : 'textPrimary'}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { colors, MAX_FONT_SCALE, type ColorToken, type TypographyToken } from '../../theme/tokens';
@@ -15,11 +15,12 @@ function getOwnText(children: ReactNode): string {
 }
 
 export function Text({ variant = 'body', color = 'textPrimary', style, ...props }: TextProps) {
-  const textStyle = useTextStyle(variant, getOwnText(props.children));
+  const { fontSize, ...otherStyle } = StyleSheet.flatten(style) ?? {};
+  const textStyle = useTextStyle(variant, getOwnText(props.children), fontSize);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyle, { color: colors[color] }, style]}
+      style={[textStyle, { color: colors[color] }, otherStyle]}
       {...props}
     />
   );

@@ -23,7 +23,12 @@ export function BalanceCard({ storeLabel }: BalanceCardProps) {
           {t('credits.left', { count: balance ?? 0 })}
         </Text>
       </View>
-      <Button label={storeLabel} isCompact onPress={() => navigation.navigate('Store')} />
+      <Button
+        label={storeLabel}
+        isCompact
+        className="max-w-[45%]"
+        onPress={() => navigation.navigate('Store')}
+      />
     </View>
   );
 }

@@ -16,7 +16,7 @@ export function SearchButton() {
       onPress={() => navigation.navigate('TemplateBrowser', { focusesSearch: true })}
     >
       <Icon name="search" size={21} color="textSecondary" />
-      <Text color="textTertiary" numberOfLines={1} className="shrink">
+      <Text color="textTertiary" className="shrink">
         {t('home.search')}
       </Text>
     </Touchable>

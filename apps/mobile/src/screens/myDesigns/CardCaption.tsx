@@ -36,7 +36,7 @@ export function CardCaption({
         <Text
           variant="label"
           numberOfLines={1}
-          style={{ fontSize: 14, lineHeight: 20, maxWidth: '86%' }}
+          style={{ fontSize: 14, lineHeight: 21, maxWidth: '86%' }}
         >
           {title}
         </Text>

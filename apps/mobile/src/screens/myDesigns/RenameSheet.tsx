@@ -1,5 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/controls/TextField';
 import { BottomSheet } from '../../components/structure/BottomSheet';
 import { durations } from '../../theme/tokens';
+import { createResolver } from '../../validation/createResolver';
 import { renameFormSchema } from './designTitle';
 
 type RenameFormProps = { title: string; onRename: (title: string) => void };
@@ -16,7 +16,7 @@ type RenameFormProps = { title: string; onRename: (title: string) => void };
 function RenameForm({ title, onRename }: RenameFormProps) {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(renameFormSchema),
+    resolver: createResolver(renameFormSchema),
     defaultValues: { title },
   });
   const {

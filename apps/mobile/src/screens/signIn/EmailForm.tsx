@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { Button } from '../../components/controls/Button';
 import { FieldError } from '../../components/controls/FieldError';
 import { TextLink } from '../../components/controls/TextLink';
 import { useSession } from '../../hooks/useAppContext';
+import { createResolver } from '../../validation/createResolver';
 import { logInFormSchema } from '../../validation/credentialsForm';
 import { CredentialFields } from './CredentialFields';
 import { describeSignInError } from './describeSignInError';
@@ -20,7 +20,7 @@ export function EmailForm() {
   const authApi = useSession((session) => session.authApi);
   const startSession = useSession((session) => session.startSession);
   const form = useForm({
-    resolver: zodResolver(logInFormSchema),
+    resolver: createResolver(logInFormSchema),
     defaultValues: { email: '', password: '' },
   });
   const login = useMutation({

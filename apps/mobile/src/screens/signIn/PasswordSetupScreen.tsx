@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { AppBar } from '../../components/structure/AppBar';
 import { FormLayout } from '../../components/structure/FormLayout';
 import { Screen } from '../../components/structure/Screen';
 import type { RootScreenProps } from '../../navigation/types';
+import { createResolver } from '../../validation/createResolver';
 import { MIN_PASSWORD_LENGTH, newPasswordFormSchema } from '../../validation/credentialsForm';
 import { CredentialFields } from './CredentialFields';
 import { useCodeRequest } from './useCodeRequest';
@@ -19,7 +19,7 @@ export function PasswordSetupScreen({ navigation, route }: RootScreenProps<'Pass
   const { t } = useTranslation();
   const { sendCode, isSending, error, clearError } = useCodeRequest();
   const form = useForm({
-    resolver: zodResolver(newPasswordFormSchema),
+    resolver: createResolver(newPasswordFormSchema),
     defaultValues: { email, password: '' },
   });
   const submitForm = form.handleSubmit(sendCode);

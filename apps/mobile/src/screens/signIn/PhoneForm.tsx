@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
+import { createResolver } from '../../validation/createResolver';
 import { INDIA_CALLING_CODE } from '../../validation/phone';
 import { signInFormSchema } from '../../validation/signInForm';
 import { PhoneField } from './PhoneField';
@@ -13,7 +13,7 @@ export function PhoneForm() {
   const { t } = useTranslation();
   const { sendCode, isSending, error, clearError } = useCodeRequest();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: createResolver(signInFormSchema),
     defaultValues: { callingCode: INDIA_CALLING_CODE, phone: '' },
   });
   const submitForm = handleSubmit(sendCode);

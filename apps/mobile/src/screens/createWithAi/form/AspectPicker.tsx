@@ -27,7 +27,7 @@ export function AspectPicker({ selectedAspect, onSelect }: AspectPickerProps) {
               key={aspect}
               label={`${t(`ai.aspects.${name}`)}, ${aspect}`}
               isSelected={isSelected}
-              className="min-h-14 flex-1 flex-row items-center justify-center gap-2.5 px-2 py-1.5"
+              className="min-h-14 flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-2.5 px-2 py-1.5"
               onSelect={() => onSelect(aspect)}
             >
               <View

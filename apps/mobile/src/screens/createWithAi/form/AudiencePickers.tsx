@@ -21,14 +21,14 @@ function PickerButton({ label, value, picture, onPress }: PickerButtonProps) {
   return (
     <Touchable
       aria-label={`${label}, ${value}`}
-      className="min-h-14 flex-1 flex-row items-center gap-2 rounded-container border border-outline bg-surface px-2 py-1.5"
+      className="min-h-14 min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-container border border-outline bg-surface px-2 py-1.5"
       onPress={() => {
         Keyboard.dismiss();
         onPress();
       }}
     >
       <View className="w-[30px] items-center">{picture}</View>
-      <View className="-mr-1.5 flex-1">
+      <View className="-mr-1.5 flex-auto">
         <Text variant="caption" color="textTertiary" numberOfLines={1}>
           {label}
         </Text>
@@ -62,7 +62,7 @@ export function AudiencePickers({
   }
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <PickerButton
         label={t('ai.category.label')}
         value={category ? getLocalName(category) : t('ai.category.unknown')}

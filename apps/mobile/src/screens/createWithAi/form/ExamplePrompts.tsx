@@ -36,7 +36,7 @@ export function ExamplePrompts({ categoryId, onSelect }: ExamplePromptsProps) {
           className="min-h-12 w-48 justify-center rounded-thumbnail bg-surfaceInset px-3 py-1.5"
           onPress={() => onSelect(example)}
         >
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary">
             {example}
           </Text>
         </Touchable>

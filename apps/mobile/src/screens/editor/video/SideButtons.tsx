@@ -21,7 +21,13 @@ function SideButton({ label, children, ...props }: SideButtonProps) {
       <View className="size-touch items-center justify-center rounded-full border border-outline bg-surface">
         {children}
       </View>
-      <Text variant="tabLabel" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: 12 }}>
+      <Text
+        variant="tabLabel"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        className="text-center"
+        style={{ fontSize: 12 }}
+      >
         {label}
       </Text>
     </Touchable>

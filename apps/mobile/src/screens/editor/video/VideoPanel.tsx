@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -33,16 +33,11 @@ function Tab({ name, isSelected, onPress }: TabProps) {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      className="min-h-touch shrink justify-center px-2.5"
+      className="min-h-touch justify-center px-2.5"
       onPress={onPress}
     >
       <View className={`border-b-2 py-1 ${isSelected ? 'border-accent' : 'border-transparent'}`}>
-        <Text
-          variant="label"
-          color={isSelected ? 'textPrimary' : 'textTertiary'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text variant="label" color={isSelected ? 'textPrimary' : 'textTertiary'}>
           {t(`video.tabs.${name}`)}
         </Text>
       </View>
@@ -64,7 +59,13 @@ export function VideoPanel({ onEditScene }: VideoPanelProps) {
   return (
     <BottomPanel>
       <SceneStrip onEditScene={onEditScene} />
-      <View role="tablist" className={`flex-row px-2.5 ${isCompact ? 'justify-between' : ''}`}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        className="grow-0"
+        contentContainerClassName={`grow px-2.5 ${isCompact ? 'justify-between' : ''}`}
+        showsHorizontalScrollIndicator={false}
+      >
         {tabs.map((name) => (
           <Tab
             key={name}
@@ -73,7 +74,7 @@ export function VideoPanel({ onEditScene }: VideoPanelProps) {
             onPress={() => setSelectedTab(name)}
           />
         ))}
-      </View>
+      </ScrollView>
       {/* The same height for every tab, so that the preview keeps its size. */}
       <View className={isCompact ? 'min-h-[92px] justify-center' : 'pb-1.5'}>
         <Options />
