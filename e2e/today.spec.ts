@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
 import { createAccount, signIn } from './support/account';
+import { API_URL } from './support/addresses';
 import { createDesign } from './support/designs';
 import { getButton, waitForSyncedDesign } from './support/editor';
 
@@ -69,7 +70,8 @@ test("after a week offline, the category's poster is shared in at most two taps"
   await openHomeOn(page, '2027-06-01', account);
   await Promise.all(downloads.map(async (response) => (await response).finished()));
 
-  await context.setOffline(true);
+  // Only the API is cut off: a browser downloads the fonts that a phone has in its bundle.
+  await context.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
   await page.clock.fastForward(7 * 24 * 3600 * 1000);
   await expect(page.getByText('Tue, 8 Jun', { exact: true })).toBeVisible();
   const { image, tapCount } = await shareTodayPoster(page);

@@ -105,15 +105,18 @@ test('a launch schedules the next date of an occasion that has passed', async ()
   expect(center.reminders).toMatchObject([{ triggerAt: new Date(2031, 2, 8, 19).getTime() }]);
 });
 
-test('signing out cancels the reminders', async () => {
+test.each([
+  ['Sign out', 'Yes, sign out'],
+  ['Delete account', 'Delete my account'],
+])('"%s" cancels the reminders', async (action, confirmation) => {
   const { center } = await openCalendar({ permission: 'granted' });
   await toggleSwitch(REMIND_ALL);
   expect(listScheduledIds(center)).toEqual(['holi', 'diwali']);
   await pressButton('Back');
   await openTab('Profile');
 
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
+  await pressButton(action);
+  await pressButton(confirmation);
 
   expect(center.reminders).toEqual([]);
 });
