@@ -9,8 +9,8 @@ const INDIAN_SCRIPT_LINE_HEIGHT = 1.5;
 const ARABIC_SCRIPT_LINE_HEIGHT = 1.8;
 /** A larger heading would take four lines. */
 const MAX_NOTO_FONT_SIZE = 26;
-/** At the same size, their letters are larger than those of the other scripts. */
-const WIDE_SCRIPTS: Script[] = ['tamil', 'malayalam'];
+/** Their letters are larger than those of the other scripts, and their words are longer. */
+export const WIDE_SCRIPTS: Script[] = ['tamil', 'malayalam'];
 const WIDE_SCRIPT_SCALE = 0.86;
 const MIN_WIDE_SCRIPT_FONT_SIZE = 10;
 

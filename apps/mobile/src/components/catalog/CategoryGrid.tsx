@@ -1,7 +1,10 @@
+import { LANGUAGES } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Category } from '../../api/types';
+import { useInterfaceLanguage } from '../../hooks/useInterfaceLanguage';
+import { WIDE_SCRIPTS } from '../../hooks/useTextStyle';
 import { getLocalName } from '../../i18n/names';
 import { radii } from '../../theme/tokens';
 import { OptionTile } from '../controls/OptionTile';
@@ -11,8 +14,12 @@ import { CategoryPicture } from './CategoryPicture';
 import { CheckMark } from './CheckMark';
 import { TileGrid } from './TileGrid';
 
-const COLUMN_COUNT = 3;
 const SKELETON_TILE_COUNT = 12;
+
+function useColumnCount(): number {
+  const { script } = LANGUAGES[useInterfaceLanguage() ?? 'en'];
+  return WIDE_SCRIPTS.includes(script) ? 2 : 3;
+}
 
 type CategoryGridProps = {
   categories: Category[];
@@ -21,9 +28,10 @@ type CategoryGridProps = {
 };
 
 export function CategoryGrid({ categories, selectedCategoryId, onSelect }: CategoryGridProps) {
+  const columnCount = useColumnCount();
   return (
     <View role="radiogroup">
-      <TileGrid columnCount={COLUMN_COUNT}>
+      <TileGrid columnCount={columnCount}>
         {categories.map(({ id, name }) => {
           const isSelected = id === selectedCategoryId;
           return (
@@ -56,9 +64,10 @@ export function CategoryGrid({ categories, selectedCategoryId, onSelect }: Categ
 
 export function CategoryGridSkeleton() {
   const { t } = useTranslation();
+  const columnCount = useColumnCount();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <TileGrid columnCount={COLUMN_COUNT}>
+      <TileGrid columnCount={columnCount}>
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
           <Skeleton key={index} style={{ height: 110, borderRadius: radii.container }} />
         ))}
