@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createInMemoryBackend } from '../../dev/inMemoryBackend';
+import { createInMemoryBackend, SAMPLE_MUSIC_TRACKS } from '../../dev/inMemoryBackend';
 import { buildBrandKit, buildDesign } from '../../test/fixtures';
 import { buildPhotoDocument, restoreSession, signInOnNewDevice } from '../../test/openSession';
+import { buildVideoDesign } from '../../test/videoFixtures';
+import { queryKeys } from './queryKeys';
 import { MEGABYTE } from './trimDirectory';
 
 const HERO_PATH = 'artwork/sample-hero.webp';
@@ -38,6 +40,24 @@ test('a second phone gets the artwork, photo and logo of drafts that it never op
 
   expect(new Set(second.services.device.bytesByPath.keys())).toEqual(
     new Set([HERO_PATH, getMediaPath(photoId), getMediaPath(logoId)]),
+  );
+});
+
+test('a second phone gets the music of a video that it never opened', async () => {
+  const [{ id: trackId }] = SAMPLE_MUSIC_TRACKS;
+  await saveDraft(buildVideoDesign({ music: { trackId, startSec: 0 } }));
+  await account.sync.syncNow();
+  const second = await signInOnNewDevice(backend);
+
+  await second.account.sync.syncNow();
+  await second.account.offlineImages.downloadMissing();
+
+  const paths = [...second.services.device.bytesByPath.keys()];
+  expect(paths.filter((path) => path.startsWith('music/'))).toEqual([
+    expect.stringContaining(trackId),
+  ]);
+  expect(second.account.queryClient.getQueryData(queryKeys.musicTracks)).toEqual(
+    SAMPLE_MUSIC_TRACKS,
   );
 });
 

@@ -1,20 +1,22 @@
 import { listImageSources, parseMediaPath, type ImageSource } from '@toran/design';
 
-import { reportError } from '../services/crashReporting';
 import type { FileStorage } from '../services/types';
 import { listBrandKits } from './brandKitStore';
 import { listVisibleDrafts } from './draftStore';
+import { createMusicPrefetcher } from './musicFiles';
+import { handlePrefetchError } from './prefetchError';
 import { listVisibleRecords } from './records/recordStore';
-import { StorageError } from './storageError';
 import { ARTWORK_DIRECTORY, getMediaDirectory } from './storageKeys';
 import type { SyncDependencies } from './sync/syncDependencies';
-import { affectsAllRecords } from './sync/syncStatus';
 import type { TemplateCache } from './templateCache';
 import { MEGABYTE, trimDirectory } from './trimDirectory';
 
 /** Keeps the images of every kit, draft and viewed template on the phone, and few others. */
 export type OfflineImages = {
-  /** Rejects if the server is unreachable or the disk is full. Concurrent calls share one pass. */
+  /**
+   * Also downloads the drafts' music. Rejects if the server is unreachable or the disk is full.
+   * Concurrent calls share one pass.
+   */
   downloadMissing: () => Promise<void>;
   trimUnneeded: () => Promise<void>;
 };
@@ -32,6 +34,7 @@ export function createOfflineImages(dependencies: OfflineImagesDependencies): Of
   const directories = [ARTWORK_DIRECTORY, getMediaDirectory(userId)];
   /** The paths that are on the phone, or that the server refused since launch. */
   let settledPaths: Set<string> | undefined;
+  const prefetchMusic = createMusicPrefetcher(dependencies);
   let activePass: Promise<void> | null = null;
 
   /** Returns the images by path, the most useful first. */
@@ -67,17 +70,11 @@ export function createOfflineImages(dependencies: OfflineImagesDependencies): Of
     const paths = (settledPaths ??= new Set(await listStoredPaths()));
     const missingImages = [...(await listNeededImages())].filter(([path]) => !paths.has(path));
     for (const [path, source] of missingImages) {
-      try {
-        await imageFiles.loadUri(source);
-      } catch (error) {
-        if (affectsAllRecords(error) || error instanceof StorageError) {
-          throw error;
-        }
-        reportError(error);
-      }
+      await imageFiles.loadUri(source).catch(handlePrefetchError);
       paths.add(path);
     }
-    if (missingImages.length > 0) {
+    const hadMissingMusic = await prefetchMusic();
+    if (missingImages.length > 0 || hadMissingMusic) {
       await downloadUntilComplete();
     }
   }
