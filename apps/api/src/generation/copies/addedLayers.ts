@@ -1,5 +1,6 @@
 import {
   applyFrame,
+  fitQrCodeFrame,
   getBrandZones,
   getCanvasSize,
   getCenter,
