@@ -79,3 +79,15 @@ export async function signIn(page: Page, mobileNumber: string): Promise<void> {
   await page.getByLabel('6-digit code').fill(FIXED_CODE);
   await expect(page.getByLabel('6-digit code')).toBeHidden();
 }
+
+/** Adds a kit with the details of the account's first kit, except for `fields`. */
+export function addBrandKit(
+  account: TestAccount,
+  fields: Partial<BrandKitInput>,
+): Promise<BrandKit> {
+  return account.callApi<BrandKit>('PUT', '/brand-kits', {
+    ...account.brandKit,
+    id: randomUUID(),
+    ...fields,
+  });
+}

@@ -28,6 +28,8 @@ export type FakeDevice = {
   pickImageResult: PickImageResult;
   hasSavePermission: boolean;
   capturedImages: ImageFile[];
+  releasedImages: ImageFile[];
+  clipboardText: string | null;
   savedFiles: ExportFile[];
   sharedFiles: ExportFile[];
   printedImages: ImageFile[];
@@ -83,6 +85,8 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
     pickImageResult: { status: 'cancelled' },
     hasSavePermission: true,
     capturedImages: [],
+    releasedImages: [],
+    clipboardText: null,
     savedFiles: [],
     sharedFiles: [],
     printedImages: [],
@@ -130,7 +134,13 @@ export function createFakeServices(http: AxiosInstance): FakeServices {
         device.printedImages.push(image);
       },
     },
+    clipboard: {
+      async copyText(text) {
+        device.clipboardText = text;
+      },
+    },
     viewCapture: {
+      releaseImage: (image) => void device.releasedImages.push(image),
       async captureView(_view, { width, height }, format) {
         const uri = `file:///cache/capture-${device.capturedImages.length}.${format}`;
         const image = { uri, width, height, format };

@@ -1,5 +1,6 @@
 export { formatPhone, formatWebsite, type BrandDetails } from './brand/brandDetails';
 export * from './brand/resolveBrandLayers';
+export * from './caption/buildCaption';
 export * from './color';
 export * from './document/background';
 export * from './document/badges';

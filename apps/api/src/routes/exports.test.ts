@@ -67,6 +67,23 @@ test('a poster is ready at once, with its size', async () => {
   });
 });
 
+test('a poster keeps the brand kit and the caption that the device sent', async () => {
+  const fields = { brandKitId: randomUUID(), caption: 'தோசை காம்போ\n\n📞 +91 90000 00042' };
+
+  const { body } = await sendPosterExport(await createDesign(client), fields);
+
+  expect(await getExport(client, body)).toMatchObject({ ...fields, creditsCharged: 0 });
+});
+
+test.each([
+  ['is too long', 'a'.repeat(2201)],
+  ['contains NUL', 'Dosa\0'],
+])('a caption that %s is refused', async (_fault, caption) => {
+  const response = await sendPosterExport(await createDesign(client), { caption });
+
+  expect(getOutcome(response)).toBe('400 invalid_request');
+});
+
 test('the file keeps its bytes after the design is edited', async () => {
   const design = await createDesign(client);
   const { fileUrl } = await exportPosterFile(design);

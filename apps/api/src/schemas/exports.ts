@@ -1,5 +1,12 @@
+import { MAX_CAPTION_LENGTH } from '@toran/design';
 import { z } from 'zod';
-import { createChangePageSchema, cursorQuerySchema, timestampSchema, uuidSchema } from './common';
+import {
+  createChangePageSchema,
+  createTextSchema,
+  cursorQuerySchema,
+  timestampSchema,
+  uuidSchema,
+} from './common';
 
 const POSTER_FORMATS = ['jpg', 'png'] as const;
 
@@ -15,6 +22,10 @@ const posterExportInputSchema = z
     format: z.enum(POSTER_FORMATS),
     quality: z.enum(EXPORT_QUALITIES),
     mediaId: uuidSchema.meta({ description: 'An upload in `format`, with the purpose `export`.' }),
+    brandKitId: uuidSchema
+      .nullish()
+      .meta({ description: 'The kit that the file shows, which need not be that of the design.' }),
+    caption: createTextSchema(0, MAX_CAPTION_LENGTH).optional(),
     createdAt: timestampSchema
       .optional()
       .meta({ description: 'When the device made the file. Defaults to the present.' }),
@@ -56,6 +67,11 @@ export const exportSchema = z
     height: z.int(),
     byteLength: z.int().nullable().meta({ description: 'Null until the export is ready.' }),
     durationSec: z.number().nullable().meta({ description: 'Null for a poster.' }),
+    brandKitId: uuidSchema
+      .nullable()
+      .meta({ description: 'The kit that the file shows. It may have been deleted since.' }),
+    caption: z.string().meta({ description: 'The texts and contact details at the export.' }),
+    creditsCharged: z.int().meta({ description: 'A failed render has had this amount refunded.' }),
     createdAt: timestampSchema,
     deletedAt: timestampSchema
       .nullable()

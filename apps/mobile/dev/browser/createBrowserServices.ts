@@ -3,6 +3,7 @@ import './textAreaHeight';
 import './textInputState';
 
 import { audio } from '../../src/services/audio';
+import { clipboard } from '../../src/services/clipboard';
 import { createHttpClient } from '../../src/services/httpClient';
 import { ignoreConcurrentCalls } from '../../src/services/ignoreConcurrentCalls';
 import { pickImage } from '../../src/services/imagePicker';
@@ -21,7 +22,8 @@ export function createBrowserServices(apiBaseUrl: string): Omit<Services, 'store
     photoLibrary: { pickImage, saveFile },
     sharing: { shareFile: ignoreConcurrentCalls(shareFile) },
     printing: { printImage: ignoreConcurrentCalls(printImage) },
-    viewCapture: { captureView },
+    clipboard,
+    viewCapture: { captureView, releaseImage: ({ uri }) => URL.revokeObjectURL(uri) },
     audio,
     notifications,
   };

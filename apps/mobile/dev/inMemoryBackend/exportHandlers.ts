@@ -1,4 +1,4 @@
-import { getCanvasSize, getMediaPath } from '@toran/design';
+import { buildCaption, getCanvasSize, getMediaPath } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
 
 import type { Export, User, VideoExportInput } from '../../src/api/types';
@@ -28,7 +28,7 @@ function queueRender(
   { designId, quality, expectedUpdatedAt }: VideoExportInput,
   idempotencyKey: string | null,
 ): Export {
-  const { updatedAt, title, layersJson } = requireDesign(records, user, designId);
+  const { updatedAt, title, layersJson, brandKitId } = requireDesign(records, user, designId);
   if (updatedAt !== expectedUpdatedAt) {
     throw new Refusal(409, 'design_stale');
   }
@@ -36,8 +36,9 @@ function queueRender(
     throw new Refusal(422, 'video_invalid');
   }
   const id = randomUUID();
-  if (quality === 'hd' && !user.isPremium) {
-    const charge = { delta: -HD_VIDEO_COST, refId: id, description: title };
+  const creditsCharged = quality === 'hd' && !user.isPremium ? HD_VIDEO_COST : 0;
+  if (creditsCharged > 0) {
+    const charge = { delta: -creditsCharged, refId: id, description: title };
     insertLedgerEntry(records, user, { ...charge, reason: 'hd_export' });
   }
   const canvasSize = getCanvasSize(layersJson.aspect);
@@ -51,6 +52,12 @@ function queueRender(
     width,
     height: (width * canvasSize.height) / canvasSize.width,
     durationSec: layersJson.scenes.reduce((sum, scene) => sum + (scene.durationSec ?? 0), 0),
+    brandKitId,
+    caption: buildCaption(
+      layersJson,
+      records.brandKits.find((kit) => kit.id === brandKitId) ?? null,
+    ),
+    creditsCharged,
     idempotencyKey,
   });
 }

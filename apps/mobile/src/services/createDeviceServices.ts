@@ -1,4 +1,5 @@
 import { audio } from './audio';
+import { clipboard } from './clipboard';
 import { fileStorage } from './fileStorage';
 import { createHttpClient } from './httpClient';
 import { createNotifications } from './notifications';
@@ -18,6 +19,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     photoLibrary,
     sharing,
     printing,
+    clipboard,
     viewCapture,
     audio,
     notifications: createNotifications(),

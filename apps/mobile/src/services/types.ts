@@ -64,12 +64,16 @@ export type Printing = {
   printImage: (image: ImageFile) => Promise<void>;
 };
 
+export type Clipboard = { copyText: (text: string) => Promise<void> };
+
 export type ViewCapture = {
   /**
    * Captures `view`, which is laid out at `size / PixelRatio.get()` points, to a temporary file of
    * exactly `size` pixels.
    */
   captureView: (view: View, size: Size, format: ImageFormat) => Promise<ImageFile>;
+  /** Deletes the temporary file of a capture. */
+  releaseImage: (image: ImageFile) => void;
 };
 
 export type AudioListener = {
@@ -148,6 +152,7 @@ export type Services = {
   photoLibrary: PhotoLibrary;
   sharing: Sharing;
   printing: Printing;
+  clipboard: Clipboard;
   viewCapture: ViewCapture;
   audio: Audio;
   notifications: Notifications;

@@ -1,4 +1,5 @@
 import type { Size } from '@toran/design';
+import { File } from 'expo-file-system';
 import type { View } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
@@ -18,4 +19,12 @@ async function captureView(view: View, size: Size, format: ImageFormat): Promise
   }
 }
 
-export const viewCapture: ViewCapture = { captureView };
+function releaseImage({ uri }: ImageFile): void {
+  const file = new File(uri);
+  // The system may have emptied the cache directory.
+  if (file.exists) {
+    file.delete();
+  }
+}
+
+export const viewCapture: ViewCapture = { captureView, releaseImage };

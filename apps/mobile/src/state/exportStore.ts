@@ -19,7 +19,14 @@ import {
 /** While `pendingChange` is `save`, the file is only on this phone and the URLs are null. */
 export type ExportRecord = SyncedRecord & { item: Export };
 
-export type CapturedPoster = { design: DraftContent; image: ImageFile; quality: Export['quality'] };
+export type CapturedPoster = {
+  design: DraftContent;
+  image: ImageFile;
+  quality: Export['quality'];
+  /** Defaults to the design's kit. */
+  brandKitId?: string;
+  caption?: string;
+};
 
 export type ExportState = RecordState<ExportRecord> & {
   /**
@@ -60,7 +67,8 @@ export const EXPORT_FORMAT: RecordFormat<ExportRecord> = {
   parseRecord,
 };
 
-function createPosterExport({ design, image, quality }: CapturedPoster): Export {
+function createPosterExport(poster: CapturedPoster): Export {
+  const { design, image, quality, brandKitId = design.brandKitId, caption = '' } = poster;
   return {
     id: randomUUID(),
     designId: design.id,
@@ -75,6 +83,9 @@ function createPosterExport({ design, image, quality }: CapturedPoster): Export 
     height: image.height,
     byteLength: null,
     durationSec: null,
+    brandKitId,
+    caption,
+    creditsCharged: 0,
     createdAt: new Date().toISOString(),
     deletedAt: null,
   };

@@ -49,6 +49,10 @@ export const designExports = pgTable(
     height: integer().notNull(),
     byteLength: integer(),
     durationSec: doublePrecision(),
+    /** Has no foreign key, because a device may send an export before its kit. */
+    brandKitId: uuid(),
+    caption: text().notNull().default(''),
+    creditsCharged: integer().notNull().default(0),
     /** False once the design was edited. Only a current export decides the design's status. */
     isCurrent: boolean().notNull(),
     /** Null for a poster, and once a render has ended. */

@@ -93,7 +93,7 @@ export async function removeExport(transaction: Transaction, row: ExportRow): Pr
   }
   const mediaIds = [row.mediaId, row.thumbnailMediaId].filter((mediaId) => mediaId !== null);
   await deleteMedia(transaction, row.userId, mediaIds);
-  await changeExport(transaction, row, { deletedAt: new Date().toISOString() });
+  await changeExport(transaction, row, { caption: '', deletedAt: new Date().toISOString() });
 }
 
 export async function removeDesignExports(

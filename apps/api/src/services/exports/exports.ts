@@ -26,6 +26,9 @@ function toExport(row: ExportRow): Export {
     height: row.height,
     byteLength: row.byteLength,
     durationSec: row.durationSec,
+    brandKitId: row.brandKitId,
+    caption: row.caption,
+    creditsCharged: row.creditsCharged,
     createdAt: row.createdAt,
     deletedAt: row.deletedAt,
   };

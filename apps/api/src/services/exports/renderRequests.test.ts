@@ -4,6 +4,7 @@ import { getDesign, listCreditChanges } from '../../../test/exportFixtures';
 import {
   buildDocument,
   buildPhotoLayer,
+  createBrandKit,
   buyProduct,
   createMedia,
   getOutcome,
@@ -173,6 +174,28 @@ test('without ffmpeg, a render is refused', async () => {
   });
 
   await expectRefusal(owner, response, '503 rendering_unavailable');
+});
+
+test('an HD render states its charge', async () => {
+  const { client, design } = await createOwner();
+
+  expect((await requestRender(client, design)).body.creditsCharged).toBe(2);
+});
+
+test("a subscriber's HD render states no charge", async () => {
+  const { client, design } = await createOwner('premium-monthly');
+
+  expect((await requestRender(client, design)).body.creditsCharged).toBe(0);
+});
+
+test("a render's caption has the details of the design's kit", async () => {
+  const { client } = await createOwner();
+  const brandKit = await createBrandKit(client, { name: 'Anand Bakery' });
+  const design = await createVideoDesign(client, {}, { brandKitId: brandKit.id });
+
+  const { body } = await requestRender(client, design);
+
+  expect(body.caption).toContain('Anand Bakery');
 });
 
 test('without credits, an HD render is refused', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  buildCaption,
   getCanvasSize,
   getVideoDuration,
   listMediaIds,
@@ -82,10 +83,11 @@ async function queueRender(
   }
 
   const id = randomUUID();
-  if (quality === 'hd' && !user.isPremium) {
+  const creditsCharged = quality === 'hd' && !user.isPremium ? HD_VIDEO_COST : 0;
+  if (creditsCharged > 0) {
     await chargeCredits(transaction, {
       userId: user.id,
-      amount: HD_VIDEO_COST,
+      amount: creditsCharged,
       reason: 'hd_export',
       refId: id,
       description: design.title,
@@ -104,6 +106,9 @@ async function queueRender(
     width,
     height: (width * canvasSize.height) / canvasSize.width,
     durationSec: getVideoDuration(document),
+    brandKitId: design.brandKitId,
+    caption: buildCaption(document, brand),
+    creditsCharged,
     isCurrent: true,
     renderInput: { document, brand, mediaIds },
     idempotencyKey,

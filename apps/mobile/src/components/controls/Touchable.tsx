@@ -15,7 +15,7 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn' | 'onPre
 
 const PRESSED_OPACITY = { opacity: 0.8 };
 const PRESSED_SCALE = { transform: [{ scale: 0.97 }] };
-const SELECTION_ROLES: TouchableProps['role'][] = ['radio', 'switch', 'tab'];
+const SELECTION_ROLES: TouchableProps['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** The base of every control: shows the press, and confirms a selection with a haptic tick. */
 export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {

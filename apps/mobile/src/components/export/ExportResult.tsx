@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Export } from '../../api/types';
 import type { ExportFileState } from '../../hooks/useExportFile';
 import { describeError } from '../../i18n/describeError';
 import { Button } from '../controls/Button';
 import { Text } from '../controls/Text';
 import { ProgressBar } from '../structure/ProgressBar';
+import { CaptionButton } from './CaptionButton';
 import { describeExport, getPercentage, type ExportDetails } from './describeExport';
 import { FileButtons } from './FileButtons';
 import { ResultPreview } from './ResultPreview';
@@ -51,7 +53,7 @@ function DownloadStatus({ file }: DownloadStatusProps) {
 }
 
 type ExportResultProps = {
-  details: ExportDetails;
+  details: ExportDetails & Pick<Export, 'caption'>;
   file: ExportFileState;
   /** Shown until `file` is on the phone. */
   renderThumbnail?: (size: Size) => ReactNode;
@@ -89,13 +91,16 @@ export function ExportResult({ details, file, renderThumbnail, onDone }: ExportR
       ) : (
         <DownloadStatus file={file} />
       )}
-      <Button
-        label={t('common.done')}
-        variant="plain"
-        isCompact
-        className="mt-1"
-        onPress={onDone}
-      />
+      <View className="mt-1 flex-row gap-2.5">
+        {Boolean(details.caption) && <CaptionButton caption={details.caption} />}
+        <Button
+          label={t('common.done')}
+          variant="plain"
+          isCompact
+          className="flex-1"
+          onPress={onDone}
+        />
+      </View>
     </>
   );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { Export } from '../../api/types';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useProfile } from '../../hooks/useProfile';
 import { useRenderToastSuppression } from '../../hooks/useRenderPolling';
 import { Text } from '../controls/Text';
 import { ProgressBar } from '../structure/ProgressBar';
@@ -24,11 +23,10 @@ type RenderStatusProps = {
 export function RenderStatus({ item, children }: RenderStatusProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isPremium } = useProfile();
   useRenderToastSuppression(item.id);
   const hasFailed = item.status === 'failed';
   const title = t(hasFailed ? 'export.render.failed' : 'export.render.title');
-  const wasCharged = item.quality === 'hd' && !isPremium;
+  const wasCharged = item.creditsCharged > 0;
 
   return (
     <View className="gap-4">

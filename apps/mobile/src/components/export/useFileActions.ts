@@ -17,7 +17,7 @@ export type FileActions = {
   dismissDenial: () => void;
 };
 
-function showFailure(error: unknown): void {
+export function showFailure(error: unknown): void {
   reportError(error);
   showToast(describeError(error), 'error');
 }

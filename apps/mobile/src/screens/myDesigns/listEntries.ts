@@ -40,18 +40,19 @@ export function listEntries(
   exportRecords: ExportRecord[],
   { section, brandKitId }: DesignFilter,
 ): GridEntry[] {
-  const matchingDrafts = drafts.filter(
-    ({ design }) => brandKitId === null || design.brandKitId === brandKitId,
-  );
+  const matchesKit = (id: string | null): boolean => brandKitId === null || id === brandKitId;
   if (section === 'exports') {
-    const draftsById = new Map(matchingDrafts.map((draft) => [draft.design.id, draft]));
+    const draftsById = new Map(drafts.map((draft) => [draft.design.id, draft]));
     return exportRecords.flatMap((exportRecord) => {
       const draft = draftsById.get(exportRecord.item.designId);
-      return draft ? [{ kind: 'export', id: exportRecord.item.id, draft, exportRecord }] : [];
+      // "All my brands" exports a design for kits other than its own.
+      const isListed = draft && matchesKit(exportRecord.item.brandKitId ?? draft.design.brandKitId);
+      return isListed ? [{ kind: 'export', id: exportRecord.item.id, draft, exportRecord }] : [];
     });
   }
   const exportsByDesign = groupByDesign(exportRecords);
-  return matchingDrafts
+  return drafts
+    .filter(({ design }) => matchesKit(design.brandKitId))
     .map((draft): GridEntry => {
       const { id } = draft.design;
       const exportRecord = findStatusExport(draft, exportsByDesign.get(id) ?? []);

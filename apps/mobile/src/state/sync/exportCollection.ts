@@ -39,13 +39,14 @@ export function createExportCollection(
     { item }: ExportRecord,
     onProgress: ReportProgress,
   ): Promise<ExportRecord | null> {
-    const { id, designId, quality, createdAt } = item;
+    const { id, designId, quality, brandKitId, caption, createdAt } = item;
+    const fields = { id, designId, quality, brandKitId, caption, createdAt };
     const format = item.format === 'png' ? 'png' : 'jpg';
     const mediaFiles = [{ mediaId: id, path: getExportPath(userId, item) }];
     try {
       const { balance, ...stored } = await mediaUploads.sendWithMedia(
         { mediaFiles, purpose: 'export', onProgress },
-        () => api.createExport({ id, designId, format, quality, createdAt, mediaId: id }, id),
+        () => api.createExport({ ...fields, format, mediaId: id }, id),
       );
       return convertServerExport(stored);
     } catch (error) {

@@ -1,11 +1,11 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { extractScene, type BrandDetails, type DesignDocument } from '@toran/design';
+import { extractScene, type DesignDocument } from '@toran/design';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '../../../api/apiError';
-import type { Export } from '../../../api/types';
+import type { BrandKit, Export } from '../../../api/types';
 import { ExportSheet, type ExportSheetState } from '../../../components/export/ExportSheet';
 import { RenderButton } from '../../../components/export/RenderButton';
 import { RenderCreditsSheet } from '../../../components/export/RenderCreditsSheet';
@@ -14,6 +14,8 @@ import { useRenderRequest } from '../../../hooks/useRenderRequest';
 import type { NewDesign } from '../../../navigation/types';
 import type { ImageFormat } from '../../../services/types';
 import { useEditor, useEditorStore } from '../useEditor';
+import { AllBrandsFlow, type AllBrandsState } from './allBrands/AllBrandsFlow';
+import type { BatchRequest } from './allBrands/useBrandExports';
 import { AnimationOffer } from './AnimationOffer';
 import { FormatOptions } from './FormatOptions';
 import { PosterButton } from './PosterButton';
@@ -24,7 +26,7 @@ import { usePosterExport } from './usePosterExport';
 type ExportFlowProps = {
   /** The document to export; null closes the options. */
   document: DesignDocument | null;
-  brand: BrandDetails | null;
+  brand: BrandKit | null;
   /** Must save the design as a draft. */
   onStart: () => void;
   onClose: () => void;
@@ -41,6 +43,7 @@ export function ExportFlow({ document, brand, onStart, onClose }: ExportFlowProp
   const [quality, setQuality] = useState<Export['quality']>('standard');
   const [posterResult, setPosterResult] = useState<PosterResultState | null>(null);
   const [renderSheet, setRenderSheet] = useState<ExportSheetState | null>(null);
+  const [allBrands, setAllBrands] = useState<AllBrandsState | null>(null);
   const posterExport = usePosterExport((poster) => {
     onClose();
     setPosterResult({ poster, isOpen: true });
@@ -66,12 +69,22 @@ export function ExportFlow({ document, brand, onStart, onClose }: ExportFlowProp
     navigation.navigate('Store');
   }
 
+  function createRequest(source: DesignDocument, imageFormat: ImageFormat): BatchRequest {
+    const scene = source.video ? extractScene(source, sceneIndex) : source;
+    return { design: editorStore.getState().design, document: scene, format: imageFormat, quality };
+  }
+
   function exportPoster(imageFormat: ImageFormat): void {
     if (isVisible) {
       onStart();
-      const scene = document.video ? extractScene(document, sceneIndex) : document;
-      const { design } = editorStore.getState();
-      posterExport.startExport({ design, document: scene, brand, format: imageFormat, quality });
+      posterExport.startExport({ ...createRequest(document, imageFormat), brand });
+    }
+  }
+
+  function chooseBrands(imageFormat: ImageFormat): void {
+    if (isVisible) {
+      setAllBrands({ request: createRequest(document, imageFormat), isOpen: true });
+      closeOptions();
     }
   }
 
@@ -112,6 +125,7 @@ export function ExportFlow({ document, brand, onStart, onClose }: ExportFlowProp
             {...buttonProps}
             posterExport={posterExport}
             onPress={() => exportPoster(format)}
+            onChooseBrands={() => chooseBrands(format)}
           />
         )}
       </>
@@ -142,6 +156,7 @@ export function ExportFlow({ document, brand, onStart, onClose }: ExportFlowProp
           onClose={renderRequest.reset}
         />
       )}
+      {allBrands && <AllBrandsFlow state={allBrands} onChange={setAllBrands} onStart={onStart} />}
       {posterResult && <PosterResultSheet state={posterResult} onChange={setPosterResult} />}
       {renderSheet && (
         <ExportSheet

@@ -7,6 +7,7 @@ import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/controls/Text';
 import { ExportError } from '../../../components/export/ExportError';
 import { ProgressBar } from '../../../components/structure/ProgressBar';
+import { useBrandKits } from '../../../hooks/useBrandKits';
 import { useProfile } from '../../../hooks/useProfile';
 import type { PosterExport } from './usePosterExport';
 
@@ -15,14 +16,16 @@ type PosterButtonProps = {
   quality: Export['quality'];
   posterExport: PosterExport;
   onPress: () => void;
+  onChooseBrands: () => void;
   onOpenStore: () => void;
 };
 
 /** Starts a poster's export, and then shows its progress. HD leads a free user to the Store. */
 export function PosterButton(props: PosterButtonProps) {
-  const { label, quality, posterExport, onPress, onOpenStore } = props;
+  const { label, quality, posterExport, onPress, onChooseBrands, onOpenStore } = props;
   const { t } = useTranslation();
   const { isPremium } = useProfile();
+  const brandKitCount = useBrandKits().data?.length ?? 0;
   const { progress, error } = posterExport;
 
   if (progress !== null) {
@@ -43,6 +46,15 @@ export function PosterButton(props: PosterButtonProps) {
     <View className="gap-2.5">
       {error && <ExportError message={t(`export.poster.${errorKey}`)} />}
       <Button label={label} onPress={onPress} />
+      {brandKitCount > 1 && (
+        <Button
+          label={t('export.allBrands.open')}
+          icon="shop"
+          variant="link"
+          isCompact
+          onPress={onChooseBrands}
+        />
+      )}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export type CaptureRequest = {
   format: ImageFormat;
   quality: Export['quality'];
   /** From 0 to 1. */
-  onProgress: (progress: number) => void;
+  onProgress?: (progress: number) => void;
 };
 
 export type PosterCapture = {
@@ -36,7 +36,11 @@ export type PosterCapture = {
   captureCanvas: ReactNode;
 };
 
-type MountedPoster = CaptureRequest & { imageListener: ImageListener; onLayout: () => void };
+type MountedPoster = CaptureRequest & {
+  key: number;
+  imageListener: ImageListener;
+  onLayout: () => void;
+};
 
 const DISPLAY_TIMEOUT_MS = 30_000;
 const OFF_SCREEN_LEFT = -10_000;
@@ -71,6 +75,7 @@ export function usePosterCapture(): PosterCapture {
   const { viewCapture } = useServices();
   const { imageFiles, queryClient } = useAccount();
   const canvasRef = useRef<View>(null);
+  const captureCountRef = useRef(0);
   const [poster, setPoster] = useState<MountedPoster | null>(null);
 
   /** Resolves when the canvas has been laid out and each image of `layers` is on it. */
@@ -86,6 +91,7 @@ export function usePosterCapture(): PosterCapture {
       );
       setPoster({
         ...request,
+        key: ++captureCountRef.current,
         onLayout: () => {
           isLaidOut = true;
           resolveIfComplete();
@@ -103,16 +109,16 @@ export function usePosterCapture(): PosterCapture {
 
   async function capturePoster(request: CaptureRequest): Promise<ImageFile> {
     const layers = await prepareLayers(request);
-    request.onProgress(0.2);
+    request.onProgress?.(0.2);
     await Promise.all(
       listImageSources(layers).map((source) =>
         queryClient.fetchQuery(getImageUriOptions(imageFiles, source)),
       ),
     );
-    request.onProgress(0.4);
+    request.onProgress?.(0.4);
     try {
       await displayPoster(request, layers);
-      request.onProgress(0.8);
+      request.onProgress?.(0.8);
       await waitForNextFrame();
       if (!canvasRef.current) {
         throw new Error('The export canvas was unmounted before its capture');
@@ -129,6 +135,8 @@ export function usePosterCapture(): PosterCapture {
 
   const captureCanvas = poster && (
     <View
+      // A reused canvas would report no layout or images, and could show the previous kit's logo.
+      key={poster.key}
       testID="export-canvas"
       style={{ position: 'absolute', top: 0, left: OFF_SCREEN_LEFT }}
       onLayout={poster.onLayout}

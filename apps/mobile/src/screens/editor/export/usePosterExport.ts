@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { buildCaption } from '@toran/design';
 import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { BrandKit } from '../../../api/types';
 import type { ExportDetails } from '../../../components/export/describeExport';
 import { useAccount } from '../../../hooks/useAppContext';
 import { reportError } from '../../../services/crashReporting';
@@ -9,10 +11,13 @@ import type { DraftContent } from '../../../state/draftStore';
 import { showToast } from '../../../state/toastStore';
 import { usePosterCapture, type CaptureRequest } from './usePosterCapture';
 
-export type ExportedPoster = ExportDetails & { uri: string };
+export type ExportedPoster = ExportDetails & { uri: string; caption: string };
 
 /** The export is kept under `design`, which becomes a draft if it is not one yet. */
-type PosterRequest = Omit<CaptureRequest, 'onProgress'> & { design: DraftContent };
+export type PosterRequest = Omit<CaptureRequest, 'brand' | 'onProgress'> & {
+  design: DraftContent;
+  brand: BrandKit | null;
+};
 
 export type PosterExport = {
   /** Ignored while an export is running. */
@@ -34,16 +39,19 @@ export function usePosterExport(onExported: (poster: ExportedPoster) => void): P
   const mutationKey = ['posterExport', useId()];
 
   async function exportPoster(request: PosterRequest): Promise<ExportedPoster> {
-    const { design, quality } = request;
+    const { design, document, brand, quality } = request;
+    const caption = buildCaption(document, brand);
     setProgress(0);
     const image = await capturePoster({ ...request, onProgress: setProgress });
     try {
-      await exports.getState().saveExport({ design, image, quality });
+      await exports
+        .getState()
+        .saveExport({ design, image, quality, brandKitId: brand?.id, caption });
     } catch (error) {
       reportError(error);
       showToast(t('export.poster.notKept'), 'error');
     }
-    return { ...image, quality, durationSec: null };
+    return { ...image, quality, caption, durationSec: null };
   }
 
   const { mutate, isPending, error, reset } = useMutation({

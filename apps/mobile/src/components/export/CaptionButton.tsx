@@ -1,0 +1,34 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '../../hooks/useAppContext';
+import { Button } from '../controls/Button';
+import { showFailure } from './useFileActions';
+
+type CaptionButtonProps = { caption: string };
+
+export function CaptionButton({ caption }: CaptionButtonProps) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const [isCopied, setIsCopied] = useState(false);
+
+  async function copyCaption(): Promise<void> {
+    await clipboard.copyText(caption);
+    setIsCopied(true);
+    AccessibilityInfo.announceForAccessibility(t('export.caption.copied'));
+    void notificationAsync(NotificationFeedbackType.Success);
+  }
+
+  return (
+    <Button
+      label={t(isCopied ? 'export.caption.copied' : 'export.caption.copy')}
+      icon={isCopied ? 'check' : 'copy'}
+      variant="link"
+      isCompact
+      className="flex-1"
+      onPress={() => void copyCaption().catch(showFailure)}
+    />
+  );
+}

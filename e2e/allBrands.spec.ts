@@ -1,0 +1,53 @@
+import { expect, test } from '@playwright/test';
+import sharp from 'sharp';
+
+import { addBrandKit, createAccount } from './support/account';
+import { createDesign, openMyDesigns } from './support/designs';
+import { getButton, getCanvas } from './support/editor';
+import { uploadLogo } from './support/logos';
+
+const LOGO_COLORS = { 'Bright Salon': '#00ffff', 'City Gym': '#ff00ff' };
+
+/** Returns the names of the kits whose logo colour is in the image at `path`. */
+async function listLogos(path) {
+  const pixels = await sharp(path).removeAlpha().raw().toBuffer();
+  return Object.entries(LOGO_COLORS)
+    .filter(([, color]) => pixels.includes(Buffer.from(color.slice(1).repeat(20), 'hex')))
+    .map(([name]) => name);
+}
+
+test("three taps save each client's poster with its own logo, offline", async ({
+  page,
+  context,
+}) => {
+  const account = await createAccount();
+  for (const [name, color] of Object.entries(LOGO_COLORS)) {
+    await addBrandKit(account, { name, logoPath: await uploadLogo(account, color) });
+  }
+  const design = await createDesign(account, { title: 'Breakfast' });
+  await openMyDesigns(page, account);
+  await getButton(page, 'Breakfast').click();
+  await expect(getCanvas(page).getByTestId('layer-brand-name')).toHaveText('Sample Cafe');
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+
+  for (const name of ['Export', 'Export for all my brands', 'Export 3 posters']) {
+    await getButton(page, name).click();
+  }
+
+  await expect(page.getByText('3 posters saved to your photos')).toBeVisible();
+  await expect.poll(() => downloads.length).toBe(3);
+  const logos = await Promise.all(downloads.map(async (file) => listLogos(await file.path())));
+  expect(logos).toEqual([[], ['Bright Salon'], ['City Gym']]);
+
+  await context.setOffline(false);
+  const listExportKitIds = async () =>
+    (await account.callApi('GET', '/exports')).items.map(({ brandKitId }) => brandKitId);
+  await expect.poll(async () => new Set(await listExportKitIds()).size).toBe(3);
+  const { brandKitId, layersJson } = design;
+  expect((await account.callApi('GET', '/designs')).items).toMatchObject([
+    { brandKitId, layersJson },
+  ]);
+});
