@@ -67,6 +67,7 @@ export async function startDevServer(
   const videoRenderer = createVideoRenderer({
     processModulePath: resolvePackagePath('dev/videoProcess.mjs'),
   });
+  const copyComposer = startCopyThread(resolvePackagePath('dev/copyThread.mjs'));
   const dependencies: Dependencies = {
     config,
     logger,
@@ -77,7 +78,7 @@ export async function startDevServer(
     isRenderingAvailable: videoRenderer.isAvailable,
     previewCache: createDirectoryPreviewCache(config, logger),
     previewRenderer: startPreviewThreads(resolvePackagePath('dev/previewThread.mjs')),
-    copyComposer: startCopyThread(resolvePackagePath('dev/copyThread.mjs')),
+    copyComposer,
     smsSender: consoleSender,
     emailSender: consoleSender,
     purchaseVerifier: createSandboxPurchaseVerifier(database),
@@ -103,7 +104,7 @@ export async function startDevServer(
     await Promise.all([server.stop(), worker.stop(), renderWorker.stop()]);
     await Promise.all([
       dependencies.previewRenderer.stop(),
-      dependencies.copyComposer.stop(),
+      copyComposer.stop(),
       posterComposer.stop(),
       database.$client.end(),
     ]);

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { animatePoster, getCanvasSize, moveScene, replaceImage } from '@toran/design';
+import {
+  animatePoster,
+  createQrCodeLayer,
+  getCanvasSize,
+  moveScene,
+  replaceImage,
+} from '@toran/design';
 import { expect, test } from 'vitest';
 import {
   addLayer,
@@ -96,10 +102,12 @@ test(
 );
 
 test(
-  'copies of the sample with longer texts and a photo pass the quality check',
+  'copies of the sample with longer texts, a photo and an added text pass the quality check',
   { timeout: SAMPLE_TIMEOUT_MS },
   async () => {
-    expect(await listSampleFaults(applyRealisticEdits)).toEqual([]);
+    const editDocument = (document) => addLayer(applyRealisticEdits(document), buildAddedText());
+
+    expect(await listSampleFaults(editDocument)).toEqual([]);
   },
 );
 
@@ -175,6 +183,24 @@ test('an added text moves to a free position on a shorter canvas', async () => {
   const { y, height } = findLayer(layersJson, layer.id);
   expect(y + height).toBeLessThan(getCanvasSize('1:1').height);
   expect(await checkDocument(layersJson, loadImage)).toEqual([]);
+});
+
+test('a QR code stays on a shorter canvas at its size', async () => {
+  const layer = createQrCodeLayer({
+    id: randomUUID(),
+    target: 'whatsApp',
+    color: '#B5122B',
+    x: 700,
+    y: 960,
+    width: 300,
+    height: 360,
+  });
+
+  const { layersJson } = await composeCopy(addLayer(offer.document, layer), { aspect: '1:1' });
+
+  const { y, width, height } = findLayer(layersJson, layer.id);
+  expect(width).toBeCloseTo(layer.width);
+  expect(y + height).toBeLessThanOrEqual(getCanvasSize('1:1').height);
 });
 
 test('a translation names the edited and the added texts', async () => {

@@ -71,6 +71,8 @@ function CopyForm({ isOpen, kind, design, onClose }: DesignCopySheetProps) {
         copy={copy && migrateDocument(copy.layersJson)}
         isLoading={query.isFetching}
       />
+      {/* The sheet grows upwards, so a note above the options does not move them. */}
+      {hasKeptTexts && <KeptTexts keptTexts={copy.keptTexts} />}
       <ScrollView
         horizontal
         role="radiogroup"
@@ -88,7 +90,6 @@ function CopyForm({ isOpen, kind, design, onClose }: DesignCopySheetProps) {
           />
         ))}
       </ScrollView>
-      {hasKeptTexts && <KeptTexts keptTexts={copy.keptTexts} />}
       {query.isLoadingError ? (
         <CopyFailure error={query.error} onRetry={() => void query.refetch()} />
       ) : (
