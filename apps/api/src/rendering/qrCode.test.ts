@@ -30,7 +30,7 @@ const directory = mkdtempSync(path.join(tmpdir(), 'toran-qr-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
 function buildCode(fields = {}) {
-  const box = { x: 403, y: 501, width: 240, height: 292.8 };
+  const box = { x: 403, y: 501, width: 240, height: 300 };
   return createQrCodeLayer({ id: 'code', target: 'upi', color: '#111111', ...box, ...fields });
 }
 

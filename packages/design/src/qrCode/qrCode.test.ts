@@ -11,7 +11,7 @@ import { traceModules } from './traceModules';
 
 const BRAND = { name: 'A&B Cafe #1', phone: '+919000000021', website: null, upiId: 'ab@okbank' };
 const DOCUMENT = createBlankDocument('1:1', 'hi');
-const BOX = { x: 100, y: 100, width: 240, height: 292.8 };
+const BOX = { x: 100, y: 100, width: 240, height: 300 };
 
 function buildCode(target, box = BOX) {
   return createQrCodeLayer({ id: 'code', target, color: '#8E0F35', ...box });

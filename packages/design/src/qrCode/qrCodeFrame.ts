@@ -2,7 +2,7 @@ import type { Box, Size } from '../document/layers';
 import { getCenter, type Frame } from '../geometry/frames';
 
 /** A code is a card with a square picture above its caption. */
-export const QR_CARD_HEIGHT_RATIO = 1.22;
+export const QR_CARD_HEIGHT_RATIO = 1.25;
 /** In canvas units. */
 export const MIN_QR_CARD_WIDTH = 240;
 

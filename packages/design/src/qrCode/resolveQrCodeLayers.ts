@@ -18,13 +18,14 @@ const DARK_COLOR = '#000000';
 const LIGHT_COLOR = '#FFFFFF';
 /** On each side, as the QR standard requires. */
 const QUIET_ZONE_MODULE_COUNT = 4;
-/** In canvas units: 2.7 pixels of a 720 px video. */
-const MIN_MODULE_SIDE = 4;
+/** In canvas units: 3 pixels of a 720 px video. */
+const MIN_MODULE_SIDE = 4.5;
 /** Fractions of the card's width. */
 const BORDER_RATIO = 0.03;
 const PLATE_RATIO = 1 - 2 * BORDER_RATIO;
 const CORNER_RATIO = 0.08;
 const CAPTION_MARGIN_RATIO = 0.06;
+const CAPTION_BOTTOM_RATIO = 0.02;
 const CAPTION_FONT_RATIO = 0.115;
 
 function createSquare(card: Box, inset: number): Box {
@@ -75,7 +76,7 @@ function createCardLayers(
       x: card.x + captionMargin,
       y: plate.y + plate.height,
       width: card.width - 2 * captionMargin,
-      height: card.height - plate.height - border,
+      height: card.height - plate.height - border - card.width * CAPTION_BOTTOM_RATIO,
     }),
   ];
 }

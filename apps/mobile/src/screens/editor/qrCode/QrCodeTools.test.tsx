@@ -12,10 +12,9 @@ import {
 const HIDDEN = { includeHiddenElements: true };
 
 async function addPaymentCode() {
-  const app = await openEditor();
+  await openEditor();
   await pressButton('QR code');
   await selectOption('UPI');
-  return app;
 }
 
 async function readStoredCode(app) {
@@ -44,7 +43,7 @@ test('a code is hidden while the brand is switched off', async () => {
 });
 
 test('a code cannot be made too small to scan', async () => {
-  const app = await openEditor();
+  const app = await openEditor({ brandKits: [{ phone: '+919000000012' }] });
   await pressButton('QR code');
   await openTab('Position');
 
