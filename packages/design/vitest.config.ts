@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  // The first test that shapes text in a font also parses that font's file.
-  test: { testTimeout: 30_000 },
+  test: {
+    // Each worker loads the modules and parses the fonts once.
+    isolate: false,
+    // The first test that shapes text in a font also parses that font's file.
+    testTimeout: 30_000,
+  },
 });

@@ -109,7 +109,7 @@ function mapLanguages<TValue>(
   return Object.fromEntries(entries) as Record<LanguageCode, TValue>;
 }
 
-export function loadContent(): Content {
+function readContent(): Content {
   const languageFiles = mapLanguages((language) =>
     readDataFile(`content/copy/${language}.json`, languageFileSchema),
   );
@@ -143,4 +143,12 @@ export function loadContent(): Content {
     languageFiles,
     videoCopy: readDataFile('content/video/copy.json', videoCopySchema),
   };
+}
+
+let cachedContent: Content | undefined;
+
+/** Reads the files once per thread. All callers share the result, so none may mutate it. */
+export function loadContent(): Content {
+  cachedContent ??= readContent();
+  return cachedContent;
 }
