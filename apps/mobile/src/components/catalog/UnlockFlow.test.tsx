@@ -113,7 +113,7 @@ test('after a lost response and a relaunch, the design is in My Designs', async 
 
   await openTab('My Designs');
 
-  expect(screen.getByRole('button', { name: 'Weekend Thali' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Options for Weekend Thali' })).toBeOnTheScreen();
 });
 
 test('a retry whose design was deleted meanwhile says so', async () => {
