@@ -81,7 +81,7 @@ test.each([
 ])('a caption that %s is refused', async (_fault, caption) => {
   const response = await sendPosterExport(await createDesign(client), { caption });
 
-  expect(getOutcome(response)).toBe('400 invalid_request');
+  expect(getOutcome(response)).toBe('422 invalid_request');
 });
 
 test('the file keeps its bytes after the design is edited', async () => {
