@@ -39,6 +39,8 @@ export type DesignHints = {
   colors: Color[];
   /** A style that the prompt names, which overrides that of the request. */
   style: PosterRequest['style'] | null;
+  /** True if the prompt speaks of a death, which overrides every style. */
+  isMourning?: boolean;
 };
 
 /** What a poster says and shows, apart from its layout. */

@@ -6,6 +6,8 @@ const FALLBACK_FONT_IDS = [...NOTO_FONT_IDS, ...SYMBOL_FONT_IDS];
 const EMOJI_PATTERN = /[\p{Emoji}\p{Emoji_Component}]/u;
 /** Stands in for a headline of which no bundled font has any character. */
 const EMPTY_HEADLINE = '★';
+/** In characters. */
+const MAX_URDU_LINE_LENGTH = 20;
 
 const OPTIONAL_TEXT_FIELDS = [
   'eyebrow',
@@ -31,6 +33,13 @@ function normalizeText(text: string): string {
   return /[^\s\p{Default_Ignorable_Code_Point}]/u.test(drawableText) ? drawableText : '';
 }
 
+/** Nastaliq lines are so tall that a short headline is larger on one line than on two. */
+function joinHeadline(parts: string[]): string {
+  const line = parts.join(' ');
+  const isShortUrdu = /\p{Script=Arabic}/u.test(line) && line.length <= MAX_URDU_LINE_LENGTH;
+  return isShortUrdu ? line : parts.join('\n');
+}
+
 function normalizeCopy(copy: Copy): Copy {
   const headlineParts = copy.headline.split('\n').map(normalizeText).filter(Boolean);
   const offerText = normalizeText(copy.offer?.text ?? '');
@@ -39,7 +48,7 @@ function normalizeCopy(copy: Copy): Copy {
     .map(([name = '', price = '']) => ({ name: name || (price && '•'), price }))
     .filter(({ name }) => name);
   const normalized: Copy = {
-    headline: headlineParts.join('\n') || EMPTY_HEADLINE,
+    headline: joinHeadline(headlineParts) || EMPTY_HEADLINE,
     offer: copy.offer && offerText ? { ...copy.offer, text: offerText } : undefined,
     items: rows.map(({ name }) => name),
     itemPrices: rows.some(({ price }) => price) ? rows.map(({ price }) => price) : [],

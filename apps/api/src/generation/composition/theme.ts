@@ -96,22 +96,31 @@ function selectHeroes(
 /** Marigolds and lotus petals belong to Hindu festivals, so no other occasion takes them. */
 function listStyleMoods({ moods }: StyleProfile, { brief }: CompositionTask): Mood[] {
   if (brief.contentType === 'notice') {
-    return [...moods.filter((mood) => mood !== 'party'), 'professional'];
+    return [...moods.filter((mood) => mood !== 'party' && mood !== 'traditional'), 'professional'];
   }
   const hasOwnSubject = brief.occasionId !== null || brief.contentType === 'birthday';
   return hasOwnSubject ? moods.filter((mood) => mood !== 'traditional') : moods;
 }
 
+/** A notice keeps the typeface and colours of its style, but not the garlands or rays. */
+function selectProfile({ input, brief }: CompositionTask): StyleProfile {
+  const profile = STYLE_PROFILES[brief.designHints.style ?? input.style];
+  const isSober = brief.contentType === 'notice' && brief.occasionId === null;
+  return isSober && profile.ornaments !== 'none'
+    ? { ...profile, ornaments: 'restrained', backingShapes: ['disc'] }
+    : profile;
+}
+
 export function selectTheme(content: Content, task: CompositionTask): Theme {
-  const { input, brief } = task;
+  const { brief } = task;
   const messages = listSubjectMessages(content, task);
-  const subjectMoods = [...new Set(messages.flatMap(({ moods }) => moods))];
+  const subjectMoods: Mood[] = brief.designHints.isMourning
+    ? ['solemn']
+    : [...new Set(messages.flatMap(({ moods }) => moods))];
   const isSolemn = subjectMoods.includes('solemn');
   const isExclusive = subjectMoods.some((mood) => EXCLUSIVE_MOODS.includes(mood));
   const hasOwnMoods = isExclusive || TIMES_OF_DAY.includes(brief.contentType);
-  const profile = isSolemn
-    ? SOLEMN_PROFILE
-    : STYLE_PROFILES[brief.designHints.style ?? input.style];
+  const profile = isSolemn ? SOLEMN_PROFILE : selectProfile(task);
   return {
     ...selectHeroes(content, task, listOccasionHeroes(content, messages)),
     moods: hasOwnMoods ? subjectMoods : [...subjectMoods, ...listStyleMoods(profile, task)],

@@ -22,6 +22,9 @@ export type Amount = Span & {
 };
 
 const CARATS = [14, 18, 22, 24];
+const MIN_RATE = 100;
+/** A larger number before "kg" is a price, since no shop advertises a tonne. */
+const MAX_WEIGHT = 999;
 const MAX_RANGE_RATIO = 20;
 const MAX_LEADING_CURRENCY_LENGTH = 3;
 
@@ -58,6 +61,18 @@ function leadsNextNumber(tokens: Token[], index: number): boolean {
   );
 }
 
+/** True for the bare numbers of "fees 1500 month" and "silver 91000 kilo". */
+function isRate(tokens: Token[], index: number, value: number): boolean {
+  const unit = tokens[index + 1];
+  const isPriceNext =
+    tokens[index + 2]?.kind === 'number' || hasClass(tokens[index + 2], 'currency');
+  const isNamedRate =
+    value >= MIN_RATE &&
+    hasClass(tokens[index - 1], 'price', 'salary') &&
+    hasId(unit, 'unit', ['kg', 'litre', 'day', 'month', 'year']);
+  return !isPriceNext && (isNamedRate || (value > MAX_WEIGHT && hasId(unit, 'unit', ['kg'])));
+}
+
 function readSingleAmount(tokens: Token[], start: number): Amount | undefined {
   const hasLeadingCurrency = isAvailable(tokens[start]) && hasClass(tokens[start], 'currency');
   const index = hasLeadingCurrency ? start + (tokens[start + 1]?.key === ':' ? 2 : 1) : start;
@@ -69,7 +84,7 @@ function readSingleAmount(tokens: Token[], start: number): Amount | undefined {
   const multiplierId = readMultiplierId(tokens, index, hasLeadingCurrency);
   let end = index + (multiplierId ? 2 : 1);
   const isPercent = hasClass(tokens[end], 'percent');
-  let isMoney = hasLeadingCurrency;
+  let isMoney = hasLeadingCurrency || isRate(tokens, index, value);
   while (hasClass(tokens[end], 'currency') && !leadsNextNumber(tokens, end)) {
     isMoney = true;
     end += 1;

@@ -26,7 +26,7 @@ export function isPartialClosure(tokens: Token[], schedules: Schedule[]): boolea
   );
   const isAboutBusiness = before.some((token) => hasClass(token, 'business', 'reason'));
   const hasClosingTime =
-    schedules[0]?.entries.some(({ kind }) => kind === 'time') === true &&
+    schedules.some(({ entries }) => entries.some(({ kind }) => kind === 'time')) &&
     !tokens.some((token) => hasClass(token, 'open'));
   return (
     hasClosingTime ||

@@ -34,7 +34,7 @@ const RELATED_TOPICS: Partial<Record<PosterTopic, Topic[]>> = {
   special: ['menu'],
   rates: ['menu', 'special'],
   menu: ['rates'],
-  milestone: ['anniversary'],
+  milestone: ['anniversary', 'birthday'],
 };
 
 function isCue(token: Token, topic: PosterTopic): boolean {
@@ -71,6 +71,25 @@ function isNumbered(tokens: Token[], { start }: Span, topic: PosterTopic): boole
   const previous = tokens[start - 1];
   const isOrdinal = hasClass(previous, 'ordinal') && tokens[start - 2]?.kind === 'number';
   return isAvailable(previous) && (isOrdinal || (topic === 'thanks' && previous.kind === 'number'));
+}
+
+/** True for the cue of "experience required", which asks for no worker. */
+function isRequirement(tokens: Token[], span: Span): boolean {
+  const clause = extendSpan(tokens, span, isAvailable);
+  const hasEarlierCue = tokens.slice(0, span.start).some((token) => hasTopic(token, 'hiring'));
+  const hasEarlierJob = tokens.slice(0, clause.start).some((token) => hasTag(token, 'role'));
+  return (
+    hasTopic(tokens[span.start], 'hiring') &&
+    isUnknownWord(tokens[span.start - 1]) &&
+    (hasEarlierCue || hasEarlierJob)
+  );
+}
+
+/** True for the "new" of "new lunch thali", which the phrasing of an arrival has. */
+function announcesArrival(tokens: Token[], index: number, topic: PosterTopic): boolean {
+  return (
+    topic === 'arrival' && hasClass(tokens[index], 'new') && hasTag(tokens[index + 1], 'product')
+  );
 }
 
 /** True in "summer camp" and "dandiya night". */
@@ -180,9 +199,12 @@ export function takeCues(tokens: Token[], topic: PosterTopic, occasionId: string
   const spans = listSpans(
     tokens,
     (token, index) =>
-      isAvailable(token) && isCue(token, topic) && !startsGoodsName(tokens, index, topic),
+      isAvailable(token) &&
+      (isCue(token, topic) || announcesArrival(tokens, index, topic)) &&
+      !startsGoodsName(tokens, index, topic),
   )
     .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span, topic))
+    .filter((span) => !isRequirement(tokens, span))
     .filter((span) => topic !== 'event' || !startsEventName(tokens, span))
     .filter(({ start, end }) => !namesOtherOccasion(tokens.slice(start, end), occasionId))
     .map((span) => {

@@ -4,6 +4,7 @@ import {
   hasId,
   hasLeadingClass,
   hasTag,
+  hasTrailingClass,
   isContent,
   listSpans,
   type Phrase,
@@ -39,7 +40,19 @@ function splitPhrase(phrase: Phrase, isStart: (token: Token, index: number) => b
         .map((start, index) =>
           trimPhrase(phrase.slice(start, starts[index + 1]), index > 0, index < starts.length - 1),
         )
-        .filter((part) => part.some(isContent));
+        .filter((part) => part.some((word) => isContent(word) || word.key === 'everything'));
+}
+
+/** True for the first word after "for rent", and after "किराये पर है" with its verb. */
+function startsAfterListing(phrase: Phrase, index: number): boolean {
+  const isVerb = (word?: Token): boolean => hasTrailingClass(word, 'connector');
+  return (
+    !isVerb(phrase[index]) &&
+    hasClass(
+      phrase.slice(0, index).findLast((word) => !isVerb(word)),
+      'listing',
+    )
+  );
 }
 
 /** Separates what was typed without punctuation: "yoga camp | at Town Hall | all are welcome". */
@@ -61,11 +74,21 @@ function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
     const isPerk =
       hasTag(token, 'perk') &&
       previous !== undefined &&
-      isContent(previous) &&
+      (isContent(previous) || (hasVenue && hasClass(previous, 'postposition'))) &&
       !hasClass(previous, 'free', 'price', 'negation');
     const isAfterJob = topic === 'hiring' && startsAfterJob(phrase, index);
+    const isRestriction =
+      (hasLeadingClass(token, 'restriction') && !hasClass(previous, 'preposition')) ||
+      hasTrailingClass(previous, 'restriction') ||
+      (token.key === 'no' && hasTag(previous, 'product'));
     return (
-      isAfterEvent || isAfterJob || isAfterPerk || isPerk || (hasVenue && hasClass(token, 'venue'))
+      isRestriction ||
+      startsAfterListing(phrase, index) ||
+      isAfterEvent ||
+      isAfterJob ||
+      isAfterPerk ||
+      isPerk ||
+      (hasVenue && hasClass(token, 'venue'))
     );
   });
 }
@@ -165,7 +188,8 @@ function rejoinSeries(remainders: Remainder[]): Phrase[] {
 function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): Phrase | undefined {
   const candidates = phrases.filter(
     (phrase) =>
-      countWords(phrase) <= MAX_SUBJECT_WORD_COUNT && !phrase.some((word) => hasTag(word, 'perk')),
+      countWords(phrase) <= MAX_SUBJECT_WORD_COUNT &&
+      !phrase.some((word) => hasTag(word, 'perk') || hasClass(word, 'restriction')),
   );
   const [first] = candidates;
   const isFirstPlain =
@@ -174,6 +198,7 @@ function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): P
     !hasLeadingClass(first[0], 'connector') &&
     !hasList;
   return (
+    candidates.find((phrase) => phrase.some((word) => hasClass(word, 'listing'))) ??
     candidates.find((phrase) => phrase.some((word) => hasTag(word, getSubjectKind(topic)))) ??
     (isFirstPlain ? first : undefined)
   );

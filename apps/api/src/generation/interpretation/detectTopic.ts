@@ -47,6 +47,13 @@ function mentionsToday(tokens: Token[]): boolean {
   );
 }
 
+/** A tribute on an occasion, such as Gandhi Jayanti, is a greeting and no bereavement. */
+export function isMourning(tokens: Token[], hasOccasion: boolean): boolean {
+  return tokens.some(
+    (token) => hasTopic(token, 'condolence') || (!hasOccasion && hasClass(token, 'tribute')),
+  );
+}
+
 /** Returns the topic of the first rule that holds. Explicit cues come before inferences. */
 export function detectTopic({
   tokens,
@@ -81,7 +88,22 @@ export function detectTopic({
   const isSellingGoods = isSelling || (figures.length > 0 && hasProduct);
   const hasGreeting = hasOccasion && hasCue('greeting');
 
+  const hasDeath = isMourning(tokens, hasOccasion) && !isSelling && !hasPrice;
+  const hasPerson = hasWord('relation', 'titleBefore', 'titleAfter');
+  const isPolicy = tokens.some(
+    (token) => hasTopic(token, 'notice') && hasClass(token, 'restriction'),
+  );
+  const isAvailability = tokens.some(({ key }) => key === 'available') && !hasTerm('event');
+  const isResult =
+    hasWord('achievement') && (hasCue('greeting') || tokens.some(({ kind }) => kind === 'number'));
+
   const rules: [PosterTopic, boolean][] = [
+    ['notice', hasDeath && hasCue('closed')],
+    ['condolence', hasDeath],
+    ['notice', isPolicy && figures.length === 0 && !hasDeal && !hasOccasion],
+    ['greeting', hasWord('lifeEvent') && !isSellingGoods && !hasCue('anniversary')],
+    ['timings', hasWord('titleBefore') && hasTime && isAvailability && !hasWord('negation')],
+    ['showcase', hasWord('listing') && !isSelling],
     ['hiring', hasCue('hiring') && (hasTerm('role') || hasWord('salary')) && !hasCue('birthday')],
     [
       'hiring',
@@ -91,6 +113,15 @@ export function detectTopic({
         !hasCue('birthday', 'anniversary', 'greeting'),
     ],
     ['opening', hasCue('opening') && !hasCue('offer', 'closed', 'admission', 'moved')],
+    // Urdu and Marathi have one word for a birthday and an anniversary.
+    [
+      'milestone',
+      hasCue('birthday') &&
+        hasWord('business') &&
+        countsYears(tokens) &&
+        !hasPerson &&
+        !isSellingGoods,
+    ],
     ['birthday', hasCue('birthday') && !isSellingGoods],
     [
       'milestone',
@@ -135,6 +166,7 @@ export function detectTopic({
     ['event', (hasTerm('event') || hasCue('event')) && (hasSchedule || !hasPrice)],
     ['timings', hasCue('timings') && !hasPrice],
     ['congratulations', hasCue('congratulations') && !hasOccasion],
+    ['congratulations', isResult && !hasOccasion && !hasSchedule && !hasPrice && !hasCue('hiring')],
     ['menu', hasCue('menu', 'rates') && !hasStartDate],
     ['hiring', hasCue('hiring') && !hasPrice],
     ['notice', hasWord('announcement') && hasWord('price') && hasStartDate],

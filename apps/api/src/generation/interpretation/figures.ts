@@ -1,4 +1,5 @@
 import { readAmount, type Amount } from './amounts';
+import { includeQualifiers } from './qualifiers';
 import {
   hasClass,
   hasLeadingClass,
@@ -20,6 +21,8 @@ export type Figure = Span & {
   qualifier: 'upTo' | 'flat' | 'starting' | 'only' | 'none';
   /** The unit of "₹800 per kg". */
   unit?: Token;
+  /** The 10 of "₹72,500 per 10 g". */
+  unitCount?: string;
   /** False for a bare number, which is a price only in some contexts. */
   isMarked: boolean;
   /** True if the words around the figure change its meaning: "on orders above ₹999". */
@@ -30,80 +33,6 @@ const MIN_BARE_PRICE = 10;
 const MIN_PRICE_BEFORE_WORD = 100;
 /** "iPhone 17" is a model, and "iPhone 59999" a price. */
 const MIN_PRICE_AFTER_NAME = 1000;
-
-/** Reads "per bag" or "/kg", and after money also "kg" alone. Returns the index of the unit. */
-function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number | undefined {
-  const [token, next] = [tokens[index], tokens[index + 1]];
-  if (isAvailable(token) && hasClass(token, 'per') && isAvailable(next) && next.kind === 'word') {
-    const isPlainPer =
-      token.key === '/' ||
-      token.key === 'per' ||
-      token.tags.some(({ id, isName }) => id === 'per' && isName);
-    return hasTag(next, 'unit') || isPlainPer ? index + 1 : undefined;
-  }
-  const leadsNextItem = isAvailable(next) && next.kind === 'number';
-  return isMoney &&
-    isAvailable(token) &&
-    (hasTag(token, 'unit') || hasClass(token, 'measure')) &&
-    !leadsNextItem
-    ? index
-    : undefined;
-}
-
-function isTrailingQualifier(tokens: Token[], index: number, isDiscount: boolean): boolean {
-  const token = tokens[index];
-  const isLinkToOff = hasTrailingClass(token, 'connector') && hasClass(tokens[index + 1], 'off');
-  // "Starting" and "save" belong to the amount after them, and "off" to the one before.
-  const canLead =
-    hasLeadingClass(token, 'starting') ||
-    (hasLeadingClass(token, 'off') && token?.key !== 'off' && !isDiscount);
-  const leadsNextAmount = canLead && readAmount(tokens, index + 1) !== undefined;
-  const isPriceWord = hasClass(token, 'only', 'starting') || hasTrailingClass(token, 'from');
-  const isDiscountWord = hasClass(token, 'off') || hasTrailingClass(token, 'upTo') || isLinkToOff;
-  return isAvailable(token) && !leadsNextAmount && (isDiscountWord || (isPriceWord && !isDiscount));
-}
-
-function isLeadingQualifier(tokens: Token[], index: number, isDiscount: boolean): boolean {
-  const token = tokens[index];
-  const isLinkToOff = token?.key === 'of' && hasClass(tokens[index - 1], 'off');
-  const isQualifier = isDiscount
-    ? hasClass(token, 'flat', 'get') || hasLeadingClass(token, 'upTo')
-    : hasLeadingClass(token, 'starting', 'from') ||
-      (hasTrailingClass(token, 'starting') && !hasClass(token, 'from')) ||
-      token?.key === '@' ||
-      token?.key === 'at';
-  return isAvailable(token) && (isQualifier || isLinkToOff || hasClass(token, 'off', 'only'));
-}
-
-/** Returns the span of `amount` with the words that qualify it, such as "up to" and "off". */
-function includeQualifiers(
-  tokens: Token[],
-  amount: Amount,
-  minStart: number,
-): Span & { unit?: Token } {
-  let { start, end } = amount;
-  let unit: Token | undefined;
-  let isDiscount = amount.isPercent;
-  for (;;) {
-    const unitIndex =
-      unit || isDiscount
-        ? undefined
-        : findUnitIndex(tokens, end, amount.isMoney && end === amount.end);
-    if (unitIndex !== undefined) {
-      unit = tokens[unitIndex];
-      end = unitIndex + 1;
-    } else if (isTrailingQualifier(tokens, end, isDiscount)) {
-      isDiscount ||= hasClass(tokens[end], 'off');
-      end += 1;
-    } else {
-      break;
-    }
-  }
-  while (start > minStart && isLeadingQualifier(tokens, start - 1, isDiscount)) {
-    start -= 1;
-  }
-  return { start, end, unit };
-}
 
 function findQualifier(words: Token[], role: Figure['role']): Figure['qualifier'] {
   if (role === 'price' && words.some((word) => hasClass(word, 'from'))) {
@@ -122,7 +51,7 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
     (next?.hasSpaceBefore === false && (next.kind === 'word' || next.key === '+'));
   const isQuantity =
     hasTag(next, 'unit') || hasClass(next, 'ordinal', 'relation', 'measure', 'oClock');
-  const isYear = /^20[23]\d$/.test(amount.digits) && !isQualified;
+  const isYear = /^20(1[1-9]|[23]\d)$/.test(amount.digits) && !isQualified;
   const isBeforeNoun = isAvailable(next) && next.kind === 'word' && !hasTag(next, 'word');
   const isCount =
     hasClass(previous, 'only') && isBeforeNoun && amount.value < MIN_PRICE_BEFORE_WORD;
@@ -151,12 +80,16 @@ function hasCondition(
   const leadsNextAmount =
     hasLeadingClass(next, 'condition') && readAmount(tokens, end + 1) !== undefined;
   const isBeforeCondition =
-    isAvailable(next) && hasClass(next, 'condition') && !hasOff && !leadsNextAmount;
+    isAvailable(next) &&
+    hasClass(next, 'condition') &&
+    !hasOff &&
+    !hasClass(tokens[end - 1], 'starting') &&
+    !leadsNextAmount;
   return isLimit || isAfterCondition || isBeforeCondition;
 }
 
 function createFigure(tokens: Token[], amount: Amount, minStart: number): Figure | undefined {
-  const { start, end, unit } = includeQualifiers(tokens, amount, minStart);
+  const { start, end, unit, unitCount } = includeQualifiers(tokens, amount, minStart);
   const words = tokens.slice(start, end);
   const [previous, next] = [tokens[start - 1], tokens[end]];
   const hasOff = words.some((word) => hasClass(word, 'off'));
@@ -193,6 +126,7 @@ function createFigure(tokens: Token[], amount: Amount, minStart: number): Figure
     multiplierId,
     qualifier,
     unit,
+    unitCount,
     isMarked,
     isConditional,
   };

@@ -7,6 +7,7 @@ const HERO_IDS_BY_TOPIC: Partial<Record<PosterTopic, string[]>> = {
   milestone: ['gold-balloons-and-party-hats', 'shop-front-with-ribbon', 'chocolate-drip-cake'],
   thanks: ['morning-tea-and-flowers', 'birthday-gifts-and-balloons'],
   congratulations: ['books-and-cap', 'gold-balloons-and-party-hats'],
+  condolence: ['single-diya', 'night-lantern-and-jasmine'],
   opening: ['shop-front-with-ribbon'],
 };
 
@@ -17,6 +18,9 @@ export function listHeroIds(
   lexicon: Lexicon,
   { topic, pictureTags, subject, tokens }: HeroSources,
 ): string[] {
+  if (topic === 'condolence') {
+    return HERO_IDS_BY_TOPIC.condolence ?? [];
+  }
   const { product, picture } = lexicon.terms;
   const listIds = (tags: Tag[]): string[] =>
     tags.flatMap(({ id }) => product[id] ?? picture[id] ?? []);
@@ -30,6 +34,8 @@ export function listHeroIds(
     ...new Set([
       ...listIds(pictureTags),
       ...(HERO_IDS_BY_TOPIC[topic] ?? []),
+      // "Yoga classes" are about yoga.
+      ...listIds(namedTags.filter(({ id }) => id !== 'tuition')),
       ...listIds(namedTags),
     ]),
   ];

@@ -1,3 +1,5 @@
+import type { LanguageCode } from '@toran/design';
+import type { Lexicon } from './lexicon';
 import { hasClass, hasId, hasTag, type Tag, type Token } from './tokens';
 import { MONTHS } from './vocabularySchema';
 
@@ -17,6 +19,26 @@ function endsAmount(tokens: Token[], index: number): boolean {
 function hasWordOnlyOf(tokens: Token[], language: Tag['language']): boolean {
   return tokens.some(
     ({ tags }) => tags.length > 0 && tags.every((tag) => tag.language === language),
+  );
+}
+
+/**
+ * "Kale" is black in Hindi and a vegetable in English. A word of a vocabulary's `homographs` has
+ * that meaning only if `posterLanguage` or another word of the prompt is of that language.
+ */
+export function resolveLatinHomographs(
+  { vocabularies }: Lexicon,
+  tokens: Token[],
+  posterLanguage?: LanguageCode,
+): Token[] {
+  return tokens.map((token) =>
+    filterTags(token, ({ language }) => {
+      if (!vocabularies[language].homographs.includes(token.key) || language === posterLanguage) {
+        return true;
+      }
+      const otherTokens = tokens.filter((other) => other.key !== token.key);
+      return hasWordOnlyOf(otherTokens, language);
+    }),
   );
 }
 

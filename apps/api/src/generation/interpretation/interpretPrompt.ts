@@ -1,27 +1,28 @@
 import type { LanguageCode } from '@toran/design';
 import type { ContentType } from '../../catalog/content/schemas';
 import type { DesignHints } from '../posterBrief';
+import { assignRemainders, type Assignment } from './assignRemainders';
+import { normalizeMetalNames } from './bullion';
+import { takeDeceasedName } from './condolence';
 import { isPartialClosure, takeReopening } from './closure';
 import { takeContacts, type Contact } from './contacts';
 import { takeCues, takeSaleTitle } from './cues';
-import { takeDeals, type Deal } from './deals';
-import { detectTopic, type Evidence } from './detectTopic';
-import { classifyDetails, type Details } from './details';
+import { takeDeals } from './deals';
+import { detectTopic, isMourning, type Evidence } from './detectTopic';
 import { findFigures, type Figure } from './figures';
 import { listHeroIds } from './heroes';
 import { takeInstructions, takeStrayInstructions } from './instructions';
 import type { Lexicon } from './lexicon';
 import { keepMainSchedules } from './mainSchedules';
 import { findOccasionByDate, findOccasionHint, findOccasionId } from './occasions';
-import { labelOffers, takeFigures, type Offer } from './offers';
+import { takeFigures } from './offers';
 import { readTokens } from './readTokens';
-import { listRemainders, splitVerbatim } from './remainders';
 import { takeSchedules, type Schedule } from './schedules';
 import { findTag, hasTopic, markUsed, type Phrase, type Token } from './tokens';
-import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
+import { CONTENT_TYPES_BY_TOPIC, isWish, type PosterTopic } from './topics';
 import { takePersonName, takePleasantries, takeSender, takeYearCount } from './wishes';
 
-export type Interpretation = Details & {
+export type Interpretation = Assignment & {
   topic: PosterTopic;
   contentType: ContentType;
   occasionId: string | null;
@@ -37,10 +38,8 @@ export type Interpretation = Details & {
   isSale: boolean;
   /** The owner's own name for it: "anniversary sale". */
   saleTitle: Phrase;
-  offers: Offer[];
-  deals: Deal[];
-  /** Phrases whose figure needs its words: "on orders above ₹999". */
-  conditions: { figure: Figure; words: Phrase }[];
+  /** The ids of the weekdays and other calendar words that the prompt names. */
+  calendarIds: string[];
   schedules: Schedule[];
   reopening: Schedule | null;
   contacts: Contact[];
@@ -52,6 +51,13 @@ export type Interpretation = Details & {
 };
 
 const PERSONAL_TOPICS: PosterTopic[] = ['birthday', 'anniversary', 'congratulations'];
+
+function takeName(lexicon: Lexicon, tokens: Token[], topic: PosterTopic): string | null {
+  if (topic === 'condolence') {
+    return takeDeceasedName(tokens);
+  }
+  return PERSONAL_TOPICS.includes(topic) ? takePersonName(lexicon, tokens) : null;
+}
 
 function takeQuotes(tokens: Token[]): string[] {
   return tokens.flatMap((token, index) => {
@@ -83,47 +89,23 @@ function detectPurpose(
   const namedId = findOccasionId(lexicon, evidence.tokens, language);
   const topic = detectTopic({ ...evidence, hasOccasion: namedId !== null });
   if (namedId !== null || (topic !== 'greeting' && topic !== 'showcase')) {
-    return { topic, occasionId: PERSONAL_TOPICS.includes(topic) ? null : namedId };
+    const isPersonal = PERSONAL_TOPICS.includes(topic) || topic === 'condolence';
+    return { topic, occasionId: isPersonal ? null : namedId };
   }
   const occasionId = findOccasionHint(lexicon, prompt, evidence.tokens, language);
   return { topic: detectTopic({ ...evidence, hasOccasion: occasionId !== null }), occasionId };
 }
 
-/** Divides the words that no step has taken among the figures and the poster's details. */
-function assignRemainders(
-  tokens: Token[],
-  figures: Offer[],
-  topic: PosterTopic,
-): Details & Pick<Interpretation, 'offers' | 'conditions'> {
-  const allRemainders = splitVerbatim(tokens, listRemainders(tokens), isStatement(topic));
-  if (isStatement(topic)) {
-    // A figure stays in its sentence, and is also shown on its own.
-    return { ...classifyDetails(allRemainders, topic, false), offers: figures, conditions: [] };
-  }
-  const conditions = allRemainders.flatMap(({ start, end, words }) => {
-    const inside = figures.filter(
-      (figure) => figure.isConditional && figure.start < end && figure.end > start,
-    );
-    return inside[0] ? [{ figure: inside[0], words }] : [];
-  });
-  const { offers, remainders } = labelOffers(
-    figures.filter(({ isConditional }) => !isConditional),
-    allRemainders.filter(({ words }) => !conditions.some((condition) => condition.words === words)),
-  );
-  const hasPriceList = offers.filter(({ label }) => label.length > 0).length > 1;
-  return { ...classifyDetails(remainders, topic, hasPriceList), offers, conditions };
-}
-
 /**
  * Reads what `prompt` says, in any mix of languages. Each step takes the tokens that it understands,
- * and the rest stays in the owner's words. `language` only decides between occasions of one name.
+ * and the rest stays in the owner's words. `language` only decides between meanings of one word.
  */
 export function interpretPrompt(
   lexicon: Lexicon,
   prompt: string,
   language: LanguageCode,
 ): Interpretation {
-  const tokens = readTokens(lexicon, prompt);
+  const tokens = readTokens(lexicon, prompt, language);
   const quotes = takeQuotes(tokens);
   const quotedTokens = readTokens(lexicon, quotes.join('\n'));
   const contacts = takeContacts(tokens);
@@ -151,14 +133,19 @@ export function interpretPrompt(
   const reopening = topic === 'closed' ? takeReopening(tokens, schedules) : undefined;
   const sender = isWish(topic) ? takeSender(tokens) : [];
   const yearCount = topic === 'milestone' || topic === 'anniversary' ? takeYearCount(tokens) : null;
-  const personName = PERSONAL_TOPICS.includes(topic) ? takePersonName(lexicon, tokens) : null;
+  const personName = takeName(lexicon, tokens, topic);
   const saleTitle = topic === 'offer' ? takeSaleTitle(tokens) : [];
   takeCues(tokens, topic, purpose.occasionId);
   takeStrayInstructions(tokens);
+  if (topic === 'rates') {
+    normalizeMetalNames(lexicon, tokens);
+  }
   if (isWish(topic)) {
     takePleasantries(tokens);
   }
-  const details = assignRemainders(tokens, figures, topic);
+  const details = assignRemainders(tokens, figures, deals, topic);
+  const hasDeath =
+    CONTENT_TYPES_BY_TOPIC[topic] === 'notice' && isMourning(tokens, purpose.occasionId !== null);
 
   return {
     ...details,
@@ -167,12 +154,12 @@ export function interpretPrompt(
     occasionId: purpose.occasionId ?? findOccasionByDate(lexicon, tokens, schedules),
     productIds: [...new Set(statedTokens.flatMap((token) => findTag(token, 'product')?.id ?? []))],
     heroIds: listHeroIds(lexicon, {
-      topic,
+      topic: hasDeath ? 'condolence' : topic,
       pictureTags,
       subject: details.subject,
       tokens: isWish(topic) ? details.remarks.flat() : statedTokens,
     }),
-    designHints,
+    designHints: hasDeath ? { ...designHints, isMourning: true } : designHints,
     languages,
     numbers: [...tokens, ...quotedTokens]
       .filter(({ kind }) => ['number', 'date', 'phone'].includes(kind))
@@ -181,10 +168,10 @@ export function interpretPrompt(
     remarks: sender.length > 0 ? [...details.remarks, sender] : details.remarks,
     isSale:
       deals.length > 0 ||
-      figures.some(({ role }) => role === 'discount') ||
+      figures.some(({ role, isConditional }) => role === 'discount' && !isConditional) ||
       statedTokens.some((token) => hasTopic(token, 'offer')),
     saleTitle,
-    deals,
+    calendarIds: statedTokens.flatMap((token) => findTag(token, 'calendar')?.id ?? []),
     schedules: schedules.filter((schedule) => schedule !== reopening),
     reopening: reopening ?? null,
     contacts,

@@ -1,16 +1,30 @@
 import { releaseSchedule, type Schedule } from './schedules';
-import { hasTag, hasTopic, isAvailable, isContent, type Token } from './tokens';
+import {
+  hasLeadingClass,
+  hasTag,
+  hasTopic,
+  hasTrailingClass,
+  isAvailable,
+  isContent,
+  type Token,
+} from './tokens';
 import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
 
 function isLoneDay({ entries, bound }: Schedule, dayIds: string[]): boolean {
   return entries.length === 1 && dayIds.includes(entries[0]?.dayId ?? '') && bound === 'none';
 }
 
-/** "Today" adds nothing to "Today's special" or to a birthday wish. */
-function isRedundant(schedule: Schedule, topic: PosterTopic): boolean {
+/** "Today" adds nothing to "Today's special", to a birthday wish or after a deadline. */
+function isRedundant(
+  schedule: Schedule,
+  previous: Schedule | undefined,
+  topic: PosterTopic,
+): boolean {
   return (
     isLoneDay(schedule, ['today']) &&
-    (isWish(topic) || CONTENT_TYPES_BY_TOPIC[topic] === 'daily-update')
+    (isWish(topic) ||
+      CONTENT_TYPES_BY_TOPIC[topic] === 'daily-update' ||
+      previous?.bound === 'until')
   );
 }
 
@@ -35,6 +49,17 @@ function belongsToPhrase(
   return !isFirst || isAdverb || schedule.words[0]?.key === 'before';
 }
 
+/** True for the days of "except Sunday", "not on Sunday" and "रविवार को छोड़कर". */
+function isExcluded(tokens: Token[], { start, end }: Schedule): boolean {
+  const isWordOrBreak = (token: Token): boolean => token.kind === 'break' || isContent(token);
+  const previous = tokens.slice(0, start).findLast(isWordOrBreak);
+  const next = tokens.slice(end).find(isWordOrBreak);
+  return (
+    (isAvailable(previous) && hasLeadingClass(previous, 'restriction', 'negation')) ||
+    (isAvailable(next) && hasTrailingClass(next, 'restriction', 'negation'))
+  );
+}
+
 /** Returns the poster's own dates. The others return to the owner's phrases. */
 export function keepMainSchedules(
   tokens: Token[],
@@ -42,9 +67,14 @@ export function keepMainSchedules(
   topic: PosterTopic,
 ): Schedule[] {
   const hasNoDate = isStatement(topic) || topic === 'goodMorning' || topic === 'goodNight';
-  const informative = schedules.filter((schedule) => !isRedundant(schedule, topic));
+  const informative = schedules.filter(
+    (schedule, index) => !isRedundant(schedule, schedules[index - 1], topic),
+  );
   const released = informative.filter(
-    (schedule, index) => hasNoDate || belongsToPhrase(tokens, schedule, index === 0, topic),
+    (schedule, index) =>
+      hasNoDate ||
+      isExcluded(tokens, schedule) ||
+      belongsToPhrase(tokens, schedule, index === 0, topic),
   );
   released.forEach(releaseSchedule);
   return informative.filter((schedule) => !released.includes(schedule));

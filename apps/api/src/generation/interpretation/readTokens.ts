@@ -1,5 +1,7 @@
-import { resolveHomographs } from './homographs';
+import type { LanguageCode } from '@toran/design';
+import { resolveHomographs, resolveLatinHomographs } from './homographs';
 import type { Lexicon } from './lexicon';
+import { untagNegatedCues } from './negatedCues';
 import { scanTokens } from './scanTokens';
 import { hasClass, hasTag, type Token } from './tokens';
 
@@ -33,9 +35,20 @@ function isClauseColon(token: Token, previous?: Token, next?: Token): boolean {
   return token.key === ':' && !isLabel && !isValue;
 }
 
+/** Dictation has no punctuation, and starts its next clause with "and also". */
+function isSpokenBreak(token: Token, previous?: Token, next?: Token): boolean {
+  return (
+    (token.key === 'and' && next?.key === 'also') ||
+    (token.key === 'also' && previous?.key === 'and')
+  );
+}
+
 /** Returns the tokens of `prompt`, each with its meanings in every language. */
-export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
-  const tokens = resolveHomographs(lexicon.matcher.tagTokens(scanTokens(prompt)));
+export function readTokens(lexicon: Lexicon, prompt: string, language?: LanguageCode): Token[] {
+  const taggedTokens = lexicon.matcher.tagTokens(scanTokens(prompt));
+  const tokens = untagNegatedCues(
+    resolveHomographs(resolveLatinHomographs(lexicon, taggedTokens, language)),
+  );
   return tokens.flatMap((token, index): Token[] => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     if (isAbbreviationMark(token, previous, next)) {
@@ -52,7 +65,9 @@ export function readTokens(lexicon: Lexicon, prompt: string): Token[] {
     ) {
       return [{ ...token, tags: token.tags.filter(({ section }) => section === 'unit') }];
     }
-    const isBreak = isClauseDash(token, previous, next) || isClauseColon(token, previous, next);
+    const isBreak = [isClauseDash, isClauseColon, isSpokenBreak].some((isMatch) =>
+      isMatch(token, previous, next),
+    );
     return [isBreak ? { ...token, kind: 'break' } : token];
   });
 }

@@ -1,7 +1,6 @@
 import {
   hasClass,
   hasLeadingClass,
-  hasTag,
   hasTopic,
   hasTrailingClass,
   isAvailable,
@@ -21,9 +20,6 @@ export type Remainder = Span & {
   continuesSeries: boolean;
 };
 
-/** In tokens. */
-const MIN_SENTENCE_LENGTH = 2;
-const MIN_TITLE_LENGTH = 5;
 /** In characters: longer than "all" and "every", which say nothing alone. */
 const MIN_EVERYTHING_LENGTH = 8;
 const KEPT_SYMBOLS = /^[₹$%()+]$|^\/-$/;
@@ -36,6 +32,10 @@ function isDanglingStart(token: Token, isCut: boolean): boolean {
   const isKept =
     hasClass(token, 'preposition', 'all', 'only', 'this', 'valid', 'get', 'starting') &&
     !hasTrailingClass(token, 'starting');
+  // "No" is also a Gujarati connector.
+  if (hasLeadingClass(token, 'negation')) {
+    return false;
+  }
   return (
     isLooseSymbol(token) ||
     /^[)+]$/.test(token.key) ||
@@ -46,6 +46,9 @@ function isDanglingStart(token: Token, isCut: boolean): boolean {
 function isDanglingEnd(token: Token, isCut: boolean): boolean {
   const isKept =
     hasClass(token, 'postposition', 'only') || hasTrailingClass(token, 'until', 'from');
+  if (hasLeadingClass(token, 'negation')) {
+    return false;
+  }
   const isOpen = isCut || hasLeadingClass(token, 'and');
   return (
     isLooseSymbol(token) ||
@@ -92,54 +95,9 @@ export function listRemainders(tokens: Token[]): Remainder[] {
       );
       const continuesSeries =
         /^[,\n،•|]$/.test(previous?.key ?? '') && isAvailable(tokens[start - 2]);
-      return { start, end, words, continuesSeries };
+      // In "सोने [का भाव] 72500", the goods are beside the price although a cue lies between.
+      const isBeforeCue = next?.isUsed === true && hasTopic(next, 'rates', 'offer');
+      return { start, end: isBeforeCue ? end + 1 : end, words, continuesSeries };
     })
     .filter(({ words }) => isMeaningful(words));
-}
-
-/** True if a line may begin at `index`: before "due to" or a day, or after a postposition. */
-function isJoint(words: Phrase, index: number): boolean {
-  const [previous, word] = [words[index - 1], words[index]];
-  const startsPhrase =
-    hasLeadingClass(word, 'preposition', 'reason', 'and', 'until') || hasTopic(word, 'notice');
-  const endsPhrase =
-    hasTrailingClass(previous, 'postposition', 'reason', 'from', 'until') ||
-    hasTag(previous, 'topic');
-  const isInsideDate =
-    hasTag(previous, 'calendar') || hasClass(previous, 'ordinal') || previous?.kind === 'number';
-  return (
-    (startsPhrase && !(isInsideDate && hasClass(word, 'until'))) ||
-    (endsPhrase && !hasTrailingClass(word, 'connector'))
-  );
-}
-
-/** No line of a poster is the whole prompt: one that no step has divided becomes two lines. */
-export function splitVerbatim(
-  tokens: Token[],
-  remainders: Remainder[],
-  isSentence: boolean,
-): Remainder[] {
-  const [remainder] = remainders;
-  const isVerbatim = remainders.length === 1 && !tokens.some(({ isUsed }) => isUsed);
-  if (
-    !remainder ||
-    !isVerbatim ||
-    remainder.words.length < (isSentence ? MIN_SENTENCE_LENGTH : MIN_TITLE_LENGTH)
-  ) {
-    return remainders;
-  }
-  const { words, start } = remainder;
-  const getCost = (index: number): number =>
-    Math.abs(index - words.length / 2) +
-    (isJoint(words, index) ? 0 : words.length) +
-    (hasLeadingClass(words[index - 1], 'connector') ? 1 : 0);
-  const [index = 0] = words
-    .flatMap((word, position) => (position > 0 && word.hasSpaceBefore ? [position] : []))
-    .sort((first, second) => getCost(first) - getCost(second));
-  return index === 0
-    ? remainders
-    : [
-        { ...remainder, end: start + index, words: words.slice(0, index) },
-        { ...remainder, start: start + index, words: words.slice(index) },
-      ];
 }

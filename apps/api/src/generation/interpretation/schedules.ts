@@ -139,6 +139,9 @@ function readSchedule(tokens: Token[], first: Moment): Schedule {
     last = entry;
   }
   let [start, end] = [first.start, last.end];
+  if (tokens[start - 1]?.key === 'on' && tokens[start - 2]?.key === 'only') {
+    start -= 2;
+  }
   while (isLeadingBound(tokens, start - 1)) {
     start -= 1;
   }

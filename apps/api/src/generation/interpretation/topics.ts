@@ -17,6 +17,7 @@ export const CONTENT_TYPES_BY_TOPIC: Record<PosterTopic, ContentType> = {
   timings: 'notice',
   reminder: 'notice',
   notice: 'notice',
+  condolence: 'notice',
   special: 'daily-update',
   rates: 'daily-update',
   menu: 'offer',
@@ -34,7 +35,7 @@ export const CONTENT_TYPES_BY_TOPIC: Record<PosterTopic, ContentType> = {
 
 /** These prompts are sentences, which lose their sense if a date or a cue is taken out. */
 export function isStatement(topic: PosterTopic): boolean {
-  return ['notice', 'reminder', 'timings', 'moved', 'quote'].includes(topic);
+  return ['notice', 'condolence', 'reminder', 'timings', 'moved', 'quote'].includes(topic);
 }
 
 /** These posters address people, and sell nothing. */

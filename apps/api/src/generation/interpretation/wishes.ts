@@ -110,7 +110,9 @@ function scoreName(tokens: Token[], { start, end }: Span): number {
       previous?.key === 'to',
     hasTag(next, 'topic') || hasTrailingClass(next, 'connector'),
   ];
-  return clues.filter(Boolean).length;
+  // "IELTS" is less likely a name than "Harpreet".
+  const isAbbreviation = /^[A-Z]{2,5}$/.test(joinTokens(tokens.slice(start, end)));
+  return clues.filter(Boolean).length * (isAbbreviation ? 0.5 : 1);
 }
 
 /** Returns the runs of words that may be a name. Capitals, where typed, delimit a name. */

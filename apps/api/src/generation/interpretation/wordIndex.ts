@@ -55,7 +55,9 @@ function listDeletions(word: string): string[] {
 
 /** `typed` and `word` are known to be equal after the deletion of at most one letter from each. */
 function isTypo(typed: string, word: string): boolean {
-  if (typed.length !== word.length || word.length >= MIN_SUBSTITUTION_LENGTH) {
+  // A short word may lack only a vowel: "diwli" is Diwali, but "Raman" is not Ramzan.
+  const isLong = typed.length >= MIN_TYPO_LENGTH;
+  if (isLong && (typed.length !== word.length || word.length >= MIN_SUBSTITUTION_LENGTH)) {
     return true;
   }
   const [typedConsonants, consonants] = [typed, word].map((text) =>

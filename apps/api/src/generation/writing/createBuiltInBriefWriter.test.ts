@@ -92,7 +92,7 @@ test('a minimum order stays with its words', async () => {
 
 test.each([
   ['workshop 21/02/2027 9:30am to 1pm', '21/02/2027, 9:30 AM to 1 PM'],
-  ['workshop on 5th and 6th march', '5th and 6 March'],
+  ['workshop on 5th and 6th march', '5 and 6 March'],
   ['workshop mon-sat 10 to 6', 'Monday to Saturday, 10 to 6'],
   ['workshop every sunday 7pm onwards', 'Every Sunday, from 7 PM'],
   ['workshop kal subah 10 baje', 'Tomorrow, 10 in the morning'],
@@ -211,7 +211,11 @@ test('every number of a prompt is in every wording', async () => {
     fc.asyncProperty(fc.array(fragments, { minLength: 1, maxLength: 10 }), async (words) => {
       const prompt = words.join(' ');
       for (const wording of await writeWordings(prompt)) {
-        const numbers = listLines(wording).join(' ').match(/\d+/g) ?? [];
+        const numbers =
+          listLines(wording)
+            .join(' ')
+            .replace(/(?<=\d),(?=\d)/g, '')
+            .match(/\d+/g) ?? [];
         expect(numbers).toEqual(expect.arrayContaining(prompt.match(/\d+/g) ?? []));
       }
     }),

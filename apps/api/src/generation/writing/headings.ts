@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { getCopy } from '../../catalog/content/loadContent';
-import type { Copy, Message } from '../../catalog/content/schemas';
+import type { Copy } from '../../catalog/content/schemas';
 import type { Interpretation } from '../interpretation/interpretPrompt';
-import { hasTag } from '../interpretation/tokens';
+import { hasLeadingClass, hasTag } from '../interpretation/tokens';
 import { getSubjectKind } from '../interpretation/topics';
+import { isLatin } from '../interpretation/wordIndex';
+import { isSolemn, listCatalogHeadings } from './catalogHeadings';
 import { capitalize } from './letterCase';
 import { fillPlaceholders, type Locale } from './locale';
 import { listPlaceholders, type TopicPhrasing } from './phrasingSchema';
@@ -19,6 +20,7 @@ const MIN_GREETING_COUNT = 3;
 /** In characters. */
 const MAX_WHEN_LENGTH = 20;
 const MAX_HEADLINE_PART_LENGTH = 21;
+const MAX_LINE_HEADLINE_LENGTH = 50;
 
 /** Returns `values` in an order that depends on `seed`. */
 export function rotate<TValue>(values: TValue[], seed: string): TValue[] {
@@ -30,51 +32,15 @@ export function selectCyclically<TValue>(values: TValue[], index: number): TValu
   return values[index % values.length];
 }
 
-/** Starts the highlighted part at the space nearest to the middle of `text`. */
+/** Starts the highlighted part at the space nearest to the middle of `text`, but not after a number. */
 export function breakHeadline(text: string): string {
   const distance = (index: number): number => Math.abs(index - text.length / 2);
-  const [index] = [...text.matchAll(/ (?![+&])/g)]
+  const [index] = [...text.matchAll(/(?<!\d) (?![+&])/g)]
     .map((match) => match.index)
     .sort((first, second) => distance(first) - distance(second));
   return text.includes('\n') || index === undefined
     ? text
     : `${text.slice(0, index)}\n${text.slice(index + 1)}`;
-}
-
-function listMessages({ lexicon }: Locale, { contentType, occasionId }: Interpretation): Message[] {
-  const isDated = contentType === 'festival-greeting' || contentType === 'offer';
-  return Object.values(lexicon.content.messages).filter(
-    (message) =>
-      message.categoryId === 'general' &&
-      message.contentType === contentType &&
-      message.occasionId === (isDated ? occasionId : null),
-  );
-}
-
-/** The catalog's sample dates and figures are not the owner's. */
-function omitSample(text: string | undefined): string | undefined {
-  return text !== undefined && /\p{Nd}/u.test(text) ? undefined : text;
-}
-
-function listCatalogHeadings(locale: Locale, interpretation: Interpretation): Heading[] {
-  return listMessages(locale, interpretation).map(({ id, contentType }) => {
-    const { eyebrow, headline, subheadline, body, quote } = getCopy(
-      locale.lexicon.content,
-      id,
-      locale.language,
-    );
-    // The other lines of an offer make claims, such as "all week".
-    return contentType === 'offer'
-      ? { headline, placeholders: ['occasion'] }
-      : {
-          eyebrow: omitSample(eyebrow),
-          headline,
-          subheadline,
-          body: omitSample(body),
-          quote,
-          placeholders: ['occasion'],
-        };
-  });
 }
 
 /** Patterns with placeholders come first, then the topic's standard headline, then the others. */
@@ -98,6 +64,11 @@ function listPatterns(
   ];
 }
 
+/** True if `pattern` would join untranslated goods to words of an Indian script. */
+function mixesScripts(pattern: string, subject = ''): boolean {
+  return pattern.includes('{product}') && !isLatin(pattern) && /^[a-z ]{6,}$/i.test(subject);
+}
+
 function listPhrasedHeadings(
   phrasing: TopicPhrasing,
   interpretation: Interpretation,
@@ -118,6 +89,7 @@ function listPhrasedHeadings(
   };
   return listPatterns(phrasing, interpretation, seed)
     .filter((pattern) => listPlaceholders(pattern).every((name) => values[name] !== undefined))
+    .filter((pattern) => !mixesScripts(pattern, facts.subject))
     .map((pattern) => ({
       headline: breakHeadline(capitalize(fillPlaceholders(pattern, values))),
       placeholders: listPlaceholders(pattern).map((name) =>
@@ -137,9 +109,30 @@ function listPhrasedHeadings(
     }));
 }
 
-function isSolemn(locale: Locale, interpretation: Interpretation): boolean {
-  const greeting = { ...interpretation, contentType: 'festival-greeting' } as const;
-  return listMessages(locale, greeting).some(({ moods }) => moods.includes('solemn'));
+/** True if the owner names goods or prices but no saving, which "Special offer" would invent. */
+export function presentsGoods({ topic, isSale, subject, conditions }: Interpretation): boolean {
+  const isBareCondition = conditions.length > 0 && subject.length === 0;
+  return (topic === 'offer' || topic === 'showcase') && !isSale && !isBareCondition;
+}
+
+/** The owner's own first phrase, such as "2 BHK flat for rent", if no name of goods says as much. */
+function listLineHeadings(
+  { phrasing }: Locale,
+  { subject, remarks }: Interpretation,
+  facts: FactCopy,
+): Heading[] {
+  const line = facts.subjectLine ?? facts.remarks[0];
+  const words = subject.length > 0 ? subject : (remarks[0] ?? []);
+  const isTitle =
+    subject.length > 0
+      ? (facts.subject === undefined || facts.hasLongerLine) &&
+        !hasLeadingClass(words[0], 'preposition')
+      : hasTag(words[0], 'perk');
+  if (line === undefined || !isTitle || line.length > MAX_LINE_HEADLINE_LENGTH) {
+    return [];
+  }
+  const eyebrow = phrasing.topics.showcase.eyebrows.at(-1);
+  return [{ eyebrow, headline: breakHeadline(line), placeholders: ['line'] }];
 }
 
 function removeDuplicates(headings: Heading[]): Heading[] {
@@ -156,14 +149,20 @@ export function listHeadings(
   facts: FactCopy,
   seed: string,
 ): Heading[] {
-  const { topic, occasionId, isSale } = interpretation;
+  const { topic, occasionId } = interpretation;
   const { topics } = locale.phrasing;
   if (topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
     return rotate(listCatalogHeadings(locale, interpretation), seed);
   }
   const isSolemnDay = occasionId !== null && isSolemn(locale, interpretation);
-  if (isSolemnDay && topic === 'offer' && !isSale) {
-    return listPhrasedHeadings(topics.showcase, interpretation, facts, seed);
+  if (presentsGoods(interpretation)) {
+    const isPriceList = facts.itemPrices.length > 0;
+    const phrasing = isPriceList ? topics.menu : topics.showcase;
+    const purpose = isPriceList ? ({ ...interpretation, topic: 'menu' } as const) : interpretation;
+    const headings = listPhrasedHeadings(phrasing, purpose, facts, seed);
+    return isPriceList
+      ? headings
+      : [...listLineHeadings(locale, interpretation, facts), ...headings];
   }
   const headings = listPhrasedHeadings(topics[topic], interpretation, facts, seed);
   if (occasionId === null || (topic !== 'greeting' && topic !== 'offer')) {
@@ -177,9 +176,5 @@ export function listHeadings(
       ? named
       : removeDuplicates([...named, ...headings]).slice(0, MIN_GREETING_COUNT);
   }
-  return removeDuplicates([
-    ...(isSale ? [] : specific.slice(0, 1)),
-    ...catalogHeadings,
-    ...headings,
-  ]);
+  return removeDuplicates([...catalogHeadings, ...headings]);
 }

@@ -63,6 +63,8 @@ export const phrasingSchema = z.strictObject({
     z.enum([...TOPICS, 'showcase']).exclude(['quote', 'goodMorning', 'goodNight']),
     topicPhrasingSchema,
   ),
+  /** Each replaces a line of the catalog that equals the prompt. */
+  salutations: z.record(z.enum(['goodMorning', 'goodNight']), z.string().min(1)),
   callsToAction: z.record(z.enum(['order', 'book', 'visit', 'join', 'enquire']), formsSchema),
   patterns: z.record(z.enum(PATTERN_IDS), z.string().min(1)).superRefine((patterns, context) => {
     for (const id of PATTERN_IDS) {

@@ -3,8 +3,15 @@ import type { Deal } from '../interpretation/deals';
 import type { Figure } from '../interpretation/figures';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import type { Offer } from '../interpretation/offers';
-import { findTag, hasClass, isContent } from '../interpretation/tokens';
+import {
+  findTag,
+  hasClass,
+  hasLeadingClass,
+  isContent,
+  type Phrase,
+} from '../interpretation/tokens';
 import type { Wording } from '../posterBrief';
+import { groupDigits } from './groupDigits';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
 import type { PatternId } from './phrasingSchema';
@@ -20,7 +27,7 @@ export type OfferCopy = Pick<
 type OfferText = { role: Figure['role']; prefix: string; figure: string; suffix: string };
 
 /** In characters. A longer deal is no figure, but a line. */
-const MAX_DEAL_FIGURE_LENGTH = 28;
+const MAX_DEAL_FIGURE_LENGTH = 40;
 
 const PATTERNS_BY_QUALIFIER: Partial<Record<Figure['qualifier'], PatternId>> = {
   upTo: 'discountUpTo',
@@ -32,12 +39,14 @@ const PATTERNS_BY_QUALIFIER: Partial<Record<Figure['qualifier'], PatternId>> = {
 function writeFigure(locale: Locale, { digits, isPercent, multiplierId }: Figure): string {
   const name = multiplierId ? ` ${getName(locale, 'units', multiplierId)}` : '';
   const multiplier = multiplierId === 'thousand' && locale.language === 'en' ? 'K' : name;
-  return isPercent ? `${digits}%` : `₹${digits}${multiplier}`;
+  return isPercent ? `${digits}%` : `₹${groupDigits(digits)}${multiplier}`;
 }
 
-function writeUnit(locale: Locale, { unit }: Figure): string {
+function writeUnit(locale: Locale, { unit, unitCount = '' }: Figure): string {
   const unitId = findTag(unit, 'unit')?.id;
-  return unitId === undefined ? (unit?.text.toLowerCase() ?? '') : getName(locale, 'units', unitId);
+  const name =
+    unitId === undefined ? (unit?.text.toLowerCase() ?? '') : getName(locale, 'units', unitId);
+  return joinWords(unitCount, name);
 }
 
 function joinWords(...words: string[]): string {
@@ -59,6 +68,13 @@ function selectPattern(
     : PATTERNS_BY_QUALIFIER[qualifier];
 }
 
+/** True for "on shirts" and "above ₹999". */
+function followsFigure([firstWord]: Phrase, isTypedFirst = false): boolean {
+  return (
+    hasClass(firstWord, 'preposition') || (hasLeadingClass(firstWord, 'condition') && !isTypedFirst)
+  );
+}
+
 function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText {
   const patternId = selectPattern(offer, isSalary);
   const unit = writeUnit(locale, offer);
@@ -66,7 +82,7 @@ function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText 
   const [before = '', after = ''] = pattern.split('{figure}').map((text) => text.trim());
   const suffix = unit && patternId !== 'pricePerUnit' ? joinWords(`/ ${unit}`, after) : after;
   const label = writePhrase(locale, offer.label);
-  const isLabelAfter = hasClass(offer.label[0], 'preposition');
+  const isLabelAfter = followsFigure(offer.label, offer.isLabelFirst);
   return {
     role: offer.role,
     prefix: capitalize(
@@ -77,11 +93,15 @@ function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText 
   };
 }
 
-function writeDeal(locale: Locale, { bought, free }: Deal): string {
-  return fillPattern(locale, 'buyGet', {
+function writeDeal(locale: Locale, { bought, free, scope = [] }: Deal): OfferText {
+  const label = writePhrase(locale, scope);
+  const figure = fillPattern(locale, 'buyGet', {
     bought: writePhrase(locale, bought),
     free: writePhrase(locale, free),
   });
+  return followsFigure(scope)
+    ? { role: 'discount', prefix: '', figure, suffix: label }
+    : { role: 'discount', prefix: capitalize(label), figure, suffix: '' };
 }
 
 function writeItemPrice(locale: Locale, offer: Offer): string {
@@ -101,12 +121,7 @@ export function writeOffers(
   const offerTexts = offers
     .filter((offer) => !listedOffers.includes(offer))
     .map((offer) => writeOffer(locale, offer, topic === 'hiring'));
-  const dealTexts = deals.map((deal): OfferText => ({
-    role: 'discount',
-    prefix: '',
-    figure: writeDeal(locale, deal),
-    suffix: writePhrase(locale, deal.scope ?? []),
-  }));
+  const dealTexts = deals.map((deal) => writeDeal(locale, deal));
   const texts = [
     ...offerTexts.filter(({ role }) => role === 'discount'),
     ...dealTexts,
@@ -124,7 +139,7 @@ export function writeOffers(
         .filter((text) => text !== main)
         .map(({ role, prefix, figure, suffix }) => ({
           role,
-          text: joinWords(prefix, figure, suffix),
+          text: joinWords(/\d$/.test(prefix) ? `${prefix}:` : prefix, figure, suffix),
         })),
       ...conditions.map(({ figure, words }) => ({
         role: figure.role,

@@ -10,16 +10,25 @@ import {
 } from '../interpretation/tokens';
 import { MONTHS, WEEKDAYS } from '../interpretation/vocabularySchema';
 import { isLatin } from '../interpretation/wordIndex';
+import { groupDigits } from './groupDigits';
 import { toTitleCase } from './letterCase';
 import { getName, getOccasionName, type Locale } from './locale';
 
 const MIN_SHOUTED_LENGTH = 4;
+const MAX_ACRONYM_LENGTH = 5;
 /** "Sun" and "may" are also common words. */
 const MAX_DAY_ABBREVIATION_LENGTH = 3;
 
+/** Inside a phrase, a currency word of an Indian script may carry a case ending: "1000 টাকার". */
+function isInflectable(phrase: Phrase, index: number): boolean {
+  const isAfterNumber = phrase[index - 1]?.kind === 'number';
+  return isAfterNumber && phrase[index + 1]?.kind === 'word' && !isLatin(phrase[index]?.text ?? '');
+}
+
 /** Writes "Rs.499/-" and "499 रुपये" as "₹499". */
 function normalizeCurrency(phrase: Phrase): Phrase {
-  const isCurrency = (index: number): boolean => hasClass(phrase[index], 'currency');
+  const isCurrency = (index: number): boolean =>
+    hasClass(phrase[index], 'currency') && !isInflectable(phrase, index);
   const isNumber = (index: number): boolean => phrase[index]?.kind === 'number';
   return phrase.flatMap((token, index) => {
     if (
@@ -30,7 +39,10 @@ function normalizeCurrency(phrase: Phrase): Phrase {
     }
     const isPrice =
       isNumber(index) && (isCurrency(index - 1) || (isCurrency(index + 1) && !isNumber(index + 2)));
-    return [isPrice ? { ...token, text: `₹${token.text}`, hasSpaceBefore: true } : token];
+    if (isPrice) {
+      return [{ ...token, text: `₹${groupDigits(token.text)}`, hasSpaceBefore: true }];
+    }
+    return [token.text.startsWith('₹') ? { ...token, text: groupDigits(token.text) } : token];
   });
 }
 
@@ -60,7 +72,8 @@ function lowerCapitals(phrase: Phrase): Phrase {
   const isShouted = phrase.every((token) => token.kind !== 'word' || isUppercase(token));
   return phrase.map((token) => {
     const isWord =
-      token.text.length > MIN_SHOUTED_LENGTH ||
+      (token.text.length > MIN_SHOUTED_LENGTH &&
+        (isShouted || token.tags.length > 0 || token.text.length > MAX_ACRONYM_LENGTH)) ||
       (isShouted &&
         (token.text.length === MIN_SHOUTED_LENGTH ||
           (token.tags.length > 0 && token.text.length > 1)));

@@ -37,10 +37,33 @@ function writeDay(
     .join(' ');
 }
 
+/** Avoids "14th and 15 January", and "6 in the morning to 7". */
+function normalizeEntries(locale: Locale, entries: ScheduleEntry[]): ScheduleEntry[] {
+  const isHourRange = (first?: ScheduleEntry, second?: ScheduleEntry): boolean =>
+    first?.kind === 'time' &&
+    first.dayPartId !== undefined &&
+    second?.link === 'range' &&
+    !second.dayPartId &&
+    !second.meridiem;
+  return entries.flatMap((entry, index) => {
+    const next = entries[index + 1];
+    if (isHourRange(entries[index - 1], entry)) {
+      return [];
+    }
+    if (isHourRange(entry, next)) {
+      const hours = { start: entry.digits ?? '', end: next?.digits ?? '' };
+      return { ...entry, digits: fillPattern(locale, 'range', hours) };
+    }
+    const sharesMonth =
+      entry.kind === 'day' && entries.slice(index + 1).some(({ monthId }) => monthId);
+    return sharesMonth ? { ...entry, digits: entry.digits?.replace(/(st|nd|rd|th)$/i, '') } : entry;
+  });
+}
+
 /** Returns the parts of a schedule that a comma separates: "Sunday" and "9 AM to 1 PM". */
 function listParts(locale: Locale, entries: ScheduleEntry[]): string[] {
   const parts: string[] = [];
-  for (const entry of entries) {
+  for (const entry of normalizeEntries(locale, entries)) {
     const text = entry.kind === 'day' ? writeDay(locale, entry) : writeTime(locale, entry);
     const previous = entry.link === 'none' ? undefined : parts.pop();
     if (previous === undefined) {

@@ -3,6 +3,7 @@ import { countWords } from '../interpretation/remainders';
 import {
   findTag,
   hasClass,
+  hasLeadingClass,
   hasTag,
   hasTopic,
   isContent,
@@ -23,6 +24,8 @@ export type SubjectCopy = {
   subjectLine?: string;
   /** True if `subjectLine` says more than `subject`. */
   hasLongerLine: boolean;
+  /** What `subjectLine` adds after `subject`: the "For women" of "Yoga classes for women". */
+  subjectTail?: string;
 };
 
 /** In characters. */
@@ -52,7 +55,7 @@ function isNounPhrase(phrase: Phrase): boolean {
     const isPart = isContent(word) || word.kind === 'symbol' || hasClass(word, 'and');
     return (
       isPart &&
-      !hasClass(word, 'free', 'new', 'price', 'negation') &&
+      !hasClass(word, 'free', 'new', 'price', 'negation', 'listing') &&
       !hasTopic(word, 'offer', 'rates')
     );
   });
@@ -66,7 +69,8 @@ function findGoods(phrase: Phrase, kind: TermKind): Phrase {
 }
 
 /** Returns the words of `phrase` that a headline can name. */
-function selectName(locale: Locale, phrase: Phrase, { topic }: Interpretation): Phrase {
+function selectName(locale: Locale, phrase: Phrase, { topic, subject }: Interpretation): Phrase {
+  const hasPostposition = hasClass(subject.at(-1), 'postposition');
   const kind = getSubjectKind(topic);
   const prepositionIndex = phrase.findIndex(
     (word) => hasClass(word, 'preposition') || word.key === 'to',
@@ -81,7 +85,11 @@ function selectName(locale: Locale, phrase: Phrase, { topic }: Interpretation): 
     const text = writePhrase(locale, name);
     const hasTerm = name.some((word) => hasTag(word, kind));
     // An unknown last word in an Indian script may carry a case ending.
-    const isUninflected = hasTag(name.at(-1), kind) || isLatin(text) || topic === 'special';
+    const term = findTag(name.at(-1), kind);
+    const isUninflected =
+      (term !== undefined && (term.isName || !hasPostposition)) ||
+      isLatin(text) ||
+      topic === 'special';
     const isShort =
       text.length <= MAX_NAME_LENGTH &&
       countWords(name) <= (hasTerm ? MAX_NAME_WORD_COUNT : MAX_UNKNOWN_NAME_WORD_COUNT);
@@ -110,9 +118,11 @@ function writeScope(locale: Locale, phrase: Phrase, core: Phrase): string | unde
   ) {
     return undefined;
   }
-  return fillPattern(locale, hasAll ? 'onAllProducts' : 'onProduct', {
-    product: writePhrase(locale, core),
-  });
+  const product = writePhrase(locale, core);
+  // A line of English stays in one language.
+  return locale.language !== 'en' && isLatin(product) && hasLeadingClass(phrase[0], 'preposition')
+    ? undefined
+    : fillPattern(locale, hasAll ? 'onAllProducts' : 'onProduct', { product });
 }
 
 export function writeSubject(locale: Locale, interpretation: Interpretation): SubjectCopy {
@@ -124,13 +134,18 @@ export function writeSubject(locale: Locale, interpretation: Interpretation): Su
   // "Offer on All Sarees" needs no line that repeats it.
   const allWord = subject.find((word) => hasClass(word, 'all'));
   const namesAll =
+    isDiscounted &&
     locale.language === 'en' &&
     allWord?.key === 'all' &&
     name.length === core.length &&
     name.length > 0;
   const hasScope =
     (allWord !== undefined && !namesAll) || subject.some((word) => hasClass(word, 'only'));
+  const tail = name[0] === core[0] && !hasScope ? core.slice(name.length) : [];
   return {
+    subjectTail: hasClass(tail[0], 'preposition')
+      ? capitalize(writePhrase(locale, tail))
+      : undefined,
     subject:
       toTitleCase(writeUninflected(locale, namesAll ? [allWord, ...name] : name)) || undefined,
     subjectLine: capitalize(scope ?? writePhrase(locale, subject)) || undefined,

@@ -7,11 +7,10 @@ import { breakHeadline, listHeadings, rotate, selectCyclically, type Heading } f
 import { capitalize } from './letterCase';
 import { getName, type Locale } from './locale';
 import type { Phrasing } from './phrasingSchema';
+import { selectHeadings } from './selectHeadings';
 import { writeFacts, type FactCopy } from './writeFacts';
 
 const MAX_WORDING_COUNT = 4;
-/** "Happy birthday" is the best headline for the prompt "happy birthday". */
-const MAX_STOCK_PHRASE_WORD_COUNT = 2;
 /** In characters. */
 const MAX_SUBHEADLINE_LENGTH = 42;
 const MAX_QUOTED_HEADLINE_LENGTH = 36;
@@ -55,10 +54,6 @@ function listCallsToAction(
   const todayStem = getName(locale, 'calendar', 'today').replace(/\p{M}$/u, '');
   const hasOwnDay = schedules.some(({ bound }) => bound !== 'until');
   return calls.filter((call) => !hasOwnDay || !call.includes(todayStem));
-}
-
-function haveSameWords(first: string, second: string): boolean {
-  return tokenize(first).join(' ') === tokenize(second).join(' ');
 }
 
 /** True if the heading already says `line`, as the catalog's greetings may. */
@@ -115,6 +110,14 @@ function assignLines(
   return { subheadline: isShort ? lines[0] : undefined, body, notes };
 }
 
+/** Returns what the headline leaves unsaid of the subject. */
+function selectSubjectLine({ placeholders }: Heading, facts: FactCopy): string | undefined {
+  if (!placeholders.includes('subject')) {
+    return facts.subjectLine;
+  }
+  return facts.hasLongerLine ? (facts.subjectTail ?? facts.subjectLine) : undefined;
+}
+
 function createWording(
   plainHeading: Heading,
   interpretation: Interpretation,
@@ -123,11 +126,17 @@ function createWording(
   const { topic } = interpretation;
   const { heading, lines } = applyQuotes(plainHeading, interpretation, facts.remarks);
   const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
-  const subjectLine = !shows('subject') || facts.hasLongerLine ? facts.subjectLine : undefined;
   const countLine = shows('count') ? undefined : facts.yearCountLine;
-  const factLines = [subjectLine ?? [], countLine ?? [], lines]
-    .flat()
-    .filter((line) => !isWish(topic) || !isRepeated(line, heading));
+  // The day is the news of a closure, so it leads the lines.
+  const closureDate = topic === 'closed' && !shows('when') ? facts.date : undefined;
+  const factLines = [
+    closureDate && capitalize(closureDate),
+    selectSubjectLine(heading, facts),
+    countLine,
+    ...lines,
+  ]
+    .flatMap((line) => line ?? [])
+    .filter((line) => !(isWish(topic) || shows('line')) || !isRepeated(line, heading));
   const titleEyebrow = shows('title') ? undefined : facts.saleTitle;
   const { subheadline, body, notes } = assignLines(factLines, heading.subheadline !== undefined);
   const needsOccasion = !shows('occasion') && topic !== 'closed' && !isStatement(topic);
@@ -149,7 +158,8 @@ function createWording(
     offerSuffix: facts.offerSuffix,
     items: facts.items,
     itemPrices: facts.itemPrices,
-    date: shows('when') || facts.date === undefined ? undefined : capitalize(facts.date),
+    date:
+      shows('when') || closureDate || facts.date === undefined ? undefined : capitalize(facts.date),
     venue: facts.venue,
     personName: facts.personName,
     quote: heading.quote,
@@ -178,12 +188,7 @@ export function writeWordings(
   const facts = writeFacts(locale, interpretation);
   const callsToAction = rotate(listCallsToAction(locale, interpretation, request.categoryId), seed);
   const headings = listHeadings(locale, interpretation, facts, seed);
-  const isStockPhrase =
-    isWish(interpretation.topic) && tokenize(request.prompt).length <= MAX_STOCK_PHRASE_WORD_COUNT;
-  const freshHeadings = headings.filter(
-    ({ headline }) => isStockPhrase || !haveSameWords(headline, request.prompt),
-  );
-  return (freshHeadings.length > 0 ? freshHeadings : headings)
+  return selectHeadings(locale, interpretation, headings, request.prompt)
     .slice(0, MAX_WORDING_COUNT)
     .map((heading, index) => {
       const wording = createWording(heading, interpretation, facts);

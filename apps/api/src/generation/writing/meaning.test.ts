@@ -1,0 +1,179 @@
+import type { LanguageCode } from '@toran/design';
+import { expect, test } from 'vitest';
+import { loadContent } from '../../catalog/content/loadContent';
+import { selectTheme } from '../composition/theme';
+import type { PosterBrief, PosterRequest, Wording } from '../posterBrief';
+import { createBuiltInBriefWriter } from './createBuiltInBriefWriter';
+
+const content = loadContent();
+const writer = createBuiltInBriefWriter(content);
+
+function createRequest(prompt: string, language: LanguageCode = 'en'): PosterRequest {
+  return {
+    prompt,
+    language,
+    categoryId: 'general',
+    style: 'festive',
+    aspect: '4:5',
+    brandColor: null,
+  };
+}
+
+function writeBrief(prompt: string, language?: LanguageCode, seed = 'seed'): Promise<PosterBrief> {
+  return writer.writeBrief(createRequest(prompt, language), seed);
+}
+
+async function writeWording(prompt: string, language?: LanguageCode) {
+  return (await writeBrief(prompt, language)).wordings[0] as Wording;
+}
+
+async function listLines(prompt: string, language?: LanguageCode, seed?: string) {
+  const { wordings } = await writeBrief(prompt, language, seed);
+  return wordings
+    .flatMap(({ copy: { offer, ...words }, extraOffers, notes }) =>
+      [...Object.values(words), offer?.text, extraOffers.map(({ text }) => text), notes].flat(),
+    )
+    .flatMap((line) => line?.replaceAll('\n', ' ') ?? []);
+}
+
+async function getTheme(prompt: string) {
+  const input = { ...createRequest(prompt), seed: 'seed', excludedCombinationKeys: [] };
+  return selectTheme(content, { input, brief: await writeBrief(prompt) });
+}
+
+test.each([
+  ['good morning', 'en'],
+  ['शुभ रात्रि', 'hi'],
+  ['chicken biryani', 'en'],
+  ['diwali', 'en'],
+  ['house for rent', 'en'],
+] as const)('no line equals the prompt "%s"', async (prompt, language) => {
+  const lines = await listLines(prompt, language);
+
+  expect(lines.map((line) => line.toLowerCase())).not.toContain(prompt);
+});
+
+test('a good-morning wish names no weekday of its own', async () => {
+  const seeds = ['a', 'b', 'c', 'd', 'e', 'f'];
+  const lines = await Promise.all(seeds.map((seed) => listLines('good morning', 'en', seed)));
+
+  expect(lines.flat().join(' ')).not.toMatch(/sunday|monday/i);
+});
+
+test.each([
+  'tv 45000 and fridge 32000',
+  'bridal makeup booking 20% advance',
+  'plot for sale 45 lakh',
+])('"%s" claims no saving', async (prompt) => {
+  expect((await listLines(prompt)).join(' ')).not.toMatch(/special offer|offer on|deal|save/i);
+});
+
+test.each([
+  ['we are not closed on sunday', 'en'],
+  ['ravivar ko dukan band nahi rahegi', 'hi'],
+  ['நாளை கடை விடுமுறை இல்லை', 'ta'],
+  ['جمعہ کو دکان 1 سے 2 بجے تک بند رہے گی', 'ur'],
+] as const)('"%s" gets no holiday phrasing', async (prompt, language) => {
+  const lines = await listLines(prompt, language);
+
+  expect(lines.join('|')).not.toMatch(/We’re closed|Holiday|अवकाश|விடுமுறை அறிவிப்பு|تعطیل/);
+});
+
+test.each([
+  ['wanted 2 sales girls experience not required', 'en', 'Experience not required'],
+  ['wanted cook salary 9000 experience required', 'en', 'Experience required'],
+  ['40% off on shirts except new arrivals', 'en', 'Except new arrivals'],
+  ['20% off on everything except sunday', 'en', 'Except Sunday'],
+  ['रविवार को छोड़कर थाली 99', 'hi', 'रविवार को छोड़कर'],
+  ['no onion no garlic jain food available', 'en', 'No garlic jain food available'],
+  ['flat for rent 25000 per month only family', 'en', 'Only family'],
+  ['hair spa 499 only on tuesday', 'en', 'Tuesday only'],
+  ['১০০০ টাকার কেনাকাটায় ১০০ টাকা ছাড়', 'bn', '1000 টাকার কেনাকাটায়'],
+  ['10% off above 1000 and 20% off above 2500', 'en', '20% off above ₹2,500'],
+  ['spend 1000 get 100 off spend 2000 get 250 off', 'en', 'Spend ₹2,000: ₹250 off'],
+  ['sarees 30% off kids wear buy 1 get 1', 'en', 'Kids wear Buy 1 Get 1 Free'],
+  ['no credit please pay by cash', 'en', 'Please pay by cash'],
+  ['yoga classes morning 6 to 7', 'en', '6 to 7 in the morning'],
+  ['500 ki kharidari par 1 kg chini free', 'hi', '₹500 की ख़रीदारी पर'],
+] as const)('"%s" in %s has the line "%s"', async (prompt, language, line) => {
+  expect(await listLines(prompt, language)).toContain(line);
+});
+
+test('each of two conditional figures has its own role', async () => {
+  expect((await writeWording('10% cashback on bills above 5000')).extraOffers).toEqual([
+    { role: 'discount', text: '10% cashback' },
+    { role: 'price', text: 'On bills above ₹5,000' },
+  ]);
+});
+
+test('amounts have Indian digit grouping', async () => {
+  const { copy } = await writeWording('tv 15000 laptop 125000');
+
+  expect(copy.itemPrices).toEqual(['₹15,000', '₹1,25,000']);
+});
+
+test.each([
+  ['ಇಂದಿನ ಚಿನ್ನದ ದರ 22 ಕ್ಯಾರೆಟ್ 6850 ರೂ', 'kn', '₹6,850'],
+  ['दुकान किराये पर 200 वर्ग फुट किराया 15000', 'hi', '₹15,000'],
+  ['used Swift 2018 model 4.5 lakh', 'en', '₹4.5 lakh'],
+] as const)('"%s" in %s has no price but %s', async (prompt, language, price) => {
+  const prices = (await listLines(prompt, language)).filter((line) => line.includes('₹'));
+
+  expect(new Set(prices)).toEqual(new Set([price]));
+});
+
+test('each metal keeps its rate and its unit', async () => {
+  const { copy } = await writeWording('आज का सोने का भाव 72500 प्रति 10 ग्राम चांदी 91000 किलो', 'hi');
+
+  expect(copy).toMatchObject({
+    items: ['सोना', 'चांदी'],
+    itemPrices: ['₹72,500/10 ग्राम', '₹91,000/किलो'],
+  });
+});
+
+test('a listing is its own headline', async () => {
+  const { copy } = await writeWording('2bhk flat for rent in Andheri 25000 per month');
+
+  expect(copy).toMatchObject({ headline: '2 BHK flat\nfor rent', subheadline: 'In Andheri' });
+});
+
+test('spoken fillers are not copy', async () => {
+  const { copy } = await writeWording(
+    'uh so basically we are starting a new lunch thali 120 rupees',
+  );
+
+  expect(copy.headline).toBe('New\nLunch Thali');
+});
+
+test.each([
+  ['we inform the demise of Shri Ramesh Gupta prayer meeting 18 jan', 'en', 'Shri Ramesh Gupta'],
+  ['भावपूर्ण श्रद्धांजली कै. शंकरराव पाटील', 'mr', 'कै. शंकरराव पाटील'],
+  ['ആദരാഞ്ജലികൾ ജോസഫ് മാത്യു (78)', 'ml', 'ജോസഫ് മാത്യു'],
+  ['हमारे छात्र अमन यादव ने NEET में 680 अंक प्राप्त किए', 'hi', 'अमन यादव'],
+  ['IELTS ਵਿੱਚ 8 ਬੈਂਡ ਹਰਪ੍ਰੀਤ ਕੌਰ ਨੂੰ ਵਧਾਈਆਂ', 'pa', 'ਹਰਪ੍ਰੀਤ ਕੌਰ'],
+] as const)('"%s" in %s is about %s', async (prompt, language, name) => {
+  expect((await writeWording(prompt, language)).copy.personName).toBe(name);
+});
+
+test('a condolence is solemn in the festive style', async () => {
+  expect((await getTheme('RIP our founder K. Raman')).moods).toEqual(['solemn']);
+});
+
+test('a notice takes no festive ornaments', async () => {
+  expect((await getTheme('shop closed tomorrow')).moods).toEqual(['professional']);
+});
+
+test('a name is not corrected to an occasion', async () => {
+  expect((await writeBrief('best wishes K. Raman')).occasionId).toBeNull();
+});
+
+test("a shop's anniversary in Urdu is no birthday", async () => {
+  expect((await writeBrief('ہماری دکان کی 10ویں سالگرہ', 'ur')).contentType).toBe('anniversary');
+});
+
+test.each([
+  ['en', []],
+  ['hi', ['#111111']],
+] as const)('"kale" on a poster in %s selects the colours %j', async (language, colors) => {
+  expect((await writeBrief('smoothie 180, kale', language)).designHints.colors).toEqual(colors);
+});

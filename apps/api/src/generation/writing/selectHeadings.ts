@@ -1,0 +1,61 @@
+import { tokenize } from '../../catalog/search/tokenize';
+import type { Interpretation } from '../interpretation/interpretPrompt';
+import { breakHeadline, presentsGoods, type Heading } from './headings';
+import type { Locale } from './locale';
+
+function haveSameWords(first: string | undefined, second: string): boolean {
+  return tokenize(first ?? '').join(' ') === tokenize(second).join(' ');
+}
+
+/** Changes a heading that has `prompt` as a line, where other words can say the same. */
+function rephraseHeading(
+  { phrasing }: Locale,
+  { topic }: Interpretation,
+  heading: Heading,
+  prompt: string,
+): Heading {
+  const { eyebrow, headline, placeholders } = heading;
+  if (topic === 'goodMorning' || topic === 'goodNight') {
+    const salutation = phrasing.salutations[topic];
+    return {
+      ...heading,
+      eyebrow: haveSameWords(eyebrow, prompt) ? salutation : eyebrow,
+      headline: haveSameWords(headline, prompt) ? breakHeadline(salutation) : headline,
+    };
+  }
+  if (!haveSameWords(headline, prompt)) {
+    return haveSameWords(eyebrow, prompt) ? { ...heading, eyebrow: undefined } : heading;
+  }
+  const oneLine = headline.replaceAll('\n', ' ');
+  if (placeholders.includes('line')) {
+    return { ...heading, headline: `${oneLine}\n${phrasing.callsToAction.enquire[0] ?? ''}` };
+  }
+  const hasSalutation =
+    topic === 'greeting' && eyebrow !== undefined && !`${eyebrow}${oneLine}`.includes(' ');
+  return hasSalutation
+    ? { ...heading, eyebrow: undefined, headline: `${eyebrow}\n${oneLine}` }
+    : heading;
+}
+
+function repeatsPrompt({ eyebrow = '', headline }: Heading, prompt: string): boolean {
+  return haveSameWords(headline, prompt) || haveSameWords(`${eyebrow} ${headline}`, prompt);
+}
+
+/** Returns the headings that are not the pasted `prompt`, and that name the goods if any does. */
+export function selectHeadings(
+  locale: Locale,
+  interpretation: Interpretation,
+  headings: Heading[],
+  prompt: string,
+): Heading[] {
+  const fresh = headings
+    .map((heading) => rephraseHeading(locale, interpretation, heading, prompt))
+    .filter((heading) => !repeatsPrompt(heading, prompt));
+  const listWith = (name: string): Heading[] =>
+    presentsGoods(interpretation)
+      ? fresh.filter(({ placeholders }) => placeholders.includes(name))
+      : [];
+  return (
+    [listWith('line'), listWith('subject'), fresh].find(({ length }) => length > 0) ?? headings
+  );
+}
