@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { createAccount, createMobileNumber, signIn } from './support/account';
+import { createAccount, createMobileNumber, signIn, signInWithCode } from './support/account';
 import {
   exportAndSave,
   getButton,
@@ -12,7 +12,7 @@ import {
 } from './support/editor';
 
 test('1. Onboarding: Home opens with branded Tamil restaurant templates', async ({ page }) => {
-  await signIn(page, createMobileNumber());
+  await signInWithCode(page, createMobileNumber());
   await page.getByRole('radio', { name: 'Restaurant' }).click();
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: /Tamil/ }).click();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test, type Page } from '@playwright/test';
 
-import { createAccount, FIXED_CODE, signIn } from './support/account';
+import { createAccount, FIXED_CODE, signInWithCode } from './support/account';
 import { getButton, openFirstTemplate, waitForSyncedDesign } from './support/editor';
 
 function listAccountStorageKeys(page: Page): Promise<string[]> {
@@ -49,6 +49,6 @@ test('a deleted account is gone from the phone and the server', async ({ page })
   await expect(getButton(page, 'Send code')).toBeVisible();
   expect(await listAccountStorageKeys(page)).toEqual([]);
   await expect(account.callApi('GET', '/profile')).rejects.toThrow('401');
-  await signIn(page, account.mobileNumber);
+  await signInWithCode(page, account.mobileNumber);
   await expect(page.getByRole('heading', { name: 'What is your business?' })).toBeVisible();
 });

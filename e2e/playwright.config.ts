@@ -4,7 +4,9 @@ import which from 'which';
 import { API_PORT, API_URL, APP_PORT, APP_URL, USES_RUNNING_SERVERS } from './support/addresses';
 import { FAILING_PROMPT } from './support/failingPrompt';
 
-const APP_BUILD_DIRECTORY = '../../../output/e2e/app';
+/** Set by `npm test`, which runs `build:e2e` beside the other suites. */
+const IS_APP_BUILT = process.env.E2E_IS_APP_BUILT === '1';
+const SERVE_COMMAND = `npx expo serve --port ${APP_PORT} ../../../output/e2e/app`;
 const SERVER_TIMEOUT_MS = 480_000;
 
 export default defineConfig({
@@ -19,11 +21,14 @@ export default defineConfig({
   use: {
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    // Chromium draws on the CPU here, so each pixel and each animation frame costs time.
+    deviceScaleFactor: 1,
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-IN',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--disable-gpu'],
     },
   },
   webServer: USES_RUNNING_SERVERS
@@ -40,13 +45,11 @@ export default defineConfig({
         },
         {
           name: 'app',
-          command: `npx expo export --platform web --output-dir ${APP_BUILD_DIRECTORY} && npx expo serve --port ${APP_PORT} ${APP_BUILD_DIRECTORY}`,
+          command: IS_APP_BUILT
+            ? SERVE_COMMAND
+            : `npm run build:e2e --prefix ../../.. && ${SERVE_COMMAND}`,
           cwd: '../apps/mobile/dev',
-          env: {
-            EXPO_OFFLINE: '1',
-            EXPO_NO_TELEMETRY: '1',
-            EXPO_PUBLIC_API_PORT: String(API_PORT),
-          },
+          env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
           url: APP_URL,
           timeout: SERVER_TIMEOUT_MS,
         },

@@ -16,6 +16,8 @@ const BRAND_KITS = {
   hi: { name: 'शर्मा भोजनालय', address: 'सदर बाज़ार, जयपुर', tagline: 'पूर्ति में छूट ★' },
 };
 
+test.use({ deviceScaleFactor: 2 });
+
 async function renderOnServer(document, brand) {
   const options = { outputWidth: 1080, brand, loadImage: createArtworkLoader(2160) };
   return (await renderScene(document, options)).encode('png');

@@ -43,13 +43,17 @@ function createApiCaller(context: APIRequestContext, accessToken?: string): Test
   };
 }
 
-export async function signInToApi(mobileNumber: string): Promise<TestAccount['callApi']> {
-  const context = await request.newContext({ baseURL: API_URL });
+async function createSession(context: APIRequestContext, mobileNumber: string): Promise<Session> {
   const phone = `+91${mobileNumber}`;
   const callPublicApi = createApiCaller(context);
   await callPublicApi('POST', '/auth/code', { phone });
-  const session = await callPublicApi<Session>('POST', '/auth/verify', { phone, code: FIXED_CODE });
-  return createApiCaller(context, session.accessToken);
+  return callPublicApi<Session>('POST', '/auth/verify', { phone, code: FIXED_CODE });
+}
+
+export async function signInToApi(mobileNumber: string): Promise<TestAccount['callApi']> {
+  const context = await request.newContext({ baseURL: API_URL });
+  const { accessToken } = await createSession(context, mobileNumber);
+  return createApiCaller(context, accessToken);
 }
 
 /** Creates a restaurant's account with one brand kit, through the API. */
@@ -72,7 +76,25 @@ export async function createAccount(options: AccountOptions = {}): Promise<TestA
   return { mobileNumber, brandKit, callApi };
 }
 
+/** Launches the app with a stored session, as on a phone that has signed in before. */
 export async function signIn(page: Page, mobileNumber: string): Promise<void> {
+  const context = await request.newContext({ baseURL: API_URL });
+  const { user, accessToken, refreshToken } = await createSession(context, mobileNumber);
+  const storedValues = {
+    'toran.sessionTokens': { accessToken, refreshToken },
+    session: { version: 1, state: { user, needsOnboarding: false } },
+  };
+  const initScript = await page.addInitScript((values) => {
+    for (const [key, value] of Object.entries(values)) {
+      localStorage.setItem(key, JSON.stringify(value));
+    }
+  }, storedValues);
+  await page.goto('/');
+  // A reload must keep the session as the app has left it.
+  await initScript.dispose();
+}
+
+export async function signInWithCode(page: Page, mobileNumber: string): Promise<void> {
   await page.goto('/');
   await page.getByRole('textbox', { name: 'Mobile number' }).fill(mobileNumber);
   await page.getByRole('button', { name: 'Send code' }).click();
