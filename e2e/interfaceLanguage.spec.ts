@@ -127,11 +127,13 @@ test('the label check reports each kind of clipping', async ({ page }) => {
     <div style="width: 30px; overflow: hidden; white-space: nowrap">Cut short</div>
     <div role="button" style="width: 30px"><div style="white-space: nowrap">Too wide</div></div>
     <div style="width: 30px; overflow-wrap: break-word">Unbreakable</div>
+    <input style="width: 30px" placeholder="Long hint" />
     <div>Fits</div>`);
 
   expect(await page.evaluate(listClippedLabels, '\\w')).toEqual([
     '"Cut short" truncated',
     '"Too wide" overflows',
     '"Unbreakable" breaks inside a word',
+    '"Long hint" truncated',
   ]);
 });

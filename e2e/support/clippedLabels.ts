@@ -68,6 +68,18 @@ export function listClippedLabels(pattern: string): string[] {
     return hasBrokenWord(node, text) ? 'breaks inside a word' : null;
   }
 
+  function isPlaceholderTruncated(input: HTMLInputElement): boolean {
+    const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    const context = document.createElement('canvas').getContext('2d')!;
+    context.font = `${fontSize} ${fontFamily}`;
+    const width = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    return context.measureText(input.placeholder).width > width + TOLERANCE_PX;
+  }
+
+  function isShown(element: HTMLElement): boolean {
+    return element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  }
+
   const labelPattern = new RegExp(pattern, 'u');
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
@@ -75,10 +87,15 @@ export function listClippedLabels(pattern: string): string[] {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const element = node.parentElement!;
     const text = node.textContent ?? '';
-    const isShown = element.checkVisibility() && !element.closest('[aria-hidden=true]');
-    const fault = isShown && labelPattern.test(text) ? findFault(node, element, text) : null;
+    const fault =
+      isShown(element) && labelPattern.test(text) ? findFault(node, element, text) : null;
     if (fault) {
       faults.add(`"${text}" ${fault}`);
+    }
+  }
+  for (const input of root.querySelectorAll('input')) {
+    if (isShown(input) && labelPattern.test(input.placeholder) && isPlaceholderTruncated(input)) {
+      faults.add(`"${input.placeholder}" truncated`);
     }
   }
   return [...faults];

@@ -60,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              className={`${widthClassName} items-center justify-center gap-0.5 rounded-full px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
+              className={`${widthClassName} items-center gap-0.5 rounded-full px-1.5 pt-[7px] ${isSelected ? 'bg-accentSubtle' : ''}`}
               onPress={() => selectTab(route)}
             >
               <Icon name={TAB_ICONS[name]} size={24} color={color} />

@@ -23,7 +23,7 @@ export function BrandKitSummary({ brandKit, isDefault }: BrandKitSummaryProps) {
     <>
       <BrandAvatar brandKit={brandKit} size={46} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="action" numberOfLines={1} className="shrink">
             {brandKit.name}
           </Text>
