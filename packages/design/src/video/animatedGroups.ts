@@ -9,8 +9,8 @@ export type SceneContext = {
   isRightToLeft: boolean;
   startFrame: number;
   endFrame: number;
-  /** When the first layer enters. Null if the scene starts complete. */
-  entranceFrame: number | null;
+  /** The frames from `startFrame` to the first entrances. Null if the scene starts complete. */
+  entranceDelays: { picture: number; text: number } | null;
 };
 
 export type AnimatedGroup = LayerGroup & { animation: LayerAnimation; pivot: Vector };

@@ -7,9 +7,10 @@ import { createParticles } from './particles';
 import { convertToFrames, type SceneTrack, type Timeline } from './timeline';
 
 const TRANSITION_FRAME_COUNT = 18;
-/** Layers start to enter during the transition, or just before a cut, so no frame is bare. */
-const ENTRANCE_DELAY_FRAMES = 6;
-const ENTRANCE_DELAY_AFTER_CUT_FRAMES = -4;
+/** Pictures arrive with their scene. Text waits until the earlier scene's text is covered. */
+const ENTRANCE_DELAYS = { picture: 1, text: 12 };
+/** Entrances start before a cut, so that its first frame is not bare. */
+const ENTRANCE_DELAYS_AFTER_CUT = { picture: -4, text: -2 };
 
 /**
  * Plans every movement of `document`. The first scene starts complete, because messengers show
@@ -20,8 +21,7 @@ export function createTimeline(document: DesignDocument): Timeline {
   const isRightToLeft = LANGUAGES[document.language].script === 'arabic';
   const transition = document.video?.transition ?? 'none';
   const transitionFrameCount = transition === 'none' ? 0 : TRANSITION_FRAME_COUNT;
-  const entranceDelay =
-    transition === 'none' ? ENTRANCE_DELAY_AFTER_CUT_FRAMES : ENTRANCE_DELAY_FRAMES;
+  const entranceDelays = transition === 'none' ? ENTRANCE_DELAYS_AFTER_CUT : ENTRANCE_DELAYS;
 
   let elapsedSec = 0;
   const scenes = document.scenes.map((scene, sceneIndex): SceneTrack => {
@@ -35,7 +35,7 @@ export function createTimeline(document: DesignDocument): Timeline {
       isRightToLeft,
       startFrame,
       endFrame,
-      entranceFrame: isFirst ? null : startFrame + entranceDelay,
+      entranceDelays: isFirst ? null : entranceDelays,
     });
     const entrances = layers.map((track) => track.entrance);
     return {

@@ -21,22 +21,32 @@ export function createEntrances(
   context: SceneContext,
 ): Map<AnimatedGroup, Entrance> {
   const entrances = new Map<AnimatedGroup, Entrance>();
-  if (context.entranceFrame === null) {
+  const { entranceDelays } = context;
+  if (!entranceDelays) {
     return entrances;
   }
   const availableFrames = Math.floor((context.endFrame - context.startFrame) * ENTRANCE_FRACTION);
   const frameCount = Math.min(ENTRANCE_FRAME_COUNT, Math.ceil(availableFrames * 0.6));
-  const groupCount = groups.filter(({ animation }) => animation.entrance !== 'none').length;
-  const pictures = groups.filter(({ lead }) => lead.kind === 'image');
-  for (const group of [...pictures, ...groups.filter((other) => !pictures.includes(other))]) {
-    const kind = group.animation.entrance;
-    if (kind !== 'none') {
-      const delay = getStaggerFrames(entrances.size, groupCount, availableFrames - frameCount);
-      const startFrame = context.entranceFrame + delay;
-      const clipRange = getClipRange(group, context);
-      entrances.set(group, { kind, startFrame, frameCount, pivot: group.pivot, clipRange });
+
+  function addEntrances(sequence: AnimatedGroup[], delay: number): void {
+    const spareFrames = Math.max(0, availableFrames - frameCount - delay);
+    for (const [index, group] of sequence.entries()) {
+      const stagger = getStaggerFrames(index, sequence.length, spareFrames);
+      entrances.set(group, {
+        kind: group.animation.entrance as Entrance['kind'],
+        startFrame: context.startFrame + delay + stagger,
+        frameCount,
+        pivot: group.pivot,
+        clipRange: getClipRange(group, context),
+      });
     }
   }
+
+  const enteringGroups = groups.filter(({ animation }) => animation.entrance !== 'none');
+  const pictures = enteringGroups.filter(({ lead }) => lead.kind === 'image');
+  const otherGroups = enteringGroups.filter(({ lead }) => lead.kind !== 'image');
+  addEntrances(pictures, entranceDelays.picture);
+  addEntrances(otherGroups, entranceDelays.text);
   return entrances;
 }
 
