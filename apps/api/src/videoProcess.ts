@@ -1,36 +1,42 @@
-// The process that renders one video. `createVideoRenderer` starts it.
+// The process that renders videos, one at a time. `createVideoRenderer` starts it.
 import { rm } from 'node:fs/promises';
 import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
 import { getImagePath } from './catalog/imagePaths';
-import type { VideoRequest } from './rendering/video';
+import type { VideoReply, VideoRequest } from './rendering/video/drawingProcess';
 import { encodeVideo } from './rendering/video/encodeVideo';
+
+/** The channel disconnects when the parent process dies. Between jobs, each ends this process. */
+const STOP_EVENTS = ['disconnect', 'SIGTERM', 'SIGINT'];
 
 async function handleRequest({ job, ffmpegPath }: VideoRequest): Promise<void> {
   const controller = new AbortController();
-  // The channel disconnects when the parent process dies.
-  for (const event of ['disconnect', 'SIGTERM', 'SIGINT']) {
-    process.on(event, () => controller.abort());
+  const abortJob = (): void => controller.abort();
+  function sendReply(reply: VideoReply): void {
+    process.send?.(reply, (error) => error && abortJob());
   }
+  STOP_EVENTS.forEach((event) => process.on(event, abortJob));
   try {
     await encodeVideo(job, {
       ffmpegPath,
       signal: controller.signal,
       getImagePath: (source) => getImagePath(source, job.mediaPaths),
-      onProgress: (progress) => process.send?.(progress, (error) => error && controller.abort()),
+      onProgress: sendReply,
     });
-    process.exit(0);
+    controller.signal.throwIfAborted();
   } catch (error) {
     await rm(job.outputPath, { force: true });
     console.error(String(error));
     process.exit(1);
   }
+  STOP_EVENTS.forEach((event) => process.off(event, abortJob));
+  sendReply('done');
 }
 
 // ffmpeg inherits the priority. Raising a lower one would need privileges.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-// No image is decoded twice at the same size.
+// A job decodes no image twice at the same size.
 sharp.cache(false);
 sharp.concurrency(1);
 
-process.once('message', (request) => void handleRequest(request as VideoRequest));
+process.on('message', (request) => void handleRequest(request as VideoRequest));

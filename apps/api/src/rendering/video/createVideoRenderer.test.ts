@@ -73,6 +73,10 @@ function isRunning(processId) {
   return /^[^Z]/.test(spawnSync('ps', ['-o', 'stat=', '-p', `${processId}`]).stdout.toString());
 }
 
+function existsProcess(processId) {
+  return spawnSync('ps', ['-p', `${processId}`]).status === 0;
+}
+
 function buildLongJob(fileName) {
   const job = buildJob(fileName);
   return { ...job, document: setVideoDuration(job.document, 30) };
@@ -89,6 +93,25 @@ async function startLongRender(fileName) {
       .catch((error) => error);
   });
   return { job, controller, failure, ...findProcessIds(job) };
+}
+
+async function renderSmallJob(videoRenderer, fileName) {
+  const job = { ...buildJob(fileName), outputWidth: 180 };
+  let processIds;
+  await videoRenderer.renderVideo(job, {
+    signal: new AbortController().signal,
+    onProgress: () => (processIds ??= findProcessIds(job)),
+  });
+  return { job, ...processIds };
+}
+
+function forkVideoProcess(job) {
+  const child = fork(processModulePath, {
+    execArgv: [],
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  child.send({ job, ffmpegPath: 'ffmpeg' });
+  return child;
 }
 
 function encodeInThisProcess(job) {
@@ -216,13 +239,44 @@ test.each([
   await expect.poll(() => [render.ffmpegId, render.drawerId].filter(isRunning)).toEqual([]);
 });
 
+test('a second job reuses the process of the first', async () => {
+  const first = await renderSmallJob(renderer, 'first.mp4');
+
+  const second = await renderSmallJob(renderer, 'second.mp4');
+
+  expect(second.drawerId).toBe(first.drawerId);
+});
+
+test('a job after the death of an idle process gets a new one', async () => {
+  const { drawerId } = await renderSmallJob(renderer, 'before.mp4');
+  process.kill(drawerId, 'SIGKILL');
+  await expect.poll(() => existsProcess(drawerId)).toBe(false);
+
+  const { job } = await renderSmallJob(renderer, 'after.mp4');
+
+  expect(probeStreams(job)[0].nb_frames).toBe('150');
+});
+
+test('an idle process ends after idleTimeoutMs', async () => {
+  const idleRenderer = createVideoRenderer({ processModulePath, idleTimeoutMs: 0 });
+
+  const { drawerId } = await renderSmallJob(idleRenderer, 'idle.mp4');
+
+  await expect.poll(() => isRunning(drawerId), { timeout: 10_000 }).toBe(false);
+});
+
+test('an idle process that loses its parent ends', async () => {
+  const child = forkVideoProcess({ ...buildJob('finished.mp4'), outputWidth: 72 });
+  await new Promise((resolve) => child.on('message', (reply) => reply === 'done' && resolve()));
+
+  child.disconnect();
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
 test('a video process that loses its parent ends ffmpeg and removes the file', async () => {
   const job = buildLongJob('orphan.mp4');
-  const child = fork(processModulePath, {
-    execArgv: [],
-    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-  });
-  child.send({ job, ffmpegPath: 'ffmpeg' });
+  const child = forkVideoProcess(job);
   await once(child, 'message');
   const { ffmpegId } = findProcessIds(job);
 

@@ -1,7 +1,7 @@
-import { fork, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 
-import { waitForFailure } from './childProcess';
+import { startDrawingProcess, type DrawingProcess } from './drawingProcess';
 import type { VideoJob, VideoRenderer, VideoRenderOptions } from './videoJob';
 
 export type VideoRendererOptions = {
@@ -9,13 +9,11 @@ export type VideoRendererOptions = {
   processModulePath: string;
   /** A path, or a command on the PATH. */
   ffmpegPath?: string;
+  /** How long a process waits for another job. */
+  idleTimeoutMs?: number;
 };
 
-/** The only message that a video process receives. It replies with progress numbers. */
-export type VideoRequest = { job: VideoJob; ffmpegPath: string };
-
-/** How long an aborted process has to end ffmpeg and itself before it is killed. */
-const ABORT_TIMEOUT_MS = 2000;
+const DEFAULT_IDLE_TIMEOUT_MS = 10 * 60_000;
 const PROBE_TIMEOUT_MS = 10_000;
 
 function hasH264Encoder(ffmpegPath: string): boolean {
@@ -26,40 +24,53 @@ function hasH264Encoder(ffmpegPath: string): boolean {
   return status === 0 && stdout.includes(' libx264 ');
 }
 
-/** Each job has a process of its own, which returns all its memory when it ends. */
+/**
+ * A process renders one job at a time. After a success it waits for another, which saves starting
+ * it and compiling its code again. After a failure or an abort it ends.
+ */
 export function createVideoRenderer({
   processModulePath,
   ffmpegPath = 'ffmpeg',
+  idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
 }: VideoRendererOptions): VideoRenderer {
+  const idleTimers = new Map<DrawingProcess, NodeJS.Timeout>();
+
+  function acquireProcess(): DrawingProcess {
+    for (const [drawingProcess, idleTimer] of idleTimers) {
+      clearTimeout(idleTimer);
+      idleTimers.delete(drawingProcess);
+      if (drawingProcess.isConnected()) {
+        return drawingProcess;
+      }
+    }
+    return startDrawingProcess(processModulePath);
+  }
+
+  function releaseProcess(drawingProcess: DrawingProcess): void {
+    const idleTimer = setTimeout(() => {
+      idleTimers.delete(drawingProcess);
+      void drawingProcess.stop();
+    }, idleTimeoutMs);
+    idleTimers.set(drawingProcess, idleTimer.unref());
+  }
+
   async function renderVideo(
     job: VideoJob,
     { signal, onProgress }: VideoRenderOptions,
   ): Promise<void> {
     signal.throwIfAborted();
-    const child = fork(processModulePath, {
-      execArgv: [],
-      // glibc otherwise keeps freed image memory for each thread: 140 MB more in HD.
-      env: { ...process.env, MALLOC_ARENA_MAX: '1' },
-      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-    });
-    let killTimer: NodeJS.Timeout | undefined;
-    function stopChild(): void {
-      child.kill('SIGTERM');
-      killTimer = setTimeout(() => child.kill('SIGKILL'), ABORT_TIMEOUT_MS);
-    }
-    const failure = waitForFailure(child, 'The video process');
-    signal.addEventListener('abort', stopChild, { once: true });
-    child.on('message', (progress) => onProgress(progress as number));
-    child.send({ job, ffmpegPath } satisfies VideoRequest);
-
-    const error = await failure;
-    signal.removeEventListener('abort', stopChild);
-    clearTimeout(killTimer);
+    const drawingProcess = acquireProcess();
+    const stopProcess = (): void => void drawingProcess.stop();
+    signal.addEventListener('abort', stopProcess, { once: true });
+    const error = await drawingProcess.runJob({ job, ffmpegPath }, onProgress);
+    signal.removeEventListener('abort', stopProcess);
     if (error || signal.aborted) {
+      await drawingProcess.stop();
       await rm(job.outputPath, { force: true });
       signal.throwIfAborted();
       throw error;
     }
+    releaseProcess(drawingProcess);
     onProgress(1);
   }
 

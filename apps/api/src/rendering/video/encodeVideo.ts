@@ -18,7 +18,7 @@ export async function* generateFrames(
   job: VideoJob,
   { getImagePath, onProgress }: Pick<EncodeOptions, 'getImagePath' | 'onProgress'>,
 ): AsyncGenerator<Uint8Array> {
-  const { timeline, canvas, drawFrame } = await createFrameDrawer(job, getImagePath);
+  const { timeline, canvas, drawFrame, release } = await createFrameDrawer(job, getImagePath);
   const context = canvas.getContext('2d');
   const frame = createYuvFrame(canvas);
   for (let frameIndex = 0; frameIndex < timeline.frameCount; frameIndex += 1) {
@@ -32,6 +32,7 @@ export async function* generateFrames(
     // Canvas memory is freed, and signals are handled, only between turns of the event loop.
     await setImmediate();
   }
+  release();
 }
 
 /** Stops early if `input` fails, which means that its reader has ended. */

@@ -18,6 +18,7 @@ import { measureText } from '../measureText';
 import { getBoxCoverage } from './coverage';
 import type { GetImagePath } from './imageFiles';
 import { placeSprite, placeStillSprite, type Placement } from './placement';
+import { releaseCanvas } from './releaseCanvas';
 import { createSceneSprites, releaseSceneSprites, type SceneSprites } from './sceneSprites';
 import { rasterizeLayers } from './sprite';
 import { createSurface, type Surface } from './surface';
@@ -29,6 +30,8 @@ export type FrameDrawer = {
   canvas: Canvas;
   /** Returns the boxes, at even coordinates, outside which the canvas did not change. */
   drawFrame: (frameIndex: number) => Promise<Box[]>;
+  /** Frees every bitmap, including `canvas`. */
+  release: () => void;
 };
 
 export type FrameSource = Pick<VideoJob, 'document' | 'brand' | 'outputWidth'>;
@@ -121,5 +124,11 @@ export async function createFrameDrawer(
     return output.update([...placements, brandPlacement, ...qrCodePlacements]);
   }
 
-  return { timeline, canvas: output.canvas, drawFrame };
+  function release(): void {
+    spritesByScene.forEach(releaseSceneSprites);
+    [output, ...transitionSurfaces].forEach(({ canvas }) => releaseCanvas(canvas));
+    releaseCanvas(brandPlacement.sprite.bitmap!);
+  }
+
+  return { timeline, canvas: output.canvas, drawFrame, release };
 }

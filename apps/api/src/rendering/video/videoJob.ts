@@ -25,6 +25,6 @@ export type VideoRenderOptions = {
 export type VideoRenderer = {
   /** False when ffmpeg is not installed. */
   isAvailable: boolean;
-  /** Never blocks the caller's event loop. Settles only after every process that it started has ended. */
+  /** Never blocks the caller's event loop. Settles only after ffmpeg has ended. */
   renderVideo: (job: VideoJob, options: VideoRenderOptions) => Promise<void>;
 };

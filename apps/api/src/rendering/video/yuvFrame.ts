@@ -1,11 +1,20 @@
 // The coefficients are those of BT.709 in limited range. A pixel is little-endian RGBA.
 import type { Box, Size } from '@toran/design';
 
-/** Planar yuv420p: the luma plane, then the blue and the red chroma planes at half the size. */
-export type YuvFrame = Size & { bytes: Uint8Array };
+export type YuvFrame = Size & {
+  /** Planar yuv420p: the luma plane, then the blue and the red chroma planes at half the size. */
+  bytes: Uint8Array;
+  /** The RGBA pixels that `bytes` was converted from, two in each element. */
+  sourcePairs: BigInt64Array;
+};
 
 export function createYuvFrame({ width, height }: Size): YuvFrame {
-  return { width, height, bytes: new Uint8Array(width * height * 1.5) };
+  return {
+    width,
+    height,
+    bytes: new Uint8Array(width * height * 1.5),
+    sourcePairs: new BigInt64Array((width * height) / 2),
+  };
 }
 
 /** `16.5 + (47·red + 157·green + 16·blue) / 256`, summed in the top byte to save a multiplication. */
@@ -14,10 +23,14 @@ function getLuma(pixel: number): number {
   return (redAndBlue + Math.imul(pixel & 0xff00, 157 << 8) + (33 << 23)) >>> 24;
 }
 
-/** Converts the opaque `rgba` pixels of `box`, whose coordinates are even, into `frame`. */
+/**
+ * Converts the opaque `rgba` pixels of `box`, whose coordinates are even, into `frame`. It skips
+ * unchanged blocks of 2 × 2 pixels, because comparing takes a quarter of the time of converting.
+ */
 export function writeYuvBox(frame: YuvFrame, box: Box, rgba: Uint8ClampedArray): void {
   const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
-  const { bytes } = frame;
+  const pairs = new BigInt64Array(rgba.buffer, rgba.byteOffset, rgba.length / 8);
+  const { bytes, sourcePairs } = frame;
   // `| 0` makes V8 compute the indices as integers, which halves the time.
   const stride = frame.width | 0;
   const width = box.width | 0;
@@ -27,7 +40,17 @@ export function writeYuvBox(frame: YuvFrame, box: Box, rgba: Uint8ClampedArray):
     let lumaIndex = ((box.y + row) * stride + box.x) | 0;
     let chromaIndex = lumaLength + ((box.y + row) >> 1) * (stride >> 1) + (box.x >> 1);
     const rowEnd = (row + 1) * width;
-    for (let index = row * width; index < rowEnd; index += 2) {
+    for (let index = row * width; index < rowEnd; index += 2, lumaIndex += 2, chromaIndex += 1) {
+      const topPair = pairs[index >> 1]!;
+      const bottomPair = pairs[(index + width) >> 1]!;
+      const topIndex = lumaIndex >> 1;
+      const bottomIndex = (lumaIndex + stride) >> 1;
+      if (topPair === sourcePairs[topIndex] && bottomPair === sourcePairs[bottomIndex]) {
+        continue;
+      }
+      sourcePairs[topIndex] = topPair;
+      sourcePairs[bottomIndex] = bottomPair;
+
       const topLeft = pixels[index]!;
       const topRight = pixels[index + 1]!;
       const bottomLeft = pixels[index + width]!;
@@ -54,8 +77,6 @@ export function writeYuvBox(frame: YuvFrame, box: Box, rgba: Uint8ClampedArray):
       bytes[chromaIndex] = (28784 * blue - 6596 * red - 22188 * green + (257 << 17)) >> 18;
       bytes[chromaIndex + chromaLength] =
         (28784 * red - 26145 * green - 2639 * blue + (257 << 17)) >> 18;
-      lumaIndex += 2;
-      chromaIndex += 1;
     }
   }
 }
