@@ -66,6 +66,7 @@ export function createFakeCatalog(templates: unknown[] = []): Catalog {
     listTemplates: () => templates,
     composeDocument: (composition) => (composition?.storyboardId ? videoDocument : document),
     searchMessages: () => null,
+    findWeekdays: () => undefined,
     searchArtwork: () => [],
     thumbnails: new Map([['pongal', { artworkId: 'pot', backdropId: null, paletteId: 'gold' }]]),
     findArtworkPath: () => null,

@@ -1,5 +1,6 @@
 import type { DesignDocument } from '@toran/design';
 import { loadContent, type CatalogCategory, type CatalogOccasion } from './content/loadContent';
+import { WEEKDAYS } from './content/schemas';
 import { getArtworkPath } from './imagePaths';
 import { createArtworkSearch, type SearchArtwork } from './search/createArtworkSearch';
 import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
@@ -24,6 +25,8 @@ export type Catalog = {
   /** Composes no document. */
   listTemplates: () => CatalogTemplate[];
   composeDocument: (composition: Composition) => DesignDocument;
+  /** Returns the days, with Sunday as 0, to which a message is limited. Undefined means any day. */
+  findWeekdays: (messageId: string) => number[] | undefined;
   searchMessages: SearchMessages;
   searchArtwork: SearchArtwork;
   /** By occasion id. An occasion without templates has none. */
@@ -45,6 +48,8 @@ export function loadCatalog(): Catalog {
     version,
     listTemplates: () => listTemplates(content, variants, version),
     composeDocument: (composition) => composeTemplate(content, composition),
+    findWeekdays: (messageId) =>
+      content.messages[messageId]?.weekdays?.map((weekday) => WEEKDAYS.indexOf(weekday)),
     searchMessages,
     searchArtwork: createArtworkSearch(content, searchMessages),
     thumbnails: selectThumbnails(content, posterVariants),

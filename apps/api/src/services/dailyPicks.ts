@@ -2,7 +2,7 @@ import type { ContentType } from '../catalog/content/schemas';
 import { separateLookalikes } from '../catalog/lookalikes';
 import { createShortHash } from '../catalog/templates';
 import { interleave } from '../catalog/variants';
-import type { Database } from '../persistence/database';
+import type { Dependencies } from '../dependencies';
 import { listEverydayMessages, type MessageSummary } from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';
 import { sampleTemplatePerMessage, type ListedTemplateRow } from '../persistence/templates';
@@ -42,12 +42,16 @@ function selectMessageIds(messages: MessageSummary[], pickDate: string): string[
 
 /** Returns one poster each of several messages that have no occasion. `pickDate` is the seed. */
 export async function listDailyPicks(
-  database: Database,
+  { database, catalog }: Pick<Dependencies, 'database' | 'catalog'>,
   pickDate: string,
   { categoryId = GENERAL_CATEGORY_ID, language = 'en', aspect = '4:5', ...rest }: TemplateFilters,
 ): Promise<ListedTemplateRow[]> {
   const filters: TemplateFilters = { ...rest, language, aspect, type: 'poster' };
-  const messages = await listEverydayMessages(database, [categoryId, GENERAL_CATEGORY_ID], filters);
+  const categoryIds = [categoryId, GENERAL_CATEGORY_ID];
+  const weekday = new Date(pickDate).getUTCDay();
+  const messages = (await listEverydayMessages(database, categoryIds, filters)).filter(
+    ({ messageId }) => catalog.findWeekdays(messageId)?.includes(weekday) ?? true,
+  );
   if (messages.length === 0) {
     return [];
   }

@@ -73,3 +73,22 @@ test.each(['2027-02-30', '9999-12-31', ''])('the date "%s" is refused', async (f
 
   expect(response.body.error.code).toBe('invalid_request');
 });
+
+test('a greeting for one weekday is never the poster of the day', async () => {
+  const weeks = ['2027-06-01', '2027-06-09'].map((from) =>
+    listPosters(from, { categoryId: undefined }),
+  );
+
+  const titles = (await Promise.all(weeks)).flat().map(({ template }) => template.title);
+
+  expect(titles.filter((title) => /Monday|Sunday/.test(title))).toEqual([]);
+});
+
+test("a Monday's picks may greet Monday, and no other day", async () => {
+  const query = { pickDate: '2027-06-07', language: 'en', contentType: 'good-morning' };
+
+  const { body } = await client.get('/templates').query(query).expect(200);
+
+  const titles = body.items.map(({ title }) => title);
+  expect(titles.filter((title) => /Monday|Sunday/.test(title))).toEqual(['Happy Monday']);
+});

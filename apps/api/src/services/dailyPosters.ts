@@ -29,12 +29,15 @@ function selectForDate<TItem>(items: TItem[], date: string): TItem | undefined {
 
 /** Returns the category's own messages or, if it has none, those that suit any business. */
 async function listRotationMessages(
-  database: Database,
+  { database, catalog }: Dependencies,
   categoryId: string,
   filters: TemplateFilters,
 ): Promise<MessageSummary[]> {
-  const messages = await listEverydayMessages(database, [categoryId, GENERAL_CATEGORY_ID], filters);
-  messages.sort((first, second) => first.messageId.localeCompare(second.messageId));
+  const categoryIds = [categoryId, GENERAL_CATEGORY_ID];
+  const messages = (await listEverydayMessages(database, categoryIds, filters))
+    // The rotation takes a message to every day of the week.
+    .filter(({ messageId }) => !catalog.findWeekdays(messageId))
+    .sort((first, second) => first.messageId.localeCompare(second.messageId));
   const ownMessages = messages.filter(
     (message) =>
       message.categoryId !== GENERAL_CATEGORY_ID &&
@@ -62,7 +65,7 @@ export async function listDailyPosters(
   const { database } = dependencies;
   const filters: TemplateFilters = { language, aspect: '4:5', type: 'poster', tier: 'free' };
   const occasions = (await listOccasions(dependencies, { from, language })).items;
-  const messages = await listRotationMessages(database, categoryId, filters);
+  const messages = await listRotationMessages(dependencies, categoryId, filters);
 
   async function findPoster(date: string): Promise<DailyPoster | null> {
     for (const occasion of occasions.filter((item) => item.isObserved && item.date === date)) {

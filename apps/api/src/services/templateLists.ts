@@ -80,7 +80,7 @@ export async function listTemplates(
   const messageGroups = catalog.searchMessages(query);
   const filters = { ...columnFilters, messageIds: messageGroups?.flat() };
   if (pickDate) {
-    const picks = await listDailyPicks(database, pickDate, filters);
+    const picks = await listDailyPicks({ database, catalog }, pickDate, filters);
     return { items: picks.map(toTemplateSummary), nextCursor: null, totalCount: picks.length };
   }
 

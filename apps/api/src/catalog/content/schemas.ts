@@ -141,11 +141,16 @@ export const artworkSetSchema = z.strictObject({
   textRotation: z.number().default(0),
 });
 
+/** In the order of `Date.getUTCDay`. */
+export const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
+
 export const messageSchema = z.strictObject({
   id: idSchema,
   categoryId: idSchema,
   occasionId: idSchema.nullable().default(null),
   contentType: z.enum(CONTENT_TYPES),
+  /** The only days on which the words are true, as in "Happy Monday". */
+  weekdays: z.array(z.enum(WEEKDAYS)).optional(),
   /** Sets that were made for this message, with their own hero. They are listed first. */
   artworkSetIds: z.array(idSchema).default([]),
   /** The illustrations that match the words, which open sets of `moods` take in turn. */
