@@ -69,6 +69,7 @@ function checkAndroidProject(): void {
 
 function checkIosProject(): void {
   assert.doesNotMatch(readProjectFile('ios/Toran/Info.plist'), /UIBackgroundModes/);
+  assert.doesNotMatch(readProjectFile('ios/Toran/Toran.entitlements'), /aps-environment/);
   const usageDescriptions = [
     ...readProjectFile('ios/Toran/Info.plist').matchAll(
       /<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g,
