@@ -21,14 +21,26 @@ test("three taps save each client's poster with its own logo, offline", async ({
   context,
 }) => {
   const account = await createAccount();
+  const logoPaths = [];
   for (const [name, color] of Object.entries(LOGO_COLORS)) {
-    await addBrandKit(account, { name, logoPath: await uploadLogo(account, color) });
+    const logoPath = await uploadLogo(account, color);
+    await addBrandKit(account, { name, logoPath });
+    logoPaths.push(logoPath);
   }
   const design = await createDesign(account, { title: 'Breakfast' });
+  const fetchedPaths = [];
+  page.on(
+    'requestfinished',
+    (request) => request.method() === 'GET' && fetchedPaths.push(new URL(request.url()).pathname),
+  );
   await openMyDesigns(page, account);
   await getButton(page, 'Breakfast').click();
   await expect(getCanvas(page).getByTestId('layer-brand-name')).toHaveText('Sample Cafe');
-  await page.waitForLoadState('networkidle');
+  const imageCount = design.layersJson.scenes[0].layers.filter(
+    ({ kind }) => kind === 'image',
+  ).length;
+  await expect(getCanvas(page).locator('img')).toHaveCount(imageCount);
+  await expect.poll(() => fetchedPaths).toEqual(expect.arrayContaining(logoPaths));
   await context.setOffline(true);
   const downloads = [];
   page.on('download', (download) => downloads.push(download));

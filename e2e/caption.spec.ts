@@ -31,7 +31,7 @@ test('one tap copies the caption after an export, and again from My Designs', as
 
   await page.reload();
   await openTab(page, 'My Designs');
-  await openTab(page, 'Exports');
+  await page.getByRole('radio', { name: 'Exports' }).click();
   await getButton(page, 'Breakfast, PNG').click();
   expect(await copyCaption(page)).toBe(caption);
 });

@@ -7,6 +7,7 @@ import { ExportThumbnail } from '../../components/export/ExportThumbnail';
 import type { ExportRecord } from '../../state/exportStore';
 import { CardCaption } from './CardCaption';
 import { CardTile, getPictureBounds } from './CardTile';
+import { useOtherBrandName } from './useOtherBrandName';
 
 type ExportCardProps = {
   title: string;
@@ -17,9 +18,10 @@ type ExportCardProps = {
 };
 
 export const ExportCard = memo(function ExportCard(props: ExportCardProps) {
-  const { title, exportRecord, width, onOpen, onOpenMenu } = props;
+  const { exportRecord, width, onOpen, onOpenMenu } = props;
   const { item } = exportRecord;
   const { t } = useTranslation();
+  const title = useOtherBrandName(item) ?? props.title;
   const format = t(`export.formats.${item.format}.name`);
   const detail = item.quality === 'hd' ? t('myDesigns.exports.hdFormat', { format }) : format;
   return (

@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatPastDate, getLocalDate } from '../../i18n/dates';
 import type { ExportRecord } from '../../state/exportStore';
 import { describeStatus, StatusBadge } from './StatusBadge';
+import { useOtherBrandName } from './useOtherBrandName';
 
 const THUMBNAIL_BOUNDS = { width: 52, height: 60 };
 
@@ -18,11 +19,15 @@ export function ExportRow({ exportRecord, onOpen, onDelete }: ExportRowProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { item } = exportRecord;
-  const title = t('myDesigns.exports.row', {
+  const brandName = useOtherBrandName(item);
+  const summary = t('myDesigns.exports.row', {
     format: t(`export.formats.${item.format}.name`),
     quality: t(`export.qualities.${item.quality}`),
     date: formatPastDate(getLocalDate(new Date(item.createdAt)), today),
   });
+  const title = brandName
+    ? t('myDesigns.exports.card', { title: brandName, format: summary })
+    : summary;
   return (
     <View className="flex-row items-center bg-surface pr-1.5">
       <Touchable

@@ -68,3 +68,21 @@ test("the brand filter omits the exports of another kit's designs", () => {
 
   expect(listIds(drafts, [buildExport('poster', MARCH)], filter)).toEqual([]);
 });
+
+function buildClientExport(id, brandKitId) {
+  const record = buildExport(id, MARCH);
+  return { ...record, item: { ...record.item, brandKitId } };
+}
+
+test("the brand filter lists an export under the kit that it shows, not its design's", () => {
+  const exportRecords = [buildClientExport('salon', 'kit-2'), buildClientExport('cafe', 'kit-1')];
+  const filter = { section: 'exports', brandKitId: 'kit-2' };
+
+  expect(listIds([buildDraft({ brandKitId: 'kit-1' })], exportRecords, filter)).toEqual(['salon']);
+});
+
+test("a design's status never opens another kit's poster", () => {
+  const exportRecords = [buildClientExport('salon', 'kit-2'), buildClientExport('cafe', 'kit-1')];
+
+  expect(findStatusExportId(buildDraft({ brandKitId: 'kit-1' }), exportRecords)).toBe('cafe');
+});

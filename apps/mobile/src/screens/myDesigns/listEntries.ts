@@ -12,6 +12,11 @@ export type GridEntry =
   | { kind: 'design'; id: string; draft: DraftRecord; exportRecord: ExportRecord | null }
   | { kind: 'export'; id: string; draft: DraftRecord; exportRecord: ExportRecord };
 
+/** "All my brands" exports a design for kits other than its own. */
+function getKitId({ design }: DraftRecord, { item }: ExportRecord): string | null {
+  return item.brandKitId ?? design.brandKitId;
+}
+
 function isCurrent({ design, pendingChange, status }: DraftRecord, item: Export): boolean {
   // Only the server knows that a later save, such as a rename, left the document unchanged.
   const isCurrentOnServer = pendingChange === null && (status === 'ready' || status === 'failed');
@@ -20,7 +25,9 @@ function isCurrent({ design, pendingChange, status }: DraftRecord, item: Export)
 
 /** Returns a render in progress, or else the newest export unless the design has changed since. */
 function findStatusExport(draft: DraftRecord, designExports: ExportRecord[]): ExportRecord | null {
-  const [newest] = designExports;
+  const newest = designExports.find(
+    (record) => getKitId(draft, record) === draft.design.brandKitId,
+  );
   const render = designExports.find(({ item }) => !isExportFinished(item));
   return render ?? (newest && isCurrent(draft, newest.item) ? newest : null);
 }
@@ -45,8 +52,7 @@ export function listEntries(
     const draftsById = new Map(drafts.map((draft) => [draft.design.id, draft]));
     return exportRecords.flatMap((exportRecord) => {
       const draft = draftsById.get(exportRecord.item.designId);
-      // "All my brands" exports a design for kits other than its own.
-      const isListed = draft && matchesKit(exportRecord.item.brandKitId ?? draft.design.brandKitId);
+      const isListed = draft && matchesKit(getKitId(draft, exportRecord));
       return isListed ? [{ kind: 'export', id: exportRecord.item.id, draft, exportRecord }] : [];
     });
   }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openEditor } from '../../../../../test/editorActions';
-import { fillField, pressButton, toggleSwitch } from '../../../../../test/formActions';
+import { fillField, openTab, pressButton, toggleSwitch } from '../../../../../test/formActions';
 import { advanceTime } from '../../../../../test/renderApp';
 
 const NAMES = ['Anand Bakery', 'Bright Salon', 'City Gym'];
@@ -44,6 +44,17 @@ test('the temporary file of each poster is released', async () => {
   await finishPosters(3);
 
   expect(device.releasedImages).toHaveLength(3);
+});
+
+test("My Designs lists each poster under its own kit's name", async () => {
+  const app = await startBatch();
+  await finishPosters(3);
+  await pressButton('Done');
+  await app.navigate('MainTabs', { screen: 'MyDesigns' });
+
+  await openTab('Exports');
+
+  expect(screen.getByRole('button', { name: 'City Gym, PNG' })).toBeOnTheScreen();
 });
 
 test('Cancel keeps the poster in progress and makes no more', async () => {

@@ -90,7 +90,14 @@ export function BatchStatus({ batch, onOpen, onRetry, onDone }: BatchStatusProps
           />
         ))}
       </KitList>
-      {progress && <Button label={t('common.cancel')} variant="secondary" onPress={cancelBatch} />}
+      {progress && (
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isLoading={progress.isCancelled}
+          onPress={cancelBatch}
+        />
+      )}
       {canFinish && (
         <View className="gap-1">
           <Button

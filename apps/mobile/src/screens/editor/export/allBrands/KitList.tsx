@@ -4,7 +4,9 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { ListGroup } from '../../../../components/structure/ListRow';
 
-const MIN_HEIGHT = 150;
+/** With its divider. */
+const ROW_HEIGHT = 65;
+const MIN_ROW_COUNT = 2;
 
 type KitListProps = {
   /** The points that the rest of the sheet takes, with the system bars. */
@@ -14,7 +16,10 @@ type KitListProps = {
 
 /** Scrolls inside its sheet, so that the sheet's buttons stay in view with many kits. */
 export function KitList({ reservedHeight, children }: KitListProps) {
-  const maxHeight = Math.max(useWindowDimensions().height - reservedHeight, MIN_HEIGHT);
+  const availableHeight = useWindowDimensions().height - reservedHeight;
+  const rowCount = Math.max(Math.floor(availableHeight / ROW_HEIGHT - 0.5), MIN_ROW_COUNT);
+  // Half a row shows that the list continues.
+  const maxHeight = (rowCount + 0.5) * ROW_HEIGHT;
   return (
     <ListGroup>
       <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={{ maxHeight }}>

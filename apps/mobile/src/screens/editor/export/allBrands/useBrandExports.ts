@@ -21,7 +21,7 @@ export type BrandExport = {
   item: Export | null;
 };
 
-export type BatchProgress = { finishedCount: number; totalCount: number };
+export type BatchProgress = { finishedCount: number; totalCount: number; isCancelled: boolean };
 
 export type BrandExports = {
   brandExports: BrandExport[];
@@ -103,7 +103,7 @@ export function useBrandExports(onDenied: () => void): BrandExports {
     // After one denial the permission is not requested again, and the posters are still made.
     let isDenied = false;
     for (const [index, entry] of queue.entries()) {
-      setProgress({ finishedCount: index, totalCount: queue.length });
+      setProgress({ finishedCount: index, totalCount: queue.length, isCancelled: false });
       updateExport({ ...entry, status: 'running' });
       const result = await completeExport(request, entry, isDenied);
       updateExport(result);
@@ -137,12 +137,17 @@ export function useBrandExports(onDenied: () => void): BrandExports {
     }
   }
 
+  function cancelBatch(): void {
+    batchRef.current?.abort();
+    setProgress((current) => current && { ...current, isCancelled: true });
+  }
+
   return {
     brandExports,
     progress,
     startBatch,
     retryExports,
-    cancelBatch: () => batchRef.current?.abort(),
+    cancelBatch,
     captureCanvas,
   };
 }
