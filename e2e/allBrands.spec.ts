@@ -6,7 +6,7 @@ import { createDesign, openMyDesigns } from './support/designs';
 import { getButton, getCanvas } from './support/editor';
 import { uploadLogo } from './support/logos';
 
-const LOGO_COLORS = { 'Bright Salon': '#00ffff', 'City Gym': '#ff00ff' };
+const LOGO_COLORS = { 'Bright Salon': '#00ffff', 'City Gym': '#0000ff' };
 
 /** Returns the names of the kits whose logo colour is in the image at `path`. */
 async function listLogos(path) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openEditor } from '../../../../../test/editorActions';
-import { fillField, openTab, pressButton, toggleSwitch } from '../../../../../test/formActions';
+import { fillField, pressButton, selectOption, toggleSwitch } from '../../../../../test/formActions';
 import { advanceTime } from '../../../../../test/renderApp';
 
 const NAMES = ['Anand Bakery', 'Bright Salon', 'City Gym'];
@@ -52,7 +52,7 @@ test("My Designs lists each poster under its own kit's name", async () => {
   await pressButton('Done');
   await app.navigate('MainTabs', { screen: 'MyDesigns' });
 
-  await openTab('Exports');
+  await selectOption('Exports');
 
   expect(screen.getByRole('button', { name: 'City Gym, PNG' })).toBeOnTheScreen();
 });
