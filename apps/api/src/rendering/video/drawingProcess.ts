@@ -23,7 +23,8 @@ const STOP_TIMEOUT_MS = 2000;
 
 export function startDrawingProcess(modulePath: string): DrawingProcess {
   const child = fork(modulePath, {
-    execArgv: [],
+    // The heap is small and collected often, so helper threads only add CPU time: 0.2 s a job.
+    execArgv: ['--single-threaded-gc'],
     env: {
       ...process.env,
       // glibc otherwise keeps freed image memory for each thread: 140 MB more in HD.

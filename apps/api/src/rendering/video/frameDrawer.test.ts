@@ -48,6 +48,15 @@ test.each(TRANSITIONS)('a frame during the transition %s shows its state', async
   expect(getMaxBlockDifference(pixels, await drawReferenceFrame(source, 87), 360)).toBeLessThan(20);
 });
 
+test.each(['slide', 'wipe'])('an Urdu frame during a %s shows its state', async (transition) => {
+  const { document, ...rest } = buildFrameSource({ transition });
+  const source = { ...rest, document: { ...document, language: 'ur' } };
+
+  const pixels = await drawFrames(source, [83, 84]);
+
+  expect(getMaxBlockDifference(pixels, await drawReferenceFrame(source, 84), 360)).toBeLessThan(20);
+});
+
 test.each([20, 88, 100])('redrawing only what changed gives frame %d whole', async (frameIndex) => {
   const source = buildFrameSource({ particles: 'petals' });
 

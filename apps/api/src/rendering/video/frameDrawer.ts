@@ -17,7 +17,7 @@ import { encodeQrCode } from '../encodeQrCode';
 import { measureText } from '../measureText';
 import { getBoxCoverage } from './coverage';
 import type { GetImagePath } from './imageFiles';
-import { placeSprite, placeStillSprite, type Placement } from './placement';
+import { placeSprite, placeStillSprite, shiftPlacement, type Placement } from './placement';
 import { releaseCanvas } from './releaseCanvas';
 import { createSceneSprites, releaseSceneSprites, type SceneSprites } from './sceneSprites';
 import { rasterizeLayers } from './sprite';
@@ -94,11 +94,11 @@ export async function createFrameDrawer(
     ];
   }
 
-  /** A scene in a transition is composed on a surface of its own, and moves as one picture. */
+  /** A scene that fades or zooms is composed on a surface of its own, and moves as one picture. */
   function placeWholeScene(sceneState: SceneFrameState, surfaceIndex: number): Placement {
     const surface = (transitionSurfaces[surfaceIndex] ??= createSurface(frameBox));
     surface.update(placeSceneContent(sceneState));
-    const placement = placeSprite(
+    return placeSprite(
       {
         ...getBoxCoverage(frameBox),
         draw: (context) => context.drawImage(surface.canvas, 0, 0),
@@ -107,16 +107,41 @@ export async function createFrameDrawer(
       { x: timeline.canvas.width / 2, y: timeline.canvas.height / 2 },
       scale,
     );
-    // A slide by whole pixels needs no resampling.
-    const isSliding = sceneState.state.translateX !== 0;
-    return isSliding ? { ...placement, offsetX: Math.round(placement.offsetX) } : placement;
+  }
+
+  /** In a slide or a wipe, each scene is drawn only in its own part of the frame. */
+  function placeAdjacentScenes(earlier: SceneFrameState, later: SceneFrameState): Placement[] {
+    // Whole pixels need no resampling.
+    const edgeOffset = Math.round(scale * (later.state.translateX + later.state.clipX));
+    const laterArea = { ...frameBox, x: edgeOffset };
+    const earlierArea = { ...frameBox, x: edgeOffset + (edgeOffset > 0 ? -1 : 1) * outputWidth };
+    function placeInArea(sceneState: SceneFrameState, area: Box): Placement[] {
+      const distance = Math.round(scale * sceneState.state.translateX);
+      return placeSceneContent(sceneState).map((each) => shiftPlacement(each, distance, area));
+    }
+    return [...placeInArea(earlier, earlierArea), ...placeInArea(later, laterArea)];
+  }
+
+  function placeScenes(frameState: SceneFrameState[]): Placement[] {
+    const [earlier, later] = frameState as [SceneFrameState, SceneFrameState?];
+    if (!later) {
+      return placeSceneContent(earlier);
+    }
+    switch (timeline.scenes[later.sceneIndex]!.transition) {
+      case 'slide':
+      case 'wipe':
+        return placeAdjacentScenes(earlier, later);
+      case 'fade':
+        return [...placeSceneContent(earlier), placeWholeScene(later, 0)];
+      default:
+        return frameState.map(placeWholeScene);
+    }
   }
 
   async function drawFrame(frameIndex: number): Promise<Box[]> {
     const frameState = getFrameState(timeline, frameIndex);
     await loadSprites(frameState);
-    const placements =
-      frameState.length === 1 ? placeSceneContent(frameState[0]!) : frameState.map(placeWholeScene);
+    const placements = placeScenes(frameState);
     const qrCodePlacements = frameState
       .filter(({ sceneIndex }) => areQrCodesShown(timeline.scenes[sceneIndex]!, frameIndex))
       .flatMap(({ sceneIndex }) => spritesByScene.get(sceneIndex)!.qrCodes)

@@ -1,5 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { REST_STATE, type Box, type MotionState, type Vector } from '@toran/design';
+import { CANVAS_WIDTH, REST_STATE, type Box, type MotionState, type Vector } from '@toran/design';
 
 import { alignBox, createBox } from './pixelBoxes';
 import type { Sprite } from './sprite';
@@ -13,7 +13,9 @@ export type Placement = {
   sine: number;
   offsetX: number;
   offsetY: number;
-  clipX: number;
+  /** It shows only between these two x coordinates. */
+  clipLeft: number;
+  clipRight: number;
 };
 
 /** `state` and `center` are in canvas units, of which each is `scale` pixels. */
@@ -32,12 +34,32 @@ export function placeSprite(
     sine,
     offsetX: scale * (state.translateX + (1 - cosine) * center.x + sine * center.y),
     offsetY: scale * (state.translateY + (1 - cosine) * center.y - sine * center.x),
-    clipX: Math.round(scale * state.clipX),
+    clipLeft: state.clipX > 0 ? Math.round(scale * state.clipX) : -Infinity,
+    clipRight: state.clipX < 0 ? Math.round(scale * (CANVAS_WIDTH + state.clipX)) : Infinity,
   };
 }
 
 export function placeStillSprite(sprite: Sprite): Placement {
   return placeSprite(sprite, REST_STATE, { x: 0, y: 0 }, 1);
+}
+
+/** Moves `placement` right by `distance`, and then clips it to the columns of `area`. */
+export function shiftPlacement(placement: Placement, distance: number, area: Box): Placement {
+  return {
+    ...placement,
+    offsetX: placement.offsetX + distance,
+    clipLeft: Math.max(placement.clipLeft + distance, area.x),
+    clipRight: Math.min(placement.clipRight + distance, area.x + area.width),
+  };
+}
+
+export function isClipped({ clipLeft, clipRight }: Placement): boolean {
+  return clipLeft !== -Infinity || clipRight !== Infinity;
+}
+
+/** Returns the part of `box` in which `placement` can show. */
+export function clipBox({ clipLeft, clipRight }: Placement, { x, y, width, height }: Box): Box {
+  return createBox(Math.max(x, clipLeft), y, Math.min(x + width, clipRight), y + height);
 }
 
 export function isSamePlacement(first: Placement, second: Placement): boolean {
@@ -48,17 +70,18 @@ export function isSamePlacement(first: Placement, second: Placement): boolean {
     first.sine === second.sine &&
     first.offsetX === second.offsetX &&
     first.offsetY === second.offsetY &&
-    first.clipX === second.clipX
+    first.clipLeft === second.clipLeft &&
+    first.clipRight === second.clipRight
   );
 }
 
-function isUntransformed({ cosine, sine, offsetX, offsetY, clipX }: Placement): boolean {
-  return cosine === 1 && sine === 0 && offsetX === 0 && offsetY === 0 && clipX === 0;
+function isUntransformed({ cosine, sine, offsetX, offsetY }: Placement): boolean {
+  return cosine === 1 && sine === 0 && offsetX === 0 && offsetY === 0;
 }
 
 /** Returns the even y from which `placement` hides everything that was drawn before it. */
 export function getFloorY(placement: Placement): number {
-  const isSolid = placement.opacity === 1 && isUntransformed(placement);
+  const isSolid = placement.opacity === 1 && isUntransformed(placement) && !isClipped(placement);
   return isSolid ? 2 * Math.ceil(placement.sprite.floorY / 2) : Infinity;
 }
 

@@ -3,8 +3,10 @@ import type { Box } from '@toran/design';
 
 import { getArea, intersectBoxes, isOverlapping, mergeBoxes, uniteBoxes } from './pixelBoxes';
 import {
+  clipBox,
   drawPlacement,
   getFloorY,
+  isClipped,
   isSamePlacement,
   listPaintedBoxes,
   type Placement,
@@ -73,11 +75,10 @@ export function createSurface(frameBox: Box): Surface {
       return;
     }
     const box = cropBoxes(boxes, changedBox).reduce(uniteBoxes);
-    if (placement.clipX === 0 && getArea(changedBox) - getArea(box) < BOX_OVERHEAD_AREA) {
+    if (!isClipped(placement) && getArea(changedBox) - getArea(box) < BOX_OVERHEAD_AREA) {
       drawPlacement(context, placement);
     } else {
-      const clip = intersectBoxes(box, { ...frameBox, x: placement.clipX });
-      drawClipped(context, clip, () => drawPlacement(context, placement));
+      drawClipped(context, clipBox(placement, box), () => drawPlacement(context, placement));
     }
   }
 
