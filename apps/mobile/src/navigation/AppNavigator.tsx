@@ -3,9 +3,10 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { UnlockProvider } from '../components/catalog/UnlockProvider';
+import { ModalBackground } from '../components/structure/ModalContainer';
 import { useSession } from '../hooks/useAppContext';
 import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
@@ -40,6 +41,10 @@ function renderWithUnlockSheets({ children }: { children: ReactElement }): React
   return <UnlockProvider>{children}</UnlockProvider>;
 }
 
+function renderBehindSheets({ children }: { children: ReactNode }): ReactElement {
+  return <ModalBackground>{children}</ModalBackground>;
+}
+
 type RootStackProps = { flow: Flow };
 
 function RootStack({ flow }: RootStackProps) {
@@ -48,7 +53,10 @@ function RootStack({ flow }: RootStackProps) {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} onReady={hideSplashScreen}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false, title: 'Toran' }}>
+        <Stack.Navigator
+          layout={renderBehindSheets}
+          screenOptions={{ headerShown: false, title: 'Toran' }}
+        >
           {flow === 'signIn' && (
             <>
               <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -6,13 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { colors, durations, radii, SCRIM_OPACITY } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../controls/Text';
+import { ModalContainer } from './ModalContainer';
 
 type BottomSheetProps = {
   isOpen: boolean;
@@ -47,17 +48,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-type ModalContainerProps = { children?: ReactNode };
-
-/** VoiceOver skips only the siblings of a modal view, and this view is the navigator's sibling. */
-function ModalContainer({ children }: ModalContainerProps) {
-  return (
-    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
-  );
-}
-
 function SheetHeading({ title, subtitle, onClose }: Omit<BottomSheetProps, 'isOpen' | 'children'>) {
   const { t } = useTranslation();
   return (
@@ -78,15 +68,16 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
   const sheetRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const [phase, setPhase] = useState<'mounting' | 'opening' | 'open'>('mounting');
 
   useHardwareBack(isOpen, onClose);
+  useEffect(() => sheetRef.current?.present(), []);
+  // `dismiss` jams a sheet that is mounting, and can be ignored by one that is opening.
   useEffect(() => {
-    if (isOpen) {
-      sheetRef.current?.present();
-    } else {
+    if (!isOpen && phase !== 'mounting') {
       sheetRef.current?.dismiss();
     }
-  }, [isOpen]);
+  }, [isOpen, phase]);
 
   return (
     <BottomSheetModal
@@ -109,6 +100,8 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
         borderTopRightRadius: radii.sheet,
         overflow: 'hidden',
       }}
+      onAnimate={(_fromIndex, toIndex) => toIndex === 0 && setPhase('opening')}
+      onChange={(index) => index === 0 && setPhase('open')}
       onDismiss={onDismissed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
