@@ -44,12 +44,13 @@ function releaseIdempotencyKey({ deviceState }: Account, requestId: string): voi
  */
 export async function startAiJob(account: Account, input: AiJobInput): Promise<AiJob> {
   const { api, brandKits, queryClient, sync } = account;
+  // Reserved before any wait, so that the second call of a double tap gets the same key.
+  const requestId = getRequestId(input);
+  const idempotencyKey = await reserveIdempotencyKey(account, requestId);
   if (input.brandKitId && brandKits.getState().records[input.brandKitId]?.pendingChange) {
     // The server reads the brand colour from its own copy. Without one, it uses no brand colour.
     await Promise.allSettled([sync.syncBrandKit(input.brandKitId)]);
   }
-  const requestId = getRequestId(input);
-  const idempotencyKey = await reserveIdempotencyKey(account, requestId);
   try {
     const job = await api.createAiJob(input, idempotencyKey);
     releaseIdempotencyKey(account, requestId);
