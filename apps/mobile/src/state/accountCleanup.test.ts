@@ -6,6 +6,7 @@ import { buildBrandKit, buildDesign } from '../../test/fixtures';
 import {
   buildPhotoDocument,
   listDraftTitles,
+  restoreSession,
   signIn,
   signInOnNewDevice,
 } from '../../test/openSession';
@@ -26,7 +27,7 @@ async function signInWithDrafts() {
   await saveDraftWithPhoto(account, 'Synced');
   await account.sync.syncNow();
   const unsyncedPhotoPath = await saveDraftWithPhoto(account, 'Unsynced');
-  return { backend, device: services.device, session, account, unsyncedPhotoPath };
+  return { backend, services, device: services.device, session, account, unsyncedPhotoPath };
 }
 
 function storeQueryCache({ queryClient, persistOptions }) {
@@ -98,6 +99,18 @@ test('a deletion whose response was lost is completed by the retry', async () =>
   await expect(session.getState().deleteAccount(account)).rejects.toThrow('unreachable');
 
   await session.getState().deleteAccount(account);
+  await new Promise(setImmediate);
+
+  expect(await listStoredKeys(account)).toEqual([]);
+});
+
+test('a deletion during which the app was killed is completed by the next launch', async () => {
+  const { backend, services, session, account } = await signInWithDrafts();
+  backend.holdNextResponse('deleteAccount');
+  void session.getState().deleteAccount(account);
+  await new Promise(setImmediate);
+
+  await (await restoreSession(services)).getState().account.sync.syncNow();
   await new Promise(setImmediate);
 
   expect(await listStoredKeys(account)).toEqual([]);

@@ -20,6 +20,8 @@ export type SessionState = {
   needsOnboarding: boolean;
   /** A request for deletion got no answer. If the session then ends, it was applied. */
   isDeletionUnconfirmed: boolean;
+  /** Stored as `isDeletionUnconfirmed`, because the app can be killed before it has finished. */
+  isDeleting: boolean;
   account: Account | null;
   authApi: AuthApi;
   restoreSession: () => Promise<void>;
@@ -98,7 +100,7 @@ export function createSessionStore(services: Services): SessionStore {
     await closeAccount(account, removeSyncedData);
   }
 
-  async function deleteAccount(account: Account): Promise<void> {
+  async function requestDeletion(account: Account): Promise<void> {
     const { isDeletionUnconfirmed } = store.getState();
     try {
       await account.api.deleteAccount();
@@ -115,6 +117,11 @@ export function createSessionStore(services: Services): SessionStore {
     await closeAccount(account, removeAllData);
   }
 
+  function deleteAccount(account: Account): Promise<void> {
+    store.setState({ isDeleting: true });
+    return requestDeletion(account).finally(() => store.setState({ isDeleting: false }));
+  }
+
   const store = createStore<SessionState>()(
     persist(
       (set): SessionState => ({
@@ -122,6 +129,7 @@ export function createSessionStore(services: Services): SessionStore {
         user: null,
         needsOnboarding: false,
         isDeletionUnconfirmed: false,
+        isDeleting: false,
         account: null,
         authApi: createAuthApi(createPublicTransport(http)),
         restoreSession,
@@ -135,10 +143,10 @@ export function createSessionStore(services: Services): SessionStore {
         name: SESSION_STORAGE_KEY,
         version: 1,
         storage: createJSONStorage(() => AsyncStorage),
-        partialize: ({ user, needsOnboarding, isDeletionUnconfirmed }) => ({
+        partialize: ({ user, needsOnboarding, isDeletionUnconfirmed, isDeleting }) => ({
           user,
           needsOnboarding,
-          isDeletionUnconfirmed,
+          isDeletionUnconfirmed: isDeletionUnconfirmed || isDeleting,
         }),
         skipHydration: true,
       },
