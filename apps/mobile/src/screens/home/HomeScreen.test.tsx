@@ -267,8 +267,16 @@ test("the video row has the user's category and the coming festival", async () =
   ]);
 });
 
+test('a video is in no other row than the video row', async () => {
+  await renderWithVideos();
+
+  expect(screen.getAllByRole('button', { name: /^Weekend Thali, video/ })).toHaveLength(1);
+});
+
 test('a video card shows its duration', async () => {
   await renderWithVideos();
 
-  expect(queryPreviewText('Weekend Thali, video, 12 seconds', '0:12')).not.toBeNull();
+  const card = within(getRowCard('Videos', 'Weekend Thali, video, 12 seconds'));
+
+  expect(card.getByText('0:12', { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -55,7 +55,10 @@ export function TemplateRow({
   const navigation = useNavigation();
   const brandKit = useActiveBrandKit();
   const templates = useTemplateRow(filter);
-  const isUnavailable = templates.data ? templates.data.length === 0 : templates.isPaused;
+  // Home has a row for videos, so the other rows do not repeat them.
+  const matches = templates.data?.filter(({ type }) => type === (filter.type ?? 'poster'));
+
+  const isUnavailable = matches ? matches.length === 0 : templates.isPaused;
   if (isUnavailable) {
     return null;
   }
@@ -72,13 +75,13 @@ export function TemplateRow({
         </View>
       );
     }
-    if (!templates.data) {
+    if (!matches) {
       return <TemplateRowSkeleton />;
     }
     return (
       <View style={{ height: CARD_HEIGHT }}>
         <CardRow
-          items={alternateTemplates(templates.data, extraTemplates).slice(0, MAX_CARD_COUNT)}
+          items={alternateTemplates(matches, extraTemplates).slice(0, MAX_CARD_COUNT)}
           renderItem={({ item }) => (
             <TemplateCard template={item} brand={brandKit} width={getCardWidth(item.aspect)} />
           )}
