@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,8 @@ type BrandBarProps = { brandKit: BrandKit | null };
 export function BrandBar({ brandKit }: BrandBarProps) {
   const { t } = useTranslation();
   const { deviceState } = useAccount();
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const editorStore = useEditorStore();
   const isVisible = useEditor((state) => state.design.layersJson.brandOverlay.isVisible);
   const hasBrandKits = Boolean(useBrandKits().data?.length);
@@ -29,11 +32,14 @@ export function BrandBar({ brandKit }: BrandBarProps) {
   useEffect(
     () =>
       deviceState.subscribe(({ activeBrandKitId }, previous) => {
-        if (activeBrandKitId !== null && activeBrandKitId !== previous.activeBrandKitId) {
+        // The editor of an original stays mounted below that of its copy.
+        const editorRoutes = navigation.getState()?.routes.filter(({ name }) => name === 'Editor');
+        const isTopEditor = editorRoutes?.at(-1)?.key === routeKey;
+        if (isTopEditor && activeBrandKitId && activeBrandKitId !== previous.activeBrandKitId) {
           editOverlay(editorStore, { isVisible: true }, activeBrandKitId);
         }
       }),
-    [deviceState, editorStore],
+    [deviceState, editorStore, navigation, routeKey],
   );
 
   return (
