@@ -5,6 +5,7 @@ import { openTab, pressButton, toggleSwitch } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const REMIND_ALL = 'Remind me the evening before';
+const RETRIES_DURATION_MS = 5000;
 
 async function renderHome(centerFields = {}) {
   jest.setSystemTime(new Date(2030, 0, 10, 12));
@@ -55,6 +56,40 @@ test('the months are followed by the seasons, also after a launch offline', asyn
     'October 2030',
     'Seasons',
   ]);
+});
+
+test('the calendar shows a skeleton until its occasions arrive', async () => {
+  const { navigate } = await renderApp({
+    beforeLaunch: ({ backend }) => void backend.holdNextResponse('listOccasions'),
+  });
+
+  await navigate('FestivalCalendar');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('a calendar that failed to load can be retried', async () => {
+  const { backend, navigate } = await renderApp({
+    beforeLaunch: (app) => app.backend.setReachable(false),
+  });
+  await navigate('FestivalCalendar');
+  await advanceTime(RETRIES_DURATION_MS);
+  backend.records.occasions[0].thumbnailUrl = '/occasion.webp';
+  backend.setReachable(true);
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('switch', { name: REMIND_ALL })).toBeOnTheScreen();
+});
+
+test('a calendar without occasions says what to do instead', async () => {
+  const { navigate } = await renderApp({
+    beforeLaunch: ({ backend: { records } }) => void (records.occasions = []),
+  });
+
+  await navigate('FestivalCalendar');
+
+  expect(screen.getByText('No festivals yet')).toBeOnTheScreen();
 });
 
 test('an occasion opens its templates', async () => {
