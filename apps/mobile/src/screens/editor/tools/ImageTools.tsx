@@ -1,4 +1,4 @@
-import { IMAGE_MASKS, MAX_CROP_ZOOM, replaceImage, type ImageLayer } from '@toran/design';
+import { IMAGE_MASKS, MAX_CROP_ZOOM, type ImageLayer } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/controls/Chip';
@@ -8,8 +8,9 @@ import { PhotoAccessSheet } from '../../../components/structure/PhotoAccessSheet
 import { useAccount } from '../../../hooks/useAppContext';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import type { ImageFile } from '../../../services/types';
-import { findLayer } from '../editorStore';
+import { getScene } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
+import { insertPhoto } from './insertPhoto';
 import { LayerHeading } from './LayerHeading';
 import { OptionRow, SliderRow, ToolButton, ToolRow, ToolTabs } from './PanelParts';
 import { PositionOptions } from './PositionOptions';
@@ -61,13 +62,15 @@ export function ImageTools({ layer }: ImageToolsProps) {
   const { editLayer } = editorStore.getState();
   const photoPicker = usePhotoPicker();
   const tool = useEditor((state) => state.activeTool ?? 'mask');
+  const sceneId = useEditor((state) => getScene(state).id);
 
   async function replaceWithPhoto(photo: ImageFile): Promise<void> {
     const mediaId = await imageFiles.importMedia(photo.uri);
-    // The layer can be moved or deleted while a large photo is being prepared.
-    const currentLayer = findLayer(editorStore.getState(), layer.id);
-    if (currentLayer?.kind === 'image') {
-      editLayer(replaceImage(currentLayer, mediaId));
+    // While a large photo is prepared, the user can edit on, also in another scene.
+    const { design, editDesign } = editorStore.getState();
+    const layersJson = insertPhoto(design.layersJson, { sceneId, layerId: layer.id, mediaId });
+    if (layersJson) {
+      editDesign({ layersJson });
     }
   }
 
