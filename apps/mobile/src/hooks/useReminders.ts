@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -49,12 +50,15 @@ export function useReminderSchedule(): void {
 export function useReminderTaps(): void {
   const { notifications } = useServices();
   const navigation = useNavigation();
+  const { dismissAll } = useBottomSheetModal();
 
   useEffect(
     () =>
-      notifications.subscribeToTaps((occasionId) =>
-        navigation.dispatch(StackActions.push('TemplateBrowser', { filter: { occasionId } })),
-      ),
-    [notifications, navigation],
+      notifications.subscribeToTaps((occasionId) => {
+        // A sheet is drawn above every screen.
+        dismissAll();
+        navigation.dispatch(StackActions.push('TemplateBrowser', { filter: { occasionId } }));
+      }),
+    [notifications, navigation, dismissAll],
   );
 }
