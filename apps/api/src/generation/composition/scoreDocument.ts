@@ -15,6 +15,8 @@ const MEASURES = {
   cardTextShare: { target: 0.16, weight: 3 },
   /** The inverse of the most lines in one text: a tall, narrow paragraph is hard to read. */
   brevity: { target: 1 / 6, weight: 3 },
+  /** The same for the items of a list, each of which reads best on one line. */
+  itemBrevity: { target: 1, weight: 4 },
 };
 
 const DETAIL_ROLES: TextRole[] = ['body', 'listItem', 'date', 'note'];
@@ -56,6 +58,10 @@ function getCardTextShare({ scenes: [{ layers }] }: DesignDocument, texts: TextL
   return textArea / (card.width * card.height);
 }
 
+function getBrevity(texts: TextLayer[]): number {
+  return 1 / Math.max(1, ...texts.map(({ text }) => text.split('\n').length));
+}
+
 function removeWhitespace(text: string): string {
   return text.replace(/\s/g, '').toUpperCase();
 }
@@ -87,7 +93,8 @@ export function scoreDocument(
     detailSize: Math.min(...detailSizes),
     shownShare: getShownShare(texts, wording),
     cardTextShare: getCardTextShare(document, texts),
-    brevity: 1 / Math.max(...texts.map(({ text }) => text.split('\n').length)),
+    brevity: getBrevity(texts),
+    itemBrevity: getBrevity(texts.filter(({ role }) => role === 'listItem')),
   };
   return (Object.keys(MEASURES) as (keyof typeof MEASURES)[]).reduce((score, name) => {
     const { target, weight } = MEASURES[name];

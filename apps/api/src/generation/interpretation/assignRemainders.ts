@@ -3,7 +3,7 @@ import type { Deal } from './deals';
 import { classifyDetails, type Details } from './details';
 import { findLabels } from './labels';
 import type { Offer } from './offers';
-import { listRemainders, type Remainder } from './remainders';
+import { listRemainders, splitLeadingPerk, type Remainder } from './remainders';
 import { splitVerbatim } from './splitVerbatim';
 import type { Token } from './tokens';
 import { isStatement, type PosterTopic } from './topics';
@@ -21,7 +21,9 @@ export function assignRemainders(
   deals: Deal[],
   topic: PosterTopic,
 ): Assignment {
-  const remainders = splitVerbatim(tokens, listRemainders(tokens), isStatement(topic));
+  const remainders = splitVerbatim(tokens, listRemainders(tokens), isStatement(topic)).flatMap(
+    (remainder) => (isStatement(topic) ? remainder : splitLeadingPerk(remainder)),
+  );
   if (isStatement(topic)) {
     // A figure stays in its sentence, and is also shown on its own.
     return { ...classifyDetails(remainders, topic, false), offers: figures, deals, conditions: [] };

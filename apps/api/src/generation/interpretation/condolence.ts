@@ -28,9 +28,11 @@ function isNameWord(token: Token): boolean {
   );
 }
 
-/** A name begins with a title, or directly follows the tribute: "RIP Joseph Mathew". */
+/** A name begins with a title or an initial, or directly follows the tribute: "RIP Joseph Mathew". */
 function findName(tokens: Token[]): Span | undefined {
-  const titleIndex = tokens.findIndex((token) => hasClass(token, 'titleBefore'));
+  const titleIndex = tokens.findIndex(
+    (token) => hasClass(token, 'titleBefore') || /^[A-Z]\.$/.test(token.text),
+  );
   const tributeEnd = tokens.findIndex((token) => hasClass(token, 'tribute')) + 1;
   const start = titleIndex >= 0 ? titleIndex : tributeEnd;
   const [firstWord] = tokens.slice(start);

@@ -23,6 +23,7 @@ export type Deal = Span & {
 };
 
 const MAX_SIDE_LENGTH = 5;
+const MAX_GIFT_LENGTH = 2;
 const MAX_PLUS_COUNT = 5;
 
 function createCount(count: number): Token {
@@ -50,7 +51,7 @@ function isSideWord(token: Token): boolean {
   );
 }
 
-/** Reads "buy 2 shirts get 1 tie free", from the index of "buy". */
+/** Reads "buy 2 shirts get 1 tie free" or "… get free tie", from the index of "buy". */
 function readEnglishDeal(tokens: Token[], start: number): Deal | undefined {
   const boughtEnd = extendSpan(tokens, { start, end: start + 1 }, isSideWord).end;
   const getIndex = tokens[boughtEnd]?.key === ',' ? boughtEnd + 1 : boughtEnd;
@@ -66,6 +67,14 @@ function readEnglishDeal(tokens: Token[], start: number): Deal | undefined {
   const free = tokens.slice(getIndex + 1, freeEnd);
   if (hasClass(tokens[freeEnd], 'free') && free.length > 0 && free.length <= MAX_SIDE_LENGTH) {
     return { start, end: freeEnd + 1, bought, free: toSide(free) };
+  }
+  const gift = tokens.slice(
+    freeEnd + 1,
+    extendSpan(tokens, { start: freeEnd, end: freeEnd + 1 }, isSideWord).end,
+  );
+  const isGift = gift.length > 0 && gift.length <= MAX_GIFT_LENGTH && gift.every(isContent);
+  if (hasClass(tokens[freeEnd], 'free') && free.length === 0 && isGift) {
+    return { start, end: freeEnd + 1 + gift.length, bought, free: toSide(gift) };
   }
   const isCount =
     Number(getNumber(free[0])) <= MAX_PLUS_COUNT &&

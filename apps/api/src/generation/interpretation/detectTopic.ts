@@ -94,8 +94,10 @@ export function detectTopic({
     (token) => hasTopic(token, 'notice') && hasClass(token, 'restriction'),
   );
   const isAvailability = tokens.some(({ key }) => key === 'available') && !hasTerm('event');
+  const hasScore = hasCue('greeting') && !hasProduct && hasWord('percent');
   const isResult =
-    hasWord('achievement') && (hasCue('greeting') || tokens.some(({ kind }) => kind === 'number'));
+    (hasWord('achievement') || hasScore) &&
+    (hasCue('greeting') || tokens.some(({ kind }) => kind === 'number'));
 
   const rules: [PosterTopic, boolean][] = [
     ['notice', hasDeath && hasCue('closed')],

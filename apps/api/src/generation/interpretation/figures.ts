@@ -1,11 +1,13 @@
 import { readAmount, type Amount } from './amounts';
 import { includeQualifiers } from './qualifiers';
 import {
+  getNumber,
   hasClass,
   hasLeadingClass,
   hasTag,
   hasTrailingClass,
   isAvailable,
+  isDash,
   type Span,
   type Token,
 } from './tokens';
@@ -29,6 +31,7 @@ export type Figure = Span & {
   isConditional: boolean;
 };
 
+const MAX_HOUR = 12;
 const MIN_BARE_PRICE = 10;
 const MIN_PRICE_BEFORE_WORD = 100;
 /** "iPhone 17" is a model, and "iPhone 59999" a price. */
@@ -53,6 +56,10 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
     hasTag(next, 'unit') || hasClass(next, 'ordinal', 'relation', 'measure', 'oClock');
   const isYear = /^20(1[1-9]|[23]\d)$/.test(amount.digits) && !isQualified;
   const isBeforeNoun = isAvailable(next) && next.kind === 'word' && !hasTag(next, 'word');
+  const isHourRange =
+    amount.value <= MAX_HOUR &&
+    (next?.key === 'to' || isDash(next)) &&
+    Number(getNumber(tokens[amount.end + 1])) <= MAX_HOUR;
   const isCount =
     hasClass(previous, 'only') && isBeforeNoun && amount.value < MIN_PRICE_BEFORE_WORD;
   const isLargeEnough =
@@ -61,7 +68,15 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
     hasClass(previous, 'numbering', 'place') &&
     (amount.value < MIN_PRICE_AFTER_NAME || /^\d{6}$/.test(amount.digits)) &&
     !amount.multiplierId;
-  return isLargeEnough && !isJoined && !isQuantity && !isYear && !isCount && !isIdentifier;
+  return (
+    isLargeEnough &&
+    !isJoined &&
+    !isQuantity &&
+    !isYear &&
+    !isHourRange &&
+    !isCount &&
+    !isIdentifier
+  );
 }
 
 function hasCondition(

@@ -7,7 +7,6 @@ const HERO_IDS_BY_TOPIC: Partial<Record<PosterTopic, string[]>> = {
   milestone: ['gold-balloons-and-party-hats', 'shop-front-with-ribbon', 'chocolate-drip-cake'],
   thanks: ['morning-tea-and-flowers', 'birthday-gifts-and-balloons'],
   congratulations: ['books-and-cap', 'gold-balloons-and-party-hats'],
-  condolence: ['single-diya', 'night-lantern-and-jasmine'],
   opening: ['shop-front-with-ribbon'],
 };
 
@@ -19,7 +18,8 @@ export function listHeroIds(
   { topic, pictureTags, subject, tokens }: HeroSources,
 ): string[] {
   if (topic === 'condolence') {
-    return HERO_IDS_BY_TOPIC.condolence ?? [];
+    const isUrdu = tokens.some(({ text }) => /\p{Script=Arabic}/u.test(text));
+    return [isUrdu ? 'crescent-lantern' : 'single-diya'];
   }
   const { product, picture } = lexicon.terms;
   const listIds = (tags: Tag[]): string[] =>

@@ -1,6 +1,7 @@
 import {
   hasClass,
   hasLeadingClass,
+  hasTag,
   hasTopic,
   hasTrailingClass,
   isAvailable,
@@ -81,6 +82,18 @@ function isMeaningful(words: Phrase): boolean {
     words.some(isInformative) ||
     words.some((word) => hasClass(word, 'all') && word.key.length >= MIN_EVERYTHING_LENGTH)
   );
+}
+
+/** Separates the perk of "free delivery on orders above ₹499", which can be a headline. */
+export function splitLeadingPerk(remainder: Remainder): Remainder[] {
+  const [perk, ...words] = remainder.words;
+  const start = remainder.start + 1;
+  return perk && hasTag(perk, 'perk') && words[0]?.key === 'on'
+    ? [
+        { ...remainder, end: start, words: [perk] },
+        { ...remainder, start, words, continuesSeries: false },
+      ]
+    : [remainder];
 }
 
 /** Returns the unused parts of each clause that say something. */

@@ -29,10 +29,12 @@ function isClauseStart(words: Phrase, index: number): boolean {
   const isRequest = hasClass(word, 'announcement') && hasClass(word, 'connector', 'filler');
   const isAfterDate =
     isDatePart(previous) && isDatePart(words[index - 2]) && hasClass(word, 'business');
+  const isEventAfterName = hasTag(word, 'event') && /^[A-Z]/.test(previous?.text ?? '');
   const isNextNegation = word?.key === 'no';
   return (
     isRequest ||
     isNextNegation ||
+    isEventAfterName ||
     isAfterDate ||
     (hasClass(previous, 'listing') && !!word && isContent(word))
   );

@@ -110,8 +110,15 @@ function listPhrasedHeadings(
 }
 
 /** True if the owner names goods or prices but no saving, which "Special offer" would invent. */
-export function presentsGoods({ topic, isSale, subject, conditions }: Interpretation): boolean {
-  const isBareCondition = conditions.length > 0 && subject.length === 0;
+export function presentsGoods({
+  topic,
+  isSale,
+  subject,
+  conditions,
+  remarks,
+}: Interpretation): boolean {
+  const isBareCondition =
+    conditions.length > 0 && subject.length === 0 && !hasTag(remarks[0]?.[0], 'perk');
   return (topic === 'offer' || topic === 'showcase') && !isSale && !isBareCondition;
 }
 

@@ -91,7 +91,9 @@ test.each([
   ['১০০০ টাকার কেনাকাটায় ১০০ টাকা ছাড়', 'bn', '1000 টাকার কেনাকাটায়'],
   ['10% off above 1000 and 20% off above 2500', 'en', '20% off above ₹2,500'],
   ['spend 1000 get 100 off spend 2000 get 250 off', 'en', 'Spend ₹2,000: ₹250 off'],
-  ['sarees 30% off kids wear buy 1 get 1', 'en', 'Kids wear Buy 1 Get 1 Free'],
+  ['sarees 30% off kids wear buy 1 get 1', 'en', 'Kids wear: Buy 1 Get 1 Free'],
+  ['veg thali 120 mini thali 80 lunch only 12 to 3', 'en', 'Lunch only 12 to 3'],
+  ['buy 4 tyres get free alignment', 'en', 'Buy 4 tyres Get alignment Free'],
   ['no credit please pay by cash', 'en', 'Please pay by cash'],
   ['yoga classes morning 6 to 7', 'en', '6 to 7 in the morning'],
   ['500 ki kharidari par 1 kg chini free', 'hi', '₹500 की ख़रीदारी पर'],
@@ -126,9 +128,23 @@ test('each metal keeps its rate and its unit', async () => {
   const { copy } = await writeWording('आज का सोने का भाव 72500 प्रति 10 ग्राम चांदी 91000 किलो', 'hi');
 
   expect(copy).toMatchObject({
-    items: ['सोना', 'चांदी'],
-    itemPrices: ['₹72,500/10 ग्राम', '₹91,000/किलो'],
+    items: ['सोना (10 ग्राम)', 'चांदी'],
+    itemPrices: ['₹72,500', '₹91,000/किलो'],
   });
+});
+
+test('a perk leads the poster, and its restriction is a note', async () => {
+  expect(
+    await writeWording('free delivery on orders above 499, not valid on sundays'),
+  ).toMatchObject({
+    copy: { headline: 'Free\ndelivery' },
+    extraOffers: [{ text: 'On orders above ₹499' }],
+    notes: ['Not valid on Sundays'],
+  });
+});
+
+test("sold-out goods are not the day's special", async () => {
+  expect((await writeBrief('aaj paneer khatam ho gaya hai', 'hi')).contentType).toBe('notice');
 });
 
 test('a listing is its own headline', async () => {
@@ -150,6 +166,7 @@ test.each([
   ['भावपूर्ण श्रद्धांजली कै. शंकरराव पाटील', 'mr', 'कै. शंकरराव पाटील'],
   ['ആദരാഞ്ജലികൾ ജോസഫ് മാത്യു (78)', 'ml', 'ജോസഫ് മാത്യു'],
   ['हमारे छात्र अमन यादव ने NEET में 680 अंक प्राप्त किए', 'hi', 'अमन यादव'],
+  ['12th me 95% lane par Neha Singh ko badhai', 'hi', 'Neha Singh'],
   ['IELTS ਵਿੱਚ 8 ਬੈਂਡ ਹਰਪ੍ਰੀਤ ਕੌਰ ਨੂੰ ਵਧਾਈਆਂ', 'pa', 'ਹਰਪ੍ਰੀਤ ਕੌਰ'],
 ] as const)('"%s" in %s is about %s', async (prompt, language, name) => {
   expect((await writeWording(prompt, language)).copy.personName).toBe(name);

@@ -1,6 +1,6 @@
 import type { Contact } from '../interpretation/contacts';
 import type { Interpretation } from '../interpretation/interpretPrompt';
-import { hasClass, isContent, type Phrase } from '../interpretation/tokens';
+import { hasClass, isContent, type Phrase, type Token } from '../interpretation/tokens';
 
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, fillPlaceholders, getOccasionName, type Locale } from './locale';
@@ -20,6 +20,8 @@ export type FactCopy = OfferCopy &
     /** The years of an anniversary, for a headline without them. */
     yearCountLine?: string;
     remarks: string[];
+    /** The `remarks` that limit an offer, and so must not lead the poster. */
+    restrictions: string[];
     contacts: string[];
   };
 
@@ -44,6 +46,13 @@ function writeYearCount({ phrasing }: Locale, count: string, isBusiness: boolean
   const { headlines } = phrasing.topics[isBusiness ? 'milestone' : 'anniversary'];
   const pattern = headlines.find((headline) => headline.includes('{count}')) ?? '{count}';
   return fillPlaceholders(pattern, { count }).replace('\n', ' ');
+}
+
+function listRestrictions({ contentType, offers, conditions, remarks }: Interpretation): Phrase[] {
+  const hasOffer = contentType === 'offer' && offers.length + conditions.length > 0;
+  const isRestriction = (word: Token): boolean =>
+    hasClass(word, 'restriction') || word.key === 'not';
+  return hasOffer ? remarks.filter((remark) => remark.some(isRestriction)) : [];
 }
 
 export function writeFacts(locale: Locale, interpretation: Interpretation): FactCopy {
@@ -83,6 +92,9 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     yearCountLine:
       yearCount === null ? undefined : writeYearCount(locale, yearCount, topic === 'milestone'),
     remarks: [...new Set(lines)].filter((line) => line !== '').map(capitalize),
+    restrictions: listRestrictions(interpretation).map((remark) =>
+      capitalize(writePhrase(locale, remark)),
+    ),
     contacts: contacts.map((contact) => writeContact(locale, contact)),
   };
 }

@@ -104,9 +104,20 @@ function writeDeal(locale: Locale, { bought, free, scope = [] }: Deal): OfferTex
     : { role: 'discount', prefix: capitalize(label), figure, suffix: '' };
 }
 
+/** The "10 g" of a rate goes with the name, since a price column is narrow. */
+function writeItemName(locale: Locale, offer: Offer): string {
+  const name = toTitleCase(writePhrase(locale, offer.label));
+  return offer.unitCount ? `${name} (${writeUnit(locale, offer)})` : name;
+}
+
 function writeItemPrice(locale: Locale, offer: Offer): string {
-  const unit = offer.unit ? `/${writeUnit(locale, offer)}` : '';
+  const unit = offer.unit && !offer.unitCount ? `/${writeUnit(locale, offer)}` : '';
   return `${writeFigure(locale, offer)}${offer.qualifier === 'starting' ? '+' : ''}${unit}`;
+}
+
+/** True if a label would run into its offer: "Spend ₹2,000: ₹250 off", "Shirts: Buy 1 Get 1". */
+function needsColon(prefix: string, figure: string): boolean {
+  return prefix !== '' && (/\d$/.test(prefix) || /^\p{L}/u.test(figure));
 }
 
 /** Puts labelled prices in a list, the strongest other offer in the figure, and the rest in lines. */
@@ -132,14 +143,14 @@ export function writeOffers(
     offer: main && { role: main.role, text: main.figure },
     offerPrefix: main?.prefix || undefined,
     offerSuffix: main?.suffix || undefined,
-    items: listedOffers.map(({ label }) => toTitleCase(writePhrase(locale, label))),
+    items: listedOffers.map((offer) => writeItemName(locale, offer)),
     itemPrices: listedOffers.map((offer) => writeItemPrice(locale, offer)),
     extraOffers: [
       ...texts
         .filter((text) => text !== main)
         .map(({ role, prefix, figure, suffix }) => ({
           role,
-          text: joinWords(/\d$/.test(prefix) ? `${prefix}:` : prefix, figure, suffix),
+          text: joinWords(needsColon(prefix, figure) ? `${prefix}:` : prefix, figure, suffix),
         })),
       ...conditions.map(({ figure, words }) => ({
         role: figure.role,

@@ -1,6 +1,7 @@
 import { listCopyFields, type Copy, type CopyField } from '../../catalog/content/schemas';
 import { tokenize } from '../../catalog/search/tokenize';
 import type { Interpretation } from '../interpretation/interpretPrompt';
+import { hasClass } from '../interpretation/tokens';
 import { isStatement, isWish } from '../interpretation/topics';
 import type { PosterRequest, Wording } from '../posterBrief';
 import { breakHeadline, listHeadings, rotate, selectCyclically, type Heading } from './headings';
@@ -38,18 +39,18 @@ const ACTIONS_BY_CATEGORY: Partial<Record<string, keyof Phrasing['callsToAction'
 
 function listCallsToAction(
   locale: Locale,
-  { topic, schedules }: Interpretation,
+  { topic, schedules, subject }: Interpretation,
   categoryId: string,
 ): string[] {
   if (isWish(topic) || topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
     return [];
   }
   const { topics, callsToAction } = locale.phrasing;
+  const isListing = subject.some((word) => hasClass(word, 'listing'));
+  const action = isListing ? 'enquire' : (ACTIONS_BY_CATEGORY[categoryId] ?? 'visit');
   const hasOwnCalls =
     topics[topic].callsToAction.length > 0 || isStatement(topic) || topic === 'closed';
-  const calls = hasOwnCalls
-    ? topics[topic].callsToAction
-    : callsToAction[ACTIONS_BY_CATEGORY[categoryId] ?? 'visit'];
+  const calls = hasOwnCalls ? topics[topic].callsToAction : callsToAction[action];
   // "Visit us today" would contradict "Sunday only". An inflection may replace the last letter.
   const todayStem = getName(locale, 'calendar', 'today').replace(/\p{M}$/u, '');
   const hasOwnDay = schedules.some(({ bound }) => bound !== 'until');
@@ -124,7 +125,8 @@ function createWording(
   facts: FactCopy,
 ): Wording {
   const { topic } = interpretation;
-  const { heading, lines } = applyQuotes(plainHeading, interpretation, facts.remarks);
+  const remarks = facts.remarks.filter((remark) => !facts.restrictions.includes(remark));
+  const { heading, lines } = applyQuotes(plainHeading, interpretation, remarks);
   const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
   const countLine = shows('count') ? undefined : facts.yearCountLine;
   // The day is the news of a closure, so it leads the lines.
@@ -174,7 +176,7 @@ function createWording(
     },
     factFields,
     extraOffers: facts.extraOffers,
-    notes: [...notes, ...facts.contacts],
+    notes: [...notes, ...facts.restrictions, ...facts.contacts],
   };
 }
 
