@@ -5,6 +5,7 @@ import { PixelRatio, type View } from 'react-native';
 import { MIME_TYPES } from '../../src/services/mimeTypes';
 import type { ImageFile, ImageFormat } from '../../src/services/types';
 import { getEmbeddedFontCss } from './embeddedFonts';
+import { POSTER_STYLE_PROPERTIES } from './posterStyleProperties';
 
 export async function captureView(view: View, size: Size, format: ImageFormat): Promise<ImageFile> {
   if (!(view instanceof HTMLElement)) {
@@ -13,6 +14,7 @@ export async function captureView(view: View, size: Size, format: ImageFormat): 
   const blob = await toBlob(view, {
     ...size,
     pixelRatio: 1,
+    includeStyleProperties: POSTER_STYLE_PROPERTIES,
     fontEmbedCSS: await getEmbeddedFontCss(view),
     // The zoom lays the copy out in device pixels, as a phone does, and not in whole points.
     style: { zoom: String(PixelRatio.get()), width: view.style.width, height: view.style.height },

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openEditor } from '../../../../../test/editorActions';
-import { fillField, pressButton, selectOption, toggleSwitch } from '../../../../../test/formActions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+  toggleSwitch,
+} from '../../../../../test/formActions';
 import { advanceTime } from '../../../../../test/renderApp';
 
 const NAMES = ['Anand Bakery', 'Bright Salon', 'City Gym'];
