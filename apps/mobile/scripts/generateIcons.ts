@@ -22,8 +22,9 @@ const ICON_NAMES = [
 
 const rows = ICON_NAMES.map((name) => {
   const xml = readFileSync(require.resolve(`iconoir/icons/${name}.svg`), 'utf8')
-    // The `Icon` component sets the stroke width.
-    .replace(/ stroke-width="[^"]*"/g, '')
+    // The `Icon` component sets the size and the stroke.
+    .replace(/<svg [^>]*>/, '<svg viewBox="0 0 24 24" fill="none">')
+    .replace(/ stroke(-width|-linecap|-linejoin)?="[^"]*"/g, '')
     .replace(/\n/g, '');
   return `  '${name}': '${xml}',`;
 });

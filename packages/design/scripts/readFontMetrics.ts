@@ -35,8 +35,9 @@ function encodeCoverage(font: Font): string {
   const rangeEnds = codePoints.filter((codePoint) => !covered.has(codePoint + 1));
   return codePoints
     .filter((codePoint) => !covered.has(codePoint - 1))
-    .map((start, index) => `\\u{${start.toString(16)}}-\\u{${rangeEnds[index]?.toString(16)}}`)
-    .join('');
+    .map((start, index) => (start === rangeEnds[index] ? [start] : [start, rangeEnds[index]]))
+    .map((range) => range.map((codePoint) => codePoint?.toString(16)).join('-'))
+    .join(' ');
 }
 
 export function readFontMetrics(fontId: FontId): FontMetrics {

@@ -9,7 +9,8 @@ const coveragePatterns = new Map<FontId, RegExp>();
 export function hasGlyphs(fontId: FontId, text: string): boolean {
   let pattern = coveragePatterns.get(fontId);
   if (!pattern) {
-    pattern = new RegExp(`^[${FONT_METRICS[fontId].coverage}${INVISIBLE_CHARACTERS}]*$`, 'u');
+    const ranges = FONT_METRICS[fontId].coverage.replace(/(\w+) ?/g, '\\u{$1}');
+    pattern = new RegExp(`^[${ranges}${INVISIBLE_CHARACTERS}]*$`, 'u');
     coveragePatterns.set(fontId, pattern);
   }
   return pattern.test(text);

@@ -16,7 +16,7 @@ export type FontMetrics = {
   /** Midpoint of a typical letter, which `layoutText` places at the centre of a line. */
   visualCenter: number;
   spaceWidth: number;
-  /** The code points that have a glyph, as the content of a regular expression character class. */
+  /** The code points that have a glyph, in hexadecimal: `20-7e a0 2010-2015`. */
   coverage: string;
 };
 

@@ -16,7 +16,10 @@ export function Icon({ name, size = 22, color = 'textPrimary', strokeWidth = 1.9
         width={size}
         height={size}
         color={colors[color]}
+        stroke={colors[color]}
         strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
       />
     </View>
   );
