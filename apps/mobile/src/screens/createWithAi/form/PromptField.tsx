@@ -73,7 +73,11 @@ export function PromptField({ value, categoryId, error, onChange }: PromptFieldP
           {value === '' && <ExamplePrompts categoryId={categoryId} onSelect={onChange} />}
         </View>
         <View className="flex-row items-center justify-between gap-3 pb-2 pl-4 pr-2">
-          <Text variant="caption" color={length > MAX_PROMPT_LENGTH ? 'error' : 'textTertiary'}>
+          <Text
+            variant="caption"
+            className="shrink-0"
+            color={length > MAX_PROMPT_LENGTH ? 'error' : 'textTertiary'}
+          >
             {`${length} / ${MAX_PROMPT_LENGTH}`}
           </Text>
           <AssistantButton />
