@@ -6,6 +6,7 @@ import { failOverdueAiJobs } from '../services/aiJobFailures';
 import { runAiJob, type AiJobDependencies } from '../services/aiJobRuns';
 import { purgeExpiredRecords } from '../services/maintenance';
 import { deleteMediaFiles, purgeUnusedMedia } from '../services/mediaDeletion';
+import { RUNNER_PRESET } from './runnerPreset';
 
 type WorkerDependencies = AiJobDependencies;
 
@@ -23,6 +24,7 @@ const CRONTAB = [
 export function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
   const { database, logger } = dependencies;
   return run({
+    preset: RUNNER_PRESET,
     pgPool: database.$client,
     logger: createWorkerLogger(logger),
     // The entry point owns the signals, because it also closes the pool.
