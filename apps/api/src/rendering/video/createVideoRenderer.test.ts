@@ -265,6 +265,14 @@ test('an idle process ends after idleTimeoutMs', async () => {
   await expect.poll(() => isRunning(drawerId), { timeout: 10_000 }).toBe(false);
 });
 
+test('a process ends with its job number maxJobCount', async () => {
+  const singleJobRenderer = createVideoRenderer({ processModulePath, maxJobCount: 1 });
+
+  const { drawerId } = await renderSmallJob(singleJobRenderer, 'last.mp4');
+
+  expect(isRunning(drawerId)).toBe(false);
+});
+
 test('an idle process that loses its parent ends', async () => {
   const child = forkVideoProcess({ ...buildJob('finished.mp4'), outputWidth: 72 });
   await new Promise((resolve) => child.on('message', (reply) => reply === 'done' && resolve()));

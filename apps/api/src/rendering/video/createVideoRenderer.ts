@@ -11,9 +11,12 @@ export type VideoRendererOptions = {
   ffmpegPath?: string;
   /** How long a process waits for another job. */
   idleTimeoutMs?: number;
+  /** A process is replaced after this many jobs, because its memory grows by a quarter in 100. */
+  maxJobCount?: number;
 };
 
 const DEFAULT_IDLE_TIMEOUT_MS = 10 * 60_000;
+const DEFAULT_MAX_JOB_COUNT = 20;
 const PROBE_TIMEOUT_MS = 10_000;
 
 function hasH264Encoder(ffmpegPath: string): boolean {
@@ -32,6 +35,7 @@ export function createVideoRenderer({
   processModulePath,
   ffmpegPath = 'ffmpeg',
   idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
+  maxJobCount = DEFAULT_MAX_JOB_COUNT,
 }: VideoRendererOptions): VideoRenderer {
   const idleTimers = new Map<DrawingProcess, NodeJS.Timeout>();
 
@@ -70,7 +74,11 @@ export function createVideoRenderer({
       signal.throwIfAborted();
       throw error;
     }
-    releaseProcess(drawingProcess);
+    if (drawingProcess.getJobCount() < maxJobCount) {
+      releaseProcess(drawingProcess);
+    } else {
+      await drawingProcess.stop();
+    }
     onProgress(1);
   }
 

@@ -12,6 +12,7 @@ export type VideoReply = number | 'done';
 /** The parent's handle of a process that runs src/videoProcess.ts. */
 export type DrawingProcess = {
   isConnected: () => boolean;
+  getJobCount: () => number;
   /** Resolves to null on success, or to an error after the process and its ffmpeg have ended. */
   runJob: (request: VideoRequest, onProgress: (progress: number) => void) => Promise<Error | null>;
   /** Resolves after the process and its ffmpeg have ended. */
@@ -36,6 +37,7 @@ export function startDrawingProcess(modulePath: string): DrawingProcess {
   });
   const failure = waitForFailure(child, 'The video process');
   const handles = [child, child.channel, child.stderr as Socket | null];
+  let jobCount = 0;
   let finishJob: ((error: Error | null) => void) | undefined;
   void failure.then((error) => finishJob?.(error ?? new Error('The video process ended early')));
 
@@ -43,6 +45,7 @@ export function startDrawingProcess(modulePath: string): DrawingProcess {
     request: VideoRequest,
     onProgress: (progress: number) => void,
   ): Promise<Error | null> {
+    jobCount += 1;
     handles.forEach((handle) => handle?.ref());
     const error = await new Promise<Error | null>((resolve) => {
       finishJob = resolve;
@@ -64,5 +67,5 @@ export function startDrawingProcess(modulePath: string): DrawingProcess {
     clearTimeout(killTimer);
   }
 
-  return { isConnected: () => child.connected, runJob, stop };
+  return { isConnected: () => child.connected, getJobCount: () => jobCount, runJob, stop };
 }
