@@ -7,7 +7,7 @@ import { createNetworkError } from './phone';
 
 // Each edit appends a letter of its own to the title or name that its phone shows. A title thus
 // lists the edits that a version contains.
-export const EDIT_LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const EDIT_LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 const EMPTY_KIT = { phone: null, email: null, website: null, address: null, tagline: null };
 

@@ -4,6 +4,7 @@ import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canva
 import type { BrandDetails, DesignDocument, ImageSource } from '@toran/design';
 import { createArtworkLoader } from '../src/catalog/artworkLoader';
 import { renderScene } from '../src/rendering';
+import { SAMPLE_BRAND } from './sampleBrand';
 
 /** The values of the command-line options of the same names. */
 type SheetOptions = { brand: string; width: string; columns: string; output: string };
@@ -14,15 +15,7 @@ const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="200" height="20
   <circle cx="100" cy="100" r="74" fill="#E2571E"/><path d="M100 50l36 50-36 50-36-50Z" fill="#fff"/>
 </svg>`;
 
-const TYPICAL_BRAND: BrandDetails = {
-  name: 'Sample Store',
-  logoPath: LOGO_PATH,
-  phone: '+919000000021',
-  address: '7, Station Road, Pune',
-  email: null,
-  website: null,
-  tagline: null,
-};
+const TYPICAL_BRAND: BrandDetails = { ...SAMPLE_BRAND, logoPath: LOGO_PATH };
 
 const BRANDS: Record<string, BrandDetails | null> = {
   none: null,

@@ -7,7 +7,6 @@ import {
   addScene,
   animatePoster,
   TRANSITIONS,
-  type BrandDetails,
   type DesignDocument,
   type Timeline,
 } from '@toran/design';
@@ -15,21 +14,13 @@ import { z } from 'zod';
 import { loadCatalog } from '../src/catalog';
 import { getImagePath } from '../src/catalog/imagePaths';
 import { createFrameDrawer, getFrameSize } from '../src/rendering/video/frameDrawer';
+import { SAMPLE_BRAND } from './sampleBrand';
 import { FILTER_OPTIONS, filterTemplates } from './templateFilter';
 
 const GAP = 6;
 const OPENING_FRAMES = [0, 22, 75];
 /** Counted from the start of each later scene. */
 const ENTRANCE_FRAMES = [8, 13, 19, 26, 36, 60];
-const BRAND: BrandDetails = {
-  name: 'Sample Store',
-  logoPath: null,
-  phone: '+919000000021',
-  address: '7, Station Road, Pune',
-  email: null,
-  website: null,
-  tagline: null,
-};
 
 const { values: options } = parseArgs({
   options: {
@@ -63,7 +54,7 @@ function listFrameIndices({ scenes }: Timeline): number[] {
 const catalog = loadCatalog();
 const sources = filterTemplates(catalog.listTemplates(), options).map(({ composition }) => ({
   document: convertToVideo(catalog.composeDocument(composition)),
-  brand: BRAND,
+  brand: SAMPLE_BRAND,
   outputWidth: Number(options.width),
 }));
 if (sources.length === 0) {

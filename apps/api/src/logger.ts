@@ -5,7 +5,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 type SerializedError = { type: string; message: string; stack?: string; cause?: SerializedError };
 
 /** Omits query parameters and PostgreSQL's `detail`, which quote users' data. */
-export function serializeError(error: unknown): SerializedError {
+function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) {
     return { type: typeof error, message: String(error) };
   }

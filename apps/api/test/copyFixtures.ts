@@ -22,7 +22,7 @@ const OWN_TEXTS = {
   date: 'Sunday, 14 March, 6 pm',
 };
 
-export function selectSeeded(items, seed) {
+function selectSeeded(items, seed) {
   return items[parseInt(createShortHash(seed).slice(0, 8), 16) % items.length];
 }
 

@@ -40,7 +40,7 @@ export function buildTask(
   };
 }
 
-function normalize(text: string): string {
+function normalizeText(text: string): string {
   return text.replace(/\s/g, '').toUpperCase();
 }
 
@@ -61,7 +61,7 @@ export function listMissingFacts(document: DesignDocument, wording: Wording): st
       const texts = layers
         .filter((layer) => !role || layer.role === role)
         .map((layer) => layer.text);
-      return !normalize(texts.join('')).includes(normalize(text));
+      return !normalizeText(texts.join('')).includes(normalizeText(text));
     })
     .map(({ text }) => text);
 }

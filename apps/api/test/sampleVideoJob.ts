@@ -9,7 +9,7 @@ import {
 } from '@toran/design';
 import type { FrameSource } from '../src/rendering/video/frameDrawer';
 
-export const HEADLINE_BOX = { x: 60, y: 120, width: 960, height: 300 };
+const HEADLINE_BOX = { x: 60, y: 120, width: 960, height: 300 };
 export const BACKGROUND_COLORS = ['#8E0F35', '#138808'] as const;
 
 function createLayers(headline: string): Layer[] {

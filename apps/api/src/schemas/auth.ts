@@ -5,7 +5,7 @@ import { userSchema } from './users';
 const MAX_PASSWORD_LENGTH = 128;
 
 /** Trimmed and lowercased, so that every spelling of an address names one account. */
-export const accountEmailSchema = z
+const accountEmailSchema = z
   .string()
   .trim()
   .toLowerCase()

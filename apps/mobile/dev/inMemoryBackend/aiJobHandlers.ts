@@ -44,7 +44,7 @@ export function insertAiJob(
 }
 
 /** Finishes `job`, by default the newest: with four sample documents, or with a refund. */
-export function settleAiJob(
+export function finishAiJob(
   records: Records,
   status: 'succeeded' | 'failed',
   job: AiJobRecord = requireRecord(records.aiJobs[0]),
@@ -71,7 +71,7 @@ function toAiJob(records: Records, user: User, { idempotencyKey, ...job }: AiJob
   return { ...job, balance: getBalance(records, user) };
 }
 
-/** These handlers check no balance and no prompt. A job stays pending until `settleAiJob`. */
+/** These handlers check no balance and no prompt. A job stays pending until `finishAiJob`. */
 export const aiJobHandlers: Handlers = {
   createAiJob: {
     route: 'post /ai/jobs',

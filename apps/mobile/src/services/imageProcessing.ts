@@ -15,7 +15,7 @@ const SIGNATURE_BYTE_COUNT = 12;
 
 export type ImageErrorCode = 'imageUnreadable' | 'imageTooLarge';
 
-export class ImageError extends Error {
+class ImageError extends Error {
   override readonly name = 'ImageError';
   readonly code: ImageErrorCode;
 

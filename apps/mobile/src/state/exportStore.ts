@@ -61,7 +61,7 @@ function parseRecord(record: ExportRecord): ExportRecord {
   return record;
 }
 
-export const EXPORT_FORMAT: RecordFormat<ExportRecord> = {
+const EXPORT_FORMAT: RecordFormat<ExportRecord> = {
   keyName: 'export',
   getId: (record) => record.item.id,
   parseRecord,

@@ -51,7 +51,7 @@ function keepFirstPage(query: PersistedQuery): PersistedQuery {
 }
 
 /** Stores only the first page of the most recently loaded lists, which bounds the value's size. */
-export function serializeQueryCache(client: PersistedClient): string {
+function serializeQueryCache(client: PersistedClient): string {
   const { queries } = client.clientState;
   const lists = queries
     .filter(isPagedList)

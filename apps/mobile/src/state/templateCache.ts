@@ -21,7 +21,7 @@ export type TemplateCache = {
   clear: () => Promise<void>;
 };
 
-export const MAX_CACHED_TEMPLATE_COUNT = 300;
+const MAX_CACHED_TEMPLATE_COUNT = 300;
 
 function createIndexEntry({ id, layersJson }: Template): IndexEntry {
   const layers = migrateDocument(layersJson).scenes.flatMap((scene) => scene.layers);

@@ -3,7 +3,7 @@ import { getCanvasSize, type Aspect, type DesignDocument, type Scene } from './d
 import type { Color, ShapeLayer } from './layers';
 
 /** A template covers the scene's own colour with a gradient, as its lowest layer. */
-export function findBackgroundLayer({ layers }: Scene, aspect: Aspect): ShapeLayer | undefined {
+function findBackgroundLayer({ layers }: Scene, aspect: Aspect): ShapeLayer | undefined {
   const [layer] = layers;
   const canvas = getCanvasSize(aspect);
   return layer?.kind === 'shape' && layer.width >= canvas.width && layer.height >= canvas.height

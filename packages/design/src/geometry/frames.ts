@@ -9,7 +9,7 @@ export type Vector = { x: number; y: number };
 /** A point of a frame, from (-1, -1) at its top left corner to (1, 1) at its bottom right. */
 export type Anchor = Vector;
 
-export const MIN_LAYER_SIDE = 24;
+const MIN_LAYER_SIDE = 24;
 const MAX_LAYER_SIDE = 4000;
 const MAX_STRETCHED_WIDTH = 2160;
 /** How much of a layer stays on the canvas, so that it can always be selected again. */

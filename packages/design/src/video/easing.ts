@@ -23,7 +23,7 @@ export function easeOutBack(progress: number): number {
 }
 
 /** Goes from 0 to 1 and back once in each cycle, starting at rest. */
-export function oscillate(cycleCount: number): number {
+export function getOscillation(cycleCount: number): number {
   'worklet';
   return (1 - Math.cos(2 * Math.PI * cycleCount)) / 2;
 }

@@ -1,4 +1,4 @@
-import { easeInOut, easeOut, easeOutBack, getProgress, oscillate } from './easing';
+import { easeInOut, easeOut, easeOutBack, getProgress, getOscillation } from './easing';
 import { applyChange, REST_STATE, type MotionState } from './motionState';
 import type { Emphasis, Entrance, LayerTrack, Motion } from './timeline';
 
@@ -37,7 +37,7 @@ function getEmphasisChange(emphasis: Emphasis, frameIndex: number): Partial<Moti
     return {};
   }
   // The exponent moves the peak to the first third: a quick attack and a slow release.
-  const strength = oscillate(progress ** 0.65);
+  const strength = getOscillation(progress ** 0.65);
   return {
     scale: 1 + emphasis.growth * strength,
     translateY: -emphasis.lift * strength,
@@ -50,10 +50,10 @@ function getMotionChange(motion: Motion, frameIndex: number): Partial<MotionStat
   const cycleCount = Math.max(0, frameIndex - motion.startFrame) / motion.periodFrames;
   switch (motion.kind) {
     case 'float':
-      return { translateY: -motion.amplitude * oscillate(cycleCount) };
+      return { translateY: -motion.amplitude * getOscillation(cycleCount) };
     case 'pulse':
     case 'zoom':
-      return { scale: 1 + motion.amplitude * oscillate(cycleCount) };
+      return { scale: 1 + motion.amplitude * getOscillation(cycleCount) };
     case 'spin':
       return { rotation: motion.amplitude * cycleCount };
     case 'sway':

@@ -1,5 +1,5 @@
 import type { Box } from '../document/layers';
-import { oscillate } from './easing';
+import { getOscillation } from './easing';
 import type { MotionState } from './motionState';
 import type { Particle } from './timeline';
 
@@ -32,7 +32,7 @@ export function getParticleState(particle: Particle, frameIndex: number): Motion
     translateX: x,
     translateY: y,
     rotation: particle.spin * progress,
-    scale: particle.isTwinkling ? 0.1 + 0.9 * oscillate(progress) : 1,
+    scale: particle.isTwinkling ? 0.1 + 0.9 * getOscillation(progress) : 1,
     clipX: 0,
   };
 }

@@ -23,7 +23,7 @@ export const MAX_COPY_WIDTHS: Record<WordField, number> = {
   personName: 10,
   quote: 48,
 };
-export const MAX_WORD_WIDTH = 9;
+const MAX_WORD_WIDTH = 9;
 export const MAX_ITEM_COUNT = 4;
 export const MAX_PRICED_ITEM_COUNT = 6;
 

@@ -17,7 +17,7 @@ export const CONTENT_TYPES = [
   'festival-greeting',
 ] as const;
 
-export const TYPEFACE_IDS = [
+const TYPEFACE_IDS = [
   'festive',
   'script',
   'elegant',
@@ -29,7 +29,7 @@ export const TYPEFACE_IDS = [
 ] as const;
 
 /** What a poster's decoration conveys. A message appears only in artwork sets of its moods. */
-export const MOODS = [
+const MOODS = [
   'bold',
   'professional',
   'elegant',
@@ -43,7 +43,7 @@ export const MOODS = [
   'solemn',
 ] as const;
 
-export const BACKING_SHAPES = [
+const BACKING_SHAPES = [
   'disc',
   'rings',
   'petals',
@@ -218,7 +218,7 @@ export type LanguageFile = z.infer<typeof languageFileSchema>;
 export type Copy = z.infer<typeof copySchema> & Pick<Message, 'offer' | 'itemPrices'>;
 
 /** The optional parts of copy. `offer` includes its prefix and suffix. */
-export const COPY_FIELDS = [
+const COPY_FIELDS = [
   'eyebrow',
   'subheadline',
   'body',

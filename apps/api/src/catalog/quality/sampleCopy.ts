@@ -14,7 +14,7 @@ export const COPY_LENGTHS = ['short', 'long'] as const;
 export type CopyLength = (typeof COPY_LENGTHS)[number];
 
 /** One language for each script. The first word is long, and the words have tall and deep marks. */
-export const SAMPLE_WORDS = {
+const SAMPLE_WORDS = {
   en: 'Congratulations enjoy quality shopping daily at our big new shop',
   hi: 'शुभकामनाएँ पूर्ति छूट शिक्षा खुशियों की नई किरण आज ही',
   ta: 'நல்வாழ்த்துகள் சிறப்பு சலுகை இன்று புதிய கடை பூ நீ',

@@ -1,4 +1,5 @@
 import {
+  getCenter,
   layoutText,
   rotateVector,
   type Frame,
@@ -18,10 +19,6 @@ export type MeasuredText = {
 
 /** Layer positions are rounded to whole units. */
 const OVERLAP_TOLERANCE = 1;
-
-function getCenter({ x, y, width, height }: Frame): Vector {
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 /** Returns the canvas position of the point at `offset` from the centre of `frame`. */
 export function getFramePoint(frame: Frame, offset: Vector): Vector {

@@ -1,7 +1,7 @@
 import { getContrastRatio, type Color } from '@toran/design';
 import { mixColors } from '../../catalog/composition/surfaceColors';
 import type { Palette } from '../../catalog/content/schemas';
-import { darken, getHue, isNeutralColor, lighten, setLightness } from './shades';
+import { darkenColor, getHue, isNeutralColor, lightenColor, setLightness } from './shades';
 
 /** The background: the colour itself, nearly black, nearly white, or a pastel. Best first. */
 export const TONES = ['solid', 'deep', 'pale', 'soft'] as const;
@@ -30,7 +30,7 @@ function isBrightColor(color: Color): boolean {
 
 function createDarkPalette(top: Color, backingColor: Color, accentColor: Color): Palette {
   const depth = mixColors(top, BLACK, 0.62);
-  const accent = lighten(accentColor, top, 5.6);
+  const accent = lightenColor(accentColor, top, 5.6);
   const backing = mixColors(top, backingColor, 0.8);
   return {
     id: 'derived',
@@ -63,16 +63,16 @@ function getShadeBase(color: Color): Color {
 function createLightPalette(background: [Color, Color], color: Color, accentColor: Color): Palette {
   const [, bottom] = background;
   const shadeBase = getShadeBase(color);
-  const depth = darken(shadeBase, WHITE, 13);
-  const ink = darken(depth, bottom, 7);
-  const accent = darken(getShadeBase(accentColor), bottom, 5.2);
+  const depth = darkenColor(shadeBase, WHITE, 13);
+  const ink = darkenColor(depth, bottom, 7);
+  const accent = darkenColor(getShadeBase(accentColor), bottom, 5.2);
   return {
     id: 'derived',
     background,
     depth,
     backing: [mixColors(bottom, WHITE, 0.6), mixColors(bottom, color, 0.3)],
-    shade: darken(shadeBase, WHITE, 4),
-    trim: darken(color, WHITE, 3),
+    shade: darkenColor(shadeBase, WHITE, 4),
+    trim: darkenColor(color, WHITE, 3),
     headline: ink,
     highlight: accent,
     eyebrow: accent,
@@ -83,7 +83,7 @@ function createLightPalette(background: [Color, Color], color: Color, accentColo
     brand: {
       backgroundColor: depth,
       textColor: WHITE,
-      accentColor: lighten(color, depth, 7),
+      accentColor: lightenColor(color, depth, 7),
       accentTextColor: depth,
     },
   };
@@ -92,15 +92,19 @@ function createLightPalette(background: [Color, Color], color: Color, accentColo
 function deriveNeutralPalette(tone: Tone, color: Color, secondColor: Color | null): Palette {
   const accentColor = secondColor ?? NEUTRAL_ACCENTS[tone];
   if (!isBrightColor(color)) {
-    const top = lighten(darken(color, WHITE, 8), BLACK, 1.15);
+    const top = lightenColor(darkenColor(color, WHITE, 8), BLACK, 1.15);
     return createDarkPalette(
       top,
-      tone === 'solid' ? top : darken(accentColor, WHITE, 5),
+      tone === 'solid' ? top : darkenColor(accentColor, WHITE, 5),
       accentColor,
     );
   }
-  const bottom = lighten(mixColors(color, accentColor, tone === 'soft' ? 0.1 : 0.03), BLACK, 12);
-  return createLightPalette([lighten(color, BLACK, 14), bottom], accentColor, accentColor);
+  const bottom = lightenColor(
+    mixColors(color, accentColor, tone === 'soft' ? 0.1 : 0.03),
+    BLACK,
+    12,
+  );
+  return createLightPalette([lightenColor(color, BLACK, 14), bottom], accentColor, accentColor);
 }
 
 /** Returns a palette in which `color` dominates and all text is readable. */
@@ -109,18 +113,18 @@ export function derivePalette(tone: Tone, color: Color, secondColor: Color | nul
     return deriveNeutralPalette(tone, color, secondColor);
   }
   const darkSecondColor = secondColor && !isBrightColor(secondColor) ? secondColor : CHARCOAL;
-  const getTint = (minContrast: number): Color => lighten(color, BLACK, minContrast);
+  const getTint = (minContrast: number): Color => lightenColor(color, BLACK, minContrast);
   const createTintedPalette = (top: Color, bottom: Color): Palette =>
     createLightPalette([top, bottom], color, secondColor ?? color);
   switch (tone) {
     case 'solid':
       return isBrightColor(color)
         ? createTintedPalette(mixColors(getTint(9), WHITE, 0.25), getTint(9))
-        : createDarkPalette(darken(color, WHITE, 7.2), color, secondColor ?? GOLD);
+        : createDarkPalette(darkenColor(color, WHITE, 7.2), color, secondColor ?? GOLD);
     case 'deep':
       return isBrightColor(color)
-        ? createDarkPalette(darken(darkSecondColor, WHITE, 11), color, color)
-        : createDarkPalette(darken(color, WHITE, 13), color, secondColor ?? getTint(12));
+        ? createDarkPalette(darkenColor(darkSecondColor, WHITE, 11), color, color)
+        : createDarkPalette(darkenColor(color, WHITE, 13), color, secondColor ?? getTint(12));
     case 'pale':
       return createTintedPalette(setLightness(color, 0.97), getTint(16.5));
     case 'soft':

@@ -59,11 +59,11 @@ function shiftLightness(color: Color, step: number, other: Color, minContrast: n
 }
 
 /** Returns the lightest shade of `color` that is darker than `other` by `minContrast`. */
-export function darken(color: Color, other: Color, minContrast: number): Color {
+export function darkenColor(color: Color, other: Color, minContrast: number): Color {
   return shiftLightness(color, -LIGHTNESS_STEP, other, minContrast);
 }
 
 /** Returns the darkest tint of `color` that is lighter than `other` by `minContrast`. */
-export function lighten(color: Color, other: Color, minContrast: number): Color {
+export function lightenColor(color: Color, other: Color, minContrast: number): Color {
   return shiftLightness(color, LIGHTNESS_STEP, other, minContrast);
 }

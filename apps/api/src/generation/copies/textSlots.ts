@@ -4,7 +4,7 @@ import type { Wording } from '../posterBrief';
 /** Texts by slot. A slot names one text of a wording, such as `body` or `item-2`, in any layout. */
 export type SlotTexts = Record<string, string>;
 
-export const FIELDS_BY_SLOT = {
+const FIELDS_BY_SLOT = {
   eyebrow: 'eyebrow',
   headline: 'headline',
   subheadline: 'subheadline',

@@ -1,5 +1,4 @@
 import { LANGUAGES } from '@toran/design';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Category } from '../../api/types';
@@ -9,7 +8,7 @@ import { getLocalName } from '../../i18n/names';
 import { radii } from '../../theme/tokens';
 import { OptionTile } from '../controls/OptionTile';
 import { Text } from '../controls/Text';
-import { Skeleton } from '../structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../structure/Skeleton';
 import { CategoryPicture } from './CategoryPicture';
 import { CheckMark } from './CheckMark';
 import { TileGrid } from './TileGrid';
@@ -63,15 +62,14 @@ export function CategoryGrid({ categories, selectedCategoryId, onSelect }: Categ
 }
 
 export function CategoryGridSkeleton() {
-  const { t } = useTranslation();
   const columnCount = useColumnCount();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonGroup>
       <TileGrid columnCount={columnCount}>
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
           <Skeleton key={index} style={{ height: 110, borderRadius: radii.container }} />
         ))}
       </TileGrid>
-    </View>
+    </SkeletonGroup>
   );
 }

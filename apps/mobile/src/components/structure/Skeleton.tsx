@@ -28,7 +28,7 @@ export function Skeleton({ style }: SkeletonProps) {
   );
 }
 
-type SkeletonGroupProps = { className: string; children: ReactNode };
+type SkeletonGroupProps = { className?: string; children: ReactNode };
 
 /** Announces its skeletons to a screen reader as one loading indicator. */
 export function SkeletonGroup({ className, children }: SkeletonGroupProps) {

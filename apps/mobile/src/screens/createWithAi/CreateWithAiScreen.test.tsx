@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { settleAiJob } from '../../../dev/inMemoryBackend';
+import { finishAiJob } from '../../../dev/inMemoryBackend';
 import { readStoredDrafts } from '../../../test/editorActions';
 import { fillField, openTab, pressButton, selectOption } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
@@ -25,7 +25,7 @@ async function startJob() {
 
 async function finishJob(status = 'succeeded') {
   const app = await startJob();
-  settleAiJob(app.backend.records, status);
+  finishAiJob(app.backend.records, status);
   await advanceTime(300);
   return app;
 }
@@ -133,7 +133,7 @@ test('a request that spent the last credits and lost its response resumes after 
 test('a job that finished while the app was closed opens from the recent list', async () => {
   const app = await startJob();
   await app.relaunch();
-  settleAiJob(app.backend.records, 'succeeded');
+  finishAiJob(app.backend.records, 'succeeded');
   await openTab('Create with AI');
 
   await pressButton(/^Masala dosa at ₹49/);
@@ -145,7 +145,7 @@ test('a job that fails after the user left it restores the balance on the tab', 
   const { backend } = await startJob();
   await pressButton('Back');
 
-  settleAiJob(backend.records, 'failed');
+  finishAiJob(backend.records, 'failed');
   await advanceTime(4000);
 
   expect(screen.getByText('Failed. 4 credits refunded.')).toBeOnTheScreen();
@@ -155,7 +155,7 @@ test('a job that fails after the user left it restores the balance on the tab', 
 test('Retry after the polling timeout resumes the same job', async () => {
   const { backend } = await startJob();
   await advanceTime(POLLING_TIMEOUT_MS);
-  settleAiJob(backend.records, 'succeeded');
+  finishAiJob(backend.records, 'succeeded');
 
   await pressButton('Retry');
 

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { hasErrorCode } from '../../api/apiError';
 import { AppBar } from '../../components/structure/AppBar';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { Screen } from '../../components/structure/Screen';
-import { Skeleton } from '../../components/structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
 import { useTemplate } from '../../hooks/useTemplate';
@@ -33,7 +32,6 @@ function EditorPlaceholder({ children }: EditorPlaceholderProps) {
 type TemplateEditorProps = { templateId: string };
 
 function TemplateEditor({ templateId }: TemplateEditorProps) {
-  const { t } = useTranslation();
   const brandKitId = useNewDesignBrandKitId();
   const query = useTemplate(templateId);
 
@@ -53,15 +51,10 @@ function TemplateEditor({ templateId }: TemplateEditorProps) {
       {hasLoadFailed(query) ? (
         <LoadFailure query={query} />
       ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('common.loading')}
-          className="gap-3 px-3.5"
-        >
+        <SkeletonGroup className="gap-3 px-3.5">
           <Skeleton style={{ aspectRatio: 4 / 5 }} />
           <Skeleton style={{ height: 56 }} />
-        </View>
+        </SkeletonGroup>
       )}
     </EditorPlaceholder>
   );

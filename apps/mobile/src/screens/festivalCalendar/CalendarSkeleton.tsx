@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Skeleton } from '../../components/structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { THUMBNAIL_SIZE } from './OccasionRow';
 
 const ROW_COUNT = 6;
 
 export function CalendarSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="gap-3 px-screenInset pt-1"
-    >
+    <SkeletonGroup className="gap-3 px-screenInset pt-1">
       <Skeleton style={{ height: 86 }} />
       <Skeleton style={{ width: 140, height: 20 }} />
       {Array.from({ length: ROW_COUNT }, (_, index) => (
@@ -26,6 +19,6 @@ export function CalendarSkeleton() {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

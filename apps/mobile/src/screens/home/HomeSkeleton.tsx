@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Skeleton } from '../../components/structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { FestivalStripSkeleton } from './FestivalStrip';
 import { TemplateRowSkeleton } from './TemplateRow';
 import { TodayCardSkeleton } from './today/TodayCard';
@@ -21,9 +20,8 @@ function SectionSkeleton({ children }: SectionSkeletonProps) {
 }
 
 export function HomeSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonGroup>
       <View className="px-screenInset py-1">
         <TodayCardSkeleton />
       </View>
@@ -36,6 +34,6 @@ export function HomeSkeleton() {
       <SectionSkeleton>
         <TemplateRowSkeleton />
       </SectionSkeleton>
-    </View>
+    </SkeletonGroup>
   );
 }

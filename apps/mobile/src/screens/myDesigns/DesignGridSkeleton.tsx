@@ -1,21 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TileGrid } from '../../components/catalog/TileGrid';
-import { Skeleton } from '../../components/structure/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { TILE_ASPECT_RATIO } from './CardTile';
 
 const SKELETON_COUNT = 4;
 
 export function DesignGridSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="px-screenInset pt-1"
-    >
+    <SkeletonGroup className="px-screenInset pt-1">
       <TileGrid columnCount={2}>
         {Array.from({ length: SKELETON_COUNT }, (_, index) => (
           <View key={index} className="gap-2.5 pb-2">
@@ -25,6 +18,6 @@ export function DesignGridSkeleton() {
           </View>
         ))}
       </TileGrid>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -52,7 +52,7 @@ function createArchway(input: FlowInput, { top, width, crownHeight }: ArchSize):
   ];
 }
 
-function arrange(input: FlowInput): Arrangement {
+function arrangeLayers(input: FlowInput): Arrangement {
   const { page, copy } = input;
   const arch = getArchSize(input);
   const textWidth = arch.width - 60 - arch.crownHeight * 0.3;
@@ -91,4 +91,8 @@ function arrange(input: FlowInput): Arrangement {
 }
 
 /** Centred text inside an arch, above a hero that takes the rest. */
-export const archwayLayout = defineFlowLayout({ brandStyle: 'bar', maxHeaderHeight: 300, arrange });
+export const archwayLayout = defineFlowLayout({
+  brandStyle: 'bar',
+  maxHeaderHeight: 300,
+  arrangeLayers,
+});

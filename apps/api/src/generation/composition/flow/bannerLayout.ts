@@ -33,7 +33,7 @@ function createPanel({ page, palette }: FlowInput, top: number): Layer[] {
   ];
 }
 
-function arrange(input: FlowInput): Arrangement {
+function arrangeLayers(input: FlowInput): Arrangement {
   const { page, palette, artwork } = input;
   const panelPalette = adaptToSurface(input, getCardColor(palette)).palette;
   const panelInput = { ...omitSealedOffer(input), palette: panelPalette };
@@ -73,5 +73,5 @@ function arrange(input: FlowInput): Arrangement {
 export const bannerLayout = defineFlowLayout({
   brandStyle: 'bar',
   maxHeaderHeight: Infinity,
-  arrange,
+  arrangeLayers,
 });

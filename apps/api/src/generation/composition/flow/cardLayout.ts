@@ -20,7 +20,7 @@ const MAX_HERO_WIDTH = 470;
 /** A fraction of the card's height. */
 const MAX_CARD_GROWTH = 0.15;
 
-function arrange(input: FlowInput): Arrangement {
+function arrangeLayers(input: FlowInput): Arrangement {
   const { page, copy, heroScale } = input;
   const { top } = getHeadingZone(input);
   const heroWidth = MAX_HERO_WIDTH * Math.min(1, Math.sqrt(heroScale) * 1.05);
@@ -61,5 +61,5 @@ function arrange(input: FlowInput): Arrangement {
 export const cardLayout = defineFlowLayout({
   brandStyle: 'bar',
   maxHeaderHeight: FLAT_HEADER_HEIGHT,
-  arrange,
+  arrangeLayers,
 });

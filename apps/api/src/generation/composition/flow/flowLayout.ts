@@ -20,7 +20,7 @@ export type FlowLayout = BaseLayout<FlowCopy> & { maxHeaderHeight: number };
 type FlowLayoutDefinition = {
   brandStyle: BrandOverlayStyle;
   maxHeaderHeight: number;
-  arrange: (input: FlowInput) => Arrangement;
+  arrangeLayers: (input: FlowInput) => Arrangement;
 };
 
 /** A header that does not hang down at the sides. */
@@ -28,11 +28,11 @@ export const FLAT_HEADER_HEIGHT = 190;
 /** The owner can still add this many layers to the fullest poster. */
 const RESERVED_LAYER_COUNT = 15;
 
-/** Returns a layout that uses the lowest density at which `arrange` fits. */
-export function defineFlowLayout({ arrange, ...layout }: FlowLayoutDefinition): FlowLayout {
+/** Returns a layout that uses the lowest density at which `arrangeLayers` fits. */
+export function defineFlowLayout({ arrangeLayers, ...layout }: FlowLayoutDefinition): FlowLayout {
   function createLayers(input: LayoutInput<FlowCopy>): Layer[] {
     for (const density of DENSITIES) {
-      const arrangement = arrange(applyDensity(input, density));
+      const arrangement = arrangeLayers(applyDensity(input, density));
       const isLast = density === DENSITIES.at(-1);
       if (arrangement.spareHeight >= 0 || isLast) {
         const layers = arrangement.createLayers();

@@ -21,7 +21,7 @@ const MAX_HERO_WIDTH = 540;
 /** The hero's width where no details stand beside it. */
 const LONE_HERO_WIDTH = 820;
 
-function arrange(input: FlowInput): Arrangement {
+function arrangeLayers(input: FlowInput): Arrangement {
   const { page, heroScale } = input;
   const { top } = getHeadingZone(input);
   const column = { x: MARGIN, width: CONTENT_WIDTH, alignment: 'left' } as const;
@@ -60,5 +60,5 @@ function arrange(input: FlowInput): Arrangement {
 export const showcaseLayout = defineFlowLayout({
   brandStyle: 'bar',
   maxHeaderHeight: FLAT_HEADER_HEIGHT,
-  arrange,
+  arrangeLayers,
 });

@@ -13,7 +13,7 @@ const MAX_HERO_WIDTH = 520;
 const MAX_CARD_GROWTH = 0.2;
 const EDGE_MARGIN = 40;
 
-function arrange(input: FlowInput): Arrangement {
+function arrangeLayers(input: FlowInput): Arrangement {
   const { page, heroScale } = input;
   const { top, column } = getHeadingZone(input);
   const heading = createHeading(input, column, HEADLINE_SIZES[page.aspect]);
@@ -50,5 +50,5 @@ function arrange(input: FlowInput): Arrangement {
 export const sideCardLayout = defineFlowLayout({
   brandStyle: 'bar',
   maxHeaderHeight: 460,
-  arrange,
+  arrangeLayers,
 });

@@ -13,7 +13,7 @@ import {
 } from './heroArea';
 import { scaleGap } from './sizes';
 
-function arrange(input: FlowInput): Arrangement {
+function arrangeLayers(input: FlowInput): Arrangement {
   const { page } = input;
   const { top, column } = getHeadingZone(input);
   const heading = createHeading(input, column, HEADLINE_SIZES[page.aspect]);
@@ -44,4 +44,8 @@ function arrange(input: FlowInput): Arrangement {
 }
 
 /** A centred heading, the hero and a card of details, one below the other. */
-export const towerLayout = defineFlowLayout({ brandStyle: 'bar', maxHeaderHeight: 620, arrange });
+export const towerLayout = defineFlowLayout({
+  brandStyle: 'bar',
+  maxHeaderHeight: 620,
+  arrangeLayers,
+});
