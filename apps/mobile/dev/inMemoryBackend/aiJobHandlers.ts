@@ -12,7 +12,7 @@ const AI_JOB_COST = 4;
 const AI_JOB_PAGE_SIZE = 20;
 
 /** Stores a pending job and its charge. */
-export function insertAiJob(
+function insertAiJob(
   records: Records,
   user: User,
   { prompt, brandKitId = user.defaultBrandKitId, ...params }: AiJobInput,

@@ -1,5 +1,5 @@
 export { FIXED_CODE } from './accountHandlers';
-export { insertAiJob, finishAiJob } from './aiJobHandlers';
+export { finishAiJob } from './aiJobHandlers';
 export { insertChatMessage, SAMPLE_REPLY } from './assistantHandlers';
 export { createInMemoryBackend, type InMemoryBackend } from './createInMemoryBackend';
 export { advanceRender, insertExport, removeExport } from './exportRecords';
