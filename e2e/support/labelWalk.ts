@@ -9,6 +9,8 @@ import { listClippedLabels } from './clippedLabels';
 type Role = Parameters<Page['getByRole']>[0];
 
 export type LabelWalk = {
+  language: InterfaceLanguage;
+  getText: (key: string) => string;
   /** Finds a control by the translation key of its name. A placeholder matches any text. */
   find: (role: Role, key: string) => Locator;
   /** Records the clipped labels of the screen, and saves its picture. */
@@ -17,6 +19,7 @@ export type LabelWalk = {
   open: (role: Role, key: string) => Promise<void>;
   /** Opens the sheet of a button, inspects it and closes it. */
   inspectSheet: (key: string) => Promise<void>;
+  closeSheet: () => Promise<void>;
   goBack: () => Promise<void>;
   faults: string[];
 };
@@ -52,12 +55,16 @@ export function createLabelWalk(page: Page, language: InterfaceLanguage): LabelW
   const labelPattern = `\\p{Script=${UNICODE_SCRIPT_NAMES[LANGUAGES[language].script]}}`;
   const faults: string[] = [];
 
-  function find(role: Role, key: string): Locator {
+  function getText(key: string): string {
     const text = readText(language, key) ?? readText('en', key);
     if (text === undefined) {
       throw new Error(`No translation has the key "${key}"`);
     }
-    return page.getByRole(role, { name: toNamePattern(text) }).last();
+    return text;
+  }
+
+  function find(role: Role, key: string): Locator {
+    return page.getByRole(role, { name: toNamePattern(getText(key)) }).last();
   }
 
   async function inspect(screenName: string): Promise<void> {
@@ -72,13 +79,17 @@ export function createLabelWalk(page: Page, language: InterfaceLanguage): LabelW
     await inspect(key);
   }
 
-  async function inspectSheet(key: string): Promise<void> {
-    await open('button', key);
+  async function closeSheet(): Promise<void> {
     // The backdrop shows above even the tallest sheet.
     await page.mouse.click(180, 2);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
+  async function inspectSheet(key: string): Promise<void> {
+    await open('button', key);
+    await closeSheet();
+  }
+
   const goBack = (): Promise<void> => find('button', 'common.back').click();
-  return { find, inspect, open, inspectSheet, goBack, faults };
+  return { language, getText, find, inspect, open, inspectSheet, closeSheet, goBack, faults };
 }
