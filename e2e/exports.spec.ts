@@ -31,6 +31,8 @@ test('7. Video export: a 15 s video with two scenes and music renders and plays'
   page,
 }) => {
   test.slow();
+  // With reduced motion, the player does not start by itself.
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   const account = await createAccount();
   await createDesign(account, { title: 'Breakfast' });
   await openMyDesigns(page, account);
