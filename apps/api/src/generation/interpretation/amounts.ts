@@ -3,9 +3,11 @@ import {
   getNumber,
   hasClass,
   hasId,
+  hasTag,
   hasTrailingClass,
   isAvailable,
   isDash,
+  isUnknownWord,
   type Span,
   type Token,
 } from './tokens';
@@ -25,6 +27,7 @@ const CARATS = [14, 18, 22, 24];
 const MIN_RATE = 100;
 /** A larger number before "kg" is a price, since no shop advertises a tonne. */
 const MAX_WEIGHT = 999;
+const MIN_LISTED_RATE = 20;
 const MAX_RANGE_RATIO = 20;
 const MAX_LEADING_CURRENCY_LENGTH = 3;
 
@@ -61,6 +64,23 @@ function leadsNextNumber(tokens: Token[], index: number): boolean {
   );
 }
 
+function isBeforeRateUnit(tokens: Token[], index: number): boolean {
+  return tokens[index]?.kind === 'number' && hasId(tokens[index + 1], 'unit', ['kg', 'dozen']);
+}
+
+/** True for "jalebi 200 kilo" and "tomato 40 kg onion 30 kg", and false for "rice 25 kg bag". */
+function isRateOfGoods(tokens: Token[], index: number, value: number): boolean {
+  const previous = tokens[index - 1];
+  const isInList = tokens.some((_, other) => other !== index && isBeforeRateUnit(tokens, other));
+  return (
+    isBeforeRateUnit(tokens, index) &&
+    (hasTag(previous, 'product') || isUnknownWord(previous)) &&
+    !hasClass(tokens[index + 2], 'measure', 'preposition', 'postposition', 'price', 'only') &&
+    !tokens.some((token) => hasClass(token, 'currency')) &&
+    value >= (isInList ? MIN_LISTED_RATE : MIN_RATE)
+  );
+}
+
 /** True for the bare numbers of "fees 1500 month" and "silver 91000 kilo". */
 function isRate(tokens: Token[], index: number, value: number): boolean {
   const unit = tokens[index + 1];
@@ -70,7 +90,8 @@ function isRate(tokens: Token[], index: number, value: number): boolean {
     value >= MIN_RATE &&
     hasClass(tokens[index - 1], 'price', 'salary') &&
     hasId(unit, 'unit', ['kg', 'litre', 'day', 'month', 'year']);
-  return !isPriceNext && (isNamedRate || (value > MAX_WEIGHT && hasId(unit, 'unit', ['kg'])));
+  const isTooHeavy = value > MAX_WEIGHT && hasId(unit, 'unit', ['kg']);
+  return !isPriceNext && (isNamedRate || isTooHeavy || isRateOfGoods(tokens, index, value));
 }
 
 function readSingleAmount(tokens: Token[], start: number): Amount | undefined {

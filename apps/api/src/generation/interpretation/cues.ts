@@ -1,10 +1,11 @@
+import { isNeededByPhrase } from './neededCues';
 import {
   extendSpan,
   hasClass,
   hasId,
-  hasLeadingClass,
   hasTag,
   hasTopic,
+  hasTrailingClass,
   isAvailable,
   isContent,
   isUnknownWord,
@@ -50,38 +51,10 @@ function accompaniesCue(token: Token, topic: PosterTopic): boolean {
   return (
     hasClass(token, 'wish') ||
     hasTopic(token, 'greeting') ||
+    ((topic === 'admission' || topic === 'offer') && hasClass(token, 'underway')) ||
+    (topic === 'offer' && hasTrailingClass(token, 'off')) ||
     (isAboutBusiness && hasClass(token, 'business')) ||
     (isWish(topic) && hasId(token, 'unit', ['day']))
-  );
-}
-
-/** True in "may this Diwali bring joy", where the sentence needs the cue. */
-function isInsideSentence(tokens: Token[], span: Span): boolean {
-  const clause = extendSpan(tokens, span, isAvailable);
-  const [before, after] = [
-    tokens.slice(clause.start, span.start),
-    tokens.slice(span.end, clause.end),
-  ];
-  const isLinked = hasLeadingClass(before.at(-1), 'this') || hasClass(after[0], 'postposition');
-  return isLinked && before.some(isContent) && after.some(isContent);
-}
-
-/** True in "50th birthday" and "1000 happy customers", where the number needs the cue. */
-function isNumbered(tokens: Token[], { start }: Span, topic: PosterTopic): boolean {
-  const previous = tokens[start - 1];
-  const isOrdinal = hasClass(previous, 'ordinal') && tokens[start - 2]?.kind === 'number';
-  return isAvailable(previous) && (isOrdinal || (topic === 'thanks' && previous.kind === 'number'));
-}
-
-/** True for the cue of "experience required", which asks for no worker. */
-function isRequirement(tokens: Token[], span: Span): boolean {
-  const clause = extendSpan(tokens, span, isAvailable);
-  const hasEarlierCue = tokens.slice(0, span.start).some((token) => hasTopic(token, 'hiring'));
-  const hasEarlierJob = tokens.slice(0, clause.start).some((token) => hasTag(token, 'role'));
-  return (
-    hasTopic(tokens[span.start], 'hiring') &&
-    isUnknownWord(tokens[span.start - 1]) &&
-    (hasEarlierCue || hasEarlierJob)
   );
 }
 
@@ -203,8 +176,7 @@ export function takeCues(tokens: Token[], topic: PosterTopic, occasionId: string
       (isCue(token, topic) || announcesArrival(tokens, index, topic)) &&
       !startsGoodsName(tokens, index, topic),
   )
-    .filter((span) => !isInsideSentence(tokens, span) && !isNumbered(tokens, span, topic))
-    .filter((span) => !isRequirement(tokens, span))
+    .filter((span) => !isNeededByPhrase(tokens, span, topic))
     .filter((span) => topic !== 'event' || !startsEventName(tokens, span))
     .filter(({ start, end }) => !namesOtherOccasion(tokens.slice(start, end), occasionId))
     .map((span) => {
@@ -213,11 +185,16 @@ export function takeCues(tokens: Token[], topic: PosterTopic, occasionId: string
         .some((token) => hasTag(token, 'occasion'));
       const accompaniesOccasion = (token: Token): boolean =>
         hasOccasion && (hasClass(token, 'reason') || token.key === 'day');
+      // The "shop" of "cake shop opening" says what opens.
+      const endsShopName = (token: Token): boolean =>
+        hasClass(token, 'business') && hasTag(tokens[tokens.indexOf(token) - 1], 'product');
       return extendSpan(
         tokens,
         span,
         (token) =>
-          isAvailable(token) && (accompaniesCue(token, topic) || accompaniesOccasion(token)),
+          isAvailable(token) &&
+          !(topic === 'opening' && endsShopName(token)) &&
+          (accompaniesCue(token, topic) || accompaniesOccasion(token)),
       );
     });
   spans.forEach((span) => markUsed(tokens, span));

@@ -65,7 +65,12 @@ function readEnglishDeal(tokens: Token[], start: number): Deal | undefined {
   const bought = toSide(tokens.slice(start + 1, boughtEnd));
   const freeEnd = extendSpan(tokens, { start: getIndex, end: getIndex + 1 }, isSideWord).end;
   const free = tokens.slice(getIndex + 1, freeEnd);
-  if (hasClass(tokens[freeEnd], 'free') && free.length > 0 && free.length <= MAX_SIDE_LENGTH) {
+  // In "get 1 and a cover free", the cover is a second gift.
+  const isOneGift =
+    free.length > 0 &&
+    free.length <= MAX_SIDE_LENGTH &&
+    !(free[0]?.kind === 'number' && hasClass(free[1], 'and'));
+  if (hasClass(tokens[freeEnd], 'free') && isOneGift) {
     return { start, end: freeEnd + 1, bought, free: toSide(free) };
   }
   const gift = tokens.slice(

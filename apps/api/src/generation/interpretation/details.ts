@@ -4,6 +4,7 @@ import {
   hasClass,
   hasLeadingClass,
   hasTag,
+  hasTrailingClass,
   isContent,
   listSpans,
   type Phrase,
@@ -107,6 +108,13 @@ function rejoinSeries(remainders: Remainder[]): Phrase[] {
   return phrases;
 }
 
+/** False for "भाड़े पर भी मिलेगा", which adds to goods that another phrase names. */
+function isListing(phrase: Phrase): boolean {
+  return (
+    phrase.some((word) => hasClass(word, 'listing')) && !hasTrailingClass(phrase[0], 'listing')
+  );
+}
+
 function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): Phrase | undefined {
   const candidates = phrases.filter(
     (phrase) =>
@@ -120,7 +128,7 @@ function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): P
     !hasLeadingClass(first[0], 'connector') &&
     !hasList;
   return (
-    candidates.find((phrase) => phrase.some((word) => hasClass(word, 'listing'))) ??
+    candidates.find(isListing) ??
     // The food of "PG for girls, with food" is an extra.
     candidates.find(
       (phrase) =>

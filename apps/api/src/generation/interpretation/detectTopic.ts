@@ -40,11 +40,13 @@ function namesNewProduct(tokens: Token[]): boolean {
 
 /** Also true for a cue such as "today's rate". */
 function mentionsToday(tokens: Token[]): boolean {
-  return tokens.some(
-    ({ tags, innerTags = [] }) =>
-      [...tags, ...innerTags].some(({ id }) => id === 'today') ||
-      (innerTags.length > 0 && tags.some(({ id, isName }) => id === 'rates' && isName)),
-  );
+  return tokens
+    .filter((token) => !hasClass(token, 'action'))
+    .some(
+      ({ tags, innerTags = [] }) =>
+        [...tags, ...innerTags].some(({ id }) => id === 'today') ||
+        (innerTags.length > 0 && tags.some(({ id, isName }) => id === 'rates' && isName)),
+    );
 }
 
 /** A tribute on an occasion, such as Gandhi Jayanti, is a greeting and no bereavement. */
@@ -94,6 +96,15 @@ export function detectTopic({
     (token) => hasTopic(token, 'notice') && hasClass(token, 'restriction'),
   );
   const isAvailability = tokens.some(({ key }) => key === 'available') && !hasTerm('event');
+  // "Pay" is also a request to customers.
+  const hasSalary = tokens.some(
+    (token, index) =>
+      hasClass(token, 'salary') && token.key !== 'pay' && tokens[index + 1]?.kind === 'number',
+  );
+  const hasOwnEvent = tokens.some(
+    (token) => hasTag(token, 'event') && !hasId(token, 'event', ['demo-class']),
+  );
+  const isReopening = tokens.some(({ key }) => key.startsWith('reopen'));
   const hasScore = hasCue('greeting') && !hasProduct && hasWord('percent');
   const isResult =
     (hasWord('achievement') || hasScore) &&
@@ -114,6 +125,7 @@ export function detectTopic({
         !isSelling &&
         !hasCue('birthday', 'anniversary', 'greeting'),
     ],
+    ['hiring', hasSalary && !isSelling && !hasCue('notice', 'reminder')],
     ['opening', hasCue('opening') && !hasCue('offer', 'closed', 'admission', 'moved')],
     // Urdu and Marathi have one word for a birthday and an anniversary.
     [
@@ -135,7 +147,7 @@ export function detectTopic({
     ['goodMorning', hasCue('goodMorning') && !isSelling && !hasPrice],
     ['goodNight', hasCue('goodNight') && !isSelling && !hasPrice],
     ['quote', hasCue('quote') && !isSelling && !hasPrice],
-    ['admission', hasCue('admission') && !hasCue('offer') && !hasTerm('event')],
+    ['admission', hasCue('admission') && !hasCue('offer') && !hasOwnEvent],
     ['launch', hasCue('launch') && !hasCue('offer') && !hasTerm('event')],
     [
       'arrival',
@@ -179,6 +191,7 @@ export function detectTopic({
     ['menu', priceCount >= MIN_MENU_LENGTH && !hasOccasion],
     ['event', hasDay && hasTime && !hasProduct && !hasWord('negation', 'open')],
     ['offer', hasPrice || isSellingGoods],
+    ['notice', isReopening && !hasTime],
     ['timings', hasWord('open') && hasSchedule],
     ['greeting', hasGreeting],
     ['event', hasDay && hasTime && !hasWord('negation')],

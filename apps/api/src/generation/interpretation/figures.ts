@@ -8,6 +8,7 @@ import {
   hasTrailingClass,
   isAvailable,
   isDash,
+  isUnknownWord,
   type Span,
   type Token,
 } from './tokens';
@@ -31,6 +32,8 @@ export type Figure = Span & {
   isConditional: boolean;
 };
 
+/** In tokens, with the word "discount". */
+const MAX_DISCOUNT_NAME_LENGTH = 3;
 const MAX_HOUR = 12;
 const MIN_BARE_PRICE = 10;
 const MIN_PRICE_BEFORE_WORD = 100;
@@ -38,7 +41,7 @@ const MIN_PRICE_BEFORE_WORD = 100;
 const MIN_PRICE_AFTER_NAME = 1000;
 
 function findQualifier(words: Token[], role: Figure['role']): Figure['qualifier'] {
-  if (role === 'price' && words.some((word) => hasClass(word, 'from'))) {
+  if (role === 'price' && words.some((word) => hasClass(word, 'from', 'underway'))) {
     return 'starting';
   }
   const qualifiers =
@@ -52,13 +55,21 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
   const isJoined =
     (previous?.kind === 'word' && !tokens[amount.start]?.hasSpaceBefore) ||
     (next?.hasSpaceBefore === false && (next.kind === 'word' || next.key === '+'));
+  // In "biryani 180 family pack 499", the family starts the next item.
+  const afterNext = tokens[amount.end + 1];
+  const countsPeople =
+    hasClass(next, 'relation') &&
+    !(
+      hasTag(previous, 'product') &&
+      (afterNext?.kind === 'number' || hasClass(afterNext, 'measure'))
+    );
   const isQuantity =
-    hasTag(next, 'unit') || hasClass(next, 'ordinal', 'relation', 'measure', 'oClock');
+    countsPeople || hasTag(next, 'unit') || hasClass(next, 'ordinal', 'measure', 'oClock');
   const isYear = /^20(1[1-9]|[23]\d)$/.test(amount.digits) && !isQualified;
   const isBeforeNoun = isAvailable(next) && next.kind === 'word' && !hasTag(next, 'word');
   const isHourRange =
     amount.value <= MAX_HOUR &&
-    (next?.key === 'to' || isDash(next)) &&
+    (next?.key === 'to' || isDash(next) || hasTrailingClass(next, 'from')) &&
     Number(getNumber(tokens[amount.end + 1])) <= MAX_HOUR;
   const isCount =
     hasClass(previous, 'only') && isBeforeNoun && amount.value < MIN_PRICE_BEFORE_WORD;
@@ -83,7 +94,7 @@ function hasCondition(
   tokens: Token[],
   { start, end }: Span,
   amount: Amount,
-  hasOff: boolean,
+  { hasOff, hasUnit }: { hasOff: boolean; hasUnit: boolean },
 ): boolean {
   const [previous, next] = [tokens[start - 1], tokens[end]];
   const hasUpTo = hasLeadingClass(previous, 'upTo') || hasTrailingClass(tokens[end - 1], 'upTo');
@@ -98,9 +109,16 @@ function hasCondition(
     isAvailable(next) &&
     hasClass(next, 'condition') &&
     !hasOff &&
+    (!hasUnit || hasLeadingClass(next, 'condition')) &&
     !hasClass(tokens[end - 1], 'starting') &&
     !leadsNextAmount;
-  return isLimit || isAfterCondition || isBeforeCondition;
+  // "10% early bird discount"
+  const isNamedDiscount =
+    amount.isPercent &&
+    !hasOff &&
+    isUnknownWord(next) &&
+    tokens.slice(end + 1, end + MAX_DISCOUNT_NAME_LENGTH).some((word) => word.key === 'discount');
+  return isLimit || isAfterCondition || isBeforeCondition || isNamedDiscount;
 }
 
 function createFigure(tokens: Token[], amount: Amount, minStart: number): Figure | undefined {
@@ -114,7 +132,10 @@ function createFigure(tokens: Token[], amount: Amount, minStart: number): Figure
     (amount.isPercent
       ? words.some((word) => hasClass(word, 'upTo'))
       : unit !== undefined || amount.multiplierId !== undefined);
-  const isConditional = hasCondition(tokens, { start, end }, amount, hasOff);
+  const isConditional = hasCondition(tokens, { start, end }, amount, {
+    hasOff,
+    hasUnit: unit !== undefined,
+  });
   // "100% pure" and "98% marks" are no discounts.
   const isBeforeNoun =
     isAvailable(next) &&

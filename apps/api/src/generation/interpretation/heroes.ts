@@ -1,5 +1,5 @@
 import type { Lexicon } from './lexicon';
-import { findTag, hasTag, type Phrase, type Tag, type Token } from './tokens';
+import { findTag, hasClass, hasTag, type Phrase, type Tag, type Token } from './tokens';
 import { isWish, type PosterTopic } from './topics';
 
 /** The catalog illustrates an anniversary with rings, which suit only a couple. */
@@ -12,14 +12,23 @@ const HERO_IDS_BY_TOPIC: Partial<Record<PosterTopic, string[]>> = {
 
 type HeroSources = { topic: PosterTopic; pictureTags: Tag[]; subject: Phrase; tokens: Token[] };
 
+/** A name is no evidence of a faith, so only the words of a rite or the Urdu script select a symbol. */
+function selectMemorialHeroId(tokens: Token[]): string {
+  if (tokens.some(({ text }) => /\p{Script=Arabic}/u.test(text))) {
+    return 'crescent-lantern';
+  }
+  return tokens.some((token) => hasClass(token, 'hinduRite'))
+    ? 'single-diya'
+    : 'mountain-path-at-sunrise';
+}
+
 /** Best first: what the prompt asks to see, its subject, and the other goods that it names. */
 export function listHeroIds(
   lexicon: Lexicon,
   { topic, pictureTags, subject, tokens }: HeroSources,
 ): string[] {
   if (topic === 'condolence') {
-    const isUrdu = tokens.some(({ text }) => /\p{Script=Arabic}/u.test(text));
-    return [isUrdu ? 'crescent-lantern' : 'single-diya'];
+    return [selectMemorialHeroId(tokens)];
   }
   const { product, picture } = lexicon.terms;
   const listIds = (tags: Tag[]): string[] =>

@@ -3,6 +3,7 @@ import type { ContentType } from '../../catalog/content/schemas';
 import type { DesignHints } from '../posterBrief';
 import { assignRemainders, type Assignment } from './assignRemainders';
 import { normalizeMetalNames } from './bullion';
+import { insertClauseBreaks } from './clauseBreaks';
 import { takeDeceasedName } from './condolence';
 import { isPartialClosure, takeReopening } from './closure';
 import { takeContacts, type Contact } from './contacts';
@@ -18,9 +19,10 @@ import { findOccasionByDate, findOccasionHint, findOccasionId } from './occasion
 import { takeFigures } from './offers';
 import { readTokens } from './readTokens';
 import { takeSchedules, type Schedule } from './schedules';
+import { takeSender } from './sender';
 import { findTag, hasTopic, markUsed, type Phrase, type Token } from './tokens';
 import { CONTENT_TYPES_BY_TOPIC, isWish, type PosterTopic } from './topics';
-import { takePersonName, takePleasantries, takeSender, takeYearCount } from './wishes';
+import { takePersonName, takePleasantries, takeYearCount } from './wishes';
 
 export type Interpretation = Assignment & {
   topic: PosterTopic;
@@ -105,7 +107,7 @@ export function interpretPrompt(
   prompt: string,
   language: LanguageCode,
 ): Interpretation {
-  const tokens = readTokens(lexicon, prompt, language);
+  const tokens = insertClauseBreaks(readTokens(lexicon, prompt, language));
   const quotes = takeQuotes(tokens);
   const quotedTokens = readTokens(lexicon, quotes.join('\n'));
   const contacts = takeContacts(tokens);

@@ -68,7 +68,9 @@ function needsLabel(
     hasClass(label.words[0], 'preposition') &&
     !namesProduct(label) &&
     !label.words.some((word) => hasClass(word, 'all'));
-  return hasRival || (isRestriction && offerCount > 1);
+  const isAudience =
+    label.end === offer.start && hasClass(label.words.at(-1), 'relation') && !namesProduct(label);
+  return hasRival || ((isRestriction || isAudience) && offerCount > 1);
 }
 
 /** Returns the remainder that tells each of `offers` from the others, where one is needed. */

@@ -1,11 +1,14 @@
 import { releaseSchedule, type Schedule } from './schedules';
 import {
+  extendSpan,
+  hasClass,
   hasLeadingClass,
   hasTag,
   hasTopic,
   hasTrailingClass,
   isAvailable,
   isContent,
+  isUnknownWord,
   type Token,
 } from './tokens';
 import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
@@ -28,6 +31,16 @@ function isRedundant(
   );
 }
 
+/** True for the second day of "closed today, orders will be delivered tomorrow". */
+function isAfterOtherNews(tokens: Token[], schedule: Schedule): boolean {
+  const { start, end } = extendSpan(tokens, schedule, isAvailable);
+  return (
+    tokens.slice(start, schedule.start).some(isUnknownWord) &&
+    !tokens.slice(start, end).some((token) => hasClass(token, 'open')) &&
+    !tokens.slice(schedule.end, end).some((token) => hasTopic(token, 'closed'))
+  );
+}
+
 /** True for the dates of "last date 5 May", "order before Friday" and "book yours today". */
 function belongsToPhrase(
   tokens: Token[],
@@ -38,15 +51,28 @@ function belongsToPhrase(
   const label = tokens
     .slice(0, schedule.start)
     .findLast((token) => token.kind === 'break' || isContent(token));
-  if (!isAvailable(label) || label.kind !== 'word' || topic === 'closed') {
+  if (!isAvailable(label) || label.kind !== 'word') {
     return false;
+  }
+  if (topic === 'closed') {
+    return !isFirst && isAfterOtherNews(tokens, schedule);
   }
   if (hasTag(label, 'topic')) {
     return hasTopic(label, 'timings', 'reminder');
   }
   const isAdverb =
     isLoneDay(schedule, ['today', 'daily']) && topic !== 'event' && !hasTag(label, 'product');
-  return !isFirst || isAdverb || schedule.words[0]?.key === 'before';
+  const isOwnAppointment =
+    topic === 'admission' &&
+    (isUnknownWord(label) || hasTag(label, 'event')) &&
+    tokens[schedule.start - 1]?.key === 'on';
+  return (
+    !isFirst ||
+    isAdverb ||
+    isOwnAppointment ||
+    hasLeadingClass(label, 'open', 'clauseEnd') ||
+    schedule.words[0]?.key === 'before'
+  );
 }
 
 /** True for the days of "except Sunday", "not on Sunday" and "रविवार को छोड़कर". */
@@ -74,6 +100,7 @@ export function keepMainSchedules(
     (schedule, index) =>
       hasNoDate ||
       isExcluded(tokens, schedule) ||
+      (topic !== 'closed' && hasTrailingClass(tokens[schedule.end], 'open')) ||
       belongsToPhrase(tokens, schedule, index === 0, topic),
   );
   released.forEach(releaseSchedule);

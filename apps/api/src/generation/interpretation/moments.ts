@@ -146,6 +146,7 @@ function readNamedDay(tokens: Token[], start: number): Moment | undefined {
   if (!dayId || (isAbbreviation && isBeforeNoun)) {
     return undefined;
   }
+  const isPlural = hasId(token, 'calendar', WEEKDAYS) && token?.key === `${dayId}s`;
   const dayPartId = readTime(tokens, index + 1) ? undefined : findCalendarId(next, DAY_PARTS);
   return {
     kind: 'day',
@@ -154,7 +155,7 @@ function readNamedDay(tokens: Token[], start: number): Moment | undefined {
     dayId,
     dayPartId,
     hasThis,
-    modifier,
+    modifier: modifier ?? (isPlural ? 'every' : undefined),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Figure } from './figures';
 import {
   extendSpan,
+  getNumber,
   hasClass,
   hasTag,
   isAvailable,
@@ -16,6 +17,7 @@ export type Offer = Figure & { label: Phrase; isLabelFirst?: boolean };
 
 const MIN_LONE_PRICE = 100;
 const MIN_SALARY = 3000;
+const MAX_MULTI_BUY_COUNT = 6;
 
 /** "Dosa 50" is a price; the number of "Redmi 13 at ₹9999" is not. */
 function isBarePrice(tokens: Token[], figure: Figure, figures: Figure[]): boolean {
@@ -32,7 +34,10 @@ function isBarePrice(tokens: Token[], figure: Figure, figures: Figure[]): boolea
   const isAfterWord = label?.kind === 'word' || label?.key === ')';
   const isLarge = figure.value >= MIN_LONE_PRICE;
   const hasOtherPrice = figures.some((other) => other !== figure && other.role === 'price');
-  const endsPhrase = !isAvailable(next) || !isContent(next) || hasTag(next, 'perk');
+  // The schedule of "coffee 70 available 7 to 11 am" is already taken.
+  const isBeforeHours = hasClass(next, 'clauseEnd') && tokens[figure.end + 1]?.isUsed === true;
+  const endsPhrase =
+    !isAvailable(next) || !isContent(next) || hasTag(next, 'perk') || isBeforeHours;
   if (!isAfterWord) {
     return isLarge && (endsPhrase || label?.kind === 'number');
   }
@@ -65,6 +70,24 @@ function isOffer(tokens: Token[], figure: Figure, figures: Figure[], topic: Post
   );
 }
 
+/** Takes the price of "3 for ₹500" with its count. */
+function takeMultiBuy(tokens: Token[], figure: Figure): Offer | undefined {
+  const span = { start: figure.start - 2, end: figure.end };
+  const [count, link] = [tokens[span.start], tokens[span.start + 1]];
+  const isMultiBuy =
+    figure.role === 'price' &&
+    isAvailable(count) &&
+    count.kind === 'number' &&
+    Number(getNumber(count)) <= MAX_MULTI_BUY_COUNT &&
+    link?.key === 'for' &&
+    !hasClass(tokens[span.start - 1], 'numbering', 'buy');
+  if (!isMultiBuy) {
+    return undefined;
+  }
+  markUsed(tokens, span);
+  return { ...figure, start: span.start, label: [count, link] };
+}
+
 /** Takes the figure, and returns it with the word that names it in an invitation or a listing: "entry fee". */
 function takeFigure(tokens: Token[], figure: Figure, topic: PosterTopic): Offer {
   const previous = tokens[figure.start - 1];
@@ -93,13 +116,14 @@ function addCurrencySign(tokens: Token[], { start, end, isPercent }: Figure): vo
 
 /** Takes the figures that are prices or discounts, unless their sentence needs them. */
 export function takeFigures(tokens: Token[], candidates: Figure[], topic: PosterTopic): Offer[] {
-  return candidates
-    .filter((figure) => isOffer(tokens, figure, candidates, topic))
-    .map((figure) => {
-      if (!figure.isConditional && !isStatement(topic)) {
-        return takeFigure(tokens, figure, topic);
-      }
-      addCurrencySign(tokens, figure);
-      return { ...figure, label: [] };
-    });
+  const figures = candidates.filter((figure) => isOffer(tokens, figure, candidates, topic));
+  return figures.map((figure) => {
+    if (!figure.isConditional && !isStatement(topic)) {
+      // In a price list, the count stays in the name of its goods.
+      const multiBuy = figures.length === 1 ? takeMultiBuy(tokens, figure) : undefined;
+      return multiBuy ?? takeFigure(tokens, figure, topic);
+    }
+    addCurrencySign(tokens, figure);
+    return { ...figure, label: [] };
+  });
 }

@@ -1,6 +1,7 @@
 import { readAmount, type Amount } from './amounts';
 import {
   hasClass,
+  hasId,
   hasLeadingClass,
   hasTag,
   hasTrailingClass,
@@ -45,10 +46,16 @@ function isTrailingQualifier(tokens: Token[], index: number, isDiscount: boolean
     tokens[index + (tokens[index + 1]?.key === 'for' ? 2 : 1)],
     'relation',
   );
+  // The "only" of "₹180 only 50 plates" limits the quantity.
+  const limitsQuantity =
+    tokens[index + 1]?.kind === 'number' &&
+    (hasTag(tokens[index + 2], 'unit') || hasClass(tokens[index + 2], 'measure'));
+  const restrictsChannel = tokens[index + 1]?.key === 'on';
+  const isRestriction = restrictsCustomers || restrictsChannel || limitsQuantity;
   const isPriceWord =
-    (hasClass(token, 'only') && !restrictsCustomers) ||
+    (hasClass(token, 'only') && !isRestriction) ||
     hasClass(token, 'starting') ||
-    hasTrailingClass(token, 'from');
+    hasTrailingClass(token, 'from', 'underway');
   const isDiscountWord = hasClass(token, 'off') || hasTrailingClass(token, 'upTo') || isLinkToOff;
   return isAvailable(token) && !leadsNextAmount && (isDiscountWord || (isPriceWord && !isDiscount));
 }
@@ -63,6 +70,13 @@ function isLeadingQualifier(tokens: Token[], index: number, isDiscount: boolean)
       token?.key === '@' ||
       token?.key === 'at';
   return isAvailable(token) && (isQualifier || isLinkToOff || hasClass(token, 'off', 'only'));
+}
+
+/** True for the "kilo" of "laddu kilo 300", and false for that of "half kilo 300". */
+function isLeadingUnit(tokens: Token[], index: number): boolean {
+  return (
+    hasId(tokens[index], 'unit', ['kg', 'litre', 'dozen']) && hasTag(tokens[index - 1], 'product')
+  );
 }
 
 /** Returns the span of `amount` with the words that qualify it, such as "up to" and "off". */
@@ -93,6 +107,9 @@ export function includeQualifiers(
   }
   while (start > minStart && isLeadingQualifier(tokens, start - 1, isDiscount)) {
     start -= 1;
+  }
+  if (!unit && !isDiscount && start > minStart && isLeadingUnit(tokens, start - 1)) {
+    return { start: start - 1, end, unit: tokens[start - 1] };
   }
   return { start, end, unit, unitCount };
 }

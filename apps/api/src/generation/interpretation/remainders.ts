@@ -88,7 +88,9 @@ function isMeaningful(words: Phrase): boolean {
 export function splitLeadingPerk(remainder: Remainder): Remainder[] {
   const [perk, ...words] = remainder.words;
   const start = remainder.start + 1;
-  return perk && hasTag(perk, 'perk') && words[0]?.key === 'on'
+  return perk &&
+    hasTag(perk, 'perk') &&
+    (words[0]?.key === 'on' || words[0]?.key === 'within' || hasLeadingClass(words[0], 'condition'))
     ? [
         { ...remainder, end: start, words: [perk] },
         { ...remainder, start, words, continuesSeries: false },

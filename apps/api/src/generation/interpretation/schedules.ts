@@ -54,6 +54,9 @@ function readFirstOfSeries(tokens: Token[], index: number): Moment | undefined {
   ) {
     return first;
   }
+  if (first && isNextDay(tokens, first.end, first) && readMoment(tokens, first.end)?.monthId) {
+    return first;
+  }
   const maxEnd = index + MAX_SERIES_LENGTH;
   for (
     let last = first;
@@ -66,16 +69,29 @@ function readFirstOfSeries(tokens: Token[], index: number): Moment | undefined {
     }
     const moment = readMoment(tokens, last.end + 1);
     if (moment) {
-      const isNextDay = Number(moment.digits) - Number(last.digits) === 1;
-      const isSeries = tokens[moment.start]?.kind === 'number' && (isNextDay || !isComma);
+      const isConsecutive = Number(moment.digits) - Number(last.digits) === 1;
+      const isSeries = tokens[moment.start]?.kind === 'number' && (isConsecutive || !isComma);
       return isSeries ? readBareMoment(tokens, index, moment.kind) : undefined;
     }
   }
   return undefined;
 }
 
+/** True for the 15 of "January 14 15". */
+function isNextDay(tokens: Token[], index: number, last: Moment): boolean {
+  return (
+    last.kind === 'day' &&
+    index === last.end &&
+    tokens[index - 1]?.kind === 'number' &&
+    Number(readDigits(tokens, index, 31)) - Number(last.digits) === 1
+  );
+}
+
 /** Reads the 12 of "10 May to 12", and the 9 of "Sunday 9 to 1". */
 function readImpliedMoment(tokens: Token[], index: number, last: Moment): Moment | undefined {
+  if (isNextDay(tokens, index, last)) {
+    return readBareMoment(tokens, index, 'day');
+  }
   if (last.digits !== undefined && index === last.end + 1 && isJoiner(tokens[last.end])) {
     return readBareMoment(tokens, index, last.kind);
   }
@@ -93,7 +109,8 @@ function readNextEntry(tokens: Token[], last: Moment): ScheduleEntry | undefined
     if (moment) {
       const gap = tokens.slice(last.end, index);
       const isLinked = moment.kind === last.kind && !gap.some(({ key }) => key === ',');
-      return { ...moment, link: isLinked ? readLink(gap) : 'none' };
+      const link = isNextDay(tokens, index, last) ? 'and' : readLink(gap);
+      return { ...moment, link: isLinked ? link : 'none' };
     }
     if (!isGapToken(tokens[index])) {
       return undefined;

@@ -11,6 +11,9 @@ import {
 } from './tokens';
 import type { PosterTopic } from './topics';
 
+/** In tokens. */
+const MAX_TOWN_LENGTH = 2;
+
 /** Separates the jobs of "2 cooks 3 waiters" and "helper and driver with licence". */
 function startsAfterJob(phrase: Phrase, index: number): boolean {
   const [previous, word] = [phrase[index - 1], phrase[index]];
@@ -41,12 +44,26 @@ function splitPhrase(phrase: Phrase, isStart: (token: Token, index: number) => b
 /** True for the first word after "for rent", and after "किराये पर है" with its verb. */
 function startsAfterListing(phrase: Phrase, index: number): boolean {
   const isVerb = (word?: Token): boolean => hasTrailingClass(word, 'connector');
+  const hasNoGoods = hasTrailingClass(phrase[0], 'listing');
   return (
+    !hasNoGoods &&
     !isVerb(phrase[index]) &&
     hasClass(
       phrase.slice(0, index).findLast((word) => !isVerb(word)),
       'listing',
     )
+  );
+}
+
+/** True for the "lucky" of "at Station Road lucky draw for all", but not for a town after a road. */
+function startsAfterAddress(phrase: Phrase, index: number): boolean {
+  const rest = phrase.slice(index);
+  return (
+    index > 1 &&
+    hasLeadingClass(phrase[index - 1], 'place') &&
+    !['near', 'opposite', 'opp', 'behind'].includes(phrase[index - 1]?.key ?? '') &&
+    rest.length > MAX_TOWN_LENGTH &&
+    !rest.some((word) => hasClass(word, 'place') || word.kind === 'number')
   );
 }
 
@@ -81,6 +98,8 @@ export function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
       startsAfterListing(phrase, index) ||
       isAfterEvent ||
       isAfterJob ||
+      (hasVenue && startsAfterAddress(phrase, index)) ||
+      (topic === 'hiring' && token.key === 'near') ||
       isAfterPerk ||
       isPerk ||
       (hasVenue && hasClass(token, 'venue'))

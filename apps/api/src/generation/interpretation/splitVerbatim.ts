@@ -1,4 +1,5 @@
 import { trimPhrase, type Remainder } from './remainders';
+import { takeSchedules } from './schedules';
 import {
   hasClass,
   hasLeadingClass,
@@ -76,10 +77,17 @@ export function splitVerbatim(
     return remainders;
   }
   const { words, start } = remainder;
+  const schedules = takeSchedules(words.map((word) => ({ ...word })));
+  const isInsideSchedule = (index: number): boolean =>
+    schedules.some((schedule) => index > schedule.start && index < schedule.end);
+  const startsSchedule = (index: number): boolean =>
+    schedules.some((schedule) => schedule.start === index) &&
+    !hasLeadingClass(words[index - 1], 'preposition');
   const getCost = (index: number): number =>
     Math.abs(index - words.length / 2) +
+    (isInsideSchedule(index) ? words.length : 0) +
     (isClauseStart(words, index) ? 0 : words.length) +
-    (isPhraseStart(words, index) ? 0 : words.length / 2) +
+    (isPhraseStart(words, index) || startsSchedule(index) ? 0 : words.length / 2) +
     (hasLeadingClass(words[index - 1], 'connector') ? 1 : 0);
   const [index = 0] = words
     .flatMap((word, position) => (position > 0 && word.hasSpaceBefore ? [position] : []))

@@ -5,15 +5,15 @@ import {
   getNumber,
   hasClass,
   hasId,
-  hasLeadingClass,
   hasTag,
+  hasTopic,
   hasTrailingClass,
   isAvailable,
   isContent,
+  isUnknownWord,
   joinTokens,
   listSpans,
   markUsed,
-  type Phrase,
   type Span,
   type Token,
 } from './tokens';
@@ -48,33 +48,17 @@ function canBeName(tokens: Token[], index: number): boolean {
     !hasClass(token, 'oClock', 'currency');
   const isStressed =
     index > 0 && isCapitalized(token) && !hasClass(token, 'wish', 'business', 'sender');
+  // After the greeting, "Hardik" no longer means "heartfelt".
+  const isFirstName =
+    hasTrailingClass(token, 'wish') &&
+    hasTopic(tokens[index - 1], 'greeting') &&
+    isUnknownWord(tokens[index + 1]);
   return (
-    !isOtherWord || isStressed || (isTitled && (isCapitalized(token) || !hasClass(token, 'wish')))
+    !isOtherWord ||
+    isStressed ||
+    isFirstName ||
+    (isTitled && (isCapitalized(token) || !hasClass(token, 'wish')))
   );
-}
-
-/** Takes "from all of us at Sri Stores" and "शर्मा परिवार की ओर से". */
-export function takeSender(tokens: Token[]): Phrase {
-  const index = tokens.findIndex((token) => isAvailable(token) && hasClass(token, 'sender'));
-  if (index < 0) {
-    return [];
-  }
-  const clause = extendSpan(
-    tokens,
-    { start: index, end: index + 1 },
-    (token) =>
-      isAvailable(token) &&
-      !hasTag(token, 'topic', 'occasion') &&
-      !hasTrailingClass(token, 'titleAfter') &&
-      token.key !== 'to',
-  );
-  const isLeading = hasLeadingClass(tokens[index], 'sender');
-  const span = isLeading
-    ? { start: index, end: clause.end }
-    : { start: clause.start, end: index + 1 };
-  markUsed(tokens, span);
-  const words = tokens.slice(span.start, span.end);
-  return words.length > 1 ? words : [];
 }
 
 /** Takes the 10 of "10 years" or "10th anniversary". */

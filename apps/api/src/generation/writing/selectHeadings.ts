@@ -1,5 +1,6 @@
 import { tokenize } from '../../catalog/search/tokenize';
 import type { Interpretation } from '../interpretation/interpretPrompt';
+import { hasClass } from '../interpretation/tokens';
 import { breakHeadline, presentsGoods, type Heading } from './headings';
 import type { Locale } from './locale';
 
@@ -55,7 +56,10 @@ export function selectHeadings(
     presentsGoods(interpretation)
       ? fresh.filter(({ placeholders }) => placeholders.includes(name))
       : [];
+  // "Come to us for Flats" would not say that they are for rent.
+  const isListing = interpretation.subject.some((word) => hasClass(word, 'listing'));
+  const named = [...listWith('line'), ...listWith('subject')];
   return (
-    [listWith('line'), listWith('subject'), fresh].find(({ length }) => length > 0) ?? headings
+    [isListing ? listWith('line') : [], named, fresh].find(({ length }) => length > 0) ?? headings
   );
 }

@@ -106,7 +106,8 @@ function writeDeal(locale: Locale, { bought, free, scope = [] }: Deal): OfferTex
 
 /** The "10 g" of a rate goes with the name, since a price column is narrow. */
 function writeItemName(locale: Locale, offer: Offer): string {
-  const name = toTitleCase(writePhrase(locale, offer.label));
+  const words = offer.label.slice(offer.label[0]?.key === 'on' ? 1 : 0);
+  const name = toTitleCase(writePhrase(locale, words));
   return offer.unitCount ? `${name} (${writeUnit(locale, offer)})` : name;
 }
 

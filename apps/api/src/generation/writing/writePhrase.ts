@@ -10,6 +10,7 @@ import {
 } from '../interpretation/tokens';
 import { MONTHS, WEEKDAYS } from '../interpretation/vocabularySchema';
 import { isLatin } from '../interpretation/wordIndex';
+import { capitalizeNames } from './capitalizeNames';
 import { groupDigits } from './groupDigits';
 import { toTitleCase } from './letterCase';
 import { getName, getOccasionName, type Locale } from './locale';
@@ -138,6 +139,11 @@ function translateToken(locale: Locale, token: Token): string | undefined {
   if (token.kind !== 'word' || isInLanguage(locale, token)) {
     return token.text;
   }
+  // A Latin spelling keeps the owner's own word and its case ending, unlike a term's name.
+  const spellings = listSpellings(locale, locale.language, token.text);
+  if (!perk && spellings.every(Boolean)) {
+    return spellings.join(' ');
+  }
   const termId = perk?.id ?? (term?.isName ? term.id : undefined);
   if (termId !== undefined) {
     // An English name is listed as a headline writes it.
@@ -151,11 +157,7 @@ function translateToken(locale: Locale, token: Token): string | undefined {
   if (day) {
     return getName(locale, 'calendar', day.id);
   }
-  if (unit) {
-    return getName(locale, 'units', unit.id);
-  }
-  const spellings = listSpellings(locale, locale.language, token.text);
-  return spellings.every(Boolean) ? spellings.join(' ') : undefined;
+  return unit && getName(locale, 'units', unit.id);
 }
 
 /** True if the owner typed every word of `phrase` in the poster's own Indian script. */
@@ -171,9 +173,12 @@ export function isInPosterScript(locale: Locale, phrase: Phrase): boolean {
  * the owner's words, tidied.
  */
 export function writePhrase(locale: Locale, phrase: Phrase): string {
-  const tidyTokens = lowerCapitals(normalizeSpacing(normalizeCurrency(phrase))).map(
-    (token, index, tokens) => ({ ...token, text: tidyToken(locale, token, tokens[index - 1]) }),
-  );
+  const tidyTokens = capitalizeNames(
+    lowerCapitals(normalizeSpacing(normalizeCurrency(phrase))),
+  ).map((token, index, tokens) => ({
+    ...token,
+    text: tidyToken(locale, token, tokens[index - 1]),
+  }));
   const translatedTokens = tidyTokens.map((token, index) => {
     const text = translateToken(locale, token);
     const isDetached = text !== token.text && tidyTokens[index - 1]?.kind === 'number';

@@ -55,7 +55,7 @@ function isNounPhrase(phrase: Phrase): boolean {
     const isPart = isContent(word) || word.kind === 'symbol' || hasClass(word, 'and');
     return (
       isPart &&
-      !hasClass(word, 'free', 'new', 'price', 'negation', 'listing', 'buy') &&
+      !hasClass(word, 'free', 'new', 'price', 'negation', 'listing', 'buy', 'clauseEnd') &&
       !hasTopic(word, 'offer', 'rates')
     );
   });

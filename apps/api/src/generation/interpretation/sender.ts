@@ -1,0 +1,79 @@
+import {
+  extendSpan,
+  hasClass,
+  hasLeadingClass,
+  hasTag,
+  hasTrailingClass,
+  isAvailable,
+  isContent,
+  isUnknownWord,
+  markUsed,
+  type Phrase,
+  type Token,
+} from './tokens';
+
+/** In tokens. */
+const MAX_SIGNATURE_LENGTH = 4;
+
+/** Capitalizes a sender from its first unknown word, which is a name: "from Gupta Sweets". */
+function capitalizeSender(words: Phrase): Phrase {
+  const start = words.findIndex(
+    (word) =>
+      isUnknownWord(word) ||
+      hasClass(word, 'titleBefore') ||
+      hasTag(word, 'picture', 'color', 'style'),
+  );
+  return words.map((word, index) =>
+    start >= 0 && index >= start && isContent(word)
+      ? { ...word, text: word.text.charAt(0).toUpperCase() + word.text.slice(1) }
+      : word,
+  );
+}
+
+/** Takes the name of a business that ends a greeting without "from": "Sharma Sweets". */
+function takeSignature(tokens: Token[]): Phrase {
+  const start =
+    tokens.findLastIndex(
+      (token) => !isAvailable(token) || !isContent(token) || hasTag(token, 'topic', 'occasion'),
+    ) + 1;
+  const words = tokens.slice(start);
+  const isBusinessName =
+    words.length > 1 &&
+    words.length <= MAX_SIGNATURE_LENGTH &&
+    tokens.some((token) => hasTag(token, 'occasion')) &&
+    words.some(isUnknownWord) &&
+    !words.some((word) => hasClass(word, 'wish')) &&
+    (tokens[start - 1]?.kind === 'break' ||
+      hasTrailingClass(tokens[start - 1], 'connector') ||
+      hasTag(tokens[start - 1], 'topic', 'occasion')) &&
+    (hasClass(words.at(-1), 'business') || hasTag(words.at(-1), 'product'));
+  if (!isBusinessName) {
+    return [];
+  }
+  markUsed(tokens, { start, end: tokens.length });
+  return capitalizeSender(words);
+}
+
+/** Takes "from all of us at Sri Stores" and "शर्मा परिवार की ओर से". */
+export function takeSender(tokens: Token[]): Phrase {
+  const index = tokens.findIndex((token) => isAvailable(token) && hasClass(token, 'sender'));
+  if (index < 0) {
+    return takeSignature(tokens);
+  }
+  const clause = extendSpan(
+    tokens,
+    { start: index, end: index + 1 },
+    (token) =>
+      isAvailable(token) &&
+      !hasTag(token, 'topic', 'occasion') &&
+      !hasTrailingClass(token, 'titleAfter') &&
+      token.key !== 'to',
+  );
+  const isLeading = hasLeadingClass(tokens[index], 'sender');
+  const span = isLeading
+    ? { start: index, end: clause.end }
+    : { start: clause.start, end: index + 1 };
+  markUsed(tokens, span);
+  const words = tokens.slice(span.start, span.end);
+  return words.length > 1 ? capitalizeSender(words) : [];
+}
