@@ -4,6 +4,7 @@ import { animatePoster } from '@toran/design';
 import { createAccount, createMobileNumber, FIXED_CODE } from './support/account';
 import { listClippedLabels } from './support/clippedLabels';
 import { createDesign } from './support/designs';
+import { FEATURE_WALKS } from './support/featureWalks';
 import { createLabelWalk } from './support/labelWalk';
 
 /** Malayalam has the longest labels. */
@@ -19,6 +20,7 @@ async function signIn(page, walk, mobileNumber) {
 }
 
 async function walkOnboarding(page, walk) {
+  await page.goto('/');
   await walk.open('button', 'signIn.useEmail');
   await walk.open('button', 'signIn.usePhone');
   await signIn(page, walk, createMobileNumber());
@@ -30,6 +32,7 @@ async function walkOnboarding(page, walk) {
 }
 
 async function walkTabs(page, walk) {
+  await page.goto('/');
   await signIn(page, walk, (await createAccount()).mobileNumber);
   await walk.find('button', 'home.today.editLabel').waitFor();
   await walk.inspect('home');
@@ -59,6 +62,7 @@ async function walkEditors(page, walk) {
     type: 'video',
     layersJson: animatePoster(layersJson),
   });
+  await page.goto('/');
   await signIn(page, walk, account.mobileNumber);
   await walk.find('tab', 'common.tabs.MyDesigns').click();
   await walk.find('button', 'myDesigns.openMenu').waitFor();
@@ -86,21 +90,24 @@ async function walkEditors(page, walk) {
   await walk.inspect('videoExport');
 }
 
+const WALKS = {
+  'sign-in and onboarding': walkOnboarding,
+  'the tabs': walkTabs,
+  'the editors': walkEditors,
+  // These take minutes, so they run only on request.
+  ...(process.env.LABEL_LANGUAGES ? FEATURE_WALKS : {}),
+};
+
 for (const language of WALKED_LANGUAGES) {
   test.describe(`on a phone in ${language}`, () => {
     test.use({ locale: `${language}-IN` });
 
-    for (const [name, walkScreens] of [
-      ['sign-in and onboarding', walkOnboarding],
-      ['the tabs', walkTabs],
-      ['the editors', walkEditors],
-    ]) {
+    for (const [name, walkScreens] of Object.entries(WALKS)) {
       test(`no label of ${name} is clipped`, async ({ page }) => {
         test.slow();
         const walk = createLabelWalk(page, language);
         // A development server would reload the page when a translation is saved.
         await page.routeWebSocket(/.*/, () => {});
-        await page.goto('/');
 
         await walkScreens(page, walk).finally(() => expect.soft(walk.faults).toEqual([]));
       });

@@ -27,7 +27,7 @@ export function CaptionButton({ caption }: CaptionButtonProps) {
       icon={isCopied ? 'check' : 'copy'}
       variant="link"
       isCompact
-      className="flex-1"
+      className="shrink grow"
       onPress={() => void copyCaption().catch(showFailure)}
     />
   );

@@ -97,7 +97,7 @@ export function ExportResult({ details, file, renderThumbnail, onDone }: ExportR
           label={t('common.done')}
           variant="plain"
           isCompact
-          className="flex-1"
+          className="grow"
           onPress={onDone}
         />
       </View>

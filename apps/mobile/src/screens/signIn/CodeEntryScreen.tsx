@@ -21,11 +21,15 @@ import { CodeStatus } from './CodeStatus';
 import { describeSignInError } from './describeSignInError';
 import { getRecipient } from './useCodeRequest';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntry'>) {
   const { identity, ...firstDelivery } = route.params;
   const channel = 'phone' in identity ? 'phone' : 'email';
   const destination =
-    'phone' in identity ? formatInternationalPhone(identity.phone) : identity.email;
+    'phone' in identity
+      ? formatInternationalPhone(identity.phone).replaceAll(' ', NO_BREAK_SPACE)
+      : identity.email;
   const { t } = useTranslation();
   const authApi = useSession((session) => session.authApi);
   const startSession = useSession((session) => session.startSession);

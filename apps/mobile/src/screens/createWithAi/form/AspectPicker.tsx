@@ -18,7 +18,7 @@ export function AspectPicker({ selectedAspect, onSelect }: AspectPickerProps) {
   return (
     <View role="radiogroup" aria-label={t('ai.size')} className="gap-1.5 px-screenInset">
       <Text variant="label">{t('ai.size')}</Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {ASPECTS.map((aspect) => {
           const { name, outline } = ASPECT_OPTIONS[aspect];
           const isSelected = aspect === selectedAspect;
@@ -27,7 +27,7 @@ export function AspectPicker({ selectedAspect, onSelect }: AspectPickerProps) {
               key={aspect}
               label={`${t(`ai.aspects.${name}`)}, ${aspect}`}
               isSelected={isSelected}
-              className="min-h-14 flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-2.5 px-2 py-1.5"
+              className="min-h-14 grow flex-row items-center justify-center gap-2 px-2 py-1.5"
               onSelect={() => onSelect(aspect)}
             >
               <View

@@ -25,6 +25,7 @@ function HiddenCodeOutline({ layer, scale }: EditableQrCodeProps) {
         variant="label"
         allowFontScaling={false}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={{ fontSize: width / 6 }}
       >
         {t('qrCode.hidden')}

@@ -18,7 +18,13 @@ export function PanelHeading({ title, children, onDone }: PanelHeadingProps) {
   const { t } = useTranslation();
   return (
     <View className="h-touch flex-row items-center pl-screenInset pr-1">
-      <Text role="heading" variant="action" numberOfLines={1} className="flex-1">
+      <Text
+        role="heading"
+        variant="action"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="flex-1"
+      >
         {title}
       </Text>
       {children}
