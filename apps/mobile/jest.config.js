@@ -2,6 +2,13 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // The preset's caller, plus the engine. Without it, Babel also transpiles classes and `async`.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+      ],
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts' },

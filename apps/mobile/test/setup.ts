@@ -1,8 +1,12 @@
+// React captures a stack trace for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 // Set up on first import, because most test files never load it.
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
   reanimated.setUpTests();
-  return reanimated;
+  // A loop runs once. Otherwise each second of fake time would draw 60 frames of each spinner.
+  return { ...reanimated, __esModule: true, withRepeat: (animation: unknown) => animation };
 });
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
