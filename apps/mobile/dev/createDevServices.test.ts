@@ -6,6 +6,7 @@ import { createDevServices } from './createDevServices';
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 beforeEach(() => {
   Constants.expoConfig = { hostUri: '192.168.1.20:8081' };
