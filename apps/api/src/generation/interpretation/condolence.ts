@@ -28,13 +28,16 @@ function isNameWord(token: Token): boolean {
   );
 }
 
-/** A name begins with a title or an initial, or directly follows the tribute: "RIP Joseph Mathew". */
+/** A name begins with a title or an initial, or follows the tribute: "RIP our founder Joseph Mathew". */
 function findName(tokens: Token[]): Span | undefined {
   const titleIndex = tokens.findIndex(
     (token) => hasClass(token, 'titleBefore') || /^[A-Z]\.$/.test(token.text),
   );
   const tributeEnd = tokens.findIndex((token) => hasClass(token, 'tribute')) + 1;
-  const start = titleIndex >= 0 ? titleIndex : tributeEnd;
+  const introduction = extendSpan(tokens, { start: tributeEnd, end: tributeEnd }, (token) =>
+    hasClass(token, 'connector', 'wish', 'relation'),
+  );
+  const start = titleIndex >= 0 ? titleIndex : introduction.end;
   const [firstWord] = tokens.slice(start);
   if (!firstWord || (titleIndex < 0 && tributeEnd === 0)) {
     return undefined;

@@ -119,6 +119,7 @@ function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): P
   const candidates = phrases.filter(
     (phrase) =>
       countWords(phrase) <= MAX_SUBJECT_WORD_COUNT &&
+      !(hasClass(phrase[0], 'valid') && phrase[1]?.key === 'at') &&
       !phrase.some((word) => hasTag(word, 'perk') || hasClass(word, 'restriction')),
   );
   const [first] = candidates;

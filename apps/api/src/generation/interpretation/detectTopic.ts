@@ -38,6 +38,16 @@ function namesNewProduct(tokens: Token[]): boolean {
   );
 }
 
+/** True for "close at 10 pm", which announces no closure. */
+function namesClosingTime(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      hasTopic(token, 'closed') &&
+      tokens[index + 1]?.key === 'at' &&
+      tokens[index + 2]?.kind === 'number',
+  );
+}
+
 /** Also true for a cue such as "today's rate". */
 function mentionsToday(tokens: Token[]): boolean {
   return tokens
@@ -166,6 +176,7 @@ export function detectTopic({
     ['milestone', hasCue('milestone') && (countsYears(tokens) || !hasProduct)],
     ['milestone', hasCue('thanks') && countsYears(tokens)],
     ['moved', hasCue('moved')],
+    ['timings', hasWord('open') && namesClosingTime(tokens)],
     ['timings', hasCue('timings') && hasTime && !hasPrice && !hasTerm('event')],
     [
       'closed',

@@ -45,6 +45,11 @@ function isNegatable(token: Token): boolean {
   return hasClass(token, 'price', 'off', 'call') || hasTopic(token, 'offer');
 }
 
+/** "No registration fee" is part of an offer, and no instruction to omit a price. */
+function waivesFee([negation, fee]: Token[]): boolean {
+  return negation?.key === 'no' && /(fees?|charges)$/.test(fee?.key ?? '');
+}
+
 /** Takes "no price", "without photo" and "offer mat likhna", but not "no cost EMI". */
 function takeNegations(tokens: Token[]): void {
   const spans = listSpans(
@@ -64,7 +69,7 @@ function takeNegations(tokens: Token[]): void {
     const isWhole = isEnglish ? !isAvailable(tokens[span.end]) : scope.some(isInstructionWord);
     const hasObject = scope.some((token) => isInstructionWord(token) || isNegatable(token));
     const isClause = isClauseEdge(tokens[span.start - 1]) && isClauseEdge(tokens[span.end]);
-    if (index >= 0 && hasObject && (isWhole || isClause)) {
+    if (index >= 0 && hasObject && !waivesFee(scope) && (isWhole || isClause)) {
       markUsed(tokens, { start: span.end - scope.length, end: span.end });
     }
   }
@@ -101,6 +106,10 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
   const isBesideCue = [previous, next].some((token) => hasTag(token, 'topic', 'occasion'));
   const includes = (isMatch: (token: Token) => boolean): boolean => group.some(isMatch);
 
+  // "Should know Tamil" asks for no poster in Tamil.
+  if (hasClass(previous, 'languageSkill') && includes((token) => hasTag(token, 'language'))) {
+    return false;
+  }
   // In "logo 999 banner design 499", the words are an item of a price list.
   const isBetweenFigures = [previous, next].every(
     (token) => token?.kind === 'number' || hasClass(token, 'currency'),

@@ -74,12 +74,13 @@ export function countWords(phrase: Phrase): number {
     .filter((word) => /[\p{L}\d]/u.test(word)).length;
 }
 
-/** "On everything" is meaningful, and "our shop will be" is not. */
+/** "On everything" and "at all branches" are meaningful, and "our shop will be" is not. */
 function isMeaningful(words: Phrase): boolean {
   const isInformative = (word: Token): boolean =>
     isContent(word) && !hasClass(word, 'business', 'negation', 'announcement', 'new');
   return (
     words.some(isInformative) ||
+    words.some((word, index) => hasClass(word, 'all') && hasClass(words[index + 1], 'business')) ||
     words.some((word) => hasClass(word, 'all') && word.key.length >= MIN_EVERYTHING_LENGTH)
   );
 }

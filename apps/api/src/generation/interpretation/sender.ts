@@ -37,17 +37,19 @@ function takeSignature(tokens: Token[]): Phrase {
       (token) => !isAvailable(token) || !isContent(token) || hasTag(token, 'topic', 'occasion'),
     ) + 1;
   const words = tokens.slice(start);
+  const previous = tokens[start - 1];
+  const followsGreeting =
+    tokens.some((token) => hasTag(token, 'occasion')) &&
+    (previous?.kind === 'break' ||
+      hasTrailingClass(previous, 'connector') ||
+      hasTag(previous, 'topic', 'occasion'));
   const isBusinessName =
     words.length > 1 &&
     words.length <= MAX_SIGNATURE_LENGTH &&
-    tokens.some((token) => hasTag(token, 'occasion')) &&
     words.some(isUnknownWord) &&
     !words.some((word) => hasClass(word, 'wish')) &&
-    (tokens[start - 1]?.kind === 'break' ||
-      hasTrailingClass(tokens[start - 1], 'connector') ||
-      hasTag(tokens[start - 1], 'topic', 'occasion')) &&
     (hasClass(words.at(-1), 'business') || hasTag(words.at(-1), 'product'));
-  if (!isBusinessName) {
+  if (!followsGreeting || !isBusinessName) {
     return [];
   }
   markUsed(tokens, { start, end: tokens.length });

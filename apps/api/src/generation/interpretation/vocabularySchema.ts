@@ -86,6 +86,7 @@ export const WORD_CLASSES = [
   'look',
   'picture',
   'negation',
+  'languageSkill',
   'underway',
   'hinduRite',
   'clauseStart',

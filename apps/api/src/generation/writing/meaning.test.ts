@@ -164,6 +164,7 @@ test('spoken fillers are not copy', async () => {
 test.each([
   ['we inform the demise of Shri Ramesh Gupta prayer meeting 18 jan', 'en', 'Shri Ramesh Gupta'],
   ['भावपूर्ण श्रद्धांजली कै. शंकरराव पाटील', 'mr', 'कै. शंकरराव पाटील'],
+  ['RIP our founder Joseph Mathew prayer meeting on 18 jan', 'en', 'Joseph Mathew'],
   ['ആദരാഞ്ജലികൾ ജോസഫ് മാത്യു (78)', 'ml', 'ജോസഫ് മാത്യു'],
   ['हमारे छात्र अमन यादव ने NEET में 680 अंक प्राप्त किए', 'hi', 'अमन यादव'],
   ['12th me 95% lane par Neha Singh ko badhai', 'hi', 'Neha Singh'],

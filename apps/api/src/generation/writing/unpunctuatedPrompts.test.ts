@@ -103,6 +103,26 @@ test.each([
   expect((await writeBrief(prompt, language)).contentType).toBe(contentType);
 });
 
+test('opening and closing hours are no closure', async () => {
+  const { copy } = await writeWording('from 1 feb our gym will open at 5 am and close at 10 pm');
+
+  expect(copy.headline).toBe('Our\nTimings');
+});
+
+test('a language that a job needs is no instruction', async () => {
+  expect(await listLines('wanted cashier should know tamil')).toContain('Should know Tamil');
+});
+
+test('the branches of an offer are not dropped', async () => {
+  expect(await listLines('20% off valid at all branches')).toContain('Valid at all branches');
+});
+
+test('a waived fee is no instruction', async () => {
+  expect(await listLines('zumba 1200 per month, no registration fee')).toContain(
+    'No registration fee',
+  );
+});
+
 test('a one-sentence notice is not divided inside its hours', async () => {
   const { copy } = await writeWording(
     'hamari dukan ka samay ab subah 9 se raat 10 baje tak rahega',
