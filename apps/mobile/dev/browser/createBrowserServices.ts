@@ -1,3 +1,4 @@
+import './coveredScreens';
 import './fontFaces';
 import './textAreaHeight';
 import './textInputState';

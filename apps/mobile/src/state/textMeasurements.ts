@@ -28,9 +28,10 @@ async function measureSample(sample: TextSample): Promise<void> {
     }));
   });
   widths.set(sample.key, width);
-  useMeasurementQueue.setState(({ requests }) => ({
-    requests: requests.filter(({ key }) => key !== sample.key),
-  }));
+  // Clearing the queue once, after its last word, saves a render and a layout pass for each word.
+  if (useMeasurementQueue.getState().requests.every(({ key }) => widths.has(key))) {
+    useMeasurementQueue.setState({ requests: [] });
+  }
 }
 
 function requestMeasurement(sample: TextSample): Promise<void> {

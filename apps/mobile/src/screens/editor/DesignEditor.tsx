@@ -5,6 +5,7 @@ import { createEditorStore } from './editorStore';
 import { PosterEditor, type EditorBodyProps } from './PosterEditor';
 import { EditorContext } from './useEditor';
 import { useKeptTexts } from './useKeptTexts';
+import { useScenePreload } from './useScenePreload';
 import { useSuggestionParam } from './useSuggestionParam';
 import { VideoEditor } from './video/VideoEditor';
 
@@ -32,7 +33,9 @@ export function DesignEditor({ createDesign, opensExport = false }: DesignEditor
     return store;
   });
   useSuggestionParam(editorStore);
-  const EditorBody = EDITOR_BODIES[editorStore.getInitialState().design.type];
+  const initialDesign = editorStore.getInitialState().design;
+  useScenePreload(initialDesign);
+  const EditorBody = EDITOR_BODIES[initialDesign.type];
   return (
     <EditorContext value={editorStore}>
       <EditorBody opensExport={opensExport} />

@@ -24,6 +24,7 @@ import { SearchButton } from './SearchButton';
 import { listSections, type HomeSection } from './sections';
 import { TemplateRow } from './TemplateRow';
 import { TodaySection } from './today/TodaySection';
+import { useFontPreload } from './useFontPreload';
 import { VideoRow } from './VideoRow';
 
 /** In points. A row requests its templates when it comes this close to the screen. */
@@ -67,6 +68,7 @@ export function HomeScreen() {
   const tabBarInset = useTabBarInset();
   const pullToRefresh = usePullToRefresh(refreshContent);
   useScrollToTop(listRef);
+  useFontPreload(language);
 
   function refreshContent(): Promise<unknown> {
     void sync.syncNow();

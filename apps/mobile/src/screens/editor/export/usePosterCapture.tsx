@@ -1,8 +1,6 @@
 import {
   getCanvasSize,
-  layoutText,
   listImageSources,
-  resolveSceneLayers,
   type BrandDetails,
   type DesignDocument,
   type Layer,
@@ -12,13 +10,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 import type { Export } from '../../../api/types';
-import { encodeQrCode } from '../../../components/poster/encodeQrCode';
 import type { ImageListener } from '../../../components/poster/ImageLayerView';
 import { PosterCanvas } from '../../../components/poster/PosterCanvas';
+import { prepareLayers } from '../../../components/poster/prepareLayers';
 import { useAccount, useServices } from '../../../hooks/useAppContext';
 import { getImageUriOptions } from '../../../hooks/useImageUri';
 import type { ImageFile, ImageFormat } from '../../../services/types';
-import { computeWithMeasurements } from '../../../state/textMeasurements';
 
 export type CaptureRequest = {
   document: DesignDocument;
@@ -49,21 +46,6 @@ const PIXELS_PER_UNIT = { standard: 1, hd: 2 };
 function getOutputSize({ document, quality }: CaptureRequest): Size {
   const { width, height } = getCanvasSize(document.aspect);
   return { width: width * PIXELS_PER_UNIT[quality], height: height * PIXELS_PER_UNIT[quality] };
-}
-
-/** Loads every font and measures every word, so that the canvas is complete on its first render. */
-function prepareLayers({ document, brand }: CaptureRequest): Promise<Layer[]> {
-  return computeWithMeasurements((measureText) => {
-    const layers = resolveSceneLayers(
-      document,
-      document.scenes[0],
-      brand,
-      measureText,
-      encodeQrCode,
-    );
-    layers.forEach((layer) => layer.kind === 'text' && layoutText(layer, measureText));
-    return layers;
-  });
 }
 
 function waitForNextFrame(): Promise<void> {
@@ -108,7 +90,7 @@ export function usePosterCapture(): PosterCapture {
   }
 
   async function capturePoster(request: CaptureRequest): Promise<ImageFile> {
-    const layers = await prepareLayers(request);
+    const layers = await prepareLayers(request.document, request.brand);
     request.onProgress?.(0.2);
     await Promise.all(
       listImageSources(layers).map((source) =>

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BrandKit } from '../../../../api/types';
+import type { BrandKit, Export } from '../../../../api/types';
 import { ExportSheet, type ExportSheetState } from '../../../../components/export/ExportSheet';
 import { BottomSheet } from '../../../../components/structure/BottomSheet';
 import { PhotoAccessSheet } from '../../../../components/structure/PhotoAccessSheet';
@@ -30,6 +30,7 @@ export function AllBrandsFlow({
   const [exportSheet, setExportSheet] = useState<ExportSheetState | null>(null);
   const [isDenialShown, setIsDenialShown] = useState(false);
   const batch = useBrandExports(() => setIsDenialShown(true));
+  const openExport = useCallback((item: Export) => setExportSheet({ item, isOpen: true }), []);
   // The last poster of a cancelled batch can still be in progress when the sheet opens again.
   const hasStarted = startedRequest === request || batch.progress !== null;
 
@@ -61,7 +62,7 @@ export function AllBrandsFlow({
         {hasStarted ? (
           <BatchStatus
             batch={batch}
-            onOpen={(item) => setExportSheet({ item, isOpen: true })}
+            onOpen={openExport}
             onRetry={(brandExports) => isOpen && batch.retryExports(request, brandExports)}
             onDone={closeSheet}
           />

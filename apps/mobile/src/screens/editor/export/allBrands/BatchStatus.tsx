@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import type { Export } from '../../../../api/types';
 import { Button } from '../../../../components/controls/Button';
 import { Text } from '../../../../components/controls/Text';
-import { showFailure } from '../../../../components/export/useFileActions';
 import { ProgressBar } from '../../../../components/structure/ProgressBar';
-import { useAccount, useServices } from '../../../../hooks/useAppContext';
 import { BrandExportRow } from './BrandExportRow';
 import { KitList } from './KitList';
 import type { BatchProgress, BrandExport, BrandExports } from './useBrandExports';
@@ -63,15 +61,8 @@ type BatchStatusProps = {
 export function BatchStatus({ batch, onOpen, onRetry, onDone }: BatchStatusProps) {
   const { brandExports, progress, cancelBatch } = batch;
   const { t } = useTranslation();
-  const { exports } = useAccount();
-  const { sharing } = useServices();
   const unsavedExports = brandExports.filter(({ status }) => status !== 'saved');
   const canFinish = !progress && unsavedExports.length > 0;
-
-  async function shareExport(item: Export): Promise<void> {
-    const uri = await exports.getState().loadFileUri(item);
-    await sharing.shareFile({ uri, format: item.format });
-  }
 
   return (
     <View className="gap-4">
@@ -83,10 +74,8 @@ export function BatchStatus({ batch, onOpen, onRetry, onDone }: BatchStatusProps
           <BrandExportRow
             key={brandExport.brandKit.id}
             brandExport={brandExport}
-            isBatchRunning={progress !== null}
             onOpen={onOpen}
-            onShare={(item) => void shareExport(item).catch(showFailure)}
-            onRetry={() => onRetry([brandExport])}
+            onRetry={progress ? null : () => onRetry([brandExport])}
           />
         ))}
       </KitList>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -6,6 +7,8 @@ import { BrandAvatar } from '../../../../components/brand/BrandAvatar';
 import { IconButton } from '../../../../components/controls/IconButton';
 import { Text } from '../../../../components/controls/Text';
 import { Touchable } from '../../../../components/controls/Touchable';
+import { showFailure } from '../../../../components/export/useFileActions';
+import { useAccount, useServices } from '../../../../hooks/useAppContext';
 import { colors, type ColorToken } from '../../../../theme/tokens';
 import type { BrandExport } from './useBrandExports';
 
@@ -21,19 +24,27 @@ const STATUS_COLORS: Record<BrandExport['status'], ColorToken> = {
 
 type BrandExportRowProps = {
   brandExport: BrandExport;
-  isBatchRunning: boolean;
   onOpen: (item: Export) => void;
-  onShare: (item: Export) => void;
-  onRetry: () => void;
+  /** Null while a batch is running. */
+  onRetry: (() => void) | null;
 };
 
-export function BrandExportRow(props: BrandExportRowProps) {
-  const { brandExport, isBatchRunning, onOpen, onShare, onRetry } = props;
+/** Memoized, so that each step of a batch renders only the row of its kit. */
+export const BrandExportRow = memo(function BrandExportRow(props: BrandExportRowProps) {
+  const { brandExport, onOpen, onRetry } = props;
   const { brandKit, status, item } = brandExport;
   const { name } = brandKit;
   const { t } = useTranslation();
+  const { exports } = useAccount();
+  const { sharing } = useServices();
   const statusLabel = t(`export.allBrands.statuses.${status}`);
   const hasFailed = STATUS_COLORS[status] === 'error';
+
+  async function shareExport(sharedItem: Export): Promise<void> {
+    const uri = await exports.getState().loadFileUri(sharedItem);
+    await sharing.shareFile({ uri, format: sharedItem.format });
+  }
+
   return (
     <View className="flex-row items-center gap-1 bg-surface pr-3">
       <Touchable
@@ -62,8 +73,8 @@ export function BrandExportRow(props: BrandExportRowProps) {
           icon="refresh"
           label={t('export.allBrands.retryFor', { name })}
           variant="outlined"
-          isDisabled={isBatchRunning}
-          onPress={onRetry}
+          isDisabled={!onRetry}
+          onPress={() => onRetry?.()}
         />
       )}
       {item && status !== 'running' && (
@@ -71,9 +82,9 @@ export function BrandExportRow(props: BrandExportRowProps) {
           icon="share-android"
           label={t('export.allBrands.shareFor', { name })}
           variant="inset"
-          onPress={() => onShare(item)}
+          onPress={() => void shareExport(item).catch(showFailure)}
         />
       )}
     </View>
   );
-}
+});
