@@ -195,3 +195,23 @@ test.each([
 ] as const)('"kale" on a poster in %s selects the colours %j', async (language, colors) => {
   expect((await writeBrief('smoothie 180, kale', language)).designHints.colors).toEqual(colors);
 });
+
+test('"weekend" without "this" names no date', async () => {
+  const { copy } = await writeWording('Spoken English course weekend batches fees 3000');
+
+  expect(copy.date).toBeUndefined();
+});
+
+test.each(['AC service at ₹499, book today', 'AC सर्विस ₹499 में, आज ही बुक करें'])(
+  'the "today" of the call to action in "%s" makes no daily update',
+  async (prompt) => {
+    expect((await writeBrief(prompt)).contentType).toBe('offer');
+  },
+);
+
+test.each([
+  ['mr', 'फ्लॅट ₹45 लाखांपासून', '₹45 लाख'],
+  ['ta', 'வீடு 45 லட்சத்திலிருந்து', '₹45 லட்சம்'],
+])('an inflected lakh in %s stays in the price', async (language, prompt, expectedPrice) => {
+  expect((await writeWording(prompt, language)).copy.offer?.text).toBe(expectedPrice);
+});
