@@ -35,6 +35,11 @@ async function openDesign(
     .click();
 }
 
+function startExport(page: Page, walk: LabelWalk, format: string): Promise<void> {
+  const name = walk.getText('export.start').replace('{{format}}', format);
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView());
 }
@@ -120,7 +125,7 @@ async function walkPosterExport(page: Page, walk: LabelWalk): Promise<void> {
   await createDesign(account, { title: 'Poster 1' });
   await openDesign(page, walk, account, 'Poster 1');
   await walk.open('button', 'editor.export');
-  await walk.find('button', 'export.start').click();
+  await startExport(page, walk, 'PNG');
   await walk.find('button', 'export.caption.copy').waitFor({ timeout: JOB_TIMEOUT_MS });
   await walk.inspect('posterResult');
   await walk.find('button', 'common.done').click();
@@ -146,7 +151,7 @@ async function walkVideoExport(page: Page, walk: LabelWalk): Promise<void> {
   await walk.inspect('musicPicker');
   await walk.closeSheet();
   await walk.find('button', 'editor.export').click();
-  await walk.find('button', 'export.start').click();
+  await startExport(page, walk, 'MP4');
   await walk.find('heading', 'export.render.title').waitFor();
   await walk.inspect('renderProgress');
   await walk.find('button', 'export.caption.copy').waitFor({ timeout: JOB_TIMEOUT_MS });

@@ -12,7 +12,7 @@ export function SuggestionRow({
   suggestion: { kind, text, language },
   onApply,
 }: SuggestionRowProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const kindLabel = t(`assistant.kinds.${kind}`);
   const languageName = getLanguageName(language);
   return (
@@ -23,7 +23,7 @@ export function SuggestionRow({
     >
       <View className="flex-1 gap-0.5">
         <Text variant="caption" color="textTertiary">
-          {language === 'en'
+          {language === i18n.language
             ? kindLabel
             : t('assistant.kindInLanguage', { kind: kindLabel, language: languageName })}
         </Text>

@@ -17,14 +17,8 @@ type PanelHeadingProps = { title: string; children?: ReactNode; onDone?: () => v
 export function PanelHeading({ title, children, onDone }: PanelHeadingProps) {
   const { t } = useTranslation();
   return (
-    <View className="h-touch flex-row items-center pl-screenInset pr-1">
-      <Text
-        role="heading"
-        variant="action"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="flex-1"
-      >
+    <View className="min-h-touch flex-row items-center pl-screenInset pr-1">
+      <Text role="heading" variant="action" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {children}
