@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 import { LANGUAGES } from '@toran/design';
@@ -41,9 +41,13 @@ const TRANSITION_MS = 450;
 /** Returns undefined if the files of `language` have no text at `key`. */
 function readText(language: InterfaceLanguage, key: string): string | undefined {
   const [namespace, ...names] = key.split('.');
-  const url = new URL(`../../apps/mobile/src/i18n/${language}/${namespace}.json`, import.meta.url);
-  const content = existsSync(url) ? JSON.parse(readFileSync(url, 'utf8')) : undefined;
-  return names.reduce((parent, name) => parent?.[name], content);
+  const filePath = language === 'en' ? `en/${namespace}` : `translations/${language}`;
+  const url = new URL(`../../apps/mobile/src/i18n/${filePath}.json`, import.meta.url);
+  const content = JSON.parse(readFileSync(url, 'utf8'));
+  return names.reduce(
+    (parent, name) => parent?.[name],
+    language === 'en' ? content : content[String(namespace)],
+  );
 }
 
 function toNamePattern(text: string): RegExp {

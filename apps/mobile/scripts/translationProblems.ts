@@ -1,14 +1,13 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { detectScript, LANGUAGES } from '@toran/design';
 
 import type { InterfaceLanguage } from '../src/i18n/languages';
+import { TRANSLATIONS } from '../src/i18n/translations';
 
 /** Each text by its full key, such as `common.dates.today`. */
 export type Texts = Record<string, string>;
-
-export const TRANSLATION_DIRECTORY = path.join(__dirname, '../src/i18n');
 
 /** The text of the legal documents, which every language shows in English. */
 const ENGLISH_ONLY_KEY = /^legal\.((terms|privacy)\.(summary|sections)|crashReports|contact)\b/;
@@ -26,14 +25,11 @@ function flattenTexts(value: unknown, key: string): [string, string][] {
 }
 
 export function readTexts(language: InterfaceLanguage): Texts {
-  const directory = path.join(TRANSLATION_DIRECTORY, language);
-  const fileNames = existsSync(directory) ? readdirSync(directory) : [];
-  const entries = fileNames
-    .filter((fileName) => fileName.endsWith('.json'))
-    .flatMap((fileName) => {
-      const content: unknown = JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
-      return flattenTexts(content, path.basename(fileName, '.json'));
-    });
+  const permissionsPath = path.join(__dirname, `../src/i18n/permissions/${language}.json`);
+  const permissions: unknown = JSON.parse(readFileSync(permissionsPath, 'utf8'));
+  const entries = Object.entries({ ...TRANSLATIONS[language], permissions }).flatMap(
+    ([namespace, content]) => flattenTexts(content, namespace),
+  );
   return Object.fromEntries(entries);
 }
 

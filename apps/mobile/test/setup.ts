@@ -32,7 +32,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('./standIns/bottomSheet'),
 }));
 jest.mock('@shopify/flash-list', () => jest.requireActual('./standIns/flashList'));
-jest.mock('../src/i18n/translationFiles', () => jest.requireActual('./standIns/translationFiles'));
 jest.mock('expo-image', () => jest.requireActual('./standIns/expoImage'));
 jest.mock('expo-video', () => jest.requireActual('./standIns/expoVideo'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageManipulator'));

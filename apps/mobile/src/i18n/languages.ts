@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@toran/design';
 
-/** Each has a directory here, and a line in `locales` of app.json. */
+/** Each has an entry in `TRANSLATIONS`, and one in `locales` of app.json. */
 export const INTERFACE_LANGUAGES = [
   'en',
   'hi',

@@ -1,24 +1,10 @@
-import { readdirSync } from 'node:fs';
-
 import { i18n } from '.';
 import appConfig from '../../app.json';
-import { listProblems, readTexts, TRANSLATION_DIRECTORY } from '../../scripts/translationProblems';
+import { listProblems, readTexts } from '../../scripts/translationProblems';
 import { INTERFACE_LANGUAGES } from './languages';
 
-const directoryNames = readdirSync(TRANSLATION_DIRECTORY, { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map((entry) => entry.name);
-
-test('every translation matches the English files', () => {
-  const problems = directoryNames
-    .filter((language) => language !== 'en')
-    .flatMap((language) =>
-      listProblems(readTexts('en'), readTexts(language), language).map(
-        (problem) => `${language} ${problem}`,
-      ),
-    );
-
-  expect(problems).toEqual([]);
+test.each(INTERFACE_LANGUAGES.slice(1))('%s has every English text, translated', (language) => {
+  expect(listProblems(readTexts('en'), readTexts(language), language)).toEqual([]);
 });
 
 test('the app config has permission texts for every interface language', () => {

@@ -4,17 +4,8 @@ import { loadAsync } from 'expo-font';
 import { openTab, pressButton, selectOption } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import { formatFullDate } from '../../i18n/dates';
-
-jest.mock('../../i18n/translationFiles', () => {
-  const files = {
-    './hi/signIn.json': { sendCode: 'कोड भेजें' },
-    './hi/home.json': { picks: 'आज की पसंद' },
-    './ta/signIn.json': { sendCode: 'குறியீடு அனுப்பு' },
-  };
-  return {
-    translationFiles: Object.assign((path) => files[path], { keys: () => Object.keys(files) }),
-  };
-});
+import hi from '../../i18n/translations/hi.json';
+import ta from '../../i18n/translations/ta.json';
 
 async function selectHindiInProfile(): Promise<void> {
   await openTab('Profile');
@@ -23,7 +14,7 @@ async function selectHindiInProfile(): Promise<void> {
 }
 
 test.each([
-  ['ta-IN', 'குறியீடு அனுப்பு'],
+  ['ta-IN', ta.signIn.sendCode],
   ['ur-IN', 'Send code'],
 ])('a phone in %s shows "%s"', async (deviceLocale, expectedLabel) => {
   await renderApp({ isSignedIn: false, deviceLocale, interfaceLanguage: 'device' });
@@ -38,7 +29,7 @@ test('a language chosen on Sign-in is kept after a relaunch', async () => {
 
   await relaunch();
 
-  expect(screen.getByRole('button', { name: 'कोड भेजें' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: hi.signIn.sendCode })).toBeOnTheScreen();
 });
 
 test('"Same as phone" returns to the language of the phone', async () => {
@@ -47,7 +38,7 @@ test('"Same as phone" returns to the language of the phone', async () => {
   await pressButton('App language, हिन्दी');
   await selectOption('Same as phone');
 
-  expect(screen.getByRole('button', { name: 'குறியீடு அனுப்பு' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: ta.signIn.sendCode })).toBeOnTheScreen();
 });
 
 test('a language chosen in Profile applies to the Home tab that is already open', async () => {
@@ -56,7 +47,7 @@ test('a language chosen in Profile applies to the Home tab that is already open'
   await selectHindiInProfile();
   await openTab('Home');
 
-  expect(screen.getByText('आज की पसंद')).toBeOnTheScreen();
+  expect(screen.getByText(hi.home.picks)).toBeOnTheScreen();
 });
 
 test('the app language does not change the poster language', async () => {
