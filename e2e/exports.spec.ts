@@ -67,10 +67,7 @@ test('7. Video export: a 15 s video with two scenes and music renders and plays'
   expect(items.find(({ type }) => type === 'video').layersJson.scenes).toHaveLength(2);
 });
 
-test('an offline export and a second one, online, are the same file', async ({
-  page,
-  context,
-}) => {
+test('an offline export and a second one, online, are the same file', async ({ page, context }) => {
   const account = await createAccount();
   await createDesign(account, { title: 'Breakfast' });
   await openMyDesigns(page, account);
