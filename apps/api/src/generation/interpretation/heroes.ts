@@ -33,12 +33,13 @@ export function listHeroIds(
   const { product, picture } = lexicon.terms;
   const listIds = (tags: Tag[]): string[] =>
     tags.flatMap(({ id }) => product[id] ?? picture[id] ?? []);
-  // The last word of "chicken pizza" names the dish.
+  // The last word of "chicken pizza" names the dish. The tea that a workshop serves is no subject.
+  const goods = [...subject.toReversed(), ...(topic === 'event' ? [] : tokens)];
   const namedTags = isWish(topic)
     ? tokens
         .filter((token) => !hasTag(token, 'product', 'color'))
         .flatMap((token) => findTag(token, 'picture') ?? [])
-    : [...subject.toReversed(), ...tokens].flatMap((token) => findTag(token, 'product') ?? []);
+    : goods.flatMap((token) => findTag(token, 'product') ?? []);
   return [
     ...new Set([
       ...listIds(pictureTags),

@@ -215,3 +215,27 @@ test.each([
 ])('an inflected lakh in %s stays in the price', async (language, prompt, expectedPrice) => {
   expect((await writeWording(prompt, language)).copy.offer?.text).toBe(expectedPrice);
 });
+
+test('days without a month are marked as dates', async () => {
+  const lines = await listLines('dukaan 10 se 12 tarikh tak band rahegi', 'hi');
+
+  expect(lines.join(' ')).toContain('10 तारीख़ से 12 तारीख़ तक');
+});
+
+test('an opening with a quoted name still says that it is an opening', async () => {
+  const { copy } = await writeWording('opening of our new branch "Misal Katta" on 11 May');
+
+  expect(copy.eyebrow).toBe('Grand Opening');
+});
+
+test('the refreshments of an event do not select its illustration', async () => {
+  const { heroIds } = await writeBrief('career workshop on Sunday 11 am, tea will be provided');
+
+  expect(heroIds.join(' ')).not.toMatch(/chai|tea/);
+});
+
+test('an eyebrow does not repeat the headline', async () => {
+  const { copy } = await writeWording('offer lal mirch achar 120 aam ka achar 160 rs', 'hi');
+
+  expect(copy.eyebrow).not.toBe(copy.headline.replace('\n', ' '));
+});

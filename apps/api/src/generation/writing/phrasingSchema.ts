@@ -17,6 +17,7 @@ const PATTERN_PLACEHOLDERS = {
   onEverything: [],
   pair: ['first', 'second'],
   dayOfMonth: ['day', 'month'],
+  dayWithoutMonth: ['day'],
   thisDay: ['day'],
   time: ['time'],
   timeOfDay: ['dayPart', 'time'],

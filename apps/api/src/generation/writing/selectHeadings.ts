@@ -25,7 +25,8 @@ function rephraseHeading(
     };
   }
   if (!haveSameWords(headline, prompt)) {
-    return haveSameWords(eyebrow, prompt) ? { ...heading, eyebrow: undefined } : heading;
+    const isRepeated = [prompt, headline].some((text) => haveSameWords(eyebrow, text));
+    return isRepeated ? { ...heading, eyebrow: undefined } : heading;
   }
   const oneLine = headline.replaceAll('\n', ' ');
   if (placeholders.includes('line')) {

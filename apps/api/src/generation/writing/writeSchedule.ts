@@ -37,7 +37,7 @@ function writeDay(
     .join(' ');
 }
 
-/** Avoids "14th and 15 January", and "6 in the morning to 7". */
+/** Avoids "14th and 15 January", "6 in the morning to 7", and days that read as hours. */
 function normalizeEntries(locale: Locale, entries: ScheduleEntry[]): ScheduleEntry[] {
   const isHourRange = (first?: ScheduleEntry, second?: ScheduleEntry): boolean =>
     first?.kind === 'time' &&
@@ -56,7 +56,15 @@ function normalizeEntries(locale: Locale, entries: ScheduleEntry[]): ScheduleEnt
     }
     const sharesMonth =
       entry.kind === 'day' && entries.slice(index + 1).some(({ monthId }) => monthId);
-    return sharesMonth ? { ...entry, digits: entry.digits?.replace(/(st|nd|rd|th)$/i, '') } : entry;
+    if (sharesMonth) {
+      return { ...entry, digits: entry.digits?.replace(/(st|nd|rd|th)$/i, '') };
+    }
+    const day = entry.digits ?? '';
+    const isBareDay =
+      entry.kind === 'day' && /^\d+$/.test(day) && !entries.some(({ monthId }) => monthId);
+    return isBareDay
+      ? { ...entry, digits: fillPattern(locale, 'dayWithoutMonth', { day }) }
+      : entry;
   });
 }
 

@@ -93,9 +93,11 @@ function applyQuotes(
     return applyQuotation(heading, quotes, remarks);
   }
   const [first, ...others] = quotes;
+  // A shop's name alone would not say that it is opening.
+  const eyebrow = topic === 'opening' ? heading.headline.replace('\n', ' ') : heading.eyebrow;
   return first !== undefined && first.length <= MAX_QUOTED_HEADLINE_LENGTH && !isWish(topic)
     ? {
-        heading: { ...heading, headline: breakHeadline(first), placeholders: [] },
+        heading: { ...heading, eyebrow, headline: breakHeadline(first), placeholders: [] },
         lines: [...others, ...remarks],
       }
     : { heading, lines: [...quotes, ...remarks] };
