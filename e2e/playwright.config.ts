@@ -4,8 +4,6 @@ import which from 'which';
 import { API_PORT, API_URL, APP_PORT, APP_URL, USES_RUNNING_SERVERS } from './support/addresses';
 import { FAILING_PROMPT } from './support/failingPrompt';
 
-/** Set by `npm test`, which runs `build:e2e` beside the other suites. */
-const IS_APP_BUILT = process.env.E2E_IS_APP_BUILT === '1';
 const SERVE_COMMAND = `npx expo serve --port ${APP_PORT} ../../../output/e2e/app`;
 const SERVER_TIMEOUT_MS = 480_000;
 
@@ -45,9 +43,7 @@ export default defineConfig({
         },
         {
           name: 'app',
-          command: IS_APP_BUILT
-            ? SERVE_COMMAND
-            : `npm run build:e2e --prefix ../../.. && ${SERVE_COMMAND}`,
+          command: `npm run build:e2e --prefix ../../.. && ${SERVE_COMMAND}`,
           cwd: '../apps/mobile/dev',
           env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
           url: APP_URL,
