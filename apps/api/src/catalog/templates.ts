@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import {
   LANGUAGE_CODES,
   type Aspect,
@@ -54,19 +54,21 @@ export type CatalogTemplate = Appearance & {
 const ASPECTS_BY_PREFERENCE: Aspect[] = ['4:5', '1:1', '9:16'];
 const HASH_LENGTH = 16;
 
-/** An edition is every variant in one language and aspect. Lists show one after another. */
+/**
+ * An edition is every variant in one language and aspect. Lists show one after another. An omitted
+ * `language` or `aspect` stands for the first.
+ */
 export function getEditionIndex({
   aspect,
   language,
-}: Pick<Composition, 'aspect' | 'language'>): number {
-  return (
-    LANGUAGE_CODES.indexOf(language) * ASPECTS_BY_PREFERENCE.length +
-    ASPECTS_BY_PREFERENCE.indexOf(aspect)
-  );
+}: Partial<Pick<Composition, 'aspect' | 'language'>>): number {
+  const languageIndex = language ? LANGUAGE_CODES.indexOf(language) : 0;
+  const aspectIndex = aspect ? ASPECTS_BY_PREFERENCE.indexOf(aspect) : 0;
+  return languageIndex * ASPECTS_BY_PREFERENCE.length + aspectIndex;
 }
 
 function hashJson(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('hex');
+  return hash('sha256', JSON.stringify(value));
 }
 
 export function createShortHash(value: unknown): string {

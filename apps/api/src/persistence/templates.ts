@@ -1,7 +1,8 @@
 import { and, between, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
-import { templates } from './tables/catalog';
+import { templateCounts, templates } from './tables/catalog';
+import { buildCountCondition } from './templateCounts';
 import {
   buildFilterCondition,
   isAnyOf,
@@ -44,15 +45,27 @@ export function listTemplatesInRange(
 
 const getSampleQuery = cacheQuery((executor, filterNames: FilterName[]) => {
   const { id, messageId, tier } = templates;
-  return executor
-    .selectDistinctOn([messageId], listedColumns)
+  const messages = executor
+    .selectDistinct({ messageId: templateCounts.messageId })
+    .from(templateCounts)
+    .where(buildCountCondition(filterNames))
+    .as('messages');
+  // A subquery for each message reads its own index range, instead of the whole edition.
+  const columnFilterNames = filterNames.filter((name) => name !== 'messageIds');
+  const sampleId = executor
+    .select({ id })
     .from(templates)
-    .where(buildCondition(filterNames))
+    .where(and(buildCondition(columnFilterNames), eq(messageId, messages.messageId)))
     .orderBy(
-      messageId,
       sql`${tier} = 'premium' and not ${isAnyOf(messageId, 'anyTierMessageIds')}`,
       sql`md5(${sql.placeholder('seed')}::text || ${id})`,
-    );
+    )
+    .limit(1);
+  return executor
+    .select(listedColumns)
+    .from(templates)
+    .where(sql`${id} = any(array(select ${sampleId} from ${messages}))`)
+    .orderBy(messageId);
 });
 
 /**

@@ -37,18 +37,21 @@ async function listRankedRows(
   { minSortKey, maxSortKey }: SortKeyRange,
   sortKeys: number[],
 ): Promise<RankedRow[]> {
-  const rowsByGroup = await Promise.all(
-    groups.map(async (filters, groupIndex) => {
-      const nextSortKey = (sortKeys[groupIndex] ?? INITIAL_SORT_KEY) + 1;
-      const range = { minSortKey: Math.max(minSortKey, nextSortKey), maxSortKey };
-      const rows = await listTemplatesInRange(database, filters, range, PAGE_SIZE + 1);
-      return rows.map((row) => {
-        const sectionIndex = getEditionIndex(row) * groups.length + groupIndex;
-        return { ...row, groupIndex, sectionIndex };
-      });
-    }),
-  );
-  return rowsByGroup.flat().sort((first, second) => first.sectionIndex - second.sectionIndex);
+  const firstEditionIndex = getEditionIndex(groups[0] ?? {});
+  const rankedRows: RankedRow[] = [];
+  let limit = PAGE_SIZE + 1;
+  for (const [groupIndex, filters] of groups.entries()) {
+    const nextSortKey = (sortKeys[groupIndex] ?? INITIAL_SORT_KEY) + 1;
+    const range = { minSortKey: Math.max(minSortKey, nextSortKey), maxSortKey };
+    const rows = limit > 0 ? await listTemplatesInRange(database, filters, range, limit) : [];
+    for (const row of rows) {
+      const sectionIndex = getEditionIndex(row) * groups.length + groupIndex;
+      rankedRows.push({ ...row, groupIndex, sectionIndex });
+    }
+    // Rows of the first edition precede all rows of later groups, and leave them less room.
+    limit -= rows.filter((row) => getEditionIndex(row) === firstEditionIndex).length;
+  }
+  return rankedRows.sort((first, second) => first.sectionIndex - second.sectionIndex);
 }
 
 /** The stored order cannot foresee every filter, so each section of a page is rearranged. */
