@@ -3,6 +3,7 @@ import {
   OpenApiGeneratorV31,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
+import packageJson from '../../package.json';
 import { apiErrorSchema } from '../schemas/common';
 import { fileResponseSchema, noContentSchema, type Route } from './defineRoute';
 
@@ -56,6 +57,6 @@ export function buildOpenApiDocument(routes: Route[]): OpenApiDocument {
   }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Toran API', version: '1.0.0' },
+    info: { title: 'Toran API', version: packageJson.version },
   });
 }
