@@ -1,8 +1,11 @@
 import { runInThisContext } from 'node:vm';
 
+import { applyLanguage } from './applyLanguage';
 import {
+  formatMonth,
   formatPastDate,
   formatUpcomingDate,
+  formatWeekdayDate,
   getLocalDate,
   getMillisecondsUntilMidnight,
 } from './dates';
@@ -13,8 +16,9 @@ const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const HOUR_MS = 3_600_000;
 
-afterEach(() => {
+afterEach(async () => {
   environment.TZ = originalTimeZone;
+  await applyLanguage('en');
 });
 
 test.each(['Pacific/Pago_Pago', 'UTC', 'Asia/Kolkata', 'Pacific/Kiritimati'])(
@@ -57,4 +61,24 @@ test.each([
   ['2026-12-31', '31 Dec 2026'],
 ])('on 2027-01-10, the past date %s reads "%s"', (date, expectedText) => {
   expect(formatPastDate(date, '2027-01-10')).toBe(expectedText);
+});
+
+test.each([
+  ['hi', 'मंगल, 26 जन॰'],
+  ['ta', 'ஜன. 26, செவ்.'],
+  ['te', '26 జన, మంగళ'],
+  ['kn', 'ಮಂಗಳ, 26 ಜನ'],
+  ['ml', 'ജനു 26, ചൊവ്വ'],
+  ['bn', 'মঙ্গল, 26 জানু'],
+  ['mr', 'मंगळ, 26 जाने'],
+  ['gu', 'મંગળ, 26 જાન્યુ'],
+  ['pa', 'ਮੰਗਲ, 26 ਜਨਵਰੀ'],
+])('in %s, 2027-01-26 reads "%s"', async (language, expectedText) => {
+  await applyLanguage(language);
+
+  expect(formatWeekdayDate('2027-01-26')).toBe(expectedText);
+});
+
+test('a month heading has the full name of the month', () => {
+  expect(formatMonth('2026-12-31')).toBe('December 2026');
 });

@@ -1,8 +1,14 @@
 import { i18n } from '.';
-import { convertDigitsToAscii } from '../validation/text';
+import { en } from './en';
 
 /** `YYYY-MM-DD`. It names the same day in every time zone, and sorts as a string. */
 export type CalendarDate = string;
+
+type DateTexts = typeof en.common.dates;
+
+const MONTHS = Object.keys(en.common.dates.months) as (keyof DateTexts['months'])[];
+/** Sunday first, as `getUTCDay` counts. */
+const WEEKDAYS = Object.keys(en.common.dates.shortWeekdays) as (keyof DateTexts['shortWeekdays'])[];
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -25,21 +31,22 @@ function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-/** A date without a time is parsed as midnight in UTC, so it is also formatted in UTC. */
-function formatDate(date: CalendarDate, options: Intl.DateTimeFormatOptions): string {
-  const text = new Date(date).toLocaleDateString(`${i18n.language}-IN`, {
-    day: 'numeric',
-    month: 'short',
-    timeZone: 'UTC',
-    ...options,
+/** Uses the interface texts instead of `Intl`, because an engine may lack a language's locale data. */
+function formatDate(date: CalendarDate, format: keyof DateTexts['formats']): string {
+  // A date without a time is parsed as midnight in UTC.
+  const midnight = new Date(date);
+  const monthNames = format === 'month' ? 'months' : 'shortMonths';
+  return i18n.t(`common.dates.formats.${format}`, {
+    weekday: i18n.t(`common.dates.shortWeekdays.${WEEKDAYS[midnight.getUTCDay()]!}`),
+    day: midnight.getUTCDate(),
+    month: i18n.t(`common.dates.${monthNames}.${MONTHS[midnight.getUTCMonth()]!}`),
+    year: midnight.getUTCFullYear(),
   });
-  // Hermes on iOS ignores the `numberingSystem` option.
-  return convertDigitsToAscii(text);
 }
 
 /** Returns, for example, "Tue, 26 Jan". */
 export function formatWeekdayDate(date: CalendarDate): string {
-  return formatDate(date, { weekday: 'short' });
+  return formatDate(date, 'weekday');
 }
 
 /** Returns "Today", "Tomorrow" or, for example, "Tue, 26 Jan". */
@@ -60,17 +67,17 @@ export function formatPastDate(date: CalendarDate, today: CalendarDate): string 
     return i18n.t('common.dates.today');
   }
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? {} : { year: 'numeric' });
+  return formatDate(date, isCurrentYear ? 'day' : 'full');
 }
 
 /** Returns, for example, "9 Feb 2027". */
 export function formatFullDate(date: CalendarDate): string {
-  return formatDate(date, { year: 'numeric' });
+  return formatDate(date, 'full');
 }
 
 /** Returns, for example, "December 2026". */
 export function formatMonth(date: CalendarDate): string {
-  return formatDate(date, { day: undefined, month: 'long', year: 'numeric' });
+  return formatDate(date, 'month');
 }
 
 /** Returns "Today", "Earlier this month" or, for example, "December 2026". */
