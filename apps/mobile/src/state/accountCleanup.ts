@@ -3,7 +3,7 @@ import { listMediaIds, parseMediaPath } from '@toran/design';
 
 import type { FileStorage } from '../services/types';
 import type { Account } from './account';
-import { INITIAL_AI_STATE } from './aiForm';
+import { INITIAL_AI_STATE, type AiDeviceState } from './aiForm';
 import { listPendingRecords, type RecordStore, type SyncedRecord } from './records/recordStore';
 import { NO_REMINDERS } from './reminders';
 import { getAccountDirectory, getAccountStorageKey, getMediaDirectory } from './storageKeys';
@@ -29,7 +29,17 @@ function removeSyncedRecords<TRecord extends SyncedRecord>(
   return applyChanges(syncedEntries.map(([id]) => ({ id, record: null })));
 }
 
-/** Removes from the phone what the server also has. Unsynced records and their files stay. */
+/** An unanswered request may have been charged. Its key and its form make the retry free. */
+function getAiStateToKeep({ aiForm, pendingAiRequests }: AiDeviceState): AiDeviceState {
+  return Object.keys(pendingAiRequests).length > 0
+    ? { ...INITIAL_AI_STATE, aiForm, pendingAiRequests }
+    : INITIAL_AI_STATE;
+}
+
+/**
+ * Removes from the phone what the server also has. Unsynced records, their files and the keys of
+ * unanswered charges stay.
+ */
 export async function removeSyncedData(account: Account, files: FileStorage): Promise<void> {
   const { brandKits, drafts, exports, deviceState } = account;
   const usedIds = listUsedMediaIds(account);
@@ -40,7 +50,7 @@ export async function removeSyncedData(account: Account, files: FileStorage): Pr
     .pendingMediaIds.filter((mediaId) => hasUnreadable || usedIds.includes(mediaId));
   // Reset first, so that the next sync brings back every record that is removed below.
   await deviceState.setState({
-    ...INITIAL_AI_STATE,
+    ...getAiStateToKeep(deviceState.getState()),
     syncCursor: null,
     exportCursor: null,
     hasBrandKitList: false,

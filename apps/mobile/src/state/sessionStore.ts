@@ -29,7 +29,7 @@ export type SessionState = {
   finishOnboarding: () => void;
   /** Returns to Sign-in. The account's drafts stay on the phone for its next sign-in. */
   endSession: () => Promise<void>;
-  /** Ends the session, also offline. Of the account's data, only unsynced drafts stay. */
+  /** Ends the session, also offline. Of the account's data, only what the server may lack stays. */
   signOut: (account: Account) => Promise<void>;
   /** Deletes the account on the server, and then all of its data on the phone. */
   deleteAccount: (account: Account) => Promise<void>;
