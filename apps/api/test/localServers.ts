@@ -4,14 +4,23 @@ import express from 'express';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** Returns the URL of an HTTP server that runs until the test ends. `request.body` is the raw text. */
-export async function startHookServer(handleRequest, path = '/hook') {
+/** Starts an HTTP server that runs until `stop` is called. `request.body` is the raw text. */
+export async function createHookServer(handleRequest, path = '/hook') {
   const server = express()
     .post(path, express.text({ type: 'application/json' }), handleRequest)
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}${path}`;
+  return {
+    url: `http://127.0.0.1:${server.address().port}${path}`,
+    stop: () => server.close().closeAllConnections(),
+  };
+}
+
+/** Returns the URL of a hook server that runs until the test ends. */
+export async function startHookServer(handleRequest, path = undefined) {
+  const { url, stop } = await createHookServer(handleRequest, path);
+  onTestFinished(stop);
+  return url;
 }
 
 /** Starts an SMTP server that runs until the test ends, and collects what it receives in `messages`. */

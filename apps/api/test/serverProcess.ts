@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { dirname } from 'node:path';
 import { createInterface } from 'node:readline';
 
 type Environment = Record<string, string | undefined>;
@@ -8,6 +9,7 @@ type LogEntry = { msg: string; [field: string]: unknown };
 export type ServerProcess = {
   pid: number;
   isRunning: () => boolean;
+  logEntries: LogEntry[];
   /** Resolves with the first entry, past or future, with `message`. Rejects if the process exits. */
   waitForLog: (message: string) => Promise<LogEntry>;
   /** Sends `signal`, and resolves with the exit code, which is null if the signal ended the process. */
@@ -17,6 +19,7 @@ export type ServerProcess = {
 /** Runs a built entry point with plain Node and no other variables than `environment`. */
 export function startProcess(entryPath: string, environment: Environment): ServerProcess {
   const child = spawn(process.execPath, [entryPath], {
+    cwd: dirname(entryPath),
     env: environment,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -42,6 +45,7 @@ export function startProcess(entryPath: string, environment: Environment): Serve
   return {
     pid: child.pid!,
     isRunning,
+    logEntries,
     waitForLog,
     stop: async (signal = 'SIGTERM') => {
       child.kill(signal);
