@@ -11,7 +11,11 @@ function createProject(platform) {
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.ts' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/emptyModule.ts',
+      // Jest cannot resolve an export that has only the `import` condition.
+      '^libphonenumber-js/min/es6$': 'libphonenumber-js/min',
+    },
     // The preset's list, plus the dependencies that are published as ES modules only.
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@shopify/flash-list|nativewind))',

@@ -21,14 +21,21 @@ const OUTPUT_PATH = path.join(APP_DIRECTORY, 'src/screens/legal/licenses.generat
 const FONT_SCOPE = '@expo-google-fonts/';
 const WINDOWS_PLATFORM_ID = 3;
 
-/** Dependencies that run only during a build. `check:bundles` fails if a bundled one matches. */
-const BUILD_TOOL_PATTERNS = [
+/** Dependencies that a release does not contain. `check:bundles` fails if a bundled one matches. */
+const UNSHIPPED_PACKAGE_PATTERNS = [
+  // Build tools
   /^(@babel\/(?!runtime$)|babel-|@types\/)/,
   /^@expo\/(cli|config|env|fingerprint|image-utils|local-build-cache|metro|plist|expo-modules-macros)/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^@sentry\/(babel-plugin|cli)/,
   /^(expo-modules-autolinking|hermes-compiler|lightningcss|metro-source-map)$/,
   /^(commander|comment-json|convert-source-map|tinyglobby|xml2js|yargs)$/,
+  // Development only
+  /^(chalk|pretty-format|react-devtools-core|react-refresh|type-fest|ws)$/,
+  // Node and browsers only
+  /^(follow-redirects|form-data|https-proxy-agent|fontfaceobserver|html2canvas|@egjs\/hammerjs)$/,
+  // The unused entry point react-native-svg/css
+  /^(css-select|css-tree)$/,
 ];
 
 const COPYRIGHT_LINE =
@@ -55,15 +62,15 @@ function resolvePackage(name: string, dependentDirectory: string): Package {
   return readPackage(realpathSync(directory));
 }
 
-function isBuildTool(name: string): boolean {
-  return BUILD_TOOL_PATTERNS.some((pattern) => pattern.test(name));
+function isShipped(name: string): boolean {
+  return !UNSHIPPED_PACKAGE_PATTERNS.some((pattern) => pattern.test(name));
 }
 
 /** Returns each third-party package once. Optional dependencies are per-platform build tools. */
 function listProductionPackages(): Package[] {
   const packagesByDirectory = new Map([[APP_DIRECTORY, readPackage(APP_DIRECTORY)]]);
   for (const { directory, dependencies = {} } of packagesByDirectory.values()) {
-    for (const name of Object.keys(dependencies).filter((key) => !isBuildTool(key))) {
+    for (const name of Object.keys(dependencies).filter(isShipped)) {
       const dependency = resolvePackage(name, directory);
       packagesByDirectory.set(dependency.directory, dependency);
     }

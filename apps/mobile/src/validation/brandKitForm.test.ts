@@ -1,17 +1,20 @@
-import * as v from 'valibot';
-
 import { createBrandKitFormSchema, getFormValues, getPreviewDetails } from './brandKitForm';
+import { createResolver } from './createResolver';
 
-const schema = createBrandKitFormSchema('91');
+const resolveForm = createResolver(createBrandKitFormSchema('91'));
 const NAME_ONLY = getFormValues({ name: 'Sample Cafe', primaryColor: '#CC1269' });
 
+function parseForm(values) {
+  return resolveForm(values).values;
+}
+
 function listErrors(values) {
-  const issues = v.safeParse(schema, { ...NAME_ONLY, ...values }).issues ?? [];
-  return issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
+  const { errors } = resolveForm({ ...NAME_ONLY, ...values });
+  return Object.entries(errors).map(([field, { message }]) => `${field}: ${message}`);
 }
 
 test('blank optional fields are saved as null', () => {
-  expect(v.parse(schema, { ...NAME_ONLY, address: '  ', phone: '\u200E' })).toEqual({
+  expect(parseForm({ ...NAME_ONLY, address: '  ', phone: '\u200E' })).toEqual({
     name: 'Sample Cafe',
     logoPath: null,
     phone: null,
@@ -42,24 +45,24 @@ test.each([
 test('pasted line breaks, NUL and lone surrogates leave one clean line', () => {
   const address = ' 12, Market Road,\r\n\0Madurai\uD83C ';
 
-  expect(v.parse(schema, { ...NAME_ONLY, address }).address).toBe('12, Market Road, Madurai');
+  expect(parseForm({ ...NAME_ONLY, address }).address).toBe('12, Market Road, Madurai');
 });
 
 test.each(['<b>A&B</b> "\'; --', 'അവന്\u200D കട', 'दुकान नं. १२'])(
   'the name %j is saved unchanged',
   (name) => {
-    expect(v.parse(schema, { ...NAME_ONLY, name }).name).toBe(name);
+    expect(parseForm({ ...NAME_ONLY, name }).name).toBe(name);
   },
 );
 
 test('a saved kit is unchanged after a pass through the form', () => {
   const brandKit = {
-    ...v.parse(schema, NAME_ONLY),
+    ...parseForm(NAME_ONLY),
     phone: '+971501234567',
     website: 'http://samplecafe.example/Menu',
   };
 
-  expect(v.parse(schema, getFormValues(brandKit))).toEqual(brandKit);
+  expect(parseForm(getFormValues(brandKit))).toEqual(brandKit);
 });
 
 test('the preview hides a contact that would not be saved', () => {

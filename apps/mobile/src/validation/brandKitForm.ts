@@ -1,8 +1,8 @@
 import type { BrandDetails } from '@toran/design';
-import * as v from 'valibot';
 
 import type { BrandKitInput } from '../api/types';
 import { i18n } from '../i18n';
+import type { FormSchema } from './createResolver';
 import { parseEmail } from './email';
 import { formatInternationalPhone, parsePhone } from './phone';
 import { countCodePoints, normalizeLine } from './text';
@@ -16,8 +16,6 @@ export type BrandTextField =
 
 export type BrandKitFormValues = Record<BrandTextField, string> &
   Pick<BrandKitFields, 'logoPath' | 'primaryColor'>;
-
-export type BrandKitFormSchema = v.GenericSchema<BrandKitFormValues, BrandKitFields>;
 
 const MAX_LENGTHS = { name: 60, address: 160, tagline: 80 };
 
@@ -35,55 +33,50 @@ function normalizeBrandDetails(values: BrandKitFormValues, callingCode: string):
   };
 }
 
-function createLineSchema(maxLength: number): v.GenericSchema<string> {
-  const countExcess = (text: string): number => countCodePoints(normalizeLine(text)) - maxLength;
-  return v.pipe(
-    v.string(),
-    v.check(
-      (text) => countExcess(text) <= 0,
-      ({ input }) => i18n.t('brand.form.errors.tooLong', { count: countExcess(input), maxLength }),
-    ),
-  );
+function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessCount = countCodePoints(normalizeLine(text)) - maxLength;
+  return excessCount > 0
+    ? i18n.t('brand.form.errors.tooLong', { count: excessCount, maxLength })
+    : undefined;
 }
 
-function createContactSchema(
+function getNameError(name: string): string | undefined {
+  return normalizeLine(name) === ''
+    ? i18n.t('brand.form.errors.name')
+    : getLengthError(name, MAX_LENGTHS.name);
+}
+
+function getContactError(
   field: 'phone' | 'email' | 'website' | 'upiId',
-  parseText: (text: string) => unknown,
-): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.check(
-      (text) => normalizeLine(text) === '' || parseText(text) !== null,
-      () => i18n.t(`brand.form.errors.${field}`),
-    ),
-  );
+  values: BrandKitFormValues,
+  details: BrandDetails,
+): string | undefined {
+  const isBlank = normalizeLine(values[field]) === '';
+  return isBlank || details[field] ? undefined : i18n.t(`brand.form.errors.${field}`);
 }
 
 /** `callingCode` applies to a phone number that is typed without one. */
-export function createBrandKitFormSchema(callingCode: string): BrandKitFormSchema {
-  return v.pipe(
-    v.object({
-      name: v.pipe(
-        createLineSchema(MAX_LENGTHS.name),
-        v.check(
-          (name) => normalizeLine(name) !== '',
-          () => i18n.t('brand.form.errors.name'),
-        ),
-      ),
-      logoPath: v.nullable(v.string()),
-      phone: createContactSchema('phone', (text) => parsePhone(text, callingCode)),
-      address: createLineSchema(MAX_LENGTHS.address),
-      email: createContactSchema('email', parseEmail),
-      website: createContactSchema('website', parseWebsite),
-      tagline: createLineSchema(MAX_LENGTHS.tagline),
-      upiId: createContactSchema('upiId', parseUpiId),
-      primaryColor: v.string(),
-    }),
-    v.transform((values) => ({
+export function createBrandKitFormSchema(
+  callingCode: string,
+): FormSchema<BrandKitFormValues, BrandKitFields> {
+  return {
+    validateValues(values) {
+      const details = normalizeBrandDetails(values, callingCode);
+      return {
+        name: getNameError(values.name),
+        phone: getContactError('phone', values, details),
+        address: getLengthError(values.address, MAX_LENGTHS.address),
+        email: getContactError('email', values, details),
+        website: getContactError('website', values, details),
+        tagline: getLengthError(values.tagline, MAX_LENGTHS.tagline),
+        upiId: getContactError('upiId', values, details),
+      };
+    },
+    normalizeValues: (values) => ({
       ...normalizeBrandDetails(values, callingCode),
       primaryColor: values.primaryColor,
-    })),
-  );
+    }),
+  };
 }
 
 function truncateText(text: string, maxLength: number): string {

@@ -1,22 +1,22 @@
 import type { FieldErrors, FieldValues, Resolver } from 'react-hook-form';
-import * as v from 'valibot';
 
-/**
- * Validates a form without nested fields, and reports the first issue of each field. Metro resolves
- * `@hookform/resolvers` to CommonJS, which bundles a second copy of both libraries.
- */
+/** The rules of a form without nested fields. */
+export type FormSchema<TValues, TOutput = TValues> = {
+  /** Returns the message of each invalid field. */
+  validateValues: (values: TValues) => Partial<Record<keyof TValues, string>>;
+  /** Converts valid values to what the form submits. */
+  normalizeValues: (values: TValues) => TOutput;
+};
+
 export function createResolver<TValues extends FieldValues, TOutput>(
-  schema: v.GenericSchema<TValues, TOutput>,
+  schema: FormSchema<TValues, TOutput>,
 ): Resolver<TValues, unknown, TOutput> {
   return (values) => {
-    const result = v.safeParse(schema, values, { abortPipeEarly: true });
-    if (result.success) {
-      return { values: result.output, errors: {} };
-    }
-    const errors = result.issues.map((issue) => [
-      v.getDotPath(issue),
-      { type: issue.type, message: issue.message },
-    ]);
-    return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<TValues> };
+    const errors = Object.entries(schema.validateValues(values))
+      .filter(([, message]) => message !== undefined)
+      .map(([field, message]) => [field, { type: 'validate', message }]);
+    return errors.length === 0
+      ? { values: schema.normalizeValues(values), errors: {} }
+      : { values: {}, errors: Object.fromEntries(errors) as FieldErrors<TValues> };
   };
 }

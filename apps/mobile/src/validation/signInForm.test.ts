@@ -1,6 +1,7 @@
-import * as v from 'valibot';
-
+import { createResolver } from './createResolver';
 import { signInFormSchema } from './signInForm';
+
+const resolveForm = createResolver(signInFormSchema);
 
 test.each([
   ['91', '60000 00012', '+916000000012'],
@@ -8,11 +9,11 @@ test.each([
   ['91', '९०००० ०००१२', '+919000000012'],
   ['971', '050 123 4567', '+971501234567'],
 ])('with +%s, %j signs in as %s', (callingCode, phone, expectedPhone) => {
-  expect(v.parse(signInFormSchema, { callingCode, phone })).toEqual({ phone: expectedPhone });
+  expect(resolveForm({ callingCode, phone }).values).toEqual({ phone: expectedPhone });
 });
 
 test('an Indian landline cannot sign in', () => {
-  const { issues } = v.safeParse(signInFormSchema, { callingCode: '91', phone: '044 2345 6789' });
+  const { errors } = resolveForm({ callingCode: '91', phone: '044 2345 6789' });
 
-  expect(issues?.map(v.getDotPath)).toEqual(['phone']);
+  expect(Object.keys(errors)).toEqual(['phone']);
 });

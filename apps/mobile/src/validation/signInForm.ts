@@ -1,27 +1,21 @@
-import * as v from 'valibot';
-
 import { i18n } from '../i18n';
+import type { FormSchema } from './createResolver';
 import { canReceiveSms, parsePhone } from './phone';
 
-const fieldsSchema = v.object({ callingCode: v.string(), phone: v.string() });
+export type SignInFormValues = { callingCode: string; phone: string };
 
-export type SignInFormValues = v.InferInput<typeof fieldsSchema>;
-
-function isMobileNumber({ callingCode, phone }: SignInFormValues): boolean {
+function getPhoneError({ callingCode, phone }: SignInFormValues): string | undefined {
+  if (phone.trim() === '') {
+    return i18n.t('signIn.phone.required');
+  }
   const parsedPhone = parsePhone(phone, callingCode);
-  return parsedPhone !== null && canReceiveSms(parsedPhone);
+  return parsedPhone && canReceiveSms(parsedPhone) ? undefined : i18n.t('signIn.phone.invalid');
 }
 
 /** Outputs the number in E.164 format. */
-export const signInFormSchema = v.pipe(
-  fieldsSchema,
-  v.forward(
-    v.check(isMobileNumber, ({ input }) =>
-      i18n.t(input.phone.trim() ? 'signIn.phone.invalid' : 'signIn.phone.required'),
-    ),
-    ['phone'],
-  ),
-  v.transform(({ callingCode, phone }) => ({
+export const signInFormSchema: FormSchema<SignInFormValues, { phone: string }> = {
+  validateValues: (values) => ({ phone: getPhoneError(values) }),
+  normalizeValues: ({ callingCode, phone }) => ({
     phone: parsePhone(phone, callingCode)?.number ?? phone,
-  })),
-);
+  }),
+};

@@ -1,19 +1,25 @@
-import * as v from 'valibot';
-
 import { i18n } from '../../i18n';
+import type { FormSchema } from '../../validation/createResolver';
 import { MAX_TITLE_LENGTH, truncateTitle } from '../../validation/designTitle';
 
-export const renameFormSchema = v.object({
-  title: v.pipe(
-    v.string(),
-    v.transform((title) => title.replace(/[\s\p{Cc}]+/gu, ' ').trim()),
-    v.nonEmpty(() => i18n.t('myDesigns.rename.required')),
-    v.check(
-      (title) => [...title].length <= MAX_TITLE_LENGTH,
-      () => i18n.t('myDesigns.rename.tooLong', { maxLength: MAX_TITLE_LENGTH }),
-    ),
-  ),
-});
+function normalizeTitle(title: string): string {
+  return title.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+function getTitleError(title: string): string | undefined {
+  const length = [...normalizeTitle(title)].length;
+  if (length === 0) {
+    return i18n.t('myDesigns.rename.required');
+  }
+  return length > MAX_TITLE_LENGTH
+    ? i18n.t('myDesigns.rename.tooLong', { maxLength: MAX_TITLE_LENGTH })
+    : undefined;
+}
+
+export const renameFormSchema: FormSchema<{ title: string }> = {
+  validateValues: ({ title }) => ({ title: getTitleError(title) }),
+  normalizeValues: ({ title }) => ({ title: normalizeTitle(title) }),
+};
 
 export function createCopyTitle(title: string): string {
   return truncateTitle(i18n.t('myDesigns.copyTitle', { title }));
