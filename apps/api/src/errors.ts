@@ -3,6 +3,7 @@ export const ERROR_STATUSES = {
   unauthorized: 401,
   insufficient_credits: 402,
   premium_required: 402,
+  assistant_locked: 402,
   not_found: 404,
   brand_kit_deleted: 409,
   purchase_pending: 409,

@@ -250,7 +250,10 @@ const CROSS_USER_CASES = {
     [
       "the owner's brand kit",
       '200',
-      (client) => sendChatMessage(client, { brandKitId: owner.brandKit.id }),
+      async (client) => {
+        await buyProduct(client, 'credits-20');
+        return sendChatMessage(client, { brandKitId: owner.brandKit.id });
+      },
     ],
   ],
   clearChat: [['no input', '204', (client) => client.delete('/assistant/messages')]],

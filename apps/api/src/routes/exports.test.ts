@@ -20,8 +20,9 @@ import {
 } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { buildVideoDocument } from '../../test/videoFixtures';
+import { updateUser } from '../persistence/users';
 
-const { signIn } = await createTestContext();
+const { database, signIn } = await createTestContext();
 const { client } = await signIn();
 const LATER = '2021-01-01T10:00:00.000Z';
 const MEGABYTE = 1024 * 1024;
@@ -65,6 +66,22 @@ test('a poster is ready at once, with its size', async () => {
     byteLength: posterFile.length,
     durationSec: null,
   });
+});
+
+test('an HD poster of an account that never had Premium is refused', async () => {
+  const response = await sendPosterExport(await createDesign(client), { quality: 'hd' });
+
+  expect(getOutcome(response)).toBe('402 premium_required');
+});
+
+test('an HD poster that arrives after Premium has expired is kept', async () => {
+  const { client: formerSubscriber, user } = await signIn();
+  await updateUser(database, user.id, { premiumUntil: '2020-01-01T00:00:00.000Z' });
+  const design = await createDesign(formerSubscriber);
+
+  const poster = await createPosterExport(formerSubscriber, design, { quality: 'hd' });
+
+  expect(poster).toMatchObject({ quality: 'hd', status: 'ready' });
 });
 
 test('a poster keeps the brand kit and the caption that the device sent', async () => {

@@ -1,7 +1,13 @@
 import { expect, test, vi } from 'vitest';
 import { sendChatMessage } from '../../test/aiFixtures';
 import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
-import { createBrandKit, getOutcome, repeatConcurrently } from '../../test/fixtures';
+import {
+  buyProduct,
+  createBrandKit,
+  getBalance,
+  getOutcome,
+  repeatConcurrently,
+} from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { writeReply } from '../generation/assistant/writeReply';
 
@@ -21,6 +27,12 @@ const { createClient, signIn } = await createTestContext(
   createFakeCatalog([offerTemplate, pongalTemplate, buildTemplate({ language: 'ta' })]),
 );
 
+async function signInWithCredits() {
+  const session = await signIn();
+  await buyProduct(session.client, 'credits-20');
+  return session;
+}
+
 async function listMessages(client, cursor = undefined) {
   return (await client.get('/assistant/messages').query({ cursor }).expect(200)).body;
 }
@@ -29,8 +41,29 @@ function getLastReplyRequest() {
   return writeReply.mock.lastCall[0];
 }
 
-test('a user without credits gets a reply, which is stored with the message', async () => {
+test('a user without credits or Premium is refused', async () => {
   const { client } = await signIn();
+
+  expect(getOutcome(await sendChatMessage(client))).toBe('402 assistant_locked');
+});
+
+test('a subscriber without credits gets a reply', async () => {
+  const { client } = await signIn();
+  await buyProduct(client, 'premium-monthly');
+
+  expect(getOutcome(await sendChatMessage(client))).toBe('200');
+});
+
+test('a reply costs no credits', async () => {
+  const { client } = await signInWithCredits();
+
+  await sendChatMessage(client).expect(200);
+
+  expect(await getBalance(client)).toBe(20);
+});
+
+test('a reply is stored with its message', async () => {
+  const { client } = await signInWithCredits();
 
   const { body } = await sendChatMessage(client, { text: ' slow weekdays ' }).expect(200);
 
@@ -42,7 +75,7 @@ test('a user without credits gets a reply, which is stored with the message', as
 });
 
 test('a reply lists each matching template of the language once, in filter order', async () => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
 
   const { body } = await sendChatMessage(client, { language: 'en' });
 
@@ -50,7 +83,7 @@ test('a reply lists each matching template of the language once, in filter order
 });
 
 test("a reply is written from the user's category, language, brand and date", async () => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
   await client.patch('/profile').send({ categoryId: 'salon', language: 'ta' }).expect(200);
   await createBrandKit(client, { name: 'Malli Salon' });
 
@@ -65,7 +98,7 @@ test("a reply is written from the user's category, language, brand and date", as
 });
 
 test('a follow-up receives the context of the previous reply', async () => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
   await sendChatMessage(client, { text: 'Pongal' });
 
   await sendChatMessage(client, { text: 'shorter' });
@@ -74,7 +107,7 @@ test('a follow-up receives the context of the previous reply', async () => {
 });
 
 test('concurrent repeats of an Idempotency-Key store one exchange', async () => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
 
   const outcomes = await repeatConcurrently(3, () =>
     sendChatMessage(client).set('Idempotency-Key', 'first'),
@@ -89,14 +122,14 @@ test.each([
   ['only spaces', '   ', '422 invalid_request'],
   ['501 characters', 'a'.repeat(501), '422 invalid_request'],
 ])('a message with %s is refused and not stored', async (_description, text, expectedOutcome) => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
 
   expect(getOutcome(await sendChatMessage(client, { text }))).toBe(expectedOutcome);
   expect((await listMessages(client)).items).toEqual([]);
 });
 
 test('past the hourly limit a new message gives 429 and a repeat is still answered', async () => {
-  const { accessToken } = await signIn();
+  const { accessToken } = await signInWithCredits();
   const client = createClient({ config: { ASSISTANT_MESSAGES_PER_USER_PER_HOUR: 1 } });
   const outcomes = [];
 
@@ -109,7 +142,7 @@ test('past the hourly limit a new message gives 429 and a repeat is still answer
 });
 
 test('the chat is paged', async () => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
   await sendChatMessage(client, { text: 'oldest' });
   await repeatConcurrently(15, () => sendChatMessage(client));
 
@@ -119,7 +152,7 @@ test('the chat is paged', async () => {
 });
 
 test('clearing the chat removes its messages', async () => {
-  const { client } = await signIn();
+  const { client } = await signInWithCredits();
   await sendChatMessage(client);
 
   await client.delete('/assistant/messages').expect(204);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
+import { ApiError } from '../errors';
 import { writeReply, type ReplyRequest } from '../generation/assistant/writeReply';
 import {
   deleteChatMessages,
@@ -9,6 +10,7 @@ import {
   type ChatExchangeRows,
   type ChatMessageRow,
 } from '../persistence/chatMessages';
+import { getCreditBalance } from '../persistence/creditLedger';
 import type { Database } from '../persistence/database';
 import { listTemplatesByIds, type ListedTemplateRow } from '../persistence/templates';
 import { getUser, lockUser } from '../persistence/users';
@@ -22,6 +24,7 @@ import { selectTemplateIds } from './assistantTemplates';
 import { assertNoBlockedWord } from './moderation';
 import { getCurrentDateInIndia, listOccasions } from './occasions';
 import { buildPage, decodeCursor } from './paging';
+import { getProfile } from './profile';
 import { consumeRateLimit } from './rateLimits';
 import { findRequestedBrandKit } from './requestedBrandKit';
 import { toTemplateSummary } from './templates';
@@ -61,11 +64,20 @@ async function buildReplyRequest(
   };
 }
 
+/** A reply costs no credits, but AI features are locked for a user without credits or Premium. */
+async function assertAssistantUnlocked(database: Database, userId: string): Promise<void> {
+  const { isPremium } = await getProfile(database, userId);
+  if (!isPremium && (await getCreditBalance(database, userId)) === 0) {
+    throw new ApiError('assistant_locked', 'The Assistant requires Premium or a balance above 0');
+  }
+}
+
 async function createExchange(
   dependencies: Dependencies,
   userId: string,
   { idempotencyKey, ...input }: ChatMessageRequest,
 ): Promise<ChatExchangeRows> {
+  await assertAssistantUnlocked(dependencies.database, userId);
   await consumeRateLimit(dependencies, 'ASSISTANT_MESSAGES_PER_USER_PER_HOUR', userId);
   assertNoBlockedWord(input.text);
   const request = await buildReplyRequest(dependencies, userId, input);

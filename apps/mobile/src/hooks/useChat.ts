@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { useStore } from 'zustand';
 
+import { hasErrorCode } from '../api/apiError';
 import type { ChatMessage, ChatMessagePage } from '../api/types';
 import type { Account } from '../state/account';
 import { updateDeviceState } from '../state/deviceStateStore';
@@ -71,7 +72,7 @@ export function useChatDraft(): [string, (text: string) => void] {
 /** A failed message returns to the draft. Sent again unchanged, it is stored once. */
 export function useSendChatMessage(): UseMutationResult<void, Error, string> {
   const account = useAccount();
-  const { api, deviceState } = account;
+  const { api, deviceState, queryClient } = account;
   const { categoryId, language } = useProfile();
   const brandKitId = useNewDesignBrandKitId();
   const date = useToday();
@@ -91,7 +92,15 @@ export function useSendChatMessage(): UseMutationResult<void, Error, string> {
     void updateDeviceState(deviceState, { chatDraft });
   }
 
-  return useMutation({ mutationFn: sendMessage, onError: (_error, text) => restoreDraft(text) });
+  function handleError(error: Error, text: string): void {
+    restoreDraft(text);
+    if (hasErrorCode(error, 'assistant_locked')) {
+      // The last credits were spent on another phone. The current balance shows the lock.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.credits });
+    }
+  }
+
+  return useMutation({ mutationFn: sendMessage, onError: handleError });
 }
 
 export function useClearChat(): UseMutationResult<void, Error, void> {

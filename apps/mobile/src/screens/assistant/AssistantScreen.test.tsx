@@ -105,6 +105,16 @@ test('a free user is offered the Store instead of the composer', async () => {
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
+test('a message that the server refuses for a spent balance brings the lock', async () => {
+  const { backend } = await openAssistant();
+  backend.records.ledgerEntries = [];
+  backend.failNextCall('sendChatMessage', { status: 402, code: 'assistant_locked' });
+
+  await sendMessage();
+
+  expect(await screen.findByRole('button', { name: 'Open Store' })).toBeOnTheScreen();
+});
+
 test('a subscriber without credits has the composer', async () => {
   await openAssistant([], { creditBalance: 0, premiumUntil: '2040-01-01T00:00:00.000Z' });
 
