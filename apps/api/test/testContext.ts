@@ -113,6 +113,7 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     database,
     logger,
     dependencies,
+    server,
     sentCodes,
     anonymousClient,
     createClient,

@@ -1,52 +1,92 @@
+import { rm } from 'node:fs/promises';
+import { finished } from 'node:stream';
 import { promisify } from 'node:util';
 import { DOCUMENT_LIMITS } from '@toran/design';
 import express, { type Request, type Response } from 'express';
-import multer, { MulterError } from 'multer';
+import multer, { diskStorage, MulterError } from 'multer';
 import { ApiError } from '../errors';
+import { BodyLimitError, parseWithinLimit } from './bodyLimits';
 
 const MAX_JSON_BYTE_LENGTH = 2 * DOCUMENT_LIMITS.byteLength;
+/** Also bounds the text fields and part headers of a multipart body. */
 const MAX_FORM_BYTE_LENGTH = 16 * 1024;
+const MULTIPART_LIMITS = { files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
 
 const parseForm = promisify(express.urlencoded({ limit: MAX_FORM_BYTE_LENGTH }));
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTE_LENGTH }));
+/** Writes to the system's temporary directory, so that uploads in progress take no memory. */
+const temporaryFileStorage = diskStorage({});
 
-export async function readJsonBody(request: Request, response: Response): Promise<unknown> {
+function isLimitError(error: unknown): boolean {
+  return (
+    error instanceof BodyLimitError ||
+    (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') ||
+    // body-parser measures a compressed body after decompression.
+    (error as { type?: string }).type === 'entity.too.large'
+  );
+}
+
+async function readTextBody(
+  request: Request,
+  parseBody: () => Promise<void>,
+  maxByteLength: number,
+  formatName: string,
+): Promise<unknown> {
   try {
-    await parseJson(request, response);
+    await parseWithinLimit(request, parseBody, maxByteLength);
   } catch (error) {
-    throw (error as { type?: string }).type === 'entity.too.large'
-      ? new ApiError('payload_too_large', `The body exceeds ${MAX_JSON_BYTE_LENGTH} bytes`)
-      : new ApiError('malformed_request', 'The body is not valid JSON');
+    throw isLimitError(error)
+      ? new ApiError('payload_too_large', `The body exceeds ${maxByteLength} bytes`)
+      : new ApiError('malformed_request', `The body is not valid ${formatName}`);
   }
   return request.body;
 }
 
-export async function readFormBody(request: Request, response: Response): Promise<unknown> {
-  try {
-    await parseForm(request, response);
-  } catch {
-    throw new ApiError(
-      'malformed_request',
-      `Expected a form of at most ${MAX_FORM_BYTE_LENGTH} bytes`,
-    );
-  }
-  return request.body;
+export function readJsonBody(request: Request, response: Response): Promise<unknown> {
+  return readTextBody(request, () => parseJson(request, response), MAX_JSON_BYTE_LENGTH, 'JSON');
 }
 
-/** Returns the text fields, with the bytes of the upload as `file`. */
+export function readFormBody(request: Request, response: Response): Promise<unknown> {
+  const parseBody = (): Promise<void> => parseForm(request, response);
+  return readTextBody(request, parseBody, MAX_FORM_BYTE_LENGTH, 'form data');
+}
+
+function convertMultipartError(error: unknown, maxFileByteLength: number): unknown {
+  if (isLimitError(error)) {
+    return new ApiError('payload_too_large', `file exceeds ${maxFileByteLength} bytes`);
+  }
+  // A failed write of the temporary file is the server's fault.
+  return error instanceof Error && 'syscall' in error
+    ? error
+    : new ApiError('malformed_request', 'Expected a multipart body with one upload in file');
+}
+
+/** Returns the text fields, and as `file` a temporary file that is deleted after the response. */
 export async function readMultipartBody(
   request: Request,
   response: Response,
   maxFileByteLength: number,
 ): Promise<unknown> {
-  const limits = { fileSize: maxFileByteLength, files: 1, fields: 10, fieldSize: 1024 };
-  const parseMultipart = promisify(multer({ limits }).single('file'));
-  try {
+  const limits = { ...MULTIPART_LIMITS, fileSize: maxFileByteLength };
+  const parseMultipart = promisify(
+    multer({ storage: temporaryFileStorage, limits }).single('file'),
+  );
+  async function parseBody(): Promise<void> {
+    // multer deletes the file itself when it fails.
     await parseMultipart(request, response);
-  } catch (error) {
-    throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
-      ? new ApiError('payload_too_large', `file exceeds ${maxFileByteLength} bytes`)
-      : new ApiError('malformed_request', 'Expected a multipart body with one upload in file');
+    const { file } = request;
+    if (file) {
+      finished(response, () => {
+        rm(file.path).catch((error: unknown) =>
+          request.log.warn({ error }, 'An upload was not deleted'),
+        );
+      });
+    }
   }
-  return { ...request.body, file: request.file?.buffer };
+  try {
+    await parseWithinLimit(request, parseBody, maxFileByteLength + MAX_FORM_BYTE_LENGTH);
+  } catch (error) {
+    throw convertMultipartError(error, maxFileByteLength);
+  }
+  return { ...request.body, file: request.file };
 }

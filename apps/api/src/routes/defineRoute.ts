@@ -29,7 +29,7 @@ type RouteDefinition<Params, Query, Headers, Body, Result, IsPublic> = {
   querySchema?: z.ZodObject & z.ZodType<Query>;
   headersSchema?: z.ZodObject & z.ZodType<Headers>;
   bodySchema?: z.ZodType<Body>;
-  /** Makes the body multipart, with the uploaded bytes in `body.file`. */
+  /** Makes the body multipart, with the uploaded file in `body.file`. */
   maxUploadByteLength?: number;
   responseSchema: z.ZodType<Result>;
   handleRequest(
