@@ -43,5 +43,6 @@ registerShutdown(logger, async () => {
   await Promise.all([worker.stop(), renderWorker.stop()]);
   await Promise.all([posterComposer.stop(), database.$client.end()]);
 });
+logger.info('Waiting for jobs');
 
 await Promise.all([worker.promise, renderWorker.promise]);
