@@ -7,6 +7,7 @@ type Payment = { transaction: StoreTransaction; settlementTime: number; isFinish
 
 const PAYMENT_KEY_PREFIX = 'sandboxStore:payment:';
 const NEXT_OUTCOME_KEY = 'sandboxStore:nextOutcome';
+const PRODUCT_OUTCOME_KEY = 'sandboxStore:productOutcome';
 
 export const PENDING_PAYMENT_DURATION_MS = 10_000;
 
@@ -41,7 +42,18 @@ async function listSettledTransactions(
 
 /** Takes no money. Like a real store, it keeps its transactions across launches and accounts. */
 export const sandboxStore: Store = {
-  getProducts: async () => PRODUCTS,
+  async getProducts() {
+    switch (await AsyncStorage.getItem(PRODUCT_OUTCOME_KEY)) {
+      case 'pending':
+        return new Promise(() => {});
+      case 'failed':
+        throw new Error(`The products are unavailable because ${PRODUCT_OUTCOME_KEY} is "failed"`);
+      case 'empty':
+        return [];
+      default:
+        return PRODUCTS;
+    }
+  },
 
   async purchase(productId, userId) {
     const outcome = await AsyncStorage.getItem(NEXT_OUTCOME_KEY);

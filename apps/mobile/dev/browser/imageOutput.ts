@@ -3,15 +3,25 @@ import { buildPrintHtml } from '../../src/services/printHtml';
 import type { ExportFile, ImageFile } from '../../src/services/types';
 import { fetchBlob } from './fetchBlob';
 
+const PHOTO_PERMISSION_KEY = 'photoPermission';
+
 function getFileName(file: ExportFile): string {
   return `toran-export.${file.format}`;
 }
 
-export async function saveFile(file: ExportFile): Promise<'saved'> {
+function downloadFile(file: ExportFile): void {
   const link = document.createElement('a');
   link.href = file.uri;
   link.download = getFileName(file);
   link.click();
+}
+
+/** A browser has no such permission, so a value in `localStorage` denies it. */
+export async function saveFile(file: ExportFile): Promise<'saved' | 'denied'> {
+  if (localStorage.getItem(PHOTO_PERMISSION_KEY) === 'denied') {
+    return 'denied';
+  }
+  downloadFile(file);
   return 'saved';
 }
 
@@ -20,7 +30,7 @@ export async function shareFile(file: ExportFile): Promise<void> {
   const type = MIME_TYPES[file.format];
   const files = [new File([await fetchBlob(file.uri)], getFileName(file), { type })];
   if (!navigator.canShare?.({ files })) {
-    await saveFile(file);
+    downloadFile(file);
     return;
   }
   try {

@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+import type { Network } from './network';
+
+/** Longer than the app's debounce delays and image transitions. */
+const QUIET_PERIOD_MS = 350;
+const IDLE_TIMEOUT_MS = 30_000;
+
+/** Runs in the page. Returns true if nothing changed for `periodMs`, and nothing is loading. */
+async function isPageIdle(periodMs: number): Promise<boolean> {
+  let hasChanged = false;
+  const observer = new MutationObserver(() => (hasChanged = true));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  await new Promise((resolve) => setTimeout(resolve, periodMs));
+  await new Promise(requestAnimationFrame);
+  observer.disconnect();
+  // A lazy image outside the viewport does not load until it is scrolled to.
+  const isLoading = [...document.images].some((image) => {
+    const { top, bottom, left, right } = image.getBoundingClientRect();
+    return !image.complete && bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+  });
+  return !hasChanged && !isLoading && document.fonts.status === 'loaded';
+}
+
+/** Returns false if requests, images, fonts or layout are still in progress after the timeout. */
+export async function waitUntilIdle(page: Page, network: Network): Promise<boolean> {
+  const deadline = Date.now() + IDLE_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const hadPendingRequests = network.hasPendingRequests();
+    const isIdle = await page.evaluate(isPageIdle, QUIET_PERIOD_MS);
+    if (isIdle && !hadPendingRequests && !network.hasPendingRequests()) {
+      return true;
+    }
+  }
+  return false;
+}
