@@ -56,6 +56,7 @@ export function createPillItem(
         fontId: fonts.label,
         fontSize: fontSize * Math.sqrt(scale),
         color: palette.accentText,
+        extraLineCount: 1,
       };
       const padding = Math.min(maxPadding, column.width * MAX_PILL_PADDING_RATIO);
       const fitted = fitText(text, style, column.width - 2 * padding);

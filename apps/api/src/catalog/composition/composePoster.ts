@@ -66,7 +66,7 @@ function orderLayers(layers: Layer[]): Layer[] {
   ];
 }
 
-function isRightToLeft(language: LanguageCode): boolean {
+export function isRightToLeft(language: LanguageCode): boolean {
   return LANGUAGES[language].script === 'arabic';
 }
 

@@ -21,6 +21,14 @@ test('long text breaks into lines of similar width', () => {
   expect(fitted.text).toBe('one two one two\none two one two');
 });
 
+test('text takes an extra line instead of shrinking below the minimum size', () => {
+  const text = 'one two one two one two one two';
+
+  const fitted = fitText(text, { ...style, extraLineCount: 3 }, 300);
+
+  expect(fitted.text).toBe('one two one two\none two one two');
+});
+
 test('a no-break space keeps its words on one line', () => {
   const fitted = fitText(
     'Open 10\u00a0am\u00a0to\u00a06\u00a0pm',

@@ -13,7 +13,11 @@ import { measureText } from '../../rendering/measureText';
 import { measureGlyphBox } from './glyphBox';
 
 export type TextStyle = Pick<TextLayer, 'id' | 'role' | 'fontId' | 'fontSize' | 'color'> &
-  Partial<Pick<TextLayer, 'letterSpacing' | 'shadow'>> & { maxLineCount?: number };
+  Partial<Pick<TextLayer, 'letterSpacing' | 'shadow'>> & {
+    maxLineCount?: number;
+    /** Lines beyond `maxLineCount`, for a text that would otherwise be below `MIN_FONT_SIZE`. */
+    extraLineCount?: number;
+  };
 
 /** One way to break a text into lines. Lengths are in em. */
 export type LineBreaking = { text: string; width: number; height: number; glyphBox: Box };
@@ -50,8 +54,15 @@ type Word = { text: string; width: number };
 
 type BalancedLines = { lines: string[]; width: number };
 
-/** Splits `words` into `lineCount` lines so that the widest line is as narrow as possible. */
-function balanceLines(words: Word[], lineCount: number): BalancedLines {
+/**
+ * Splits `words` into `lineCount` lines so that the widest line is as narrow as possible. `cache`
+ * holds the results for the suffixes of `words`.
+ */
+function balanceLines(
+  words: Word[],
+  lineCount: number,
+  cache = new Map<string, BalancedLines>(),
+): BalancedLines {
   if (lineCount === 1) {
     const width = words.reduce((total, word) => total + word.width, 0);
     return { lines: [words.map((word) => word.text).join(' ')], width };
@@ -62,7 +73,9 @@ function balanceLines(words: Word[], lineCount: number): BalancedLines {
     if (first.width >= best.width) {
       break;
     }
-    const rest = balanceLines(words.slice(wordCount), lineCount - 1);
+    const restKey = `${words.length - wordCount} ${lineCount - 1}`;
+    const rest = cache.get(restKey) ?? balanceLines(words.slice(wordCount), lineCount - 1, cache);
+    cache.set(restKey, rest);
     const width = Math.max(first.width, rest.width);
     if (width < best.width) {
       best = { lines: [...first.lines, ...rest.lines], width };
@@ -123,13 +136,14 @@ export function getMaxFontSize({ fontId, fontSize }: TextStyle): number {
 export function fitText(text: string, style: TextStyle, maxWidth: number): FittedText {
   const words = measureWords(text, style.fontId);
   const maxSize = getMaxFontSize(style);
-  const maxLineCount = Math.min(style.maxLineCount ?? 1, words.length);
+  const { maxLineCount = 1, extraLineCount = 0 } = style;
   for (let lineCount = 1; ; lineCount++) {
     const breaking = measureLines(balanceLines(words, lineCount).lines.join('\n'), style);
     const fontSize = Math.floor(Math.min(maxSize, maxWidth / (breaking.width * SPARE_WIDTH_RATIO)));
+    const lineLimit = fontSize < MIN_FONT_SIZE ? maxLineCount + extraLineCount : maxLineCount;
     if (
       fontSize >= Math.max(MIN_FONT_SIZE, maxSize * WRAP_THRESHOLD) ||
-      lineCount >= maxLineCount
+      lineCount >= Math.min(lineLimit, words.length)
     ) {
       return scaleText(breaking, fontSize);
     }

@@ -25,7 +25,7 @@ export type StackOptions = {
 
 export type PlacedStack = { layers: Layer[]; top: number; bottom: number };
 
-const MIN_SCALE = 0.3;
+export const MIN_SCALE = 0.3;
 const SCALE_STEP = 0.93;
 /** Gaps shrink less than headlines do, as small text does. */
 const GAP_SCALE_EXPONENT = 0.7;

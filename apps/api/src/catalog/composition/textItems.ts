@@ -16,7 +16,14 @@ import {
   type TextStyle,
 } from './fitText';
 import type { LayoutInput } from './layout';
-import { joinBlocks, narrowColumn, type Block, type Column, type StackItem } from './stack';
+import {
+  joinBlocks,
+  MIN_SCALE,
+  narrowColumn,
+  type Block,
+  type Column,
+  type StackItem,
+} from './stack';
 
 type TextItemOptions = TextStyle & { gap: number; maxWidth?: number };
 
@@ -59,7 +66,9 @@ export function createTextItem(
       const column = narrowColumn(stackColumn, maxWidth);
       const textScale = style.fontSize < 50 ? Math.sqrt(scale) : scale;
       const fontSize = style.fontSize * textScale;
-      return createTextBlock(text, { ...style, fontSize }, column);
+      // Below `MIN_SCALE` the stack has no room left, so extra lines would cover other text.
+      const extraLineCount = scale < MIN_SCALE ? 0 : style.extraLineCount;
+      return createTextBlock(text, { ...style, fontSize, extraLineCount }, column);
     },
   };
 }
@@ -145,6 +154,7 @@ export function createBodyItem(
     fontSize: 38,
     gap: 30,
     maxLineCount: 3,
+    extraLineCount: 3,
     ...options,
   });
 }

@@ -28,7 +28,7 @@ const REMOVABLE_SLOTS = [
   'offer-prefix',
   'offer-suffix',
 ];
-/** Line balancing takes time that grows steeply with the word count. */
+/** Bounds the time that line balancing takes. Further words are appended and shrink to fit. */
 const MAX_LAID_OUT_WORD_COUNT = 60;
 
 function applyOwnTexts(wording: Wording, ownTexts: SlotTexts): Wording {

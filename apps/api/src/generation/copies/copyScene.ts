@@ -3,7 +3,9 @@ import type { Content } from '../../catalog/content/loadContent';
 import { checkDocument } from '../../catalog/quality/checkDocument';
 import type { LoadImage } from '../../rendering';
 import { placeAddedLayers } from './addedLayers';
+import { applyMoves } from './applyMoves';
 import { composeSample, type ComposedPoster } from './composeSample';
+import { findMoves, listMovedGroups } from './layerMoves';
 import { insertAddedLayers } from './layerOrder';
 import { readEditedTexts } from './ownTexts';
 import type { Sample } from './samples';
@@ -89,14 +91,23 @@ export async function copyScene(
   const overlayEdits = getChanges(base.document.brandOverlay, document.brandOverlay);
   const brandStyle = overlayEdits.style ?? document.origin?.brandStyle;
   const ownTexts = { ...scene.origin?.ownTexts, ...readEditedTexts(base, scene.layers) };
+  const moves = findMoves(content, base, scene.layers);
 
-  const layoutId = await selectLayoutId(tools, sample, { ownTexts, brandStyle });
+  // The owner's positions are all kept on a canvas of the same aspect, and suit only their layout.
+  const ownLayoutId = scene.origin?.layoutId ?? baseSample.layoutIds[0];
+  const keepsLayout =
+    moves.size > 0 &&
+    sample.style.aspect === document.aspect &&
+    sample.layoutIds.includes(ownLayoutId);
+  const layoutId = keepsLayout
+    ? ownLayoutId
+    : await selectLayoutId(tools, sample, { ownTexts, brandStyle });
   const target = composeSample(content, sample, { ownTexts, brandStyle, layoutId });
   const { aspect, language, brandOverlay } = target.document;
   const { topInset, bottomInset } = brandOverlay;
   const layers = applyStyleEdits(content, base, scene.layers, target);
   const copiedScene = { ...scene, layers, origin: { sceneIndex, layoutId, ownTexts } };
-  const copy: DesignDocument = {
+  const unmovedCopy: DesignDocument = {
     ...document,
     aspect,
     language,
@@ -105,8 +116,11 @@ export async function copyScene(
     ...(brandStyle && { origin: { ...document.origin, brandStyle } }),
   };
 
+  const movedGroups = listMovedGroups(moves, base, target, layers);
+  const copy = await applyMoves(unmovedCopy, movedGroups, document, loadImage);
+
   const addedLayers = listAddedLayers(scene.layers, base, target, ownTexts);
   const placedLayers = await placeAddedLayers(addedLayers, document.aspect, copy, loadImage);
-  const mergedLayers = insertAddedLayers(layers, placedLayers, scene.layers);
+  const mergedLayers = insertAddedLayers(copy.scenes[0].layers, placedLayers, scene.layers);
   return { ...copy, scenes: [{ ...copiedScene, layers: mergedLayers }] };
 }

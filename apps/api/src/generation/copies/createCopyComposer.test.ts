@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
   animatePoster,
+  applyFrame,
   createQrCodeLayer,
   getCanvasSize,
+  getCenter,
+  listGroupLayers,
   moveScene,
   replaceImage,
+  scaleFrame,
+  transformFrame,
 } from '@toran/design';
 import { expect, test } from 'vitest';
 import {
@@ -66,6 +71,29 @@ function getText(document, id) {
 
 function changeLayer(document, id, changes) {
   return editLayers(document, (layer) => (layer.id === id ? { ...layer, ...changes } : layer));
+}
+
+/** Transforms the layer and its badge, as a gesture in the editor does. */
+function transformLayer(document, id, getFrame) {
+  const anchor = findLayer(document, id);
+  const group = listGroupLayers(document.scenes[0].layers, anchor);
+  return editLayers(document, (layer) =>
+    group.includes(layer)
+      ? applyFrame(layer, transformFrame(layer, anchor, getFrame(anchor)))
+      : layer,
+  );
+}
+
+function moveLayer(document, id, { x, y }) {
+  return transformLayer(document, id, (frame) => ({
+    ...frame,
+    x: x - frame.width / 2,
+    y: y - frame.height / 2,
+  }));
+}
+
+function shrinkHero(document) {
+  return transformLayer(document, 'hero', (frame) => scaleFrame(frame, 0.5, { x: 0, y: 0 }));
 }
 
 function deleteLayer(document, id) {
@@ -173,6 +201,85 @@ test("the owner's overlay choices are kept", async () => {
   const copy = await resize({ ...offer.document, brandOverlay });
 
   expect(copy.brandOverlay).toMatchObject(choices);
+});
+
+test.each([
+  ['hi', 200],
+  ['ur', 880],
+])('a layer moved to x = 200 is, in the %s copy, at x = %d', async (language, expectedX) => {
+  const edited = moveLayer(shrinkHero(offer.document), 'hero', { x: 200, y: 950 });
+
+  const { layersJson } = await composeCopy(edited, { language });
+
+  expect(getCenter(findLayer(layersJson, 'hero'))).toEqual({
+    x: expect.closeTo(expectedX),
+    y: expect.closeTo(950),
+  });
+});
+
+test('a translation keeps a move that breaks a quality rule', async () => {
+  const edited = changeLayer(offer.document, 'body', { rotation: 45 });
+
+  const { layersJson } = await composeCopy(edited, { language: 'hi' });
+
+  expect(findLayer(layersJson, 'body').rotation).toBe(45);
+});
+
+test('a translation keeps the width that the owner gave a text', async () => {
+  const { width } = findLayer(offer.document, 'body');
+  const edited = changeLayer(offer.document, 'body', { width: width / 2 });
+
+  const { layersJson } = await composeCopy(edited, { language: 'hi' });
+
+  expect(findLayer(layersJson, 'body').width).toBeCloseTo(width / 2);
+});
+
+test("a resized copy keeps the owner's scale", async () => {
+  const copy = await resize(shrinkHero(offer.document));
+
+  const uneditedCopy = await resize(offer.document);
+  expect(findLayer(copy, 'hero').width).toBeCloseTo(findLayer(uneditedCopy, 'hero').width / 2);
+});
+
+test('a price moves together with its seal', async () => {
+  const { document, source } = findTemplateDesign(variants, ['seal', 'offer']);
+
+  const copy = await resize(document, source);
+  const rotatedCopy = await resize(
+    transformLayer(document, 'offer', (frame) => ({ ...frame, rotation: frame.rotation + 10 })),
+    source,
+  );
+
+  expect(findLayer(rotatedCopy, 'seal').rotation).toBeCloseTo(
+    findLayer(copy, 'seal').rotation + 10,
+  );
+});
+
+test('a resized copy drops only the move that would break a quality rule', async () => {
+  const edited = moveLayer(shrinkHero(offer.document), 'body', { x: 0, y: 0 });
+
+  const copy = await resize(edited);
+
+  expect(copy).toEqual(await resize(shrinkHero(offer.document)));
+});
+
+test("the owner's photo keeps its size in a copy of a copy", async () => {
+  const hero = replaceImage(findLayer(offer.document, 'hero'), randomUUID());
+  const edited = changeLayer(offer.document, 'hero', hero);
+
+  const { layersJson } = await composeCopy(await resize(edited), { aspect: '1:1' });
+
+  const directCopy = (await composeCopy(edited, { aspect: '1:1' })).layersJson;
+  expect(findLayer(layersJson, 'hero')).toEqual(findLayer(directCopy, 'hero'));
+});
+
+test('a very long text beside a photo stays readable', async () => {
+  const { document, source } = findTemplateDesign(variants, ['photo', 'person-name', 'body']);
+  const text = `${LONG_BODY}, on every order above Rs 500, also on public holidays`;
+
+  const copy = await resize(changeLayer(document, 'body', { text }), source);
+
+  expect(await checkDocument(copy, loadImage)).toEqual([]);
 });
 
 test('an added text moves to a free position on a shorter canvas', async () => {

@@ -13,7 +13,7 @@ import type { ComposedPoster } from './composeSample';
 import { refitText } from './refitText';
 import { findSlot, listHighlightIds } from './textSlots';
 
-/** The layout decides these again. */
+/** The layout decides these again, and `applyMoves` then repeats the owner's moves. */
 const GEOMETRY_KEYS = ['id', 'x', 'y', 'width', 'height', 'rotation', 'fontSize', 'geometry'];
 
 /** Returns the properties of `edited` that differ from those of `base`, except `ignoredKeys`. */
@@ -30,7 +30,7 @@ export function getChanges<TValue extends object>(
 }
 
 /** Returns a function that gives the same key to the layers of any poster that play the same part. */
-function createKeyGetter({ document, wording }: ComposedPoster): (layer: Layer) => string {
+export function createKeyGetter({ document, wording }: ComposedPoster): (layer: Layer) => string {
   const highlightIds = listHighlightIds(document.scenes[0].layers, wording.copy.headline);
   return (layer) =>
     highlightIds.includes(layer.id)
@@ -49,7 +49,7 @@ function restyleText(layer: TextLayer, { fontId, ...changes }: Partial<TextLayer
 }
 
 /** Returns the part of the layer's box that its artwork fills. Text may cover the rest. */
-function getVisibleBox(content: Content, layer: ImageLayer): Box {
+export function getVisibleBox(content: Content, layer: ImageLayer): Box {
   const { x, y, width, height, source, role, isMirrored } = layer;
   const artwork = source.kind === 'artwork' ? content.artwork[source.artworkId] : undefined;
   if (!artwork || role !== 'hero') {
