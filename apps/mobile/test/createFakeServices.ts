@@ -11,6 +11,7 @@ import type {
   SessionTokens,
 } from '../src/services/types';
 import { createFakeAudio, type FakeAudioPlayer } from './fakeAudio';
+import { readFakeImage } from './fakeImageManipulator';
 import {
   createFakeNotificationCenter,
   createFakeNotifications,
@@ -58,6 +59,7 @@ function createFakeFileStorage(bytesByPath: Map<string, Uint8Array>): FileStorag
 
   return {
     findFileUri: async (path) => (bytesByPath.has(path) ? DOCUMENT_DIRECTORY_URI + path : null),
+    readBytes: readFakeImage,
     writeFile,
     importFile: (sourceUri, path) => writeFile(path, new TextEncoder().encode(sourceUri)),
     listFileNames: async (path) => listFiles(path).map(({ name }) => name),

@@ -31,12 +31,15 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' } as const;
 
 export const imagesByUri = new Map<string, FakeImage>();
 
-/** Replaces `fetch` for the files in `imagesByUri`. */
-export async function fetchFakeImage(uri: string): Promise<Pick<Response, 'arrayBuffer'>> {
+/** Replaces `FileStorage.readBytes` for the files in `imagesByUri`. */
+export async function readFakeImage(uri: string): Promise<Uint8Array> {
   const image = imagesByUri.get(uri);
-  const bytes = new Uint8Array(image ? (image.byteCount ?? 1000) : 0);
-  bytes.set(Buffer.from(image?.signature ?? '', 'latin1'));
-  return { arrayBuffer: async () => bytes.buffer };
+  if (!image) {
+    throw new Error(`No file at URI "${uri}"`);
+  }
+  const bytes = new Uint8Array(image.byteCount ?? 1000);
+  bytes.set(Buffer.from(image.signature, 'latin1'));
+  return bytes;
 }
 
 function decodeImage(uri: string): FakeImage {
@@ -78,12 +81,12 @@ function createContext(uri: string): object {
       width: image.width,
       height: image.height,
       saveAsync: async ({ format }: { format: 'jpeg' | 'png' }) => saveImage(image, format),
-      release: jest.fn(),
+      release: () => {},
     };
   }
 
   const addOperation = operations.push.bind(operations);
-  return { crop: addOperation, resize: addOperation, renderAsync, release: jest.fn() };
+  return { crop: addOperation, resize: addOperation, renderAsync, release: () => {} };
 }
 
 export const ImageManipulator = { manipulate: createContext };

@@ -22,7 +22,7 @@ import { createSessionStore } from '../src/state/sessionStore';
 import { useMeasurementQueue } from '../src/state/textMeasurements';
 import { hideToast } from '../src/state/toastStore';
 import { createFakeServices, type FakeDevice, type FakeServices } from './createFakeServices';
-import { fetchFakeImage, imagesByUri } from './fakeImageManipulator';
+import { imagesByUri } from './fakeImageManipulator';
 import { buildBrandKit, buildDesign, TEST_PHONE } from './fixtures';
 
 export type RenderAppOptions = {
@@ -79,7 +79,6 @@ useMeasurementQueue.subscribe(({ requests }) => {
 beforeEach(async () => {
   await AsyncStorage.clear();
   imagesByUri.clear();
-  globalThis.fetch = fetchFakeImage as typeof fetch;
   jest.useFakeTimers();
 });
 

@@ -48,12 +48,7 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   loadAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  selectionAsync: jest.fn(async () => {}),
-  impactAsync: jest.fn(async () => {}),
-  notificationAsync: jest.fn(async () => {}),
-}));
+jest.mock('../src/services/haptics');
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn(() => [{ languageTag: 'en-IN', languageCode: 'en' }]);
   return { getLocales, useLocales: getLocales };

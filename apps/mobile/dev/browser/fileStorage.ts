@@ -27,6 +27,8 @@ export const fileStorage: FileStorage = {
     return blob ? getObjectUrl(path, blob) : null;
   },
 
+  readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
+
   writeFile: (path, bytes) => storeBlob(path, new Blob([new Uint8Array(bytes)])),
 
   importFile: async (sourceUri, path) => storeBlob(path, await fetchBlob(sourceUri)),

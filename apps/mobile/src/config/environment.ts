@@ -1,16 +1,20 @@
-/** Validates the API's address, and returns it without a trailing slash. */
-export function parseApiBaseUrl(value: string | undefined): string {
+/**
+ * Validates the API's address, and returns it without a trailing slash. A release build blocks
+ * plain http, so with such an address the app would only ever say that it is offline.
+ */
+export function parseApiBaseUrl(value: string | undefined, isRelease: boolean): string {
   const baseUrl = (value ?? '').trim().replace(/\/+$/, '');
-  if (!/^https?:\/\/[^\s/?#]+[^\s?#]*$/.test(baseUrl)) {
+  const scheme = /^(https?):\/\/[^\s/?#]+[^\s?#]*$/.exec(baseUrl)?.[1];
+  if (scheme === undefined || (isRelease && scheme !== 'https')) {
     throw new Error(
-      `EXPO_PUBLIC_API_URL must be the API's http(s) address at build time, but is "${value ?? ''}". See apps/mobile/.env.example.`,
+      `EXPO_PUBLIC_API_URL must be the API's https address at build time, but is "${value ?? ''}". See apps/mobile/.env.example.`,
     );
   }
   return baseUrl;
 }
 
 export function readApiBaseUrl(): string {
-  return parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL);
+  return parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, !__DEV__);
 }
 
 export function readSentryDsn(): string | undefined {

@@ -15,7 +15,7 @@ export type PhotoPicker = {
 };
 
 export function usePhotoPicker(): PhotoPicker {
-  const { photoLibrary } = useServices();
+  const { files, photoLibrary } = useServices();
   const [isPreparing, setIsPreparing] = useState(false);
   const [isDenied, setIsDenied] = useState(false);
 
@@ -25,7 +25,7 @@ export function usePhotoPicker(): PhotoPicker {
       setIsDenied(result.status === 'denied');
       if (result.status === 'picked') {
         setIsPreparing(true);
-        await onPicked(await preparePhoto(result.uri));
+        await onPicked(await preparePhoto(files, result.uri));
       }
     } catch (error) {
       showToast(describeError(error), 'error');

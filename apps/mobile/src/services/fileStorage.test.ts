@@ -25,6 +25,17 @@ test('writing creates the parent directories inside the document directory', asy
   expect(await readStoredBytes('user/media/logo.png')).toEqual([1, 2, 3]);
 });
 
+test('a file outside the document directory is read by its URI', async () => {
+  const file = new File(Paths.cache, 'picked photo.png');
+  file.write(BYTES);
+
+  expect([...(await fileStorage.readBytes(file.uri))]).toEqual([1, 2, 3]);
+});
+
+test('reading a missing file fails', async () => {
+  await expect(fileStorage.readBytes(`${Paths.cache.uri}missing.png`)).rejects.toThrow();
+});
+
 test('writing replaces an existing file', async () => {
   await fileStorage.writeFile('logo.png', BYTES);
 

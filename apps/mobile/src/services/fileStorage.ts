@@ -42,6 +42,11 @@ async function findFileUri(path: string): Promise<string | null> {
   return file.exists ? file.uri : null;
 }
 
+/** On Android, `fetch` does not decode a `file:` URI, and misses a path with an escaped character. */
+async function readBytes(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}
+
 function writeFile(path: string, bytes: Uint8Array): Promise<string> {
   return replaceFile(path, (file) => {
     file.create({ overwrite: true });
@@ -93,6 +98,7 @@ async function appendFileToForm(form: FormData, fieldName: string, path: string)
 
 export const fileStorage: FileStorage = {
   findFileUri,
+  readBytes,
   writeFile,
   importFile,
   listFileNames,

@@ -1,18 +1,17 @@
-import { fetchFakeImage, imagesByUri, SIGNATURES } from '../../test/fakeImageManipulator';
+import { imagesByUri, readFakeImage, SIGNATURES } from '../../test/fakeImageManipulator';
 import { cropLogo, preparePhoto } from './imageProcessing';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('../../test/fakeImageManipulator'));
 
 const PICKED_URI = 'file:///cache/ImagePicker/photo.jpg';
 
-beforeEach(() => {
-  imagesByUri.clear();
-  globalThis.fetch = fetchFakeImage;
-});
+const files = { readBytes: readFakeImage };
+
+beforeEach(() => imagesByUri.clear());
 
 function preparePickedFile(file) {
   imagesByUri.set(PICKED_URI, { signature: SIGNATURES.jpeg, width: 800, height: 600, ...file });
-  return preparePhoto(PICKED_URI);
+  return preparePhoto(files, PICKED_URI);
 }
 
 function preparePickedPng(file) {
@@ -93,7 +92,7 @@ test('a file over 15 MB that cannot be decoded fails with imageTooLarge', async 
 test('a 3 MB transparent PNG gives a PNG logo of 640 pixels', async () => {
   const image = await preparePickedPng({ width: 2000, height: 2000, byteCount: 3_000_000 });
 
-  const logo = await cropLogo(image, { x: 0, y: 0, width: 2000, height: 2000 });
+  const logo = await cropLogo(files, image, { x: 0, y: 0, width: 2000, height: 2000 });
 
   expect(logo).toMatchObject({ format: 'png', width: 640, height: 640 });
 });
@@ -101,7 +100,7 @@ test('a 3 MB transparent PNG gives a PNG logo of 640 pixels', async () => {
 test('a logo stays under 2 MB when it is encoded at 16 bits a channel', async () => {
   const image = await preparePickedPng({ width: 1000, height: 1000, pngBytesPerPixel: 8 });
 
-  const logo = await cropLogo(image, { x: 0, y: 0, width: 1000, height: 1000 });
+  const logo = await cropLogo(files, image, { x: 0, y: 0, width: 1000, height: 1000 });
 
   expect(imagesByUri.get(logo.uri).byteCount).toBeLessThan(2_000_000);
 });
@@ -109,7 +108,7 @@ test('a logo stays under 2 MB when it is encoded at 16 bits a channel', async ()
 test('a square around a wide wordmark keeps the whole wordmark', async () => {
   const image = await preparePickedPng({ width: 1600, height: 400 });
 
-  const logo = await cropLogo(image, { x: 0, y: -600, width: 1600, height: 1600 });
+  const logo = await cropLogo(files, image, { x: 0, y: -600, width: 1600, height: 1600 });
 
   expect(logo).toMatchObject({ width: 640, height: 160 });
 });
@@ -117,7 +116,7 @@ test('a square around a wide wordmark keeps the whole wordmark', async () => {
 test('a fractional region is cropped at whole pixels inside the image', async () => {
   const image = await preparePickedPng({ width: 500, height: 400 });
 
-  const logo = await cropLogo(image, { x: 100.4, y: -0.3, width: 400.6, height: 400.6 });
+  const logo = await cropLogo(files, image, { x: 100.4, y: -0.3, width: 400.6, height: 400.6 });
 
   expect(imagesByUri.get(logo.uri).operations).toEqual([
     { originX: 100, originY: 0, width: 400, height: 400 },
@@ -127,7 +126,7 @@ test('a fractional region is cropped at whole pixels inside the image', async ()
 test('a large logo is downscaled in steps that at most halve it', async () => {
   const image = await preparePickedPng({ width: 2000, height: 2000 });
 
-  const logo = await cropLogo(image, { x: 0, y: 0, width: 2000, height: 2000 });
+  const logo = await cropLogo(files, image, { x: 0, y: 0, width: 2000, height: 2000 });
 
   expect(imagesByUri.get(logo.uri).operations.map(({ width }) => width)).toEqual([2000, 1280, 640]);
 });
@@ -135,7 +134,7 @@ test('a large logo is downscaled in steps that at most halve it', async () => {
 test('a region outside the image is rejected', async () => {
   const image = await preparePickedPng({ width: 500, height: 400 });
 
-  await expect(cropLogo(image, { x: 600, y: 0, width: 100, height: 100 })).rejects.toThrow(
+  await expect(cropLogo(files, image, { x: 600, y: 0, width: 100, height: 100 })).rejects.toThrow(
     RangeError,
   );
 });

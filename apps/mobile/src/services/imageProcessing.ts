@@ -1,7 +1,7 @@
 import type { Box, Size } from '@toran/design';
 
 import { transformImage } from './transformImage';
-import type { ImageFile, ImageFormat } from './types';
+import type { FileStorage, ImageFile, ImageFormat } from './types';
 
 const PHOTO_MAX_SHORT_SIDE = 2160;
 const PHOTO_MAX_LONG_SIDE = 3840;
@@ -25,11 +25,6 @@ class ImageError extends Error {
   }
 }
 
-async function readBytes(uri: string): Promise<Uint8Array> {
-  const response = await fetch(uri);
-  return new Uint8Array(await response.arrayBuffer());
-}
-
 /** Decides by content, because a file's extension can be wrong. */
 function getOutputFormat(sourceBytes: Uint8Array): ImageFormat {
   const signature = String.fromCharCode(...sourceBytes.subarray(0, SIGNATURE_BYTE_COUNT));
@@ -50,15 +45,19 @@ function limitSize(size: Size, maxShortSide: number, maxLongSide: number): Size 
 }
 
 /** PNG has no quality setting, so a detailed one meets `maxBytes` only by getting smaller. */
-async function limitFileSize(image: ImageFile, maxBytes: number): Promise<ImageFile> {
-  if ((await readBytes(image.uri)).length <= maxBytes) {
+async function limitFileSize(
+  files: FileStorage,
+  image: ImageFile,
+  maxBytes: number,
+): Promise<ImageFile> {
+  if ((await files.readBytes(image.uri)).length <= maxBytes) {
     return image;
   }
   const smallerImage = await transformImage(image.uri, {
     format: image.format,
     getOutputSize: (size) => scaleSize(size, 0.7),
   });
-  return limitFileSize(smallerImage, maxBytes);
+  return limitFileSize(files, smallerImage, maxBytes);
 }
 
 function intersectWithImage(region: Box, image: Size): Box {
@@ -78,16 +77,16 @@ function intersectWithImage(region: Box, image: Size): Box {
  * Converts a picked file to an upright JPEG or PNG without metadata, within the upload limits.
  * A source of any size is downscaled. Throws `ImageError` if the device cannot decode it.
  */
-export async function preparePhoto(uri: string): Promise<ImageFile> {
+export async function preparePhoto(files: FileStorage, uri: string): Promise<ImageFile> {
   let sourceByteCount = 0;
   try {
-    const sourceBytes = await readBytes(uri);
+    const sourceBytes = await files.readBytes(uri);
     sourceByteCount = sourceBytes.length;
     const photo = await transformImage(uri, {
       format: getOutputFormat(sourceBytes),
       getOutputSize: (size) => limitSize(size, PHOTO_MAX_SHORT_SIDE, PHOTO_MAX_LONG_SIDE),
     });
-    return await limitFileSize(photo, PHOTO_MAX_BYTES);
+    return await limitFileSize(files, photo, PHOTO_MAX_BYTES);
   } catch (error) {
     // The decoders report running out of memory and a damaged file with the same error.
     const code = sourceByteCount > PHOTO_MAX_BYTES ? 'imageTooLarge' : 'imageUnreadable';
@@ -99,11 +98,15 @@ export async function preparePhoto(uri: string): Promise<ImageFile> {
  * Returns the part of `image` inside `region` as a PNG under 2 MB. `region` is in source pixels and
  * can extend beyond the image; the result is then not square.
  */
-export async function cropLogo(image: ImageFile, region: Box): Promise<ImageFile> {
+export async function cropLogo(
+  files: FileStorage,
+  image: ImageFile,
+  region: Box,
+): Promise<ImageFile> {
   const logo = await transformImage(image.uri, {
     format: 'png',
     crop: intersectWithImage(region, image),
     getOutputSize: (size) => limitSize(size, LOGO_MAX_SIDE, LOGO_MAX_SIDE),
   });
-  return limitFileSize(logo, LOGO_MAX_BYTES);
+  return limitFileSize(files, logo, LOGO_MAX_BYTES);
 }

@@ -25,6 +25,8 @@ export type FileEntry = { name: string; byteLength: number; modifiedAt: number }
 export type FileStorage = {
   /** Returns a URI that is valid for this launch, or null if `path` does not exist. */
   findFileUri: (path: string) => Promise<string | null>;
+  /** Reads any local file, such as a picked one in the cache directory. */
+  readBytes: (uri: string) => Promise<Uint8Array>;
   /** Returns the URI of the written file. */
   writeFile: (path: string, bytes: Uint8Array) => Promise<string>;
   /** Copies the file at `sourceUri` to `path`, and returns the URI of the copy. */

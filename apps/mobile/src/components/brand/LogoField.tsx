@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAppContext';
+import { useAccount, useServices } from '../../hooks/useAppContext';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { describeError } from '../../i18n/describeError';
 import { cropLogo } from '../../services/imageProcessing';
@@ -63,6 +63,7 @@ type LogoFieldProps = { form: BrandKitFormModel['form'] };
 
 export function LogoField({ form }: LogoFieldProps) {
   const { t } = useTranslation();
+  const { files } = useServices();
   const { imageFiles } = useAccount();
   const { field } = useController({ control: form.control, name: 'logoPath' });
   const { pickPhoto, isPreparing, accessSheetProps } = usePhotoPicker();
@@ -80,7 +81,7 @@ export function LogoField({ form }: LogoFieldProps) {
 
   const logoImport = useMutation({
     mutationFn: async ({ image, region }: { image: ImageFile; region: Box }) =>
-      imageFiles.importMedia((await cropLogo(image, region)).uri),
+      imageFiles.importMedia((await cropLogo(files, image, region)).uri),
     onSuccess: (mediaId) => changeLogo(getMediaPath(mediaId)),
     onError: (error) => showToast(describeError(error), 'error'),
   });

@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { colors, MAX_FONT_SCALE, type TypographyToken } from '../../theme/tokens';
@@ -37,6 +37,8 @@ export function Input({
       cursorColor={colors.secondary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textTertiary}
+      // iOS ignores `cursorColor`. On Android, `selectionColor` would be an opaque highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.secondary : undefined}
       selectionHandleColor={colors.secondary}
       style={[textStyle, BASE_STYLE, style]}
       {...props}

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import {
   Pressable,
@@ -8,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { playSelectionHaptic } from '../../services/haptics';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
@@ -24,7 +25,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Touchab
 
   function handlePress(event: GestureResponderEvent): void {
     if (SELECTION_ROLES.includes(role)) {
-      void selectionAsync();
+      playSelectionHaptic();
     }
     onPress?.(event);
   }

@@ -1,7 +1,6 @@
-import { notificationAsync } from 'expo-haptics';
-
 import { exportPoster, openEditor } from '../../../test/editorActions';
 import { pressButton } from '../../../test/formActions';
+import { playSuccessHaptic } from '../../services/haptics';
 
 test('a copied caption is confirmed with a haptic', async () => {
   const { device } = await openEditor();
@@ -10,5 +9,5 @@ test('a copied caption is confirmed with a haptic', async () => {
   await pressButton('Copy caption');
 
   expect(device.clipboardText).toContain('Sample Cafe');
-  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
 });

@@ -1,9 +1,9 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
+import { playSuccessHaptic } from '../../services/haptics';
 import { Button } from '../controls/Button';
 import { showFailure } from './useFileActions';
 
@@ -18,7 +18,7 @@ export function CaptionButton({ caption }: CaptionButtonProps) {
     await clipboard.copyText(caption);
     setIsCopied(true);
     AccessibilityInfo.announceForAccessibility(t('export.caption.copied'));
-    void notificationAsync(NotificationFeedbackType.Success);
+    playSuccessHaptic();
   }
 
   return (

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -67,7 +67,6 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
   const { isOpen, onClose, title, decoration, children } = props;
   const sheetRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const [phase, setPhase] = useState<'mounting' | 'opening' | 'open'>('mounting');
 
   useHardwareBack(isOpen, onClose);
@@ -92,7 +91,6 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
       enableContentPanningGesture={props.isDraggable ?? true}
       handleComponent={null}
       keyboardBlurBehavior="restore"
-      maxDynamicContentSize={height - insets.top - TOP_MARGIN}
       stackBehavior="push"
       style={{
         backgroundColor: colors.background,
@@ -100,6 +98,8 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
         borderTopRightRadius: radii.sheet,
         overflow: 'hidden',
       }}
+      // Also keeps a tall sheet below the status bar when the keyboard lifts it.
+      topInset={insets.top + TOP_MARGIN}
       onAnimate={(_fromIndex, toIndex) => toIndex === 0 && setPhase('opening')}
       onChange={(index) => index === 0 && setPhase('open')}
       onDismiss={onDismissed}

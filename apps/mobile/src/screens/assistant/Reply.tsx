@@ -31,6 +31,7 @@ function SuggestedTemplates({ templates }: SuggestedTemplatesProps) {
       <ScrollView
         horizontal
         contentContainerClassName="gap-cardGap px-screenInset"
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       >
         {templates.map((template) => (

@@ -66,6 +66,7 @@ export function TemplateGrid({ filter, templates }: TemplateGridProps) {
       }
       bottomInset={insets.bottom + spacing.screenInset}
       keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={<ResultSummary results={data} isOutdated={isPlaceholderData} />}
       ListFooterComponent={
         hasPageFailed ? (

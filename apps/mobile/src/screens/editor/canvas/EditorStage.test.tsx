@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -12,6 +11,7 @@ import {
 } from '../../../../test/editorActions';
 import { fillField, openTab, pressButton } from '../../../../test/formActions';
 import { advanceTime } from '../../../../test/renderApp';
+import { playSelectionHaptic } from '../../../services/haptics';
 
 const mockOnEditorRender = jest.fn();
 const mockOnLayerRender = jest.fn();
@@ -105,13 +105,13 @@ test.each([
 
 test('a drag near the centre line shows a guide and gives one haptic tick', async () => {
   await openEditor();
-  selectionAsync.mockClear();
+  playSelectionHaptic.mockClear();
 
   await holdDrag('drag-headline', 3, 50);
 
   const guide = screen.getByTestId('vertical-guide', { includeHiddenElements: true });
   expect(guide).toHaveAnimatedStyle({ opacity: 1 });
-  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(playSelectionHaptic).toHaveBeenCalledTimes(1);
 });
 
 test('a drag that snaps back to its start makes no draft', async () => {

@@ -1,15 +1,11 @@
 // Worklets that show a gesture's result on the UI thread, without a React render.
 import { keepFrameOnCanvas, transformFrame, type Frame, type SnappedFrame } from '@toran/design';
-import { selectionAsync } from 'expo-haptics';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { playSelectionHaptic } from '../../../services/haptics';
 import type { LiveEdit, Pose, Viewport } from './viewport';
 
 export const NO_GUIDES = { x: null, y: null };
-
-function playSnapHaptic(): void {
-  void selectionAsync();
-}
 
 function listGroupIds({ geometry }: Viewport, layerId: string): string[] {
   'worklet';
@@ -53,7 +49,7 @@ export function showTransform(viewport: Viewport, layerId: string, snapped: Snap
     }
   }
   if (hasNewGuide(snapped, liveEdit.get())) {
-    scheduleOnRN(playSnapHaptic);
+    scheduleOnRN(playSelectionHaptic);
   }
   liveEdit.set({ layerId, frame, guides: snapped.guides, poses });
 }
