@@ -16,7 +16,12 @@ export default defineConfig({
           name: 'shared',
           // Each worker loads the modules, the catalog, the lexicon and the fonts once.
           isolate: false,
-          exclude: [...configDefaults.exclude, 'faults/**', ...FILES_WITH_MODULE_MOCKS],
+          exclude: [
+            ...configDefaults.exclude,
+            'faults/**',
+            'test/production/**',
+            ...FILES_WITH_MODULE_MOCKS,
+          ],
         },
       },
       { test: { ...timeouts, name: 'isolated', include: FILES_WITH_MODULE_MOCKS } },

@@ -1,33 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { getOutcome } from '../test/fixtures';
-import { loadPartialCatalog } from '../test/partialCatalog';
-import release1 from '../test/release1/responses.json';
-import { restoreRelease1 } from '../test/release1/restoreRelease1';
-import { createTestContext } from '../test/testContext';
-import { loadContent } from './catalog/content/loadContent';
-import { createCopyComposer } from './generation/copies/createCopyComposer';
-import { listMediaByIds } from './persistence/media';
-import { migrateDatabase } from './persistence/migrations';
-import { seedCatalog } from './services/catalogSeeding';
-import { purgeUnusedMedia } from './services/mediaDeletion';
+import { listMediaByIds } from '../../src/persistence/media';
+import { purgeUnusedMedia } from '../../src/services/mediaDeletion';
+import { getOutcome } from '../fixtures';
+import release from './1.0.0/responses.json';
+import { upgradeRelease } from './upgradeRelease';
 
-const { database, logger, createClient } = await createTestContext();
-const catalog = loadPartialCatalog(['hi'], ['4:5']);
-await restoreRelease1(database);
-await migrateDatabase(database, logger);
-await seedCatalog(database, catalog);
-
-const client = createClient({ catalog, copyComposer: createCopyComposer(loadContent()) });
-const { buyer, subscriber } = release1.users;
-const { mediaIds, templateIds } = release1;
-
-/** Sends a request in the session that `user` opened before the upgrade. */
-async function sendRequest(user, method, path, body = undefined) {
-  const { refreshToken } = user;
-  const session = await client.post('/auth/refresh').send({ refreshToken }).expect(200);
-  return client[method](path).auth(session.body.accessToken, { type: 'bearer' }).send(body);
-}
+const { database, client, sendRequest } = await upgradeRelease('1.0.0');
+const { buyer, subscriber } = release.users;
+const { mediaIds, templateIds } = release;
 
 function findDesign(user, templateId) {
   return user.responses['/designs'].items.find((design) => design.templateId === templateId);
