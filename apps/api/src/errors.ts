@@ -36,6 +36,9 @@ export const ERROR_STATUSES = {
   render_limit_reached: 422,
   rate_limited: 429,
   internal_error: 500,
+  // Not 503, which makes the app postpone its whole sync, although only files are affected.
+  storage_unavailable: 500,
+  database_unavailable: 503,
   code_delivery_failed: 503,
   purchase_verification_failed: 503,
   rendering_unavailable: 503,

@@ -44,5 +44,3 @@ registerShutdown(logger, async () => {
   await Promise.all([posterComposer.stop(), database.$client.end()]);
 });
 logger.info('Waiting for jobs');
-
-await Promise.all([worker.promise, renderWorker.promise]);

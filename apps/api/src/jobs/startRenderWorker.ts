@@ -1,18 +1,12 @@
-import { run, type Runner } from 'graphile-worker';
-import { createWorkerLogger } from '../logger';
 import { runRender, type RenderDependencies } from '../services/exports/renderJobs';
-import { RUNNER_PRESET } from './runnerPreset';
+import { startRunner, type JobRunner } from './startRunner';
 
 /** Renders have a runner of their own, so that they never occupy the slots of other jobs. */
 export function startRenderWorker(
   dependencies: RenderDependencies,
   concurrency: number,
-): Promise<Runner> {
-  return run({
-    preset: RUNNER_PRESET,
-    pgPool: dependencies.database.$client,
-    logger: createWorkerLogger(dependencies.logger),
-    noHandleSignals: true,
+): Promise<JobRunner> {
+  return startRunner(dependencies, {
     concurrency,
     taskList: {
       renderVideo: ({ exportId }, { abortSignal }) =>

@@ -1,12 +1,11 @@
-import { run, type Runner } from 'graphile-worker';
-import { createWorkerLogger } from '../logger';
 import { purgeAccount, requeueAccountPurges } from '../services/accountDeletion';
 import { sweepRenders } from '../services/exports/renderTimeouts';
 import { failOverdueAiJobs } from '../services/aiJobFailures';
 import { runAiJob, type AiJobDependencies } from '../services/aiJobRuns';
 import { purgeExpiredRecords } from '../services/maintenance';
 import { deleteMediaFiles, purgeUnusedMedia } from '../services/mediaDeletion';
-import { RUNNER_PRESET } from './runnerPreset';
+import { purgeOrphanedFiles } from '../services/orphanedFiles';
+import { startRunner, type JobRunner } from './startRunner';
 
 type WorkerDependencies = AiJobDependencies;
 
@@ -18,17 +17,13 @@ const CRONTAB = [
   '*/15 * * * * purgeExpiredRecords ?max=1',
   '0 21 * * * requeueAccountPurges ?max=1',
   '30 21 * * * purgeUnusedMedia ?max=1',
+  '0 22 * * * purgeOrphanedFiles ?max=1',
   '* * * * * sweepRenders ?max=1',
 ];
 
-export function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
-  const { database, logger } = dependencies;
-  return run({
-    preset: RUNNER_PRESET,
-    pgPool: database.$client,
-    logger: createWorkerLogger(logger),
-    // The entry point owns the signals, because it also closes the pool.
-    noHandleSignals: true,
+export function startWorker(dependencies: WorkerDependencies): Promise<JobRunner> {
+  const { database } = dependencies;
+  return startRunner(dependencies, {
     concurrency: CONCURRENCY,
     taskList: {
       failOverdueAiJobs: () => failOverdueAiJobs(database),
@@ -38,6 +33,7 @@ export function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
       runAiJob: (key) => runAiJob(dependencies, key),
       deleteMediaFiles: ({ userId, mediaIds }) => deleteMediaFiles(dependencies, userId, mediaIds),
       purgeUnusedMedia: () => purgeUnusedMedia(database),
+      purgeOrphanedFiles: () => purgeOrphanedFiles(dependencies),
       sweepRenders: () => sweepRenders(dependencies),
     },
     crontab: CRONTAB.join('\n'),

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
 import { ApiError, ERROR_STATUSES } from '../errors';
+import { isConnectionError } from '../persistence/connectionErrors';
 
 export function rejectUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
@@ -9,6 +10,9 @@ export function rejectUnknownRoute(request: Request): never {
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('database_unavailable', 'The database is unreachable. Retry.');
   }
   // Express sets `status` for an undecodable path, a missing file or an unsatisfiable range.
   const { status = 500 } = error as { status?: number };

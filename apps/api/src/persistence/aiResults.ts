@@ -27,6 +27,17 @@ export function listAiResultOverlays(
     .orderBy(aiResults.resultIndex);
 }
 
+export function listAiResultKeys(
+  executor: Executor,
+  userId: string,
+): Promise<Pick<AiResultRow, 'jobId' | 'resultIndex'>[]> {
+  return executor
+    .select({ jobId: aiResults.jobId, resultIndex: aiResults.resultIndex })
+    .from(aiResults)
+    .innerJoin(aiJobs, eq(aiJobs.id, aiResults.jobId))
+    .where(eq(aiJobs.userId, userId));
+}
+
 /** Oldest first. */
 export async function listCombinationKeys(
   executor: Executor,

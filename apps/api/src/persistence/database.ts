@@ -11,6 +11,25 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/**
+ * Drizzle's transaction on a pool never releases a client whose `begin` fails, so restarts of
+ * PostgreSQL would exhaust the pool. This runs Drizzle's transaction on a client that it releases.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (runStatements, config) => {
+    const client = await pool.connect();
+    try {
+      const database = databasesByClient.get(client) ?? drizzle({ ...DRIZZLE_OPTIONS, client });
+      databasesByClient.set(client, database);
+      return await database.transaction(runStatements, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -25,7 +44,9 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ ...DRIZZLE_OPTIONS, client: pool });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
 
 /** For statements that always return a row, such as an aggregate or an unconditional insert. */

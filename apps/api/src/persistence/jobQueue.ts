@@ -37,3 +37,8 @@ export async function deleteFailedJobs(
       select id from graphile_worker.jobs
       where task_identifier = ${taskName} and attempts >= max_attempts))`);
 }
+
+/** Returns the jobs that a stopped runner holds to the queue. */
+export async function unlockJobs(executor: Executor, workerPoolId: string): Promise<void> {
+  await executor.execute(sql`select graphile_worker.force_unlock_workers(array[${workerPoolId}])`);
+}

@@ -16,6 +16,11 @@ export function listMediaByIds(
     .where(and(eq(media.userId, userId), inArray(media.id, mediaIds)));
 }
 
+export async function listUserMediaIds(executor: Executor, userId: string): Promise<string[]> {
+  const rows = await executor.select({ id: media.id }).from(media).where(eq(media.userId, userId));
+  return rows.map(({ id }) => id);
+}
+
 export async function sumMediaByteLength(executor: Executor, userId: string): Promise<number> {
   const rows = await executor
     .select({ byteLength: sum(media.byteLength) })

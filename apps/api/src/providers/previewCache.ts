@@ -3,13 +3,17 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { AppConfig } from '../config/config';
+import type { FileSource } from '../schemas/common';
 import { writeFileAtomically } from './writeFileAtomically';
 
 type RenderPreview = () => Promise<Uint8Array>;
 
 export type PreviewCache = {
-  /** Calls `renderPreview` only when `key` is neither stored nor being rendered. */
-  getFilePath: (key: string, renderPreview: RenderPreview) => Promise<string>;
+  /**
+   * Calls `renderPreview` only when `key` is neither stored nor being rendered. Returns the content
+   * instead of a path when it cannot be stored, as on a full disk.
+   */
+  getFile: (key: string, renderPreview: RenderPreview) => Promise<FileSource>;
 };
 
 type PreviewCacheConfig = Pick<AppConfig, 'MEDIA_DIRECTORY' | 'PREVIEW_CACHE_MAX_BYTES'>;
@@ -47,12 +51,17 @@ export function createDirectoryPreviewCache(
 ): PreviewCache {
   const directory = join(MEDIA_DIRECTORY, 'previews');
   const headroom = PREVIEW_CACHE_MAX_BYTES * HEADROOM_RATIO;
-  const pendingRenders = new Map<string, Promise<void>>();
+  const pendingRenders = new Map<string, Promise<FileSource>>();
   let bytesUntilEviction = 0;
 
-  async function storePreview(filePath: string, renderPreview: RenderPreview): Promise<void> {
+  async function storePreview(filePath: string, renderPreview: RenderPreview): Promise<FileSource> {
     const content = await renderPreview();
-    await writeFileAtomically(filePath, content);
+    try {
+      await writeFileAtomically(filePath, content);
+    } catch (error) {
+      logger.error({ error }, 'Caching a preview failed');
+      return { content };
+    }
     bytesUntilEviction -= content.length;
     if (bytesUntilEviction <= 0) {
       bytesUntilEviction = headroom;
@@ -60,9 +69,10 @@ export function createDirectoryPreviewCache(
         logger.error({ error }, 'Evicting cached previews failed'),
       );
     }
+    return { path: filePath };
   }
 
-  function renderOnce(filePath: string, renderPreview: RenderPreview): Promise<void> {
+  function renderOnce(filePath: string, renderPreview: RenderPreview): Promise<FileSource> {
     const pendingRender =
       pendingRenders.get(filePath) ??
       storePreview(filePath, renderPreview).finally(() => pendingRenders.delete(filePath));
@@ -71,13 +81,10 @@ export function createDirectoryPreviewCache(
   }
 
   return {
-    async getFilePath(key, renderPreview) {
+    async getFile(key, renderPreview) {
       const filePath = join(directory, `${key}.webp`);
       // Synchronous, so that no render can finish between this check and `renderOnce`.
-      if (!existsSync(filePath)) {
-        await renderOnce(filePath, renderPreview);
-      }
-      return filePath;
+      return existsSync(filePath) ? { path: filePath } : renderOnce(filePath, renderPreview);
     },
   };
 }

@@ -22,15 +22,17 @@ function parseInput(schema: z.ZodType | undefined, input: unknown, errorCode: Er
 }
 
 function sendFile(response: Response, route: Route, file: StoredFile): void {
-  response.sendFile(file.path, {
+  const headers = {
+    'Content-Type': file.contentType,
+    'Cache-Control': `${route.isPublic ? 'public' : 'private'}, max-age=31536000, immutable`,
+    'Cross-Origin-Resource-Policy': 'cross-origin',
+  };
+  if ('content' in file) {
+    response.set(headers).send(file.content);
+  } else {
     // The storage directory may have a dot-prefixed ancestor.
-    dotfiles: 'allow',
-    headers: {
-      'Content-Type': file.contentType,
-      'Cache-Control': `${route.isPublic ? 'public' : 'private'}, max-age=31536000, immutable`,
-      'Cross-Origin-Resource-Policy': 'cross-origin',
-    },
-  });
+    response.sendFile(file.path, { dotfiles: 'allow', headers });
+  }
 }
 
 export function registerRoute(router: Router, route: Route, dependencies: Dependencies): void {

@@ -51,7 +51,9 @@ export function createChangePageSchema<Item extends z.ZodType>(
 
 export type ChangePosition = [changeSequence: number, recordId: string];
 
-export type StoredFile = { path: string; contentType: string };
+export type FileSource = { path: string } | { content: Uint8Array };
+
+export type StoredFile = FileSource & { contentType: string };
 
 function isE164PhoneNumber(phone: string): boolean {
   const parsedPhone = parsePhoneNumberFromString(phone);
@@ -59,7 +61,11 @@ function isE164PhoneNumber(phone: string): boolean {
 }
 
 export const uuidSchema = z.guid().toLowerCase();
-export const slugSchema = z.string().regex(/^[\w-]{1,100}$/);
+/** Slugs index plain objects, in which `constructor` or `__proto__` would find an inherited value. */
+export const slugSchema = z
+  .string()
+  .regex(/^[\w-]{1,100}$/)
+  .refine((slug) => !(slug in Object.prototype), 'Is a reserved name');
 export const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Expected #RRGGBB');
 export const languageSchema = z.enum(LANGUAGE_CODES).meta({ id: 'LanguageCode' });
 export const emailSchema = z.email().max(254);

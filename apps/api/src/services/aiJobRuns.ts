@@ -2,11 +2,13 @@ import type { Dependencies } from '../dependencies';
 import type { Generation, PosterGenerator } from '../generation/posterGenerator';
 import { updateUnfinishedAiJob, type AiJobKey, type AiJobRow } from '../persistence/aiJobs';
 import { insertAiResults, listCombinationKeys } from '../persistence/aiResults';
+import { isConnectionError } from '../persistence/connectionErrors';
 import { lockUserIfActive } from '../persistence/users';
 import { AI_RESULT_COUNT } from '../schemas/aiJobs';
 import { designDocumentSchema } from '../schemas/document';
 import { failAiJob, failOverdueAiJobs } from './aiJobFailures';
 import { getResultFileId } from './aiJobs';
+import { deleteOrphanedFiles } from './orphanedFiles';
 
 export type AiJobDependencies = Pick<Dependencies, 'database' | 'logger' | 'mediaStorage'> & {
   posterGenerator: PosterGenerator;
@@ -61,7 +63,10 @@ function storeResults(
   });
 }
 
-/** Safe to repeat: a job that has succeeded or failed is left as it is. */
+/**
+ * Safe to repeat: a job that has succeeded or failed is left as it is. Rejects when the database
+ * connection is lost, so that the queue retries the job.
+ */
 export async function runAiJob(dependencies: AiJobDependencies, key: AiJobKey): Promise<void> {
   const { database, logger } = dependencies;
   await failOverdueAiJobs(database, key.userId);
@@ -74,7 +79,11 @@ export async function runAiJob(dependencies: AiJobDependencies, key: AiJobKey): 
     await failOverdueAiJobs(database, key.userId);
     await storeResults(dependencies, key, generation);
   } catch (error) {
+    if (isConnectionError(error)) {
+      throw error;
+    }
     logger.error({ error, aiJobId: key.id }, 'An AI job failed');
     await failAiJob(database, key);
+    await deleteOrphanedFiles(dependencies, key.userId);
   }
 }

@@ -27,7 +27,7 @@ export async function getArtworkThumbnailFile(
   contentHash: string,
 ): Promise<StoredFile> {
   const file = getArtworkFile(catalog, artworkId);
-  const path = await previewCache.getFilePath(`artwork-${artworkId}-${contentHash}`, async () => {
+  const source = await previewCache.getFile(`artwork-${artworkId}-${contentHash}`, async () => {
     if (contentHash !== catalog.version) {
       throw new ApiError('not_found', `Artwork ${artworkId} has no thumbnail ${contentHash}`);
     }
@@ -36,5 +36,5 @@ export async function getArtworkThumbnailFile(
       .webp({ quality: THUMBNAIL_QUALITY, alphaQuality: THUMBNAIL_QUALITY })
       .toBuffer();
   });
-  return { ...file, path };
+  return { ...source, contentType: file.contentType };
 }

@@ -11,14 +11,14 @@ export async function getPreviewFile(
   templateId: string,
   contentHash: string,
 ): Promise<StoredFile> {
-  const path = await previewCache.getFilePath(`${templateId}-${contentHash}`, async () => {
+  const source = await previewCache.getFile(`${templateId}-${contentHash}`, async () => {
     const template = await getTemplateRow(database, templateId);
     if (template.contentHash !== contentHash) {
       throw new ApiError('not_found', `Template ${templateId} has no preview ${contentHash}`);
     }
     return previewRenderer.render({ composition: template.composition });
   });
-  return { path, contentType: WEBP_CONTENT_TYPE };
+  return { ...source, contentType: WEBP_CONTENT_TYPE };
 }
 
 export async function getThumbnailFile(
@@ -26,17 +26,17 @@ export async function getThumbnailFile(
   occasionId: string,
   contentHash: string,
 ): Promise<StoredFile> {
-  const path = await previewCache.getFilePath(`${occasionId}-${contentHash}`, async () => {
+  const source = await previewCache.getFile(`${occasionId}-${contentHash}`, async () => {
     const thumbnail = catalog.thumbnails.get(occasionId);
     if (!thumbnail || contentHash !== catalog.version) {
       throw new ApiError('not_found', `Occasion ${occasionId} has no thumbnail ${contentHash}`);
     }
     return previewRenderer.render({ thumbnail });
   });
-  return { path, contentType: WEBP_CONTENT_TYPE };
+  return { ...source, contentType: WEBP_CONTENT_TYPE };
 }
 
-export function getArtworkFile(catalog: Catalog, artworkId: string): StoredFile {
+export function getArtworkFile(catalog: Catalog, artworkId: string): StoredFile & { path: string } {
   const path = catalog.findArtworkPath(artworkId);
   if (!path) {
     throw new ApiError('not_found', `Artwork ${artworkId} does not exist`);

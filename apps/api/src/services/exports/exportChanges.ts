@@ -14,7 +14,7 @@ import type { ExportError } from '../../schemas/exports';
 import { refundCredits } from '../credits';
 import { deleteMedia } from '../mediaDeletion';
 
-function isInProgress({ status }: ExportRow): boolean {
+export function isInProgress({ status }: ExportRow): boolean {
   return status === 'queued' || status === 'rendering';
 }
 

@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { migrateDocument } from '@toran/design';
 import type { Dependencies } from '../../dependencies';
+import { isConnectionError } from '../../persistence/connectionErrors';
 import type { Database } from '../../persistence/database';
 import { findExport, type ExportRow } from '../../persistence/exports';
 import { insertMedia } from '../../persistence/media';
@@ -10,7 +11,7 @@ import type { ReadFirstFrame } from '../../providers/firstFrame';
 import type { VideoJob, VideoRenderer } from '../../rendering/video/videoJob';
 import { createThumbnail } from '../imageProcessing';
 import { storeThumbnail } from '../media';
-import { changeExport, failRender } from './exportChanges';
+import { changeExport, failRender, isInProgress } from './exportChanges';
 import { getTrack } from './renderChecks';
 import { startRenderMonitor } from './renderMonitor';
 import { runIfUnchanged } from './renderTimeouts';
@@ -20,10 +21,13 @@ export type RenderDependencies = Pick<
   'database' | 'logger' | 'mediaStorage' | 'musicLibrary'
 > & { videoRenderer: VideoRenderer; readFirstFrame: ReadFirstFrame };
 
-/** Returns undefined when the export is no longer queued. */
+/**
+ * Returns undefined when the export has ended. The queue hands a job to one worker at a time, so an
+ * export that is already `rendering` belongs to an attempt that could not store its outcome.
+ */
 async function startRender(database: Database, exportId: string): Promise<ExportRow | undefined> {
   const row = await findExport(database, exportId);
-  if (row?.status !== 'queued') {
+  if (!row || !isInProgress(row)) {
     return undefined;
   }
   return runIfUnchanged(database, row, (transaction) =>
@@ -81,8 +85,8 @@ async function finishRender(
 }
 
 /**
- * Takes a queued export to `ready` or `failed`. When `shutdownSignal` interrupts the render, it
- * returns the export to the queue and rejects, so that the job is retried.
+ * Takes a queued export to `ready` or `failed`. When `shutdownSignal` or a lost database connection
+ * interrupts the render, it returns the export to the queue and rejects, so that the job is retried.
  */
 export async function runRender(
   dependencies: RenderDependencies,
@@ -106,7 +110,7 @@ export async function runRender(
     await videoRenderer.renderVideo(job, { signal, onProgress: reportProgress });
     await finishRender(dependencies, row, outputPath, await readFirstFrame(outputPath, signal));
   } catch (error) {
-    if (shutdownSignal.aborted) {
+    if (shutdownSignal.aborted || isConnectionError(error)) {
       await runIfUnchanged(database, row, (transaction) =>
         changeExport(transaction, row, { status: 'queued', progress: 0 }),
       );
