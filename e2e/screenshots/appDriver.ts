@@ -17,8 +17,8 @@ export type AppDriver = Pick<LabelWalk, 'find' | 'getText' | 'goBack'> & {
   page: Page;
   variant: Variant;
   network: Network;
-  /** Records the current screen as `<screen>-<state>`. */
-  capture: (name: string) => Promise<void>;
+  /** `name` is `<screen>-<state>`. `reachState` runs at each size, for a state that a resize ends. */
+  capture: (name: string, reachState?: () => Promise<void>) => Promise<void>;
   /** Opens the app with the session of a new account. */
   launch: (options?: AccountOptions) => Promise<SampleAccount>;
   press: (key: string, role?: Role) => Promise<void>;
@@ -57,7 +57,7 @@ function getLongestLiteral(text: string): string {
 export async function createAppDriver(
   page: Page,
   variant: Variant,
-  inspect: (app: AppDriver, name: string) => Promise<void>,
+  inspect: (app: AppDriver, name: string, reachState?: () => Promise<void>) => Promise<void>,
 ): Promise<AppDriver> {
   const { find, getText, goBack } = createLabelWalk(page, variant.language);
   const network = await interceptNetwork(page);
@@ -71,7 +71,7 @@ export async function createAppDriver(
     find,
     getText,
     goBack,
-    capture: (name) => inspect(app, name),
+    capture: (name, reachState) => inspect(app, name, reachState),
     async launch(options) {
       const account = await createSampleAccount(variant, options);
       await signIn(page, account.mobileNumber);

@@ -18,11 +18,16 @@ function isExpectedClipping(finding: string, variant: Variant): boolean {
   return hasUserText && !finding.endsWith('overflows');
 }
 
-async function captureViewports(app: AppDriver, name: string): Promise<Capture> {
+async function captureViewports(
+  app: AppDriver,
+  name: string,
+  reachState?: () => Promise<void>,
+): Promise<Capture> {
   const { page, variant } = app;
   const findings: string[] = [];
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await reachState?.();
     const isIdle = await app.waitUntilIdle();
     await page.screenshot({ path: getScreenshotPath(variant.name, viewport, name) });
     const faults = [
@@ -43,8 +48,8 @@ for (const [areaName, area] of Object.entries(AREAS)) {
       for (const [sceneName, runScene] of Object.entries(getScenes(area, variant))) {
         test(sceneName, async ({ page }) => {
           const captures: Capture[] = [];
-          const app = await createAppDriver(page, variant, async (driver, name) => {
-            captures.push(await captureViewports(driver, name));
+          const app = await createAppDriver(page, variant, async (driver, name, reachState) => {
+            captures.push(await captureViewports(driver, name, reachState));
             await writeCaptures({ areaName, variantName: variant.name, sceneName }, captures);
           });
 

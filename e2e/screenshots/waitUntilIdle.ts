@@ -14,10 +14,11 @@ async function isPageIdle(periodMs: number): Promise<boolean> {
   await new Promise((resolve) => setTimeout(resolve, periodMs));
   await new Promise(requestAnimationFrame);
   observer.disconnect();
-  // A lazy image outside the viewport does not load until it is scrolled to.
+  // A lazy image does not load while it is outside the viewport or on a covered screen.
   const isLoading = [...document.images].some((image) => {
     const { top, bottom, left, right } = image.getBoundingClientRect();
-    return !image.complete && bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    return !image.complete && isInViewport && image.checkVisibility();
   });
   return !hasChanged && !isLoading && document.fonts.status === 'loaded';
 }

@@ -66,7 +66,6 @@ export const POSTER_EDITOR: Area = {
       await app.press('editor.tools.quickEdit');
       await app.page.getByRole('textbox').last().fill(app.variant.designTitles[0]!);
       await app.press('common.done');
-      await app.press('common.done');
       await app.press('designCopy.language.tool');
       await app.find('img', 'designCopy.copy').waitFor();
       await app.capture('translateSheet-filled');

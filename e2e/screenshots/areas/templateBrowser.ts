@@ -66,7 +66,10 @@ export const TEMPLATE_BROWSER: Area = {
       await app.find('button', 'common.retry').waitFor();
       await app.capture('templateBrowser-error');
       await app.press('templates.filters.names.occasionId');
-      await app.page.getByRole('dialog').getByText(app.getText('common.retry')).waitFor();
+      await app.page
+        .getByRole('dialog')
+        .getByText(app.getText('common.loadFailed.title'))
+        .waitFor();
       await app.capture('occasionFilterSheet-error');
       await app.closeSheet();
       await app.network.setOnline(false);

@@ -6,6 +6,15 @@ export async function openVideo(app: AppDriver, options?: AccountOptions): Promi
   await app.openDesign('video');
 }
 
+/** A taller screen has the music options outside the tabs, so a resize closes their sheet. */
+function captureMusicSheet(app: AppDriver, state: string, textKey: string): Promise<void> {
+  return app.capture(`musicSheet-${state}`, async () => {
+    await app.waitUntilIdle();
+    await app.press('video.music.changeLabel');
+    await app.waitForText(textKey);
+  });
+}
+
 export const VIDEO_EDITOR: Area = {
   filledScenes: {
     async tools(app) {
@@ -15,8 +24,9 @@ export const VIDEO_EDITOR: Area = {
         await app.press(`video.tabs.${tab}`, 'tab');
         await app.capture(`videoEditor-${tab}`);
       }
+      await captureMusicSheet(app, 'filled', 'video.music.groups.festivals');
+      await app.waitUntilIdle();
       await app.press('video.music.changeLabel');
-      await app.capture('musicSheet-filled');
       await app.press('video.music.none', 'radio');
       await app.capture('videoEditor-withoutMusic');
       await app.press('video.actions.brand');
@@ -36,15 +46,11 @@ export const VIDEO_EDITOR: Area = {
       await openVideo(app);
       await app.press('video.tabs.music', 'tab');
       await app.capture('videoEditor-musicLoading');
-      await app.press('video.music.changeLabel');
-      await app.capture('musicSheet-loading');
+      await captureMusicSheet(app, 'loading', 'video.music.subtitle');
       app.network.fail('GET /music');
-      await app.waitForText('common.loadFailed.title');
-      await app.capture('musicSheet-error');
+      await captureMusicSheet(app, 'error', 'common.loadFailed.title');
       await app.network.setOnline(false);
-      await app.press('common.retry');
-      await app.capture('musicSheet-offline');
-      await app.closeSheet();
+      await captureMusicSheet(app, 'offline', 'common.offline.body');
       await app.capture('videoEditor-offline');
     },
   },
