@@ -31,12 +31,14 @@ export function getContrastRatio(first: Color, second: Color): number {
   return getChannelContrastRatio(parseChannels(first), parseChannels(second));
 }
 
+/** True if white text has more contrast on `color` than black text has. */
+export function isDarkColor(color: Color): boolean {
+  return getContrastRatio(color, '#FFFFFF') >= getContrastRatio(color, '#000000');
+}
+
 /** Returns white or black, whichever has more contrast with `backgroundColor`: at least 4.5. */
 export function getReadableTextColor(backgroundColor: Color): Color {
-  const [light, dark] = ['#FFFFFF', '#000000'] as const;
-  return getContrastRatio(light, backgroundColor) >= getContrastRatio(dark, backgroundColor)
-    ? light
-    : dark;
+  return isDarkColor(backgroundColor) ? '#FFFFFF' : '#000000';
 }
 
 /** Returns `textColor` if it is readable on `backgroundColor`, and otherwise white or black. */

@@ -3,11 +3,8 @@ import {
   type Aspect,
   type BrandOverlay,
   type BrandOverlayStyle,
-  type DesignDocument,
-  type Scene,
 } from '../document/document';
 import type { Box, Layer } from '../document/layers';
-import { resolveQrCodeLayers, type EncodeQrCode } from '../qrCode/resolveQrCodeLayers';
 import type { MeasureText } from '../text/paragraphs';
 import { applyBrandColor } from './applyBrandColor';
 import type { BrandDetails } from './brandDetails';
@@ -43,24 +40,6 @@ export function resolveBrandLayers(
   return OVERLAY_STYLES[overlay.style]
     .createLayers({ overlay: coloredOverlay, brand, canvas: getCanvasSize(aspect), measureText })
     .map((layer) => ({ ...layer, isLocked: true }));
-}
-
-/** Returns everything that a renderer draws for `scene`, in drawing order. */
-export function resolveSceneLayers(
-  document: DesignDocument,
-  scene: Scene,
-  brand: BrandDetails | null,
-  measureText: MeasureText,
-  encodeQrCode: EncodeQrCode,
-): Layer[] {
-  const brandLayers = resolveBrandLayers(
-    document.brandOverlay,
-    brand,
-    document.aspect,
-    measureText,
-  );
-  const qrCodeLayers = resolveQrCodeLayers(scene.layers, document, brand, encodeQrCode);
-  return [...scene.layers, ...brandLayers, ...qrCodeLayers];
 }
 
 /** Returns the boxes that `overlay` can occupy when every field of the brand kit is filled. */

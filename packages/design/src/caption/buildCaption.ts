@@ -5,7 +5,7 @@ import {
   type ContactField,
 } from '../brand/brandDetails';
 import type { DesignDocument } from '../document/document';
-import { LANGUAGES } from '../languages';
+import { isRightToLeftLanguage } from '../languages';
 import { listSceneLines } from './sceneLines';
 
 /** Instagram's limit. */
@@ -44,7 +44,7 @@ function joinLines(lines: string[], maxLength: number): string {
 
 /** Returns the texts of `document` and then the contact details of `brand`. Empty if there are none. */
 export function buildCaption(document: DesignDocument, brand: BrandDetails | null): string {
-  const isRightToLeft = LANGUAGES[document.language].script === 'arabic';
+  const isRightToLeft = isRightToLeftLanguage(document.language);
   const lines = document.scenes.flatMap(({ layers }) => listSceneLines(layers, isRightToLeft));
   const brandText = brand ? formatBrand(brand) : '';
   const maxLength = MAX_CAPTION_LENGTH - brandText.length - SECTION_SEPARATOR.length;

@@ -93,6 +93,13 @@ export const TEXT_ALIGNMENTS = ['left', 'center', 'right'] as const;
 export type TextRole = (typeof TEXT_ROLES)[number];
 export type TextAlignment = (typeof TEXT_ALIGNMENTS)[number];
 
+/** The fraction of the spare width that lies to the left of aligned content. */
+export const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = {
+  left: 0,
+  center: 0.5,
+  right: 1,
+};
+
 /** Offsets and blur are in em, so that the shadow follows the fitted font size. */
 export type TextShadow = {
   color: Color;

@@ -2,7 +2,7 @@ import { getBrandZones } from '../brand/resolveBrandLayers';
 import { listBadges } from '../document/badges';
 import { getCanvasSize, type DesignDocument } from '../document/document';
 import type { Box, Layer } from '../document/layers';
-import { getOverlapArea } from '../video/boxes';
+import { getOverlapArea } from '../geometry/boxes';
 import { MIN_QR_CARD_WIDTH, QR_CARD_HEIGHT_RATIO } from './qrCodeFrame';
 
 /** In canvas units. */

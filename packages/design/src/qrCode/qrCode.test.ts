@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createBlankDocument } from '../document/createBlankDocument';
 import { createQrCodeLayer, createTextLayer } from '../document/createLayer';
 import { migrateDocument } from '../document/migrateDocument';
-import { getOverlapArea } from '../video/boxes';
+import { getOverlapArea } from '../geometry/boxes';
 import { placeQrCode } from './placeQrCode';
 import { buildQrPayload } from './qrPayload';
 import { resolveQrCodeLayers } from './resolveQrCodeLayers';

@@ -1,4 +1,4 @@
-import type { TextAlignment, TextLayer } from '../document/layers';
+import { ALIGNMENT_FRACTIONS, type TextLayer } from '../document/layers';
 import { FONT_METRICS } from './fontMetrics.generated';
 import { FONTS, type FontId } from './fonts';
 import {
@@ -31,8 +31,6 @@ const MIN_FONT_SIZE = 1;
 const SHRINK_FACTOR = 0.98;
 /** Absorbs the rounding of a box that was computed from its text. */
 const FIT_TOLERANCE = 0.5;
-
-const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
 
 /** Returns the line height of `text` in a layer whose font is `fontId`, in em. */
 export function getLineHeight(text: string, fontId: FontId): number {

@@ -1,6 +1,10 @@
-import type { Layer, LayerAnimation, Size, TextAlignment } from '../document/layers';
-import type { Vector } from '../geometry/frames';
-import { getBoxCenter } from './boxes';
+import {
+  ALIGNMENT_FRACTIONS,
+  type Layer,
+  type LayerAnimation,
+  type Size,
+} from '../document/layers';
+import { getCenter, type Vector } from '../geometry/frames';
 import { getGroupAnimation, isGrounded } from './defaultAnimations';
 import { groupLayers, type LayerGroup } from './layerGroups';
 
@@ -19,11 +23,10 @@ const MAX_STAGGER_FRAMES = 4;
 const MAX_TOTAL_STAGGER_FRAMES = 30;
 /** Artwork has its shadow below its base. */
 const BASE_FRACTION = 0.92;
-const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
 
 /** Text scales from its aligned edge, and a standing hero from its base. */
 function getPivot({ lead, layers, box }: LayerGroup, sceneLayers: Layer[], canvas: Size): Vector {
-  const center = getBoxCenter(box);
+  const center = getCenter(box);
   if (lead.kind === 'text' && layers.length === 1) {
     return { ...center, x: box.x + box.width * ALIGNMENT_FRACTIONS[lead.alignment] };
   }

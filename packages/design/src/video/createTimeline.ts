@@ -1,5 +1,5 @@
 import { getCanvasSize, type DesignDocument } from '../document/document';
-import { LANGUAGES } from '../languages';
+import { isRightToLeftLanguage } from '../languages';
 import { getSceneDuration } from './duration';
 import { getEntrancesEnd } from './entrances';
 import { createLayerTracks } from './layerTracks';
@@ -18,7 +18,7 @@ const ENTRANCE_DELAYS_AFTER_CUT = { picture: -4, text: -2 };
  */
 export function createTimeline(document: DesignDocument): Timeline {
   const canvas = getCanvasSize(document.aspect);
-  const isRightToLeft = LANGUAGES[document.language].script === 'arabic';
+  const isRightToLeft = isRightToLeftLanguage(document.language);
   const transition = document.video?.transition ?? 'none';
   const transitionFrameCount = transition === 'none' ? 0 : TRANSITION_FRAME_COUNT;
   const entranceDelays = transition === 'none' ? ENTRANCE_DELAYS_AFTER_CUT : ENTRANCE_DELAYS;

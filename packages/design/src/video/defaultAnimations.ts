@@ -1,6 +1,7 @@
 import type { ImageLayer, Layer, LayerAnimation, Size, TextRole } from '../document/layers';
+import { getBoxArea, touchesCanvasEdge } from '../geometry/boxes';
+import { getCenter } from '../geometry/frames';
 import { detectScript } from '../text/scripts';
-import { getBoxArea, getBoxCenter, touchesCanvasEdge } from './boxes';
 import type { LayerGroup } from './layerGroups';
 
 const STILL: LayerAnimation = { entrance: 'none', motion: 'none' };
@@ -53,7 +54,7 @@ export function getOwnMotion(layer: Layer): LayerAnimation['motion'] | null {
 
 /** True if `hero` stands on the bottom of the canvas, or on a floor or platform among `layers`. */
 export function isGrounded(hero: Layer, layers: Layer[], canvas: Size): boolean {
-  const { x } = getBoxCenter(hero);
+  const { x } = getCenter(hero);
   const bottom = hero.y + hero.height;
   const isFloor = (layer: Layer): boolean =>
     (layer.kind === 'image' || layer.kind === 'shape') &&

@@ -32,7 +32,9 @@ export function getDurationRange({ scenes }: DesignDocument): { minSec: number; 
 /** Divides `total` into integers in proportion to `weights`, none of them below `minShare`. */
 function divideProportionally(total: number, weights: number[], minShare: number): number[] {
   const shares = weights.map(() => 0);
-  const ascendingIndices = [...weights.keys()].sort((a, b) => weights[a]! - weights[b]!);
+  const ascendingIndices = [...weights.keys()].sort(
+    (first, second) => weights[first]! - weights[second]!,
+  );
   let remainingTotal = total;
   let remainingWeight = weights.reduce((sum, weight) => sum + weight, 0);
   for (const index of ascendingIndices) {

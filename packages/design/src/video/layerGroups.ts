@@ -1,5 +1,5 @@
 import type { Box, Layer, Size } from '../document/layers';
-import { getBoundingBox, getBoxArea, getOverlapArea, touchesCanvasEdge } from './boxes';
+import { getBoundingBox, getBoxArea, getOverlapArea, touchesCanvasEdge } from '../geometry/boxes';
 
 /** Layers that move as one, such as a badge with its text. `lead` decides how. */
 export type LayerGroup = { lead: Layer; layers: Layer[]; box: Box };
@@ -21,8 +21,8 @@ function isBadgeShape(layer: Layer, canvas: Size): boolean {
 }
 
 function isOnBadge(layer: Layer, shape: Layer): boolean {
-  const area =
-    layer.kind === 'text' ? getBoxArea(layer) : Math.min(...[layer, shape].map(getBoxArea));
+  const layerArea = getBoxArea(layer);
+  const area = layer.kind === 'text' ? layerArea : Math.min(layerArea, getBoxArea(shape));
   return getOverlapArea(layer, shape) >= MIN_OVERLAP_FRACTION * area;
 }
 

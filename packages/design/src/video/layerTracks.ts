@@ -1,6 +1,6 @@
 import type { Layer } from '../document/layers';
+import { getCenter } from '../geometry/frames';
 import { listAnimatedGroups, type SceneContext } from './animatedGroups';
-import { getBoxCenter } from './boxes';
 import { getOwnMotion } from './defaultAnimations';
 import { createEmphases } from './emphases';
 import { createEntrances, getEntrancesEnd } from './entrances';
@@ -24,7 +24,7 @@ export function createLayerTracks(layers: Layer[], context: SceneContext): Layer
 
   return layers.map((layer) => {
     const group = groups.find((candidate) => candidate.layers.includes(layer))!;
-    const center = getBoxCenter(layer);
+    const center = getCenter(layer);
     const ownMotion = getOwnMotion(layer);
     return {
       layerId: layer.id,

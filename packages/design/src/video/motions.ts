@@ -1,6 +1,5 @@
 import type { Box, LayerAnimation, Size } from '../document/layers';
-import type { Vector } from '../geometry/frames';
-import { getBoxCenter } from './boxes';
+import { getCenter, type Vector } from '../geometry/frames';
 import { isSquare } from './defaultAnimations';
 import { convertToFrames, type Motion } from './timeline';
 
@@ -45,7 +44,7 @@ export function createMotion(
       return { ...base, kind, periodFrames: convertToFrames(5), amplitude };
     }
     case 'spin': {
-      const centered = { ...base, pivot: getBoxCenter(box) };
+      const centered = { ...base, pivot: getCenter(box) };
       return isSquare(box)
         ? { ...centered, kind, periodFrames: convertToFrames(40), amplitude: 360 }
         : { ...centered, periodFrames: convertToFrames(7), ...createSway(box) };

@@ -1,4 +1,4 @@
-import { getContrastRatio } from '../color';
+import { isDarkColor } from '../color';
 import { createShapeLayer } from '../document/createLayer';
 import type { ParticleKind, Scene } from '../document/document';
 import type { Color, ShapeGeometry, Size } from '../document/layers';
@@ -100,10 +100,6 @@ function sampleRange([min, max]: Range, sampleIndex: number, step: number): numb
   return min + (max - min) * ((sampleIndex * step) % 1);
 }
 
-function isDark(color: Color): boolean {
-  return getContrastRatio(color, '#FFFFFF') > getContrastRatio(color, '#000000');
-}
-
 /** The same arguments always give the same particles. `seed` is a non-negative integer. */
 export function createParticles(
   kind: ParticleKind,
@@ -115,7 +111,7 @@ export function createParticles(
     return [];
   }
   const style = PARTICLE_STYLES[kind];
-  const colors = isDark(scene.backgroundColor) ? style.colorsOnDark : style.colorsOnLight;
+  const colors = isDarkColor(scene.backgroundColor) ? style.colorsOnDark : style.colorsOnLight;
   const textBoxes = scene.layers
     .filter((layer) => layer.kind === 'text')
     .map(({ x, y, width, height }) => ({ x, y, width, height }));

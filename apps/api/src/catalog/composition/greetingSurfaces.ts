@@ -1,8 +1,8 @@
-import { getContrastRatio, type Color, type Layer } from '@toran/design';
+import { getContrastRatio, isDarkColor, type Color, type Layer } from '@toran/design';
 import type { Palette } from '../content/schemas';
 import { createBackground } from './artworkLayers';
 import type { LayoutInput } from './layout';
-import { adaptToSurface, isDarkColor, mixColors } from './surfaceColors';
+import { adaptToSurface, mixColors } from './surfaceColors';
 
 const MIN_HEADLINE_CONTRAST = 4.5;
 

@@ -1,4 +1,10 @@
-import { getContrastRatio, getReadableTextColor, parseChannels, type Color } from '@toran/design';
+import {
+  getContrastRatio,
+  getReadableTextColor,
+  isDarkColor,
+  parseChannels,
+  type Color,
+} from '@toran/design';
 import type { Palette } from '../content/schemas';
 import type { LayoutInput } from './layout';
 
@@ -14,10 +20,6 @@ export function mixColors(first: Color, second: Color, fraction: number): Color 
     return Math.max(0, Math.round(mixed)).toString(16).padStart(2, '0');
   });
   return `#${digits.join('').toUpperCase()}`;
-}
-
-export function isDarkColor(color: Color): boolean {
-  return getReadableTextColor(color) === '#FFFFFF';
 }
 
 /** A surface that stands out from the background: paper on a dark one, `depth` on a light one. */

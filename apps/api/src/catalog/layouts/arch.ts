@@ -1,4 +1,4 @@
-import type { Box, Layer } from '@toran/design';
+import { isDarkColor, type Box, type Layer } from '@toran/design';
 import { createArch } from '../composition/arches';
 import {
   BOTTOM_CENTER,
@@ -16,7 +16,6 @@ import { toOutline } from '../composition/panels';
 import { createGradientFill } from '../composition/shapes';
 import { placeStack, type PlacedStack } from '../composition/stack';
 import { createGround, stageHero } from '../composition/stage';
-import { isDarkColor } from '../composition/surfaceColors';
 
 const ARRANGEMENTS = {
   '1:1': { top: 84, width: 900, crownHeight: 240, sceneHeight: 430, headlineSize: 160 },

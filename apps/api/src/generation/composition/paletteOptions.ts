@@ -1,5 +1,4 @@
-import type { Color } from '@toran/design';
-import { isDarkColor } from '../../catalog/composition/surfaceColors';
+import { isDarkColor, type Color } from '@toran/design';
 import type { Content } from '../../catalog/content/loadContent';
 import type { CompositionTask } from './compositionTask';
 import { TONES } from './derivePalette';

@@ -1,5 +1,4 @@
-import type { Color } from '@toran/design';
-import { isDarkColor } from '../../catalog/composition/surfaceColors';
+import { isDarkColor, type Color } from '@toran/design';
 import { getRecord, type Content } from '../../catalog/content/loadContent';
 import type { Palette } from '../../catalog/content/schemas';
 import { derivePalette, type Tone } from './derivePalette';

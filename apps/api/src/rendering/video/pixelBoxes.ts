@@ -1,8 +1,4 @@
-import type { Box, Size } from '@toran/design';
-
-export function getArea({ width, height }: Size): number {
-  return width * height;
-}
+import { getBoxArea, type Box } from '@toran/design';
 
 export function createBox(left: number, top: number, right: number, bottom: number): Box {
   return { x: left, y: top, width: Math.max(0, right - left), height: Math.max(0, bottom - top) };
@@ -48,12 +44,13 @@ export function alignBox({ x, y, width, height }: Box): Box {
 /** Covers `boxes` with fewer boxes, wherever joining two adds at most `slackArea`. They may overlap. */
 export function mergeBoxes(boxes: Box[], slackArea: number): Box[] {
   const merged: Box[] = [];
-  const pending = boxes.filter((box) => getArea(box) > 0);
+  const pending = boxes.filter((box) => getBoxArea(box) > 0);
   for (let box = pending.pop(); box; box = pending.pop()) {
     const current = box;
     const index = merged.findIndex(
       (other) =>
-        getArea(uniteBoxes(current, other)) <= getArea(current) + getArea(other) + slackArea,
+        getBoxArea(uniteBoxes(current, other)) <=
+        getBoxArea(current) + getBoxArea(other) + slackArea,
     );
     if (index === -1) {
       merged.push(current);

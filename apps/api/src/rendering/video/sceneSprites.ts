@@ -1,8 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Box, Layer, LayerTrack, Scene, SceneTrack } from '@toran/design';
+import {
+  getBoxArea,
+  type Box,
+  type Layer,
+  type LayerTrack,
+  type Scene,
+  type SceneTrack,
+} from '@toran/design';
 
 import { createParticleSprite } from './particleSprite';
-import { getArea, intersectBoxes, uniteBoxes } from './pixelBoxes';
+import { intersectBoxes, uniteBoxes } from './pixelBoxes';
 import { releaseCanvas } from './releaseCanvas';
 import {
   convertToVectorSprite,
@@ -86,7 +93,10 @@ export async function createSceneSprites(
     qrCodes: await createQrCodeSprites(qrCodeLayers, options),
   };
 
-  const pixelCount = runs.reduce((sum, run) => sum + getArea(getRunArea(run, frameBox, scale)), 0);
+  const pixelCount = runs.reduce(
+    (sum, run) => sum + getBoxArea(getRunArea(run, frameBox, scale)),
+    0,
+  );
   const resolution = Math.min(1, Math.sqrt(MAX_SCENE_PIXEL_COUNT / pixelCount));
   for (const run of runs) {
     const area = getRunArea(run, frameBox, scale);

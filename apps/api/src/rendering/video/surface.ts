@@ -1,7 +1,7 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
-import type { Box } from '@toran/design';
+import { getBoxArea, type Box } from '@toran/design';
 
-import { getArea, intersectBoxes, isOverlapping, mergeBoxes, uniteBoxes } from './pixelBoxes';
+import { intersectBoxes, isOverlapping, mergeBoxes, uniteBoxes } from './pixelBoxes';
 import {
   clipBox,
   drawPlacement,
@@ -75,7 +75,7 @@ export function createSurface(frameBox: Box): Surface {
       return;
     }
     const box = cropBoxes(boxes, changedBox).reduce(uniteBoxes);
-    if (!isClipped(placement) && getArea(changedBox) - getArea(box) < BOX_OVERHEAD_AREA) {
+    if (!isClipped(placement) && getBoxArea(changedBox) - getBoxArea(box) < BOX_OVERHEAD_AREA) {
       drawPlacement(context, placement);
     } else {
       drawClipped(context, clipBox(placement, box), () => drawPlacement(context, placement));

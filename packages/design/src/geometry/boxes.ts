@@ -1,9 +1,4 @@
 import type { Box, Size } from '../document/layers';
-import type { Vector } from '../geometry/frames';
-
-export function getBoxCenter({ x, y, width, height }: Box): Vector {
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 export function getBoxArea({ width, height }: Size): number {
   return width * height;
