@@ -43,12 +43,12 @@ function encodeCoverage(font: Font): string {
 export function readFontMetrics(fontId: FontId): FontMetrics {
   const { script } = FONTS[fontId];
   const font = create(readFontFile(fontId)) as Font;
-  const toEm = (units: number): number => Number((units / font.unitsPerEm).toFixed(3));
+  const convertToEm = (units: number): number => Number((units / font.unitsPerEm).toFixed(3));
   const { minY, maxY } = font.layout(REFERENCE_LETTERS[script]).bbox;
   return {
-    contentCenter: toEm((font.ascent + font.descent) / 2),
-    visualCenter: toEm((minY + maxY) / 2),
-    spaceWidth: toEm(font.layout(' ').advanceWidth),
+    contentCenter: convertToEm((font.ascent + font.descent) / 2),
+    visualCenter: convertToEm((minY + maxY) / 2),
+    spaceWidth: convertToEm(font.layout(' ').advanceWidth),
     coverage: encodeCoverage(font),
   };
 }

@@ -25,7 +25,7 @@ const ICON_PATHS: Record<ContactField, string> = {
   website: 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0h18M12 3c-5 5-5 13 0 18c5-5 5-13 0-18',
 };
 
-function specifyContact({ field, text }: ContactItem): TextSpecification {
+function getContactSpecification({ field, text }: ContactItem): TextSpecification {
   return field === 'phone'
     ? { field, text, fontId: 'poppins-bold', fontSize: PHONE_FONT_SIZE }
     : { field, text, fontId: 'poppins-medium', fontSize: DETAIL_FONT_SIZE };
@@ -33,7 +33,7 @@ function specifyContact({ field, text }: ContactItem): TextSpecification {
 
 /** Returns the width of the icon and the text of `item` at full size. */
 export function measureContact(context: OverlayContext, item: ContactItem): number {
-  return ICON_SIZE + ICON_GAP + measureField(context, specifyContact(item));
+  return ICON_SIZE + ICON_GAP + measureField(context, getContactSpecification(item));
 }
 
 /** Draws the icon and the text of `item` from the left edge of `box`. */
@@ -52,7 +52,7 @@ export function createContactLayers(item: ContactItem, box: Box, colors: Contact
       stroke: { color: colors.iconColor, width: 2 },
     }),
     createFieldLayer(
-      specifyContact(item),
+      getContactSpecification(item),
       { ...box, x: box.x + textOffset, width: box.width - textOffset },
       { color: colors.textColor, alignment: 'left' },
     ),

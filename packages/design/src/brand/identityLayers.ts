@@ -20,7 +20,7 @@ export const SUBTITLE_HEIGHT = 40;
 
 const LOGO_GAP = 22;
 const NAME_FONT_SIZE = 40;
-const LONE_NAME_FONT_SIZE = 46;
+const NAME_ONLY_FONT_SIZE = 46;
 
 /** The white tile keeps a dark logo with a transparent background visible on a dark panel. */
 export function createLogoLayers({ brand }: OverlayContext, x: number, y: number): Layer[] {
@@ -39,7 +39,7 @@ export function createLogoLayers({ brand }: OverlayContext, x: number, y: number
   return [createPanelLayer('logo-tile', box, '#FFFFFF', getMaskRadii(logo).top), logo];
 }
 
-export function specifySubtitle(
+export function getSubtitleSpecification(
   { brand }: OverlayContext,
   field: 'tagline' | 'address',
 ): TextSpecification | null {
@@ -47,12 +47,15 @@ export function specifySubtitle(
   return text ? { field, text, fontId: 'poppins-medium', fontSize: DETAIL_FONT_SIZE } : null;
 }
 
-function specifyName({ brand, overlay }: OverlayContext, isAlone: boolean): TextSpecification {
+function getNameSpecification(
+  { brand, overlay }: OverlayContext,
+  isNameOnly: boolean,
+): TextSpecification {
   return {
     field: 'name',
     text: normalizeField(brand.name) ?? '',
     fontId: overlay.nameFontId,
-    fontSize: isAlone ? LONE_NAME_FONT_SIZE : NAME_FONT_SIZE,
+    fontSize: isNameOnly ? NAME_ONLY_FONT_SIZE : NAME_FONT_SIZE,
   };
 }
 
@@ -68,7 +71,7 @@ export function createNameLayers(
   box: Box,
   style: IdentityStyle,
 ): Layer[] {
-  const name = specifyName(context, subtitle === null);
+  const name = getNameSpecification(context, subtitle === null);
   if (!subtitle) {
     return [createFieldLayer(name, box, style)];
   }
@@ -88,7 +91,7 @@ export function createIdentityLayers(
 ): Layer[] {
   const logoWidth = getLogoWidth(context);
   const naturalWidth = Math.max(
-    measureField(context, specifyName(context, subtitle === null)),
+    measureField(context, getNameSpecification(context, subtitle === null)),
     subtitle ? measureField(context, subtitle) : 0,
   );
   const width = Math.min(naturalWidth, box.width - logoWidth);

@@ -30,10 +30,12 @@ export function getImageBox(layer: ImageLayer, imageSize: Size): Box {
   });
 }
 
-/** `slack` is the length of the box minus that of the image. Without slack, nothing can move. */
-function shiftFocus(focus: number, distance: number, slack: number): number {
+/** `spareLength` is the length of the box minus that of the image. At 0, the image cannot move. */
+function shiftFocus(focus: number, distance: number, spareLength: number): number {
   'worklet';
-  return Math.abs(slack) < 1 ? focus : Math.min(Math.max(focus + distance / slack, 0), 1);
+  return Math.abs(spareLength) < 1
+    ? focus
+    : Math.min(Math.max(focus + distance / spareLength, 0), 1);
 }
 
 /** Returns the crop after the image is dragged inside its mask by `offset`, in canvas units. */

@@ -25,12 +25,20 @@ const MAX_TOTAL_STAGGER_FRAMES = 30;
 const BASE_FRACTION = 0.92;
 
 /** Text scales from its aligned edge, and a standing hero from its base. */
-function getPivot({ lead, layers, box }: LayerGroup, sceneLayers: Layer[], canvas: Size): Vector {
+function getPivot(
+  { primaryLayer, layers, box }: LayerGroup,
+  sceneLayers: Layer[],
+  canvas: Size,
+): Vector {
   const center = getCenter(box);
-  if (lead.kind === 'text' && layers.length === 1) {
-    return { ...center, x: box.x + box.width * ALIGNMENT_FRACTIONS[lead.alignment] };
+  if (primaryLayer.kind === 'text' && layers.length === 1) {
+    return { ...center, x: box.x + box.width * ALIGNMENT_FRACTIONS[primaryLayer.alignment] };
   }
-  if (lead.kind === 'image' && lead.role === 'hero' && isGrounded(lead, sceneLayers, canvas)) {
+  if (
+    primaryLayer.kind === 'image' &&
+    primaryLayer.role === 'hero' &&
+    isGrounded(primaryLayer, sceneLayers, canvas)
+  ) {
     return { ...center, y: box.y + box.height * BASE_FRACTION };
   }
   return center;

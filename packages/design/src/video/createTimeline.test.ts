@@ -26,10 +26,10 @@ function listStates(timeline, sceneIndex, layerId) {
 }
 
 function movePoint(state, center, point) {
-  const arm = rotateVector({ x: point.x - center.x, y: point.y - center.y }, state.rotation);
+  const offset = rotateVector({ x: point.x - center.x, y: point.y - center.y }, state.rotation);
   return {
-    x: center.x + state.translateX + arm.x * state.scale,
-    y: center.y + state.translateY + arm.y * state.scale,
+    x: center.x + state.translateX + offset.x * state.scale,
+    y: center.y + state.translateY + offset.y * state.scale,
   };
 }
 

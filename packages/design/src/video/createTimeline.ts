@@ -14,7 +14,7 @@ const ENTRANCE_DELAYS_AFTER_CUT = { picture: -4, text: -2 };
 
 /**
  * Plans every movement of `document`. The first scene starts complete, because messengers show
- * frame 0 as the thumbnail; its layers get a wave of emphasis instead of entrances.
+ * frame 0 as the thumbnail; its layers get staggered emphases instead of entrances.
  */
 export function createTimeline(document: DesignDocument): Timeline {
   const canvas = getCanvasSize(document.aspect);

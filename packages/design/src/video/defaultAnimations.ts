@@ -85,8 +85,11 @@ function getImageAnimation(layer: ImageLayer, layers: Layer[], canvas: Size): La
   }
 }
 
-function getShapeAnimation({ lead, layers, box }: LayerGroup, canvas: Size): LayerAnimation {
-  if (lead.id === 'rays') {
+function getShapeAnimation(
+  { primaryLayer, layers, box }: LayerGroup,
+  canvas: Size,
+): LayerAnimation {
+  if (primaryLayer.id === 'rays') {
     return { entrance: 'none', motion: 'spin' };
   }
   if (touchesCanvasEdge(box, canvas)) {
@@ -96,7 +99,7 @@ function getShapeAnimation({ lead, layers, box }: LayerGroup, canvas: Size): Lay
     return { entrance: 'wipe', motion: 'none' };
   }
   if (getBoxArea(box) <= MAX_ICON_AREA) {
-    return { entrance: 'pop', motion: lead.id === 'sparkles' ? 'pulse' : 'none' };
+    return { entrance: 'pop', motion: primaryLayer.id === 'sparkles' ? 'pulse' : 'none' };
   }
   return STILL;
 }
@@ -106,11 +109,11 @@ function getDefaultAnimation(
   sceneLayers: Layer[],
   canvas: Size,
 ): LayerAnimation {
-  switch (group.lead.kind) {
+  switch (group.primaryLayer.kind) {
     case 'text':
-      return TEXT_ANIMATIONS[group.lead.role];
+      return TEXT_ANIMATIONS[group.primaryLayer.role];
     case 'image':
-      return getImageAnimation(group.lead, sceneLayers, canvas);
+      return getImageAnimation(group.primaryLayer, sceneLayers, canvas);
     case 'shape':
       return getShapeAnimation(group, canvas);
     case 'qrCode':
@@ -122,16 +125,17 @@ function hasJoinedLetters(layer: Layer): boolean {
   return layer.kind === 'text' && (detectScript(layer.text) ?? 'latin') !== 'latin';
 }
 
-/** Returns the `animation` of the group's lead, or else the one that suits its kind and role. */
+/** Returns the `animation` of the primary layer, or else the one for its kind and role. */
 export function getGroupAnimation(
   group: LayerGroup,
   sceneLayers: Layer[],
   canvas: Size,
 ): LayerAnimation {
-  const { lead, layers, box } = group;
-  const { entrance, motion } = lead.animation ?? getDefaultAnimation(group, sceneLayers, canvas);
+  const { primaryLayer, layers, box } = group;
+  const { entrance, motion } =
+    primaryLayer.animation ?? getDefaultAnimation(group, sceneLayers, canvas);
   // A wipe would cut through a card, or show parts of conjuncts, which read as other letters.
-  const canWipe = layers.length === 1 && !hasJoinedLetters(lead);
+  const canWipe = layers.length === 1 && !hasJoinedLetters(primaryLayer);
   const canFloat = box.y + box.height < canvas.height;
   return {
     entrance: entrance === 'wipe' && !canWipe ? 'rise' : entrance,

@@ -43,8 +43,8 @@ export function createEntrances(
   }
 
   const enteringGroups = groups.filter(({ animation }) => animation.entrance !== 'none');
-  const pictures = enteringGroups.filter(({ lead }) => lead.kind === 'image');
-  const otherGroups = enteringGroups.filter(({ lead }) => lead.kind !== 'image');
+  const pictures = enteringGroups.filter(({ primaryLayer }) => primaryLayer.kind === 'image');
+  const otherGroups = enteringGroups.filter(({ primaryLayer }) => primaryLayer.kind !== 'image');
   addEntrances(pictures, entranceDelays.picture);
   addEntrances(otherGroups, entranceDelays.text);
   return entrances;

@@ -1,8 +1,8 @@
 import type { Box, Layer, Size } from '../document/layers';
 import { getBoundingBox, getBoxArea, getOverlapArea, touchesCanvasEdge } from '../geometry/boxes';
 
-/** Layers that move as one, such as a badge with its text. `lead` decides how. */
-export type LayerGroup = { lead: Layer; layers: Layer[]; box: Box };
+/** Layers that move as one, such as a badge with its text. `primaryLayer` sets the animation. */
+export type LayerGroup = { primaryLayer: Layer; layers: Layer[]; box: Box };
 
 /** In square canvas units. A larger shape is a surface, on which texts move separately. */
 const MAX_BADGE_AREA = 190_000;
@@ -45,7 +45,7 @@ function isAttached(layer: Layer, shape: Layer, canvas: Size): boolean {
 }
 
 /** The largest text, or else the image, or else the top shape. */
-function selectLead(layers: Layer[]): Layer {
+function selectPrimaryLayer(layers: Layer[]): Layer {
   const [largestText] = layers
     .filter((layer) => layer.kind === 'text')
     .sort((first, second) => second.fontSize - first.fontSize);
@@ -66,7 +66,11 @@ export function groupLayers(layers: Layer[], canvas: Size, isRightToLeft: boolea
   }
   const direction = isRightToLeft ? -1 : 1;
   return groups
-    .map((group) => ({ lead: selectLead(group), layers: group, box: getBoundingBox(group) }))
+    .map((group) => ({
+      primaryLayer: selectPrimaryLayer(group),
+      layers: group,
+      box: getBoundingBox(group),
+    }))
     .sort(
       ({ box: first }, { box: second }) =>
         Math.round(first.y / ROW_HEIGHT) - Math.round(second.y / ROW_HEIGHT) ||

@@ -37,15 +37,15 @@ export function applyChange(
 ): MotionState {
   'worklet';
   const { opacity = 1, translateX = 0, translateY = 0, rotation = 0, scale = 1 } = change;
-  const arm = {
+  const pivotOffset = {
     x: center.x + state.translateX - pivot.x,
     y: center.y + state.translateY - pivot.y,
   };
-  const rotatedArm = rotateVector(arm, rotation);
+  const rotatedOffset = rotateVector(pivotOffset, rotation);
   return {
     opacity: state.opacity * opacity,
-    translateX: state.translateX + (rotatedArm.x * scale - arm.x) + translateX,
-    translateY: state.translateY + (rotatedArm.y * scale - arm.y) + translateY,
+    translateX: state.translateX + (rotatedOffset.x * scale - pivotOffset.x) + translateX,
+    translateY: state.translateY + (rotatedOffset.y * scale - pivotOffset.y) + translateY,
     rotation: state.rotation + rotation,
     scale: state.scale * scale,
     clipX: change.clipX ?? state.clipX,

@@ -7,12 +7,12 @@ import { createBox, mergeBoxes, uniteBoxes } from './pixelBoxes';
 export type Coverage = {
   /** Encloses every painted pixel. */
   box: Box;
-  /** So does the circle of this radius about the centre of `box`. */
+  /** Of a circle about the centre of `box` that encloses every painted pixel. */
   radius: number;
-  /** And so do these boxes, which leave out large gaps such as the middle of a garland. */
+  /** Together enclose every painted pixel, without large gaps such as the middle of a garland. */
   parts: Box[];
   /** From this y down, every pixel across the frame is opaque, as in a floor. */
-  floorY: number;
+  opaqueTop: number;
 };
 
 type Bitmap = { rgba: Uint8Array; width: number; height: number };
@@ -63,7 +63,7 @@ function getEnclosingRadius(runs: Box[], box: Box): number {
   }, 0);
 }
 
-function findFloorY({ rgba, width, height }: Bitmap): number {
+function findOpaqueTop({ rgba, width, height }: Bitmap): number {
   let pixelCount = width * height;
   while (pixelCount > 0 && rgba[pixelCount * 4 - 1] === 255) {
     pixelCount -= 1;
@@ -71,7 +71,7 @@ function findFloorY({ rgba, width, height }: Bitmap): number {
   return Math.ceil(pixelCount / width);
 }
 
-/** Measures in the pixels of `canvas`, which stands for the frame in `floorY`. */
+/** Measures in the pixels of `canvas`. `opaqueTop` assumes that `canvas` spans the frame. */
 export function measureCoverage(canvas: Canvas): Coverage {
   const bitmap = { rgba: canvas.data(), width: canvas.width, height: canvas.height };
   const runs = listPaintedRuns(bitmap);
@@ -80,11 +80,11 @@ export function measureCoverage(canvas: Canvas): Coverage {
     box,
     radius: getEnclosingRadius(runs, box),
     parts: mergeBoxes(runs, MIN_GAP_WIDTH * TILE_SIZE),
-    floorY: findFloorY(bitmap),
+    opaqueTop: findOpaqueTop(bitmap),
   };
 }
 
 /** The coverage of a picture about which only its box is known. */
 export function getBoxCoverage(box: Box): Coverage {
-  return { box, radius: Infinity, parts: [box], floorY: Infinity };
+  return { box, radius: Infinity, parts: [box], opaqueTop: Infinity };
 }

@@ -117,7 +117,9 @@ export async function createFrameDrawer(
     const earlierArea = { ...frameBox, x: edgeOffset + (edgeOffset > 0 ? -1 : 1) * outputWidth };
     function placeInArea(sceneState: SceneFrameState, area: Box): Placement[] {
       const distance = Math.round(scale * sceneState.state.translateX);
-      return placeSceneContent(sceneState).map((each) => shiftPlacement(each, distance, area));
+      return placeSceneContent(sceneState).map((placement) =>
+        shiftPlacement(placement, distance, area),
+      );
     }
     return [...placeInArea(earlier, earlierArea), ...placeInArea(later, laterArea)];
   }

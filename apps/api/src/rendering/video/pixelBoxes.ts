@@ -41,8 +41,8 @@ export function alignBox({ x, y, width, height }: Box): Box {
   );
 }
 
-/** Covers `boxes` with fewer boxes, wherever joining two adds at most `slackArea`. They may overlap. */
-export function mergeBoxes(boxes: Box[], slackArea: number): Box[] {
+/** Joins any two of `boxes` whose union adds at most `maxAddedArea`. The results may overlap. */
+export function mergeBoxes(boxes: Box[], maxAddedArea: number): Box[] {
   const merged: Box[] = [];
   const pending = boxes.filter((box) => getBoxArea(box) > 0);
   for (let box = pending.pop(); box; box = pending.pop()) {
@@ -50,7 +50,7 @@ export function mergeBoxes(boxes: Box[], slackArea: number): Box[] {
     const index = merged.findIndex(
       (other) =>
         getBoxArea(uniteBoxes(current, other)) <=
-        getBoxArea(current) + getBoxArea(other) + slackArea,
+        getBoxArea(current) + getBoxArea(other) + maxAddedArea,
     );
     if (index === -1) {
       merged.push(current);

@@ -80,9 +80,9 @@ function isUntransformed({ cosine, sine, offsetX, offsetY }: Placement): boolean
 }
 
 /** Returns the even y from which `placement` hides everything that was drawn before it. */
-export function getFloorY(placement: Placement): number {
+export function getOpaqueTop(placement: Placement): number {
   const isSolid = placement.opacity === 1 && isUntransformed(placement) && !isClipped(placement);
-  return isSolid ? 2 * Math.ceil(placement.sprite.floorY / 2) : Infinity;
+  return isSolid ? 2 * Math.ceil(placement.sprite.opaqueTop / 2) : Infinity;
 }
 
 /** Returns the even box around the part of `box` within `radius` of its centre, once placed. */

@@ -43,7 +43,7 @@ function isStill(track: LayerTrack): boolean {
   return listAnimations(track).every((animation) => animation === null);
 }
 
-function listRuns(layers: Layer[], tracks: LayerTrack[]): LayerRun[] {
+function listLayerRuns(layers: Layer[], tracks: LayerTrack[]): LayerRun[] {
   const runs: LayerRun[] = [];
   layers.forEach((layer, layerIndex) => {
     const track = tracks[layerIndex]!;
@@ -83,7 +83,7 @@ export async function createSceneSprites(
   options: SpriteOptions,
 ): Promise<SceneSprites> {
   const { scale, frameBox } = options;
-  const runs = listRuns(scene.layers, track.layers);
+  const runs = listLayerRuns(scene.layers, track.layers);
   const backgroundLayers = runs[0] && isStill(runs[0].track) ? runs.shift()!.layers : [];
   const { backgroundColor } = scene;
   const sprites: SceneSprites = {

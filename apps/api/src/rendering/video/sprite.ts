@@ -92,7 +92,7 @@ export async function rasterizeLayers(
     };
   }
 
-  const { box, radius, parts, floorY } = measureCoverage(bitmap);
+  const { box, radius, parts, opaqueTop } = measureCoverage(bitmap);
   const { x, y, width, height } = convertToFrame(createBox(0, 0, bitmap.width, bitmap.height));
   const spansFrameBottom =
     resolution === 1 &&
@@ -103,7 +103,7 @@ export async function rasterizeLayers(
     box: convertToFrame(box),
     radius: radius / resolution,
     parts: parts.map(convertToFrame),
-    floorY: spansFrameBottom ? area.y + floorY : Infinity,
+    opaqueTop: spansFrameBottom ? area.y + opaqueTop : Infinity,
     bitmap,
     draw: (context) => context.drawImage(bitmap, x, y, width, height),
   };

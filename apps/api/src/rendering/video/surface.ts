@@ -5,7 +5,7 @@ import { intersectBoxes, isOverlapping, mergeBoxes, uniteBoxes } from './pixelBo
 import {
   clipBox,
   drawPlacement,
-  getFloorY,
+  getOpaqueTop,
   isClipped,
   isSamePlacement,
   listPaintedBoxes,
@@ -36,7 +36,7 @@ function findVisibleParts(placements: Placement[], frameBox: Box): VisiblePlacem
   const uncoveredBox = { ...frameBox };
   for (const placement of placements.toReversed()) {
     items.push({ placement, boxes: cropBoxes(listPaintedBoxes(placement), uncoveredBox) });
-    uncoveredBox.height = Math.min(uncoveredBox.height, getFloorY(placement));
+    uncoveredBox.height = Math.min(uncoveredBox.height, getOpaqueTop(placement));
   }
   return items.reverse();
 }

@@ -10,7 +10,7 @@ import {
   createNameLayers,
   LOGO_SIZE,
   NAME_HEIGHT,
-  specifySubtitle,
+  getSubtitleSpecification,
   SUBTITLE_HEIGHT,
 } from '../identityLayers';
 import { createPanelLayer, getFooterBox, SIDE_MARGIN, type OverlayContext } from '../overlayParts';
@@ -24,7 +24,7 @@ function createLayers(context: OverlayContext): Layer[] {
   const width = canvas.width - 2 * SIDE_MARGIN;
   const items = listContactItems(brand, ['phone', 'address', 'email', 'website']);
   const rows = arrangeContactRows(context, items, width);
-  const tagline = specifySubtitle(context, 'tagline');
+  const tagline = getSubtitleSpecification(context, 'tagline');
   const topPadding = brand.logoPath ? LOGO_SIZE / 2 : PADDING;
   const nameHeight = NAME_HEIGHT + (tagline ? SUBTITLE_HEIGHT : 0);
   const footer = getFooterBox(context, topPadding + nameHeight + rows.height + PADDING);

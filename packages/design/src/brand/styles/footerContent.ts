@@ -6,7 +6,7 @@ import {
   createIdentityLayers,
   getLogoWidth,
   NAME_HEIGHT,
-  specifySubtitle,
+  getSubtitleSpecification,
   SUBTITLE_HEIGHT,
 } from '../identityLayers';
 import { measureField, type OverlayContext, type TextSpecification } from '../overlayParts';
@@ -27,9 +27,9 @@ const PHONE_CLEARANCE = 84;
 
 /** The tagline goes under the name; without one, an address goes there if it fits `width`. */
 function selectSubtitle(context: OverlayContext, width: number): TextSpecification | null {
-  const address = specifySubtitle(context, 'address');
+  const address = getSubtitleSpecification(context, 'address');
   const doesAddressFit = address !== null && measureField(context, address) <= width;
-  return specifySubtitle(context, 'tagline') ?? (doesAddressFit ? address : null);
+  return getSubtitleSpecification(context, 'tagline') ?? (doesAddressFit ? address : null);
 }
 
 export function arrangeFooterContent(context: OverlayContext, width: number): FooterContent {

@@ -5,7 +5,7 @@ import {
   createContactRowLayers,
   MAX_CONTACT_ROWS_HEIGHT,
 } from '../contactRows';
-import { createIdentityLayers, specifySubtitle } from '../identityLayers';
+import { createIdentityLayers, getSubtitleSpecification } from '../identityLayers';
 import { createPanelLayer, getFooterBox, type OverlayContext } from '../overlayParts';
 import { IDENTITY_HEIGHT } from './footerContent';
 import type { OverlayStyle } from './overlayStyle';
@@ -18,7 +18,7 @@ function createLayers(context: OverlayContext): Layer[] {
   const { brand, overlay, canvas } = context;
   const header = createIdentityLayers(
     context,
-    specifySubtitle(context, 'tagline'),
+    getSubtitleSpecification(context, 'tagline'),
     { ...HEADER_BOX, y: HEADER_BOX.y + overlay.topInset },
     { color: overlay.headerTextColor, alignment: 'left' },
   );
