@@ -1,7 +1,7 @@
 // The module that each thread of the preview pool runs.
 import { createPreviewArtworkLoader } from './catalog/artworkLoader';
+import { composeTemplate } from './catalog/composeTemplate';
 import { loadContent } from './catalog/content/loadContent';
-import { composeTemplate } from './catalog/templates';
 import { composeThumbnail, THUMBNAIL_SIZE } from './catalog/thumbnails';
 import type { PreviewSubject } from './providers/previewRenderer';
 import { encodePreview, renderLayers, renderTemplatePreview } from './rendering';

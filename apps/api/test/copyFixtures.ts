@@ -6,7 +6,8 @@ import {
   replaceImage,
   updateSceneLayers,
 } from '@toran/design';
-import { composeTemplate, createShortHash, getComposition } from '../src/catalog/templates';
+import { composeTemplate, getComposition } from '../src/catalog/composeTemplate';
+import { createShortHash } from '../src/catalog/templates';
 import { createPosterComposer } from '../src/generation/composition/createPosterComposer';
 import { createBuiltInGenerator } from '../src/generation/createBuiltInGenerator';
 import { createBuiltInBriefWriter } from '../src/generation/writing/createBuiltInBriefWriter';

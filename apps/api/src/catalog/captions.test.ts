@@ -1,7 +1,7 @@
 import { buildCaption, createTextLayer, LANGUAGE_CODES, MAX_CAPTION_LENGTH } from '@toran/design';
 import { expect, test } from 'vitest';
+import { composeTemplate, getComposition } from './composeTemplate';
 import { loadContent } from './content/loadContent';
-import { composeTemplate, getComposition } from './templates';
 import { listVariants } from './variants';
 import { listVideoVariants } from './video/videoVariants';
 

@@ -1,15 +1,11 @@
 import type { DesignDocument } from '@toran/design';
+import { composeTemplate, type Composition } from './composeTemplate';
 import { loadContent, type CatalogCategory, type CatalogOccasion } from './content/loadContent';
 import { WEEKDAYS } from './content/schemas';
 import { getArtworkPath } from './imagePaths';
 import { createArtworkSearch, type SearchArtwork } from './search/createArtworkSearch';
 import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
-import {
-  composeTemplate,
-  listTemplates,
-  type CatalogTemplate,
-  type Composition,
-} from './templates';
+import { listTemplates, type CatalogTemplate } from './templates';
 import { selectThumbnails, type Thumbnail } from './thumbnails';
 import { interleave, listVariants } from './variants';
 import { computeVersion } from './version';

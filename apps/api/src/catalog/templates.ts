@@ -1,33 +1,13 @@
 import { hash } from 'node:crypto';
-import {
-  LANGUAGE_CODES,
-  type Aspect,
-  type BrandOverlay,
-  type DesignDocument,
-  type LanguageCode,
-} from '@toran/design';
-import { composePoster, createBrandOverlay, type PosterStyle } from './composition/composePoster';
+import { LANGUAGE_CODES, type Aspect, type BrandOverlay, type LanguageCode } from '@toran/design';
+import { getComposition, getPosterStyle, type Composition } from './composeTemplate';
+import { createBrandOverlay } from './composition/composePoster';
 import { getCopy, getRecord, type Content } from './content/loadContent';
 import type { ContentType, Message } from './content/schemas';
 import type { Appearance } from './lookalikes';
-import { insertHero } from './openSets';
 import type { Variant } from './selectVariants';
 import type { ListedVariant } from './variants';
-import { composeVideo, createVideoBrandOverlay } from './video/composeVideo';
-import type { StoryboardId } from './video/storyboards';
-
-/** The parameters from which a template's document is built. The artwork set names the layout. */
-export type Composition = {
-  messageId: string;
-  artworkSetId: string;
-  /** The hero of an open set; null for a set that has its own. */
-  heroId: string | null;
-  paletteId: string;
-  language: LanguageCode;
-  aspect: Aspect;
-  /** Absent for a poster. The artwork set lays out a video's first scene, and this the others. */
-  storyboardId?: StoryboardId;
-};
+import { createVideoBrandOverlay } from './video/composeVideo';
 
 export type CatalogTemplate = Appearance & {
   id: string;
@@ -86,46 +66,12 @@ function createTemplateId(composition: Composition): string {
   );
 }
 
-export function getPosterStyle(content: Content, composition: Composition): PosterStyle {
-  const artworkSet = getRecord(content.artworkSets, composition.artworkSetId, 'artwork set');
-  return {
-    artworkSet: insertHero(artworkSet, composition.heroId),
-    palette: getRecord(content.palettes, composition.paletteId, 'palette'),
-    language: composition.language,
-    aspect: composition.aspect,
-  };
-}
-
-export function composeTemplate(content: Content, composition: Composition): DesignDocument {
-  const { messageId, language, storyboardId } = composition;
-  const style = getPosterStyle(content, composition);
-  return storyboardId
-    ? composeVideo(content, getRecord(content.messages, messageId, 'message'), style, storyboardId)
-    : composePoster(content, style, getCopy(content, messageId, language));
-}
-
 /** A greeting is titled after its occasion, and any other template after its headline. */
 function getTitle(content: Content, message: Message, language: LanguageCode): string {
   if (message.contentType === 'festival-greeting' && message.occasionId) {
     return getRecord(content.languageFiles[language].occasions, message.occasionId, 'occasion');
   }
   return getCopy(content, message.id, language).headline.replace('\n', ' ');
-}
-
-export function getComposition(
-  { message, artworkSet, heroId, paletteId, video }: ListedVariant,
-  language: LanguageCode,
-  aspect: Aspect,
-): Composition {
-  return {
-    messageId: message.id,
-    artworkSetId: artworkSet.id,
-    heroId,
-    paletteId,
-    language,
-    aspect,
-    ...(video && { storyboardId: video.storyboardId }),
-  };
 }
 
 /** Returns every template in list order: `variants` in each edition. */

@@ -1,10 +1,11 @@
 import { ASPECTS, detectScript, LANGUAGE_CODES, LANGUAGES } from '@toran/design';
 import { expect, test } from 'vitest';
 import { designDocumentSchema } from '../../schemas/document';
+import { composeTemplate, getComposition } from '../composeTemplate';
 import { getCopy, loadContent } from '../content/loadContent';
 import { LAYOUTS } from '../layouts';
 import { checkDocument } from '../quality/checkDocument';
-import { composeTemplate, createShortHash, getComposition } from '../templates';
+import { createShortHash } from '../templates';
 import { listVariants } from '../variants';
 import { composePoster } from './composePoster';
 

@@ -2,9 +2,9 @@ import { ASPECTS, findVideoFault, getVideoDuration, LANGUAGE_CODES } from '@tora
 import { expect, test } from 'vitest';
 import { loadMusicLibrary } from '../../providers/musicLibrary';
 import { designDocumentSchema } from '../../schemas/document';
+import { composeTemplate, getComposition } from '../composeTemplate';
 import { loadContent } from '../content/loadContent';
 import { checkDocument } from '../quality/checkDocument';
-import { composeTemplate, getComposition } from '../templates';
 import { groupBy } from '../variants';
 import { selectTrackId } from './ambience';
 import { listVideoVariants } from './videoVariants';

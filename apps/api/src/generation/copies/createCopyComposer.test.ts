@@ -21,9 +21,9 @@ import {
   listOtherEditions,
   sampleTemplateDesigns,
 } from '../../../test/copyFixtures';
+import { composeTemplate, getComposition } from '../../catalog/composeTemplate';
 import { loadContent } from '../../catalog/content/loadContent';
 import { checkDocument } from '../../catalog/quality/checkDocument';
-import { composeTemplate, getComposition } from '../../catalog/templates';
 import { listVariants } from '../../catalog/variants';
 import { listVideoVariants } from '../../catalog/video/videoVariants';
 import { designDocumentSchema } from '../../schemas/document';

@@ -1,9 +1,9 @@
+import { getPosterStyle } from '../../catalog/composeTemplate';
 import type { PosterStyle } from '../../catalog/composition/composePoster';
 import type { BaseLayout } from '../../catalog/composition/layout';
 import { getCopy, getRecord, type Content } from '../../catalog/content/loadContent';
 import { listCopyFields, type Copy } from '../../catalog/content/schemas';
 import { LAYOUTS } from '../../catalog/layouts';
-import { getPosterStyle } from '../../catalog/templates';
 import { planScenes } from '../../catalog/video/composeVideo';
 import { adaptWording } from '../composition/adaptWording';
 import { listDefaultHeroIds } from '../composition/defaultHeroes';
