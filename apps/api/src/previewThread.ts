@@ -1,8 +1,8 @@
 // The module that each thread of the preview pool runs.
 import { createPreviewArtworkLoader } from './catalog/artworkLoader';
 import { composeTemplate } from './catalog/composeTemplate';
+import { composeThumbnail, THUMBNAIL_SIZE } from './catalog/composeThumbnail';
 import { loadContent } from './catalog/content/loadContent';
-import { composeThumbnail, THUMBNAIL_SIZE } from './catalog/thumbnails';
 import type { PreviewSubject } from './providers/previewRenderer';
 import { encodePreview, renderLayers, renderTemplatePreview } from './rendering';
 

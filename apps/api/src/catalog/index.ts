@@ -3,11 +3,12 @@ import { composeTemplate, type Composition } from './composeTemplate';
 import { loadContent, type CatalogCategory, type CatalogOccasion } from './content/loadContent';
 import { WEEKDAYS } from './content/schemas';
 import { getArtworkPath } from './imagePaths';
+import { interleave } from './lists';
 import { createArtworkSearch, type SearchArtwork } from './search/createArtworkSearch';
 import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
 import { listTemplates, type CatalogTemplate } from './templates';
 import { selectThumbnails, type Thumbnail } from './thumbnails';
-import { interleave, listVariants } from './variants';
+import { listVariants } from './variants';
 import { computeVersion } from './version';
 import { listVideoVariants } from './video/videoVariants';
 

@@ -1,4 +1,5 @@
 export * from './drawLayer';
 export * from './imageCache';
 export * from './measureText';
+export * from './preview';
 export * from './renderScene';

@@ -12,7 +12,8 @@ import {
 } from '@toran/design';
 import { expect, test } from 'vitest';
 
-import { renderScene, renderTemplatePreview } from './renderScene';
+import { renderTemplatePreview } from './preview';
+import { renderScene } from './renderScene';
 
 const [WHITE, RED, BLUE] = ['#ffffff', '#ff0000', '#0000ff'];
 const SQUARE = { x: 200, y: 200, width: 400, height: 400 };

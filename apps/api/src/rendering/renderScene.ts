@@ -8,7 +8,6 @@ import {
   type Layer,
   type Size,
 } from '@toran/design';
-import sharp from 'sharp';
 
 import { drawLayer, type LayerImages } from './drawLayer';
 import { encodeQrCode } from './encodeQrCode';
@@ -26,10 +25,6 @@ export type RenderOptions = {
 
 /** `size` is in canvas units. */
 type ResolvedScene = { layers: Layer[]; size: Size; backgroundColor: string };
-
-export const PREVIEW_WIDTH = 480;
-/** The default effort, 4, takes about twice as long for a file that is a tenth smaller. */
-const PREVIEW_ENCODING = { quality: 80, effort: 1 };
 
 export async function loadLayerImages(layers: Layer[], loadImage: LoadImage): Promise<LayerImages> {
   const entries = layers
@@ -66,23 +61,4 @@ export async function renderScene(
   const layers = resolveSceneLayers(document, scene, brand, measureText, encodeQrCode);
   const size = getCanvasSize(document.aspect);
   return renderLayers({ ...scene, layers, size }, outputWidth, loadImage);
-}
-
-/** Encodes an opaque canvas as WebP. */
-export function encodePreview(canvas: Canvas): Promise<Buffer> {
-  const raw = { width: canvas.width, height: canvas.height, channels: 4 } as const;
-  return sharp(canvas.data(), { raw }).removeAlpha().webp(PREVIEW_ENCODING).toBuffer();
-}
-
-/** Returns the WebP that template cards show. The app draws the brand over it. */
-export async function renderTemplatePreview(
-  document: DesignDocument,
-  loadImage: LoadImage,
-): Promise<Buffer> {
-  const canvas = await renderScene(document, {
-    outputWidth: PREVIEW_WIDTH,
-    brand: null,
-    loadImage,
-  });
-  return encodePreview(canvas);
 }

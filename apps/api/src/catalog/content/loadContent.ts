@@ -1,8 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
-import { z } from 'zod';
-import { resolvePackagePath } from '../../packagePaths';
 import { artworkSchema, type Artwork } from './artworkManifest';
+import { readDataDirectory, readDataFile } from './dataFiles';
 import {
   artworkSetSchema,
   categorySchema,
@@ -66,25 +64,6 @@ export function getCopy(content: Content, messageId: string, language: LanguageC
   const { offer, itemPrices } = getRecord(content.messages, messageId, 'message');
   const words = getRecord(content.languageFiles[language].messages, messageId, `${language} copy`);
   return { ...words, offer, itemPrices };
-}
-
-export function readDataFile<TData>(relativePath: string, schema: z.ZodType<TData>): TData {
-  const json = readFileSync(resolvePackagePath(relativePath), 'utf8');
-  const result = schema.safeParse(JSON.parse(json));
-  if (!result.success) {
-    throw new Error(`${relativePath} is invalid:\n${z.prettifyError(result.error)}`);
-  }
-  return result.data;
-}
-
-/** Returns the records of every file in `relativeDirectory`, in the order of the file names. */
-function readDataDirectory<TRecord>(
-  relativeDirectory: string,
-  schema: z.ZodType<TRecord>,
-): TRecord[] {
-  return readdirSync(resolvePackagePath(relativeDirectory))
-    .sort()
-    .flatMap((fileName) => readDataFile(`${relativeDirectory}/${fileName}`, schema.array()));
 }
 
 export function readArtworkManifest(): Artwork[] {

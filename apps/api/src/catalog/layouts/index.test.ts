@@ -1,9 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { composeSamplePosters } from '../../../test/samplePosters';
 import { LAYOUTS } from '.';
 import { loadContent } from '../content/loadContent';
 import { listSharedPaletteIds } from '../openSets';
 import { checkDocument } from '../quality/checkDocument';
-import { composeSamplePosters } from '../quality/samplePosters';
 
 const content = loadContent();
 

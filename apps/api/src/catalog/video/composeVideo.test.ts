@@ -4,8 +4,8 @@ import { loadMusicLibrary } from '../../providers/musicLibrary';
 import { designDocumentSchema } from '../../schemas/document';
 import { composeTemplate, getComposition } from '../composeTemplate';
 import { loadContent } from '../content/loadContent';
+import { groupBy } from '../lists';
 import { checkDocument } from '../quality/checkDocument';
-import { groupBy } from '../variants';
 import { selectTrackId } from './ambience';
 import { listVideoVariants } from './videoVariants';
 

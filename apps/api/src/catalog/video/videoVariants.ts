@@ -1,9 +1,10 @@
 import { getCopy, getRecord, type Content } from '../content/loadContent';
 import type { ArtworkSet, Message } from '../content/schemas';
+import { groupBy, interleave } from '../lists';
 import { separateLookalikes } from '../lookalikes';
 import { listSharedPaletteIds } from '../openSets';
 import { PREMIUM_CREDIT_COST } from '../selectVariants';
-import { groupBy, interleave, type ListedVariant } from '../variants';
+import type { ListedVariant } from '../variants';
 import { getScriptDuration, isGreeting, isSolemn, writeScript } from './script';
 import { resemblesOpening, type StoryboardId } from './storyboards';
 

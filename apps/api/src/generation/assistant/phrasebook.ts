@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import { z } from 'zod';
-import { readDataFile } from '../../catalog/content/loadContent';
+import { readDataFile } from '../../catalog/content/dataFiles';
 import { formsSchema } from '../interpretation/vocabularySchema';
 
 /** What the words of a message can signal. content/assistant/README.md describes each cue. */

@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import type { z } from 'zod';
-import { readDataFile } from '../../catalog/content/loadContent';
+import { readDataFile } from '../../catalog/content/dataFiles';
 import { phrasingSchema, type Phrasing } from '../writing/phrasingSchema';
 import { termsSchema, vocabularySchema, type Terms, type Vocabulary } from './vocabularySchema';
 

@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES } from '@toran/design';
 import { z } from 'zod';
-import { readDataFile } from '../../catalog/content/loadContent';
+import { readDataFile } from '../../catalog/content/dataFiles';
 
 const wordsSchema = z.array(z.string().min(1));
 

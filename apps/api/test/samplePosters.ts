@@ -1,10 +1,10 @@
 import { ASPECTS, type DesignDocument } from '@toran/design';
-import { composePoster } from '../composition/composePoster';
-import { getRecord, type Content } from '../content/loadContent';
-import type { ArtworkSet, Copy } from '../content/schemas';
-import { LAYOUTS } from '../layouts';
-import { insertHero } from '../openSets';
 import { buildSampleCopy, COPY_LENGTHS, SAMPLE_LANGUAGES } from './sampleCopy';
+import { composePoster } from '../src/catalog/composition/composePoster';
+import { getRecord, type Content } from '../src/catalog/content/loadContent';
+import type { ArtworkSet, Copy } from '../src/catalog/content/schemas';
+import { LAYOUTS } from '../src/catalog/layouts';
+import { insertHero } from '../src/catalog/openSets';
 
 export type SamplePoster = { name: string; copy: Copy; document: DesignDocument };
 

@@ -1,13 +1,13 @@
 import type { LanguageCode } from '@toran/design';
-import type { Layout } from '../composition/layout';
+import type { Layout } from '../src/catalog/composition/layout';
 import {
   MAX_COPY_WIDTHS,
   MAX_ITEM_COUNT,
   MAX_PRICED_ITEM_COUNT,
   measureCopyWidth,
   type WordField,
-} from '../content/copyLimits';
-import type { Copy, CopyField } from '../content/schemas';
+} from '../src/catalog/content/copyLimits';
+import type { Copy, CopyField } from '../src/catalog/content/schemas';
 
 export const COPY_LENGTHS = ['short', 'long'] as const;
 
