@@ -1,13 +1,15 @@
 import { loadCatalog } from './catalog';
-import { baseConfigSchema, parseConfig } from './config/config';
+import { baseConfigSchema } from './config/config';
 import { createLogger } from './logger';
 import { createDatabase } from './persistence/database';
 import { migrateDatabase } from './persistence/migrations';
 import { seedCatalog } from './services/catalogSeeding';
+import { exitUnlessReachable, readConfigOrExit } from './startupChecks';
 
-const config = parseConfig(baseConfigSchema, process.env);
+const config = readConfigOrExit(baseConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
+await exitUnlessReachable(database);
 
 await migrateDatabase(database, logger);
 await seedCatalog(database, loadCatalog());

@@ -1,6 +1,6 @@
 import { createApp } from './app';
 import { loadCatalog } from './catalog';
-import { parseConfig, serverConfigSchema } from './config/config';
+import { serverConfigSchema } from './config/config';
 import { startCopyThread } from './generation/copies/startCopyThread';
 import { startHttpServer } from './httpServer';
 import { createLogger } from './logger';
@@ -19,10 +19,14 @@ import { createSmsHookSender } from './providers/smsSender';
 import { createVideoRenderer } from './rendering/video';
 import { generateRandomCode } from './services/codes';
 import { registerShutdown } from './shutdown';
+import { exitUnlessMigrated, exitUnlessWritable, readConfigOrExit } from './startupChecks';
 
-const config = parseConfig(serverConfigSchema, process.env);
+const config = readConfigOrExit(serverConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
+await exitUnlessMigrated(database);
+await exitUnlessWritable(config.MEDIA_DIRECTORY);
+
 const previewRenderer = startPreviewThreads(resolvePackagePath('dist/previewThread.js'));
 const copyComposer = startCopyThread(resolvePackagePath('dist/copyThread.js'));
 const videoRenderer = createVideoRenderer({

@@ -1,4 +1,4 @@
-import { parseConfig, workerConfigSchema } from './config/config';
+import { workerConfigSchema } from './config/config';
 import { startComposerThreads } from './generation/composition/startComposerThreads';
 import { createConfiguredGenerator } from './generation/createConfiguredGenerator';
 import { startRenderWorker } from './jobs/startRenderWorker';
@@ -11,10 +11,14 @@ import { createDirectoryMediaStorage } from './providers/mediaStorage';
 import { loadMusicLibrary } from './providers/musicLibrary';
 import { createVideoRenderer } from './rendering/video';
 import { registerShutdown } from './shutdown';
+import { exitUnlessMigrated, exitUnlessWritable, readConfigOrExit } from './startupChecks';
 
-const config = parseConfig(workerConfigSchema, process.env);
+const config = readConfigOrExit(workerConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);
 const database = createDatabase(config.DATABASE_URL, logger);
+await exitUnlessMigrated(database);
+await exitUnlessWritable(config.MEDIA_DIRECTORY);
+
 const mediaStorage = createDirectoryMediaStorage(config.MEDIA_DIRECTORY);
 
 const posterComposer = startComposerThreads(resolvePackagePath('dist/composerThread.js'));

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-const secretSchema = z.string().min(32);
+const secretSchema = z.string().min(32, 'Expected at least 32 characters (openssl rand -hex 32)');
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const limitSchema = z.coerce.number().int().positive();
 const originsSchema = z
@@ -63,7 +63,9 @@ export function parseConfig<Config>(
   environment: Record<string, string | undefined>,
 ): Config {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = schema.safeParse(Object.fromEntries(variables));
+  const result = schema.safeParse(Object.fromEntries(variables), {
+    error: ({ input }) => (input === undefined ? 'Required' : undefined),
+  });
   if (result.error) {
     const messages = result.error.issues.map(
       (issue) => `${issue.path.join('.')}: ${issue.message}`,

@@ -12,8 +12,17 @@ export async function migrateDatabase(database: Database, logger: Logger): Promi
   await runMigrations({ pgPool: database.$client, logger: createWorkerLogger(logger) });
 }
 
-/** Rejects when the database was never migrated. */
+async function hasMigrationsTable(database: Database): Promise<boolean> {
+  const { rows } = await database.execute<{ name: string | null }>(
+    sql`select to_regclass('drizzle.__drizzle_migrations') as name`,
+  );
+  return getOnlyRow(rows).name !== null;
+}
+
 export async function hasPendingMigrations(database: Database): Promise<boolean> {
+  if (!(await hasMigrationsTable(database))) {
+    return true;
+  }
   const { rows } = await database.execute<{ count: number }>(
     sql`select count(*)::integer from drizzle.__drizzle_migrations`,
   );

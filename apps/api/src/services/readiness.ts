@@ -5,7 +5,7 @@ import { hasPendingMigrations } from '../persistence/migrations';
 
 export async function assertReady({ database }: Dependencies): Promise<void> {
   const isMigrationPending = await hasPendingMigrations(database).catch((cause: unknown) => {
-    throw new ApiError('not_ready', 'The database is unreachable or not migrated', { cause });
+    throw new ApiError('not_ready', 'The database is unreachable', { cause });
   });
   // Any catalog version passes, so that running instances stay in service during a deployment.
   if (isMigrationPending || !(await findCatalogVersion(database))) {
