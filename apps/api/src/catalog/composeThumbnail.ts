@@ -1,6 +1,6 @@
-import { CANVAS_WIDTH, DEFAULT_CROP, type Box, type Layer, type Size } from '@toran/design';
+import { CANVAS_WIDTH, type Box, type Layer, type Size } from '@toran/design';
 import { createArtworkLayer, getSubjectBox } from './composition/artworkLayers';
-import { createGradientFill, createRectangle } from './composition/shapes';
+import { createBackdropLayer, createGradientLayer } from './composition/background';
 import type { Artwork } from './content/artworkManifest';
 import { getRecord, type Content } from './content/loadContent';
 import type { Thumbnail } from './thumbnails';
@@ -30,15 +30,10 @@ export function composeThumbnail(content: Content, thumbnail: Thumbnail): Layer[
   const box = { x: 0, y: 0, ...THUMBNAIL_SIZE };
   const { background } = getRecord(content.palettes, thumbnail.paletteId, 'palette');
   const artwork = getRecord(content.artwork, thumbnail.artworkId, 'artwork');
-  const layers: Layer[] = [
-    { ...createRectangle('background', box, background[0]), fill: createGradientFill(background) },
-  ];
+  const layers = [createGradientLayer(box, background)];
   if (thumbnail.backdropId) {
     const backdrop = getRecord(content.artwork, thumbnail.backdropId, 'artwork');
-    layers.push({
-      ...createArtworkLayer('backdrop', backdrop, box),
-      crop: { ...DEFAULT_CROP, focusY: 0 },
-    });
+    layers.push(createBackdropLayer(box, backdrop));
   }
   return [...layers, createArtworkLayer('hero', artwork, fitSubject(artwork))];
 }

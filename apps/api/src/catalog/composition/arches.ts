@@ -12,8 +12,12 @@ function buildRoundCrown(width: number, height: number): string {
 }
 
 function buildPointedCrown(width: number, height: number): string {
-  const at = (x: number, y: number): string => `${Math.round(x * width)} ${Math.round(y * height)}`;
-  return `C${at(0, 0.2)} ${at(0.37, 0.36)} ${at(0.5, -0.08)}C${at(0.63, 0.36)} ${at(1, 0.2)} ${at(1, 1)}`;
+  const formatPoint = (x: number, y: number): string =>
+    `${Math.round(x * width)} ${Math.round(y * height)}`;
+  return [
+    `C${formatPoint(0, 0.2)} ${formatPoint(0.37, 0.36)} ${formatPoint(0.5, -0.08)}`,
+    `C${formatPoint(0.63, 0.36)} ${formatPoint(1, 0.2)} ${formatPoint(1, 1)}`,
+  ].join('');
 }
 
 function buildCuspedCrown(width: number, height: number): string {

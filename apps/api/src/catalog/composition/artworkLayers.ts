@@ -1,15 +1,9 @@
-import {
-  createImageLayer,
-  DEFAULT_CROP,
-  type Box,
-  type ImageLayer,
-  type Layer,
-} from '@toran/design';
+import { createImageLayer, type Box, type ImageLayer, type Layer } from '@toran/design';
 import type { Artwork } from '../content/artworkManifest';
 import type { ArtworkSlot } from '../content/schemas';
 import { requireArtwork, type LayoutInput } from './layout';
-import { getCenteredBox, type Page } from './page';
-import { createGradientFill, createRays, createRectangle, type Point } from './shapes';
+import { getCenteredBox } from './page';
+import type { Point } from './shapes';
 
 /** An image layer, with the boxes of its artwork in canvas coordinates. */
 export type PlacedArtwork = { layer: ImageLayer; subjectBox: Box; textZone: Box };
@@ -67,7 +61,7 @@ export function placeArtwork(
 }
 
 /** Like `placeArtwork`, but returns no layer if `slot` is empty. */
-export function placeOptional(
+export function placeOptionalArtwork(
   input: LayoutInput,
   slot: ArtworkSlot,
   area: Box,
@@ -79,12 +73,17 @@ export function placeOptional(
 /** Places full-width artwork so that its subject stands on `groundY`. */
 export function placeOnGround(input: LayoutInput, slot: ArtworkSlot, groundY: number): Layer[] {
   const { width, height } = input.page;
-  return placeOptional(input, slot, { x: 0, y: groundY - height, width, height }, BOTTOM_CENTER);
+  return placeOptionalArtwork(
+    input,
+    slot,
+    { x: 0, y: groundY - height, width, height },
+    BOTTOM_CENTER,
+  );
 }
 
 export function placeHeader(input: LayoutInput): Layer[] {
   const { width, height } = input.page;
-  return placeOptional(input, 'header', { x: 0, y: 0, width, height }, { x: 0.5, y: 0 });
+  return placeOptionalArtwork(input, 'header', { x: 0, y: 0, width, height }, { x: 0.5, y: 0 });
 }
 
 /** Returns the centred box from below the header to `bottom`, between any parts that hang low. */
@@ -98,41 +97,8 @@ export function getBoxBelowHeader({ page, artwork: { header } }: LayoutInput, bo
 
 /** Stands the flank in the bottom left corner of `area`, and its mirror image opposite. */
 export function placeFlanks(input: LayoutInput, area: Box): Layer[] {
-  return placeOptional(input, 'flank', area, { x: 0, y: 1 }).flatMap((left) => [
+  return placeOptionalArtwork(input, 'flank', area, { x: 0, y: 1 }).flatMap((left) => [
     left,
     { ...left, id: 'flank-mirrored', x: input.page.width - left.x - left.width, isMirrored: true },
   ]);
-}
-
-/** The palette's gradient, then rays from `raysCenterY` if the set has them, then the backdrop. */
-export function createBackground(input: LayoutInput, raysCenterY = input.page.height / 2): Layer[] {
-  const { page, palette, artwork, options } = input;
-  const box = { x: 0, y: 0, width: page.width, height: page.height };
-  const layers: Layer[] = [
-    {
-      ...createRectangle('background', box, palette.background[0]),
-      fill: createGradientFill(palette.background),
-    },
-  ];
-  if (options.hasRays) {
-    layers.push(createRays(page, raysCenterY, palette.rayOpacity));
-  }
-  if (artwork.backdrop) {
-    const backdrop = createArtworkLayer('backdrop', artwork.backdrop, box);
-    layers.push({ ...backdrop, crop: { ...DEFAULT_CROP, focusY: 0 } });
-  }
-  return layers;
-}
-
-/** A floor from `top` to the bottom edge, which completes the scene when the brand is hidden. */
-export function createFloor({ page, palette }: LayoutInput, top: number): Layer[] {
-  const box = getBoxBelow(page, top);
-  return [
-    createRectangle('floor', box, palette.depth),
-    { ...createRectangle('floor-edge', { ...box, height: 3 }, palette.accent), opacity: 0.6 },
-  ];
-}
-
-function getBoxBelow({ width, height }: Page, top: number): Box {
-  return { x: 0, y: top, width, height: height - top };
 }

@@ -1,10 +1,16 @@
 import type { Box, Color, Layer, ShapeLayer } from '@toran/design';
 import type { BackingShape, Palette } from '../content/schemas';
-import { placeOptional } from './artworkLayers';
+import { placeOptionalArtwork } from './artworkLayers';
 import type { LayoutInput } from './layout';
 import { expandBox } from './page';
-import { createOval, toOutline } from './panels';
-import { createGradientFill, createPath, createSolidFill, formatPolarPoint } from './shapes';
+import {
+  createGradientFill,
+  createOval,
+  createPath,
+  createSolidFill,
+  formatPolarPoint,
+  convertToOutline,
+} from './shapes';
 import { mixColors } from './surfaceColors';
 
 /** Formats the point at `radius` (0 to 1) and `step` (0 to 1) within one segment of a pattern. */
@@ -16,21 +22,37 @@ const TRICOLOUR = ['#FF8F1F', '#FFFFFF', '#138808'];
 
 const PETALS: RadialPattern = {
   count: 20,
-  buildSegment: (at) =>
-    `L${at(0.84, 0)}C${at(0.95, 0)} ${at(0.94, 0.36)} ${at(1, 0.5)}C${at(0.94, 0.64)} ${at(0.95, 1)} ${at(0.84, 1)}`,
+  buildSegment: (formatPoint) =>
+    [
+      `L${formatPoint(0.84, 0)}`,
+      `C${formatPoint(0.95, 0)} ${formatPoint(0.94, 0.36)} ${formatPoint(1, 0.5)}`,
+      `C${formatPoint(0.94, 0.64)} ${formatPoint(0.95, 1)} ${formatPoint(0.84, 1)}`,
+    ].join(''),
 };
 const SCALLOPS: RadialPattern = {
   count: 28,
-  buildSegment: (at) => `L${at(0.93, 0)}C${at(1.02, 0.1)} ${at(1.02, 0.9)} ${at(0.93, 1)}`,
+  buildSegment: (formatPoint) =>
+    `L${formatPoint(0.93, 0)}` +
+    `C${formatPoint(1.02, 0.1)} ${formatPoint(1.02, 0.9)} ${formatPoint(0.93, 1)}`,
 };
-const STAR: RadialPattern = { count: 8, buildSegment: (at) => `L${at(1, 0)}L${at(0.765, 0.5)}` };
-const SPIKES: RadialPattern = { count: 28, buildSegment: (at) => `L${at(1, 0)}L${at(0.9, 0.5)}` };
+const STAR: RadialPattern = {
+  count: 8,
+  buildSegment: (formatPoint) => `L${formatPoint(1, 0)}L${formatPoint(0.765, 0.5)}`,
+};
+const SPIKES: RadialPattern = {
+  count: 28,
+  buildSegment: (formatPoint) => `L${formatPoint(1, 0)}L${formatPoint(0.9, 0.5)}`,
+};
 const RAYS: RadialPattern = {
   count: 14,
-  buildSegment: (at) => `L${at(0, 0)}L${at(1, -0.25)}L${at(1, 0.25)}`,
+  buildSegment: (formatPoint) =>
+    `L${formatPoint(0, 0)}L${formatPoint(1, -0.25)}L${formatPoint(1, 0.25)}`,
 };
 /** Strokes of almost no length, which round caps turn into dots. */
-const BEADS: RadialPattern = { count: 60, buildSegment: (at) => `M${at(1, 0)}h.1` };
+const BEADS: RadialPattern = {
+  count: 60,
+  buildSegment: (formatPoint) => `M${formatPoint(1, 0)}h.1`,
+};
 
 /** Repeats a segment around the square `box`, from `phase` segments past its top. */
 function createRadialShape(
@@ -67,7 +89,7 @@ function createDisc(box: Box, palette: Palette): ShapeLayer {
 }
 
 function createBeads(box: Box, { trim }: Palette): ShapeLayer {
-  return toOutline(createRadialShape('backing-beads', box, BEADS), trim, box.width / 70);
+  return convertToOutline(createRadialShape('backing-beads', box, BEADS), trim, box.width / 70);
 }
 
 /** Two copies of `pattern`, half a segment apart, the rear one in the trim colour. */
@@ -84,7 +106,7 @@ function createRosette(box: Box, palette: Palette, pattern: RadialPattern): Laye
 
 const BACKING_BUILDERS: Record<BackingShape, (box: Box, palette: Palette) => Layer[]> = {
   disc: (box, palette) => [
-    toOutline(createOval('backing-ring', box, palette.trim), palette.trim, 2),
+    convertToOutline(createOval('backing-ring', box, palette.trim), palette.trim, 2),
     { ...createDisc(scaleSquare(box, 0.95), palette), stroke: null },
   ],
   rings: (box, palette) =>
@@ -124,7 +146,7 @@ const BACKING_BUILDERS: Record<BackingShape, (box: Box, palette: Palette) => Lay
 export function createBacking(input: LayoutInput, box: Box): Layer[] {
   const { backingShape } = input.options;
   return [
-    ...placeOptional(input, 'halo', box),
+    ...placeOptionalArtwork(input, 'halo', box),
     ...(backingShape ? BACKING_BUILDERS[backingShape](box, input.palette) : []),
   ];
 }

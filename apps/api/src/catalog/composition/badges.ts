@@ -7,7 +7,6 @@ import {
   type TextStyle,
 } from './fitText';
 import { expandBox, getBottom, getCenteredBox } from './page';
-import { toOutline } from './panels';
 import {
   createGradientFill,
   createPath,
@@ -15,6 +14,7 @@ import {
   createSolidFill,
   formatPolarPoint,
   rotateLayers,
+  convertToOutline,
 } from './shapes';
 import { alignInColumn, createStack, type StackItem } from './stack';
 import { listOfferItems, type TextInput } from './textItems';
@@ -111,7 +111,7 @@ export function createSeal(input: TextInput, area: Box): Layer[] {
       opacity: 0.35,
     },
     seal,
-    ...(hasTwoLabels ? [] : [{ ...toOutline(ring, palette.accentText, 2), opacity: 0.45 }]),
+    ...(hasTwoLabels ? [] : [{ ...convertToOutline(ring, palette.accentText, 2), opacity: 0.45 }]),
     ...createStack(items, textZone, { alignment: 'center', extraHeight: radius * 0.2 }),
   ];
   return rotateLayers(layers, SEAL_ROTATION, box);

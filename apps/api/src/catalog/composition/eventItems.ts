@@ -1,8 +1,7 @@
 import type { Layer } from '@toran/design';
 import { createFittedLayer, fitText, type TextStyle } from './fitText';
 import { getSquare } from './page';
-import { toOutline } from './panels';
-import { createPath } from './shapes';
+import { createPath, convertToOutline } from './shapes';
 import { alignInColumn, type StackItem } from './stack';
 import type { TextInput } from './textItems';
 
@@ -36,7 +35,7 @@ function createIconRow(
       const y = (height - fitted.glyphBox.height) / 2 - fitted.glyphBox.y;
       const textBox = { x: x + ICON_INSET, y, width: fitted.width, height: fitted.height };
       const layers: Layer[] = [
-        toOutline(icon, palette.highlight, 3.5),
+        convertToOutline(icon, palette.highlight, 3.5),
         createFittedLayer(fitted, rowStyle, textBox, 'left'),
       ];
       return { height, layers };

@@ -1,6 +1,6 @@
 import { getContrastRatio, isDarkColor, type Color, type Layer } from '@toran/design';
 import type { Palette } from '../content/schemas';
-import { createBackground } from './artworkLayers';
+import { createBackground } from './background';
 import type { LayoutInput } from './layout';
 import { adaptToSurface, mixColors } from './surfaceColors';
 

@@ -1,14 +1,14 @@
 import type { Box, Layer } from '@toran/design';
 import {
   createFittedLayer,
-  createLabelLayer,
   fitTextsUniformly,
   MIN_FONT_SIZE,
   type FittedText,
   type TextStyle,
 } from './fitText';
+import { createItemPrice } from './itemPrice';
 import { expandBox } from './page';
-import { createPath, createRectangle } from './shapes';
+import { convertToOutline, createPath, createRectangle } from './shapes';
 import { joinBlocks, type StackItem } from './stack';
 import type { TextInput } from './textItems';
 
@@ -84,14 +84,14 @@ export function createCheckListItem(input: TextInput, fontSize: number): StackIt
       const check = createPath(`check-${index + 1}`, box, CHECK_PATH, accentText);
       return [
         createRectangle(`bullet-${index + 1}`, box, accent, BULLET_SIZE / 2),
-        { ...check, fill: null, stroke: { color: accentText, width: 3.5 } },
+        convertToOutline(check, accentText, 3.5),
       ];
     },
   });
 }
 
 export function createPriceListItem(input: TextInput): StackItem | null {
-  const { copy, palette } = input;
+  const { palette } = input;
   return createListItem(input, {
     fontSize: 38,
     rowPadding: 22,
@@ -100,15 +100,11 @@ export function createPriceListItem(input: TextInput): StackItem | null {
     decorateRow: (row, index, fontSize) => {
       const rule = createRectangle(`rule-${index + 1}`, { ...row, height: 2 }, palette.body);
       const priceBox = { ...row, x: row.x + row.width - PRICE_WIDTH, width: PRICE_WIDTH };
-      const price = copy.itemPrices[index];
-      const style: TextStyle = {
-        id: `price-${index + 1}`,
-        role: 'price',
-        fontId: 'poppins-bold',
+      const priceLayers = createItemPrice(input, index, {
+        box: priceBox,
         fontSize,
-        color: palette.highlight,
-      };
-      const priceLayers = price ? [createLabelLayer(price, style, priceBox, 'right')] : [];
+        alignment: 'right',
+      });
       return [{ ...rule, opacity: 0.16 }, ...priceLayers];
     },
   });

@@ -1,10 +1,10 @@
 import type { Box, Layer } from '@toran/design';
 import { createArch } from './arches';
 import { listShades, paintBacking } from './backings';
+import { getHeroHeight } from './heroLayers';
 import type { LayoutInput } from './layout';
 import { expandBox, getBottom } from './page';
-import { getHeroHeight, toOutline } from './panels';
-import { createGradientFill, createRectangle } from './shapes';
+import { createGradientFill, createRectangle, convertToOutline } from './shapes';
 import { stageHero } from './stage';
 
 const ARCH_INSET = 34;
@@ -42,7 +42,7 @@ export function createNiche(input: LayoutInput, bounds: Box): Layer[] {
   };
   const colors = listShades(palette, [0.6, 0.15, 0.3, 0.75]);
   return [
-    toOutline(outline, palette.trim, 2),
+    convertToOutline(outline, palette.trim, 2),
     paintBacking(createArch('niche', box, style), palette),
     {
       ...createRectangle('pedestal', pedestal, palette.depth),

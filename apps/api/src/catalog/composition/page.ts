@@ -81,3 +81,8 @@ export function expandBox({ x, y, width, height }: Box, distance: number): Box {
     height: height + 2 * distance,
   };
 }
+
+/** Returns the full-width box from `top` to the bottom edge. */
+export function getBoxBelow({ width, height }: Page, top: number): Box {
+  return { x: 0, y: top, width, height: height - top };
+}

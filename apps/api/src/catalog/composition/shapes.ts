@@ -77,3 +77,12 @@ export function rotateLayers(layers: Layer[], degrees: number, box: Box): Layer[
     };
   });
 }
+
+export function createOval(id: string, box: Box, color: Color): ShapeLayer {
+  return { ...createRectangle(id, box, color), geometry: { kind: 'ellipse' } };
+}
+
+/** Returns the stroke of `shape`, without its fill. */
+export function convertToOutline(shape: ShapeLayer, color: Color, width = 3): ShapeLayer {
+  return { ...shape, fill: null, stroke: { color, width } };
+}

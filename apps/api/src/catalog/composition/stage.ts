@@ -2,9 +2,8 @@ import type { Box, Layer } from '@toran/design';
 import { BOTTOM_CENTER, placeArtwork, placeOnGround } from './artworkLayers';
 import { createBacking, listShades } from './backings';
 import { requireArtwork, type LayoutInput } from './layout';
-import { expandBox, getBottom, getSquare } from './page';
-import { createOval } from './panels';
-import { createGradientFill, createPath, createRectangle } from './shapes';
+import { expandBox, getBottom, getBoxBelow, getSquare } from './page';
+import { createGradientFill, createOval, createPath, createRectangle } from './shapes';
 import { mixColors } from './surfaceColors';
 
 /** The parts of a staged hero. A layout draws its floor between `backing` and `hero`. */
@@ -108,7 +107,7 @@ export function createGround(input: LayoutInput, horizonY: number): Layer[] {
   if (artwork.ground) {
     return placeOnGround(input, 'ground', page.groundY);
   }
-  const box = { x: 0, y: horizonY, width: page.width, height: page.height - horizonY };
+  const box = getBoxBelow(page, horizonY);
   const colors = listShades(palette, [0.35, 0.9]);
   return [
     { ...createRectangle('floor', box, palette.depth), fill: createGradientFill(colors) },
@@ -117,7 +116,7 @@ export function createGround(input: LayoutInput, horizonY: number): Layer[] {
 }
 
 /** The backing, the ground and the hero, in drawing order. */
-export function createScene(input: LayoutInput, area: Box): Layer[] {
+export function createStagedScene(input: LayoutInput, area: Box): Layer[] {
   const { backing, hero, horizonY } = stageHero(input, area);
   return [...backing, ...createGround(input, horizonY), ...hero];
 }

@@ -1,19 +1,13 @@
 import { isDarkColor, type Box, type Layer } from '@toran/design';
 import { createArch } from '../composition/arches';
-import {
-  BOTTOM_CENTER,
-  createBackground,
-  createFloor,
-  placeArtwork,
-  placeHeader,
-} from '../composition/artworkLayers';
+import { BOTTOM_CENTER, placeArtwork, placeHeader } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
 import { createWall } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { expandBox, getCenteredBox, getSquare } from '../composition/page';
-import { toOutline } from '../composition/panels';
-import { createGradientFill } from '../composition/shapes';
+import { createGradientFill, convertToOutline } from '../composition/shapes';
 import { placeStack, type PlacedStack } from '../composition/stack';
 import { createGround, stageHero } from '../composition/stage';
 
@@ -70,7 +64,7 @@ function createShapedArch(input: LayoutInput, text: PlacedStack): Layer[] {
   });
   return [
     ...createWall(input),
-    toOutline(
+    convertToOutline(
       createArch('arch-outline', expandBox(box, 20), { ...style, crownHeight: crownHeight + 20 }),
       palette.trim,
       2,

@@ -1,13 +1,10 @@
 import type { Layer } from '@toran/design';
-import { createArtworkLayer, createBackground, createFloor } from '../composition/artworkLayers';
+import { createArtworkLayer } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
+import { placeStandingHero } from '../composition/heroLayers';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
-import { expandBox, getBottom, getLeftBox, getSquare } from '../composition/page';
-import {
-  createArchShape,
-  createRingedShape,
-  createSparkles,
-  placeStandingHero,
-} from '../composition/panels';
+import { CONTENT_WIDTH, expandBox, getBottom, getLeftBox, getSquare } from '../composition/page';
+import { createArchShape, createRingedShape, createSparkles } from '../composition/panels';
 import { createPersonNameItem } from '../composition/personItems';
 import { createRuleItem } from '../composition/ruleItem';
 import { createStack } from '../composition/stack';
@@ -26,7 +23,7 @@ const ARRANGEMENTS = {
     photoBox: { x: 530, y: 420, width: 480, height: 730 },
   },
   '9:16': {
-    headingZone: getLeftBox(952, 262, 620),
+    headingZone: getLeftBox(CONTENT_WIDTH, 262, 620),
     nameZone: getLeftBox(410, 660, 1070),
     photoBox: { x: 530, y: 690, width: 480, height: 770 },
   },

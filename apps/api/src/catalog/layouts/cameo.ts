@@ -1,11 +1,12 @@
 import type { Color, Layer } from '@toran/design';
-import { createBackground, placeHeader } from '../composition/artworkLayers';
+import { placeHeader } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
 import { adaptToPanel } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { getCenteredBox, getSquare } from '../composition/page';
-import { createPath } from '../composition/shapes';
+import { getBoxBelow, getCenteredBox, getSquare } from '../composition/page';
+import { createCurvedPanel } from '../composition/panels';
 import { placeStack } from '../composition/stack';
 import { stageHero } from '../composition/stage';
 import { getCardColor } from '../composition/surfaceColors';
@@ -21,10 +22,8 @@ const CURVE_DEPTH = 150;
 const RIM_WIDTH = 14;
 
 function createPanel({ page }: LayoutInput, id: string, middleY: number, color: Color): Layer {
-  const y = Math.round(middleY - CURVE_DEPTH);
-  const box = { x: 0, y, width: page.width, height: page.height - y };
-  const data = `M0 0Q${box.width / 2} ${2 * CURVE_DEPTH} ${box.width} 0V${box.height}H0Z`;
-  return createPath(id, box, data, color);
+  const box = getBoxBelow(page, Math.round(middleY - CURVE_DEPTH));
+  return createCurvedPanel(id, box, color, CURVE_DEPTH);
 }
 
 function createLayers(input: LayoutInput): Layer[] {

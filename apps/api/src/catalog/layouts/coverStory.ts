@@ -1,9 +1,10 @@
 import type { Layer } from '@toran/design';
-import { createBackground, placeHeader } from '../composition/artworkLayers';
+import { placeHeader } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { listGreetingItems } from '../composition/greetingItems';
 import { adaptToPanel } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { CONTENT_WIDTH, getLeftBox, MARGIN } from '../composition/page';
+import { CONTENT_WIDTH, getBoxBelow, getLeftBox, MARGIN } from '../composition/page';
 import { createRectangle } from '../composition/shapes';
 import { createStack, offsetLayers, placeStack, type StackItem } from '../composition/stack';
 import { stageHero } from '../composition/stage';
@@ -57,7 +58,7 @@ function createLayers(input: LayoutInput): Layer[] {
   );
   const top = artwork.header ? Math.max(sceneTop, 120) : sceneTop;
   const bandY = Math.min(heading.top - BAND_PADDING, top + MAX_SCENE_HEIGHT);
-  const band = { x: 0, y: bandY, width: page.width, height: page.height - bandY };
+  const band = getBoxBelow(page, bandY);
   const heroX = copy.offer ? HERO_X : MARGIN * 3;
   const stage = stageHero(input, {
     x: heroX,

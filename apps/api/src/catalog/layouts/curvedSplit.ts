@@ -1,11 +1,17 @@
 import type { Color, Layer } from '@toran/design';
-import { createBackground } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem, createSeal } from '../composition/badges';
+import { createHeroDisc, placeHeroAboveText } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';
-import { getCenteredBox, getLeftBox, getSquare } from '../composition/page';
-import { createHeroDisc, placeHeroAboveText } from '../composition/panels';
-import { createPath } from '../composition/shapes';
+import {
+  CONTENT_WIDTH,
+  getBoxBelow,
+  getCenteredBox,
+  getLeftBox,
+  getSquare,
+} from '../composition/page';
+import { createCurvedPanel } from '../composition/panels';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, getCardColor } from '../composition/surfaceColors';
 import { listHeadingItems } from '../composition/textItems';
@@ -27,9 +33,7 @@ function createBlock(
   rise: number,
   color: Color,
 ): Layer {
-  const { width } = page;
-  const box = { x: 0, y: curveY - rise, width, height: page.height - curveY + rise };
-  return createPath(id, box, `M0 0Q${width / 2} ${2 * rise} ${width} 0V${box.height}H0Z`, color);
+  return createCurvedPanel(id, getBoxBelow(page, curveY - rise), color, rise);
 }
 
 function createText(input: LayoutInput, top: number): Layer[] {
@@ -37,7 +41,7 @@ function createText(input: LayoutInput, top: number): Layer[] {
   const heading = listHeadingItems(input, { fontSize: 150 });
   const action = createCallToActionItem(input);
   if (copy.items.length === 0) {
-    const zone = getCenteredBox(952, top, page.textBottom);
+    const zone = getCenteredBox(CONTENT_WIDTH, top, page.textBottom);
     return createStack([...heading, action], zone, { alignment: 'center' });
   }
   const listZone = { ...getLeftBox(430, top, page.textBottom), x: 600 };

@@ -1,5 +1,6 @@
 import type { Box, Layer } from '@toran/design';
-import { createBackground, placeArtwork, placeOptional } from '../composition/artworkLayers';
+import { placeArtwork, placeOptionalArtwork } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createSeal } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { CHIP_HEIGHT, createChipListItem } from '../composition/listItems';
@@ -46,7 +47,10 @@ function createBandScene(input: LayoutInput, area: Box): Layer[] {
 /** The set's brush stroke, and the hero on it. */
 function createBrushScene(input: LayoutInput, area: Box): Layer[] {
   const brushArea = { x: 0, y: area.y - 60, width: input.page.width, height: BRUSH_HEIGHT };
-  return [...placeOptional(input, 'halo', brushArea), placeArtwork(input, 'hero', area).layer];
+  return [
+    ...placeOptionalArtwork(input, 'halo', brushArea),
+    placeArtwork(input, 'hero', area).layer,
+  ];
 }
 
 function createLayers(input: LayoutInput): Layer[] {

@@ -1,16 +1,12 @@
 import type { Layer } from '@toran/design';
-import { createBackground, createFloor, placeOptional } from '../composition/artworkLayers';
+import { placeOptionalArtwork } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
+import { getHeroHeight, placeStandingHero } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createListItem } from '../composition/listItems';
-import { getCenteredBox, getLeftBox, getSquare } from '../composition/page';
-import {
-  createArchShape,
-  createRingedShape,
-  createSparkles,
-  getHeroHeight,
-  placeStandingHero,
-} from '../composition/panels';
+import { CONTENT_WIDTH, getCenteredBox, getLeftBox, getSquare } from '../composition/page';
+import { createArchShape, createRingedShape, createSparkles } from '../composition/panels';
 import { createRectangle } from '../composition/shapes';
 import { createStack, type StackItem } from '../composition/stack';
 import { getPastelColors } from '../composition/surfaceColors';
@@ -66,8 +62,8 @@ function createLayers(input: LayoutInput): Layer[] {
     createCallToActionItem(input),
   ];
   const floorY = page.groundY - 50;
-  const getBox = details.some((item) => item !== null) ? getLeftBox : getCenteredBox;
-  const archBounds = getBox(ARCH_WIDTH, minMastheadBottom + ARCH_TOP_GAP, floorY);
+  const getAlignedBox = details.some((item) => item !== null) ? getLeftBox : getCenteredBox;
+  const archBounds = getAlignedBox(ARCH_WIDTH, minMastheadBottom + ARCH_TOP_GAP, floorY);
   const heroArea = {
     x: archBounds.x - HERO_OVERHANG,
     y: archBounds.y + 50,
@@ -76,21 +72,21 @@ function createLayers(input: LayoutInput): Layer[] {
   };
   // The arch is lower around a wide hero, and the masthead takes the spare height.
   const archHeight = Math.max(MIN_ARCH_HEIGHT, getHeroHeight(input, heroArea) + 24);
-  const archBox = getBox(ARCH_WIDTH, floorY - archHeight, floorY);
+  const archBox = getAlignedBox(ARCH_WIDTH, floorY - archHeight, floorY);
   const mastheadBottom = archBox.y - ARCH_TOP_GAP;
   const haloBox = getSquare(
     archBox.x + ARCH_WIDTH / 2,
     archBox.y + ARCH_WIDTH / 2,
     ARCH_WIDTH - 100,
   );
-  const mastheadZone = getCenteredBox(952, page.textTop, mastheadBottom);
-  const ruleBox = getCenteredBox(952, mastheadBottom + 26, mastheadBottom + 29);
+  const mastheadZone = getCenteredBox(CONTENT_WIDTH, page.textTop, mastheadBottom);
+  const ruleBox = getCenteredBox(CONTENT_WIDTH, mastheadBottom + 26, mastheadBottom + 29);
   const detailZone = { ...getLeftBox(400, mastheadBottom + 56, page.textBottom), x: 630 };
   return [
     ...createBackground(input),
     createRectangle('masthead-rule', ruleBox, palette.accent),
     ...createRingedShape(input, createArchShape, archBox, getPastelColors(palette)),
-    ...placeOptional(input, 'halo', haloBox),
+    ...placeOptionalArtwork(input, 'halo', haloBox),
     createSparkles(
       'sparkles',
       getSquare(archBox.x + ARCH_WIDTH - 10, archBox.y + 20, 68),

@@ -1,10 +1,11 @@
 import type { Box, Layer } from '@toran/design';
-import { createBackground, placeArtwork, placeOptional } from '../composition/artworkLayers';
+import { placeArtwork, placeOptionalArtwork } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem, createSeal } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { CONTENT_WIDTH, getCenteredBox, getLeftBox, getSquare, MARGIN } from '../composition/page';
 import { placeStack } from '../composition/stack';
-import { createScene } from '../composition/stage';
+import { createStagedScene } from '../composition/stage';
 import { listHeadingItems } from '../composition/textItems';
 
 const ARRANGEMENTS = {
@@ -19,7 +20,7 @@ function createTable(input: LayoutInput, area: Box): Layer[] {
   const sideSize = area.height * 0.6;
   const sideX = hero.subjectBox.x - sideSize * 0.36;
   const sideArea = getSquare(sideX, area.y + area.height * 0.66, sideSize);
-  return [...placeOptional(input, 'side', sideArea), hero.layer];
+  return [...placeOptionalArtwork(input, 'side', sideArea), hero.layer];
 }
 
 function createLayers(input: LayoutInput): Layer[] {
@@ -38,7 +39,7 @@ function createLayers(input: LayoutInput): Layer[] {
   });
   const heroTop = text.bottom + 30;
   const scene = options.backingShape
-    ? createScene(input, getCenteredBox(940, heroTop, page.groundY - 18))
+    ? createStagedScene(input, getCenteredBox(940, heroTop, page.groundY - 18))
     : createTable(input, getCenteredBox(1120, heroTop, heroTop + heroHeight));
   return [
     ...createBackground(input, heroTop + heroHeight / 2),

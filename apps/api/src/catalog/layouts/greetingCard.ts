@@ -6,8 +6,8 @@ import { listGreetingItems } from '../composition/greetingItems';
 import { adaptToPanel, createWall } from '../composition/greetingSurfaces';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { expandBox, getBottom, getCenteredBox, getSquare } from '../composition/page';
-import { addDropShadow, createNotchedCard, toOutline } from '../composition/panels';
-import { createGradientFill, createRectangle } from '../composition/shapes';
+import { addDropShadow, createNotchedCard } from '../composition/panels';
+import { createGradientFill, createRectangle, convertToOutline } from '../composition/shapes';
 import { createStack, placeStack } from '../composition/stack';
 import { stageHero } from '../composition/stage';
 import { mixColors, PAPER_COLOR } from '../composition/surfaceColors';
@@ -38,7 +38,7 @@ function createCard(input: LayoutInput, box: Box): Layer[] {
   );
   return [
     ...addDropShadow(input, createNotchedCard('card', box, PAPER_COLOR, NOTCH_RADIUS)),
-    toOutline(border, trim),
+    convertToOutline(border, trim),
   ];
 }
 
@@ -66,7 +66,7 @@ function createPicture(input: LayoutInput, box: Box): Layer[] {
       ...createRectangle('floor', floorBox, palette.shade),
       fill: createGradientFill(listShades(palette, [0.35, 0.7])),
     },
-    toOutline({ ...picture, id: 'picture-border' }, palette.trim, 4),
+    convertToOutline({ ...picture, id: 'picture-border' }, palette.trim, 4),
     ...stage.hero,
   ];
 }

@@ -1,19 +1,18 @@
 import type { Box, Layer } from '@toran/design';
-import { createBackground } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { listEventItems } from '../composition/eventItems';
+import { getHeroHeight, placeHeroAboveText } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { expandBox, getBottom, getCenteredBox } from '../composition/page';
-import {
-  addDropShadow,
-  createArchShape,
-  createNotchedCard,
-  getHeroHeight,
-  placeHeroAboveText,
-  toOutline,
-} from '../composition/panels';
+import { expandBox, getBottom, getBoxBelow, getCenteredBox } from '../composition/page';
+import { addDropShadow, createArchShape, createNotchedCard } from '../composition/panels';
 import { createRuleItem } from '../composition/ruleItem';
-import { createGradientFill, createPath, createRectangle } from '../composition/shapes';
+import {
+  createGradientFill,
+  createPath,
+  createRectangle,
+  convertToOutline,
+} from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import {
   adaptToSurface,
@@ -54,20 +53,20 @@ function createCard(input: LayoutInput, box: Box): Layer[] {
   const border = createNotchedCard('card-border', expandBox(box, -24), PAPER_COLOR, 30);
   return [
     ...addDropShadow(input, createRectangle('card', box, PAPER_COLOR, 14)),
-    toOutline(border, input.palette.trim),
+    convertToOutline(border, input.palette.trim),
   ];
 }
 
 /** The front of an open envelope, from `top` to the bottom edge. */
 function createEnvelope({ page, palette }: LayoutInput, top: number): Layer[] {
   const { width } = page;
-  const box = { x: 0, y: top, width, height: page.height - top };
+  const box = getBoxBelow(page, top);
   const opening = `M0 0L${width / 2} ${OPENING_DEPTH}L${width} 0`;
   const colors = [mixColors(palette.depth, palette.background[1], 0.1), palette.depth];
   const front = createPath('envelope', box, `${opening}V${box.height}H0Z`, palette.depth);
   return [
     { ...front, fill: createGradientFill(colors) },
-    toOutline(createPath('envelope-edge', box, opening, palette.accent), palette.trim, 8),
+    convertToOutline(createPath('envelope-edge', box, opening, palette.accent), palette.trim, 8),
   ];
 }
 

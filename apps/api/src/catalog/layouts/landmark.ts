@@ -1,10 +1,6 @@
 import type { Layer } from '@toran/design';
-import {
-  createBackground,
-  getSubjectBox,
-  placeArtwork,
-  placeOnGround,
-} from '../composition/artworkLayers';
+import { getSubjectBox, placeArtwork, placeOnGround } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
 import { CHIP_HEIGHT, createChipListItem } from '../composition/listItems';
 import { CONTENT_WIDTH, getLeftBox } from '../composition/page';

@@ -1,16 +1,16 @@
 import type { Layer } from '@toran/design';
 import {
-  createBackground,
   getBoxBelowHeader,
   placeArtwork,
   placeHeader,
   placeOnGround,
-  placeOptional,
+  placeOptionalArtwork,
 } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { listShades } from '../composition/backings';
 import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { getCenteredBox } from '../composition/page';
+import { getBoxBelow, getCenteredBox } from '../composition/page';
 import { createGradientFill, createPath } from '../composition/shapes';
 import { placeStack } from '../composition/stack';
 import { stageHero } from '../composition/stage';
@@ -35,8 +35,7 @@ const HILLS = [
 
 function createHills({ page, palette }: LayoutInput, horizonY: number): Layer[] {
   return HILLS.map(({ rise, shade, ridge }, index) => {
-    const y = Math.round(horizonY - rise);
-    const box = { x: 0, y, width: page.width, height: page.height - y };
+    const box = getBoxBelow(page, Math.round(horizonY - rise));
     const colors = listShades(palette, [shade, shade + 0.4]);
     const hill = createPath(`hill-${index + 1}`, box, `${ridge}V${box.height}H0Z`, palette.depth);
     return { ...hill, fill: createGradientFill(colors) };
@@ -55,7 +54,7 @@ function createRiverScene(input: LayoutInput, shoreY: number): Layer[] {
   const haloArea = getCenteredBox(420, shoreY - HALO_TOP, shoreY - HALO_TOP + 420);
   const heroArea = getCenteredBox(600, shoreY - HERO_TOP, shoreY - HERO_BOTTOM);
   return [
-    ...placeOptional(input, 'halo', haloArea),
+    ...placeOptionalArtwork(input, 'halo', haloArea),
     ...placeOnGround(input, 'ground', shoreY),
     placeArtwork(input, 'hero', heroArea).layer,
   ];

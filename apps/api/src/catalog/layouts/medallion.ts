@@ -1,11 +1,11 @@
 import type { Layer } from '@toran/design';
 import {
   BOTTOM_CENTER,
-  createBackground,
   placeArtwork,
   placeHeader,
-  placeOptional,
+  placeOptionalArtwork,
 } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createPillItem } from '../composition/badges';
 import { createSalutationItem } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';
@@ -50,7 +50,7 @@ function createLayers(input: LayoutInput): Layer[] {
     ...createBackground(input),
     ...placeHeader(input),
     frame.layer,
-    ...placeOptional(input, 'hero', heroArea, BOTTOM_CENTER),
+    ...placeOptionalArtwork(input, 'hero', heroArea, BOTTOM_CENTER),
     ...rotateLayers(text, options.textRotation, textZone),
   ];
 }

@@ -1,12 +1,18 @@
 import type { Box, Color, Layer } from '@toran/design';
-import { createBackground, createFloor } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { createGridItem } from '../composition/gridItems';
+import { placeStandingHero } from '../composition/heroLayers';
 import { createItemPrice } from '../composition/itemPrice';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { expandBox, getBottom, getCenteredBox, getLeftBox } from '../composition/page';
-import { addDropShadow, placeStandingHero, toOutline } from '../composition/panels';
-import { createGradientFill, createPath, createRectangle } from '../composition/shapes';
+import { addDropShadow } from '../composition/panels';
+import {
+  createGradientFill,
+  createPath,
+  createRectangle,
+  convertToOutline,
+} from '../composition/shapes';
 import { createStack, type StackItem } from '../composition/stack';
 import { adaptToSurface, mixColors } from '../composition/surfaceColors';
 import { createEyebrowItem, createHeadlineItem } from '../composition/textItems';
@@ -40,7 +46,7 @@ function createBoard(input: LayoutInput, box: Box, color: Color): Layer[] {
   const cordsData = `M0 0V${cordsBox.height}M${cordsBox.width} 0V${cordsBox.height}`;
   const frame = createRectangle('board-frame', box, color, 26);
   return [
-    toOutline(createPath('cords', cordsBox, cordsData, color), '#A9692F', 8),
+    convertToOutline(createPath('cords', cordsBox, cordsData, color), '#A9692F', 8),
     ...addDropShadow(input, { ...frame, fill: createGradientFill(WOOD_COLORS) }),
     createRectangle('board', expandBox(box, -FRAME_WIDTH), color, 10),
   ];
@@ -56,7 +62,11 @@ function createMenuItem(input: LayoutInput): StackItem | null {
     decorateCell: (cell, index, fontSize) => {
       const ruleBox = { ...cell, y: getBottom(cell) + 4, height: 4 };
       const dashes = `M0 2${'h6m10 0'.repeat(Math.ceil(cell.width / 16))}`;
-      const rule = toOutline(createPath(`rule-${index + 1}`, ruleBox, dashes, body), body, 2);
+      const rule = convertToOutline(
+        createPath(`rule-${index + 1}`, ruleBox, dashes, body),
+        body,
+        2,
+      );
       const box = { ...cell, x: cell.x + cell.width - PRICE_WIDTH, width: PRICE_WIDTH };
       const isLast = index === input.copy.items.length - 1;
       return [

@@ -1,12 +1,19 @@
 import type { Layer } from '@toran/design';
-import { createBackground, placeArtwork } from '../composition/artworkLayers';
+import { placeArtwork } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { createLabelLayer } from '../composition/fitText';
 import { createGridItem } from '../composition/gridItems';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { expandBox, getCenteredBox, getLeftBox, getSquare } from '../composition/page';
-import { createOval, createRingedShape } from '../composition/panels';
-import { createRectangle } from '../composition/shapes';
+import {
+  CONTENT_WIDTH,
+  expandBox,
+  getCenteredBox,
+  getLeftBox,
+  getSquare,
+} from '../composition/page';
+import { createRingedShape } from '../composition/panels';
+import { createOval, createRectangle } from '../composition/shapes';
 import { createStack, type StackItem } from '../composition/stack';
 import { adaptToSurface, getCardColor, getPastelColors } from '../composition/surfaceColors';
 import { listHeadingItems } from '../composition/textItems';
@@ -75,7 +82,7 @@ function createLayers(input: LayoutInput): Layer[] {
     ...listHeadingItems(input, { fontSize: 150, maxSizeRatio: 1.4 }),
     createCallToActionItem(input),
   ];
-  const listZone = getCenteredBox(952, listTop, page.textBottom + 8);
+  const listZone = getCenteredBox(CONTENT_WIDTH, listTop, page.textBottom + 8);
   return [
     ...createBackground(input, listTop),
     ...createRingedShape(input, createOval, discBox, getPastelColors(input.palette)),

@@ -1,5 +1,6 @@
 import { buildRectanglePath, getMaskRadii, type Layer } from '@toran/design';
-import { createArtworkLayer, createBackground } from '../composition/artworkLayers';
+import { createArtworkLayer } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem, createSeal } from '../composition/badges';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
 import {
@@ -9,7 +10,7 @@ import {
   getLeftBox,
   getSquare,
 } from '../composition/page';
-import { createPath } from '../composition/shapes';
+import { convertToOutline, createPath } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { listHeadingItems } from '../composition/textItems';
 
@@ -50,7 +51,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const items = [...listHeadingItems(input, { fontSize: 150 }), createCallToActionItem(input)];
   return [
     ...createBackground(input),
-    { ...outline, fill: null, stroke: { color: accent, width: 3 } },
+    convertToOutline(outline, accent),
     photo,
     ...createSeal(input, sealBox),
     ...createStack(items, { ...textZone, width: textWidth }, { alignment: 'left' }),

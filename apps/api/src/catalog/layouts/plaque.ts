@@ -1,12 +1,12 @@
 import type { Box, Layer } from '@toran/design';
 import {
   BOTTOM_CENTER,
-  createBackground,
   placeArtwork,
   placeFlanks,
   placeHeader,
-  placeOptional,
+  placeOptionalArtwork,
 } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createRibbon } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getBottom, getCenteredBox, getLeftBox, getSquare, MARGIN } from '../composition/page';
@@ -83,7 +83,7 @@ function createCenteredLayers(input: LayoutInput): Layer[] {
     ...placeHeader(input),
     ...plaque.layers,
     ...placeFlanks(input, { x: 0, y: 0, width: flankWidth, height: propBottom }),
-    ...placeOptional(input, 'hero', heroArea, BOTTOM_CENTER),
+    ...placeOptionalArtwork(input, 'hero', heroArea, BOTTOM_CENTER),
     ...createStack([createBodyItem(input, { fontSize: 34 })], bodyZone, { alignment: 'center' }),
   ];
 }

@@ -1,17 +1,13 @@
 import type { Box, Layer, Size } from '@toran/design';
-import { createBackground, createFloor } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { createGridItem } from '../composition/gridItems';
+import { createHeroDisc, placeStandingHero } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';
 import { getBottom, getCenteredBox, getSquare } from '../composition/page';
-import {
-  createHeroDisc,
-  createOval,
-  createSparkles,
-  placeStandingHero,
-} from '../composition/panels';
-import { createGradientFill, createPath, createRectangle } from '../composition/shapes';
+import { createSparkles } from '../composition/panels';
+import { createGradientFill, createOval, createPath, createRectangle } from '../composition/shapes';
 import { createStack, type StackItem } from '../composition/stack';
 import {
   adaptToSurface,

@@ -1,10 +1,10 @@
 import type { Layer } from '@toran/design';
 import {
   createArtworkLayer,
-  createBackground,
   placeArtwork,
-  placeOptional,
+  placeOptionalArtwork,
 } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createBacking } from '../composition/backings';
 import { createCallToActionItem } from '../composition/badges';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
@@ -45,7 +45,10 @@ function createDishes(input: LayoutInput): Layer[] {
   const heroArea = getSquare(HERO_X + heroSize / 2, centerY, heroSize);
   const sideSize = heroSize * 0.62;
   const sideArea = getSquare(770 + sideSize / 2, getBottom(heroArea) + 30 + sideSize / 2, sideSize);
-  return [...placeOptional(input, 'side', sideArea), placeArtwork(input, 'hero', heroArea).layer];
+  return [
+    ...placeOptionalArtwork(input, 'side', sideArea),
+    placeArtwork(input, 'hero', heroArea).layer,
+  ];
 }
 
 /** The whole hero in a medallion that leaves the right edge. */

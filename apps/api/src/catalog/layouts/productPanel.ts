@@ -1,9 +1,11 @@
 import { DEFAULT_CROP, type Box, type Layer } from '@toran/design';
-import { createArtworkLayer, createBackground } from '../composition/artworkLayers';
+import { createArtworkLayer } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { listEventItems } from '../composition/eventItems';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
 import {
+  CONTENT_WIDTH,
   expandBox,
   getBottom,
   getCenteredBox,
@@ -11,9 +13,10 @@ import {
   getSquare,
   MARGIN,
 } from '../composition/page';
-import { addDropShadow, createOval } from '../composition/panels';
+import { addDropShadow } from '../composition/panels';
 import {
   createGradientFill,
+  createOval,
   createPath,
   createRectangle,
   rotateLayers,
@@ -82,7 +85,7 @@ function createText(input: LayoutInput, panelBox: Box, tagBox: Box): Layer[] {
   }
   const top = getBottom(panelBox) + 44;
   if (!copy.offer && !copy.date) {
-    const zone = getCenteredBox(952, top, page.textBottom);
+    const zone = getCenteredBox(CONTENT_WIDTH, top, page.textBottom);
     return createStack([...heading, ...details], zone, { alignment: 'center' });
   }
   const headingWidth = copy.date || copy.callToAction ? 520 : tagBox.x - MARGIN - 40;

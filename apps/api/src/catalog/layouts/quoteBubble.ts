@@ -1,22 +1,24 @@
 import type { Layer } from '@toran/design';
-import { createBackground, createFloor } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
+import { createHeroDisc, placeStandingHero } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { expandBox, getBottom, getCenteredBox, getSquare } from '../composition/page';
 import {
-  addDropShadow,
-  createHeroDisc,
-  createOval,
-  placeStandingHero,
-} from '../composition/panels';
+  CONTENT_WIDTH,
+  expandBox,
+  getBottom,
+  getCenteredBox,
+  getSquare,
+} from '../composition/page';
+import { addDropShadow } from '../composition/panels';
 import { createQuoteItem, createQuoteLabelItem, createQuoteMark } from '../composition/quoteItems';
-import { createPath, createRectangle } from '../composition/shapes';
+import { createOval, createPath, createRectangle } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, getCardColor } from '../composition/surfaceColors';
 
 const ARRANGEMENTS = {
-  '1:1': { bubbleBox: getCenteredBox(952, 90, 510) },
-  '4:5': { bubbleBox: getCenteredBox(952, 100, 630) },
-  '9:16': { bubbleBox: getCenteredBox(952, 230, 860) },
+  '1:1': { bubbleBox: getCenteredBox(CONTENT_WIDTH, 90, 510) },
+  '4:5': { bubbleBox: getCenteredBox(CONTENT_WIDTH, 100, 630) },
+  '9:16': { bubbleBox: getCenteredBox(CONTENT_WIDTH, 230, 860) },
 };
 
 function createLayers(input: LayoutInput): Layer[] {

@@ -1,13 +1,14 @@
 import type { Layer } from '@toran/design';
-import { createBackground, createFloor } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
+import { placeStandingHero } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getCenteredBox, getSquare } from '../composition/page';
-import { createOval, placeStandingHero } from '../composition/panels';
 import {
   createQuoteItem,
   createQuoteLabelItem,
   createQuoteMarkItem,
 } from '../composition/quoteItems';
+import { createOval } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, getPastelColors } from '../composition/surfaceColors';
 

@@ -1,14 +1,16 @@
 import type { Layer } from '@toran/design';
-import { createBackground, createFloor } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
+import { placeStandingHero } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { getBottom, getLeftBox, getSquare, MARGIN } from '../composition/page';
-import { createOval, createRingedShape, placeStandingHero } from '../composition/panels';
+import { createRingedShape } from '../composition/panels';
 import {
   createQuoteItem,
   createQuoteLabelItem,
   createQuoteMarkItem,
 } from '../composition/quoteItems';
 import { createRuleItem } from '../composition/ruleItem';
+import { createOval } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { getPastelColors } from '../composition/surfaceColors';
 

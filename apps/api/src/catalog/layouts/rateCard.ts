@@ -1,11 +1,17 @@
 import type { Color, Layer } from '@toran/design';
-import { createBackground } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { createGridItem } from '../composition/gridItems';
+import { createHeroDisc, placeStandingHero } from '../composition/heroLayers';
 import { createItemPrice } from '../composition/itemPrice';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { getBottom, getCenteredBox, getLeftBox } from '../composition/page';
-import { createHeroDisc, placeStandingHero } from '../composition/panels';
+import {
+  CONTENT_WIDTH,
+  getBottom,
+  getBoxBelow,
+  getCenteredBox,
+  getLeftBox,
+} from '../composition/page';
 import { createPath, createRectangle } from '../composition/shapes';
 import { createStack, type StackItem } from '../composition/stack';
 import { adaptToSurface, getCardColor, mixColors, PAPER_COLOR } from '../composition/surfaceColors';
@@ -26,7 +32,7 @@ const ARRANGEMENTS = {
   },
   '9:16': {
     awningHeight: 190,
-    headingZone: getCenteredBox(952, 262, 510),
+    headingZone: getCenteredBox(CONTENT_WIDTH, 262, 510),
     alignment: 'center',
     heroArea: getCenteredBox(760, 536, 1000),
   },
@@ -84,7 +90,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const counterColor = getCardColor(palette);
   const counterInput = adaptToSurface(input, counterColor);
   const counterTop = getBottom(heroArea) - 16;
-  const counterBox = { x: 0, y: counterTop, width: page.width, height: page.height - counterTop };
+  const counterBox = getBoxBelow(page, counterTop);
   const items = [createTilesItem(counterInput, counterColor), createCallToActionItem(counterInput)];
   return [
     ...createBackground(input, counterTop),

@@ -1,12 +1,12 @@
 import type { Box, Layer } from '@toran/design';
 import {
   BOTTOM_CENTER,
-  createBackground,
   getBoxBelowHeader,
   placeArtwork,
   placeFlanks,
   placeHeader,
 } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createSeal } from '../composition/badges';
 import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';

@@ -1,10 +1,6 @@
 import type { Box, Layer } from '@toran/design';
-import {
-  BOTTOM_CENTER,
-  createBackground,
-  createFloor,
-  placeArtwork,
-} from '../composition/artworkLayers';
+import { BOTTOM_CENTER, placeArtwork } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import { createFittedLayer, fitText, type TextStyle } from '../composition/fitText';
 import type { Layout, LayoutInput } from '../composition/layout';

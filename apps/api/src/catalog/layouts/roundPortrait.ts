@@ -1,16 +1,18 @@
 import type { Box, Layer } from '@toran/design';
-import { createArtworkLayer, createBackground, createFloor } from '../composition/artworkLayers';
+import { createArtworkLayer } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
+import { placeStandingHero } from '../composition/heroLayers';
 import { requireArtwork, type Layout, type LayoutInput } from '../composition/layout';
-import { expandBox, getBottom, getCenteredBox, getSquare } from '../composition/page';
 import {
-  addDropShadow,
-  createNotchedCard,
-  createOval,
-  createSparkles,
-  placeStandingHero,
-} from '../composition/panels';
+  CONTENT_WIDTH,
+  expandBox,
+  getBottom,
+  getCenteredBox,
+  getSquare,
+} from '../composition/page';
+import { addDropShadow, createNotchedCard, createSparkles } from '../composition/panels';
 import { createPersonNameItem } from '../composition/personItems';
-import { createPath, formatPolarPoint } from '../composition/shapes';
+import { createOval, createPath, formatPolarPoint } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, PAPER_COLOR } from '../composition/surfaceColors';
 import { createBodyItem, createEyebrowItem, createHeadlineItem } from '../composition/textItems';
@@ -56,7 +58,7 @@ function createLayers(input: LayoutInput): Layer[] {
   const heroArea = { x: heroX, y: nameTop + 10 - heroWidth, width: heroWidth, height: heroWidth };
   const nameBox = getCenteredBox(900, nameTop, nameTop + NAME_HEIGHT);
   const heading = [createEyebrowItem(input), createHeadlineItem(input, { fontSize: 130, gap: 20 })];
-  const bodyZone = getCenteredBox(952, getBottom(nameBox) + 22, page.textBottom);
+  const bodyZone = getCenteredBox(CONTENT_WIDTH, getBottom(nameBox) + 22, page.textBottom);
   return [
     ...createBackground(input, photoBox.y + photoBox.height / 2),
     createRosette(input, expandBox(photoBox, 38)),
@@ -66,7 +68,7 @@ function createLayers(input: LayoutInput): Layer[] {
     createSparkles('sparkles', getSquare(heroX + 170, photoBox.y + 40, 84), palette.accent),
     placeStandingHero(input, heroArea),
     ...createNamePlate(input, nameBox),
-    ...createStack(heading, getCenteredBox(952, page.textTop, headingBottom), {
+    ...createStack(heading, getCenteredBox(CONTENT_WIDTH, page.textTop, headingBottom), {
       alignment: 'center',
     }),
     ...createStack([createBodyItem(adaptToSurface(input, palette.depth))], bodyZone, {

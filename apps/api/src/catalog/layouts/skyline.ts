@@ -1,11 +1,11 @@
 import type { Box, Layer } from '@toran/design';
 import {
-  createBackground,
   getBoxBelowHeader,
   placeArtwork,
   placeHeader,
   placeOnGround,
 } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createBacking } from '../composition/backings';
 import { listGreetingItems } from '../composition/greetingItems';
 import type { Layout, LayoutInput } from '../composition/layout';

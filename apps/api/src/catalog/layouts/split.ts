@@ -1,5 +1,6 @@
 import type { Layer } from '@toran/design';
-import { createBackground, createFloor, placeArtwork } from '../composition/artworkLayers';
+import { placeArtwork } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { createCallToActionItem } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';

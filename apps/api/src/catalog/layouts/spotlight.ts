@@ -1,5 +1,6 @@
 import type { Layer } from '@toran/design';
-import { createBackground, placeHeader } from '../composition/artworkLayers';
+import { placeHeader } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import { createCallToActionItem, createPillItem } from '../composition/badges';
 import type { Layout, LayoutInput } from '../composition/layout';
 import { createCheckListItem } from '../composition/listItems';

@@ -1,16 +1,11 @@
 import type { Box, Layer } from '@toran/design';
-import { createBackground, createFloor } from '../composition/artworkLayers';
+import { createBackground, createFloor } from '../composition/background';
 import { listEventItems } from '../composition/eventItems';
+import { createHeroDisc, placeStandingHero } from '../composition/heroLayers';
 import type { Layout, LayoutInput } from '../composition/layout';
-import { expandBox, getCenteredBox, getLeftBox } from '../composition/page';
-import {
-  addDropShadow,
-  createHeroDisc,
-  createNotchedCard,
-  placeStandingHero,
-  toOutline,
-} from '../composition/panels';
-import { createPath, rotateLayers } from '../composition/shapes';
+import { CONTENT_WIDTH, expandBox, getCenteredBox, getLeftBox } from '../composition/page';
+import { addDropShadow, createNotchedCard } from '../composition/panels';
+import { createPath, rotateLayers, convertToOutline } from '../composition/shapes';
 import { createStack } from '../composition/stack';
 import { adaptToSurface, getCardColor, getPastelColors } from '../composition/surfaceColors';
 import { createTextItem, listHeadingItems } from '../composition/textItems';
@@ -20,19 +15,19 @@ const ARRANGEMENTS = {
     headingZone: getLeftBox(470, 64, 560),
     alignment: 'left',
     heroArea: { x: 550, y: 110, width: 490, height: 500 },
-    ticketBox: getCenteredBox(952, 604, 834),
+    ticketBox: getCenteredBox(CONTENT_WIDTH, 604, 834),
   },
   '4:5': {
-    headingZone: getCenteredBox(952, 64, 370),
+    headingZone: getCenteredBox(CONTENT_WIDTH, 64, 370),
     alignment: 'center',
     heroArea: getCenteredBox(740, 404, 890),
-    ticketBox: getCenteredBox(952, 874, 1104),
+    ticketBox: getCenteredBox(CONTENT_WIDTH, 874, 1104),
   },
   '9:16': {
-    headingZone: getCenteredBox(952, 262, 610),
+    headingZone: getCenteredBox(CONTENT_WIDTH, 262, 610),
     alignment: 'center',
     heroArea: getCenteredBox(860, 644, 1220),
-    ticketBox: getCenteredBox(952, 1204, 1454),
+    ticketBox: getCenteredBox(CONTENT_WIDTH, 1204, 1454),
   },
 } as const;
 
@@ -66,7 +61,7 @@ function createStub(input: LayoutInput, box: Box): Layer[] {
   };
   return [
     ...addDropShadow(input, createNotchedCard('stub', box, color, NOTCH_RADIUS)),
-    toOutline(edge, palette.background[0], 5),
+    convertToOutline(edge, palette.background[0], 5),
     ...createStack([label], textZone, { alignment: 'center' }),
   ];
 }
@@ -79,7 +74,7 @@ function createTicket(input: LayoutInput, box: Box): Layer[] {
   const border = createNotchedCard('ticket-border', expandBox(cardBox, -14), color, NOTCH_RADIUS);
   const layers = [
     ...addDropShadow(input, createNotchedCard('ticket', cardBox, color, NOTCH_RADIUS)),
-    { ...toOutline(border, cardInput.palette.accent, 2), opacity: 0.5 },
+    { ...convertToOutline(border, cardInput.palette.accent, 2), opacity: 0.5 },
     ...(stubWidth ? createStub(input, { ...box, x: box.x + cardBox.width, width: stubWidth }) : []),
     ...createStack(listEventItems(cardInput, 44), expandBox(cardBox, -42), {
       alignment: stubWidth ? 'left' : 'center',

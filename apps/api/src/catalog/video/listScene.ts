@@ -1,14 +1,15 @@
 import type { Box, Layer } from '@toran/design';
-import { createBackground } from '../composition/artworkLayers';
+import { createBackground } from '../composition/background';
 import {
   createFittedLayer,
   createLabelLayer,
   fitTextsUniformly,
   type TextStyle,
 } from '../composition/fitText';
+import { placeStandingHero } from '../composition/heroLayers';
 import type { LayoutInput } from '../composition/layout';
 import { getCenteredBox, getSquare } from '../composition/page';
-import { createSparkles, placeStandingHero } from '../composition/panels';
+import { createSparkles } from '../composition/panels';
 import { createRectangle } from '../composition/shapes';
 import { createGround } from '../composition/stage';
 import { adaptToSurface, getCardColor } from '../composition/surfaceColors';

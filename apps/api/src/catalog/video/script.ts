@@ -66,7 +66,7 @@ function selectClosingId(content: Content, message: Message, language: LanguageC
   return isRepetition && isGreeting(message) ? 'greeting' : closingId;
 }
 
-function createScene(
+function createScriptedScene(
   kind: SceneKind,
   words: Partial<Copy>,
   durationSec = DURATIONS_SEC[kind],
@@ -80,10 +80,10 @@ function listDetailScenes(copy: Copy): ScriptedScene[] {
   const items = copy.items.slice(0, MAX_ROW_COUNT);
   const itemPrices = copy.itemPrices.slice(0, MAX_ROW_COUNT);
   return [
-    offer ? createScene('figure', { offer, offerPrefix, offerSuffix }) : null,
-    date ? createScene('date', { date, venue }) : null,
-    items.length > 0 ? createScene('list', { items, itemPrices }) : null,
-    items.length === 0 && body ? createScene('sentence', { body }) : null,
+    offer ? createScriptedScene('figure', { offer, offerPrefix, offerSuffix }) : null,
+    date ? createScriptedScene('date', { date, venue }) : null,
+    items.length > 0 ? createScriptedScene('list', { items, itemPrices }) : null,
+    items.length === 0 && body ? createScriptedScene('sentence', { body }) : null,
   ]
     .filter((scene) => scene !== null)
     .slice(0, MAX_DETAIL_SCENE_COUNT);
@@ -104,9 +104,9 @@ export function writeScript(
   if (isGreeting(message)) {
     return [
       // In some languages, the subheadline completes the headline's sentence.
-      createScene('opening', { eyebrow, headline: hook, subheadline }),
-      createScene('sentence', { body: copy.body ?? wish }, WISH_DURATION_SEC),
-      createScene('closing', {
+      createScriptedScene('opening', { eyebrow, headline: hook, subheadline }),
+      createScriptedScene('sentence', { body: copy.body ?? wish }, WISH_DURATION_SEC),
+      createScriptedScene('closing', {
         headline: closing,
         subheadline: message.contentType === 'good-night' || isSolemn(message) ? undefined : sender,
       }),
@@ -114,9 +114,9 @@ export function writeScript(
   }
   const defaultCallToAction = message.contentType === 'notice' ? undefined : callToAction;
   return [
-    createScene('opening', { eyebrow, headline: hook }),
+    createScriptedScene('opening', { eyebrow, headline: hook }),
     ...listDetailScenes(copy),
-    createScene('closing', {
+    createScriptedScene('closing', {
       headline: closing,
       callToAction: copy.callToAction ?? defaultCallToAction,
     }),

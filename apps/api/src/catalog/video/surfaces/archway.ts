@@ -1,8 +1,10 @@
 import { createArch } from '../../composition/arches';
-import { createBackground, placeHeader } from '../../composition/artworkLayers';
+import { placeHeader } from '../../composition/artworkLayers';
+import { createBackground } from '../../composition/background';
+import { placeStandingHero } from '../../composition/heroLayers';
 import type { LayoutInput } from '../../composition/layout';
 import { expandBox, getCenteredBox } from '../../composition/page';
-import { placeStandingHero, toOutline } from '../../composition/panels';
+import { convertToOutline } from '../../composition/shapes';
 import { createGround } from '../../composition/stage';
 import { getCardColor } from '../../composition/surfaceColors';
 import { getPageY, type Surface } from './surface';
@@ -23,7 +25,7 @@ export function createArchwaySurface(input: LayoutInput): Surface {
   const layers = [
     ...createBackground(input),
     ...placeHeader(input),
-    toOutline(outline, palette.trim, 4),
+    convertToOutline(outline, palette.trim, 4),
     createArch('arch', box, style),
     ...createGround(input, page.groundY - 70),
     placeStandingHero(input, getCenteredBox(700, textBottom + 44, page.groundY - 14)),

@@ -1,7 +1,8 @@
-import { createBackground } from '../../composition/artworkLayers';
+import { createBackground } from '../../composition/background';
+import { placeStandingHero } from '../../composition/heroLayers';
 import type { LayoutInput } from '../../composition/layout';
 import { getBottom, getCenteredBox, getSquare } from '../../composition/page';
-import { createSparkles, placeStandingHero } from '../../composition/panels';
+import { createSparkles } from '../../composition/panels';
 import { createRectangle, rotateLayers } from '../../composition/shapes';
 import { createGround } from '../../composition/stage';
 import { getPageY, type Surface } from './surface';

@@ -1,8 +1,9 @@
-import { createBackground, placeHeader } from '../../composition/artworkLayers';
+import { placeHeader } from '../../composition/artworkLayers';
+import { createBackground } from '../../composition/background';
 import { createBacking } from '../../composition/backings';
+import { placeHeroAboveText } from '../../composition/heroLayers';
 import type { LayoutInput } from '../../composition/layout';
 import { getCenteredBox, getSquare } from '../../composition/page';
-import { placeHeroAboveText } from '../../composition/panels';
 import { createPath } from '../../composition/shapes';
 import { getPageY, type Surface } from './surface';
 

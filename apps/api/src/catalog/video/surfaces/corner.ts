@@ -1,9 +1,21 @@
+import { placeStandingHero } from '../../composition/heroLayers';
 import type { LayoutInput } from '../../composition/layout';
-import { CONTENT_WIDTH, expandBox, getLeftBox, getSquare } from '../../composition/page';
-import { createOval, createSparkles, placeStandingHero, toOutline } from '../../composition/panels';
-import { createGradientFill, createRectangle } from '../../composition/shapes';
+import {
+  CONTENT_WIDTH,
+  expandBox,
+  getBoxBelow,
+  getLeftBox,
+  getSquare,
+} from '../../composition/page';
+import { createSparkles } from '../../composition/panels';
+import {
+  createGradientFill,
+  createOval,
+  createRectangle,
+  convertToOutline,
+} from '../../composition/shapes';
 import { adaptToSurface, getCardColor, mixColors } from '../../composition/surfaceColors';
-import { getPageBox, getPageY, type Surface } from './surface';
+import { getPageY, type Surface } from './surface';
 
 const DISC_SIZE = 1240;
 const DISC_CENTER_X = 800;
@@ -21,16 +33,20 @@ export function createCornerSurface(input: LayoutInput): Surface {
   const heroTop = textBottom + 44;
   const heroArea = { x: 380, y: heroTop, width: 660, height: page.groundY - 20 - heroTop };
   const layers = [
-    createRectangle('background', getPageBox(page), color),
+    createRectangle('background', getBoxBelow(page, 0), color),
     ...RIPPLE_DISTANCES.map((distance, index) => ({
-      ...toOutline(
+      ...convertToOutline(
         createOval(`ripple-${index + 1}`, expandBox(discBox, distance), accent),
         accent,
         70,
       ),
       opacity: RIPPLE_OPACITY,
     })),
-    toOutline(createOval('corner-ring', expandBox(discBox, RING_DISTANCE), accent), accent, 4),
+    convertToOutline(
+      createOval('corner-ring', expandBox(discBox, RING_DISTANCE), accent),
+      accent,
+      4,
+    ),
     { ...createOval('corner', discBox, color), fill: createGradientFill(palette.backing) },
     createSparkles('sparkles', getSquare(150, getPageY(page, 0.7), 124), accent),
     placeStandingHero(input, heroArea),

@@ -1,8 +1,9 @@
-import { createBackground } from '../../composition/artworkLayers';
+import { createBackground } from '../../composition/background';
 import { createBacking } from '../../composition/backings';
+import { placeStandingHero } from '../../composition/heroLayers';
 import type { LayoutInput } from '../../composition/layout';
 import { expandBox, getCenteredBox, getSquare } from '../../composition/page';
-import { createOval, placeStandingHero, toOutline } from '../../composition/panels';
+import { createOval, convertToOutline } from '../../composition/shapes';
 import { createGround } from '../../composition/stage';
 import { getCardColor } from '../../composition/surfaceColors';
 import { getPageY, type Surface } from './surface';
@@ -27,7 +28,7 @@ export function createRosetteSurface(input: LayoutInput): Surface {
     ...createBackground(input, centerY),
     ...createBacking(backingInput, getSquare(page.width / 2, centerY, size * BACKING_RATIO)),
     disc,
-    toOutline({ ...disc, ...expandBox(disc, -16), id: 'disc-outline' }, palette.trim),
+    convertToOutline({ ...disc, ...expandBox(disc, -16), id: 'disc-outline' }, palette.trim),
     ...createGround(input, page.groundY - 70),
     placeStandingHero(input, heroArea),
   ];

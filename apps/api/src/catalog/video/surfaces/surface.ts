@@ -18,7 +18,3 @@ export type CreateSurface = (input: LayoutInput) => Surface;
 export function getPageY({ textTop, groundY }: Page, fraction: number): number {
   return textTop + (groundY - textTop) * fraction;
 }
-
-export function getPageBox({ width, height }: Page): Box {
-  return { x: 0, y: 0, width, height };
-}

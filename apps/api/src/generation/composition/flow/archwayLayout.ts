@@ -1,10 +1,10 @@
 import type { Layer } from '@toran/design';
 import { createArch } from '../../../catalog/composition/arches';
-import { createFloor, placeHeader } from '../../../catalog/composition/artworkLayers';
+import { placeHeader } from '../../../catalog/composition/artworkLayers';
+import { createFloor } from '../../../catalog/composition/background';
 import { createWall } from '../../../catalog/composition/greetingSurfaces';
 import { expandBox, getCenteredBox } from '../../../catalog/composition/page';
-import { toOutline } from '../../../catalog/composition/panels';
-import { createGradientFill } from '../../../catalog/composition/shapes';
+import { createGradientFill, convertToOutline } from '../../../catalog/composition/shapes';
 import { offsetLayers } from '../../../catalog/composition/stack';
 import { isDarkPalette } from '../palettes';
 import { stackBlocks } from './cells';
@@ -43,7 +43,7 @@ function createArchway(input: FlowInput, { top, width, crownHeight }: ArchSize):
     ? [palette.depth, palette.background[1]]
     : palette.background;
   return [
-    toOutline(createArch('arch-outline', expandBox(box, 16), outlineStyle), palette.trim, 2),
+    convertToOutline(createArch('arch-outline', expandBox(box, 16), outlineStyle), palette.trim, 2),
     {
       ...createArch('arch', box, style),
       fill: createGradientFill(colors),

@@ -1,6 +1,7 @@
 import type { Layer } from '@toran/design';
-import { createBackground, placeHeader } from '../../../catalog/composition/artworkLayers';
+import { placeHeader } from '../../../catalog/composition/artworkLayers';
 
+import { createBackground } from '../../../catalog/composition/background';
 import { CONTENT_WIDTH, MARGIN } from '../../../catalog/composition/page';
 import { createPath } from '../../../catalog/composition/shapes';
 import { offsetLayers } from '../../../catalog/composition/stack';

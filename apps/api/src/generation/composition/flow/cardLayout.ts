@@ -1,4 +1,5 @@
-import { createBackground, placeHeader } from '../../../catalog/composition/artworkLayers';
+import { placeHeader } from '../../../catalog/composition/artworkLayers';
+import { createBackground } from '../../../catalog/composition/background';
 import { MARGIN } from '../../../catalog/composition/page';
 import { offsetLayers } from '../../../catalog/composition/stack';
 import { omitFields } from '../copyFields';

@@ -1,7 +1,6 @@
 import { ICON_PATHS, ICON_SIZE } from '../../../catalog/composition/eventItems';
 import type { TextStyle } from '../../../catalog/composition/fitText';
-import { toOutline } from '../../../catalog/composition/panels';
-import { createPath } from '../../../catalog/composition/shapes';
+import { createPath, convertToOutline } from '../../../catalog/composition/shapes';
 import type { Block, Column } from '../../../catalog/composition/stack';
 import { measureCopyWidth } from '../../../catalog/content/copyLimits';
 import { containsPhoneNumber } from '../copyFields';
@@ -37,7 +36,7 @@ function createIconCell(input: FlowInput, row: IconRow, column: Column): Cell {
   const size = Math.max(28, fontSize * 1.1);
   const unitBox = { x: 0, y: 0, width: ICON_SIZE, height: ICON_SIZE };
   const shape = createPath(`${id}-icon`, unitBox, PATHS[icon], palette.highlight);
-  const painted = icon === 'note' ? shape : toOutline(shape, palette.highlight, 3.5);
+  const painted = icon === 'note' ? shape : convertToOutline(shape, palette.highlight, 3.5);
   const iconCell = {
     width: size,
     height: size,

@@ -1,8 +1,5 @@
-import {
-  createBackground,
-  createFloor,
-  placeHeader,
-} from '../../../catalog/composition/artworkLayers';
+import { placeHeader } from '../../../catalog/composition/artworkLayers';
+import { createBackground, createFloor } from '../../../catalog/composition/background';
 import { CONTENT_WIDTH, MARGIN } from '../../../catalog/composition/page';
 import { offsetLayers } from '../../../catalog/composition/stack';
 import { createDetails } from './details';

@@ -1,4 +1,5 @@
-import { createBackground, placeHeader } from '../../../catalog/composition/artworkLayers';
+import { placeHeader } from '../../../catalog/composition/artworkLayers';
+import { createBackground } from '../../../catalog/composition/background';
 import { offsetLayers } from '../../../catalog/composition/stack';
 import { createGround } from '../../../catalog/composition/stage';
 import { createDetailCard } from './detailCard';
