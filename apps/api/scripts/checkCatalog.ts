@@ -26,8 +26,9 @@ async function checkShard(shardIndex: number): Promise<ShardResult> {
       first.composition.messageId.localeCompare(second.composition.messageId),
     );
   const shardLength = Math.ceil(templates.length / shardCount);
+  const shard = templates.slice(shardIndex * shardLength, (shardIndex + 1) * shardLength);
   const result: ShardResult = { faultLines: [], documentHashes: [] };
-  for (const { composition } of templates.splice(shardIndex * shardLength, shardLength)) {
+  for (const { composition } of shard) {
     const document = catalog.composeDocument(composition);
     result.documentHashes.push(createShortHash(document));
     for (const { rule, layerId } of await checkDocument(document)) {
@@ -41,7 +42,11 @@ async function checkShard(shardIndex: number): Promise<ShardResult> {
 
 async function runShard(shardIndex: number): Promise<ShardResult> {
   const worker = cluster.fork({ SHARD_INDEX: shardIndex });
-  worker.once('exit', (exitCode) => exitCode === 0 || process.exit(1));
+  worker.once('exit', (exitCode) => {
+    if (exitCode !== 0) {
+      process.exit(1);
+    }
+  });
   const [result] = (await once(worker, 'message')) as [ShardResult];
   worker.disconnect();
   return result;
@@ -58,7 +63,8 @@ if (cluster.isPrimary) {
   console.log(
     `${documentHashes.length} templates, ${faultLines.length} faults, ${duplicateCount} duplicate documents`,
   );
-  process.exitCode = faultLines.length + duplicateCount > 0 || documentHashes.length === 0 ? 1 : 0;
+  const hasPassed = faultLines.length === 0 && duplicateCount === 0;
+  process.exitCode = hasPassed ? 0 : 1;
 } else {
   process.send?.(await checkShard(Number(process.env.SHARD_INDEX)));
 }

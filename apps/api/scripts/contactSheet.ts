@@ -1,10 +1,10 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
 import type { BrandDetails, DesignDocument, ImageSource } from '@toran/design';
 import { createArtworkLoader } from '../src/catalog/artworkLoader';
 import { renderScene } from '../src/rendering';
 import { SAMPLE_BRAND } from './sampleBrand';
+import { writeJpeg } from './writeJpeg';
 
 /** The values of the command-line options of the same names. */
 type SheetOptions = { brand: string; width: string; columns: string; output: string };
@@ -66,7 +66,6 @@ export async function writeContactSheet(
     posters.push(await renderScene(document, { outputWidth, brand, loadImage: loadSheetImage }));
   }
   const sheet = drawSheet(posters, Math.min(Number(options.columns), posters.length));
-  await mkdir(path.dirname(options.output), { recursive: true });
-  await writeFile(options.output, await sheet.encode('jpeg', 90));
+  await writeJpeg(sheet, options.output);
   console.log(`Rendered ${posters.length} posters to ${path.resolve(options.output)}`);
 }

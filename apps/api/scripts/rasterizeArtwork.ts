@@ -1,13 +1,13 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { ARTWORK_PIXEL_RATIO, type Artwork } from '../src/catalog/content/artworkManifest';
 import { readArtworkManifest } from '../src/catalog/content/loadContent';
+import { getArtworkPath } from '../src/catalog/imagePaths';
 import { downscaleArtwork } from './downscaleArtwork';
 
-const ARTWORK_DIRECTORY = path.resolve(import.meta.dirname, '../assets/artwork');
-const OUTPUT_DIRECTORY = path.join(ARTWORK_DIRECTORY, 'webp');
+const MASTERS_DIRECTORY = path.resolve(import.meta.dirname, '../assets/artwork/masters');
 /** Displacement and blur filters tear at the edge of the viewport, so it is enlarged and cropped. */
 const BLEED = 80;
 const SVG_DENSITY = 72;
@@ -22,7 +22,7 @@ function addBleed(svg: string, { id, width, height }: Artwork): string {
 }
 
 async function rasterizeArtwork(artwork: Artwork): Promise<void> {
-  const svg = await readFile(path.join(ARTWORK_DIRECTORY, 'masters', `${artwork.id}.svg`), 'utf8');
+  const svg = await readFile(path.join(MASTERS_DIRECTORY, `${artwork.id}.svg`), 'utf8');
   const density = SVG_DENSITY * ARTWORK_PIXEL_RATIO;
   const png = await sharp(Buffer.from(addBleed(svg, artwork)), { density })
     .extract({
@@ -39,7 +39,7 @@ async function rasterizeArtwork(artwork: Artwork): Promise<void> {
     sharp(png).webp({ lossless: true }).toBuffer(),
   ]);
   const webp = lossless.length < lossy.length ? lossless : lossy;
-  await writeFile(path.join(OUTPUT_DIRECTORY, `${artwork.id}.webp`), webp);
+  await writeFile(getArtworkPath(artwork.id), webp);
   console.log(`${artwork.id}: ${Math.round(webp.length / 1024)} KB`);
 }
 
@@ -53,7 +53,6 @@ if (unknownId) {
   throw new Error(`The manifest has no artwork with id "${unknownId}"`);
 }
 
-await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const artwork of manifest) {
   if (artworkIds.length === 0 || artworkIds.includes(artwork.id)) {
     if (!options['preview-only']) {

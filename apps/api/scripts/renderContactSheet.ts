@@ -21,9 +21,7 @@ const { values: options } = parseArgs({
 
 const catalog = loadCatalog();
 const templates = filterTemplates(catalog.listTemplates(), options).slice(0, MAX_TEMPLATE_COUNT);
-if (templates.length === 0) {
-  throw new Error('No template matches the filters');
-}
+
 const documents = templates.map(({ composition }) => catalog.composeDocument(composition));
 await writeContactSheet(
   documents.flatMap((document) => document.scenes.map((_, index) => extractScene(document, index))),

@@ -1,5 +1,4 @@
 // Draws frames of catalog templates as the MP4 has them, one row for each video.
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createCanvas } from '@napi-rs/canvas';
@@ -16,6 +15,7 @@ import { getImagePath } from '../src/catalog/imagePaths';
 import { createFrameDrawer, getFrameSize } from '../src/rendering/video/frameDrawer';
 import { SAMPLE_BRAND } from './sampleBrand';
 import { FILTER_OPTIONS, filterTemplates } from './templateFilter';
+import { writeJpeg } from './writeJpeg';
 
 const GAP = 6;
 const OPENING_FRAMES = [0, 22, 75];
@@ -57,9 +57,6 @@ const sources = filterTemplates(catalog.listTemplates(), options).map(({ composi
   brand: SAMPLE_BRAND,
   outputWidth: Number(options.width),
 }));
-if (sources.length === 0) {
-  throw new Error('No template matches the filters');
-}
 
 const drawers = await Promise.all(sources.map((source) => createFrameDrawer(source, getImagePath)));
 const columnCount = Math.max(...drawers.map(({ timeline }) => listFrameIndices(timeline).length));
@@ -72,6 +69,5 @@ for (const [row, { timeline, canvas, drawFrame }] of drawers.entries()) {
     sheet.getContext('2d').drawImage(canvas, column * cellWidth, row * cellHeight);
   }
 }
-await mkdir(path.dirname(options.output), { recursive: true });
-await writeFile(options.output, await sheet.encode('jpeg', 90));
+await writeJpeg(sheet, options.output);
 console.log(`Rendered ${drawers.length} frame strips to ${path.resolve(options.output)}`);

@@ -35,7 +35,11 @@ function shuffleTemplates(templates: CatalogTemplate[], seed: string): CatalogTe
     .map(({ template }) => template);
 }
 
-/** Applies the filters, shuffles the result if `seed` is given, and keeps the first `count`. */
+/**
+ * Applies the filters, shuffles the result if `seed` is given, and keeps the first `count`.
+ *
+ * @throws if no template matches.
+ */
 export function filterTemplates(
   templates: CatalogTemplate[],
   options: Partial<Record<OptionName, string>>,
@@ -46,6 +50,9 @@ export function filterTemplates(
       return filter === 'all' || filter.split(',').includes(FILTERED_VALUES[name](template) ?? '');
     }),
   );
+  if (matches.length === 0) {
+    throw new Error('No template matches the filters');
+  }
   const ordered = options.seed === undefined ? matches : shuffleTemplates(matches, options.seed);
   return ordered.slice(0, Number(options.count ?? Infinity));
 }

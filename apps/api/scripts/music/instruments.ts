@@ -48,7 +48,6 @@ export const DRUM_KEYS = {
   crash: 49,
   tambourine: 54,
   highBongo: 60,
-  lowBongo: 61,
   mutedConga: 62,
   highConga: 63,
   lowConga: 64,

@@ -16,3 +16,7 @@ test('a pattern repeats to fill the section', () => {
 test('a bar with the wrong beat count is rejected', () => {
   expect(() => parseNotation('1 2 3', 4, 1)).toThrow('has 3 beats, expected 4');
 });
+
+test('an apostrophe raises a note by an octave, and a comma lowers it', () => {
+  expect(parseNotation("1' 1 1,", 3, 1).map((step) => step.octave)).toEqual([1, 0, -1]);
+});

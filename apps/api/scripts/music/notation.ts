@@ -9,6 +9,7 @@ export type Step = {
 const TOKEN_PATTERN = /~?[1-7rtfc][',]?|[Xxo.-]/g;
 const HOLD = '-';
 const REST = '.';
+const OCTAVE_OFFSETS: Record<string, number> = { "'": 1, ',': -1 };
 
 /** Parses notation (see assets/music/README.md), repeated until it fills barCount bars. */
 export function parseNotation(notation: string, beatsPerBar: number, barCount: number): Step[] {
@@ -54,7 +55,7 @@ function splitTokens(beat: string): string[] {
 function parseToken(token: string): Pick<Step, 'symbol' | 'octave' | 'hasGlide'> {
   return {
     symbol: token.replace(/[~',]/g, ''),
-    octave: Number(token.endsWith("'")) - Number(token.endsWith(',')),
+    octave: OCTAVE_OFFSETS[token.slice(-1)] ?? 0,
     hasGlide: token.startsWith('~'),
   };
 }

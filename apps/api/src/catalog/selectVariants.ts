@@ -2,10 +2,15 @@ import { getCopy, getRecord, type Content } from './content/loadContent';
 import { listCopyFields, type ArtworkSet, type Message } from './content/schemas';
 import { acceptsCopyFields, listSharedPaletteIds } from './openSets';
 
-type Look = { message: Message; artworkSet: ArtworkSet; heroId: string | null; paletteId: string };
+type VariantStyle = {
+  message: Message;
+  artworkSet: ArtworkSet;
+  heroId: string | null;
+  paletteId: string;
+};
 
 /** A message in one artwork set, hero and palette, before language and aspect multiply it. */
-export type Variant = Look & {
+export type Variant = VariantStyle & {
   tier: 'free' | 'premium';
   creditCost: number;
   /** 0 for the best variant of its message. */
@@ -17,14 +22,14 @@ type Usage = { weight: number; count: number };
 
 type Trait = { key: string; weight: number };
 
-type Candidate = Look & { usages: Usage[]; basePenalty: number };
+type Candidate = VariantStyle & { usages: Usage[]; basePenalty: number };
 
 const VARIANTS_PER_MESSAGE = 8;
 const PREMIUM_INTERVAL = 4;
 export const PREMIUM_CREDIT_COST = 2;
 
 /** Returns the traits of a variant, each with the penalty for every earlier use. */
-function listTraits({ message, artworkSet, heroId, paletteId }: Look): Trait[] {
+function listTraits({ message, artworkSet, heroId, paletteId }: VariantStyle): Trait[] {
   const groupId = message.occasionId ?? message.categoryId;
   return [
     { key: `${message.id} layout ${artworkSet.layoutId}`, weight: 100 },
@@ -38,7 +43,7 @@ function listTraits({ message, artworkSet, heroId, paletteId }: Look): Trait[] {
   ];
 }
 
-function listOwnVariants(content: Content, message: Message): Look[] {
+function listOwnVariants(content: Content, message: Message): VariantStyle[] {
   return message.artworkSetIds.flatMap((artworkSetId) => {
     const artworkSet = getRecord(content.artworkSets, artworkSetId, 'artwork set');
     return artworkSet.paletteIds.map((paletteId) => ({

@@ -24,7 +24,7 @@ export type BaseLayout<TCopy extends Copy = Copy> = {
 };
 
 export type Layout = BaseLayout & {
-  /** Besides the headline: what the layout cannot do without, and what else it shows. */
+  /** Besides the headline: the fields that the layout needs, and the others that it can show. */
   requiredFields: CopyField[];
   optionalFields: CopyField[];
 };

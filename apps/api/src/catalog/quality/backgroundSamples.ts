@@ -1,5 +1,6 @@
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import {
+  CANVAS_WIDTH,
   getCanvasSize,
   rotateVector,
   type Aspect,
@@ -17,7 +18,7 @@ export type BackgroundSample = { rgb: Channels; isOnIllustration: boolean };
 /** In pixels. The smallest text is still about six samples high. */
 export const SAMPLE_IMAGE_WIDTH = 270;
 
-const SCALE = SAMPLE_IMAGE_WIDTH / getCanvasSize('1:1').width;
+const SCALE = SAMPLE_IMAGE_WIDTH / CANVAS_WIDTH;
 const MAX_SAMPLES_PER_SIDE = 40;
 const MIN_ILLUSTRATION_ALPHA = 160;
 
@@ -27,29 +28,33 @@ function isMainIllustration(layer: Layer): boolean {
 
 type Drawing = { aspect: Aspect; layers: Layer[]; images: LayerImages };
 
+/** Returns a context that draws in canvas units on a bitmap of the sample size. */
+function createSampleContext(aspect: Aspect): SKRSContext2D {
+  const height = Math.ceil(getCanvasSize(aspect).height * SCALE);
+  const context = createCanvas(SAMPLE_IMAGE_WIDTH, height).getContext('2d');
+  context.scale(SCALE, SCALE);
+  return context;
+}
+
 function drawBackground({ aspect, layers, images }: Drawing, backgroundColor: string): Buffer {
   const { width, height } = getCanvasSize(aspect);
-  const canvas = createCanvas(SAMPLE_IMAGE_WIDTH, Math.ceil(height * SCALE));
-  const context = canvas.getContext('2d');
-  context.scale(SCALE, SCALE);
+  const context = createSampleContext(aspect);
   context.fillStyle = backgroundColor;
   context.fillRect(0, 0, width, height);
   layers.forEach((layer) => drawLayer(context, layer, images));
-  return canvas.data();
+  return context.canvas.data();
 }
 
 /** The alpha channel marks the illustration, except where a later layer such as a seal hides it. */
 function drawIllustrationMask({ aspect, layers, images }: Drawing): Buffer {
-  const canvas = createCanvas(SAMPLE_IMAGE_WIDTH, Math.ceil(getCanvasSize(aspect).height * SCALE));
-  const context = canvas.getContext('2d');
-  context.scale(SCALE, SCALE);
+  const context = createSampleContext(aspect);
   for (const layer of layers.slice(layers.findIndex(isMainIllustration))) {
     context.globalCompositeOperation = isMainIllustration(layer)
       ? 'source-over'
       : 'destination-out';
     drawLayer(context, layer, images);
   }
-  return canvas.data();
+  return context.canvas.data();
 }
 
 /** Returns evenly spaced offsets from the middle of a side that is `length` units long. */

@@ -86,11 +86,12 @@ function matchWord(index: WordIndex, word: string): Matches {
       mergeMatches(forms.flatMap((form) => index.get(form) ?? [])),
     );
   }
-  let matches = mergeMatches(index.atPrefix(word).values());
-  for (const editDistance of [1, 2] as const) {
-    matches = matches.size > 0 ? matches : matchTypos(index, word, editDistance);
+  const prefixMatches = mergeMatches(index.atPrefix(word).values());
+  if (prefixMatches.size > 0) {
+    return prefixMatches;
   }
-  return matches;
+  const typoMatches = matchTypos(index, word, 1);
+  return typoMatches.size > 0 ? typoMatches : matchTypos(index, word, 2);
 }
 
 /** A message is as relevant as its least relevant word. */
@@ -113,6 +114,13 @@ function matchAllWords(index: WordIndex, [firstWord, ...otherWords]: string[]): 
   return result;
 }
 
+/** Returns the message ids of each level that has any, best first. */
+function groupByLevel(matches: Matches): string[][] {
+  const messageIds = [...matches.keys()];
+  const levels = [...new Set(matches.values())].sort((first, second) => first - second);
+  return levels.map((level) => messageIds.filter((messageId) => matches.get(messageId) === level));
+}
+
 export function createMessageSearch(content: Content): SearchMessages {
   const index = buildWordIndex(content);
   return (query) => {
@@ -121,8 +129,6 @@ export function createMessageSearch(content: Content): SearchMessages {
     if (query.trim() === '' || (typedWords.length > 0 && words.length === 0)) {
       return null;
     }
-    const groups: string[][] = [];
-    matchAllWords(index, words).forEach((level, id) => (groups[level] ??= []).push(id));
-    return groups.filter(Boolean);
+    return groupByLevel(matchAllWords(index, words));
   };
 }

@@ -85,7 +85,7 @@ test('every video has a free track', () => {
   expect(new Set(tiers)).toEqual(new Set(['free']));
 });
 
-test('an offer has a hook, its figure, details and a call to action', () => {
+test('an offer has an opening, its figure, details and a call to action', () => {
   expect(listSceneTexts(composeMessage('weekend-sale'))).toEqual([
     expect.arrayContaining(['two days only']),
     ['30%', 'up to', 'off'],

@@ -112,14 +112,14 @@ export function composeVideo(
   storyboardId: StoryboardId,
 ): DesignDocument {
   const storyboard = STORYBOARDS[storyboardId];
-  const script = planScenes(content, message, style, storyboardId);
-  const posters = script.map((plan) =>
+  const plans = planScenes(content, message, style, storyboardId);
+  const posters = plans.map((plan) =>
     composeWithLayout(content, plan.style, plan.layout, plan.copy),
   ) as [DesignDocument, ...DesignDocument[]];
   const scenes = posters.map(({ scenes: [scene] }, index) => ({
     ...scene,
     id: `scene-${index + 1}`,
-    durationSec: script[index]?.durationSec,
+    durationSec: plans[index]?.durationSec,
   })) as [Scene, ...Scene[]];
   return {
     ...posters[0],

@@ -55,7 +55,7 @@ function hasSameWords(first: string, second: string): boolean {
   return first.replace(/\s/g, '').toLowerCase() === second.replace(/\s/g, '').toLowerCase();
 }
 
-/** A greeting whose hook already says its closing, also in other words, takes the general one. */
+/** A greeting whose opening already says its closing, in any words, takes the general one. */
 function selectClosingId(content: Content, message: Message, language: LanguageCode): ClosingId {
   const closingId = isSolemn(message) ? 'solemn' : CLOSING_IDS[message.contentType];
   const isRepetition = [language, 'en' as const].some((comparedLanguage) => {
@@ -89,7 +89,7 @@ function listDetailScenes(copy: Copy): ScriptedScene[] {
     .slice(0, MAX_DETAIL_SCENE_COUNT);
 }
 
-/** Divides a message into a hook, its details and a closing. The kinds are the same in every language. */
+/** Divides a message into an opening, details and a closing. Each language has the same kinds. */
 export function writeScript(
   content: Content,
   message: Message,
@@ -100,11 +100,11 @@ export function writeScript(
   const { closings, callToAction, sender, wish } = content.videoCopy[language];
   const closing = closings[selectClosingId(content, message, language)];
   // Two lines of Nastaliq are so tall that one line can be set larger.
-  const hook = language === 'ur' ? headline.replace('\n', ' ') : headline;
+  const openingHeadline = language === 'ur' ? headline.replace('\n', ' ') : headline;
   if (isGreeting(message)) {
     return [
       // In some languages, the subheadline completes the headline's sentence.
-      createScriptedScene('opening', { eyebrow, headline: hook, subheadline }),
+      createScriptedScene('opening', { eyebrow, headline: openingHeadline, subheadline }),
       createScriptedScene('sentence', { body: copy.body ?? wish }, WISH_DURATION_SEC),
       createScriptedScene('closing', {
         headline: closing,
@@ -114,7 +114,7 @@ export function writeScript(
   }
   const defaultCallToAction = message.contentType === 'notice' ? undefined : callToAction;
   return [
-    createScriptedScene('opening', { eyebrow, headline: hook }),
+    createScriptedScene('opening', { eyebrow, headline: openingHeadline }),
     ...listDetailScenes(copy),
     createScriptedScene('closing', {
       headline: closing,

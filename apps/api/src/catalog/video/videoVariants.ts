@@ -8,7 +8,12 @@ import type { ListedVariant } from '../variants';
 import { getScriptDuration, isGreeting, isSolemn, writeScript } from './script';
 import { resemblesOpening, type StoryboardId } from './storyboards';
 
-type Look = { artworkSet: ArtworkSet; heroId: string; paletteId: string; basePenalty: number };
+type OpeningStyle = {
+  artworkSet: ArtworkSet;
+  heroId: string;
+  paletteId: string;
+  basePenalty: number;
+};
 
 /** The poster layouts that are complete with only a headline and a hero. */
 const GREETING_LAYOUT_IDS = ['rising-hero', 'cameo', 'landscape', 'arch', 'cover-story'];
@@ -17,7 +22,7 @@ const BUSINESS_LAYOUT_IDS = ['diagonal', 'podium', 'rising-hero', 'cameo', 'cove
 /** Of the videos that are not the first of their subject, which makes a quarter of all. */
 const PREMIUM_INTERVAL = 3;
 
-/** A quote is one sentence, and a person's greeting needs their photo, so neither makes a story. */
+/** A quote is one sentence, and a person's greeting needs their photo, so neither fills scenes. */
 function hasVideo(content: Content, message: Message): boolean {
   const { quote, personName } = getCopy(content, message.id, 'en');
   return !quote && !personName;
@@ -27,7 +32,7 @@ function getSubjectId({ occasionId, categoryId, contentType }: Message): string 
   return occasionId ?? (categoryId === 'general' ? contentType : categoryId);
 }
 
-function listLooks(content: Content, message: Message): Look[] {
+function listOpeningStyles(content: Content, message: Message): OpeningStyle[] {
   const layoutIds = isGreeting(message) ? GREETING_LAYOUT_IDS : BUSINESS_LAYOUT_IDS;
   const moods = isSolemn(message) ? ['solemn'] : message.moods;
   const heroes = message.heroIds.map((heroId) => getRecord(content.artwork, heroId, 'artwork'));
@@ -46,13 +51,17 @@ function listLooks(content: Content, message: Message): Look[] {
     );
 }
 
-/** Takes the look that least resembles those of the subject's `earlier` videos, and of the last few. */
-function selectLook(content: Content, message: Message, earlier: ListedVariant[]): Look {
+/** Takes the style that least resembles the subject's `earlierVariants`, and the last four. */
+function selectOpeningStyle(
+  content: Content,
+  message: Message,
+  earlierVariants: ListedVariant[],
+): OpeningStyle {
   const subjectId = getSubjectId(message);
-  const siblings = earlier.filter((variant) => getSubjectId(variant.message) === subjectId);
-  const references = [...siblings, ...earlier.slice(-4)];
-  const looks = listLooks(content, message);
-  const penalties = looks.map(({ artworkSet, heroId, paletteId, basePenalty }) =>
+  const siblings = earlierVariants.filter((variant) => getSubjectId(variant.message) === subjectId);
+  const references = [...siblings, ...earlierVariants.slice(-4)];
+  const styles = listOpeningStyles(content, message);
+  const penalties = styles.map(({ artworkSet, heroId, paletteId, basePenalty }) =>
     references.reduce(
       (penalty, other) =>
         penalty +
@@ -63,11 +72,11 @@ function selectLook(content: Content, message: Message, earlier: ListedVariant[]
       basePenalty,
     ),
   );
-  const look = looks[penalties.indexOf(Math.min(...penalties))];
-  if (!look) {
+  const style = styles[penalties.indexOf(Math.min(...penalties))];
+  if (!style) {
     throw new Error(`No artwork set can open the video of message "${message.id}"`);
   }
-  return look;
+  return style;
 }
 
 function listStoryboardIds(message: Message): StoryboardId[] {
@@ -79,13 +88,13 @@ function listStoryboardIds(message: Message): StoryboardId[] {
     : ['burst', 'sweep', 'showcase', 'impact'];
 }
 
-/** Takes the fitting storyboard that the `earlier` videos of this content type have used least. */
+/** Takes the fitting storyboard that the `earlierVariants` of this content type have used least. */
 function selectStoryboardId(
   message: Message,
   layoutId: string,
-  earlier: ListedVariant[],
+  earlierVariants: ListedVariant[],
 ): StoryboardId {
-  const usedIds = earlier
+  const usedIds = earlierVariants
     .filter((other) => other.message.contentType === message.contentType)
     .map(({ video }) => video?.storyboardId);
   const countUses = (id: StoryboardId): number => usedIds.filter((used) => used === id).length;
@@ -105,7 +114,7 @@ export function listVideoVariants(content: Content): ListedVariant[] {
     if (!hasVideo(content, message)) {
       continue;
     }
-    const { artworkSet, heroId, paletteId } = selectLook(content, message, variants);
+    const { artworkSet, heroId, paletteId } = selectOpeningStyle(content, message, variants);
     const subjectId = getSubjectId(message);
     const rank = variants.filter((other) => getSubjectId(other.message) === subjectId).length;
     const laterCount = variants.filter((other) => other.rank > 0).length;
