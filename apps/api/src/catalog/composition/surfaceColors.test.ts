@@ -13,6 +13,10 @@ test('a fraction above 1 deepens the second colour, down to a channel of 0', () 
   expect(mixColors('#FFFFFF', '#FFEE10', 2)).toBe('#FFDD00');
 });
 
+test('a fraction above 1 lightens the second colour, up to a channel of 255', () => {
+  expect(mixColors('#000000', '#F04010', 2)).toBe('#FF8020');
+});
+
 test('a card on a dark background is paper', () => {
   expect(getCardColor(palettes.midnight)).toBe(PAPER_COLOR);
 });

@@ -17,7 +17,9 @@ export function mixColors(first: Color, second: Color, fraction: number): Color 
   const secondChannels = parseChannels(second);
   const digits = parseChannels(first).map((channel, index) => {
     const mixed = channel + ((secondChannels[index] ?? 0) - channel) * fraction;
-    return Math.max(0, Math.round(mixed)).toString(16).padStart(2, '0');
+    return Math.min(Math.max(Math.round(mixed), 0), 255)
+      .toString(16)
+      .padStart(2, '0');
   });
   return `#${digits.join('').toUpperCase()}`;
 }

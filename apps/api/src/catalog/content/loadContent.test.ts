@@ -58,8 +58,8 @@ test('copy combines the words of a language with the figures of the message', ()
   });
 });
 
-test('an unknown message id is named in the error', () => {
-  expect(() => getCopy(content, 'biryani', 'en')).toThrow('no message with id "biryani"');
+test.each(['biryani', 'constructor'])('the unknown message id %s is named in the error', (id) => {
+  expect(() => getCopy(content, id, 'en')).toThrow(`no message with id "${id}"`);
 });
 
 test.each(LANGUAGE_CODES)('%s copy is within the limits of the layouts', (language) => {

@@ -53,7 +53,7 @@ export function getRecord<TRecord>(
   id: string,
   description: string,
 ): TRecord {
-  const record = records[id];
+  const record = Object.hasOwn(records, id) ? records[id] : undefined;
   if (record === undefined) {
     throw new Error(`The catalog has no ${description} with id "${id}"`);
   }

@@ -70,6 +70,10 @@ test('overlapsText reports glyphs that touch other glyphs', async () => {
   expect(await listBrokenRules(layers)).toEqual(['overlapsText']);
 });
 
+test('a blank text overlaps nothing', async () => {
+  expect(await listBrokenRules([buildText(), buildText({ id: 'blank', text: ' ' })])).toEqual([]);
+});
+
 test('boxes may overlap if their glyphs do not', async () => {
   expect(await listBrokenRules([buildText(), buildText({ id: 'second', y: 470 })])).toEqual([]);
 });

@@ -43,6 +43,11 @@ function isHeadline({ role, fontSize }: TextLayer): boolean {
   );
 }
 
+/** A blank text has no glyph frame to compare. */
+function hasVisibleGlyphs({ layout }: MeasuredText): boolean {
+  return layout.lines.some((line) => line.runs.length > 0);
+}
+
 function isFailingShare(
   { samples, maxFailingShare }: TextContext,
   isFailing: (sample: BackgroundSample) => boolean,
@@ -101,7 +106,10 @@ async function checkScene(
   maxFailingShare: number,
 ): Promise<QualityFault[]> {
   const sampleBackground = await createBackgroundSampler(scene, document.aspect, loadImage);
-  const texts = scene.layers.filter((layer) => layer.kind === 'text').map(measureTextLayer);
+  const texts = scene.layers
+    .filter((layer) => layer.kind === 'text')
+    .map(measureTextLayer)
+    .filter(hasVisibleGlyphs);
   return texts.flatMap((text) => {
     const otherTexts = texts.filter((other) => other !== text);
     const samples = sampleBackground(text.glyphFrame);
