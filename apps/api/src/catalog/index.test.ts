@@ -29,13 +29,14 @@ test('composing twice gives the same document', () => {
   );
 });
 
-test('template ids are distinct UUIDs', () => {
-  const ids = z
-    .uuid()
-    .array()
-    .parse(templates.map(({ id }) => id));
+test('template ids are UUIDs', () => {
+  const idSchema = z.uuid();
 
-  expect(new Set(ids).size).toBe(templates.length);
+  expect(templates.filter(({ id }) => !idSchema.safeParse(id).success)).toEqual([]);
+});
+
+test('template ids are distinct', () => {
+  expect(new Set(templates.map(({ id }) => id)).size).toBe(templates.length);
 });
 
 test('a template carries the brand overlay of its document', () => {
@@ -44,16 +45,16 @@ test('a template carries the brand overlay of its document', () => {
   expect(template.brandOverlay).toEqual(catalog.composeDocument(template.composition).brandOverlay);
 });
 
-test('every template refers to a known category and occasion', () => {
-  const categoryIds = catalog.categories.map(({ id }) => id);
-  const occasionIds = [null, ...catalog.occasions.map(({ id }) => id)];
+test('every template refers to a known category', () => {
+  const categoryIds = new Set(catalog.categories.map(({ id }) => id));
 
-  expect(categoryIds).toEqual(
-    expect.arrayContaining([...new Set(templates.map((t) => t.categoryId))]),
-  );
-  expect(occasionIds).toEqual(
-    expect.arrayContaining([...new Set(templates.map((t) => t.occasionId))]),
-  );
+  expect(templates.filter(({ categoryId }) => !categoryIds.has(categoryId))).toEqual([]);
+});
+
+test('every template refers to a known occasion or to none', () => {
+  const occasionIds = new Set([null, ...catalog.occasions.map(({ id }) => id)]);
+
+  expect(templates.filter(({ occasionId }) => !occasionIds.has(occasionId))).toEqual([]);
 });
 
 test.each(LANGUAGE_CODES)('restaurants have at least 6 layouts in %s', (language) => {

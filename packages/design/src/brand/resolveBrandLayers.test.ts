@@ -99,12 +99,15 @@ test.each(OVERLAY_CASES)('$style at $aspect shows exactly the filled fields', (o
   }
 });
 
-test.each(OVERLAY_CASES)('$style at $aspect leaves no gap around a lone name', (overlayCase) => {
+test.each(OVERLAY_CASES)('$style at $aspect shows a name without other fields', (overlayCase) => {
   const layers = resolveLayers(keepFields(TYPICAL_BRAND, []), overlayCase);
 
-  const [name, ...otherContent] = layers.filter(isContent);
-  expect(name.text).toBe('Sample Cafe');
-  expect(otherContent).toEqual([]);
+  expect(layers.filter(isContent)).toMatchObject([{ text: 'Sample Cafe' }]);
+});
+
+test.each(OVERLAY_CASES)('$style at $aspect leaves no gap around only a name', (overlayCase) => {
+  const layers = resolveLayers(keepFields(TYPICAL_BRAND, []), overlayCase);
+  const name = layers.find(isContent);
   const panelHeight = layers.find(({ id }) => id === 'brand-panel')?.height ?? 0;
   expect(panelHeight - overlayCase.overlay.bottomInset).toBeLessThanOrEqual(name.height + 60);
 });
@@ -122,16 +125,19 @@ test.each(OVERLAY_CASES)('$style at $aspect never overlaps two fields', (overlay
   }
 });
 
+test.each(OVERLAY_CASES)('$style at $aspect stays inside its zones', (overlayCase) => {
+  const zones = getBrandZones(overlayCase.overlay, overlayCase.aspect);
+  const layers = resolveEveryKit(overlayCase).flat();
+
+  expect(layers.filter((layer) => !zones.some((zone) => containsBox(zone, layer)))).toEqual([]);
+});
+
 test.each(OVERLAY_CASES)(
-  '$style at $aspect stays inside its zones and the canvas',
-  (overlayCase) => {
-    const zones = getBrandZones(overlayCase.overlay, overlayCase.aspect);
-    const canvas = { x: 0, y: 0, ...getCanvasSize(overlayCase.aspect) };
+  'the zones of $style at $aspect are on the canvas',
+  ({ overlay, aspect }) => {
+    const canvas = { x: 0, y: 0, ...getCanvasSize(aspect) };
 
-    const layers = resolveEveryKit(overlayCase).flat();
-
-    expect(layers.filter((layer) => !zones.some((zone) => containsBox(zone, layer)))).toEqual([]);
-    expect(zones.filter((zone) => !containsBox(canvas, zone))).toEqual([]);
+    expect(getBrandZones(overlay, aspect).filter((zone) => !containsBox(canvas, zone))).toEqual([]);
   },
 );
 

@@ -41,10 +41,16 @@ test('a transition does not change the number of frames', () => {
   expect(createTimeline(buildVideo([2.5, 3.3, 9.2])).frameCount).toBe(450);
 });
 
-test('a timeline is plain data, the same for the same document', () => {
+test('a timeline is plain data', () => {
+  const timeline = createTimeline(buildVideo([5, 5], { particles: 'confetti' }));
+
+  expect(structuredClone(timeline)).toStrictEqual(timeline);
+});
+
+test('the same document gives the same timeline', () => {
   const document = buildVideo([5, 5], { particles: 'confetti' });
 
-  expect(structuredClone(createTimeline(document))).toEqual(createTimeline(document));
+  expect(createTimeline(document)).toEqual(createTimeline(document));
 });
 
 test('frame 0 shows every layer, in place', () => {
@@ -53,12 +59,17 @@ test('frame 0 shows every layer, in place', () => {
   expect(scene.layers.slice(1)).toEqual(SAMPLE_LAYERS.slice(1).map(() => REST_STATE));
 });
 
-test('no layer of the first scene ever fades or jumps', () => {
+test('no layer of the first scene ever fades', () => {
+  const states = SAMPLE_LAYERS.flatMap(({ id }) => listStates(TIMELINE, 0, id));
+
+  expect(states.filter((state) => state.opacity !== 1)).toEqual([]);
+});
+
+test('no layer of the first scene jumps in scale', () => {
   for (const { id } of SAMPLE_LAYERS) {
     const states = listStates(TIMELINE, 0, id);
     const steps = states.slice(1).map((state, index) => state.scale - states[index].scale);
 
-    expect(states.every((state) => state.opacity === 1)).toBe(true);
     expect(Math.max(...steps.map(Math.abs))).toBeLessThan(0.03);
   }
 });

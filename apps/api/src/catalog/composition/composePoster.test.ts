@@ -53,7 +53,9 @@ test('the sample covers every layout, language and aspect', () => {
 
 test.each(LANGUAGE_CODES)('%s templates pass the quality check', async (language) => {
   const faults = [];
-  for (const { name, document } of posters.filter((p) => p.document.language === language)) {
+  for (const { name, document } of posters.filter(
+    (poster) => poster.document.language === language,
+  )) {
     faults.push(...(await checkDocument(document)).map((fault) => ({ name, ...fault })));
   }
 

@@ -73,9 +73,11 @@ test.each(['quote', 'good-morning', 'good-night'])('%s has 8 messages', (content
 test('a solemn occasion has no offer', () => {
   const solemnIds = messages
     .filter(({ moods }) => moods.includes('solemn'))
-    .map((m) => m.occasionId);
+    .map((message) => message.occasionId);
 
-  expect(messages.filter((m) => m.offer && solemnIds.includes(m.occasionId))).toEqual([]);
+  expect(
+    messages.filter((message) => message.offer && solemnIds.includes(message.occasionId)),
+  ).toEqual([]);
 });
 
 test('each language has search terms for each category, occasion and content type', () => {
@@ -89,7 +91,9 @@ test('each language has search terms for each category, occasion and content typ
 });
 
 test('each message has a free variant', () => {
-  const freeMessages = new Set(variants.filter((v) => v.tier === 'free').map((v) => v.message));
+  const freeMessages = new Set(
+    variants.filter((variant) => variant.tier === 'free').map((variant) => variant.message),
+  );
 
   expect(messages.filter((message) => !freeMessages.has(message))).toEqual([]);
 });
@@ -101,14 +105,16 @@ test('a quarter of the variants is premium', () => {
 });
 
 test('there are at least 2,600 distinct compositions', () => {
-  const keys = variants.map((v) => [v.message.id, v.artworkSet.id, v.heroId, v.paletteId].join());
+  const keys = variants.map((variant) =>
+    [variant.message.id, variant.artworkSet.id, variant.heroId, variant.paletteId].join(),
+  );
 
   expect(new Set(keys).size).toBeGreaterThanOrEqual(2600);
 });
 
 test('each illustration appears in a template', () => {
   const usedIds = new Set(
-    variants.flatMap((v) => [v.heroId, ...Object.values(v.artworkSet.slots)]),
+    variants.flatMap((variant) => [variant.heroId, ...Object.values(variant.artworkSet.slots)]),
   );
 
   expect(artworks.filter(({ id, kind }) => kind === 'hero' && !usedIds.has(id))).toEqual([]);

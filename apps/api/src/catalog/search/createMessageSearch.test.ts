@@ -30,7 +30,9 @@ test.each(LANGUAGE_CODES)('the name of every occasion in %s finds its messages',
 });
 
 test.each(['vacancy', 'नौकरी', 'வேலைவாய்ப்பு'])('"%s" finds every hiring message', (query) => {
-  const hiringMessages = Object.values(content.messages).filter((m) => m.contentType === 'hiring');
+  const hiringMessages = Object.values(content.messages).filter(
+    (message) => message.contentType === 'hiring',
+  );
 
   expect(findMessages(query)).toEqual(expect.arrayContaining(hiringMessages));
 });

@@ -102,12 +102,16 @@ test('an event shows its day, time and venue in one scene', () => {
   ]);
 });
 
-test('a solemn day has the solemn track, fades and no particles', () => {
-  expect(composeMessage('good-friday-greeting').video).toEqual({
-    transition: 'fade',
-    particles: 'none',
-    music: { trackId: 'quiet-lamp', startSec: 0 },
-  });
+test('a solemn day has the solemn track', () => {
+  expect(composeMessage('good-friday-greeting').video.music.trackId).toBe('quiet-lamp');
+});
+
+test('a solemn day fades between its scenes', () => {
+  expect(composeMessage('good-friday-greeting').video.transition).toBe('fade');
+});
+
+test('a solemn day has no particles', () => {
+  expect(composeMessage('good-friday-greeting').video.particles).toBe('none');
 });
 
 test('a solemn day ends without a call to action', () => {

@@ -4,7 +4,7 @@ import { getPriority, tmpdir } from 'node:os';
 import path from 'node:path';
 import { once } from 'node:events';
 import { parseChannels, setVideoDuration } from '@toran/design';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { drawReferenceFrame } from '../../../test/drawReferenceFrame';
 import { getMaxBlockDifference } from '../../../test/pixels';
@@ -60,12 +60,12 @@ function getAudioPeak({ outputPath }, startSec) {
 /** The video process is the parent of the ffmpeg that writes `outputPath`. */
 function findProcessIds({ outputPath }) {
   const lines = execFileSync('ps', ['-eww', '-o', 'pid=,ppid=,args=']).toString().split('\n');
-  const [ffmpegId, drawerId] = lines
+  const [ffmpegId, drawingProcessId] = lines
     .find((line) => line.includes(outputPath))
     .trim()
     .split(/\s+/)
     .map(Number);
-  return { ffmpegId, drawerId };
+  return { ffmpegId, drawingProcessId };
 }
 
 /** A process that has ended but has not been reaped is in state Z. */
@@ -73,7 +73,7 @@ function isRunning(processId) {
   return /^[^Z]/.test(spawnSync('ps', ['-o', 'stat=', '-p', `${processId}`]).stdout.toString());
 }
 
-function existsProcess(processId) {
+function doesProcessExist(processId) {
   return spawnSync('ps', ['-p', `${processId}`]).status === 0;
 }
 
@@ -212,31 +212,50 @@ test('progress rises in steps from 0 to 1', () => {
 });
 
 test('both processes run at a lower priority', async () => {
-  const { controller, failure, ffmpegId, drawerId } = await startLongRender('priority.mp4');
+  const { controller, failure, ffmpegId, drawingProcessId } = await startLongRender('priority.mp4');
 
-  const priorities = [getPriority(ffmpegId), getPriority(drawerId)];
+  const priorities = [getPriority(ffmpegId), getPriority(drawingProcessId)];
   controller.abort();
   await failure;
 
   expect(Math.min(...priorities)).toBeGreaterThanOrEqual(10);
 });
 
-test.each([
+describe.each([
   ['an abort', ({ controller }) => controller.abort(), 'aborted'],
   [
     "ffmpeg's death",
     ({ ffmpegId }) => process.kill(ffmpegId, 'SIGKILL'),
     'ffmpeg ended with SIGKILL',
   ],
-  ["the drawing process's death", ({ drawerId }) => process.kill(drawerId, 'SIGKILL'), 'SIGKILL'],
-])('%s rejects, and leaves no file or process', async (name, interrupt, message) => {
-  const render = await startLongRender(`${name}.mp4`);
+  [
+    "the drawing process's death",
+    ({ drawingProcessId }) => process.kill(drawingProcessId, 'SIGKILL'),
+    'SIGKILL',
+  ],
+])('after %s', (name, interrupt, message) => {
+  let render;
+  let error;
 
-  interrupt(render);
+  beforeAll(async () => {
+    render = await startLongRender(`${name}.mp4`);
+    interrupt(render);
+    error = await render.failure;
+  });
 
-  expect((await render.failure).message).toContain(message);
-  expect(existsSync(render.job.outputPath)).toBe(false);
-  await expect.poll(() => [render.ffmpegId, render.drawerId].filter(isRunning)).toEqual([]);
+  test('the render rejects with the cause', () => {
+    expect(error.message).toContain(message);
+  });
+
+  test('no file remains', () => {
+    expect(existsSync(render.job.outputPath)).toBe(false);
+  });
+
+  test('no process remains', async () => {
+    await expect
+      .poll(() => [render.ffmpegId, render.drawingProcessId].filter(isRunning))
+      .toEqual([]);
+  });
 });
 
 test('a second job reuses the process of the first', async () => {
@@ -244,13 +263,13 @@ test('a second job reuses the process of the first', async () => {
 
   const second = await renderSmallJob(renderer, 'second.mp4');
 
-  expect(second.drawerId).toBe(first.drawerId);
+  expect(second.drawingProcessId).toBe(first.drawingProcessId);
 });
 
 test('a job after the death of an idle process gets a new one', async () => {
-  const { drawerId } = await renderSmallJob(renderer, 'before.mp4');
-  process.kill(drawerId, 'SIGKILL');
-  await expect.poll(() => existsProcess(drawerId)).toBe(false);
+  const { drawingProcessId } = await renderSmallJob(renderer, 'before.mp4');
+  process.kill(drawingProcessId, 'SIGKILL');
+  await expect.poll(() => doesProcessExist(drawingProcessId)).toBe(false);
 
   const { job } = await renderSmallJob(renderer, 'after.mp4');
 
@@ -260,17 +279,17 @@ test('a job after the death of an idle process gets a new one', async () => {
 test('an idle process ends after idleTimeoutMs', async () => {
   const idleRenderer = createVideoRenderer({ processModulePath, idleTimeoutMs: 0 });
 
-  const { drawerId } = await renderSmallJob(idleRenderer, 'idle.mp4');
+  const { drawingProcessId } = await renderSmallJob(idleRenderer, 'idle.mp4');
 
-  await expect.poll(() => isRunning(drawerId), { timeout: 10_000 }).toBe(false);
+  await expect.poll(() => isRunning(drawingProcessId), { timeout: 10_000 }).toBe(false);
 });
 
 test('a process ends with its job number maxJobCount', async () => {
   const singleJobRenderer = createVideoRenderer({ processModulePath, maxJobCount: 1 });
 
-  const { drawerId } = await renderSmallJob(singleJobRenderer, 'last.mp4');
+  const { drawingProcessId } = await renderSmallJob(singleJobRenderer, 'last.mp4');
 
-  expect(isRunning(drawerId)).toBe(false);
+  expect(isRunning(drawingProcessId)).toBe(false);
 });
 
 test('an idle process that loses its parent ends', async () => {
@@ -282,17 +301,25 @@ test('an idle process that loses its parent ends', async () => {
   expect(await once(child, 'exit')).toEqual([0, null]);
 });
 
-test('a video process that loses its parent ends ffmpeg and removes the file', async () => {
+describe('a video process that loses its parent', () => {
   const job = buildLongJob('orphan.mp4');
-  const child = forkVideoProcess(job);
-  await once(child, 'message');
-  const { ffmpegId } = findProcessIds(job);
+  let ffmpegId;
 
-  child.disconnect();
-  await once(child, 'exit');
+  beforeAll(async () => {
+    const child = forkVideoProcess(job);
+    await once(child, 'message');
+    ffmpegId = findProcessIds(job).ffmpegId;
+    child.disconnect();
+    await once(child, 'exit');
+  });
 
-  expect(isRunning(ffmpegId)).toBe(false);
-  expect(existsSync(job.outputPath)).toBe(false);
+  test('ends ffmpeg', () => {
+    expect(isRunning(ffmpegId)).toBe(false);
+  });
+
+  test('removes the file', () => {
+    expect(existsSync(job.outputPath)).toBe(false);
+  });
 });
 
 test('a missing photo is an error that names it', async () => {
