@@ -1,7 +1,7 @@
 import {
   CANVAS_WIDTH,
   DOCUMENT_VERSION,
-  LANGUAGES,
+  isRightToLeftLanguage,
   type Aspect,
   type BrandOverlay,
   type BrandOverlayStyle,
@@ -66,13 +66,12 @@ function orderLayers(layers: Layer[]): Layer[] {
   ];
 }
 
-export function isRightToLeft(language: LanguageCode): boolean {
-  return LANGUAGES[language].script === 'arabic';
-}
-
 /** The header of the split style stays at the left, where a mirrored page has its artwork. */
 function createPosterPage({ language, aspect }: PosterStyle, brandStyle: BrandOverlayStyle): Page {
-  return createPage(aspect, brandStyle === 'split' && isRightToLeft(language) ? 'bar' : brandStyle);
+  return createPage(
+    aspect,
+    brandStyle === 'split' && isRightToLeftLanguage(language) ? 'bar' : brandStyle,
+  );
 }
 
 function getLayout({ artworkSet }: PosterStyle): BaseLayout {
@@ -116,7 +115,9 @@ function createLayers<TCopy extends Copy>(
     fonts: selectFonts(artworkSet.typefaceId, language),
     copy,
   });
-  return orderLayers(isRightToLeft(language) ? layers.map(mirrorLayer) : layers).map(roundLayer);
+  return orderLayers(isRightToLeftLanguage(language) ? layers.map(mirrorLayer) : layers).map(
+    roundLayer,
+  );
 }
 
 /** Like `composePoster`, for a `layout` that need not be the catalog's. */

@@ -2,6 +2,7 @@ import {
   applyFrame,
   getCanvasSize,
   getCenter,
+  isRightToLeftLanguage,
   keepFrameOnCanvas,
   replaceLayer,
   rotateFrame,
@@ -11,7 +12,6 @@ import {
   type Layer,
   type Vector,
 } from '@toran/design';
-import { isRightToLeft } from '../../catalog/composition/composePoster';
 import { checkDocument } from '../../catalog/quality/checkDocument';
 import type { LoadImage } from '../../rendering';
 import type { Edition } from './copyTask';
@@ -27,7 +27,7 @@ const MAX_SINGLE_CHECK_COUNT = 6;
 
 /** A right-to-left layout is the mirror image of a left-to-right one. */
 function isMirrored(source: Edition, target: Edition): boolean {
-  return isRightToLeft(source.language) !== isRightToLeft(target.language);
+  return isRightToLeftLanguage(source.language) !== isRightToLeftLanguage(target.language);
 }
 
 function getNewCenter(
