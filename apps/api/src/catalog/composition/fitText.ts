@@ -1,15 +1,13 @@
 import {
   createTextLayer,
-  FONT_METRICS,
   getLineHeight,
-  measureTextWidth,
   type Box,
   type FontId,
   type TextAlignment,
   type TextLayer,
 } from '@toran/design';
 import { LRUCache } from 'lru-cache';
-import { measureText } from '../../rendering/measureText';
+import { balanceLines, measureWords } from './balanceLines';
 import { measureGlyphBox } from './glyphBox';
 
 export type TextStyle = Pick<TextLayer, 'id' | 'role' | 'fontId' | 'fontSize' | 'color'> &
@@ -49,48 +47,6 @@ const PROBE_WIDTH = 100_000;
 
 /** A stack measures the same lines at each scale that it tries. */
 const lineBreakingCache = new LRUCache<string, LineBreaking>({ max: 10_000 });
-
-type Word = { text: string; width: number };
-
-type BalancedLines = { lines: string[]; width: number };
-
-/**
- * Splits `words` into `lineCount` lines so that the widest line is as narrow as possible. `cache`
- * holds the results for the suffixes of `words`.
- */
-function balanceLines(
-  words: Word[],
-  lineCount: number,
-  cache = new Map<string, BalancedLines>(),
-): BalancedLines {
-  if (lineCount === 1) {
-    const width = words.reduce((total, word) => total + word.width, 0);
-    return { lines: [words.map((word) => word.text).join(' ')], width };
-  }
-  let best: BalancedLines = { lines: [], width: Infinity };
-  for (let wordCount = 1; wordCount <= words.length - lineCount + 1; wordCount++) {
-    const first = balanceLines(words.slice(0, wordCount), 1);
-    if (first.width >= best.width) {
-      break;
-    }
-    const restKey = `${words.length - wordCount} ${lineCount - 1}`;
-    const rest = cache.get(restKey) ?? balanceLines(words.slice(wordCount), lineCount - 1, cache);
-    cache.set(restKey, rest);
-    const width = Math.max(first.width, rest.width);
-    if (width < best.width) {
-      best = { lines: [...first.lines, ...rest.lines], width };
-    }
-  }
-  return best;
-}
-
-/** Each width includes the space after the word, in em. A time such as "4 pm" is one word. */
-function measureWords(text: string, fontId: FontId): Word[] {
-  return text.split(/[ \n]+(?![ap]m\b)/).map((word) => ({
-    text: word,
-    width: measureTextWidth(word, fontId, measureText) + FONT_METRICS[fontId].spaceWidth,
-  }));
-}
 
 function scaleBox({ x, y, width, height }: Box, scale: number): Box {
   return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };

@@ -1,4 +1,4 @@
-import type { Box, Layer, TextAlignment } from '@toran/design';
+import { ALIGNMENT_FRACTIONS, type Box, type Layer, type TextAlignment } from '@toran/design';
 
 export type Column = { x: number; width: number; alignment: TextAlignment };
 
@@ -32,8 +32,6 @@ const GAP_SCALE_EXPONENT = 0.7;
 /** Gaps grow by at most this factor to use the spare height of a zone. */
 const MAX_GAP_GROWTH = 1.35;
 
-const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
-
 /** Returns the left edge of something `width` wide that is aligned in `column`. */
 export function alignInColumn(column: Column, width: number): number {
   return column.x + (column.width - width) * ALIGNMENT_FRACTIONS[column.alignment];
@@ -44,7 +42,7 @@ export function narrowColumn(column: Column, maxWidth = Infinity): Column {
   return { ...column, x: alignInColumn(column, width), width };
 }
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -64,6 +62,11 @@ export function joinBlocks(blocks: Block[], gaps: number[]): Block {
   return { height, layers };
 }
 
+/** Returns 0 for the top edge and 1 for the bottom edge. A centred anchor stays centred. */
+function getNearestEdgeAnchor(anchorY: number): number {
+  return anchorY === 0.5 ? anchorY : Math.round(anchorY);
+}
+
 /** Like `createStack`, but also returns the edges of the stack, so that artwork can take the rest. */
 export function placeStack(
   items: (StackItem | null)[],
@@ -72,17 +75,17 @@ export function placeStack(
 ): PlacedStack {
   const presentItems = items.filter((item) => item !== null);
   const column = { x: zone.x, width: zone.width, alignment };
-  const gapTotal = sum(presentItems.slice(1).map((item) => item.gap));
+  const gapTotal = sumValues(presentItems.slice(1).map((item) => item.gap));
   for (let scale = 1; ; scale *= SCALE_STEP) {
     const blocks = presentItems.map((item) => item.createBlock(column, scale));
     const maxHeight = zone.height + extraHeight * Math.min(1, ((1 - scale) / (1 - MIN_SCALE)) ** 2);
-    const freeHeight = maxHeight - sum(blocks.map((block) => block.height));
+    const freeHeight = maxHeight - sumValues(blocks.map((block) => block.height));
     const minGapScale = scale ** GAP_SCALE_EXPONENT;
     if (freeHeight >= gapTotal * minGapScale || scale < MIN_SCALE) {
       const gapScale = Math.min(freeHeight / (gapTotal || 1), minGapScale * MAX_GAP_GROWTH);
       const gaps = presentItems.map((item) => item.gap * gapScale);
       const { height, layers } = joinBlocks(blocks, gaps);
-      const overflowAnchorY = (Math.sign(anchorY - 0.5) + 1) / 2;
+      const overflowAnchorY = getNearestEdgeAnchor(anchorY);
       const top =
         zone.y + (zone.height - height) * (height > zone.height ? overflowAnchorY : anchorY);
       return { layers: offsetLayers(layers, top), top, bottom: top + height };

@@ -1,9 +1,9 @@
 import {
   detectScript,
-  getContrastRatio,
-  type TextShadow,
+  isDarkColor,
   measureTextWidth,
   type FontId,
+  type TextShadow,
 } from '@toran/design';
 import { measureText } from '../../rendering';
 import type { Palette } from '../content/schemas';
@@ -75,8 +75,9 @@ export function createTextItem(
 
 /** Light text gets a shadow in the palette's depth colour; dark text gets none. */
 export function selectShadow({ headline, depth }: Palette): TextShadow | null {
-  const isLight = getContrastRatio(headline, '#000000') > getContrastRatio(headline, '#FFFFFF');
-  return isLight ? { color: depth, opacity: 0.7, offsetX: 0, offsetY: 0.035, blur: 0.02 } : null;
+  return isDarkColor(headline)
+    ? null
+    : { color: depth, opacity: 0.7, offsetX: 0, offsetY: 0.035, blur: 0.02 };
 }
 
 /** Indian scripts have tall lines, so two short parts can be set larger on one line than on two. */
