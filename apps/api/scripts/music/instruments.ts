@@ -1,4 +1,4 @@
-export type Instrument = { program: number; lowestKey: number; highestKey: number };
+type Instrument = { program: number; lowestKey: number; highestKey: number };
 
 /** Zero-based General MIDI programs, with the MIDI keys that each instrument plays well. */
 export const INSTRUMENTS = {
@@ -58,8 +58,8 @@ export const DRUM_KEYS = {
   sleighBells: 83,
 } as const;
 
-export type InstrumentName = keyof typeof INSTRUMENTS;
-export type DrumKitName = keyof typeof DRUM_KIT_PROGRAMS;
+type InstrumentName = keyof typeof INSTRUMENTS;
+type DrumKitName = keyof typeof DRUM_KIT_PROGRAMS;
 export type DrumName = keyof typeof DRUM_KEYS;
 
 export function isDrumKit(name: InstrumentName | DrumKitName): name is DrumKitName {

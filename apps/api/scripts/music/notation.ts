@@ -1,4 +1,4 @@
-export type Step = {
+type Step = {
   symbol: string;
   octave: number;
   hasGlide: boolean;

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { getCanvasFont } from './fonts';
 
 /** The extent of the glyphs above and below the baseline, in em. */
-export type GlyphBounds = { ascent: number; descent: number };
+type GlyphBounds = { ascent: number; descent: number };
 
 type TextMetrics = GlyphBounds & { width: number };
 

@@ -16,7 +16,7 @@ import { measureText } from './measureText';
 /** Returns the decoded image of `source`, at any resolution. */
 export type LoadImage = (source: ImageSource) => Promise<Image>;
 
-export type RenderOptions = {
+type RenderOptions = {
   /** In pixels. */
   outputWidth: number;
   brand: BrandDetails | null;

@@ -9,7 +9,7 @@ import {
   type TextSpecification,
 } from './overlayParts';
 
-export type ContactColors = { iconColor: Color; textColor: Color };
+type ContactColors = { iconColor: Color; textColor: Color };
 
 const PHONE_FONT_SIZE = 30;
 const ICON_SIZE = 28;

@@ -7,7 +7,7 @@ type ContactCell = { item: ContactItem; width: number };
 
 type ContactRow = { cells: ContactCell[]; height: number };
 
-export type ContactRows = { width: number; height: number; rows: ContactRow[] };
+type ContactRows = { width: number; height: number; rows: ContactRow[] };
 
 const ROW_HEIGHT = 42;
 const WRAPPED_ROW_HEIGHT = 58;

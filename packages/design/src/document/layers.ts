@@ -16,7 +16,7 @@ export type LayerAnimation = {
   motion: (typeof LAYER_MOTIONS)[number];
 };
 
-export type LayerBase = Box & {
+type LayerBase = Box & {
   /** Unique within its scene. */
   id: string;
   /** Degrees, clockwise, about the centre of the box. */
@@ -31,8 +31,8 @@ export type LayerBase = Box & {
 export const IMAGE_ROLES = ['background', 'hero', 'photo', 'ornament', 'logo'] as const;
 export const IMAGE_MASKS = ['none', 'rounded', 'circle', 'arch'] as const;
 
-export type ImageRole = (typeof IMAGE_ROLES)[number];
-export type ImageMask = (typeof IMAGE_MASKS)[number];
+type ImageRole = (typeof IMAGE_ROLES)[number];
+type ImageMask = (typeof IMAGE_MASKS)[number];
 
 export type ImageSource =
   { kind: 'artwork'; artworkId: string } | { kind: 'media'; mediaId: string };
@@ -58,13 +58,13 @@ export type ShapeGeometry =
   /** SVG path `data` in a `width` × `height` space, stretched to the layer's box. */
   | { kind: 'path'; data: string; width: number; height: number };
 
-export type GradientStop = { offset: number; color: Color; opacity: number };
+type GradientStop = { offset: number; color: Color; opacity: number };
 
 export type ShapeFill =
   | { kind: 'solid'; color: Color }
   | { kind: 'gradient'; direction: 'horizontal' | 'vertical'; stops: GradientStop[] };
 
-export type ShapeStroke = { color: Color; width: number };
+type ShapeStroke = { color: Color; width: number };
 
 export type ShapeLayer = LayerBase & {
   kind: 'shape';

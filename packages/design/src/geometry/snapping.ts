@@ -3,7 +3,7 @@ import type { Box, Size } from '../document/layers';
 import { getCenter, moveFrame, rotateVector, type Frame } from './frames';
 
 /** The position of the vertical (`x`) and horizontal (`y`) line that a frame has snapped to. */
-export type Guides = { x: number | null; y: number | null };
+type Guides = { x: number | null; y: number | null };
 
 export type SnappedFrame = { frame: Frame; guides: Guides };
 

@@ -1,6 +1,6 @@
 import type { Script } from './scripts';
 
-export type FontDefinition = {
+type FontDefinition = {
   /** Module specifier of the font file. Its package is pinned, because metrics must not change. */
   file: string;
   label: string;

@@ -12,7 +12,7 @@ import { positionRuns, type TextRun } from './runs';
 import { getFontForScript } from './scriptFonts';
 import { detectScript } from './scripts';
 
-export type TextLine = { text: string; width: number; baselineY: number; runs: TextRun[] };
+type TextLine = { text: string; width: number; baselineY: number; runs: TextRun[] };
 
 /** Lengths are in canvas units, and positions are relative to the layer's box. */
 export type TextLayout = {

@@ -8,11 +8,11 @@ export type MeasureText = (text: string, fontId: RunFontId) => number;
 export type MeasuredSegment = TextSegment & { width: number };
 
 /** Widths are in em. `spaceWidth` is the width of a space after the word. */
-export type MeasuredWord = { segments: MeasuredSegment[]; width: number; spaceWidth: number };
+type MeasuredWord = { segments: MeasuredSegment[]; width: number; spaceWidth: number };
 
 export type MeasuredParagraph = { direction: TextDirection; words: MeasuredWord[] };
 
-export type ParagraphStyle = { fontId: FontId; letterSpacing: number };
+type ParagraphStyle = { fontId: FontId; letterSpacing: number };
 
 /** Pasted text often carries direction marks, soft hyphens and zero-width spaces. */
 const FORMATTING_PATTERN = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;

@@ -1,7 +1,7 @@
 import { FONT_IDS, FONTS, type FontId } from './fonts';
 import { SCRIPTS, type Script } from './scripts';
 
-export type FontStyle = 'display' | 'body' | 'strong';
+type FontStyle = 'display' | 'body' | 'strong';
 
 /** The default font of each style, and the Noto font that supplies missing glyphs. */
 // prettier-ignore

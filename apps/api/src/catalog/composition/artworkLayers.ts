@@ -6,7 +6,7 @@ import { getCenteredBox } from './page';
 import type { Point } from './shapes';
 
 /** An image layer, with the boxes of its artwork in canvas coordinates. */
-export type PlacedArtwork = { layer: ImageLayer; subjectBox: Box; textZone: Box };
+type PlacedArtwork = { layer: ImageLayer; subjectBox: Box; textZone: Box };
 
 const CENTER: Point = { x: 0.5, y: 0.5 };
 export const BOTTOM_CENTER: Point = { x: 0.5, y: 1 };

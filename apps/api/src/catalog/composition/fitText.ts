@@ -18,7 +18,7 @@ export type TextStyle = Pick<TextLayer, 'id' | 'role' | 'fontId' | 'fontSize' | 
   };
 
 /** One way to break a text into lines. Lengths are in em. */
-export type LineBreaking = { text: string; width: number; height: number; glyphBox: Box };
+type LineBreaking = { text: string; width: number; height: number; glyphBox: Box };
 
 /** A line breaking at its fitted size. Lengths are in canvas units. */
 export type FittedText = LineBreaking & { fontSize: number };

@@ -8,7 +8,7 @@ import {
   type Size,
 } from '@toran/design';
 
-export type OverlayPlacement = Pick<BrandOverlay, 'style' | 'topInset' | 'bottomInset'>;
+type OverlayPlacement = Pick<BrandOverlay, 'style' | 'topInset' | 'bottomInset'>;
 
 /** The canvas, with the lines that layouts arrange against. */
 export type Page = Size & {

@@ -12,7 +12,7 @@ export type StackItem = {
   createBlock: (column: Column, scale: number) => Block;
 };
 
-export type StackOptions = {
+type StackOptions = {
   alignment: TextAlignment;
   /** Positions a stack that is shorter than its zone: 0 at the top, 1 at the bottom. */
   anchorY?: number;

@@ -93,7 +93,7 @@ const RULES = {
   },
 } satisfies Record<string, (context: TextContext) => boolean>;
 
-export type QualityFault = { rule: keyof typeof RULES; layerId: string };
+type QualityFault = { rule: keyof typeof RULES; layerId: string };
 
 const RULE_NAMES = Object.keys(RULES) as QualityFault['rule'][];
 

@@ -5,7 +5,7 @@ import type { SearchMessages } from './createMessageSearch';
 import { tokenize } from './tokenize';
 
 /** `subjectId` is the id of a category or an occasion. */
-export type ArtworkFilter = { query?: string; subjectId?: string };
+type ArtworkFilter = { query?: string; subjectId?: string };
 
 /** Returns the artwork that users can add to a design and that matches `filter`, best first. */
 export type SearchArtwork = (filter: ArtworkFilter) => Artwork[];

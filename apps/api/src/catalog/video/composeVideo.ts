@@ -86,7 +86,7 @@ function getLaterStyle(
   return { ...style, artworkSet: { ...artworkSet, slots, backingShape } };
 }
 
-export type ScenePlan = ScriptedScene & { style: PosterStyle; layout: BaseLayout };
+type ScenePlan = ScriptedScene & { style: PosterStyle; layout: BaseLayout };
 
 /** Returns what each scene of the video is composed from. */
 export function planScenes(

@@ -4,7 +4,7 @@ import { rm } from 'node:fs/promises';
 import { startDrawingProcess, type DrawingProcess } from './drawingProcess';
 import type { VideoJob, VideoRenderer, VideoRenderOptions } from './videoJob';
 
-export type VideoRendererOptions = {
+type VideoRendererOptions = {
   /** A JavaScript module that runs src/videoProcess.ts. */
   processModulePath: string;
   /** A path, or a command on the PATH. */

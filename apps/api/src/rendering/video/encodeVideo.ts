@@ -9,7 +9,7 @@ import type { GetImagePath } from './imageFiles';
 import type { VideoJob, VideoRenderOptions } from './videoJob';
 import { createYuvFrame, writeYuvBox } from './yuvFrame';
 
-export type EncodeOptions = VideoRenderOptions & { ffmpegPath: string; getImagePath: GetImagePath };
+type EncodeOptions = VideoRenderOptions & { ffmpegPath: string; getImagePath: GetImagePath };
 
 const PROGRESS_INTERVAL_FRAMES = 10;
 

@@ -24,7 +24,7 @@ import { rasterizeLayers } from './sprite';
 import { createSurface, type Surface } from './surface';
 import type { VideoJob } from './videoJob';
 
-export type FrameDrawer = {
+type FrameDrawer = {
   timeline: Timeline;
   /** Shows the frame that was drawn last. */
   canvas: Canvas;

@@ -1,7 +1,7 @@
 // The coefficients are those of BT.709 in limited range. A pixel is little-endian RGBA.
 import type { Box, Size } from '@toran/design';
 
-export type YuvFrame = Size & {
+type YuvFrame = Size & {
   /** Planar yuv420p: the luma plane, then the blue and the red chroma planes at half the size. */
   bytes: Uint8Array;
   /** The RGBA pixels that `bytes` was converted from, two in each element. */

@@ -12,7 +12,7 @@ import {
 import { measureField, type OverlayContext, type TextSpecification } from '../overlayParts';
 
 /** What the bar, card and tab styles share: the identity beside the phone, above contact rows. */
-export type FooterContent = {
+type FooterContent = {
   height: number;
   /** The style draws the phone itself, `width` wide, at the right of the identity row. */
   phone: { item: ContactItem; width: number } | null;
