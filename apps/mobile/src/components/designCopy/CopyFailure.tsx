@@ -8,12 +8,15 @@ import { Text } from '../controls/Text';
 
 /** A retry would get the same answer. */
 const FINAL_ERROR_CODES = ['not_found', 'copy_unavailable', 'premium_required'] as const;
+const DOCUMENT_LIMIT_CODES = ['invalid_request', 'payload_too_large'] as const;
 
 type CopyFailureProps = { error: Error; onRetry: () => void };
 
 export function CopyFailure({ error, onRetry }: CopyFailureProps) {
   const { t } = useTranslation();
-  const finalCode = FINAL_ERROR_CODES.find((code) => hasErrorCode(error, code));
+  const finalCode = DOCUMENT_LIMIT_CODES.some((code) => hasErrorCode(error, code))
+    ? 'copy_unavailable'
+    : FINAL_ERROR_CODES.find((code) => hasErrorCode(error, code));
   return (
     <>
       <View role="alert" className="rounded-input bg-errorSubtle px-3.5 py-3">

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { createTextLayer, updateSceneLayers } from '@toran/design';
 
 import { storeTombstone } from '../../../dev/inMemoryBackend';
 import { buildDesign } from '../../../test/fixtures';
@@ -9,6 +10,16 @@ import { AccountProvider } from '../../navigation/AccountProvider';
 
 const SYNC_DELAY_MS = 1500;
 const DESIGN_LIMIT = { status: 422, code: 'design_limit_reached' };
+const TEXT_FIELDS = {
+  x: 0,
+  y: 0,
+  width: 500,
+  height: 200,
+  role: 'body',
+  fontId: 'anton',
+  fontSize: 40,
+  color: '#231A20',
+};
 
 async function openProfile(options) {
   const app = await renderApp(options);
@@ -25,9 +36,9 @@ function saveDraft(fields) {
   return act(() => Promise.allSettled([save(buildDesign(fields))]));
 }
 
-async function openWithRefusedDraft() {
+async function openWithRefusedDraft(refusal = DESIGN_LIMIT) {
   const app = await openProfile();
-  app.backend.failNextCall('saveDesign', DESIGN_LIMIT);
+  app.backend.failNextCall('saveDesign', refusal);
   await saveDraft({ id: 'design' });
   await advanceTime(SYNC_DELAY_MS);
   return app;
@@ -61,6 +72,29 @@ test('a refused change is reported with the reason', async () => {
 
   expect(screen.getByText('1 change is not backed up')).toBeOnTheScreen();
   expect(screen.getByText(/^You can keep up to 5,000 designs/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['storage_limit_reached', /filled your 2 GB/],
+  ['payload_too_large', /15 MB for a photo and 40 MB for a poster/],
+  ['image_too_large', /photo is too large/],
+])('a change that is refused with %s is reported with the limit', async (code, expectedText) => {
+  await openWithRefusedDraft({ status: 413, code });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a design of more than 256 KB is reported as too large to back up', async () => {
+  await openProfile();
+  const { layersJson } = buildDesign();
+  const layers = Array.from({ length: 100 }, (_value, index) =>
+    createTextLayer({ ...TEXT_FIELDS, id: `text-${index}`, text: 'க'.repeat(1000) }),
+  );
+
+  await saveDraft({ layersJson: updateSceneLayers(layersJson, 0, () => layers) });
+  await advanceTime(SYNC_DELAY_MS);
+
+  expect(screen.getByText(/too many items or too much text to back up/)).toBeOnTheScreen();
 });
 
 test('Retry sends a refused change', async () => {

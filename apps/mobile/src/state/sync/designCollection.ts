@@ -3,6 +3,7 @@ import { listMediaIds, migrateDocument } from '@toran/design';
 import type { ReportProgress, WriteOptions } from '../../api/accountApi';
 import { hasErrorCode } from '../../api/apiError';
 import type { Design, DesignInput } from '../../api/types';
+import { assertDocumentSize } from '../../validation/documentSize';
 import { updateDeviceState } from '../deviceStateStore';
 import { DRAFT_FORMAT, type DraftRecord } from '../draftStorage';
 import { isOnServer } from '../records/editableRecords';
@@ -63,6 +64,7 @@ export function createDesignCollection(
     writeOptions: WriteOptions,
     onProgress: ReportProgress,
   ): Promise<DraftRecord | null> {
+    assertDocumentSize(design.layersJson);
     const mediaFiles = listMediaIds(design.layersJson).map((mediaId) => ({
       mediaId,
       path: imageFiles.getPath({ kind: 'media', mediaId }),
