@@ -38,7 +38,7 @@ export async function readFakeImage(uri: string): Promise<Uint8Array> {
     throw new Error(`No file at URI "${uri}"`);
   }
   const bytes = new Uint8Array(image.byteCount ?? 1000);
-  bytes.set(Buffer.from(image.signature, 'latin1'));
+  bytes.set([...image.signature].map((character) => character.charCodeAt(0)));
   return bytes;
 }
 
