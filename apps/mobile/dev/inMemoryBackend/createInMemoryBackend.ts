@@ -12,7 +12,7 @@ import { createRecords, type Records } from './records';
 import { parseRequest, routeRequest, type ReceivedRequest } from './routeRequest';
 
 /** Replaces the handling of one call. `handleCall` applies it and returns the response body. */
-type Interception = (handleCall: () => unknown) => unknown;
+type Interception = (handleCall: () => unknown, timeoutMs: number) => unknown;
 
 export type Failure = { status: number; code: ErrorCode; retryAfterSec?: number };
 
@@ -31,6 +31,8 @@ export type InMemoryBackend = {
   dropNextResponse: (operationId: OperationId) => void;
   /** Applies the next call, and answers it when the returned function has been called. */
   holdNextResponse: (operationId: OperationId) => () => void;
+  /** Applies the next call, and answers it after `delayMs`, unless the request times out first. */
+  delayNextResponse: (operationId: OperationId, delayMs: number) => void;
   /** Makes each access token invalid. A refresh still succeeds. */
   expireAccessTokens: () => void;
   /** Makes each access token and each refresh token invalid. */
@@ -69,8 +71,9 @@ export function createInMemoryBackend(): InMemoryBackend {
     requests.push(request);
     const interception = interceptions.get(request.operationId)?.shift();
     const handleCall = (): unknown => routeRequest(records, request);
+    const timeoutMs = config.timeout || Infinity;
     try {
-      const data = await (interception ? interception(handleCall) : handleCall());
+      const data = await (interception ? interception(handleCall, timeoutMs) : handleCall());
       return { status: data === undefined ? 204 : 200, statusText: '', data, headers: {}, config };
     } catch (error) {
       throw error instanceof Refusal ? convertRefusal(error, config) : error;
@@ -105,6 +108,16 @@ export function createInMemoryBackend(): InMemoryBackend {
         new Promise((resolve) => resolve(handleCall())).finally(() => release),
       );
       return () => releaseResponse();
+    },
+    delayNextResponse(operationId, delayMs) {
+      interceptNextCall(operationId, async (handleCall, timeoutMs) => {
+        const data = handleCall();
+        await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, timeoutMs)));
+        if (delayMs >= timeoutMs) {
+          throw new AxiosError(`timeout of ${timeoutMs}ms exceeded`, AxiosError.ECONNABORTED);
+        }
+        return data;
+      });
     },
     expireAccessTokens: () => records.userIdsByAccessToken.clear(),
     revokeSessions() {
