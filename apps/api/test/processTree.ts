@@ -21,3 +21,11 @@ export function listDescendants(processes, ancestorPid) {
     .filter(({ parentPid }) => parentPid === ancestorPid)
     .flatMap((child) => [child, ...listDescendants(processes, child.pid)]);
 }
+
+/** Returns the ids of the encoding ffmpeg process below `workerPid`, and of its parent, which draws. */
+export async function findEncoder(workerPid) {
+  const ffmpeg = listDescendants(await listRunningProcesses(), workerPid).find(
+    ({ command, parentPid }) => command.endsWith('ffmpeg') && parentPid !== workerPid,
+  );
+  return ffmpeg && { ffmpegPid: ffmpeg.pid, videoPid: ffmpeg.parentPid };
+}
