@@ -64,6 +64,12 @@ test('bold text has spare width, so that a wider device font drops no word', asy
   expect(run.width).toBeGreaterThan(1.15 * run.text.length * CHARACTER_WIDTH_EM * run.fontSize);
 });
 
+test('a text that reaches 1,000 characters is told the limit', async () => {
+  await typeHeadline('Sale '.repeat(200));
+
+  expect(screen.getByText('Use 1000 characters or fewer.')).toBeOnTheScreen();
+});
+
 test('markup and quotes are drawn and stored as text', async () => {
   const text = `<b>A&B</b> "'; --`;
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { createBlankDocument, createShapeLayer, updateSceneLayers } from '@toran/design';
 import { BackHandler, Platform } from 'react-native';
 
 import {
@@ -94,6 +95,21 @@ test('Duplicate adds a copy on top', async () => {
 
   const { layers } = (await readStoredDocument(app)).scenes[0];
   expect(layers[3]).toMatchObject({ text: 'Weekend Thali', x: 122 });
+});
+
+test('a layer beyond the limit is refused with the limit', async () => {
+  const style = { geometry: { kind: 'ellipse' }, fill: { kind: 'solid', color: '#FFCF5C' } };
+  const layers = Array.from({ length: 100 }, (_value, index) =>
+    createShapeLayer({ ...style, id: `dot-${index}`, x: 0, y: 0, width: 10, height: 10 }),
+  );
+  const layersJson = updateSceneLayers(createBlankDocument('4:5', 'en'), 0, () => layers);
+  const app = await renderApp({ drafts: [{ id: 'full', layersJson }] });
+  await app.navigate('Editor', { designId: 'full' });
+  await layOutStage();
+
+  await pressButton('Add text');
+
+  expect(screen.getByText(/^A poster can hold up to 100 items/)).toBeOnTheScreen();
 });
 
 test('the layers list brings a layer forward', async () => {

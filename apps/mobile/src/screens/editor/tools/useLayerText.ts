@@ -1,5 +1,7 @@
 import { DOCUMENT_LIMITS } from '@toran/design';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '../../../state/toastStore';
 import { findLayer } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
 
@@ -10,6 +12,8 @@ type LayerTextProps = { value: string; maxLength: number; onChangeText: (text: s
 
 /** Returns the props of an input that edits the text of the layer. */
 export function useLayerText(layerId: string): LayerTextProps {
+  const { t } = useTranslation();
+  const maxLength = DOCUMENT_LIMITS.textLength;
   const editorStore = useEditorStore();
   const value = useEditor((state) => {
     const layer = findLayer(state, layerId);
@@ -23,7 +27,11 @@ export function useLayerText(layerId: string): LayerTextProps {
       const text = typedText.replace(UNSTORABLE_CHARACTER_PATTERN, '');
       state.editLayer({ ...layer, text }, { stepKey: `text ${layerId}` });
     }
+    // The input cuts a longer paste without a sign.
+    if (typedText.length >= maxLength) {
+      showToast(t('editor.layer.textLimit', { maxLength }), 'info');
+    }
   }
 
-  return { value, maxLength: DOCUMENT_LIMITS.textLength, onChangeText: changeText };
+  return { value, maxLength, onChangeText: changeText };
 }
