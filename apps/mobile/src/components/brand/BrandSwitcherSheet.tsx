@@ -68,7 +68,7 @@ export function BrandSwitcherSheet(props: BrandSwitcherSheetProps) {
   return (
     <BottomSheet
       isOpen={isOpen}
-      title={t('brand.switcher.title')}
+      title={t(brandKits.length > 0 ? 'brand.switcher.title' : 'home.brand.add')}
       subtitle={brandKits.length > 0 ? subtitle : t('brand.switcher.empty')}
       onClose={onClose}
     >

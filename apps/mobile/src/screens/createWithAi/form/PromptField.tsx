@@ -63,9 +63,11 @@ export function PromptField({ value, categoryId, error, onChange }: PromptFieldP
               flexGrow: 1,
               fontSize: 16,
               lineHeight: 24,
+              // Scrolled text would enter a padding, and touch the label.
+              marginVertical: 6,
               maxHeight: MAX_INPUT_HEIGHT,
               paddingHorizontal: 16,
-              paddingVertical: 6,
+              paddingVertical: 0,
               textAlignVertical: 'top',
             }}
             onChangeText={onChange}
