@@ -20,7 +20,10 @@ async function isPageIdle(periodMs: number): Promise<boolean> {
     const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
     return !image.complete && isInViewport && image.checkVisibility();
   });
-  return !hasChanged && !isLoading && document.fonts.status === 'loaded';
+  const isBuffering = [...document.querySelectorAll('video')].some(
+    (video) => video.readyState < video.HAVE_CURRENT_DATA,
+  );
+  return !hasChanged && !isLoading && !isBuffering && document.fonts.status === 'loaded';
 }
 
 /** Returns false if requests, images, fonts or layout are still in progress after the timeout. */

@@ -94,7 +94,8 @@ export function listClippedLabels(pattern: string): string[] {
     }
   }
   for (const input of root.querySelectorAll('input')) {
-    if (isShown(input) && labelPattern.test(input.placeholder) && isPlaceholderTruncated(input)) {
+    const showsPlaceholder = isShown(input) && input.value === '';
+    if (showsPlaceholder && labelPattern.test(input.placeholder) && isPlaceholderTruncated(input)) {
       faults.add(`"${input.placeholder}" truncated`);
     }
   }

@@ -121,13 +121,20 @@ export const EXPORTS: Area = {
       await app.network.setOnline(true);
       app.network.restore('POST /exports');
       app.network.override('GET /exports', { items: [] });
-      app.network.override(RENDER, { status: 'failed', error: 'render_failed' });
+      app.network.override(RENDER, { status: 'rendering', progress: 0.42 });
       await startExport(app, 'MP4');
-      await app.waitForText('export.render.failed');
-      await app.capture('renderSheet-failed');
-      await app.closeSheet();
-      await app.goBack();
+      await app.press('export.render.openMyDesigns');
+      await app.page.getByText('42%').last().waitFor();
+      await app.capture('myDesigns-rendering');
+      app.network.override(RENDER, { status: 'failed', error: 'render_failed' });
+      await app.waitForText('export.render.failedToast');
       await app.capture('myDesigns-failedRender');
+      await app.page
+        .getByText(app.getText('export.render.failedToast'))
+        .waitFor({ state: 'hidden' });
+      await app.page.getByText(app.getText('export.retry'), { exact: true }).click();
+      await app.waitForText('export.render.notCharged');
+      await app.capture('renderSheet-failed');
     },
   },
 };

@@ -81,9 +81,7 @@ export const POSTER_EDITOR: Area = {
       await app.waitForText('editor.idle.emptyTitle');
       await app.capture('editor-empty');
       await app.captureSheet('editor.brand.add', 'brandSwitcherSheet-empty');
-      await app.press('editor.saveDraft');
-      await app.waitForText('editor.saved');
-      await app.capture('editor-savedToast');
+      await app.capture('editor-savedToast', () => app.press('editor.saveDraft'));
     },
     async imageRequests(app) {
       app.network.hold('GET /artwork/*');

@@ -65,9 +65,7 @@ export const SYNC_NOTICES: Area = {
       await app.page.evaluate(failDraftWrites);
       app.network.hold('PUT /designs');
       await app.press('qrCode.name');
-      await app.press('editor.saveDraft');
-      await app.waitForText('editor.saveFailed');
-      await app.capture('editor-storageFull');
+      await app.capture('editor-storageFull', () => app.press('editor.saveDraft'));
       await app.goBack();
       await app.waitForText('sync.storageFull.body');
       await app.page.getByText(app.getText('editor.saveFailed')).waitFor({ state: 'hidden' });
