@@ -10,12 +10,22 @@ export type HttpServer = {
   stop: () => Promise<void>;
 };
 
+/**
+ * Longer than the 60 s of common proxies and load balancers. With Node's 5 s, a request that is
+ * sent while the server closes its connection fails.
+ */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
 /** Listens on all interfaces. */
 export async function startHttpServer(app: Express, port: number): Promise<HttpServer> {
-  const server = createServer(app).listen(port);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port);
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    stop: promisify(server.close.bind(server)),
+    stop() {
+      // `close` ends only the idle connections, and waits for the others to time out.
+      server.keepAliveTimeout = 1;
+      return promisify(server.close.bind(server))();
+    },
   };
 }
