@@ -69,7 +69,11 @@ export function PromptForm({ onPromptBlocked }: PromptFormProps) {
         />
         <AudiencePickers form={form} onChange={changeForm} />
       </View>
-      <StylePicker selectedStyle={form.style} onSelect={(style) => changeForm({ style })} />
+      <StylePicker
+        selectedStyle={form.style}
+        language={form.language}
+        onSelect={(style) => changeForm({ style })}
+      />
       <AspectPicker selectedAspect={form.aspect} onSelect={(aspect) => changeForm({ aspect })} />
       <View className="mt-2 gap-2 px-screenInset">
         <GenerateButton

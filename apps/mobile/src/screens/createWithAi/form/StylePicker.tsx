@@ -1,32 +1,20 @@
-import { Image } from 'expo-image';
+import type { LanguageCode } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import bold from '../../../../assets/styles/bold.webp';
-import classic from '../../../../assets/styles/classic.webp';
-import elegant from '../../../../assets/styles/elegant.webp';
-import festive from '../../../../assets/styles/festive.webp';
-import minimal from '../../../../assets/styles/minimal.webp';
-import playful from '../../../../assets/styles/playful.webp';
 import type { PosterStyle } from '../../../api/types';
 import { CheckMark } from '../../../components/catalog/CheckMark';
 import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
-import { ThumbnailOutline } from '../../../components/poster/ThumbnailOutline';
+import { STYLES, StyleThumbnail } from './StyleThumbnail';
 
-const THUMBNAILS: Record<PosterStyle, number> = {
-  festive,
-  bold,
-  elegant,
-  classic,
-  playful,
-  minimal,
+type StylePickerProps = {
+  selectedStyle: PosterStyle;
+  language: LanguageCode;
+  onSelect: (style: PosterStyle) => void;
 };
-const STYLES = Object.keys(THUMBNAILS) as PosterStyle[];
 
-type StylePickerProps = { selectedStyle: PosterStyle; onSelect: (style: PosterStyle) => void };
-
-export function StylePicker({ selectedStyle, onSelect }: StylePickerProps) {
+export function StylePicker({ selectedStyle, language, onSelect }: StylePickerProps) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('ai.style')} className="gap-1">
@@ -53,10 +41,7 @@ export function StylePicker({ selectedStyle, onSelect }: StylePickerProps) {
               <View
                 className={`rounded-[18px] border-2 p-0.5 ${isSelected ? 'border-textPrimary' : 'border-transparent'}`}
               >
-                <View className="overflow-hidden rounded-thumbnail">
-                  <Image source={THUMBNAILS[style]} style={{ width: 74, height: 92 }} />
-                  <ThumbnailOutline />
-                </View>
+                <StyleThumbnail style={style} language={language} />
                 {isSelected && <CheckMark size={22} className="absolute right-1.5 top-1.5" />}
               </View>
               <Text
