@@ -194,3 +194,19 @@ test('of two concurrent kits, only one fits under the limit', async () => {
 
   expect(responses.map(getOutcome).sort()).toEqual(['200', '422 brand_kit_limit_reached']);
 });
+
+test('omitted optional fields are stored as null', async () => {
+  const { client } = await signIn();
+  const { id, name, primaryColor } = buildBrandKit();
+
+  const { body } = await client.put('/brand-kits').send({ id, name, primaryColor }).expect(200);
+
+  expect(body).toMatchObject({
+    logoPath: null,
+    phone: null,
+    email: null,
+    website: null,
+    address: null,
+    tagline: null,
+  });
+});

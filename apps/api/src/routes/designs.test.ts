@@ -143,3 +143,12 @@ test('a write that is based on a replaced version is refused, and changes nothin
   expect(response.body.error.code).toBe('write_conflict');
   expect((await client.get('/designs')).body.items).toMatchObject([{ title: 'Unseen' }]);
 });
+
+test('omitted optional fields are stored as null', async () => {
+  const { client } = await signIn();
+  const omittedFields = { brandKitId: undefined, templateId: undefined, musicTrackId: undefined };
+
+  const { body } = await putDesign(client, omittedFields).expect(200);
+
+  expect(body).toMatchObject({ brandKitId: null, templateId: null, musicTrackId: null });
+});

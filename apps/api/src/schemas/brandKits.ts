@@ -25,12 +25,12 @@ export const brandKitInputSchema = z
   .object({
     id: uuidSchema,
     name: createLabelSchema(60),
-    logoPath: logoPathSchema.nullable(),
-    phone: phoneSchema.nullable(),
-    email: emailSchema.nullable(),
-    website: websiteSchema.nullable(),
-    address: createTextSchema(0, 160).nullable(),
-    tagline: createTextSchema(0, 80).nullable(),
+    logoPath: logoPathSchema.nullable().default(null),
+    phone: phoneSchema.nullable().default(null),
+    email: emailSchema.nullable().default(null),
+    website: websiteSchema.nullable().default(null),
+    address: createTextSchema(0, 160).nullable().default(null),
+    tagline: createTextSchema(0, 80).nullable().default(null),
     upiId: upiIdSchema
       .nullable()
       .optional()

@@ -17,9 +17,10 @@ const MAX_QUERY_LENGTH = 100;
 
 export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 
+/** The upper bound keeps the next occurrence of an occasion within four-digit years. */
 export const calendarDateSchema = z.iso
   .date()
-  .refine((date) => date >= '1970', 'Expected a date since 1970');
+  .refine((date) => date >= '1970' && date < '9999', 'Expected a date from 1970 to 9998');
 
 const localizedNameSchema = z
   .object({ en: z.string() })
@@ -109,7 +110,10 @@ export const templatePageSchema = createPageSchema(templateSummarySchema)
   .meta({ id: 'TemplatePage' });
 
 export const unlockInputSchema = z
-  .object({ designId: uuidSchema, brandKitId: uuidSchema.nullable() })
+  .object({
+    designId: uuidSchema,
+    brandKitId: uuidSchema.nullish().meta({ description: 'Defaults to the default kit.' }),
+  })
   .meta({ id: 'UnlockInput' });
 
 export const unlockResultSchema = z

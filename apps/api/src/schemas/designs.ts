@@ -15,14 +15,15 @@ export const DESIGN_STATUSES = ['draft', 'rendering', 'ready', 'failed'] as cons
 export const designInputSchema = z
   .object({
     id: uuidSchema,
-    brandKitId: uuidSchema.nullable(),
-    templateId: uuidSchema.nullable(),
+    brandKitId: uuidSchema.nullable().default(null),
+    templateId: uuidSchema.nullable().default(null),
     source: z.enum(DESIGN_SOURCES),
     type: z.enum(DESIGN_TYPES).meta({ description: 'The server derives it from `layersJson`.' }),
     title: createLabelSchema(80),
     layersJson: designDocumentSchema,
     musicTrackId: slugSchema
       .nullable()
+      .default(null)
       .meta({ description: 'The server derives it from `layersJson`.' }),
     updatedAt: timestampSchema,
   })

@@ -265,3 +265,12 @@ test('the list has neither the document nor the composition of a premium templat
   expect(summary).not.toHaveProperty('layersJson');
   expect(summary).not.toHaveProperty('composition');
 });
+
+test('an unlock that names no brand kit uses the default one', async () => {
+  const { client } = await signInWithProduct();
+  const brandKit = await createBrandKit(client);
+
+  const { body } = await postUnlock(client, { brandKitId: undefined }).expect(200);
+
+  expect(body.design.brandKitId).toBe(brandKit.id);
+});

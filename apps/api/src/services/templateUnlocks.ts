@@ -21,7 +21,7 @@ async function createUnlockedDesign(
   transaction: Transaction,
   catalog: Catalog,
   user: User,
-  { templateId, designId, brandKitId, idempotencyKey }: UnlockRequest,
+  { templateId, designId, brandKitId = user.defaultBrandKitId, idempotencyKey }: UnlockRequest,
 ): Promise<Design> {
   const template = await getTemplateRow(transaction, templateId);
   if (await findDesign(transaction, user.id, designId)) {
