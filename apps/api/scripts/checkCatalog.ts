@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { loadCatalog } from '../src/catalog';
+import { createShortHash } from '../src/catalog/hashing';
 import { checkDocument } from '../src/catalog/quality/checkDocument';
-import { createShortHash } from '../src/catalog/templates';
 import { FILTER_OPTIONS, filterTemplates } from './templateFilter';
 
 type ShardResult = { faultLines: string[]; documentHashes: string[] };

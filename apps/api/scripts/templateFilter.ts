@@ -1,5 +1,5 @@
 import type { CatalogTemplate } from '../src/catalog';
-import { createShortHash } from '../src/catalog/templates';
+import { createShortHash } from '../src/catalog/hashing';
 
 const FILTERED_VALUES = {
   type: (template) => template.type,

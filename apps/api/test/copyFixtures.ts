@@ -7,7 +7,7 @@ import {
   updateSceneLayers,
 } from '@toran/design';
 import { composeTemplate, getComposition } from '../src/catalog/composeTemplate';
-import { createShortHash } from '../src/catalog/templates';
+import { createShortHash } from '../src/catalog/hashing';
 import { createPosterComposer } from '../src/generation/composition/createPosterComposer';
 import { createBuiltInGenerator } from '../src/generation/createBuiltInGenerator';
 import { createBuiltInBriefWriter } from '../src/generation/writing/createBuiltInBriefWriter';

@@ -1,9 +1,9 @@
-import { hash } from 'node:crypto';
 import { LANGUAGE_CODES, type Aspect, type BrandOverlay, type LanguageCode } from '@toran/design';
 import { getComposition, getPosterStyle, type Composition } from './composeTemplate';
 import { createBrandOverlay } from './composition/composePoster';
 import { getCopy, getRecord, type Content } from './content/loadContent';
 import type { ContentType, Message } from './content/schemas';
+import { createShortHash, createUuid } from './hashing';
 import type { Appearance } from './lookalikes';
 import type { Variant } from './selectVariants';
 import type { ListedVariant } from './variants';
@@ -32,7 +32,6 @@ export type CatalogTemplate = Appearance & {
 };
 
 const ASPECTS_BY_PREFERENCE: Aspect[] = ['4:5', '1:1', '9:16'];
-const HASH_LENGTH = 16;
 
 /**
  * An edition is every variant in one language and aspect. Lists show one after another. An omitted
@@ -47,23 +46,12 @@ export function getEditionIndex({
   return languageIndex * ASPECTS_BY_PREFERENCE.length + aspectIndex;
 }
 
-function hashJson(value: unknown): string {
-  return hash('sha256', JSON.stringify(value));
-}
-
-export function createShortHash(value: unknown): string {
-  return hashJson(value).slice(0, HASH_LENGTH);
-}
-
-/** A name-based UUID (version 8). Designs store template ids, so its input must not change. */
+/** Designs store template ids, so the hashed parameters must not change. */
 function createTemplateId(composition: Composition): string {
   const { messageId, artworkSetId, heroId, paletteId, language, aspect, storyboardId } =
     composition;
   const parameters = [messageId, artworkSetId, heroId, paletteId, language, aspect];
-  return hashJson(storyboardId ? [...parameters, storyboardId] : parameters).replace(
-    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/,
-    '$1-$2-8$3-8$4-$5',
-  );
+  return createUuid(storyboardId ? [...parameters, storyboardId] : parameters);
 }
 
 /** A greeting is titled after its occasion, and any other template after its headline. */

@@ -3,8 +3,8 @@ import { crc32 } from 'node:zlib';
 import { ASPECTS, FONT_METRICS, FONTS, LANGUAGE_CODES } from '@toran/design';
 import { composeTemplate, getComposition, type Composition } from './composeTemplate';
 import type { Content } from './content/loadContent';
+import { createShortHash } from './hashing';
 import { getArtworkPath } from './imagePaths';
-import { createShortHash } from './templates';
 import type { ListedVariant } from './variants';
 
 /** One composition for each layout or storyboard and each aspect, cycling through the languages. */

@@ -1,7 +1,7 @@
 import type { ContentType } from '../catalog/content/schemas';
+import { createShortHash } from '../catalog/hashing';
 import { interleave } from '../catalog/lists';
 import { separateLookalikes } from '../catalog/lookalikes';
-import { createShortHash } from '../catalog/templates';
 import type { Dependencies } from '../dependencies';
 import { listEverydayMessages, type MessageSummary } from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';

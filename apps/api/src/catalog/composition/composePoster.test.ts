@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { designDocumentSchema } from '../../schemas/document';
 import { composeTemplate, getComposition } from '../composeTemplate';
 import { getCopy, loadContent } from '../content/loadContent';
+import { createShortHash } from '../hashing';
 import { LAYOUTS } from '../layouts';
 import { checkDocument } from '../quality/checkDocument';
-import { createShortHash } from '../templates';
 import { listVariants } from '../variants';
 import { composePoster } from './composePoster';
 

@@ -1,5 +1,5 @@
 import type { ArtworkSet } from '../../catalog/content/schemas';
-import { createShortHash } from '../../catalog/templates';
+import { createShortHash } from '../../catalog/hashing';
 import { getPaletteKey, type PaletteChoice } from './palettes';
 
 /** How a poster looks, apart from its words, language and aspect. */
