@@ -78,6 +78,16 @@ test('start:worker refuses a media directory that cannot be created', () =>
     /^Cannot write to MEDIA_DIRECTORY: .*\n$/,
   ));
 
+test.each([
+  ['start', 'Listening'],
+  ['start:worker', 'Waiting for jobs'],
+])('a SIGTERM to npm run %s shuts the process down', async (scriptName, readyMessage) => {
+  const script = runScript(scriptName);
+  script.child.stdout.on('data', (text) => text.includes(readyMessage) && script.child.kill());
+
+  expect((await script).stdout).toContain('Shutting down');
+});
+
 test('the API is ready after the migration', async () => {
   expect(getOutcome(await api.anonymousClient.get('/ready'))).toBe('200');
 });
