@@ -57,12 +57,12 @@ const app = createApp({
 });
 
 const server = await startHttpServer(app, config.PORT);
-logger.info({ port: server.port }, 'Listening');
-if (!videoRenderer.isAvailable) {
-  logger.warn('ffmpeg with libx264 is not on the PATH, so MP4 exports are refused');
-}
-
 registerShutdown(logger, async () => {
   await server.stop();
   await Promise.all([previewRenderer.stop(), copyComposer.stop(), database.$client.end()]);
 });
+
+logger.info({ port: server.port }, 'Listening');
+if (!videoRenderer.isAvailable) {
+  logger.warn('ffmpeg with libx264 is not on the PATH, so MP4 exports are refused');
+}
