@@ -5,8 +5,10 @@ import { createAppDriver, type AppDriver } from './appDriver';
 import { AREAS, getScenes } from './areas';
 import { formatViewport, getScreenshotPath, writeCaptures, type Capture } from './captureRecords';
 import { VARIANTS, VIEWPORTS, type Variant } from './variants';
+import { waitUntilIdle } from './waitUntilIdle';
 
 const LABEL_PATTERN = '\\S';
+const IN_PROGRESS_STATE_PATTERN = /loading|running|queued|rendering/i;
 const USER_TEXT_PREFIX_LENGTH = 12;
 
 /** A user's own text may end in an ellipsis, and a word wider than the screen has to break. */
@@ -23,12 +25,13 @@ async function captureViewports(
   name: string,
   reachState?: () => Promise<void>,
 ): Promise<Capture> {
-  const { page, variant } = app;
+  const { page, variant, network } = app;
   const findings: string[] = [];
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await reachState?.();
-    const isIdle = await app.waitUntilIdle();
+    const isInProgress = IN_PROGRESS_STATE_PATTERN.test(name) || network.hasHeldRequests();
+    const isIdle = await waitUntilIdle(page, network, { allowsIndicators: isInProgress });
     await page.screenshot({ path: getScreenshotPath(variant.name, viewport, name) });
     const faults = [
       ...(isIdle ? [] : ['was still loading or moving']),

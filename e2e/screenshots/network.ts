@@ -19,6 +19,7 @@ export type Network = {
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Held requests do not count. */
   hasPendingRequests: () => boolean;
+  hasHeldRequests: () => boolean;
 };
 
 /** Runs in the page. NetInfo listens to `navigator.connection` where the browser has it. */
@@ -94,5 +95,6 @@ export async function interceptNetwork(page: Page): Promise<Network> {
       await page.evaluate(reportConnection, value);
     },
     hasPendingRequests: () => pendingRequests.size > 0,
+    hasHeldRequests: () => heldRoutes.size > 0,
   };
 }

@@ -26,13 +26,27 @@ async function isPageIdle(periodMs: number): Promise<boolean> {
   return !hasChanged && !isLoading && !isBuffering && document.fonts.status === 'loaded';
 }
 
-/** Returns false if requests, images, fonts or layout are still in progress after the timeout. */
-export async function waitUntilIdle(page: Page, network: Network): Promise<boolean> {
+/** Runs in the page. A spinner or a skeleton is a progress bar without a value. */
+function hasLoadingIndicator(): boolean {
+  const indicators = document.querySelectorAll('[role=progressbar]:not([aria-valuenow])');
+  return [...indicators].some((indicator) => indicator.checkVisibility());
+}
+
+/**
+ * Returns false if requests, images, fonts or layout are still in progress after the timeout.
+ * Without `allowsIndicators`, it also waits for local work, which only a loading indicator shows.
+ */
+export async function waitUntilIdle(
+  page: Page,
+  network: Network,
+  { allowsIndicators } = { allowsIndicators: true },
+): Promise<boolean> {
   const deadline = Date.now() + IDLE_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const hadPendingRequests = network.hasPendingRequests();
     const isIdle = await page.evaluate(isPageIdle, QUIET_PERIOD_MS);
-    if (isIdle && !hadPendingRequests && !network.hasPendingRequests()) {
+    const isBusy = !allowsIndicators && (await page.evaluate(hasLoadingIndicator));
+    if (isIdle && !isBusy && !hadPendingRequests && !network.hasPendingRequests()) {
       return true;
     }
   }

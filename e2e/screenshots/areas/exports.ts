@@ -60,7 +60,7 @@ export const EXPORTS: Area = {
       await app.page.getByText('42').last().waitFor();
       await app.capture('renderSheet-rendering');
       await app.network.setOnline(false);
-      await app.capture('renderSheet-offline');
+      await app.capture('renderSheet-renderingOffline');
       await app.network.setOnline(true);
       app.network.hold('GET /media/*');
       app.network.restore(RENDER);

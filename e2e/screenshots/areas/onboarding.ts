@@ -48,7 +48,7 @@ export const ONBOARDING: Area = {
       await app.press('common.continue');
       await app.fill('brand.form.labels.name', app.variant.brandKit.name);
       await app.press('onboarding.brandKit.finish');
-      await app.capture('onboardingBrand-offline');
+      await app.capture('home-offlineAfterOnboarding');
     },
   },
 };
