@@ -1,4 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
 import { brandKits } from './tables/userContent';
 
@@ -17,12 +18,16 @@ export async function findBrandKit(
   return row;
 }
 
-export function listActiveBrandKits(executor: Executor, userId: string): Promise<BrandKitRow[]> {
-  return executor
+const getActiveBrandKitsQuery = cacheQuery((executor) =>
+  executor
     .select()
     .from(brandKits)
-    .where(and(eq(brandKits.userId, userId), isNull(brandKits.deletedAt)))
-    .orderBy(brandKits.createdAt, brandKits.id);
+    .where(and(eq(brandKits.userId, sql.placeholder('userId')), isNull(brandKits.deletedAt)))
+    .orderBy(brandKits.createdAt, brandKits.id),
+);
+
+export function listActiveBrandKits(executor: Executor, userId: string): Promise<BrandKitRow[]> {
+  return getActiveBrandKitsQuery(executor).execute({ userId });
 }
 
 /** An absent value keeps the stored one. Returns undefined when `values.id` belongs to another user. */

@@ -1,5 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
 import { catalogVersions, categories, occasionDates, occasions, templates } from './tables/catalog';
 import { rebuildTemplateCounts } from './templateCounts';
@@ -39,8 +40,10 @@ export async function lockCatalog(transaction: Executor): Promise<void> {
   await transaction.execute(sql`lock table ${catalogVersions} in exclusive mode`);
 }
 
+const getVersionQuery = cacheQuery((executor) => executor.select().from(catalogVersions));
+
 export async function findCatalogVersion(executor: Executor): Promise<string | undefined> {
-  const [row] = await executor.select().from(catalogVersions);
+  const [row] = await getVersionQuery(executor).execute();
   return row?.version;
 }
 

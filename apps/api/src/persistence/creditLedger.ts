@@ -1,5 +1,6 @@
 import { and, desc, eq, lt, sql, sum } from 'drizzle-orm';
 import type { ChargeReason } from '../schemas/credits';
+import { cacheQuery } from './cacheQuery';
 import { getOnlyRow, type Executor } from './database';
 import { creditLedger } from './tables/credits';
 
@@ -9,13 +10,27 @@ type CreditEntryValues = typeof creditLedger.$inferInsert & { userId: string };
 /** Identifies a charge. */
 export type ChargeKey = { userId: string; reason: ChargeReason; refId: string };
 
-export async function getCreditBalance(executor: Executor, userId: string): Promise<number> {
-  const rows = await executor
+const isUserEntry = eq(creditLedger.userId, sql.placeholder('userId'));
+
+const getBalanceQuery = cacheQuery((executor) =>
+  executor
     .select({ balance: sum(creditLedger.delta) })
     .from(creditLedger)
-    .where(eq(creditLedger.userId, userId));
-  return Number(getOnlyRow(rows).balance ?? 0);
+    .where(isUserEntry),
+);
+
+export async function getCreditBalance(executor: Executor, userId: string): Promise<number> {
+  return Number(getOnlyRow(await getBalanceQuery(executor).execute({ userId })).balance ?? 0);
 }
+
+const getEntriesQuery = cacheQuery((executor) =>
+  executor
+    .select()
+    .from(creditLedger)
+    .where(and(isUserEntry, lt(creditLedger.sequence, sql.placeholder('sequence'))))
+    .orderBy(desc(creditLedger.sequence))
+    .limit(sql.placeholder('limit')),
+);
 
 export function listCreditEntriesBefore(
   executor: Executor,
@@ -23,12 +38,7 @@ export function listCreditEntriesBefore(
   sequence: number,
   limit: number,
 ): Promise<CreditLedgerRow[]> {
-  return executor
-    .select()
-    .from(creditLedger)
-    .where(and(eq(creditLedger.userId, userId), lt(creditLedger.sequence, sequence)))
-    .orderBy(desc(creditLedger.sequence))
-    .limit(limit);
+  return getEntriesQuery(executor).execute({ userId, sequence, limit });
 }
 
 export async function findCharge(

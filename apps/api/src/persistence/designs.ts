@@ -1,5 +1,7 @@
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { ChangePosition } from '../schemas/common';
+import { cacheQuery } from './cacheQuery';
+import { isAfterChangePosition } from './changePosition';
 import type { Executor } from './database';
 import { designs } from './tables/userContent';
 
@@ -22,19 +24,22 @@ export function countActiveDesigns(executor: Executor, userId: string): Promise<
   return executor.$count(designs, and(eq(designs.userId, userId), isNull(designs.deletedAt)));
 }
 
+const getChangesQuery = cacheQuery((executor) =>
+  executor
+    .select()
+    .from(designs)
+    .where(and(eq(designs.userId, sql.placeholder('userId')), isAfterChangePosition(designs)))
+    .orderBy(designs.changeSequence, designs.id)
+    .limit(sql.placeholder('limit')),
+);
+
 export function listDesignsAfter(
   executor: Executor,
   userId: string,
-  [changeSequence, designId]: ChangePosition,
+  [changeSequence, id]: ChangePosition,
   limit: number,
 ): Promise<DesignRow[]> {
-  const isAfterPosition = sql`(${designs.changeSequence}, ${designs.id}) > (${changeSequence}, ${designId})`;
-  return executor
-    .select()
-    .from(designs)
-    .where(and(eq(designs.userId, userId), isAfterPosition))
-    .orderBy(designs.changeSequence, designs.id)
-    .limit(limit);
+  return getChangesQuery(executor).execute({ userId, changeSequence, id, limit });
 }
 
 /** Returns undefined when `values.id` belongs to another user. */

@@ -1,5 +1,7 @@
 import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ChangePosition } from '../schemas/common';
+import { cacheQuery } from './cacheQuery';
+import { isAfterChangePosition } from './changePosition';
 import { getOnlyRow, type Executor } from './database';
 import { designExports } from './tables/exports';
 
@@ -41,24 +43,29 @@ export function findExportByIdempotencyKey(
   );
 }
 
-export function listExportsAfter(
-  executor: Executor,
-  { userId, designId }: { userId: string; designId: string | undefined },
-  [changeSequence, exportId]: ChangePosition,
-  limit: number,
-): Promise<ExportRow[]> {
-  return executor
+const getChangesQuery = cacheQuery((executor, hasDesignId: boolean) =>
+  executor
     .select()
     .from(designExports)
     .where(
       and(
-        eq(designExports.userId, userId),
-        designId ? eq(designExports.designId, designId) : undefined,
-        sql`(${designExports.changeSequence}, ${designExports.id}) > (${changeSequence}, ${exportId})`,
+        eq(designExports.userId, sql.placeholder('userId')),
+        hasDesignId ? eq(designExports.designId, sql.placeholder('designId')) : undefined,
+        isAfterChangePosition(designExports),
       ),
     )
     .orderBy(designExports.changeSequence, designExports.id)
-    .limit(limit);
+    .limit(sql.placeholder('limit')),
+);
+
+export function listExportsAfter(
+  executor: Executor,
+  filters: { userId: string; designId: string | undefined },
+  [changeSequence, id]: ChangePosition,
+  limit: number,
+): Promise<ExportRow[]> {
+  const query = getChangesQuery(executor, filters.designId !== undefined);
+  return query.execute({ ...filters, changeSequence, id, limit });
 }
 
 /** Newest first, without tombstones. */

@@ -83,11 +83,18 @@ export function sampleTemplatePerMessage(
   return query.execute({ ...filters, ...range, seed, anyTierMessageIds });
 }
 
+const getTemplateQuery = cacheQuery((executor) =>
+  executor
+    .select()
+    .from(templates)
+    .where(eq(templates.id, sql.placeholder('templateId'))),
+);
+
 export async function findTemplate(
   executor: Executor,
   templateId: string,
 ): Promise<TemplateRow | undefined> {
-  const [row] = await executor.select().from(templates).where(eq(templates.id, templateId));
+  const [row] = await getTemplateQuery(executor).execute({ templateId });
   return row;
 }
 

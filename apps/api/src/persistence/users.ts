@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../errors';
 import type { Recipient } from '../schemas/auth';
+import { cacheQuery } from './cacheQuery';
 import { getOnlyRow, type Executor } from './database';
 import { users } from './tables/accounts';
 
@@ -14,8 +15,15 @@ function matchRecipient(recipient: Recipient): SQL {
   return 'phone' in recipient ? eq(users.phone, recipient.phone) : eq(users.email, recipient.email);
 }
 
+const getUserQuery = cacheQuery((executor) =>
+  executor
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
 export async function getUser(executor: Executor, userId: string): Promise<UserRow> {
-  return getOnlyRow(await executor.select().from(users).where(eq(users.id, userId)));
+  return getOnlyRow(await getUserQuery(executor).execute({ userId }));
 }
 
 export async function findUserByRecipient(

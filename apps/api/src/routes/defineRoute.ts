@@ -25,6 +25,8 @@ type RouteDefinition<Params, Query, Headers, Body, Result, IsPublic> = {
   path: string;
   /** A route requires an access token unless this is `true`. */
   isPublic?: IsPublic;
+  /** For a result that depends only on the URL and the catalog, and so is shared by all users. */
+  isCached?: boolean;
   paramsSchema?: z.ZodObject & z.ZodType<Params>;
   querySchema?: z.ZodObject & z.ZodType<Query>;
   headersSchema?: z.ZodObject & z.ZodType<Headers>;

@@ -7,6 +7,7 @@ import { readJsonBody, readMultipartBody } from '../middleware/requestBody';
 import type { StoredFile } from '../schemas/common';
 import { authenticateRequest } from '../services/sessions';
 import { fileResponseSchema, noContentSchema, type Route } from './defineRoute';
+import { createResponseCache } from './responseCache';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
@@ -36,27 +37,36 @@ function sendFile(response: Response, route: Route, file: StoredFile): void {
 }
 
 export function registerRoute(router: Router, route: Route, dependencies: Dependencies): void {
+  const getCachedJson = route.isCached ? createResponseCache(dependencies.database) : null;
   router[route.method](route.path, async (request, response) => {
     // Authentication comes first, so that the body of an anonymous request is never buffered.
     const userId = route.isPublic
       ? null
       : await authenticateRequest(dependencies, request.get('Authorization'));
     const body = route.maxUploadByteLength
-      ? await readMultipartBody(request, response, route.maxUploadByteLength)
+      ? await readMultipartBody(
+          request,
+          response,
+          route.maxUploadByteLength,
+          dependencies.mediaStorage,
+        )
       : await readJsonBody(request, response);
 
-    const result = await route.handleRequest(
-      {
-        params: parseInput(route.paramsSchema, request.params, 'not_found'),
-        query: parseInput(route.querySchema, request.query, 'invalid_request'),
-        headers: parseInput(route.headersSchema, request.headers, 'invalid_request'),
-        body: parseInput(route.bodySchema, body, 'invalid_request'),
-        userId,
-        ipAddress: getClientAddress(request),
-      },
-      dependencies,
-    );
+    const input = {
+      params: parseInput(route.paramsSchema, request.params, 'not_found'),
+      query: parseInput(route.querySchema, request.query, 'invalid_request'),
+      headers: parseInput(route.headersSchema, request.headers, 'invalid_request'),
+      body: parseInput(route.bodySchema, body, 'invalid_request'),
+      userId,
+      ipAddress: getClientAddress(request),
+    };
 
+    if (getCachedJson) {
+      const json = await getCachedJson(request.url, () => route.handleRequest(input, dependencies));
+      response.set('Cache-Control', 'no-store').type('json').send(json);
+      return;
+    }
+    const result = await route.handleRequest(input, dependencies);
     if (route.responseSchema === fileResponseSchema) {
       sendFile(response, route, result as StoredFile);
     } else if (route.responseSchema === noContentSchema) {

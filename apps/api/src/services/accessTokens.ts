@@ -1,9 +1,15 @@
 import { subtle } from 'node:crypto';
 import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../errors';
 import { deriveKey } from './secrets';
 
 const ALGORITHM = 'HS256';
+
+type Claims = { sid: string; exp: number };
+
+/** jose checks a signature on libuv's threads, where it waits behind the processing of images. */
+const verifiedClaims = new LRUCache<string, Claims>({ max: 10_000 });
 
 const keysBySecret = new Map<string, Promise<CryptoKey>>();
 
@@ -29,15 +35,26 @@ export async function signAccessToken(authSecret: string, sessionId: string): Pr
     .sign(await getKey(authSecret));
 }
 
-/** Returns the session id. */
-export async function verifyAccessToken(authSecret: string, accessToken: string): Promise<string> {
+async function verifyClaims(authSecret: string, accessToken: string): Promise<Claims> {
   try {
     const key = await getKey(authSecret);
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, key, {
+    const { payload } = await jwtVerify<Claims>(accessToken, key, {
       algorithms: [ALGORITHM],
     });
-    return payload.sid;
+    return payload;
   } catch {
     throw new ApiError('unauthorized', 'The access token is missing, invalid or expired');
   }
+}
+
+/** Returns the session id. */
+export async function verifyAccessToken(authSecret: string, accessToken: string): Promise<string> {
+  const cacheKey = `${accessToken} ${authSecret}`;
+  const cachedClaims = verifiedClaims.get(cacheKey);
+  if (cachedClaims && Date.now() < cachedClaims.exp * 1000) {
+    return cachedClaims.sid;
+  }
+  const claims = await verifyClaims(authSecret, accessToken);
+  verifiedClaims.set(cacheKey, claims);
+  return claims.sid;
 }

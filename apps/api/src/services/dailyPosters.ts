@@ -7,7 +7,11 @@ import {
   type MessageSummary,
 } from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';
-import { sampleTemplatePerMessage, type ListedTemplateRow } from '../persistence/templates';
+import {
+  sampleTemplatePerMessage,
+  type ListedTemplateRow,
+  type SortKeyRange,
+} from '../persistence/templates';
 import type { Page } from '../schemas/common';
 import type { DailyPoster, DailyPosterQuery } from '../schemas/dailyPosters';
 import { listOccasions } from './occasions';
@@ -51,9 +55,10 @@ async function listRotationMessages(
 async function findTemplateForDate(
   database: Database,
   filters: TemplateFilters,
+  { minSortKey, maxSortKey }: SortKeyRange,
   date: string,
 ): Promise<ListedTemplateRow | undefined> {
-  const { totalCount, ...range } = await countTemplates(database, filters);
+  const range = { minSortKey, maxSortKey };
   return selectForDate(await sampleTemplatePerMessage(database, filters, range, date, []), date);
 }
 
@@ -69,19 +74,23 @@ export async function listDailyPosters(
 
   async function findPoster(date: string): Promise<DailyPoster | null> {
     for (const occasion of occasions.filter((item) => item.isObserved && item.date === date)) {
-      const greeting = await findTemplateForDate(
-        database,
-        { ...filters, occasionId: occasion.id, contentType: 'festival-greeting' },
-        date,
-      );
+      const greetingFilters: TemplateFilters = {
+        ...filters,
+        occasionId: occasion.id,
+        contentType: 'festival-greeting',
+      };
+      const range = await countTemplates(database, greetingFilters);
+      const greeting = await findTemplateForDate(database, greetingFilters, range, date);
       if (greeting) {
         return { date, occasion, template: toTemplateSummary(greeting) };
       }
     }
     const message = selectForDate(messages, date);
-    const row =
-      message &&
-      (await findTemplateForDate(database, { ...filters, messageIds: [message.messageId] }, date));
+    if (!message) {
+      return null;
+    }
+    const messageFilters = { ...filters, messageIds: [message.messageId] };
+    const row = await findTemplateForDate(database, messageFilters, message, date);
     return row ? { date, template: toTemplateSummary(row) } : null;
   }
 
