@@ -64,7 +64,9 @@ test('7. Video export: a 15 s video with two scenes and music renders and plays'
     .poll(readPlayback)
     .toEqual({ hasAdvanced: true, hasAudio: true, durationSec: 15, videoWidth: 720 });
   const { items } = await account.callApi('GET', '/designs');
-  expect(items.find(({ type }) => type === 'video').layersJson.scenes).toHaveLength(2);
+  const design = items.find(({ type }) => type === 'video');
+  expect(design.layersJson.scenes).toHaveLength(2);
+  expect(design.musicTrackId).not.toBeNull();
 });
 
 test('an offline export and a second one, online, are the same file', async ({ page, context }) => {
