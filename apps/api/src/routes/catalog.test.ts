@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
 import { createDesign, getOutcome } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
@@ -52,6 +52,20 @@ test.each([
   expect(await listOccasionDates({ from })).toEqual(expectedDates);
 });
 
+test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
+  'a server in %s returns the same dates',
+  async (timeZone) => {
+    vi.stubEnv('TZ', timeZone);
+    onTestFinished(() => vi.unstubAllEnvs());
+
+    expect(new Date().getTimezoneOffset()).not.toBe(0);
+    expect(await listOccasionDates({ from: '2027-01-15' })).toEqual([
+      'pongal 2027-01-15',
+      'republic-day 2027-01-26',
+    ]);
+  },
+);
+
 test('an occasion says whether speakers of the language observe it', async () => {
   const { items } = await getPage('/occasions', { from: '2027-01-01', language: 'hi' });
 
@@ -67,9 +81,12 @@ test('without from, the date changes at midnight in India', async () => {
   expect(await listOccasionDates()).toContain('republic-day 2021-01-26');
 });
 
-test.each(['2027-02-30', '0000-01-01', 'today'])('from=%s is refused', async (from) => {
-  expect(getOutcome(await client.get('/occasions').query({ from }))).toBe('422 invalid_request');
-});
+test.each(['2027-02-30', '0000-01-01', '9999-12-31', 'today'])(
+  'from=%s is refused',
+  async (from) => {
+    expect(getOutcome(await client.get('/occasions').query({ from }))).toBe('422 invalid_request');
+  },
+);
 
 test('an occasion without templates has no thumbnail', async () => {
   const { items } = await getPage('/occasions', { from: '2027-01-01' });

@@ -87,6 +87,23 @@ test.each([
   expect((await uploadFile(client, file)).body).toMatchObject(size);
 });
 
+test.each([
+  ['a CMYK JPEG', () => createImage(8, 8).toColourspace('cmyk').jpeg()],
+  [
+    'a progressive grey JPEG',
+    () => createImage(8, 4).toColourspace('b-w').jpeg({ progressive: true }),
+  ],
+  ['a 16-bit PNG', () => createImage(8, 4).toColourspace('rgb16').png()],
+  ['a palette PNG', () => createImage(8, 4).png({ palette: true })],
+  ['one row of 20,000 pixels', () => createImage(20_000, 1).png()],
+  ['one column of 20,000 pixels', () => createImage(1, 20_000).png()],
+])('%s is accepted as a photo and as a logo', async (_description, createVariant) => {
+  const file = await createVariant().toBuffer();
+
+  expect(getOutcome(await uploadFile(client, file, { purpose: 'photo' }))).toBe('200');
+  expect(getOutcome(await uploadFile(client, file, { purpose: 'logo' }))).toBe('200');
+});
+
 test('a transparent photo stays transparent', async () => {
   const file = await createImage(8, 8).ensureAlpha(0).png().toBuffer();
 

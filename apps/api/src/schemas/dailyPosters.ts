@@ -3,7 +3,7 @@ import { calendarDateSchema, occasionSchema, templateSummarySchema } from './cat
 import { languageSchema, slugSchema } from './common';
 
 export const dailyPosterQuerySchema = z.object({
-  from: calendarDateSchema.refine((date) => date < '9999', 'Expected a date before 9999'),
+  from: calendarDateSchema,
   language: languageSchema,
   categoryId: slugSchema.optional(),
 });

@@ -82,6 +82,12 @@ test('a reply lists each matching template of the language once, in filter order
   expect(body.reply.templates.map(({ id }) => id)).toEqual([pongalTemplate.id, offerTemplate.id]);
 });
 
+test.each(['constructor', '__proto__'])('the category %s is refused', async (categoryId) => {
+  const { client } = await signInWithCredits();
+
+  expect(getOutcome(await sendChatMessage(client, { categoryId }))).toBe('422 invalid_request');
+});
+
 test("a reply is written from the user's category, language, brand and date", async () => {
   const { client } = await signInWithCredits();
   await client.patch('/profile').send({ categoryId: 'salon', language: 'ta' }).expect(200);

@@ -33,7 +33,12 @@ export function getShapeOutline({ geometry, width, height }: ShapeLayer): Outlin
     case 'ellipse':
       return { width, height, data: buildEllipsePath({ width, height }) };
     case 'path':
-      return geometry;
+      // Stroking a path that is scaled up from a box of almost no size takes many seconds.
+      return {
+        width: Math.max(1, geometry.width),
+        height: Math.max(1, geometry.height),
+        data: geometry.data,
+      };
   }
 }
 

@@ -10,6 +10,10 @@ test('text that fits keeps its size', () => {
   expect(layoutSample('Flat 30% Off').fontSize).toBe(100);
 });
 
+test.each([NaN, Infinity])('the layout of a font size of %d ends', (fontSize) => {
+  expect(layoutSample('', { fontSize }).lines).toHaveLength(1);
+});
+
 test('text wraps at spaces before it shrinks', () => {
   expect(layoutSample('Flat 30% Off', { width: 400 })).toMatchObject({
     fontSize: 100,

@@ -54,7 +54,9 @@ function fitParagraphs(
   for (;;) {
     const lines = paragraphs.flatMap((paragraph) => wrapParagraph(paragraph, maxWidth / fontSize));
     const height = lines.length * lineHeight * fontSize;
-    if (height <= layer.height + FIT_TOLERANCE || fontSize <= MIN_FONT_SIZE) {
+    // Scaling a layer of size 0 gives NaN, which shrinking would never bring to the minimum.
+    const canShrink = Number.isFinite(fontSize) && fontSize > MIN_FONT_SIZE;
+    if (height <= layer.height + FIT_TOLERANCE || !canShrink) {
       return { fontSize, lines };
     }
     fontSize *= SHRINK_FACTOR;

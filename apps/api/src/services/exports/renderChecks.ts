@@ -1,4 +1,5 @@
-import { findVideoFault, type DesignDocument } from '@toran/design';
+import { findVideoFault, listImageSources, type DesignDocument } from '@toran/design';
+import type { Catalog } from '../../catalog';
 import { ApiError } from '../../errors';
 import type { LibraryTrack, MusicLibrary } from '../../providers/musicLibrary';
 import type { User } from '../../schemas/users';
@@ -7,6 +8,14 @@ export function assertValidVideo(document: DesignDocument): void {
   const fault = findVideoFault(document);
   if (fault) {
     throw new ApiError('video_invalid', fault);
+  }
+}
+
+export function assertArtworkExists(catalog: Catalog, { scenes }: DesignDocument): void {
+  for (const source of listImageSources(scenes.flatMap((scene) => scene.layers))) {
+    if (source.kind === 'artwork' && !catalog.findArtworkPath(source.artworkId)) {
+      throw new ApiError('video_invalid', `Artwork ${source.artworkId} does not exist`);
+    }
   }
 }
 

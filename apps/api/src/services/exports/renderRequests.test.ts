@@ -24,6 +24,10 @@ import { MAX_STORED_BYTE_LENGTH } from '../media';
 
 const { database, createClient, signIn } = await createTestContext();
 const PREMIUM_MUSIC = { trackId: PREMIUM_TRACK.id, startSec: 0 };
+const UNKNOWN_ARTWORK_LAYER = {
+  ...buildPhotoLayer(),
+  source: { kind: 'artwork', artworkId: 'unknown' },
+};
 
 async function createOwner(productId = 'credits-20') {
   const session = await signIn();
@@ -122,6 +126,7 @@ test('a poster document is refused', async () => {
 test.each([
   ['4.9 s', { durationsSec: [4.9] }, '422 video_invalid'],
   ['30.1 s', { durationsSec: [15, 15.1] }, '422 video_invalid'],
+  ['unknown artwork', { layers: [UNKNOWN_ARTWORK_LAYER] }, '422 video_invalid'],
   ['an unknown track', { music: { trackId: 'unknown', startSec: 0 } }, '422 music_track_not_found'],
   [
     'a start past its track',

@@ -24,7 +24,7 @@ import { assertMediaOwned, assertStorageAvailable } from '../media';
 import { toUser } from '../profile';
 import { addExport, getExportableDesign } from './exportChanges';
 import { toCreatedExport } from './exports';
-import { assertMusicUsable, assertValidVideo } from './renderChecks';
+import { assertArtworkExists, assertMusicUsable, assertValidVideo } from './renderChecks';
 import { failOverdueRenders } from './renderTimeouts';
 
 const HD_VIDEO_COST = 2;
@@ -56,7 +56,7 @@ function getRunAt(renderCount: number): Date {
 
 async function queueRender(
   transaction: Transaction,
-  { musicLibrary, isRenderingAvailable }: Dependencies,
+  { catalog, musicLibrary, isRenderingAvailable }: Dependencies,
   user: User,
   { designId, quality, expectedUpdatedAt }: VideoExportInput,
   idempotencyKey: string | undefined,
@@ -67,6 +67,7 @@ async function queueRender(
   }
   const document = migrateDocument(design.layersJson);
   assertValidVideo(document);
+  assertArtworkExists(catalog, document);
   assertMusicUsable(musicLibrary, user, document);
   const brand = await findBrandDetails(transaction, design);
   const logoMediaIds = brand?.logoPath ? [parseMediaPath(brand.logoPath).mediaId] : [];
