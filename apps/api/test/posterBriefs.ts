@@ -55,6 +55,7 @@ export function listMissingFacts(document: DesignDocument, wording: Wording): st
     ...itemPrices.map((text) => ({ text, role: 'price' as const })),
     ...(offer ? [offer] : []),
     ...wording.extraOffers,
+    ...(wording.messageLines ?? []),
   ];
   return facts
     .filter(({ text, role }) => {

@@ -21,6 +21,8 @@ export type PosterRequest = {
   brandColor: Color | null;
 };
 
+export type MessageLine = { role: 'body' | 'price' | 'discount'; text: string };
+
 /** One way to say what the prompt asks for. Each wording of a brief carries every fact. */
 export type Wording = {
   /** Fields hold the owner's words, so they may be wider than the catalog's copy limits. */
@@ -31,6 +33,8 @@ export type Wording = {
   extraOffers: { role: 'price' | 'discount'; text: string }[];
   /** Facts that fit no field of `copy`, such as a phone number or a condition. One line each. */
   notes: string[];
+  /** The owner's message, line by line. Layouts keep the lines together, in order and at one size. */
+  messageLines?: MessageLine[];
 };
 
 /** What the prompt says about the look. None of it appears as copy. */

@@ -64,7 +64,7 @@ function hasFittingFigures({ offer, itemPrices }: Copy): boolean {
 /** Returns the copy with which a catalog layout shows every fact of `wording`, or else null. */
 export function adaptWording(wording: Wording, layout: Layout): Copy | null {
   const { copy, factFields, extraOffers, notes } = moveDetails(moveName(wording, layout), layout);
-  if (extraOffers.length > 0 || notes.length > 0) {
+  if (extraOffers.length > 0 || notes.length > 0 || wording.messageLines) {
     return null;
   }
   const oversizedFields: string[] = listOversizedFields(copy);

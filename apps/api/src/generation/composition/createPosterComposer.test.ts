@@ -113,3 +113,12 @@ test('any 500 characters of facts give four finished posters', { timeout: 60_000
     endOnFailure: true,
   });
 });
+
+test("every poster has each line of the owner's message in its role", async () => {
+  const messageLines = [
+    { role: 'body', text: 'No classes today due to heavy fog' },
+    { role: 'price', text: 'The late fee of ₹50 is waived' },
+  ];
+
+  await expectFinishedPosters(buildTask({ wordings: [buildWording({}, { messageLines })] }));
+});

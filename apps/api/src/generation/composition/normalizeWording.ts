@@ -59,16 +59,22 @@ function normalizeCopy(copy: Copy): Copy {
   return normalized;
 }
 
+function normalizeLines<TLine extends { text: string }>(lines: TLine[]): TLine[] {
+  return lines
+    .map((line) => ({ ...line, text: normalizeText(line.text) }))
+    .filter(({ text }) => text);
+}
+
 /** Returns `wording` with text that layouts can set: drawable, on one line, and not empty. */
-export function normalizeWording({ copy, factFields, extraOffers, notes }: Wording): Wording {
+export function normalizeWording(wording: Wording): Wording {
+  const { copy, factFields, extraOffers, notes, messageLines } = wording;
   const listFields: CopyField[] = ['items', 'itemPrices'];
   const isListFact = listFields.some((field) => factFields.includes(field));
   return {
     copy: normalizeCopy(copy),
     factFields: [...new Set([...factFields, ...(isListFact ? listFields : [])])],
-    extraOffers: extraOffers
-      .map(({ role, text }) => ({ role, text: normalizeText(text) }))
-      .filter(({ text }) => text),
+    extraOffers: normalizeLines(extraOffers),
     notes: notes.map(normalizeText).filter(Boolean),
+    messageLines: messageLines && normalizeLines(messageLines),
   };
 }

@@ -20,7 +20,7 @@ const FIELDS_BY_SLOT = {
 
 /** The main offer has the slot `offer`, and the first extra offer `offer-2`. */
 const FIRST_EXTRA_OFFER_NUMBER = 2;
-const NUMBERED_SLOT_PATTERN = /^(offer|(item|price|note|offer)-\d+)$/;
+const NUMBERED_SLOT_PATTERN = /^(offer|(item|price|note|offer|message)-\d+)$/;
 const HEADLINE_ID_PATTERN = /^(label|headline-(\d+|sticker))$/;
 
 /** Returns null for a layer that shows no text of the wording, such as one that the owner added. */
@@ -65,6 +65,10 @@ export function mapSlotTexts(
     ...wording,
     copy,
     notes: mapList('note', wording.notes),
+    messageLines: wording.messageLines?.map(({ role, text }, index) => ({
+      role,
+      text: mapText(`message-${index + 1}`, text),
+    })),
     extraOffers: wording.extraOffers.map(({ role, text }, index) => ({
       role,
       text: mapText(`offer-${index + FIRST_EXTRA_OFFER_NUMBER}`, text),

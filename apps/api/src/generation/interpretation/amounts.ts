@@ -4,6 +4,7 @@ import {
   hasClass,
   hasId,
   hasTag,
+  hasTopic,
   hasTrailingClass,
   isAvailable,
   isDash,
@@ -91,7 +92,14 @@ function isRate(tokens: Token[], index: number, value: number): boolean {
     hasClass(tokens[index - 1], 'price', 'salary') &&
     hasId(unit, 'unit', ['kg', 'litre', 'day', 'month', 'year']);
   const isTooHeavy = value > MAX_WEIGHT && hasId(unit, 'unit', ['kg']);
-  return !isPriceNext && (isNamedRate || isTooHeavy || isRateOfGoods(tokens, index, value));
+  const isMarketRate =
+    value >= MIN_RATE &&
+    hasClass(unit, 'rateUnit') &&
+    tokens.some((token) => hasTopic(token, 'rates'));
+  return (
+    !isPriceNext &&
+    (isMarketRate || isNamedRate || isTooHeavy || isRateOfGoods(tokens, index, value))
+  );
 }
 
 function readSingleAmount(tokens: Token[], start: number): Amount | undefined {

@@ -1,4 +1,10 @@
-import { listFiguresIn, pairTiers, splitConditions, type Condition } from './conditions';
+import {
+  listFiguresIn,
+  pairTiers,
+  splitConditions,
+  splitLeadingGoods,
+  type Condition,
+} from './conditions';
 import type { Deal } from './deals';
 import { classifyDetails, type Details } from './details';
 import { findLabels } from './labels';
@@ -30,10 +36,18 @@ export function assignRemainders(
   }
   const conditionalFigures = figures.filter(({ isConditional }) => isConditional);
   const plainFigures = figures.filter(({ isConditional }) => !isConditional);
-  const conditional = remainders.filter(
+  const parts = remainders.flatMap((remainder) =>
+    splitLeadingGoods(tokens, conditionalFigures, remainder),
+  );
+  const conditional = parts.filter(
     (remainder) => listFiguresIn(conditionalFigures, remainder).length > 0,
   );
-  const plain = remainders.filter((remainder) => !conditional.includes(remainder));
+  const plain = parts
+    .filter((remainder) => !conditional.includes(remainder))
+    // A sentence with a conditional figure is already shown in parts.
+    .map((remainder) =>
+      conditional.length > 0 ? { ...remainder, continuesSentence: false } : remainder,
+    );
 
   const tiers = pairTiers(plainFigures, conditional);
   const tieredOffers = plainFigures.map((offer) => applyLabel(offer, tiers.get(offer)));
@@ -46,9 +60,10 @@ export function assignRemainders(
   const offers = tieredOffers.map((offer) => applyLabel(offer, labels.get(offer)));
 
   const labelledCount = offers.filter(({ label }) => label.length > 0).length;
+  const startsWithCondition = conditional.some((remainder) => remainder === parts[0]);
   const unassigned = plain.filter((remainder) => ![...labels.values()].includes(remainder));
   return {
-    ...classifyDetails(unassigned, topic, labelledCount > 1),
+    ...classifyDetails(unassigned, topic, labelledCount > 1 || startsWithCondition),
     offers,
     deals: dealOffers.map((deal) => ({ ...deal, scope: labels.get(deal)?.words ?? deal.scope })),
     conditions: (tiers.size > 0 ? [] : conditional).flatMap((remainder) =>

@@ -16,6 +16,7 @@ type BreakRule = (tokens: Token[], index: number) => boolean;
 
 /** In tokens: "all our dear customers". */
 const MAX_ADDRESS_LENGTH = 4;
+const MAX_REQUEST_LENGTH = 5;
 
 function isContentWord(token: Token | undefined): boolean {
   return token?.kind === 'word' && isContent(token);
@@ -35,6 +36,7 @@ function startsNegation(tokens: Token[], index: number): boolean {
   const next = tokens[index + 1];
   return (
     tokens[index]?.key === 'no' &&
+    next?.key !== 'change' &&
     (isUnknownWord(next) || hasTag(next, 'product')) &&
     /^[a-z]/.test(next?.key ?? '')
   );
@@ -118,7 +120,18 @@ function followsClosingWord(tokens: Token[], index: number): boolean {
   );
 }
 
+/** "Within 3 km | WhatsApp your list 90000 00012". */
+function startsContactRequest(tokens: Token[], index: number): boolean {
+  const words = tokens.slice(index + 1, index + 1 + MAX_REQUEST_LENGTH);
+  return (
+    hasLeadingClass(tokens[index], 'call', 'whatsapp') &&
+    words.some(({ kind }) => kind === 'phone') &&
+    words[0]?.key === 'your'
+  );
+}
+
 const OPENING_RULES: BreakRule[] = [
+  startsContactRequest,
   isOpeningWord,
   startsNegation,
   startsGift,

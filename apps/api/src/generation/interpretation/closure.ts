@@ -13,7 +13,7 @@ import {
 const MAX_BUSINESS_NAME_LENGTH = 2;
 
 /** True for "Dr Rao is on leave" and "we close at 6 pm", which the closure phrasing would overstate. */
-export function isPartialClosure(tokens: Token[], schedules: Schedule[]): boolean {
+function isPartialClosure(tokens: Token[], schedules: Schedule[]): boolean {
   const index = tokens.findIndex((token) => hasTopic(token, 'closed'));
   const { start } = extendSpan(
     tokens,
@@ -35,16 +35,73 @@ export function isPartialClosure(tokens: Token[], schedules: Schedule[]): boolea
   );
 }
 
-/** Returns the schedule beside the word "open", and takes that word. */
-export function takeReopening(tokens: Token[], schedules: Schedule[]): Schedule | undefined {
+/** Returns the schedule beside the last word "open", if that follows the word "closed". */
+function findReopening(tokens: Token[], schedules: Schedule[]): Schedule | undefined {
   const index = tokens.findLastIndex((token) => hasClass(token, 'open'));
   const isBeside = ({ start, end }: Schedule): boolean =>
     (end <= index ? tokens.slice(end, index) : tokens.slice(index + 1, start)).every(
       (token) => token.kind !== 'break' && !isContent(token),
     );
-  const reopening = index < 0 ? undefined : schedules.findLast(isBeside);
+  const isAfterClosure = tokens
+    .slice(0, Math.max(index, 0))
+    .some((word) => hasTopic(word, 'closed'));
+  // "Dispatch resumes" is news of its own.
+  const hasOwnSubject =
+    isUnknownWord(tokens[index - 1]) && /^[a-z]+s$/.test(tokens[index]?.key ?? '');
+  return isAfterClosure && !hasOwnSubject ? schedules.findLast(isBeside) : undefined;
+}
+
+/** True if only connectors and words for the business or the reason lie between `schedule` and "closed". */
+function isClosedPeriod(tokens: Token[], { start, end }: Schedule): boolean {
+  const { start: clauseStart, end: clauseEnd } = extendSpan(
+    tokens,
+    { start, end },
+    (token) =>
+      token.kind !== 'break' &&
+      (token.isUsed ||
+        !isContent(token) ||
+        hasTag(token, 'occasion') ||
+        hasTopic(token, 'closed') ||
+        hasClass(token, 'business', 'reason', 'announcement')),
+  );
+  return tokens.slice(clauseStart, clauseEnd).some((token) => hasTopic(token, 'closed'));
+}
+
+/**
+ * True if at most one period is beside the word "closed". Any other closure keeps its sentences,
+ * because a date could attach to the wrong statement.
+ */
+export function isSimpleClosure(tokens: Token[], schedules: Schedule[]): boolean {
+  const reopening = findReopening(tokens, schedules);
+  const periodCount = schedules.filter(
+    (schedule) => schedule !== reopening && isClosedPeriod(tokens, schedule),
+  ).length;
+  const isUndated = schedules.length === 0 && !tokens.some(({ kind }) => kind === 'number');
+  return (periodCount === 1 || isUndated) && !isPartialClosure(tokens, schedules);
+}
+
+/** True if `schedule` is the closed period or the reopening, and not the date of other news. */
+export function isClosureDate(tokens: Token[], schedules: Schedule[], schedule: Schedule): boolean {
+  return schedule === findReopening(tokens, schedules) || isClosedPeriod(tokens, schedule);
+}
+
+/** Returns the schedule of the reopening, and takes its word "open". */
+export function takeReopening(tokens: Token[], schedules: Schedule[]): Schedule | undefined {
+  const reopening = findReopening(tokens, schedules);
+  const index = tokens.findLastIndex((token) => hasClass(token, 'open'));
   if (reopening) {
     markUsed(tokens, { start: index, end: index + 1 });
   }
   return reopening;
+}
+
+/** Takes the "shop" of "because of a wedding the shop [12 to 15 May] [is closed]". */
+export function takeClosedBusiness(tokens: Token[]): void {
+  const index = tokens.findIndex(
+    (token, position) =>
+      hasClass(token, 'business') &&
+      hasClass(tokens[position - 1], 'reason', 'connector') &&
+      tokens[position + 1]?.isUsed === true,
+  );
+  markUsed(tokens, { start: Math.max(index, 0), end: index + 1 });
 }

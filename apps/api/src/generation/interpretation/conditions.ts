@@ -1,13 +1,43 @@
 import type { Figure } from './figures';
 import type { Offer } from './offers';
 import type { Remainder } from './remainders';
-import { hasLeadingClass, type Phrase, type Span, type Token } from './tokens';
+import {
+  hasLeadingClass,
+  hasTag,
+  hasTrailingClass,
+  type Phrase,
+  type Span,
+  type Token,
+} from './tokens';
 
 /** A phrase whose figure needs its words: "on orders above ₹999". */
 export type Condition = { figure: Figure; words: Phrase };
 
 export function listFiguresIn(figures: Figure[], { start, end }: Span): Figure[] {
   return figures.filter((figure) => figure.start < end && figure.end > start);
+}
+
+/** Separates the goods of "ई रिक्शा | ₹25,000 डाउन पेमेंट में", where the condition follows its figure. */
+export function splitLeadingGoods(
+  tokens: Token[],
+  figures: Figure[],
+  remainder: Remainder,
+): Remainder[] {
+  const [figure] = listFiguresIn(figures, remainder);
+  const index = remainder.words.findIndex((word) => figure && word === tokens[figure.start]);
+  const goods = remainder.words.slice(0, Math.max(index, 0));
+  const last = goods.at(-1);
+  const isSeparable =
+    remainder.start === 0 &&
+    last !== undefined &&
+    !hasTag(last, 'word') &&
+    hasTrailingClass(tokens[figure?.end ?? -1], 'condition');
+  return figure && isSeparable
+    ? [
+        { ...remainder, end: figure.start, words: goods },
+        { ...remainder, start: figure.start, words: remainder.words.slice(index) },
+      ]
+    : [remainder];
 }
 
 /** A layer has one role, so "10% cashback on bills above ₹999" is a discount and a price. */

@@ -12,7 +12,7 @@ import {
   type Token,
 } from './tokens';
 
-export type Contact = {
+export type Contact = Span & {
   kind: 'phone' | 'whatsapp' | 'link';
   text: string;
   /** The owner's own label, such as "Emergency". */
@@ -54,7 +54,7 @@ function findLabelStart(tokens: Token[], span: Span): number {
   const previous = tokens[start - 1];
   const endsSentence =
     previous?.kind === 'break' ||
-    hasTrailingClass(previous, 'connector') ||
+    hasTrailingClass(previous, 'clauseEnd') ||
     hasTag(previous, 'topic');
   return endsSentence && span.start - start <= MAX_LABEL_WORD_COUNT ? start : span.start;
 }
@@ -72,6 +72,8 @@ export function takeContacts(tokens: Token[]): Contact[] {
     const phoneKind = words.some((word) => hasClass(word, 'whatsapp')) ? 'whatsapp' : 'phone';
     return [
       {
+        start: labelStart,
+        end: span.end,
         kind: token.kind === 'link' ? 'link' : phoneKind,
         text: token.text.replace(/^https?:\/\//i, ''),
         label: tokens.slice(labelStart, span.start),

@@ -1,8 +1,10 @@
+import { takeClosedBusiness } from './closure';
 import { isNeededByPhrase } from './neededCues';
 import {
   extendSpan,
   hasClass,
   hasId,
+  hasLeadingClass,
   hasTag,
   hasTopic,
   hasTrailingClass,
@@ -42,7 +44,8 @@ function isCue(token: Token, topic: PosterTopic): boolean {
   const topics = [...(RELATED_TOPICS[topic] ?? []), ...(isWish(topic) ? WISH_TOPICS : [])];
   const isOwnCue = topic !== 'showcase' && hasTopic(token, topic, ...topics);
   const isReplaced = hasClass(token, 'action') || (topic === 'hiring' && hasClass(token, 'need'));
-  return (isOwnCue && !hasTag(token, 'product')) || isReplaced || hasTag(token, 'occasion');
+  const isKept = hasTag(token, 'product') || hasClass(token, 'keptCue');
+  return (isOwnCue && !isKept) || isReplaced || hasTag(token, 'occasion');
 }
 
 /** The words that a cue takes with it: "our shop" is closed, "heartfelt" wishes. */
@@ -56,6 +59,11 @@ function accompaniesCue(token: Token, topic: PosterTopic): boolean {
     (isAboutBusiness && hasClass(token, 'business')) ||
     (isWish(topic) && hasId(token, 'unit', ['day']))
   );
+}
+
+/** True for the "safe" of "happy Dussehra safe driving". */
+function startsPhrase(tokens: Token[], token: Token): boolean {
+  return hasLeadingClass(token, 'wish') && isUnknownWord(tokens[tokens.indexOf(token) + 1]);
 }
 
 /** True for the "new" of "new lunch thali", which the phrasing of an arrival has. */
@@ -85,7 +93,10 @@ function startsGoodsName(tokens: Token[], index: number, topic: PosterTopic): bo
     isAvailable(next) &&
     (isUnknownWord(next) || hasClass(next, 'measure')) &&
     (isSecondMention || isLatin(next.text));
-  return (topic === 'offer' || topic === 'showcase') && hasTag(token, 'occasion') && isBeforeNoun;
+  const isClosureReason =
+    topic === 'closed' && isUnknownWord(next) && hasClass(tokens[index + 2], 'reason');
+  const isAboutGoods = topic === 'offer' || topic === 'showcase';
+  return hasTag(token, 'occasion') && (isClosureReason || (isAboutGoods && isBeforeNoun));
 }
 
 /** True for "notice" and "kindly note", and false for a cue that is the news: "postponed". */
@@ -194,8 +205,12 @@ export function takeCues(tokens: Token[], topic: PosterTopic, occasionId: string
         (token) =>
           isAvailable(token) &&
           !(topic === 'opening' && endsShopName(token)) &&
+          !(tokens.indexOf(token) >= span.end && startsPhrase(tokens, token)) &&
           (accompaniesCue(token, topic) || accompaniesOccasion(token)),
       );
     });
   spans.forEach((span) => markUsed(tokens, span));
+  if (topic === 'closed') {
+    takeClosedBusiness(tokens);
+  }
 }

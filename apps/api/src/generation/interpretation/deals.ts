@@ -14,10 +14,11 @@ import {
   type Token,
 } from './tokens';
 
+type DealTerms = Span & { bought: Phrase; free: Phrase };
+
 /** "Buy 2 get 1 free". */
-export type Deal = Span & {
-  bought: Phrase;
-  free: Phrase;
+export type Deal = DealTerms & {
+  words: Phrase;
   /** With several deals, what each applies to: "on shirts". */
   scope?: Phrase;
 };
@@ -31,12 +32,16 @@ function createCount(count: number): Token {
   return { kind: 'number', text, key: text, hasSpaceBefore: true, tags: [], isUsed: true };
 }
 
+function toDigits(word: Token): Token {
+  const count = word.kind === 'word' ? getNumber(word) : undefined;
+  return count === undefined ? word : createCount(count);
+}
+
 /** Writes number words as digits, and drops connectors. */
 function toSide(words: Token[]): Phrase {
   return words.flatMap((word, index) => {
-    const count = word.kind === 'word' && index === 0 ? getNumber(word) : undefined;
-    if (count !== undefined) {
-      return [createCount(count)];
+    if (index === 0 && hasTag(word, 'number')) {
+      return [toDigits(word)];
     }
     const isEdge = index === 0 || index === words.length - 1;
     return isEdge && !isContent(word) && !hasClass(word, 'currency') ? [] : [word];
@@ -52,7 +57,7 @@ function isSideWord(token: Token): boolean {
 }
 
 /** Reads "buy 2 shirts get 1 tie free" or "… get free tie", from the index of "buy". */
-function readEnglishDeal(tokens: Token[], start: number): Deal | undefined {
+function readEnglishDeal(tokens: Token[], start: number): DealTerms | undefined {
   const boughtEnd = extendSpan(tokens, { start, end: start + 1 }, isSideWord).end;
   const getIndex = tokens[boughtEnd]?.key === ',' ? boughtEnd + 1 : boughtEnd;
   if (
@@ -88,12 +93,13 @@ function readEnglishDeal(tokens: Token[], start: number): Deal | undefined {
 }
 
 /** Reads "2 किलो लेने पर 1 फ़्री", from the index of "लेने पर". */
-function readIndianDeal(tokens: Token[], buyIndex: number): Deal | undefined {
-  const span = extendSpan(tokens, { start: buyIndex, end: buyIndex + 1 }, isSideWord);
+function readIndianDeal(tokens: Token[], buyIndex: number): DealTerms | undefined {
+  const freeStart = buyIndex + (tokens[buyIndex + 1]?.key === ',' ? 2 : 1);
+  const span = extendSpan(tokens, { start: buyIndex, end: freeStart }, isSideWord);
   const before = tokens.slice(span.start, buyIndex);
   const countIndex = before.findLastIndex((word) => getNumber(word) !== undefined);
   const bought = before.slice(Math.max(countIndex, 0));
-  const free = tokens.slice(buyIndex + 1, span.end);
+  const free = tokens.slice(freeStart, span.end);
   const isDeal =
     [bought, free].every(({ length }) => length > 0 && length <= MAX_SIDE_LENGTH) &&
     !bought.some((word) => hasClass(word, 'currency'));
@@ -105,7 +111,7 @@ function readIndianDeal(tokens: Token[], buyIndex: number): Deal | undefined {
 }
 
 /** Reads "1+1 offer" and "2 pe 1 free". */
-function readShortDeal(tokens: Token[], start: number): Deal | undefined {
+function readShortDeal(tokens: Token[], start: number): DealTerms | undefined {
   const [bought, free] = [getNumber(tokens[start]), getNumber(tokens[start + 2])];
   const [joiner, next] = [tokens[start + 1], tokens[start + 3]];
   const isFree = hasClass(next, 'free');
@@ -120,7 +126,7 @@ function readShortDeal(tokens: Token[], start: number): Deal | undefined {
   return { start, end, bought: [createCount(bought)], free: [createCount(free)] };
 }
 
-function readDeal(tokens: Token[], index: number): Deal | undefined {
+function readDeal(tokens: Token[], index: number): DealTerms | undefined {
   const token = tokens[index];
   if (hasClass(token, 'buyOneGetOne')) {
     const end = index + (hasClass(tokens[index + 1], 'free') ? 2 : 1);
@@ -149,7 +155,7 @@ export function takeDeals(tokens: Token[]): Deal[] {
     if (deal) {
       markUsed(tokens, deal);
     }
-    return deal ?? [];
+    return deal ? { ...deal, words: tokens.slice(deal.start, deal.end).map(toDigits) } : [];
   });
   return deals.length > 1
     ? deals.map((deal) => ({ ...deal, scope: takeScope(tokens, deal) }))

@@ -1,6 +1,8 @@
+import type { OwnerLine } from './ownerLines';
 import { countWords, trimPhrase, type Remainder } from './remainders';
 import { splitDetails } from './splitDetails';
 import {
+  findTag,
   hasClass,
   hasLeadingClass,
   hasTag,
@@ -11,6 +13,7 @@ import {
   type Token,
 } from './tokens';
 import { getSubjectKind, isStatement, isWish, type PosterTopic } from './topics';
+import type { TermKind } from './vocabularySchema';
 
 export type Details = {
   /** The goods, job or event that the poster is about. */
@@ -20,6 +23,8 @@ export type Details = {
   items: Phrase[];
   /** Everything else, in the order of the prompt. */
   remarks: Phrase[];
+  /** The same phrases as `remarks`, if they are sentences that a poster keeps together. */
+  message: OwnerLine[];
 };
 
 /** `sources` are the phrases that `items` were taken from. */
@@ -35,7 +40,11 @@ function isVenue(phrase: Phrase): boolean {
     hasClass(phrase[0], 'venue') ||
     phrase[0]?.key === 'in' ||
     phrase.some((word) => hasClass(word, 'place'));
-  return isPlace && phrase.length > 1 && !phrase.some((word) => hasTag(word, 'event'));
+  const namesEvent = phrase.some(
+    (word, index) => hasTag(word, 'event') && !hasClass(phrase[index + 1], 'place'),
+  );
+  const hasTime = phrase.some(({ key }) => /^[ap]m$/.test(key));
+  return isPlace && phrase.length > 1 && !namesEvent && !hasTime;
 }
 
 function isItem(phrase: Phrase): boolean {
@@ -98,7 +107,10 @@ function rejoinSeries(remainders: Remainder[]): Phrase[] {
     const isAddressPart =
       words.some((word) => hasClass(word, 'place')) &&
       phrases.at(-1)?.some((word) => hasClass(word, 'place', 'venue'));
-    const previous = continuesSeries && (isLoneWord || isAddressPart) ? phrases.pop() : undefined;
+    const isAddressee =
+      hasClass(phrases.at(-1)?.at(-1), 'relation') && phrases.at(-1)?.[0]?.key === 'to';
+    const previous =
+      continuesSeries && (isLoneWord || isAddressPart || isAddressee) ? phrases.pop() : undefined;
     phrases.push(
       previous && first
         ? [...previous, comma, { ...first, hasSpaceBefore: true }, ...words.slice(1)]
@@ -115,39 +127,68 @@ function isListing(phrase: Phrase): boolean {
   );
 }
 
-function findSubject(phrases: Phrase[], topic: PosterTopic, hasList: boolean): Phrase | undefined {
+/** Returns the goods, job or event of a long phrase, if it names only one: "suit stitching". */
+export function findTerm(phrase: Phrase, kind: TermKind): Phrase {
+  const spans = listSpans(phrase, (word) => hasTag(word, kind) && !hasTag(word, 'topic'));
+  const words = spans.length === 1 ? phrase.slice(spans[0]?.start, spans[0]?.end) : [];
+  const isCounted = phrase[Number(spans[0]?.start) - 1]?.kind === 'number' && kind === 'product';
+  return !isCounted && (words.length > 1 || findTag(words[0], kind)?.isName) ? words : [];
+}
+
+function findSubject(
+  phrases: Phrase[],
+  topic: PosterTopic,
+  needsTerm: boolean,
+): Phrase | undefined {
   const candidates = phrases.filter(
     (phrase) =>
       countWords(phrase) <= MAX_SUBJECT_WORD_COUNT &&
+      !(hasClass(phrase[0], 'only') && phrase !== phrases[0]) &&
       !(hasClass(phrase[0], 'valid') && phrase[1]?.key === 'at') &&
       !phrase.some((word) => hasTag(word, 'perk') || hasClass(word, 'restriction')),
   );
   const [first] = candidates;
   const isFirstPlain =
-    first !== undefined &&
-    first === phrases[0] &&
-    !hasLeadingClass(first[0], 'connector') &&
-    !hasList;
+    first !== undefined && first === phrases[0] && !hasLeadingClass(first[0], 'connector');
+  // The goods come first, and later ones are extras: "PG for girls, with food".
+  const isFirstGoods = isFirstPlain && getSubjectKind(topic) === 'product';
   return (
     candidates.find(isListing) ??
-    // The food of "PG for girls, with food" is an extra.
     candidates.find(
       (phrase) =>
-        !(isFirstPlain && phrase[0]?.key === 'with') &&
+        (phrase === first || !isFirstGoods || phrase[0]?.key === 'on') &&
         phrase.some((word) => hasTag(word, getSubjectKind(topic))),
     ) ??
-    (isFirstPlain ? first : undefined)
+    (isFirstPlain && !needsTerm ? first : undefined)
   );
 }
 
-/** Sorts the owner's remaining phrases by their part on the poster. */
+/**
+ * Sorts the owner's remaining phrases by their part on the poster. With `needsTerm`, the first
+ * phrase is the subject only if it names known goods.
+ */
 export function classifyDetails(
   remainders: Remainder[],
   topic: PosterTopic,
-  hasPriceList: boolean,
+  needsTerm: boolean,
 ): Details {
-  if (isStatement(topic) || isWish(topic) || topic === 'closed') {
-    return { subject: [], venue: [], items: [], remarks: rejoinSeries(remainders) };
+  const isOneSentence = remainders.some(({ continuesSentence }) => continuesSentence);
+  if (isOneSentence || isStatement(topic) || isWish(topic) || topic === 'closed') {
+    const remarks = rejoinSeries(remainders);
+    const isMessage =
+      isOneSentence || (isStatement(topic) && topic !== 'quote' && remarks.length > 1);
+    const hasSubject = isOneSentence && !isStatement(topic) && !isWish(topic);
+    return {
+      subject: hasSubject ? findTerm(remarks.flat(), getSubjectKind(topic)) : [],
+      venue: [],
+      items: [],
+      remarks,
+      message: (isMessage ? remarks : []).map((words, index) => ({
+        words,
+        role: 'body',
+        continuesSentence: isOneSentence && index > 0,
+      })),
+    };
   }
   const hasVenue = topic === 'event' || topic === 'opening';
   const series = hasVenue || topic === 'hiring' ? NO_ITEMS : findSeries(remainders);
@@ -158,11 +199,12 @@ export function classifyDetails(
   const { items, sources } = topic === 'hiring' ? findJobs(phrases) : series;
   const venue = hasVenue ? phrases.find(isVenue) : undefined;
   const unplaced = phrases.filter((phrase) => phrase !== venue && !sources.includes(phrase));
-  const subject = findSubject(unplaced, topic, hasPriceList || items.length > 0);
+  const subject = findSubject(unplaced, topic, needsTerm || items.length > 0);
   return {
     subject: trimPhrase(subject ?? [], true, false),
     venue: trimPhrase(venue?.slice(hasClass(venue[0], 'venue') ? 1 : 0) ?? [], false, false),
     items,
     remarks: unplaced.filter((phrase) => phrase !== subject),
+    message: [],
   };
 }

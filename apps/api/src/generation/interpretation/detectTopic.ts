@@ -1,8 +1,16 @@
 import type { Figure } from './figures';
 import type { Schedule } from './schedules';
-import { hasClass, hasId, hasTag, hasTopic, type Section, type Token } from './tokens';
+import {
+  hasClass,
+  hasId,
+  hasTag,
+  hasTopic,
+  isUnknownWord,
+  type Section,
+  type Token,
+} from './tokens';
 import type { PosterTopic } from './topics';
-import type { Topic, WordClass } from './vocabularySchema';
+import { WEEKDAYS, type Topic, type WordClass } from './vocabularySchema';
 
 export type Evidence = {
   /** Without instructions, so that "no offer" is no cue. */
@@ -48,6 +56,18 @@ function namesClosingTime(tokens: Token[]): boolean {
   );
 }
 
+/** True for "now open 24 hours" and "now open on Sundays", which announce no new shop. */
+function namesOpeningHours(tokens: Token[]): boolean {
+  const index = tokens.findIndex(({ key }) => key === 'now open');
+  const words = index < 0 ? [] : tokens.slice(index + 1, index + 3);
+  return words.some(
+    (word) =>
+      hasId(word, 'unit', ['hour', 'day']) ||
+      hasId(word, 'calendar', WEEKDAYS) ||
+      hasClass(word, 'until'),
+  );
+}
+
 /** Also true for a cue such as "today's rate". */
 function mentionsToday(tokens: Token[]): boolean {
   return tokens
@@ -87,6 +107,11 @@ export function detectTopic({
   const isToday = schedules.some(
     ({ entries: [first], bound }) => first?.dayId === 'today' && bound === 'none',
   );
+  // The "today" of "laddu 300 jalebi 400 order today" does not date the prices.
+  const isTodayLast =
+    figures.length > 1 &&
+    schedules.every(({ start }) => figures.every(({ end }) => end <= start)) &&
+    isUnknownWord(tokens.at(-1));
   const hasStartDate = schedules.some(({ bound }) => bound === 'from');
   const hasTime = entries.some(({ kind }) => kind === 'time');
   const hasDay = entries.some(({ kind, dayId }) => kind === 'day' && dayId !== 'daily');
@@ -94,6 +119,7 @@ export function detectTopic({
     hasDeal || figures.some(({ role, isMarked }) => role === 'discount' && isMarked);
   const hasPrice = figures.some(({ role, isMarked }) => role === 'price' && isMarked);
   const priceCount = figures.filter(({ role }) => role === 'price').length;
+  const hasPrices = hasPrice || priceCount >= MIN_MENU_LENGTH;
   const hasProduct = hasTerm('product');
   const hasBullion = tokens.some((token) => hasId(token, 'product', ['gold', 'silver']));
   const isSelling = hasDiscount || hasCue('offer');
@@ -136,6 +162,7 @@ export function detectTopic({
         !hasCue('birthday', 'anniversary', 'greeting'),
     ],
     ['hiring', hasSalary && !isSelling && !hasCue('notice', 'reminder')],
+    ['timings', hasCue('opening') && namesOpeningHours(tokens)],
     ['opening', hasCue('opening') && !hasCue('offer', 'closed', 'admission', 'moved')],
     // Urdu and Marathi have one word for a birthday and an anniversary.
     [
@@ -159,6 +186,8 @@ export function detectTopic({
     ['quote', hasCue('quote') && !isSelling && !hasPrice],
     ['admission', hasCue('admission') && !hasCue('offer') && !hasOwnEvent],
     ['launch', hasCue('launch') && !hasCue('offer') && !hasTerm('event')],
+    // "आ गया" announces new stock, and also the shop's arrival at another address.
+    ['moved', hasCue('arrival') && hasWord('business') && hasWord('place') && !hasProduct],
     [
       'arrival',
       hasCue('arrival') && !hasCue('offer', 'special', 'rates') && (hasProduct || !hasGreeting),
@@ -175,27 +204,28 @@ export function detectTopic({
     ['offer', isSelling],
     ['milestone', hasCue('milestone') && (countsYears(tokens) || !hasProduct)],
     ['milestone', hasCue('thanks') && countsYears(tokens)],
-    ['moved', hasCue('moved')],
+    ['moved', hasCue('moved') && !hasPrices],
     ['timings', hasWord('open') && namesClosingTime(tokens)],
     ['timings', hasCue('timings') && hasTime && !hasPrice && !hasTerm('event')],
     [
       'closed',
       hasCue('closed') &&
-        !hasPrice &&
+        !hasPrices &&
         !hasCue('reminder') &&
         (hasSchedule || hasWord('business') || !hasCue('notice')),
     ],
     ['greeting', hasGreeting && !hasSchedule && !hasPrice && !hasTerm('event')],
     ['reminder', hasCue('reminder') && !hasTerm('event')],
-    ['notice', hasCue('notice')],
+    ['notice', hasCue('notice') && !(isPolicy && isSellingGoods)],
     ['event', (hasTerm('event') || hasCue('event')) && (hasSchedule || !hasPrice)],
     ['timings', hasCue('timings') && !hasPrice],
     ['congratulations', hasCue('congratulations') && !hasOccasion],
     ['congratulations', isResult && !hasOccasion && !hasSchedule && !hasPrice && !hasCue('hiring')],
+    ['congratulations', hasCue('greeting') && hasPerson && hasProduct && !hasOccasion && !hasPrice],
     ['menu', hasCue('menu', 'rates') && !hasStartDate],
     ['hiring', hasCue('hiring') && !hasPrice],
     ['notice', hasWord('announcement') && hasWord('price') && hasStartDate],
-    ['rates', isToday && priceCount > 0 && (hasWord('price') || priceCount > 1)],
+    ['rates', isToday && !isTodayLast && priceCount > 0 && (hasWord('price') || priceCount > 1)],
     ['special', isToday && hasProduct && !hasOccasion && !hasWord('negation')],
     ['arrival', namesNewProduct(tokens)],
     ['rates', hasBullion && hasWord('price') && priceCount > 0],
@@ -203,7 +233,8 @@ export function detectTopic({
     ['event', hasDay && hasTime && !hasProduct && !hasWord('negation', 'open')],
     ['offer', hasPrice || isSellingGoods],
     ['notice', isReopening && !hasTime],
-    ['timings', hasWord('open') && hasSchedule],
+    ['timings', hasWord('open') && hasTime],
+    ['notice', hasWord('open') && hasSchedule],
     ['greeting', hasGreeting],
     ['event', hasDay && hasTime && !hasWord('negation')],
     ['greeting', hasOccasion && !hasProduct],

@@ -41,8 +41,14 @@ const MIN_PRICE_BEFORE_WORD = 100;
 const MIN_PRICE_AFTER_NAME = 1000;
 
 function findQualifier(words: Token[], role: Figure['role']): Figure['qualifier'] {
-  if (role === 'price' && words.some((word) => hasClass(word, 'from', 'underway'))) {
+  if (
+    role === 'price' &&
+    words.some((word) => word.bound === 'from' || hasClass(word, 'from', 'underway'))
+  ) {
     return 'starting';
+  }
+  if (role === 'discount' && words.some(({ bound }) => bound === 'until')) {
+    return 'upTo';
   }
   const qualifiers =
     role === 'discount' ? (['upTo', 'flat'] as const) : (['starting', 'only'] as const);
@@ -71,6 +77,7 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
     amount.value <= MAX_HOUR &&
     (next?.key === 'to' || isDash(next) || hasTrailingClass(next, 'from')) &&
     Number(getNumber(tokens[amount.end + 1])) <= MAX_HOUR;
+  const isClockTime = /^(1?\d|2[0-3])\.(00|15|30|45)$/.test(amount.digits) && !isQualified;
   const isCount =
     hasClass(previous, 'only') && isBeforeNoun && amount.value < MIN_PRICE_BEFORE_WORD;
   const isLargeEnough =
@@ -85,8 +92,18 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
     !isQuantity &&
     !isYear &&
     !isHourRange &&
+    !isClockTime &&
     !isCount &&
     !isIdentifier
+  );
+}
+
+/** True for the "advance" of "rent 16000 advance 1 lakh" in any language: it names the next amount. */
+function followsNamedPrice(tokens: Token[], index: number): boolean {
+  return (
+    hasClass(tokens[index], 'condition') &&
+    tokens[index - 1]?.kind === 'number' &&
+    hasClass(tokens[index - 2], 'price')
   );
 }
 
@@ -97,14 +114,17 @@ function hasCondition(
   { hasOff, hasUnit }: { hasOff: boolean; hasUnit: boolean },
 ): boolean {
   const [previous, next] = [tokens[start - 1], tokens[end]];
-  const hasUpTo = hasLeadingClass(previous, 'upTo') || hasTrailingClass(tokens[end - 1], 'upTo');
+  const last = tokens[end - 1];
+  const hasUpTo =
+    hasLeadingClass(previous, 'upTo') || hasTrailingClass(last, 'upTo') || last?.bound === 'until';
   const isLimit = hasUpTo && !hasOff && !amount.isPercent && !amount.digits.includes('–');
   const isAfterCondition =
     isAvailable(previous) &&
-    hasLeadingClass(previous, 'condition') &&
+    (hasLeadingClass(previous, 'condition') || followsNamedPrice(tokens, start - 1)) &&
     tokens[start - 2]?.key !== '%';
   const leadsNextAmount =
-    hasLeadingClass(next, 'condition') && readAmount(tokens, end + 1) !== undefined;
+    (hasLeadingClass(next, 'condition') || followsNamedPrice(tokens, end)) &&
+    readAmount(tokens, end + 1) !== undefined;
   const isBeforeCondition =
     isAvailable(next) &&
     hasClass(next, 'condition') &&
@@ -126,9 +146,11 @@ function createFigure(tokens: Token[], amount: Amount, minStart: number): Figure
   const words = tokens.slice(start, end);
   const [previous, next] = [tokens[start - 1], tokens[end]];
   const hasOff = words.some((word) => hasClass(word, 'off'));
+  const name = previous?.kind === 'symbol' ? tokens[start - 2] : previous;
   const isQualified =
     words.some((word) => hasClass(word, 'only', 'starting', 'off', 'flat') || word.key === '@') ||
-    hasClass(previous?.kind === 'symbol' ? tokens[start - 2] : previous, 'price', 'salary') ||
+    hasClass(name, 'price') ||
+    (hasClass(name, 'salary') && amount.value >= MIN_PRICE_BEFORE_WORD) ||
     (amount.isPercent
       ? words.some((word) => hasClass(word, 'upTo'))
       : unit !== undefined || amount.multiplierId !== undefined);

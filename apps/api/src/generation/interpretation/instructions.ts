@@ -11,6 +11,7 @@ import {
   isAvailable,
   isClauseEdge,
   isContent,
+  isUnknownWord,
   listSpans,
   markUsed,
   type Span,
@@ -90,7 +91,11 @@ function includePictureSubject(tokens: Token[], span: Span): Span {
   }
   const hasSubjectBefore =
     nounIndex === span.start + 1 && hasTrailingClass(tokens[span.start], 'connector');
-  const isAfterProduct = nounIndex === span.start && hasTag(tokens[span.start - 1], 'product');
+  // "Phoolon wala design"
+  const isAfterProduct =
+    nounIndex === span.start &&
+    (hasTag(tokens[span.start - 1], 'product') ||
+      (isUnknownWord(tokens[span.start - 1]) && hasClass(tokens[nounIndex + 1], 'design')));
   const hasVerb = span.end > nounIndex + 1 || hasClass(tokens[span.start - 2], 'picture');
   return hasSubjectBefore || (isAfterProduct && hasVerb)
     ? { start: Math.max(words.start, span.start - 1), end: span.end }
@@ -129,6 +134,10 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
     return true;
   }
   const hasColorPair = group.filter((token) => hasTag(token, 'color')).length > 1;
+  const namesLastPicture = group.at(-1)?.key === 'with' && isClauseEdge(tokens[end + 1]);
+  if (hasColorPair && namesLastPicture) {
+    return true;
+  }
   if (!isAtEnd || (includes((token) => hasTag(token, 'product')) && !hasColorPair)) {
     return false;
   }
@@ -160,6 +169,23 @@ function releaseEdges(tokens: Token[], span: Span): Span {
   return { start, end };
 }
 
+/** True for the one unknown word of "green natural theme", "white with snow" and "तिरंगे के रंग". */
+function isInstructionDetail(tokens: Token[], { start, end }: Span): boolean {
+  const contentWords = tokens.slice(start, end).filter(isContent);
+  const previous = tokens
+    .slice(0, start)
+    .findLast((token) => isClauseEdge(token) || isContent(token));
+  const next = tokens.slice(end).find((token) => isClauseEdge(token) || isContent(token));
+  const isLook = (token: Token | undefined): boolean =>
+    token?.isUsed === true && (hasTag(token, 'color', 'style') || hasClass(token, 'design'));
+  return (
+    contentWords.length === 1 &&
+    isUnknownWord(contentWords[0]) &&
+    ((isLook(previous) && (isLook(next) || tokens[start - 1]?.key === 'with')) ||
+      (isLook(next) && hasTrailingClass(tokens[end], 'connector')))
+  );
+}
+
 /** Takes what is left of a longer instruction: "because that is the colour of our board". */
 export function takeStrayInstructions(tokens: Token[]): void {
   for (const span of listSpans(tokens, isAvailable)) {
@@ -174,12 +200,14 @@ export function takeStrayInstructions(tokens: Token[]): void {
     const isVerb =
       words.length === 1 &&
       !isLatin(words[0]?.text ?? '') &&
-      span.end === tokens.length &&
+      isClauseEdge(tokens[span.end]) &&
       hasClass(tokens[span.start - 1], 'design');
     const isStray = followsInstruction
       ? hasDesignWord || isVerb
       : hasDesignWord && words.length <= MAX_STRAY_LENGTH;
-    if (isStray && !hasFact) {
+    // "Global colour" before a price is a service.
+    const hasPrice = tokens[span.end]?.kind === 'number' || hasClass(tokens[span.end], 'currency');
+    if ((isStray || isInstructionDetail(tokens, span)) && !hasFact && !hasPrice) {
       markUsed(tokens, span);
     }
   }

@@ -2,10 +2,11 @@ import type { LanguageCode } from '@toran/design';
 import type { ContentType } from '../../catalog/content/schemas';
 import type { DesignHints } from '../posterBrief';
 import { assignRemainders, type Assignment } from './assignRemainders';
+import { attachFragments } from './attachFragments';
 import { normalizeMetalNames } from './bullion';
 import { insertClauseBreaks } from './clauseBreaks';
 import { takeDeceasedName } from './condolence';
-import { isPartialClosure, takeReopening } from './closure';
+import { isSimpleClosure, takeReopening } from './closure';
 import { takeContacts, type Contact } from './contacts';
 import { takeCues, takeSaleTitle } from './cues';
 import { takeDeals } from './deals';
@@ -17,11 +18,12 @@ import type { Lexicon } from './lexicon';
 import { keepMainSchedules } from './mainSchedules';
 import { findOccasionByDate, findOccasionHint, findOccasionId } from './occasions';
 import { takeFigures } from './offers';
+import { listOwnerLines, type OwnerLine } from './ownerLines';
 import { readTokens } from './readTokens';
 import { takeSchedules, type Schedule } from './schedules';
 import { takeSender } from './sender';
 import { findTag, hasTopic, markUsed, type Phrase, type Token } from './tokens';
-import { CONTENT_TYPES_BY_TOPIC, isWish, type PosterTopic } from './topics';
+import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
 import { takePersonName, takePleasantries, takeYearCount } from './wishes';
 
 export type Interpretation = Assignment & {
@@ -40,6 +42,10 @@ export type Interpretation = Assignment & {
   isSale: boolean;
   /** The owner's own name for it: "anniversary sale". */
   saleTitle: Phrase;
+  /** The cue that was typed after the subject: the "wanted" of "2 cooks wanted". */
+  subjectPredicate: Phrase;
+  /** The whole prompt without its instructions, contacts and quotations. */
+  ownerLines: OwnerLine[];
   /** The ids of the weekdays and other calendar words that the prompt names. */
   calendarIds: string[];
   schedules: Schedule[];
@@ -114,6 +120,7 @@ export function interpretPrompt(
   const { designHints, pictureTags, languages } = takeInstructions(tokens);
   const statedTokens = [...tokens.filter(({ isUsed }) => !isUsed), ...quotedTokens];
 
+  const uncutTokens = tokens.map((token) => ({ ...token }));
   const allSchedules = takeSchedules(tokens);
   const deals = takeDeals(tokens);
   const candidates = findFigures(tokens);
@@ -127,8 +134,8 @@ export function interpretPrompt(
     hasDeal: deals.length > 0,
     hasQuote: quotes.length > 0,
   });
-  const isPartial = purpose.topic === 'closed' && isPartialClosure(tokens, allSchedules);
-  const topic = isPartial ? 'notice' : purpose.topic;
+  const isComplexClosure = purpose.topic === 'closed' && !isSimpleClosure(tokens, allSchedules);
+  const topic = isComplexClosure ? 'notice' : purpose.topic;
 
   const figures = takeFigures(tokens, candidates, topic);
   const schedules = keepMainSchedules(tokens, allSchedules, topic);
@@ -145,7 +152,15 @@ export function interpretPrompt(
   if (isWish(topic)) {
     takePleasantries(tokens);
   }
-  const details = assignRemainders(tokens, figures, deals, topic);
+  const parts = {
+    ...assignRemainders(tokens, figures, deals, topic),
+    schedules: schedules.filter((schedule) => schedule !== reopening),
+    contacts,
+  };
+  const details =
+    isStatement(topic) || parts.message.length > 0
+      ? { ...parts, subjectPredicate: [] }
+      : attachFragments(tokens, parts, topic);
   const hasDeath =
     CONTENT_TYPES_BY_TOPIC[topic] === 'notice' && isMourning(tokens, purpose.occasionId !== null);
 
@@ -173,10 +188,9 @@ export function interpretPrompt(
       figures.some(({ role, isConditional }) => role === 'discount' && !isConditional) ||
       statedTokens.some((token) => hasTopic(token, 'offer')),
     saleTitle,
+    ownerLines: listOwnerLines(uncutTokens, figures),
     calendarIds: statedTokens.flatMap((token) => findTag(token, 'calendar')?.id ?? []),
-    schedules: schedules.filter((schedule) => schedule !== reopening),
     reopening: reopening ?? null,
-    contacts,
     quotes,
     personName,
     yearCount,

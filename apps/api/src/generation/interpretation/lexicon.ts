@@ -48,7 +48,8 @@ function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
 
   function addForms(section: Section, id: string, forms: string[], isInflected: boolean): void {
     for (const form of forms) {
-      const isTransliteration = language !== 'en' && isLatin(form) && section !== 'event';
+      const isTransliteration =
+        language !== 'en' && isLatin(form) && section !== 'event' && section !== 'occasion';
       const tag = {
         section,
         id,

@@ -1,6 +1,6 @@
+import { isClosureDate } from './closure';
 import { releaseSchedule, type Schedule } from './schedules';
 import {
-  extendSpan,
   hasClass,
   hasLeadingClass,
   hasTag,
@@ -31,13 +31,23 @@ function isRedundant(
   );
 }
 
-/** True for the second day of "closed today, orders will be delivered tomorrow". */
-function isAfterOtherNews(tokens: Token[], schedule: Schedule): boolean {
-  const { start, end } = extendSpan(tokens, schedule, isAvailable);
+function isInsidePhrase(tokens: Token[], { start, end }: Schedule): boolean {
+  return isUnknownWord(tokens[start - 1]) && isUnknownWord(tokens[end]);
+}
+
+/** Indian languages put a deadline before what it limits: "31 मार्च तक प्रवेश शुल्क माफ़". */
+function limitsNextPhrase(tokens: Token[], { start, end, bound, words }: Schedule): boolean {
+  const last = words.at(-1);
+  const next = tokens[end];
+  const isTrailing = hasTrailingClass(last, 'until') || last?.bound === 'until';
   return (
-    tokens.slice(start, schedule.start).some(isUnknownWord) &&
-    !tokens.slice(start, end).some((token) => hasClass(token, 'open')) &&
-    !tokens.slice(schedule.end, end).some((token) => hasTopic(token, 'closed'))
+    bound === 'until' &&
+    isTrailing &&
+    start > 0 &&
+    isAvailable(next) &&
+    next.kind === 'word' &&
+    isContent(next) &&
+    !hasTag(next, 'topic', 'product')
   );
 }
 
@@ -54,18 +64,13 @@ function belongsToPhrase(
   if (!isAvailable(label) || label.kind !== 'word') {
     return false;
   }
-  if (topic === 'closed') {
-    return !isFirst && isAfterOtherNews(tokens, schedule);
-  }
   if (hasTag(label, 'topic')) {
     return hasTopic(label, 'timings', 'reminder');
   }
   const isAdverb =
     isLoneDay(schedule, ['today', 'daily']) && topic !== 'event' && !hasTag(label, 'product');
   const isOwnAppointment =
-    topic === 'admission' &&
-    (isUnknownWord(label) || hasTag(label, 'event')) &&
-    tokens[schedule.start - 1]?.key === 'on';
+    topic === 'admission' && !hasTag(label, 'product') && tokens[schedule.start - 1]?.key === 'on';
   return (
     !isFirst ||
     isAdverb ||
@@ -75,14 +80,16 @@ function belongsToPhrase(
   );
 }
 
-/** True for the days of "except Sunday", "not on Sunday" and "रविवार को छोड़कर". */
-function isExcluded(tokens: Token[], { start, end }: Schedule): boolean {
+/** True for "except Sunday", "after 9 pm", "2nd Saturday" and "रविवार को भी". */
+function isQualified(tokens: Token[], { start, end }: Schedule): boolean {
   const isWordOrBreak = (token: Token): boolean => token.kind === 'break' || isContent(token);
   const previous = tokens.slice(0, start).findLast(isWordOrBreak);
   const next = tokens.slice(end).find(isWordOrBreak);
   return (
-    (isAvailable(previous) && hasLeadingClass(previous, 'restriction', 'negation')) ||
-    (isAvailable(next) && hasTrailingClass(next, 'restriction', 'negation'))
+    (isAvailable(previous) &&
+      hasLeadingClass(previous, 'restriction', 'negation', 'timeQualifier', 'ordinal')) ||
+    (isAvailable(next) &&
+      (hasTrailingClass(next, 'restriction', 'negation', 'timeQualifier') || next.key === 'also'))
   );
 }
 
@@ -94,14 +101,22 @@ export function keepMainSchedules(
 ): Schedule[] {
   const hasNoDate = isStatement(topic) || topic === 'goodMorning' || topic === 'goodNight';
   const informative = schedules.filter(
-    (schedule, index) => !isRedundant(schedule, schedules[index - 1], topic),
+    (schedule, index) =>
+      !isRedundant(schedule, schedules[index - 1], topic) || isInsidePhrase(tokens, schedule),
   );
   const released = informative.filter(
     (schedule, index) =>
       hasNoDate ||
-      isExcluded(tokens, schedule) ||
-      (topic !== 'closed' && hasTrailingClass(tokens[schedule.end], 'open')) ||
-      belongsToPhrase(tokens, schedule, index === 0, topic),
+      (isLoneDay(schedule, ['today']) && isInsidePhrase(tokens, schedule)) ||
+      isQualified(tokens, schedule) ||
+      (topic === 'closed'
+        ? !isClosureDate(tokens, schedules, schedule)
+        : hasTrailingClass(tokens[schedule.end], 'open') ||
+          limitsNextPhrase(tokens, schedule) ||
+          [tokens[schedule.start - 1], tokens[schedule.end]].some((word) =>
+            hasTopic(word, 'closed'),
+          ) ||
+          belongsToPhrase(tokens, schedule, index === 0, topic)),
   );
   released.forEach(releaseSchedule);
   return informative.filter((schedule) => !released.includes(schedule));

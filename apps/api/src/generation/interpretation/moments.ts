@@ -93,6 +93,11 @@ function skipOrdinal(tokens: Token[], index: number): number {
   return hasClass(tokens[ordinalIndex], 'ordinal') ? ordinalIndex + 1 : index;
 }
 
+/** True for an ending such as "vi", and false for a word such as "tarikh". */
+function isShortOrdinal(token: Token | undefined): boolean {
+  return token?.hasSpaceBefore === false && token.key.length <= 3;
+}
+
 /** "25th" is a day in "till 25th", and not in "25th anniversary". */
 function readOrdinalDay(tokens: Token[], start: number, digits: string): Moment | undefined {
   const end = skipOrdinal(tokens, start + 1);
@@ -103,7 +108,12 @@ function readOrdinalDay(tokens: Token[], start: number, digits: string): Moment 
     return undefined;
   }
   if (!hasLeadingClass(tokens[start + 1], 'ordinal')) {
-    return { kind: 'day', start, end, digits };
+    // "10vi ke liye" is a school class.
+    return hasClass(next, 'purpose') &&
+      !hasClass(previous, 'until', 'from') &&
+      isShortOrdinal(tokens[end - 1])
+      ? undefined
+      : { kind: 'day', start, end, digits };
   }
   const isDated =
     hasClass(previous, 'until', 'from') || previous?.key === 'on' || hasTag(previous, 'calendar');
@@ -143,7 +153,8 @@ function readNamedDay(tokens: Token[], start: number): Moment | undefined {
   // "Sun" before a noun is no day: "sun cream".
   const isAbbreviation = /^[a-z]{3}$/.test(token?.key ?? '') && hasId(token, 'calendar', WEEKDAYS);
   const isBeforeNoun = next?.kind === 'word' && !hasTag(next, 'calendar', 'topic', 'word');
-  if (!dayId || (isAbbreviation && isBeforeNoun)) {
+  const endsRange = isJoiner(tokens[index - 1]) && hasId(tokens[index - 2], 'calendar', WEEKDAYS);
+  if (!dayId || (isAbbreviation && isBeforeNoun && !endsRange)) {
     return undefined;
   }
   const isPlural = hasId(token, 'calendar', WEEKDAYS) && token?.key === `${dayId}s`;

@@ -36,8 +36,10 @@ function isNumbered(tokens: Token[], { start }: Span, topic: PosterTopic): boole
 function isDeadline(tokens: Token[], { start, end }: Span): boolean {
   const [previous, next] = [tokens[start - 1], tokens[end]];
   const hasBound =
-    (isAvailable(previous) && hasLeadingClass(previous, 'until') && previous.key !== 'to') ||
-    (isAvailable(next) && hasTrailingClass(next, 'until'));
+    (isAvailable(previous) &&
+      hasLeadingClass(previous, 'until', 'timeQualifier') &&
+      previous.key !== 'to') ||
+    (isAvailable(next) && hasTrailingClass(next, 'until', 'timeQualifier'));
   return hasBound && hasTag(tokens[start], 'occasion');
 }
 

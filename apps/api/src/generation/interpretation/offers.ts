@@ -6,6 +6,7 @@ import {
   hasTag,
   isAvailable,
   isContent,
+  isUnknownWord,
   markUsed,
   type Phrase,
   type Token,
@@ -13,9 +14,15 @@ import {
 import { isStatement, isWish, type PosterTopic } from './topics';
 
 /** A price or discount. With several, each has the words that say what it applies to. */
-export type Offer = Figure & { label: Phrase; isLabelFirst?: boolean };
+export type Offer = Figure & {
+  label: Phrase;
+  isLabelFirst?: boolean;
+  /** The owner's words that complete the figure: the "pav" of "₹120 pav". */
+  tail?: Phrase;
+};
 
 const MIN_LONE_PRICE = 100;
+const MIN_PRICE_TO_COUNT_RATIO = 5;
 const MIN_SALARY = 3000;
 const MAX_MULTI_BUY_COUNT = 6;
 
@@ -33,13 +40,26 @@ function isBarePrice(tokens: Token[], figure: Figure, figures: Figure[]): boolea
   }
   const isAfterWord = label?.kind === 'word' || label?.key === ')';
   const isLarge = figure.value >= MIN_LONE_PRICE;
-  const hasOtherPrice = figures.some((other) => other !== figure && other.role === 'price');
+  const hasOtherPrice = figures.some(
+    (other) => other !== figure && other.role === 'price' && !other.isConditional,
+  );
   // The schedule of "coffee 70 available 7 to 11 am" is already taken.
   const isBeforeHours = hasClass(next, 'clauseEnd') && tokens[figure.end + 1]?.isUsed === true;
   const endsPhrase =
     !isAvailable(next) || !isContent(next) || hasTag(next, 'perk') || isBeforeHours;
   if (!isAfterWord) {
     return isLarge && (endsPhrase || label?.kind === 'number');
+  }
+  // "24 dishes 350" is one price, since a list has at least three or similar amounts.
+  const isBeforeLargerPrice =
+    !isLarge &&
+    figures.length === 2 &&
+    Number(following?.value) >= figure.value * MIN_PRICE_TO_COUNT_RATIO;
+  // The goods of a price come before it, and the noun of a count after it: "on 50 reams".
+  const hasNoGoods =
+    hasClass(label, 'preposition', 'postposition') && !['at', 'for'].includes(label?.key ?? '');
+  if (isUnknownWord(next) && (isBeforeLargerPrice || hasNoGoods)) {
+    return false;
   }
   const isBeforeDiscount = figures.some(
     ({ start, role }) => start === figure.end && role === 'discount',
@@ -114,9 +134,30 @@ function addCurrencySign(tokens: Token[], { start, end, isPercent }: Figure): vo
   }
 }
 
+/** True for the second price of "shop for ₹2000 and take 1 kg sugar at ₹1". */
+function continuesCondition(
+  tokens: Token[],
+  figure: Figure,
+  previous: Figure | undefined,
+): boolean {
+  const gap = tokens.slice(previous?.end, figure.start);
+  return (
+    previous?.isConditional === true &&
+    [previous, figure].every(({ role }) => role === 'price') &&
+    hasClass(gap[0], 'and', 'get') &&
+    gap.every(isAvailable)
+  );
+}
+
 /** Takes the figures that are prices or discounts, unless their sentence needs them. */
 export function takeFigures(tokens: Token[], candidates: Figure[], topic: PosterTopic): Offer[] {
-  const figures = candidates.filter((figure) => isOffer(tokens, figure, candidates, topic));
+  const figures = candidates
+    .filter((figure) => isOffer(tokens, figure, candidates, topic))
+    .map((figure, index, all) =>
+      continuesCondition(tokens, figure, all[index - 1])
+        ? { ...figure, isConditional: true }
+        : figure,
+    );
   return figures.map((figure) => {
     if (!figure.isConditional && !isStatement(topic)) {
       // In a price list, the count stays in the name of its goods.

@@ -129,6 +129,7 @@ export function createPhraseMatcher(): PhraseMatcher {
           key: phrase.map(({ key }) => key).join(' '),
           tags: [...tags, ...listInnerProducts(tags, innerTags)],
           innerTags,
+          isInflected: tags.length > 0 && !knownWords.has(phrase.at(-1)?.key ?? ''),
         });
         nextIndex = index + length;
       });

@@ -17,6 +17,9 @@ function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number
   if (isPer && next.kind === 'number' && hasTag(tokens[index + 2], 'unit')) {
     return index + 2;
   }
+  if (isPer && token.key === 'per' && /^10+$/.test(next.key)) {
+    return index + 1;
+  }
   if (isPer && next.kind === 'word') {
     const isPlainPer =
       token.key === '/' ||
@@ -74,9 +77,9 @@ function isLeadingQualifier(tokens: Token[], index: number, isDiscount: boolean)
 
 /** True for the "kilo" of "laddu kilo 300", and false for that of "half kilo 300". */
 function isLeadingUnit(tokens: Token[], index: number): boolean {
-  return (
-    hasId(tokens[index], 'unit', ['kg', 'litre', 'dozen']) && hasTag(tokens[index - 1], 'product')
-  );
+  const isUnit =
+    hasId(tokens[index], 'unit', ['kg', 'litre', 'dozen']) || hasClass(tokens[index], 'rateUnit');
+  return isUnit && hasTag(tokens[index - 1], 'product');
 }
 
 /** Returns the span of `amount` with the words that qualify it, such as "up to" and "off". */

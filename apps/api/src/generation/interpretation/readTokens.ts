@@ -3,7 +3,9 @@ import { resolveHomographs, resolveLatinHomographs } from './homographs';
 import type { Lexicon } from './lexicon';
 import { untagNegatedCues } from './negatedCues';
 import { scanTokens } from './scanTokens';
-import { hasClass, hasTag, type Token } from './tokens';
+import { hasClass, hasTag, isUnknownWord, type Token } from './tokens';
+
+const BOUNDED_CLASSES = ['currency', 'percent', 'oClock', 'ordinal'];
 
 /** The full stops of "Rs. 499", "Dr. K. Rao" and "Jan. 5" end no clause. */
 function isAbbreviationMark(token: Token, previous?: Token, next?: Token): boolean {
@@ -16,6 +18,7 @@ function isAbbreviationMark(token: Token, previous?: Token, next?: Token): boole
     hasClass(previous, 'titleBefore') ||
     (/^[a-z]$/.test(previous.key) && previous.hasSpaceBefore) ||
     (isBeforeNumber && hasClass(previous, 'currency', 'call', 'numbering')) ||
+    ['opp', 'nr'].includes(previous.key) ||
     (isBeforeNumber && isShort && hasTag(previous, 'calendar'))
   );
 }
@@ -28,8 +31,10 @@ function isClauseDash(token: Token, previous?: Token, next?: Token): boolean {
 }
 
 /** A colon ends a heading, but not the label of a value: "Venue: Town Hall". */
-function isClauseColon(token: Token, previous?: Token, next?: Token): boolean {
-  const isLabel = hasClass(previous, 'venue', 'call', 'whatsapp', 'price', 'salary');
+function isClauseColon(token: Token, previous?: Token, next?: Token, earlier?: Token): boolean {
+  const isLabel =
+    hasClass(previous, 'venue', 'call', 'whatsapp', 'price', 'salary') ||
+    (earlier?.kind === 'break' && isUnknownWord(previous));
   const isValue =
     next?.kind !== 'word' || hasClass(next, 'currency', 'titleBefore') || hasTag(next, 'calendar');
   return token.key === ':' && !isLabel && !isValue;
@@ -43,9 +48,26 @@ function isSpokenBreak(token: Token, previous?: Token, next?: Token): boolean {
   );
 }
 
+/** Reads the case ending of a day, a time or an amount. */
+function addBound({ vocabularies }: Lexicon, token: Token): Token {
+  const languages = token.tags
+    .filter(
+      ({ section, id }) => ['calendar', 'unit'].includes(section) || BOUNDED_CLASSES.includes(id),
+    )
+    .map(({ language }) => language);
+  const bound = (['from', 'until'] as const).find((id) =>
+    languages
+      .flatMap((language) => vocabularies[language].boundSuffixes[id])
+      .some((suffix) => token.text.endsWith(suffix)),
+  );
+  return bound ? { ...token, bound } : token;
+}
+
 /** Returns the tokens of `prompt`, each with its meanings in every language. */
 export function readTokens(lexicon: Lexicon, prompt: string, language?: LanguageCode): Token[] {
-  const taggedTokens = lexicon.matcher.tagTokens(scanTokens(prompt));
+  const taggedTokens = lexicon.matcher
+    .tagTokens(scanTokens(prompt))
+    .map((token) => addBound(lexicon, token));
   const tokens = untagNegatedCues(
     resolveHomographs(resolveLatinHomographs(lexicon, taggedTokens, language)),
   );
@@ -66,7 +88,7 @@ export function readTokens(lexicon: Lexicon, prompt: string, language?: Language
       return [{ ...token, tags: token.tags.filter(({ section }) => section === 'unit') }];
     }
     const isBreak = [isClauseDash, isClauseColon, isSpokenBreak].some((isMatch) =>
-      isMatch(token, previous, next),
+      isMatch(token, previous, next, tokens[index - 2]),
     );
     return [isBreak ? { ...token, kind: 'break' } : token];
   });

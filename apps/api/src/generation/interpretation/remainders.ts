@@ -19,6 +19,8 @@ export type Remainder = Span & {
   words: Phrase;
   /** True if only a comma or a line break separates it from the previous remainder. */
   continuesSeries: boolean;
+  /** True for the second line of a sentence. */
+  continuesSentence?: boolean;
 };
 
 /** In characters: longer than "all" and "every", which say nothing alone. */
@@ -34,7 +36,10 @@ function isDanglingStart(token: Token, isCut: boolean): boolean {
     hasClass(token, 'preposition', 'all', 'only', 'this', 'valid', 'get', 'starting') &&
     !hasTrailingClass(token, 'starting');
   // "No" is also a Gujarati connector.
-  if (hasLeadingClass(token, 'negation')) {
+  if (
+    hasLeadingClass(token, 'negation') ||
+    (hasLeadingClass(token, 'until') && token.key !== 'to')
+  ) {
     return false;
   }
   return (
@@ -46,7 +51,8 @@ function isDanglingStart(token: Token, isCut: boolean): boolean {
 
 function isDanglingEnd(token: Token, isCut: boolean): boolean {
   const isKept =
-    hasClass(token, 'postposition', 'only') || hasTrailingClass(token, 'until', 'from');
+    hasClass(token, 'postposition', 'only', 'clauseEnd', 'valid') ||
+    hasTrailingClass(token, 'until', 'from');
   if (hasLeadingClass(token, 'negation')) {
     return false;
   }
@@ -77,7 +83,8 @@ export function countWords(phrase: Phrase): number {
 /** "On everything" and "at all branches" are meaningful, and "our shop will be" is not. */
 function isMeaningful(words: Phrase): boolean {
   const isInformative = (word: Token): boolean =>
-    isContent(word) && !hasClass(word, 'business', 'negation', 'announcement', 'new');
+    isContent(word) &&
+    !hasClass(word, 'business', 'negation', 'announcement', 'new', 'timeQualifier');
   return (
     words.some(isInformative) ||
     words.some((word, index) => hasClass(word, 'all') && hasClass(words[index + 1], 'business')) ||
@@ -104,9 +111,10 @@ export function listRemainders(tokens: Token[]): Remainder[] {
   return listSpans(tokens, isAvailable)
     .map(({ start, end }) => {
       const [previous, next] = [tokens[start - 1], tokens[end]];
+      const isAddressee = tokens[start]?.key === 'to' && hasTag(previous, 'topic', 'occasion');
       const words = trimPhrase(
         tokens.slice(start, end),
-        !isClauseEdge(previous) && !hasTopic(previous, 'notice', 'quote'),
+        !isClauseEdge(previous) && !hasTopic(previous, 'notice', 'quote') && !isAddressee,
         !isClauseEdge(next),
       );
       const continuesSeries =

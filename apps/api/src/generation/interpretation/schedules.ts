@@ -21,6 +21,10 @@ export type Schedule = Span & {
   entries: ScheduleEntry[];
   bound: 'from' | 'until' | 'only' | 'none';
   words: Phrase;
+  /** What the schedule applies to, unless that is the poster's subject: "classes". */
+  label?: Phrase;
+  /** The owner's word that completes the schedule, such as an ending that no vocabulary lists. */
+  tail?: Phrase;
 };
 
 /** In tokens. */
@@ -28,8 +32,13 @@ const MAX_GAP_LENGTH = 2;
 const MAX_SERIES_LENGTH = 10;
 const BOUND_CLASSES = ['from', 'until', 'starting', 'valid'] as const;
 
-function readLink(gap: Token[]): ScheduleEntry['link'] {
-  if (gap.some((token) => isDash(token) || hasClass(token, 'from', 'until'))) {
+function isBoundWord(token: Token): boolean {
+  return hasClass(token, 'from', 'until') && token.key !== 'to';
+}
+
+function readLink(previous: Token | undefined, gap: Token[]): ScheduleEntry['link'] {
+  const isRange = gap.some((token) => isDash(token) || hasClass(token, 'from', 'until'));
+  if (isRange || previous?.bound === 'from') {
     return 'range';
   }
   return gap.some((token) => hasClass(token, 'and')) ? 'and' : 'none';
@@ -54,8 +63,9 @@ function readFirstOfSeries(tokens: Token[], index: number): Moment | undefined {
   ) {
     return first;
   }
-  if (first && isNextDay(tokens, first.end, first) && readMoment(tokens, first.end)?.monthId) {
-    return first;
+  if (first && isNextDay(tokens, first.end, first)) {
+    const isDated = readMoment(tokens, first.end)?.monthId ?? readFirstOfSeries(tokens, first.end);
+    return isDated ? first : undefined;
   }
   const maxEnd = index + MAX_SERIES_LENGTH;
   for (
@@ -109,8 +119,10 @@ function readNextEntry(tokens: Token[], last: Moment): ScheduleEntry | undefined
     if (moment) {
       const gap = tokens.slice(last.end, index);
       const isLinked = moment.kind === last.kind && !gap.some(({ key }) => key === ',');
-      const link = isNextDay(tokens, index, last) ? 'and' : readLink(gap);
-      return { ...moment, link: isLinked ? link : 'none' };
+      const link = isNextDay(tokens, index, last) ? 'and' : readLink(tokens[last.end - 1], gap);
+      // In "6 am from 1 May" and "today till 5 pm", the bound belongs to one of two schedules.
+      const hasOwnBound = !isLinked && gap.some((token) => isBoundWord(token));
+      return hasOwnBound ? undefined : { ...moment, link: isLinked ? link : 'none' };
     }
     if (!isGapToken(tokens[index])) {
       return undefined;
@@ -138,10 +150,10 @@ function isTrailingBound(tokens: Token[], index: number): boolean {
 }
 
 function findBound(words: Token[]): Schedule['bound'] {
-  if (words.some((word) => hasClass(word, 'until'))) {
+  if (words.some((word) => word.bound === 'until' || hasClass(word, 'until'))) {
     return 'until';
   }
-  if (words.some((word) => hasClass(word, 'from', 'starting'))) {
+  if (words.some((word) => word.bound === 'from' || hasClass(word, 'from', 'starting'))) {
     return 'from';
   }
   return words.some((word) => hasClass(word, 'only')) ? 'only' : 'none';
@@ -165,7 +177,7 @@ function readSchedule(tokens: Token[], first: Moment): Schedule {
   while (isTrailingBound(tokens, end)) {
     end += 1;
   }
-  const boundWords = [...tokens.slice(start, first.start), ...tokens.slice(last.end, end)];
+  const boundWords = [...tokens.slice(start, first.start), ...tokens.slice(last.end - 1, end)];
   const bound = entries.some(({ link }) => link === 'range') ? 'none' : findBound(boundWords);
   return { start, end, entries, bound, words: tokens.slice(start, end) };
 }

@@ -58,6 +58,12 @@ function startsAfterListing(phrase: Phrase, index: number): boolean {
 /** True for the "lucky" of "at Station Road lucky draw for all", but not for a town after a road. */
 function startsAfterAddress(phrase: Phrase, index: number): boolean {
   const rest = phrase.slice(index);
+  const isOtherNews =
+    hasClass(rest[0], 'free', 'all') ||
+    (hasTag(rest[0], 'product') && hasClass(phrase[index - 1], 'place'));
+  if (isOtherNews && index > 1 && phrase.slice(0, index).some((word) => hasClass(word, 'place'))) {
+    return !rest.some((word) => hasClass(word, 'place'));
+  }
   return (
     index > 1 &&
     hasLeadingClass(phrase[index - 1], 'place') &&
@@ -77,7 +83,7 @@ export function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
       hasTag(previous, 'event') &&
       !hasTag(token, 'event') &&
       token.key !== 'on' &&
-      !hasClass(token, 'and');
+      !hasClass(token, 'and', 'place');
     const isAfterPerk =
       hasTag(previous, 'perk') &&
       isContent(token) &&
@@ -102,7 +108,7 @@ export function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
       (topic === 'hiring' && token.key === 'near') ||
       isAfterPerk ||
       isPerk ||
-      (hasVenue && hasClass(token, 'venue'))
+      (hasVenue && hasClass(token, 'venue') && !/^[ap]m$/.test(phrase[index + 2]?.key ?? ''))
     );
   });
 }

@@ -1,6 +1,7 @@
-import { trimPhrase, type Remainder } from './remainders';
+import type { Remainder } from './remainders';
 import { takeSchedules } from './schedules';
 import {
+  findTag,
   hasClass,
   hasLeadingClass,
   hasTag,
@@ -13,7 +14,8 @@ import {
 
 /** In tokens. */
 const MIN_SENTENCE_LENGTH = 2;
-const MIN_TITLE_LENGTH = 5;
+const MIN_SPLIT_LENGTH = 5;
+const MAX_TITLE_LENGTH = 4;
 
 function isDatePart(token: Token | undefined): boolean {
   return (
@@ -24,6 +26,26 @@ function isDatePart(token: Token | undefined): boolean {
   );
 }
 
+/** English puts the day after its news: "closed today". */
+function hasLeadingTopic(token: Token | undefined): boolean {
+  return findTag(token, 'topic')?.language === 'en';
+}
+
+function needsNextWord(token: Token | undefined): boolean {
+  return (
+    hasLeadingClass(token, 'preposition', 'ordinal', 'all', 'until', 'negation', 'open') ||
+    token?.key === 'after'
+  );
+}
+
+function isInsideRange(words: Phrase, index: number): boolean {
+  const [previous, word] = [words[index - 1], words[index]];
+  return (
+    (isDatePart(previous) && hasClass(word, 'until')) ||
+    (isDatePart(words[index - 2]) && hasClass(previous, 'from') && isDatePart(word))
+  );
+}
+
 /** True if a new clause begins at `index`: at "please", or after a listing's "for rent". */
 function isClauseStart(words: Phrase, index: number): boolean {
   const [previous, word] = [words[index - 1], words[index]];
@@ -31,7 +53,8 @@ function isClauseStart(words: Phrase, index: number): boolean {
   const isAfterDate =
     isDatePart(previous) && isDatePart(words[index - 2]) && hasClass(word, 'business');
   const isEventAfterName = hasTag(word, 'event') && /^[A-Z]/.test(previous?.text ?? '');
-  const isNextNegation = word?.key === 'no';
+  const isNextNegation =
+    word?.key === 'no' && index < words.length - 2 && words[index + 1]?.kind !== 'number';
   return (
     isRequest ||
     isNextNegation ||
@@ -45,20 +68,30 @@ function isClauseStart(words: Phrase, index: number): boolean {
 function isPhraseStart(words: Phrase, index: number): boolean {
   const [previous, word] = [words[index - 1], words[index]];
   const startsPhrase =
-    hasLeadingClass(word, 'preposition', 'reason', 'and', 'until') || hasTopic(word, 'notice');
+    !hasLeadingTopic(previous) &&
+    (hasLeadingClass(word, 'preposition', 'reason', 'until', 'timeQualifier') ||
+      hasTopic(word, 'notice'));
   const startsDate =
-    hasTag(word, 'calendar') && !isDatePart(previous) && !!previous && isContent(previous);
+    hasTag(word, 'calendar') &&
+    !isDatePart(previous) &&
+    !hasLeadingTopic(previous) &&
+    !!previous &&
+    isContent(previous);
   const endsPhrase =
     hasTrailingClass(previous, 'postposition', 'reason', 'from', 'until') ||
     (hasTrailingClass(previous, 'connector') && isDatePart(words[index - 2])) ||
-    (hasTag(previous, 'topic') && !hasClass(word, 'connector'));
-  const isInsideRange =
-    (isDatePart(previous) && hasClass(word, 'until')) ||
-    (isDatePart(words[index - 2]) && hasClass(previous, 'from') && isDatePart(word));
-  return (
-    !isInsideRange &&
-    (startsPhrase || startsDate || (endsPhrase && !hasTrailingClass(word, 'connector')))
-  );
+    (hasTag(previous, 'topic') && !hasLeadingTopic(previous) && !hasClass(word, 'connector'));
+  return startsPhrase || startsDate || (endsPhrase && !hasTrailingClass(word, 'connector'));
+}
+
+/** Returns the length of the goods in "termite treatment | with warranty", or else 0. */
+function getTitleLength(words: Phrase): number {
+  const index = words.findIndex((word) => hasLeadingClass(word, 'preposition'));
+  const title = words.slice(0, Math.max(index, 0));
+  const isTitle =
+    title.length <= MAX_TITLE_LENGTH &&
+    title.some((word) => hasTag(word, 'product', 'event', 'role'));
+  return isTitle ? title.length : 0;
 }
 
 /** No line of a poster is the whole prompt: one that no step has divided becomes two lines. */
@@ -72,7 +105,7 @@ export function splitVerbatim(
   if (
     !remainder ||
     !isVerbatim ||
-    remainder.words.length < (isSentence ? MIN_SENTENCE_LENGTH : MIN_TITLE_LENGTH)
+    remainder.words.length < (isSentence ? MIN_SENTENCE_LENGTH : MIN_SPLIT_LENGTH)
   ) {
     return remainders;
   }
@@ -82,11 +115,18 @@ export function splitVerbatim(
     schedules.some((schedule) => index > schedule.start && index < schedule.end);
   const startsSchedule = (index: number): boolean =>
     schedules.some((schedule) => schedule.start === index) &&
-    !hasLeadingClass(words[index - 1], 'preposition');
+    !hasLeadingClass(words[index - 1], 'preposition', 'open', 'timeQualifier') &&
+    !hasLeadingTopic(words[index - 1]);
+  const followsSchedule = (index: number): boolean =>
+    schedules.some(({ start, end }) => end === index && hasLeadingTopic(words[start - 1]));
+  const titleLength = isSentence ? 0 : getTitleLength(words);
   const getCost = (index: number): number =>
+    (index === titleLength ? -2 * words.length : 0) +
     Math.abs(index - words.length / 2) +
-    (isInsideSchedule(index) ? words.length : 0) +
-    (isClauseStart(words, index) ? 0 : words.length) +
+    (isInsideSchedule(index) || needsNextWord(words[index - 1]) || isInsideRange(words, index)
+      ? 2 * words.length
+      : 0) +
+    (isClauseStart(words, index) || followsSchedule(index) ? 0 : words.length) +
     (isPhraseStart(words, index) || startsSchedule(index) ? 0 : words.length / 2) +
     (hasLeadingClass(words[index - 1], 'connector') ? 1 : 0);
   const [index = 0] = words
@@ -99,7 +139,8 @@ export function splitVerbatim(
         {
           ...remainder,
           start: start + index,
-          words: isSentence ? words.slice(index) : trimPhrase(words.slice(index), false, false),
+          words: words.slice(index),
+          continuesSentence: index !== titleLength && !isClauseStart(words, index),
         },
       ];
 }

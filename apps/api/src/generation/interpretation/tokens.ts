@@ -32,6 +32,10 @@ export type Token = {
   tags: Tag[];
   /** The tags of a phrase's single words. */
   innerTags?: Tag[];
+  /** True if the last word has an ending or a typo that the vocabulary does not list. */
+  isInflected?: boolean;
+  /** The meaning of the word's case ending: "from" in "लाखांपासून". */
+  bound?: 'from' | 'until';
   /** Set by the step that has understood the token. Unused tokens remain in the owner's words. */
   isUsed: boolean;
 };

@@ -57,6 +57,7 @@ export const WORD_CLASSES = [
   'lifeEvent',
   'numbering',
   'measure',
+  'rateUnit',
   'need',
   'action',
   'announcement',
@@ -94,6 +95,9 @@ export const WORD_CLASSES = [
   'connector',
   'preposition',
   'postposition',
+  'purpose',
+  'keptCue',
+  'timeQualifier',
 ] as const;
 
 export const WEEKDAYS = [
@@ -167,6 +171,7 @@ export const vocabularySchema = z.strictObject({
   occasions: z.record(idSchema, formsSchema),
   terms: z.record(idSchema, formsSchema),
   suffixes: formsSchema,
+  boundSuffixes: createSectionSchema(['from', 'until']).prefault({}),
   homographs: formsSchema.default([]),
   nameEndings: z.record(z.string(), z.string()).default({}),
   spellings: z.record(z.string(), formsSchema).default({}),

@@ -31,7 +31,8 @@ function isCapitalized(token: Token): boolean {
 /** A name may also be a colour, a flower, a festival or, beside a title, a word: "Hardik bhai". */
 function canBeName(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!isAvailable(token) || token.kind !== 'word') {
+  const isEnding = tokens[index - 1]?.kind === 'number' && !token?.hasSpaceBefore;
+  if (!isAvailable(token) || token.kind !== 'word' || isEnding) {
     return false;
   }
   if (!isContent(token)) {
@@ -179,19 +180,20 @@ export function takePersonName(lexicon: Lexicon, tokens: Token[]): string | null
 
 /** Takes what is left of "wishing all our dear customers a prosperous …", which says nothing new. */
 export function takePleasantries(tokens: Token[]): void {
-  for (const { start, end, words } of listRemainders(tokens)) {
+  const remainders = listRemainders(tokens);
+  for (const [index, { start, end, words }] of remainders.entries()) {
     const contentWords = words.filter(
       (word) =>
         isContent(word) &&
         !hasClass(word, 'wish', 'relation', 'business', 'titleAfter') &&
         !hasTag(word, 'calendar', 'role', 'picture', 'topic'),
     );
-    const isCut = tokens[end]?.isUsed === true || ['to', 'for'].includes(tokens[start]?.key ?? '');
-    const isStrayWord =
-      contentWords.length === 1 &&
-      isCut &&
-      contentWords.every((word) => word.kind === 'word' && !isCapitalized(word));
-    if (contentWords.length === 0 || isStrayWord) {
+    // "To all customers, engineers and contractors" is one phrase.
+    const startsSeries =
+      remainders[index + 1]?.continuesSeries &&
+      hasClass(words.at(-1), 'relation') &&
+      words.length > 1;
+    if (contentWords.length === 0 && !startsSeries) {
       markUsed(tokens, { start, end });
     }
   }

@@ -1,6 +1,7 @@
 import type { Content } from '../../catalog/content/loadContent';
 import { interpretPrompt } from '../interpretation/interpretPrompt';
 import { getLexicon } from '../interpretation/lexicon';
+import { isUncertain, keepOwnerLines } from '../interpretation/uncertainty';
 import type { BriefWriter } from '../posterBrief';
 import { getLocale } from './locale';
 import { writeWordings } from './writeWordings';
@@ -10,7 +11,8 @@ export function createBuiltInBriefWriter(content: Content): BriefWriter {
   const lexicon = getLexicon(content);
   return {
     writeBrief(request, seed) {
-      const interpretation = interpretPrompt(lexicon, request.prompt, request.language);
+      const reading = interpretPrompt(lexicon, request.prompt, request.language);
+      const interpretation = isUncertain(reading) ? keepOwnerLines(reading) : reading;
       const { contentType, occasionId, heroIds, designHints } = interpretation;
       const locale = getLocale(lexicon, request.language);
       const wordings = writeWordings(locale, interpretation, request, seed);

@@ -125,7 +125,7 @@ export function presentsGoods({
 /** The owner's own first phrase, such as "2 BHK flat for rent", if no name of goods says as much. */
 function listLineHeadings(
   { phrasing }: Locale,
-  { subject, remarks }: Interpretation,
+  { subject, remarks, message }: Interpretation,
   facts: FactCopy,
 ): Heading[] {
   const line = facts.subjectLine ?? facts.remarks[0];
@@ -135,7 +135,12 @@ function listLineHeadings(
       ? (facts.subject === undefined || facts.hasLongerLine) &&
         !hasLeadingClass(words[0], 'preposition')
       : hasTag(words[0], 'perk');
-  if (line === undefined || !isTitle || line.length > MAX_LINE_HEADLINE_LENGTH) {
+  if (
+    line === undefined ||
+    message.length > 0 ||
+    !isTitle ||
+    line.length > MAX_LINE_HEADLINE_LENGTH
+  ) {
     return [];
   }
   const eyebrow = phrasing.topics.showcase.eyebrows.at(-1);

@@ -1,12 +1,8 @@
-import { tokenize } from '../../catalog/search/tokenize';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import { hasClass } from '../interpretation/tokens';
+import { haveSameWords } from './dividePastedLine';
 import { breakHeadline, presentsGoods, type Heading } from './headings';
 import type { Locale } from './locale';
-
-function haveSameWords(first: string | undefined, second: string): boolean {
-  return tokenize(first ?? '').join(' ') === tokenize(second).join(' ');
-}
 
 /** Changes a heading that has `prompt` as a line, where other words can say the same. */
 function rephraseHeading(

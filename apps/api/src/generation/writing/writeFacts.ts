@@ -1,7 +1,7 @@
 import type { Contact } from '../interpretation/contacts';
 import type { Interpretation } from '../interpretation/interpretPrompt';
-import { hasClass, isContent, type Phrase, type Token } from '../interpretation/tokens';
-
+import { hasClass, hasTag, isContent, type Phrase, type Token } from '../interpretation/tokens';
+import type { MessageLine } from '../posterBrief';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, fillPlaceholders, getOccasionName, type Locale } from './locale';
 import { writeOffers, type OfferCopy } from './writeOffers';
@@ -23,15 +23,16 @@ export type FactCopy = OfferCopy &
     /** The `remarks` that limit an offer, and so must not lead the poster. */
     restrictions: string[];
     contacts: string[];
+    messageLines: MessageLine[];
   };
 
 function writeContact(locale: Locale, { kind, text, label }: Contact): string {
-  if (label.length > 0) {
-    return `${capitalize(writePhrase(locale, label))}: ${text}`;
-  }
-  return kind === 'link'
+  const purpose = capitalize(writePhrase(locale, label));
+  const isBare = kind === 'link' || (kind === 'phone' && purpose !== '');
+  const contact = isBare
     ? text
     : fillPattern(locale, kind === 'phone' ? 'call' : 'whatsapp', { phone: text });
+  return purpose ? `${purpose}: ${contact}` : contact;
 }
 
 function isEverything(phrase: Phrase): boolean {
@@ -67,13 +68,16 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     contacts,
     personName,
     yearCount,
+    message,
   } = interpretation;
   const offerCopy = writeOffers(locale, interpretation);
   const itemTexts = items.map((item) => toTitleCase(writePhrase(locale, item)));
   const hasPriceList = offerCopy.items.length > 0;
   const occasion = occasionId === null ? undefined : getOccasionName(locale, occasionId);
   const lines = [
-    topic === 'closed' && occasion ? fillPattern(locale, 'reason', { occasion }) : '',
+    topic === 'closed' && occasion && !remarks.flat().some((word) => hasTag(word, 'occasion'))
+      ? fillPattern(locale, 'reason', { occasion })
+      : '',
     hasPriceList ? itemTexts.join(', ') : '',
     ...remarks.map((remark) =>
       isEverything(remark) ? locale.phrasing.patterns.onEverything : writePhrase(locale, remark),
@@ -92,6 +96,10 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     yearCountLine:
       yearCount === null ? undefined : writeYearCount(locale, yearCount, topic === 'milestone'),
     remarks: [...new Set(lines)].filter((line) => line !== '').map(capitalize),
+    messageLines: message.map(({ words, role, continuesSentence }) => {
+      const text = writePhrase(locale, words);
+      return { role, text: continuesSentence ? text : capitalize(text) };
+    }),
     restrictions: listRestrictions(interpretation).map((remark) =>
       capitalize(writePhrase(locale, remark)),
     ),

@@ -15,7 +15,7 @@ import { groupDigits } from './groupDigits';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
 import type { PatternId } from './phrasingSchema';
-import { writePhrase } from './writePhrase';
+import { isInPosterScript, writePhrase } from './writePhrase';
 
 export type OfferCopy = Pick<
   Copy,
@@ -89,16 +89,20 @@ function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText 
       isLabelAfter ? before : joinWords(label, label ? before.toLowerCase() : before),
     ),
     figure: writeFigure(locale, offer),
-    suffix: isLabelAfter ? joinWords(suffix, label) : suffix,
+    suffix: joinWords(suffix, writePhrase(locale, offer.tail ?? []), isLabelAfter ? label : ''),
   };
 }
 
-function writeDeal(locale: Locale, { bought, free, scope = [] }: Deal): OfferText {
+function writeDeal(locale: Locale, { bought, free, words, scope = [] }: Deal): OfferText {
   const label = writePhrase(locale, scope);
-  const figure = fillPattern(locale, 'buyGet', {
-    bought: writePhrase(locale, bought),
-    free: writePhrase(locale, free),
-  });
+  const isTypedInScript =
+    isInPosterScript(locale, words) && words.some((word) => hasClass(word, 'buy'));
+  const figure = isTypedInScript
+    ? writePhrase(locale, words)
+    : fillPattern(locale, 'buyGet', {
+        bought: writePhrase(locale, bought),
+        free: writePhrase(locale, free),
+      });
   return followsFigure(scope)
     ? { role: 'discount', prefix: '', figure, suffix: label }
     : { role: 'discount', prefix: capitalize(label), figure, suffix: '' };
@@ -108,7 +112,11 @@ function writeDeal(locale: Locale, { bought, free, scope = [] }: Deal): OfferTex
 function writeItemName(locale: Locale, offer: Offer): string {
   const words = offer.label.slice(offer.label[0]?.key === 'on' ? 1 : 0);
   const name = toTitleCase(writePhrase(locale, words));
-  return offer.unitCount ? `${name} (${writeUnit(locale, offer)})` : name;
+  const detail = joinWords(
+    offer.unitCount ? writeUnit(locale, offer) : '',
+    writePhrase(locale, offer.tail ?? []),
+  );
+  return detail ? `${name} (${detail})` : name;
 }
 
 function writeItemPrice(locale: Locale, offer: Offer): string {

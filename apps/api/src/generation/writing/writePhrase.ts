@@ -1,6 +1,7 @@
 import { toWordKey } from '../interpretation/scanTokens';
 import {
   findTag,
+  getNumber,
   hasClass,
   hasId,
   hasTag,
@@ -8,7 +9,7 @@ import {
   type Phrase,
   type Token,
 } from '../interpretation/tokens';
-import { MONTHS, WEEKDAYS } from '../interpretation/vocabularySchema';
+import { DURATION_UNITS, MONTHS, WEEKDAYS } from '../interpretation/vocabularySchema';
 import { isLatin } from '../interpretation/wordIndex';
 import { capitalizeNames } from './capitalizeNames';
 import { groupDigits } from './groupDigits';
@@ -97,7 +98,7 @@ function isProperNoun(token: Token): boolean {
   return isDay || hasTag(token, 'occasion', 'language');
 }
 
-function tidyToken(locale: Locale, token: Token, previous: Token | undefined): string {
+function tidyToken(locale: Locale, token: Token, previous?: Token, next?: Token): string {
   if (token.kind !== 'word' || !isLatin(token.text)) {
     return token.text;
   }
@@ -107,9 +108,12 @@ function tidyToken(locale: Locale, token: Token, previous: Token | undefined): s
   if (previous?.kind === 'number' && /^[ap]m$/.test(token.key)) {
     return token.key.toUpperCase();
   }
-  // The letter of "3N" is no abbreviation of a word.
-  const spellings =
-    previous && !token.hasSpaceBefore ? [] : listSpellings(locale, 'en', token.text);
+  // The "N" of "3N", the "GD" of "SSC GD" and the "min" of "10 min" have other meanings.
+  const isCode =
+    (previous && !token.hasSpaceBefore) ||
+    /^[A-Z]{2,3}$/.test(token.text) ||
+    (previous?.kind === 'number' && token.key === 'min' && next?.kind !== 'number');
+  const spellings = isCode ? [] : listSpellings(locale, 'en', token.text);
   return token.text
     .split(' ')
     .map((word, index) => spellings[index] ?? word)
@@ -131,7 +135,11 @@ function isInLanguage(locale: Locale, token: Token): boolean {
   );
 }
 
-function translateToken(locale: Locale, token: Token): string | undefined {
+function translateToken(
+  locale: Locale,
+  token: Token,
+  previous: Token | undefined,
+): string | undefined {
   const term = findTag(token, 'product', 'role', 'event');
   const [perk, unit, day, occasion] = (['perk', 'unit', 'calendar', 'occasion'] as const).map(
     (section) => findTag(token, section),
@@ -157,7 +165,11 @@ function translateToken(locale: Locale, token: Token): string | undefined {
   if (day) {
     return getName(locale, 'calendar', day.id);
   }
-  return unit && getName(locale, 'units', unit.id);
+  const isPlural =
+    locale.language === 'en' &&
+    hasId(token, 'unit', DURATION_UNITS) &&
+    Number(getNumber(previous)) > 1;
+  return unit && `${getName(locale, 'units', unit.id)}${isPlural ? 's' : ''}`;
 }
 
 /** True if the owner typed every word of `phrase` in the poster's own Indian script. */
@@ -177,10 +189,10 @@ export function writePhrase(locale: Locale, phrase: Phrase): string {
     lowerCapitals(normalizeSpacing(normalizeCurrency(phrase))),
   ).map((token, index, tokens) => ({
     ...token,
-    text: tidyToken(locale, token, tokens[index - 1]),
+    text: tidyToken(locale, token, tokens[index - 1], tokens[index + 1]),
   }));
   const translatedTokens = tidyTokens.map((token, index) => {
-    const text = translateToken(locale, token);
+    const text = translateToken(locale, token, tidyTokens[index - 1]);
     const isDetached = text !== token.text && tidyTokens[index - 1]?.kind === 'number';
     return { ...token, text: text ?? '', hasSpaceBefore: token.hasSpaceBefore || isDetached };
   });

@@ -32,7 +32,8 @@ function writeDay(
       })
     : digits;
   const day = name && hasThis ? fillPattern(locale, 'thisDay', { day: name }) : (name ?? date);
-  return [modifier, day, year, dayPartId && getName(locale, 'calendar', dayPartId)]
+  const spelling = modifier && locale.lexicon.spellings.get(locale.language)?.get(modifier);
+  return [spelling ?? modifier, day, year, dayPartId && getName(locale, 'calendar', dayPartId)]
     .filter(Boolean)
     .join(' ');
 }
@@ -52,7 +53,22 @@ function normalizeEntries(locale: Locale, entries: ScheduleEntry[]): ScheduleEnt
     }
     if (isHourRange(entry, next)) {
       const hours = { start: entry.digits ?? '', end: next?.digits ?? '' };
-      return { ...entry, digits: fillPattern(locale, 'range', hours) };
+      // The range pattern of an Indian language ends with a word that "o'clock" cannot follow.
+      const digits =
+        locale.language === 'en'
+          ? fillPattern(locale, 'range', hours)
+          : `${hours.start}–${hours.end}`;
+      return { ...entry, digits };
+    }
+    // "January 24 to 26" has its month at the end.
+    const previous = entries[index - 1];
+    const isBareEnd = (end?: ScheduleEntry): boolean =>
+      end?.kind === 'day' && end.link !== 'none' && end.digits !== undefined && !end.monthId;
+    if (entry.monthId && isBareEnd(next)) {
+      return { ...entry, monthId: undefined };
+    }
+    if (previous?.monthId && isBareEnd(entry)) {
+      return { ...entry, monthId: previous.monthId };
     }
     const sharesMonth =
       entry.kind === 'day' && entries.slice(index + 1).some(({ monthId }) => monthId);
@@ -71,13 +87,16 @@ function normalizeEntries(locale: Locale, entries: ScheduleEntry[]): ScheduleEnt
 /** Returns the parts of a schedule that a comma separates: "Sunday" and "9 AM to 1 PM". */
 function listParts(locale: Locale, entries: ScheduleEntry[]): string[] {
   const parts: string[] = [];
-  for (const entry of normalizeEntries(locale, entries)) {
+  const normalizedEntries = normalizeEntries(locale, entries);
+  for (const [index, entry] of normalizedEntries.entries()) {
     const text = entry.kind === 'day' ? writeDay(locale, entry) : writeTime(locale, entry);
     const previous = entry.link === 'none' ? undefined : parts.pop();
     if (previous === undefined) {
       parts.push(text);
     } else if (entry.link === 'range') {
       parts.push(fillPattern(locale, 'range', { start: previous, end: text }));
+    } else if (normalizedEntries[index + 1]?.link === 'and') {
+      parts.push(`${previous}, ${text}`);
     } else {
       parts.push(fillPattern(locale, 'pair', { first: previous, second: text }));
     }
@@ -85,8 +104,10 @@ function listParts(locale: Locale, entries: ScheduleEntry[]): string[] {
   return parts;
 }
 
-export function writeSchedule(locale: Locale, { entries, bound, words }: Schedule): string {
-  if (isInPosterScript(locale, words) && words.some(({ kind }) => kind === 'word')) {
+function writeWhen(locale: Locale, { entries, bound, words }: Schedule): string {
+  const isTypedInScript =
+    isInPosterScript(locale, words) && words.some(({ kind }) => kind === 'word');
+  if (isTypedInScript) {
     return writePhrase(locale, words);
   }
   const parts = listParts(locale, entries);
@@ -94,4 +115,13 @@ export function writeSchedule(locale: Locale, { entries, bound, words }: Schedul
   const isTimeStart = bound === 'from' && hasClass(words.at(-1), 'from', 'starting');
   const when = parts.splice(isTimeStart ? -1 : 0).join(', ');
   return [...parts, bound === 'none' ? when : fillPattern(locale, bound, { when })].join(', ');
+}
+
+export function writeSchedule(locale: Locale, schedule: Schedule): string {
+  const { label = [], words, tail = [] } = schedule;
+  const when =
+    tail[0]?.hasSpaceBefore === false
+      ? [writePhrase(locale, [...words, ...tail])]
+      : [writeWhen(locale, schedule), writePhrase(locale, tail)];
+  return [writePhrase(locale, label), ...when].filter(Boolean).join(' ');
 }

@@ -1,3 +1,4 @@
+import { findTerm } from '../interpretation/details';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import { countWords } from '../interpretation/remainders';
 import {
@@ -7,11 +8,9 @@ import {
   hasTag,
   hasTopic,
   isContent,
-  listSpans,
   type Phrase,
 } from '../interpretation/tokens';
 import { getSubjectKind } from '../interpretation/topics';
-import type { TermKind } from '../interpretation/vocabularySchema';
 import { isLatin } from '../interpretation/wordIndex';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
@@ -37,7 +36,7 @@ const MAX_UNKNOWN_NAME_WORD_COUNT = 3;
 function trimToContent(phrase: Phrase): Phrase {
   return phrase.slice(
     Math.max(phrase.findIndex(isContent), 0),
-    phrase.findLastIndex(isContent) + 1,
+    phrase.findLastIndex((word) => isContent(word) || word.key === ')') + 1,
   );
 }
 
@@ -61,15 +60,12 @@ function isNounPhrase(phrase: Phrase): boolean {
   });
 }
 
-/** Returns the goods of a long phrase, if it names one kind: "suit stitching". */
-function findGoods(phrase: Phrase, kind: TermKind): Phrase {
-  const spans = listSpans(phrase, (word) => hasTag(word, kind) && !hasTag(word, 'topic'));
-  const goods = spans.length === 1 ? phrase.slice(spans[0]?.start, spans[0]?.end) : [];
-  return goods.length > 1 || findTag(goods[0], kind)?.isName ? goods : [];
-}
-
 /** Returns the words of `phrase` that a headline can name. */
-function selectName(locale: Locale, phrase: Phrase, { topic, subject }: Interpretation): Phrase {
+function selectName(
+  locale: Locale,
+  phrase: Phrase,
+  { topic, subject, subjectPredicate }: Interpretation,
+): Phrase {
   const hasPostposition = hasClass(subject.at(-1), 'postposition');
   const kind = getSubjectKind(topic);
   const prepositionIndex = phrase.findIndex(
@@ -77,6 +73,10 @@ function selectName(locale: Locale, phrase: Phrase, { topic, subject }: Interpre
   );
   const head = prepositionIndex > 0 ? phrase.slice(0, prepositionIndex) : phrase;
   if (topic === 'event') {
+    // Words that need their verb are no name: "all students" are invited.
+    if (subjectPredicate.length > 0 && !phrase.some((word) => hasTag(word, kind))) {
+      return [];
+    }
     return (
       [phrase, head].find((name) => writePhrase(locale, name).length <= MAX_EVENT_NAME_LENGTH) ?? []
     );
@@ -101,7 +101,7 @@ function selectName(locale: Locale, phrase: Phrase, { topic, subject }: Interpre
         (name === phrase && topic !== 'hiring' && name.some(({ kind }) => kind === 'word')))
     );
   }
-  return [phrase, head, findGoods(phrase, kind)].find(isName) ?? [];
+  return [phrase, head, findTerm(phrase, kind)].find(isName) ?? [];
 }
 
 /** Writes what a discount applies to, in the poster's language, if `phrase` has "on" or "all". */
@@ -113,6 +113,7 @@ function writeScope(locale: Locale, phrase: Phrase, core: Phrase): string | unde
   }
   if (
     isInPosterScript(locale, phrase) ||
+    phrase.some(({ key }) => key === 'any' || key === 'every') ||
     (!hasAll && !hasOn) ||
     !core.some((word) => hasTag(word, 'product'))
   ) {
@@ -126,7 +127,7 @@ function writeScope(locale: Locale, phrase: Phrase, core: Phrase): string | unde
 }
 
 export function writeSubject(locale: Locale, interpretation: Interpretation): SubjectCopy {
-  const { subject, offers, deals } = interpretation;
+  const { subject, subjectPredicate, offers, deals } = interpretation;
   const core = trimToContent(subject);
   const name = selectName(locale, core, interpretation);
   const isDiscounted = deals.length > 0 || offers.some(({ role }) => role === 'discount');
@@ -148,7 +149,8 @@ export function writeSubject(locale: Locale, interpretation: Interpretation): Su
       : undefined,
     subject:
       toTitleCase(writeUninflected(locale, namesAll ? [allWord, ...name] : name)) || undefined,
-    subjectLine: capitalize(scope ?? writePhrase(locale, subject)) || undefined,
+    subjectLine:
+      capitalize(scope ?? writePhrase(locale, [...subject, ...subjectPredicate])) || undefined,
     hasLongerLine: name.length < core.length || hasScope,
   };
 }

@@ -4,6 +4,7 @@ import type { Interpretation } from '../interpretation/interpretPrompt';
 import { hasClass } from '../interpretation/tokens';
 import { isStatement, isWish } from '../interpretation/topics';
 import type { PosterRequest, Wording } from '../posterBrief';
+import { dividePastedLine } from './dividePastedLine';
 import { breakHeadline, listHeadings, rotate, selectCyclically, type Heading } from './headings';
 import { capitalize } from './letterCase';
 import { getName, type Locale } from './locale';
@@ -127,7 +128,10 @@ function createWording(
   facts: FactCopy,
 ): Wording {
   const { topic } = interpretation;
-  const remarks = facts.remarks.filter((remark) => !facts.restrictions.includes(remark));
+  const isMessage = facts.messageLines.length > 0;
+  const remarks = isMessage
+    ? []
+    : facts.remarks.filter((remark) => !facts.restrictions.includes(remark));
   const { heading, lines } = applyQuotes(plainHeading, interpretation, remarks);
   const shows = (placeholder: string): boolean => heading.placeholders.includes(placeholder);
   const countLine = shows('count') ? undefined : facts.yearCountLine;
@@ -135,7 +139,7 @@ function createWording(
   const closureDate = topic === 'closed' && !shows('when') ? facts.date : undefined;
   const factLines = [
     closureDate && capitalize(closureDate),
-    selectSubjectLine(heading, facts),
+    isMessage ? undefined : selectSubjectLine(heading, facts),
     countLine,
     ...lines,
   ]
@@ -146,7 +150,7 @@ function createWording(
   const needsOccasion = !shows('occasion') && topic !== 'closed' && !isStatement(topic);
   const isOccasionNamed = sharesWord(
     facts.occasion ?? '',
-    [heading.headline, ...factLines].join(' '),
+    [heading.headline, ...factLines, ...facts.messageLines.map(({ text }) => text)].join(' '),
   );
   const factEyebrow =
     titleEyebrow ?? (needsOccasion && !isOccasionNamed ? facts.occasion : undefined);
@@ -174,11 +178,12 @@ function createWording(
       ...factCopy,
       eyebrow: factEyebrow ?? (isEyebrowRepeated ? undefined : heading.eyebrow),
       subheadline: subheadline ?? heading.subheadline,
-      body: body ?? heading.body,
+      body: body ?? (isMessage ? undefined : heading.body),
     },
     factFields,
     extraOffers: facts.extraOffers,
     notes: [...notes, ...facts.restrictions, ...facts.contacts],
+    messageLines: isMessage ? facts.messageLines : undefined,
   };
 }
 
@@ -195,7 +200,10 @@ export function writeWordings(
   return selectHeadings(locale, interpretation, headings, request.prompt)
     .slice(0, MAX_WORDING_COUNT)
     .map((heading, index) => {
-      const wording = createWording(heading, interpretation, facts);
+      const wording = dividePastedLine(
+        createWording(heading, interpretation, facts),
+        request.prompt,
+      );
       return {
         ...wording,
         copy: { ...wording.copy, callToAction: selectCyclically(callsToAction, index) },

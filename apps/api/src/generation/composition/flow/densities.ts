@@ -49,7 +49,15 @@ function joinLines(lines: (string | undefined)[]): string[] {
 }
 
 function joinNotes(copy: FlowCopy): FlowCopy {
-  return { ...copy, notes: joinLines(copy.notes) };
+  const { messageLines = [], notes } = copy;
+  // A message of more lines than a scene has layers must also become one paragraph.
+  const role = messageLines.find((line) => line.role !== 'body')?.role ?? 'body';
+  const paragraphs = joinLines(messageLines.map(({ text }) => text));
+  return {
+    ...copy,
+    messageLines: paragraphs.map((text) => ({ role, text })),
+    notes: joinLines(notes),
+  };
 }
 
 /** Prices and discounts stay in paragraphs of their own role. */
@@ -64,7 +72,7 @@ function joinAll(copy: FlowCopy): FlowCopy {
     ...(hasPrices ? rows.map((text) => ({ role: 'price', text })) : []),
   ];
   return {
-    ...omitFields(copy, ['offer', 'items', 'itemPrices', 'date', 'venue']),
+    ...omitFields(joinNotes(copy), ['offer', 'items', 'itemPrices', 'date', 'venue']),
     extraOffers: (['discount', 'price'] as const).flatMap((role) => {
       const texts = offers.filter((other) => other.role === role).map(({ text }) => text);
       return joinLines(texts).map((text) => ({ role, text }));
