@@ -1,4 +1,4 @@
-import { useBrandKit } from '../../hooks/useBrandKits';
+import { useDesignBrandKit } from './brand/useDesignBrandKit';
 import { BrandBar } from './BrandBar';
 import { EditorStage } from './canvas/EditorStage';
 import { EditorLayout } from './EditorLayout';
@@ -11,7 +11,7 @@ export type EditorBodyProps = { opensExport: boolean };
 
 export function PosterEditor({ opensExport }: EditorBodyProps) {
   const isExpanded = useEditor(isPanelExpanded);
-  const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
+  const brandKit = useDesignBrandKit();
 
   useQuickEditParam();
 
@@ -19,7 +19,7 @@ export function PosterEditor({ opensExport }: EditorBodyProps) {
     <EditorLayout brandKit={brandKit} opensExport={opensExport}>
       <EditorStage brand={brandKit} />
       {!isExpanded && <BrandBar brandKit={brandKit} />}
-      <ToolPanel brandColor={brandKit?.primaryColor} />
+      <ToolPanel />
     </EditorLayout>
   );
 }

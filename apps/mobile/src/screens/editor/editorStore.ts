@@ -1,6 +1,7 @@
 import {
   applyFrame,
   fitQrCodeFrame,
+  getBackgroundColor,
   getCanvasSize,
   keepFrameOnCanvas,
   listGroupLayers,
@@ -8,6 +9,7 @@ import {
   replaceLayer,
   transformFrame,
   updateSceneLayers,
+  type Color,
   type Frame,
   type Layer,
   type Scene,
@@ -17,11 +19,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { DraftContent } from '../../state/draftStore';
 import {
+  clampSceneIndex,
   commitEdit,
   createHistory,
   redoEdit,
   undoEdit,
-  clampSceneIndex,
   type History,
 } from './history';
 import {
@@ -85,6 +87,10 @@ const EXPANDED_TOOLS: (ToolName | null)[] = ['artwork', 'layers', 'quickEdit'];
 export function getScene(state: EditorState): Scene {
   const { scenes } = state.design.layersJson;
   return scenes[state.sceneIndex] ?? scenes[0];
+}
+
+export function getSceneBackgroundColor(state: EditorState): Color {
+  return getBackgroundColor(getScene(state), state.design.layersJson.aspect);
 }
 
 export function getLayers(state: EditorState): Layer[] {

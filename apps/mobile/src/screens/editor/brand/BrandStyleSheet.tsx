@@ -1,4 +1,4 @@
-import { BRAND_OVERLAY_STYLES, getBackgroundColor } from '@toran/design';
+import { BRAND_OVERLAY_STYLES } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
 import { BottomSheet } from '../../../components/structure/BottomSheet';
 import { spacing } from '../../../theme/tokens';
-import { getScene } from '../editorStore';
+import { getSceneBackgroundColor } from '../editorStore';
 import { EditorContext, useEditor, useEditorStore } from '../useEditor';
 import { editOverlay } from './editOverlay';
 import { OverlayPreview } from './OverlayPreview';
@@ -23,9 +23,7 @@ function BrandStyleOptions({ brandKit }: BrandStyleOptionsProps) {
   const { t } = useTranslation();
   const editorStore = useEditorStore();
   const overlay = useEditor((state) => state.design.layersJson.brandOverlay);
-  const backgroundColor = useEditor((state) =>
-    getBackgroundColor(getScene(state), state.design.layersJson.aspect),
-  );
+  const backgroundColor = useEditor(getSceneBackgroundColor);
   const rowWidth = useWindowDimensions().width - 2 * spacing.screenInset;
   const previewWidth = Math.floor((rowWidth - COLUMN_GAP) / 2) - RING_WIDTH;
 

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBrandKit } from '../../../hooks/useBrandKits';
-import { ToolButton } from '../tools/PanelParts';
-import { useEditor } from '../useEditor';
+import { ToolButton } from '../tools/Toolbar';
 import { BrandStyleSheet } from './BrandStyleSheet';
+import { useDesignBrandKit } from './useDesignBrandKit';
 
 /** The toolbar button that opens the overlay's styles. A design without a kit has none. */
 export function BrandStyleTool() {
   const { t } = useTranslation();
-  const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
+  const brandKit = useDesignBrandKit();
   const [isOpen, setIsOpen] = useState(false);
   return (
     brandKit && (

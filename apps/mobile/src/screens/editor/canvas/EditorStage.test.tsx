@@ -142,7 +142,7 @@ test('a pinch scales the selected layer about its centre', async () => {
 test('a two-finger rotation snaps to a right angle', async () => {
   const app = await openEditorWithSelection('Picture');
 
-  await fireTwoFingerGesture('twist', { rotation: 1.55 });
+  await fireTwoFingerGesture('two-finger-rotation', { rotation: 1.55 });
 
   expect(await readStoredLayer(app, 'hero')).toMatchObject({ rotation: 90 });
 });

@@ -74,7 +74,7 @@ export function usePinchGestures(viewport: Viewport): GestureType[] {
         .onUpdate(({ scale }) => updatePinch({ factor: scale }))
         .onEnd(endPinch),
       Gesture.Rotation()
-        .withTestId('twist')
+        .withTestId('two-finger-rotation')
         .enabled(isEnabled)
         .onStart(startPinch)
         .onUpdate(({ rotation }) => updatePinch({ degrees: (rotation * 180) / Math.PI }))

@@ -66,7 +66,12 @@ export function usePosterCapture(): PosterCapture {
     let isLaidOut = false;
     let timer: ReturnType<typeof setTimeout>;
     return new Promise<void>((resolve, reject) => {
-      const resolveIfComplete = () => isLaidOut && pendingIds.size === 0 && resolve();
+      function resolveIfComplete(): void {
+        if (isLaidOut && pendingIds.size === 0) {
+          resolve();
+        }
+      }
+
       timer = setTimeout(
         () => reject(new Error(`${pendingIds.size} images were not displayed in time`)),
         DISPLAY_TIMEOUT_MS,

@@ -66,11 +66,18 @@ export function usePosterExport(onExported: (poster: ExportedPoster) => void): P
     }
   }
 
+  function clearError(): void {
+    // During an export, `reset` would also discard its result.
+    if (error) {
+      reset();
+    }
+  }
+
   return {
     startExport,
     progress: isPending ? progress : null,
     error,
-    clearError: () => error && reset(),
+    clearError,
     captureCanvas,
   };
 }

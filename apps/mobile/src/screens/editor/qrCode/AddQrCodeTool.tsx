@@ -11,11 +11,11 @@ import {
 } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
-import { useBrandKit } from '../../../hooks/useBrandKits';
+import { useDesignBrandKit } from '../brand/useDesignBrandKit';
 import { getLayers, getScene } from '../editorStore';
-import { ToolButton } from '../tools/PanelParts';
+import { ToolButton } from '../tools/Toolbar';
 import { useAddLayer } from '../tools/useAddLayer';
-import { useEditor, useEditorStore } from '../useEditor';
+import { useEditorStore } from '../useEditor';
 
 const MIN_FRAME_CONTRAST = 2;
 
@@ -30,7 +30,7 @@ function selectFrameColor({ aspect, brandOverlay }: DesignDocument, scene: Scene
 export function AddQrCodeTool() {
   const { t } = useTranslation();
   const editorStore = useEditorStore();
-  const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
+  const brandKit = useDesignBrandKit();
   const addLayer = useAddLayer();
 
   function addQrCode(): void {

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/controls/Icon';
 import { Text } from '../../../components/controls/Text';
 import { QrCodeLayers } from '../../../components/poster/QrCodeLayers';
-import { useBrandKit } from '../../../hooks/useBrandKits';
-import { useEditor, useShallowEditor } from '../useEditor';
+import { useDesignBrandKit } from '../brand/useDesignBrandKit';
+import { useShallowEditor } from '../useEditor';
 import { useHiddenReason } from './useHiddenReason';
 
 type EditableQrCodeProps = { layer: QrCodeLayer; scale: number };
@@ -36,7 +36,7 @@ function HiddenCodeOutline({ layer, scale }: EditableQrCodeProps) {
 
 /** Draws `layer` inside a view that has the size of its box. */
 export function EditableQrCode({ layer, scale }: EditableQrCodeProps) {
-  const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
+  const brandKit = useDesignBrandKit();
   const context = useShallowEditor(({ design: { layersJson } }) => {
     const { aspect, language, brandOverlay } = layersJson;
     return { aspect, language, brandOverlay };

@@ -1,19 +1,19 @@
-import { QR_TARGETS, type Color, type QrCodeLayer } from '@toran/design';
+import { QR_TARGETS, type QrCodeLayer } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components/controls/Chip';
 import { ColorOptions } from '../tools/ColorOptions';
 import { LayerHeading } from '../tools/LayerHeading';
-import { ToolRow, ToolTabs } from '../tools/PanelParts';
 import { PositionOptions } from '../tools/PositionOptions';
+import { Toolbar, ToolTabs } from '../tools/Toolbar';
 import { useEditor, useEditorStore } from '../useEditor';
 import { HiddenCodeNotice } from './HiddenCodeNotice';
 import { useHiddenReason } from './useHiddenReason';
 
-type QrCodeToolsProps = { layer: QrCodeLayer; brandColor: Color | undefined };
+type QrCodeToolsProps = { layer: QrCodeLayer };
 
-export function QrCodeTools({ layer, brandColor }: QrCodeToolsProps) {
+export function QrCodeTools({ layer }: QrCodeToolsProps) {
   const { t } = useTranslation();
   const { editLayer } = useEditorStore().getState();
   const hiddenReason = useHiddenReason(layer);
@@ -42,7 +42,6 @@ export function QrCodeTools({ layer, brandColor }: QrCodeToolsProps) {
         <ColorOptions
           key={layer.id}
           selectedColor={layer.color}
-          brandColor={brandColor}
           onSelect={(color) => editLayer({ ...layer, color })}
         />
       )}
@@ -50,9 +49,9 @@ export function QrCodeTools({ layer, brandColor }: QrCodeToolsProps) {
       {hiddenReason ? (
         <HiddenCodeNotice reason={hiddenReason} target={layer.target} />
       ) : (
-        <ToolRow>
+        <Toolbar>
           <ToolTabs tools={['qrTarget', 'color', 'position', 'layers']} shownTool={tool} />
-        </ToolRow>
+        </Toolbar>
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ColorSwatch } from '../../../components/controls/ColorSwatch';
 import { IconButton } from '../../../components/controls/IconButton';
+import { useDesignBrandKit } from '../brand/useDesignBrandKit';
 import { useEditor } from '../useEditor';
 import { CustomColorSheet } from './CustomColorSheet';
 import { OptionRow } from './PanelParts';
@@ -13,12 +14,12 @@ const COMMON_COLORS = ['#FFFFFF', '#231A20', '#FFD02E', '#FF8200', '#CC1269', '#
 
 type ColorOptionsProps = {
   selectedColor: Color | undefined;
-  brandColor: Color | undefined;
   onSelect: (color: Color) => void;
 };
 
-export function ColorOptions({ selectedColor, brandColor, onSelect }: ColorOptionsProps) {
+export function ColorOptions({ selectedColor, onSelect }: ColorOptionsProps) {
   const { t } = useTranslation();
+  const brandColor = useDesignBrandKit()?.primaryColor;
   const palette = useEditor((state) => state.design.layersJson.palette);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const currentColor = selectedColor?.toUpperCase();

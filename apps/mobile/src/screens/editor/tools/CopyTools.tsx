@@ -9,7 +9,7 @@ import {
 } from '../../../components/designCopy/copyOptions';
 import { DesignCopySheet } from '../../../components/designCopy/DesignCopySheet';
 import { useEditor } from '../useEditor';
-import { ToolButton } from './PanelParts';
+import { ToolButton } from './Toolbar';
 
 type CopyToolProps = { kind: CopyKind };
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useIsAiLocked } from '../../../hooks/useIsAiLocked';
-import { ToolButton } from './PanelParts';
+import { ToolButton } from './Toolbar';
 
 export function IdeasButton() {
   const { t } = useTranslation();

@@ -12,8 +12,9 @@ import { getScene } from '../editorStore';
 import { useEditor, useEditorStore } from '../useEditor';
 import { insertPhoto } from './insertPhoto';
 import { LayerHeading } from './LayerHeading';
-import { OptionRow, SliderRow, ToolButton, ToolRow, ToolTabs } from './PanelParts';
+import { OptionRow, SliderRow } from './PanelParts';
 import { PositionOptions } from './PositionOptions';
+import { Toolbar, ToolButton, ToolTabs } from './Toolbar';
 
 type ImageToolsProps = { layer: ImageLayer };
 
@@ -80,7 +81,7 @@ export function ImageTools({ layer }: ImageToolsProps) {
       {tool === 'mask' && <MaskOptions layer={layer} />}
       {tool === 'crop' && <ZoomOptions layer={layer} />}
       {tool === 'position' && <PositionOptions layer={layer} />}
-      <ToolRow>
+      <Toolbar>
         <ToolButton
           icon="media-image"
           label={t('editor.tools.replace')}
@@ -94,7 +95,7 @@ export function ImageTools({ layer }: ImageToolsProps) {
           onPress={() => editLayer({ ...layer, isMirrored: !layer.isMirrored })}
         />
         <ToolTabs tools={['position', 'layers']} shownTool={tool} />
-      </ToolRow>
+      </Toolbar>
       <PhotoAccessSheet {...photoPicker.accessSheetProps} />
     </>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { TextField } from '../../../components/controls/TextField';
-import { sortInReadingOrder } from '../describeLayer';
 import { getLayers, getScene, type EditorState } from '../editorStore';
+import { sortInReadingOrder } from '../readingOrder';
 import { useEditor, useEditorStore, useShallowEditor } from '../useEditor';
 import { useKeptTexts } from '../useKeptTexts';
 import { PanelHeading } from './PanelParts';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
 import { LayerHeading } from './LayerHeading';
-import { ToolRow, ToolTabs } from './PanelParts';
 import { PositionOptions } from './PositionOptions';
+import { Toolbar, ToolTabs } from './Toolbar';
 
 /** Sets the fill, or the stroke of a shape that is only an outline. */
 function recolorShape(layer: ShapeLayer, color: Color): ShapeLayer {
@@ -14,9 +14,9 @@ function recolorShape(layer: ShapeLayer, color: Color): ShapeLayer {
     : { ...layer, fill: { kind: 'solid', color } };
 }
 
-type ShapeToolsProps = { layer: ShapeLayer; brandColor: Color | undefined };
+type ShapeToolsProps = { layer: ShapeLayer };
 
-export function ShapeTools({ layer, brandColor }: ShapeToolsProps) {
+export function ShapeTools({ layer }: ShapeToolsProps) {
   const { t } = useTranslation();
   const { editLayer } = useEditorStore().getState();
   const tool = useEditor((state) => state.activeTool ?? 'color');
@@ -32,13 +32,12 @@ export function ShapeTools({ layer, brandColor }: ShapeToolsProps) {
         <ColorOptions
           key={layer.id}
           selectedColor={paint && 'color' in paint ? paint.color : undefined}
-          brandColor={brandColor}
           onSelect={(color) => editLayer(recolorShape(layer, color))}
         />
       )}
-      <ToolRow>
+      <Toolbar>
         <ToolTabs tools={['color', 'position', 'layers']} shownTool={tool} />
-      </ToolRow>
+      </Toolbar>
     </>
   );
 }

@@ -1,17 +1,17 @@
-import type { Color, TextLayer } from '@toran/design';
+import type { TextLayer } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 
 import { useEditor, useEditorStore } from '../useEditor';
 import { ColorOptions } from './ColorOptions';
 import { IdeasButton } from './IdeasButton';
 import { LayerHeading } from './LayerHeading';
-import { ToolButton, ToolRow, ToolTabs } from './PanelParts';
 import { PositionOptions } from './PositionOptions';
 import { AlignmentOptions, FontOptions, ShadowOptions, SizeOptions } from './TextOptions';
+import { Toolbar, ToolButton, ToolTabs } from './Toolbar';
 
-type TextToolsProps = { layer: TextLayer; brandColor: Color | undefined };
+type TextToolsProps = { layer: TextLayer };
 
-export function TextTools({ layer, brandColor }: TextToolsProps) {
+export function TextTools({ layer }: TextToolsProps) {
   const { t } = useTranslation();
   const { editLayer, startTyping } = useEditorStore().getState();
   const tool = useEditor((state) => state.activeTool ?? 'color');
@@ -27,11 +27,10 @@ export function TextTools({ layer, brandColor }: TextToolsProps) {
         <ColorOptions
           key={layer.id}
           selectedColor={layer.color}
-          brandColor={brandColor}
           onSelect={(color) => editLayer({ ...layer, color })}
         />
       )}
-      <ToolRow>
+      <Toolbar>
         <ToolButton
           icon="edit-pencil"
           label={t('editor.tools.edit')}
@@ -42,7 +41,7 @@ export function TextTools({ layer, brandColor }: TextToolsProps) {
           tools={['font', 'size', 'color', 'alignment', 'shadow', 'position', 'layers']}
           shownTool={tool}
         />
-      </ToolRow>
+      </Toolbar>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type { Color } from '@toran/design';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,17 +21,15 @@ const MIN_BOTTOM_PADDING = 10;
 /** Of the height above the keyboard. The canvas matters less while artwork is being chosen. */
 const EXPANDED_HEIGHT_RATIOS = { artwork: 0.62, other: 0.42 };
 
-type ToolPanelProps = { brandColor: Color | undefined };
-
-function SelectionTools({ brandColor }: ToolPanelProps) {
+function SelectionTools() {
   const layer = useEditor(getSelectedLayer);
   return (
     <View style={{ height: TOOLS_HEIGHT }}>
-      {!layer && <PosterTools brandColor={brandColor} />}
-      {layer?.kind === 'text' && <TextTools layer={layer} brandColor={brandColor} />}
+      {!layer && <PosterTools />}
+      {layer?.kind === 'text' && <TextTools layer={layer} />}
       {layer?.kind === 'image' && <ImageTools layer={layer} />}
-      {layer?.kind === 'qrCode' && <QrCodeTools layer={layer} brandColor={brandColor} />}
-      {layer?.kind === 'shape' && <ShapeTools layer={layer} brandColor={brandColor} />}
+      {layer?.kind === 'qrCode' && <QrCodeTools layer={layer} />}
+      {layer?.kind === 'shape' && <ShapeTools layer={layer} />}
     </View>
   );
 }
@@ -55,14 +52,14 @@ function ExpandedTool() {
   );
 }
 
-export function ToolPanel({ brandColor }: ToolPanelProps) {
+export function ToolPanel() {
   const isExpanded = useEditor(isPanelExpanded);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = Math.max(isKeyboardVisible ? 0 : bottom, MIN_BOTTOM_PADDING);
   return (
     <View className="rounded-t-sheet bg-surface pt-2" style={{ paddingBottom }}>
-      {isExpanded ? <ExpandedTool /> : <SelectionTools brandColor={brandColor} />}
+      {isExpanded ? <ExpandedTool /> : <SelectionTools />}
     </View>
   );
 }

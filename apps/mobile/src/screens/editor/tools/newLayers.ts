@@ -31,7 +31,7 @@ export function createNewTextLayer(
   document: DesignDocument,
   id: string,
   text: string,
-  scene: Scene = document.scenes[0],
+  scene: Scene,
 ): TextLayer {
   const hasImages = scene.layers.some((layer) => layer.kind === 'image');
   const plainColor = ensureReadable(DARK_TEXT_COLOR, getBackgroundColor(scene, document.aspect));

@@ -1,15 +1,15 @@
-import { useBrandKit } from '../../../hooks/useBrandKits';
+import { useDesignBrandKit } from '../brand/useDesignBrandKit';
 import { EditorLayout } from '../EditorLayout';
 import type { EditorBodyProps } from '../PosterEditor';
-import { useEditor } from '../useEditor';
-import { useMusicSync } from './useDesignMusic';
-import { PlaybackContext, useNewPlaybackStore } from './usePlayback';
+import { useMusicSync } from './useMusicSync';
+import { useNewPlaybackStore } from './useNewPlaybackStore';
+import { PlaybackContext } from './usePlayback';
 import { VideoWorkspace } from './VideoWorkspace';
 
 export function VideoEditor({ opensExport }: EditorBodyProps) {
   const playbackStore = useNewPlaybackStore();
   const { pause } = playbackStore.getState();
-  const brandKit = useBrandKit(useEditor((state) => state.design.brandKitId));
+  const brandKit = useDesignBrandKit();
 
   useMusicSync(playbackStore);
 

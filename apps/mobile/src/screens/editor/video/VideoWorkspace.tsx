@@ -23,9 +23,9 @@ type Mode = 'video' | 'scene' | 'brand';
 
 const STAGE_INSET = SIDE_COLUMN_WIDTH - STAGE_MARGIN.horizontal;
 
-type SceneToolsProps = { brandKit: BrandKit | null; onDone: () => void };
+type SceneToolsProps = { onDone: () => void };
 
-function SceneTools({ brandKit, onDone }: SceneToolsProps) {
+function SceneTools({ onDone }: SceneToolsProps) {
   const { t } = useTranslation();
   const number = useEditor((state) => state.sceneIndex + 1);
   const total = useEditor((state) => state.design.layersJson.scenes.length);
@@ -39,7 +39,7 @@ function SceneTools({ brandKit, onDone }: SceneToolsProps) {
           onDone={isPanelOpen ? undefined : onDone}
         />
       )}
-      <ToolPanel brandColor={brandKit?.primaryColor} />
+      <ToolPanel />
     </>
   );
 }
@@ -84,7 +84,7 @@ export function VideoWorkspace({ brandKit }: VideoWorkspaceProps) {
           <VideoPanel onEditScene={() => openMode('scene')} />
         </>
       )}
-      {mode === 'scene' && <SceneTools brandKit={brandKit} onDone={closeMode} />}
+      {mode === 'scene' && <SceneTools onDone={closeMode} />}
       {mode === 'brand' && (
         <>
           <BrandBar brandKit={brandKit} />

@@ -1,21 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { FRAMES_PER_SECOND, getSceneIndex } from '@toran/design';
-import { createContext, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { createContext, useState } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { getTimeline } from '../../../components/video/getTimeline';
 import { useRequiredContext } from '../../../hooks/useAppContext';
-import { hasOpenPanel } from '../editorStore';
-import { useEditor, useEditorStore } from '../useEditor';
-import {
-  createPlaybackStore,
-  isPreviewShown,
-  type PlaybackState,
-  type PlaybackStore,
-} from './playbackStore';
+import { useEditor } from '../useEditor';
+import { isPreviewShown, type PlaybackState, type PlaybackStore } from './playbackStore';
 
 export const PlaybackContext = createContext<PlaybackStore | null>(null);
 
@@ -25,36 +17,6 @@ export function usePlaybackStore(): PlaybackStore {
 
 export function usePlayback<TValue>(select: (state: PlaybackState) => TValue): TValue {
   return useStore(usePlaybackStore(), select);
-}
-
-/** Returns a store that stops on each edit, and when the user leaves the screen or the app. */
-export function useNewPlaybackStore(): PlaybackStore {
-  const navigation = useNavigation();
-  const editorStore = useEditorStore();
-  const playhead = useSharedValue(0);
-  const [playbackStore] = useState(() => createPlaybackStore(editorStore, playhead));
-
-  useEffect(() => {
-    const { pause, followEditor } = playbackStore.getState();
-    const unsubscribeFromEditor = editorStore.subscribe((state, previous) => {
-      const hasChanged =
-        state.design !== previous.design || state.sceneIndex !== previous.sceneIndex;
-      // An open panel hides the player, so a keystroke need not build a timeline.
-      if (hasOpenPanel(state) !== hasOpenPanel(previous) || (hasChanged && !hasOpenPanel(state))) {
-        followEditor();
-      }
-    });
-    const unsubscribeFromBlur = navigation.addListener('blur', pause);
-    const appStateSubscription = AppState.addEventListener('change', pause);
-    return () => {
-      unsubscribeFromEditor();
-      unsubscribeFromBlur();
-      appStateSubscription.remove();
-      pause();
-    };
-  }, [editorStore, navigation, playbackStore]);
-
-  return playbackStore;
 }
 
 /** Renders when the result of the worklet `select` changes, not for each frame. */

@@ -12,9 +12,9 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../state/toastStore';
 import { useEditorStore } from '../useEditor';
+import { createMatchingScene } from './createMatchingScene';
 import { useEditVideo } from './useEditVideo';
 import { usePlaybackStore } from './usePlayback';
-import { createMatchingScene } from './videoEdits';
 
 /** Each acts on the selected scene, and leaves the scene that it made or moved selected. */
 export type SceneActions = {

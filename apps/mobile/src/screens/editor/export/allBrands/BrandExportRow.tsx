@@ -12,6 +12,8 @@ import { useAccount, useServices } from '../../../../hooks/useAppContext';
 import { colors, type ColorToken } from '../../../../theme/tokens';
 import type { BrandExport } from './useBrandExports';
 
+const FAILURE_STATUSES: BrandExport['status'][] = ['offline', 'storageFull', 'failed'];
+
 const STATUS_COLORS: Record<BrandExport['status'], ColorToken> = {
   waiting: 'textSecondary',
   running: 'textSecondary',
@@ -38,7 +40,7 @@ export const BrandExportRow = memo(function BrandExportRow(props: BrandExportRow
   const { exports } = useAccount();
   const { sharing } = useServices();
   const statusLabel = t(`export.allBrands.statuses.${status}`);
-  const hasFailed = STATUS_COLORS[status] === 'error';
+  const hasFailed = FAILURE_STATUSES.includes(status);
 
   async function shareExport(sharedItem: Export): Promise<void> {
     const uri = await exports.getState().loadFileUri(sharedItem);

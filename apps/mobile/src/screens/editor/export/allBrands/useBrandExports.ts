@@ -99,7 +99,8 @@ export function useBrandExports(onDenied: () => void): BrandExports {
   }
 
   async function runBatch(request: BatchRequest, queue: BrandExport[]): Promise<void> {
-    const batch = (batchRef.current = new AbortController());
+    const batch = new AbortController();
+    batchRef.current = batch;
     // After one denial the permission is not requested again, and the posters are still made.
     let isDenied = false;
     for (const [index, entry] of queue.entries()) {
