@@ -5,14 +5,13 @@ import {
   queueAiJob,
   queueRender,
   waitForAiJob,
-  waitForEmptyQueue,
   waitForEncoder,
   waitForEncoderExit,
 } from './support/jobs';
 import { pauseInserts } from './support/pauseInserts';
 
 const deployment = await createDeployment();
-const { database, signIn, startWorker, listFileNames, enqueueTask } = deployment;
+const { database, signIn, startWorker, listFileNames, runTask } = deployment;
 
 /** Moves the timestamp in `columnName` to before the 5-minute timeout. */
 async function backdateRow(tableName, columnName, { id }) {
@@ -20,11 +19,6 @@ async function backdateRow(tableName, columnName, { id }) {
     `update ${tableName} set ${columnName} = now() - interval '6 minutes' where id = $1`,
     [id],
   );
-}
-
-async function runTask(taskName) {
-  await enqueueTask(taskName);
-  await waitForEmptyQueue(database, taskName);
 }
 
 /** Kills a worker that has written the previews of a new job, and has not committed its results. */

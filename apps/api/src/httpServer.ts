@@ -25,6 +25,10 @@ export async function startHttpServer(app: Express, port: number): Promise<HttpS
     stop() {
       // `close` ends only the idle connections, and waits for the others to time out.
       server.keepAliveTimeout = 1;
+      // A proxy that keeps sending on a connection would never let it time out.
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       return promisify(server.close.bind(server))();
     },
   };

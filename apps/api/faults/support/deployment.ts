@@ -16,6 +16,7 @@ import { buyProduct } from '../../test/fixtures';
 import { createHookServer } from '../../test/localServers';
 import { loadPartialCatalog } from '../../test/partialCatalog';
 import { startApiProcess, startProcess } from '../../test/serverProcess';
+import { waitForEmptyQueue } from './jobs';
 import { createPostgresCluster } from './postgresCluster';
 
 const SECRET = randomBytes(32).toString('hex');
@@ -96,9 +97,10 @@ export async function createDeployment({ apiCount = 1 } = {}) {
     return existsSync(directory) ? readdir(directory) : [];
   }
 
-  /** Runs a task of the worker's crontab without waiting for its time. */
-  async function enqueueTask(taskName) {
+  /** Has a running worker run a task of its crontab now. */
+  async function runTask(taskName) {
     await database.$client.query('select graphile_worker.add_job($1)', [taskName]);
+    await waitForEmptyQueue(database, taskName);
   }
 
   return {
@@ -110,6 +112,6 @@ export async function createDeployment({ apiCount = 1 } = {}) {
     startWorker,
     signIn,
     listFileNames,
-    enqueueTask,
+    runTask,
   };
 }

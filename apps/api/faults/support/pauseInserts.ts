@@ -32,7 +32,7 @@ export async function pauseInserts({ cluster, database }, tableName, moment) {
   const countPaused = async () => (await pool.query(`select pid ${PAUSED_BACKENDS}`)).rowCount;
   return {
     resume,
-    waitUntilPaused: () => expect.poll(countPaused).toBeGreaterThan(0),
+    waitUntilPaused: (count = 1) => expect.poll(countPaused).toBeGreaterThanOrEqual(count),
     /** Closes the connections of the paused transactions, which roll back at either moment. */
     disconnect: () => pool.query(`select pg_terminate_backend(pid, 60000) ${PAUSED_BACKENDS}`),
   };

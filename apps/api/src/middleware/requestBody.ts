@@ -1,10 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { finished } from 'node:stream';
-import { promisify } from 'node:util';
+import { callbackify, promisify } from 'node:util';
 import { DOCUMENT_LIMITS } from '@toran/design';
 import express, { type Request, type Response } from 'express';
 import multer, { diskStorage, MulterError } from 'multer';
 import { ApiError } from '../errors';
+import type { MediaStorage } from '../providers/mediaStorage';
 import { BodyLimitError, parseWithinLimit } from './bodyLimits';
 
 const MAX_JSON_BYTE_LENGTH = 2 * DOCUMENT_LIMITS.byteLength;
@@ -14,8 +15,6 @@ const MULTIPART_LIMITS = { files: 1, fields: 10, fieldSize: 1024, fieldNestingDe
 
 const parseForm = promisify(express.urlencoded({ limit: MAX_FORM_BYTE_LENGTH }));
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTE_LENGTH }));
-/** Writes to the system's temporary directory, so that uploads in progress take no memory. */
-const temporaryFileStorage = diskStorage({});
 
 function isLimitError(error: unknown): boolean {
   return (
@@ -51,13 +50,13 @@ export function readFormBody(request: Request, response: Response): Promise<unkn
   return readTextBody(request, parseBody, MAX_FORM_BYTE_LENGTH, 'form data');
 }
 
-function convertMultipartError(error: unknown, maxFileByteLength: number): unknown {
+function convertMultipartError(error: unknown, maxFileByteLength: number): ApiError {
   if (isLimitError(error)) {
     return new ApiError('payload_too_large', `file exceeds ${maxFileByteLength} bytes`);
   }
   // A failed write of the temporary file is the server's fault.
   return error instanceof Error && 'syscall' in error
-    ? error
+    ? new ApiError('storage_unavailable', 'The upload cannot be stored. Retry.', { cause: error })
     : new ApiError('malformed_request', 'Expected a multipart body with one upload in file');
 }
 
@@ -66,11 +65,15 @@ export async function readMultipartBody(
   request: Request,
   response: Response,
   maxFileByteLength: number,
+  mediaStorage: MediaStorage,
 ): Promise<unknown> {
+  // On disk, uploads in progress take no memory.
+  const storage = diskStorage({
+    destination: (_request, _file, callback) =>
+      callbackify(mediaStorage.createUploadDirectory)(callback),
+  });
   const limits = { ...MULTIPART_LIMITS, fileSize: maxFileByteLength };
-  const parseMultipart = promisify(
-    multer({ storage: temporaryFileStorage, limits }).single('file'),
-  );
+  const parseMultipart = promisify(multer({ storage, limits }).single('file'));
   async function parseBody(): Promise<void> {
     // multer deletes the file itself when it fails.
     await parseMultipart(request, response);

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { ApiError } from '../errors';
@@ -18,6 +18,10 @@ export type MediaStorage = {
   listUserIds: () => Promise<string[]>;
   /** Includes the temporary files of unfinished writes. */
   listFileIds: (userId: string) => Promise<string[]>;
+  /** Returns the absolute path of the directory for the temporary files of uploads in progress. */
+  createUploadDirectory: () => Promise<string>;
+  /** Deletes the temporary files of uploads that were last written before `cutoff`. */
+  deleteUploadsBefore: (cutoff: Date) => Promise<void>;
   /** Returns the absolute path of a directory for the temporary files of one render. */
   createRenderDirectory: (exportId: string) => Promise<string>;
   /** Returns the ids of the exports that have a render directory. */
@@ -39,10 +43,12 @@ async function listEntryNames(directory: string): Promise<string[]> {
 
 /**
  * Stores files as `<mediaDirectory>/users/<userId>/<mediaId>`. Temporary files are in
- * `<mediaDirectory>/renders/<exportId>`, where any worker can remove those of a killed one.
+ * `<mediaDirectory>/uploads` and `<mediaDirectory>/renders/<exportId>`, where any worker can remove
+ * those of a killed process.
  */
 export function createDirectoryMediaStorage(mediaDirectory: string): MediaStorage {
   const usersDirectory = join(mediaDirectory, 'users');
+  const uploadsDirectory = join(mediaDirectory, 'uploads');
   const rendersDirectory = join(mediaDirectory, 'renders');
 
   function getUserDirectory(userId: string): string {
@@ -67,6 +73,20 @@ export function createDirectoryMediaStorage(mediaDirectory: string): MediaStorag
     // An operator or the file system may have put other entries there, such as lost+found.
     listUserIds: async () => (await listEntryNames(usersDirectory)).filter(isUuid),
     listFileIds: (userId) => listEntryNames(getUserDirectory(userId)),
+    async createUploadDirectory() {
+      await mkdir(uploadsDirectory, { recursive: true });
+      return uploadsDirectory;
+    },
+    async deleteUploadsBefore(cutoff) {
+      for (const fileName of await listEntryNames(uploadsDirectory)) {
+        const filePath = join(uploadsDirectory, fileName);
+        // The upload may have ended since the listing.
+        const stats = await stat(filePath).catch(() => null);
+        if (stats && stats.mtime < cutoff) {
+          await rm(filePath, { force: true });
+        }
+      }
+    },
     async createRenderDirectory(exportId) {
       const renderDirectory = join(rendersDirectory, exportId);
       await mkdir(renderDirectory, { recursive: true });

@@ -6,6 +6,8 @@ import { getResultFileId } from './aiJobs';
 
 type FileDependencies = Pick<Dependencies, 'database' | 'mediaStorage'>;
 
+const ABANDONED_UPLOAD_AGE_MS = 3600 * 1000;
+
 /**
  * Deletes the files of `userId` that no record names. A file is written before its transaction
  * commits, so a rollback or a killed process can leave one.
@@ -33,7 +35,9 @@ export function deleteOrphanedFiles(
 }
 
 export async function purgeOrphanedFiles(dependencies: FileDependencies): Promise<void> {
-  for (const userId of await dependencies.mediaStorage.listUserIds()) {
+  const { mediaStorage } = dependencies;
+  await mediaStorage.deleteUploadsBefore(new Date(Date.now() - ABANDONED_UPLOAD_AGE_MS));
+  for (const userId of await mediaStorage.listUserIds()) {
     await deleteOrphanedFiles(dependencies, userId);
   }
 }
