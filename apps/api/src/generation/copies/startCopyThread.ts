@@ -5,6 +5,8 @@ export type CopyThread = CopyComposer & { stop: () => Promise<void> };
 
 /** The thread starts with the first request, and frees its memory after this time without one. */
 const IDLE_TIMEOUT_MS = 30 * 60 * 1000;
+/** All users share the thread, so it is replaced when a copy does not finish. */
+const TASK_TIMEOUT_MS = 60_000;
 
 /** `threadModulePath` is a JavaScript module with the default export of src/copyThread.ts. */
 export function startCopyThread(threadModulePath: string): CopyThread {
@@ -16,5 +18,8 @@ export function startCopyThread(threadModulePath: string): CopyThread {
     // An idle thread must keep its event loop running, which frees canvas memory.
     atomics: 'disabled',
   });
-  return { composeCopy: (task) => pool.run(task), stop: () => pool.destroy() };
+  return {
+    composeCopy: (task) => pool.run(task, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) }),
+    stop: () => pool.destroy(),
+  };
 }
