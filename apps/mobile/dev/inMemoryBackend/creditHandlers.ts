@@ -48,8 +48,9 @@ export const creditHandlers: Handlers = {
   },
   unlockTemplate: {
     route: 'post /templates/{id}/unlock',
-    handleRequest: ({ records, requireUser, path, body: { designId, brandKitId } }) => {
+    handleRequest: ({ records, requireUser, path, body }) => {
       const user = requireUser();
+      const { designId, brandKitId = user.defaultBrandKitId } = body;
       const storedDesign = listOwned(records.designs, user).find(({ id }) => id === designId);
       if (storedDesign) {
         const { changeSequence, ...design } = storedDesign;
