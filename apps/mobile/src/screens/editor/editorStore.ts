@@ -62,6 +62,8 @@ export type EditorState = History & {
   editLayer: (layer: Layer, options?: EditOptions) => void;
   /** Moves, rotates or uniformly scales the layer, together with the rest of its badge. */
   transformLayer: (layerId: string, frame: Frame) => void;
+  addLayers: (layers: Layer[]) => void;
+  /** Also selects `layer`. */
   addLayer: (layer: Layer) => void;
   removeLayer: (layerId: string) => void;
   /** Puts the text in the selected text layer, else in the layer of its role, else in a new one. */
@@ -180,8 +182,10 @@ export function createEditorStore(initialDesign: DraftContent): EditorStore {
           );
         }
       },
+      addLayers: (addedLayers) =>
+        get().editLayers((layers) => [...layers, ...addedLayers.map(constrainLayer)]),
       addLayer: (layer) => {
-        get().editLayers((layers) => [...layers, constrainLayer(layer)]);
+        get().addLayers([layer]);
         get().selectLayer(layer.id);
       },
       removeLayer: (layerId) => get().editLayers((layers) => removeLayer(layers, layerId)),

@@ -42,6 +42,19 @@ test('a code is hidden while the brand is switched off', async () => {
   expect(screen.getByText('Hidden while your brand is switched off.')).toBeOnTheScreen();
 });
 
+test('a duplicated code stays whole on the canvas', async () => {
+  const app = await openEditor({ brandKits: [{ phone: '+919000000012' }] });
+  await pressButton('QR code');
+
+  for (let count = 0; count < 4; count++) {
+    await pressButton('Duplicate');
+  }
+
+  const [design] = await readStoredDrafts(app);
+  const { x, width } = design.layersJson.scenes[0].layers.at(-1);
+  expect(x + width).toBeLessThanOrEqual(1080);
+});
+
 test('a code cannot be made too small to scan', async () => {
   const app = await openEditor({ brandKits: [{ phone: '+919000000012' }] });
   await pressButton('QR code');

@@ -25,6 +25,18 @@ async function readStoredDocument(app) {
   return design.layersJson;
 }
 
+async function openFullDesign(params) {
+  const style = { geometry: { kind: 'ellipse' }, fill: { kind: 'solid', color: '#FFCF5C' } };
+  const layers = Array.from({ length: 100 }, (_value, index) =>
+    createShapeLayer({ ...style, id: `dot-${index}`, x: 0, y: 0, width: 10, height: 10 }),
+  );
+  const layersJson = updateSceneLayers(createBlankDocument('4:5', 'en'), 0, () => layers);
+  const app = await renderApp({ drafts: [{ id: 'full', layersJson }] });
+  await app.navigate('Editor', { designId: 'full', ...params });
+  await layOutStage();
+  return app;
+}
+
 test('Quick edit changes a text by its role', async () => {
   const app = await openEditor();
   await pressButton('Quick edit');
@@ -98,18 +110,17 @@ test('Duplicate adds a copy on top', async () => {
 });
 
 test('a layer beyond the limit is refused with the limit', async () => {
-  const style = { geometry: { kind: 'ellipse' }, fill: { kind: 'solid', color: '#FFCF5C' } };
-  const layers = Array.from({ length: 100 }, (_value, index) =>
-    createShapeLayer({ ...style, id: `dot-${index}`, x: 0, y: 0, width: 10, height: 10 }),
-  );
-  const layersJson = updateSceneLayers(createBlankDocument('4:5', 'en'), 0, () => layers);
-  const app = await renderApp({ drafts: [{ id: 'full', layersJson }] });
-  await app.navigate('Editor', { designId: 'full' });
-  await layOutStage();
+  await openFullDesign();
 
   await pressButton('Add text');
 
   expect(screen.getByText(/^A poster can hold up to 100 items/)).toBeOnTheScreen();
+});
+
+test('a suggestion adds no layer beyond the limit', async () => {
+  const app = await openFullDesign({ suggestion: { kind: 'headline', text: 'Idli' } });
+
+  expect((await readStoredDocument(app)).scenes[0].layers).toHaveLength(100);
 });
 
 test('the layers list brings a layer forward', async () => {

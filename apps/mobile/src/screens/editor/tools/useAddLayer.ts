@@ -1,20 +1,10 @@
-import { DOCUMENT_LIMITS, duplicateLayer, listGroupLayers, type Layer } from '@toran/design';
+import { duplicateLayer, listGroupLayers, type Layer } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../state/toastStore';
-import { getLayers, type EditorState } from '../editorStore';
+import { getLayers } from '../editorStore';
 import { useEditorStore } from '../useEditor';
-
-/** Returns false, and explains the limit, if the scene has no room for `addedCount` layers. */
-function checkLayerLimit(state: EditorState, addedCount: number, t: TFunction): boolean {
-  const hasRoom = getLayers(state).length + addedCount <= DOCUMENT_LIMITS.layersPerScene;
-  if (!hasRoom) {
-    showToast(t('editor.layer.limit', { count: DOCUMENT_LIMITS.layersPerScene }), 'error');
-  }
-  return hasRoom;
-}
+import { checkLayerLimit } from './checkLayerLimit';
 
 /** Returns a function that adds and selects a layer with a new id, or explains the layer limit. */
 export function useAddLayer(): (createLayer: (id: string) => Layer) => Layer | null {
@@ -43,7 +33,7 @@ export function useDuplicateLayer(): (layer: Layer) => void {
       const copies = originals.map((original) =>
         duplicateLayer(original, original.id === layer.id ? copyId : randomUUID()),
       );
-      state.editLayers((layers) => [...layers, ...copies]);
+      state.addLayers(copies);
       state.selectLayer(copyId);
     }
   };
