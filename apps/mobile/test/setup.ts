@@ -5,8 +5,13 @@ Error.stackTraceLimit = 10;
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
   reanimated.setUpTests();
-  // A loop runs once. Otherwise each second of fake time would draw 60 frames of each spinner.
-  return { ...reanimated, __esModule: true, withRepeat: (animation: unknown) => animation };
+  return {
+    ...reanimated,
+    __esModule: true,
+    useReducedMotion: jest.fn(() => false),
+    // A loop runs once. Otherwise each second of fake time would draw 60 frames of each spinner.
+    withRepeat: (animation: unknown) => animation,
+  };
 });
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),

@@ -14,6 +14,7 @@ import type { ChatMessage, ChatMessagePage } from '../api/types';
 import type { Account } from '../state/account';
 import { updateDeviceState } from '../state/deviceStateStore';
 import { queryKeys } from '../state/queryKeys';
+import { announceMessage } from './useAnnouncement';
 import { useAccount } from './useAppContext';
 import { useNewDesignBrandKitId } from './useBrandKits';
 import { useProfile } from './useProfile';
@@ -85,6 +86,7 @@ export function useSendChatMessage(): UseMutationResult<void, Error, string> {
     const { message, reply } = await api.sendChatMessage(input, idempotencyKey);
     idempotencyKeysByText.current.delete(text);
     await storeMessages(account, [reply, message]);
+    announceMessage(reply.text);
   }
 
   function restoreDraft(text: string): void {

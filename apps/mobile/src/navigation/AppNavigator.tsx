@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { UnlockProvider } from '../components/catalog/UnlockProvider';
 import { ModalBackground } from '../components/structure/ModalContainer';
@@ -50,12 +51,17 @@ type RootStackProps = { flow: Flow };
 function RootStack({ flow }: RootStackProps) {
   // This component mounts again at each sign-in and sign-out.
   useTokenRevocation();
+  const isMotionReduced = useReducedMotion();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} onReady={hideSplashScreen}>
       <BottomSheetModalProvider>
         <Stack.Navigator
           layout={renderBehindSheets}
-          screenOptions={{ headerShown: false, title: 'Toran' }}
+          screenOptions={{
+            headerShown: false,
+            title: 'Toran',
+            animation: isMotionReduced ? 'fade' : 'default',
+          }}
         >
           {flow === 'signIn' && (
             <>
@@ -83,7 +89,7 @@ function RootStack({ flow }: RootStackProps) {
               <Stack.Screen
                 name="Store"
                 component={StoreScreen}
-                options={{ animation: 'slide_from_bottom' }}
+                options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
               />
               <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
               <Stack.Screen name="Licenses" component={LicensesScreen} />

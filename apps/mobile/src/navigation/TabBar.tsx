@@ -6,7 +6,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../components/controls/Icon';
 import { Text } from '../components/controls/Text';
 import { Touchable } from '../components/controls/Touchable';
-import { shadows } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, shadows } from '../theme/tokens';
 import type { MainTabParamList } from './types';
 
 const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
@@ -70,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 adjustsFontSizeToFit
                 numberOfLines={2}
                 className="text-center"
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {label}
               </Text>

@@ -51,6 +51,8 @@ export type TypographyToken = keyof typeof typography;
 
 /** The largest system font scale that the layouts follow. */
 export const MAX_FONT_SCALE = 1.4;
+/** For titles, which are large already, and for one-line labels that cannot wrap. */
+export const MAX_COMPACT_FONT_SCALE = 1.2;
 
 export const radii = { thumbnail: 14, input: 16, container: 20, banner: 24, sheet: 32 } as const;
 

@@ -30,7 +30,12 @@ export function BrandKitSummary({ brandKit, isDefault }: BrandKitSummaryProps) {
           {isDefault && <Badge label={t('brand.switcher.default')} tone="accent" />}
         </View>
         {Boolean(detail) && (
-          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit={Boolean(brandKit.phone)}
+          >
             {detail}
           </Text>
         )}

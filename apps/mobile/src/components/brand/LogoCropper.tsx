@@ -2,7 +2,7 @@ import type { Box } from '@toran/design';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
@@ -23,6 +23,14 @@ import {
 
 /** Leaves room for the heading and the controls on a short screen. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+
+/** The actions that replace a drag for a screen reader, in fractions of the square's side. */
+const NUDGES = [
+  { name: 'moveLeft', x: -0.1, y: 0 },
+  { name: 'moveUp', x: 0, y: -0.1 },
+  { name: 'moveDown', x: 0, y: 0.1 },
+  { name: 'moveRight', x: 0.1, y: 0 },
+] as const;
 
 type CheckerboardProps = { size: number };
 
@@ -54,6 +62,13 @@ export function LogoCropper({ photo, isSaving, onConfirm }: LogoCropperProps) {
   const region = getCropRegion(crop, photo);
   const photoBox = { x: -region.x, y: -region.y, width: photo.width, height: photo.height };
 
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const nudge = NUDGES.find(({ name }) => name === nativeEvent.actionName);
+    if (nudge) {
+      setCrop((current) => panCrop(current, photo, nudge.x, nudge.y));
+    }
+  }
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -70,9 +85,16 @@ export function LogoCropper({ photo, isSaving, onConfirm }: LogoCropperProps) {
     <View className="gap-2.5">
       <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
         <View
+          accessible
           testID="logo-crop-area"
+          aria-label={t('editor.crop.surface')}
+          accessibilityActions={NUDGES.map(({ name }) => ({
+            name,
+            label: t(`editor.adjustments.${name}`),
+          }))}
           collapsable={false}
           className="self-center overflow-hidden rounded-banner bg-surface"
+          onAccessibilityAction={handleAccessibilityAction}
         >
           <Checkerboard size={size} />
           <Image source={{ uri: photo.uri }} style={getBoxStyle(photoBox, size / region.width)} />

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@toran/design';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '../../api/types';
 import { useInterfaceLanguage } from '../../hooks/useInterfaceLanguage';
@@ -14,10 +14,14 @@ import { CheckMark } from './CheckMark';
 import { TileGrid } from './TileGrid';
 
 const SKELETON_TILE_COUNT = 12;
+/** At a font scale of 1. The longest category name must fit a column without breaking. */
+const MIN_WIDTH_WITH_THREE_COLUMNS = 345;
 
 function useColumnCount(): number {
   const { script } = LANGUAGES[useInterfaceLanguage() ?? 'en'];
-  return WIDE_SCRIPTS.includes(script) ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.max(fontScale, 1) < MIN_WIDTH_WITH_THREE_COLUMNS;
+  return isNarrow || WIDE_SCRIPTS.includes(script) ? 2 : 3;
 }
 
 type CategoryGridProps = {
@@ -47,7 +51,6 @@ export function CategoryGrid({ categories, selectedCategoryId, onSelect }: Categ
                   variant="label"
                   color={isSelected ? 'textInverse' : 'textPrimary'}
                   className="text-center"
-                  maxFontSizeMultiplier={1.1}
                 >
                   {getLocalName({ name })}
                 </Text>

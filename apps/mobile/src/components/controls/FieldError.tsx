@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,12 +8,7 @@ type FieldErrorProps = { message: string | undefined };
 
 /** Shows and announces `message` under a field. Renders nothing without one. */
 export function FieldError({ message }: FieldErrorProps) {
-  useEffect(() => {
-    if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -24,6 +25,7 @@ export function SearchField({ label, className = '', ...inputProps }: SearchFiel
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         placeholder={label}
         variant="body"
         style={{ flex: 1, alignSelf: 'stretch', paddingLeft: 46, paddingRight: 8 }}

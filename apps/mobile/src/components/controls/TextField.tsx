@@ -30,7 +30,12 @@ export function TextField(props: TextFieldProps) {
           aria-hidden
           className={`pointer-events-none absolute inset-0 px-4 py-2 ${isLabelRaised ? '' : 'justify-center'}`}
         >
-          <Text variant={isLabelRaised ? 'caption' : 'body'} color="textTertiary" numberOfLines={1}>
+          <Text
+            variant={isLabelRaised ? 'caption' : 'body'}
+            color="textTertiary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {label}
           </Text>
         </View>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { hasErrorCode } from '../../api/apiError';
 import { describeError } from '../../i18n/describeError';
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Button } from '../controls/Button';
-import { Text } from '../controls/Text';
 
 /** A retry would get the same answer. */
 const FINAL_ERROR_CODES = ['not_found', 'copy_unavailable', 'premium_required'] as const;
@@ -20,9 +20,9 @@ export function CopyFailure({ error, onRetry }: CopyFailureProps) {
   return (
     <>
       <View role="alert" className="rounded-input bg-errorSubtle px-3.5 py-3">
-        <Text variant="detail">
+        <AnnouncedText variant="detail">
           {finalCode ? t(`designCopy.errors.${finalCode}`) : describeError(error)}
-        </Text>
+        </AnnouncedText>
       </View>
       {!finalCode && <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />}
     </>

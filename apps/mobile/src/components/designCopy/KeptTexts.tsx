@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { KeptText } from '../../api/types';
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
@@ -15,7 +16,7 @@ export function KeptTexts({ keptTexts }: KeptTextsProps) {
     <View role="alert" className="flex-row gap-2.5 rounded-input bg-accentSubtle px-3.5 py-2.5">
       <Icon name="info-circle" size={20} color="accentText" />
       <View className="flex-1">
-        <Text variant="label">{t('designCopy.kept.title')}</Text>
+        <AnnouncedText variant="label">{t('designCopy.kept.title')}</AnnouncedText>
         <Text variant="detail" color="textSecondary" numberOfLines={3}>
           {quotedTexts.join('  ')}
         </Text>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useAppContext';
 import { playSuccessHaptic } from '../../services/haptics';
 import { Button } from '../controls/Button';
@@ -17,7 +17,7 @@ export function CaptionButton({ caption }: CaptionButtonProps) {
   async function copyCaption(): Promise<void> {
     await clipboard.copyText(caption);
     setIsCopied(true);
-    AccessibilityInfo.announceForAccessibility(t('export.caption.copied'));
+    announceMessage(t('export.caption.copied'));
     playSuccessHaptic();
   }
 

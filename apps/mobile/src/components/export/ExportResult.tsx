@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { Export } from '../../api/types';
 import type { ExportFileState } from '../../hooks/useExportFile';
 import { describeError } from '../../i18n/describeError';
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Button } from '../controls/Button';
 import { Text } from '../controls/Text';
 import { ProgressBar } from '../structure/ProgressBar';
@@ -38,9 +39,9 @@ function DownloadStatus({ file }: DownloadStatusProps) {
       ) : (
         <>
           <View role="alert" className="gap-0.5">
-            <Text variant="bodyStrong" className="text-center">
+            <AnnouncedText variant="bodyStrong" className="text-center">
               {t('export.download.failed')}
-            </Text>
+            </AnnouncedText>
             <Text variant="detail" color="textSecondary" className="text-center">
               {describeError(file.error)}
             </Text>
@@ -73,16 +74,21 @@ export function ExportResult({ details, file, renderThumbnail, onDone }: ExportR
     return isVideo ? (
       <VideoPlayer uri={uri} />
     ) : (
-      <Image accessibilityLabel={t('export.poster.preview')} source={{ uri }} style={size} />
+      <Image
+        accessible
+        accessibilityLabel={t('export.poster.preview')}
+        source={{ uri }}
+        style={size}
+      />
     );
   }
 
   return (
     <>
       <ResultPreview fileSize={details} isTilted={!isVideo} renderContent={renderContent} />
-      <Text role="heading" aria-live="polite" variant="title" className="mt-5 text-center">
+      <AnnouncedText role="heading" variant="title" className="mt-5 text-center">
         {t(isVideo ? 'export.video.ready' : 'export.poster.ready')}
-      </Text>
+      </AnnouncedText>
       <Text variant="detail" color="textSecondary" className="mb-4 mt-1 text-center">
         {describeExport(details)}
       </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Export } from '../../api/types';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRenderToastSuppression } from '../../hooks/useRenderPolling';
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Text } from '../controls/Text';
 import { ProgressBar } from '../structure/ProgressBar';
 import { describeExport } from './describeExport';
@@ -33,9 +34,9 @@ export function RenderStatus({ item, children }: RenderStatusProps) {
       <View className="flex-row items-center gap-4">
         <ExportThumbnail item={item} bounds={THUMBNAIL_BOUNDS} />
         <View className="flex-1 gap-1">
-          <Text role="heading" aria-live="polite" variant="title" style={{ fontSize: 23 }}>
+          <AnnouncedText role="heading" variant="title" style={{ fontSize: 23 }}>
             {title}
-          </Text>
+          </AnnouncedText>
           <Text variant="detail" color="textSecondary" className="mb-2">
             {describeExport(item)}
           </Text>

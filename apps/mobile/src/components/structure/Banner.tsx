@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Icon, type IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
@@ -13,7 +14,7 @@ export function Banner({ icon, title, body }: BannerProps) {
     >
       <Icon name={icon} />
       <View className="flex-1">
-        <Text variant="label">{title}</Text>
+        <AnnouncedText variant="label">{title}</AnnouncedText>
         <Text variant="detail" color="textSecondary">
           {body}
         </Text>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { colors, durations, radii, SCRIM_OPACITY } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
@@ -69,6 +70,7 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
   const insets = useSafeAreaInsets();
   const [phase, setPhase] = useState<'mounting' | 'opening' | 'open'>('mounting');
 
+  useAnnouncement(title);
   useHardwareBack(isOpen, onClose);
   useEffect(() => sheetRef.current?.present(), []);
   // `dismiss` jams a sheet that is mounting, and can be ignored by one that is opening.
@@ -107,7 +109,6 @@ function MountedSheet({ onDismissed, ...props }: BottomSheetProps & { onDismisse
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           className="px-screenInset"
           style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}

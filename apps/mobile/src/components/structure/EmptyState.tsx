@@ -8,6 +8,7 @@ import error from '../../../assets/illustrations/error.webp';
 import noResults from '../../../assets/illustrations/no-results.webp';
 import offline from '../../../assets/illustrations/offline.webp';
 import photoAccess from '../../../assets/illustrations/photo-access.webp';
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Text } from '../controls/Text';
 
 const ILLUSTRATIONS = { emptyCredits, emptyDesigns, error, noResults, offline, photoAccess };
@@ -24,9 +25,9 @@ export function EmptyState({ illustration, title, body, children }: EmptyStatePr
   return (
     <View className="grow items-center justify-center px-screenInset py-4">
       <Image source={ILLUSTRATIONS[illustration]} style={{ width: 260, height: 214 }} />
-      <Text role="heading" variant="title" className="mt-4 text-center">
+      <AnnouncedText role="heading" variant="title" className="mt-4 text-center">
         {title}
-      </Text>
+      </AnnouncedText>
       <Text color="textSecondary" className="mt-1.5 max-w-[320px] text-center">
         {body}
       </Text>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Button } from '../controls/Button';
-import { Text } from '../controls/Text';
 
 type InlineLoadFailureProps = {
   subject: 'templates' | 'todayPoster' | 'brandKits' | 'creditHistory' | 'aiJobs' | 'chat';
@@ -19,9 +19,9 @@ export function InlineLoadFailure({ subject, isOffline, onRetry }: InlineLoadFai
       role="alert"
       className="min-h-[68px] flex-row items-center gap-3 rounded-input bg-surfaceInset px-4 py-3"
     >
-      <Text variant="detail" color="textSecondary" className="flex-1">
+      <AnnouncedText variant="detail" color="textSecondary" className="flex-1">
         {t(`common.inlineLoadFailure.${subject}.${isOffline ? 'paused' : 'failed'}`)}
-      </Text>
+      </AnnouncedText>
       {!isOffline && (
         <Button label={t('common.retry')} variant="secondary" isCompact onPress={onRetry} />
       )}

@@ -1,9 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 
 import { ModalBackground, ModalContainer } from './ModalContainer';
 
-/** Each container has its own parent, so that `aria-modal` hides nothing, as on Android. */
+/** Each container has its own parent, so that a modal view hides nothing, as on Android. */
 function Layers({ sheetNames }) {
   return (
     <>
@@ -37,4 +37,11 @@ test('a screen reader reaches the screen again once the last sheet has closed', 
   screen.rerender(<Layers sheetNames={[]} />);
 
   expect(listReachableTexts()).toEqual(['Screen']);
+});
+
+test('only the top sheet is a modal view for VoiceOver', () => {
+  render(<Layers sheetNames={['Lower', 'Upper']} />);
+
+  const modalView = screen.UNSAFE_getByProps({ accessibilityViewIsModal: true });
+  expect(within(modalView).getByText('Upper')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-// TalkBack ignores `aria-modal`, so whatever a sheet covers has to hide itself.
+// TalkBack has no modal views, so whatever a sheet covers has to hide itself.
 
 /** The ids of the mounted containers, the topmost last. */
 const useModalIds = create<string[]>(() => []);
@@ -21,7 +21,9 @@ export function ModalContainer({ children }: ContainerProps) {
 
   return (
     <View
-      aria-modal={!isCovered}
+      accessibilityElementsHidden={isCovered}
+      // `View` ignores `aria-modal`: only `Pressable` and the touchables translate it.
+      accessibilityViewIsModal={!isCovered}
       collapsable={false}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       pointerEvents="box-none"
@@ -32,11 +34,12 @@ export function ModalContainer({ children }: ContainerProps) {
   );
 }
 
-/** Hides `children` from TalkBack while a `ModalContainer` is mounted. */
+/** Hides `children` from screen readers while a `ModalContainer` is mounted. */
 export function ModalBackground({ children }: ContainerProps) {
   const isCovered = useModalIds((ids) => ids.length > 0);
   return (
     <View
+      accessibilityElementsHidden={isCovered}
       // A flattened view would be created on each change, which moves the native screens into it.
       collapsable={false}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Text } from '../controls/Text';
 
 type SheetMessageProps = {
@@ -16,9 +17,9 @@ export function SheetMessage({ picture, title, body, children }: SheetMessagePro
   return (
     <>
       <View className="mt-1 items-center">{picture}</View>
-      <Text role="heading" variant="title" className="mt-4 text-center">
+      <AnnouncedText role="heading" variant="title" className="mt-4 text-center">
         {title}
-      </Text>
+      </AnnouncedText>
       <Text color="textSecondary" className="mt-1.5 text-center">
         {body}
       </Text>

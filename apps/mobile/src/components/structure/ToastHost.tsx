@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { hideToast, useToastStore, type Toast } from '../../state/toastStore';
 import { shadows } from '../../theme/tokens';
 import { Icon, type IconName } from '../controls/Icon';
@@ -25,7 +26,7 @@ export function ToastHost() {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(hideToast, TONES[toast.tone].durationMs);
     return () => clearTimeout(timer);
   }, [toast]);

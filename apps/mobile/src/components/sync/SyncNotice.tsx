@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { AnnouncedText } from '../controls/AnnouncedText';
 import { Icon, type IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import { TextLink } from '../controls/TextLink';
@@ -18,7 +19,7 @@ export function SyncNotice({ icon, title, body, action }: SyncNoticeProps) {
       <Icon name={icon} />
       <View className="flex-1 items-start">
         <View accessible role="alert">
-          <Text variant="label">{title}</Text>
+          <AnnouncedText variant="label">{title}</AnnouncedText>
           <Text variant="detail" color="textSecondary">
             {body}
           </Text>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { insertChatMessage, SAMPLE_REPLY } from '../../../dev/inMemoryBackend';
 import {
@@ -55,6 +56,14 @@ test('a starter question shows the typing state until its reply arrives', async 
   releaseResponse();
   await advanceTime();
   expect(screen.getByText(SAMPLE_REPLY.text)).toBeOnTheScreen();
+});
+
+test('a screen reader announces the reply', async () => {
+  await openAssistant();
+
+  await sendMessage();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(SAMPLE_REPLY.text);
 });
 
 test('a message whose response was lost is stored once when it is sent again', async () => {

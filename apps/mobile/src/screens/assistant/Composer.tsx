@@ -11,6 +11,7 @@ import { ConnectionNote } from '../../components/structure/ConnectionNote';
 import { useChatDraft } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { i18n } from '../../i18n';
+import { spacing } from '../../theme/tokens';
 import { getPromptLength, MAX_PROMPT_LENGTH, normalizePrompt } from '../../validation/prompt';
 
 const MAX_INPUT_HEIGHT = 110;
@@ -69,9 +70,10 @@ export function Composer({ sending }: ComposerProps) {
           style={{
             flex: 1,
             fontSize: 16,
+            minHeight: spacing.touch,
             maxHeight: MAX_INPUT_HEIGHT,
             paddingHorizontal: 14,
-            paddingVertical: 10,
+            paddingVertical: 12,
           }}
           onChangeText={changeDraft}
           onSubmitEditing={sendDraft}

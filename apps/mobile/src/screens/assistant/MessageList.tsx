@@ -2,6 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ChatMessage } from '../../api/types';
 import { Text } from '../../components/controls/Text';
@@ -54,13 +55,14 @@ type MessageListProps = ReplyActions & {
 /** Inverted, so that the newest message stays in view when the keyboard opens or a page loads. */
 export function MessageList({ messages, pendingText, ...replyActions }: MessageListProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const isMotionReduced = useReducedMotion();
   const { hasPageFailed, loadNextPage } = getPaging(messages);
 
   useEffect(() => {
     if (pendingText !== null) {
-      listRef.current?.scrollToOffset({ offset: 0 });
+      listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     }
-  }, [pendingText]);
+  }, [pendingText, isMotionReduced]);
 
   return (
     <FlatList

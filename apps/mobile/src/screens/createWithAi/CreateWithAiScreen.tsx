@@ -1,9 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { AiJobSummary } from '../../api/types';
 import { CreditBalance } from '../../components/credits/CreditBalance';
@@ -12,6 +13,7 @@ import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure'
 import { Screen } from '../../components/structure/Screen';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { useAiJobs } from '../../hooks/useAiJobs';
+import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { MainTabParamList } from '../../navigation/types';
 import { getPaging } from '../../state/paging';
@@ -26,8 +28,12 @@ export function CreateWithAiScreen({ route: { params } }: CreateWithAiScreenProp
   const jobs = useAiJobs();
   const { hasPageFailed, loadNextPage } = getPaging(jobs);
   const listRef = useRef<FlashListRef<AiJobSummary>>(null);
-  const scrollToPrompt = useCallback(() => listRef.current?.scrollToTop({ animated: true }), []);
-  useScrollToTop(listRef);
+  const isMotionReduced = useReducedMotion();
+  const scrollToPrompt = useCallback(
+    () => listRef.current?.scrollToTop({ animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
+  useScrollToTopOnTabPress(listRef);
 
   useEffect(() => {
     if (params?.scrollsToPrompt) {

@@ -12,6 +12,7 @@ import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { Skeleton } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useActiveBrandKit, useBrandKits } from '../../hooks/useBrandKits';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 
 const AVATAR_SIZE = 40;
 
@@ -34,13 +35,23 @@ function HeaderButton({ label, picture, title, detail, opensSheet, onPress }: He
       {picture}
       <View className="shrink">
         <View className="flex-row items-center gap-0.5">
-          <Text variant="action" numberOfLines={1} className="shrink">
+          <Text
+            variant="action"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            numberOfLines={1}
+            className="shrink"
+          >
             {title}
           </Text>
           {opensSheet && <Icon name="nav-arrow-down" size={16} strokeWidth={2.4} />}
         </View>
         {detail !== undefined && (
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            color="textTertiary"
+            numberOfLines={1}
+          >
             {detail}
           </Text>
         )}

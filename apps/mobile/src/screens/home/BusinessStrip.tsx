@@ -11,6 +11,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { BottomSheet } from '../../components/structure/BottomSheet';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { getLocalName } from '../../i18n/names';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { CardRow } from './CardRow';
 
 type BusinessStripProps = { categories: Category[] };
@@ -35,7 +36,12 @@ export function BusinessStrip({ categories }: BusinessStripProps) {
         onPress={() => openTemplates(category.id)}
       >
         <CategoryPicture categoryId={category.id} size={64} />
-        <Text variant="tabLabel" className="text-center" style={{ fontSize: 12 }}>
+        <Text
+          variant="tabLabel"
+          className="text-center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={{ fontSize: 12 }}
+        >
           {getLocalName(category)}
         </Text>
       </Touchable>

@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { useCategories } from '../../hooks/useCategories';
 import { useUpcomingFestivals } from '../../hooks/useOccasions';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useToday } from '../../hooks/useToday';
 import { findLocalName, getLanguageName } from '../../i18n/names';
@@ -67,7 +67,7 @@ export function HomeScreen() {
   const listRef = useRef<FlashListRef<HomeSection>>(null);
   const tabBarInset = useTabBarInset();
   const pullToRefresh = usePullToRefresh(refreshContent);
-  useScrollToTop(listRef);
+  useScrollToTopOnTabPress(listRef);
   useFontPreload(language);
 
   function refreshContent(): Promise<unknown> {

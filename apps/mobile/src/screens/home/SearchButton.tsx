@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 
 /** Looks like a search field, and opens the template browser with the keyboard up. */
 export function SearchButton() {
@@ -16,7 +17,7 @@ export function SearchButton() {
       onPress={() => navigation.navigate('TemplateBrowser', { focusesSearch: true })}
     >
       <Icon name="search" size={21} color="textSecondary" />
-      <Text color="textTertiary" className="shrink">
+      <Text color="textTertiary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="shrink">
         {t('home.search')}
       </Text>
     </Touchable>

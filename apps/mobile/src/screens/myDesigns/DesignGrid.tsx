@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import type { DesignInput, Export } from '../../api/types';
 import { CardGrid } from '../../components/structure/CardGrid';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/tokens';
@@ -36,7 +36,7 @@ export function DesignGrid({ entries, header, actions, onRefresh }: DesignGridPr
   const today = useToday();
   const tabBarInset = useTabBarInset();
   const pullToRefresh = usePullToRefresh(onRefresh);
-  useScrollToTop(listRef);
+  useScrollToTopOnTabPress(listRef);
 
   function renderCard(entry: GridEntry, width: number): ReactNode {
     return entry.kind === 'design' ? (

@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -11,6 +11,7 @@ import { OfflineBanner } from '../../components/structure/OfflineBanner';
 import { Screen } from '../../components/structure/Screen';
 import { SyncStatus } from '../../components/sync/SyncStatus';
 import { useProfile } from '../../hooks/useProfile';
+import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { formatFullDate, getLocalDate } from '../../i18n/dates';
 import { formatInternationalPhone } from '../../validation/phone';
@@ -74,7 +75,7 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const tabBarInset = useTabBarInset();
-  useScrollToTop(scrollRef);
+  useScrollToTopOnTabPress(scrollRef);
   return (
     <Screen>
       <AppBar title={t('common.tabs.Profile')}>

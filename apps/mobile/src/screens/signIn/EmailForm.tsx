@@ -46,7 +46,7 @@ export function EmailForm() {
         onSubmit={() => void logIn()}
       />
       <FieldError message={describeSignInError(login.error)} />
-      <View className="flex-row justify-between gap-4 px-1">
+      <View className="flex-row flex-wrap justify-between gap-x-4 px-1">
         <TextLink label={t('signIn.email.signUp')} onPress={() => openPasswordSetup('signUp')} />
         <TextLink label={t('signIn.email.reset')} onPress={() => openPasswordSetup('reset')} />
       </View>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TemplateFilter } from '../../api/types';
 import { BottomSheet } from '../../components/structure/BottomSheet';
@@ -22,12 +23,13 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
   });
   const [openKey, setOpenKey] = useState<FilterKey | null>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const activeKeys = FILTER_KEYS.filter((key) => filter[key] !== undefined);
   const inactiveKeys = FILTER_KEYS.filter((key) => filter[key] === undefined);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: 0 });
-  }, [activeKeys.length]);
+    scrollRef.current?.scrollTo({ x: 0, animated: !isMotionReduced });
+  }, [activeKeys.length, isMotionReduced]);
 
   function openSheet(key: FilterKey): void {
     Keyboard.dismiss();

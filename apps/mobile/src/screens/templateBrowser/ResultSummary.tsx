@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Text } from '../../components/controls/Text';
+import { AnnouncedText } from '../../components/controls/AnnouncedText';
 import { Skeleton } from '../../components/structure/Skeleton';
 import type { TemplateResults } from '../../hooks/useTemplates';
 import { getLanguageName } from '../../i18n/names';
@@ -18,17 +18,16 @@ export function ResultSummary({ results, isOutdated }: ResultSummaryProps) {
   const language = results?.items[0]?.language;
   return (
     <View
-      aria-live="polite"
       className="min-h-7 flex-row items-center gap-2 pb-2"
       style={{ paddingHorizontal: spacing.cardGap / 2 }}
     >
       {results && language ? (
-        <Text variant="detail" color="textSecondary" className="shrink">
+        <AnnouncedText variant="detail" color="textSecondary" className="shrink">
           {t(results.isFallback ? 'templates.generalResultCount' : 'templates.resultCount', {
             count: results.totalCount,
             language: getLanguageName(language),
           })}
-        </Text>
+        </AnnouncedText>
       ) : (
         <Skeleton style={{ width: 150, height: 14 }} />
       )}

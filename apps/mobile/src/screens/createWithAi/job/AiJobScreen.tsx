@@ -7,6 +7,7 @@ import { hasLoadFailed, LoadFailure } from '../../../components/structure/LoadFa
 import { Screen } from '../../../components/structure/Screen';
 import { Skeleton, SkeletonGroup } from '../../../components/structure/Skeleton';
 import { useAiJobs, usePolledAiJob } from '../../../hooks/useAiJobs';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { RootScreenProps } from '../../../navigation/types';
 import { isJobRunning } from '../../../state/aiJobs';
 import { FailedJob, TimedOutJob } from './JobMessages';
@@ -20,6 +21,8 @@ export function AiJobScreen({ navigation, route }: RootScreenProps<'AiJob'>) {
   // The list has everything but the documents, also offline.
   const summary = useAiJobs().data?.find(({ id }) => id === jobId);
   const job = query.data ?? summary;
+  const title = job && t(`ai.job.titles.${job.status}`);
+  useAnnouncement(title);
 
   function renderContent(): ReactNode {
     if (job?.status === 'succeeded') {
@@ -50,7 +53,7 @@ export function AiJobScreen({ navigation, route }: RootScreenProps<'AiJob'>) {
 
   return (
     <Screen>
-      <AppBar title={job && t(`ai.job.titles.${job.status}`)} onBack={navigation.goBack}>
+      <AppBar title={title} onBack={navigation.goBack}>
         <CreditBalance onOpenStore={() => navigation.navigate('Store')} />
       </AppBar>
       {renderContent()}

@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AiJobSummary } from '../../../api/types';
+import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { IconButton } from '../../../components/controls/IconButton';
-import { Text } from '../../../components/controls/Text';
 import { PosterCanvas } from '../../../components/poster/PosterCanvas';
 import { BottomSheet } from '../../../components/structure/BottomSheet';
 import { useActiveBrandKit } from '../../../hooks/useBrandKits';
@@ -55,9 +55,9 @@ export function EnlargedResultSheet(props: EnlargedResultSheetProps) {
             isDisabled={resultIndex === 0}
             onPress={() => onSelect(resultIndex - 1)}
           />
-          <Text role="heading" aria-live="polite" variant="action" className="shrink text-center">
+          <AnnouncedText role="heading" variant="action" className="shrink text-center">
             {t('ai.results.position', { position: resultIndex + 1, total: resultCount })}
-          </Text>
+          </AnnouncedText>
           <IconButton
             icon="nav-arrow-right"
             label={t('ai.results.next')}

@@ -3,8 +3,8 @@ import { listImageSources } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Button } from '../../../components/controls/Button';
-import { Text } from '../../../components/controls/Text';
 import { useAccount } from '../../../hooks/useAppContext';
 import { getImageUriOptions } from '../../../hooks/useImageUri';
 import { colors, shadows } from '../../../theme/tokens';
@@ -31,7 +31,9 @@ export function ImageLoadStatus() {
       className="absolute min-h-touch flex-row items-center rounded-full bg-surface pl-4"
       style={shadows.medium}
     >
-      <Text variant="label">{t(isLoading ? 'editor.images.loading' : 'editor.images.failed')}</Text>
+      <AnnouncedText variant="label">
+        {t(isLoading ? 'editor.images.loading' : 'editor.images.failed')}
+      </AnnouncedText>
       {isLoading ? (
         <ActivityIndicator color={colors.secondary} className="mx-3" />
       ) : (

@@ -102,6 +102,7 @@ export const LayerTouchTarget = memo(function LayerTouchTarget(props: LayerTouch
         aria-label={
           layer.kind === 'text' ? t('editor.layer.text', { text: description }) : description
         }
+        aria-selected={isSelected}
         accessibilityActions={[
           { name: 'activate' },
           ...[...frameAdjustments, ...widthAdjustments].map(({ name }) => ({

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BrandSwitcherSheet } from '../../../components/brand/BrandSwitcherSheet';
+import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Button } from '../../../components/controls/Button';
-import { Text } from '../../../components/controls/Text';
 import { editOverlay } from '../brand/editOverlay';
 import { useEditor, useEditorStore } from '../useEditor';
 import type { HiddenReason } from './useHiddenReason';
@@ -41,9 +41,15 @@ export function HiddenCodeNotice({ reason, target }: HiddenCodeNoticeProps) {
 
   return (
     <View className="mx-4 flex-1 flex-row items-center gap-2 rounded-input bg-accentSubtle pl-3 pr-2">
-      <Text role="alert" variant="label" numberOfLines={3} adjustsFontSizeToFit className="flex-1">
+      <AnnouncedText
+        role="alert"
+        variant="label"
+        numberOfLines={3}
+        adjustsFontSizeToFit
+        className="flex-1"
+      >
         {message}
-      </Text>
+      </AnnouncedText>
       <Button label={label} isCompact className="max-w-[50%]" onPress={onPress} />
       <BrandSwitcherSheet
         isOpen={isSwitcherOpen}

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import type { ArtworkQuery, ArtworkSummary } from '../../../api/types';
 import { PreviewImage } from '../../../components/catalog/PreviewImage';
+import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Button } from '../../../components/controls/Button';
-import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
 import { hasLoadFailed } from '../../../components/structure/LoadFailure';
 import { Skeleton, SkeletonGroup } from '../../../components/structure/Skeleton';
@@ -24,9 +24,9 @@ type GridMessageProps = { text: string; children?: ReactNode };
 function GridMessage({ text, children }: GridMessageProps) {
   return (
     <View role="status" className="flex-1 items-center justify-center gap-3 px-8">
-      <Text color="textSecondary" className="text-center">
+      <AnnouncedText color="textSecondary" className="text-center">
         {text}
-      </Text>
+      </AnnouncedText>
       {children}
     </View>
   );

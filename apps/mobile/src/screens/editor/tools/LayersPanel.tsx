@@ -2,6 +2,7 @@ import { reorderLayer } from '@toran/design';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { Text } from '../../../components/controls/Text';
@@ -18,14 +19,15 @@ export function LayersPanel() {
   const selectedLayerId = useEditor((state) => state.selectedLayerId);
   const selectedIndex = rows.findIndex(({ id }) => id === selectedLayerId);
   const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const [listHeight, setListHeight] = useState(0);
 
   useEffect(() => {
     if (selectedIndex !== -1) {
       const y = (selectedIndex + 0.5) * LAYER_ROW_HEIGHT - listHeight / 2;
-      scrollRef.current?.scrollTo({ y: Math.max(y, 0) });
+      scrollRef.current?.scrollTo({ y: Math.max(y, 0), animated: !isMotionReduced });
     }
-  }, [selectedIndex, listHeight]);
+  }, [selectedIndex, listHeight, isMotionReduced]);
 
   function moveSelectedLayer(offset: number): void {
     if (selectedLayerId !== null) {

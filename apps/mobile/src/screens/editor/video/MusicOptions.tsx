@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Text } from '../../../components/controls/Text';
 import { TextLink } from '../../../components/controls/TextLink';
 import { formatTime } from '../../../components/video/formatTime';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useProfile } from '../../../hooks/useProfile';
 import { getTrackTitle } from '../../../i18n/names';
 import { useEditor } from '../useEditor';
@@ -59,6 +60,7 @@ export function MusicOptions() {
   }
 
   const hasWarning = isLocked || status === 'unavailable' || status === 'removed';
+  useAnnouncement(hasWarning ? describeMusic() : undefined);
   return (
     <View>
       <View className="min-h-12 flex-row items-center gap-2.5 pl-4 pr-screenInset">
@@ -71,11 +73,7 @@ export function MusicOptions() {
               ? getTrackTitle(track)
               : t(status === 'none' ? 'video.music.none' : 'video.music.title')}
           </Text>
-          <Text
-            variant="caption"
-            color={hasWarning ? 'accentText' : 'textSecondary'}
-            aria-live={hasWarning ? 'polite' : 'off'}
-          >
+          <Text variant="caption" color={hasWarning ? 'accentText' : 'textSecondary'}>
             {describeMusic()}
           </Text>
         </View>

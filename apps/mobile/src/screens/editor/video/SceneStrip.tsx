@@ -2,6 +2,7 @@ import type { Scene } from '@toran/design';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -26,12 +27,14 @@ export function SceneStrip({ onEditScene }: SceneStripProps) {
   const actions = useSceneActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const listRef = useRef<FlatList<Scene>>(null);
+  const isMotionReduced = useReducedMotion();
 
   function scrollToShownScene(): void {
-    listRef.current?.scrollToOffset({ offset: Math.max(0, shownIndex - 0.8) * CARD_PITCH });
+    const offset = Math.max(0, shownIndex - 0.8) * CARD_PITCH;
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }
 
-  useEffect(scrollToShownScene, [shownIndex]);
+  useEffect(scrollToShownScene, [shownIndex, isMotionReduced]);
 
   function pressCard(index: number): void {
     if (index === shownIndex) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { MusicTrack } from '../../../api/types';
+import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Badge } from '../../../components/controls/Badge';
 import { Icon } from '../../../components/controls/Icon';
 import { Text } from '../../../components/controls/Text';
@@ -73,9 +74,9 @@ export function TrackRow({ track, isSelected, isLocked, listening, onPress }: Tr
         <View className="flex-1">
           <Text variant="bodyStrong">{title}</Text>
           {status === 'failed' ? (
-            <Text role="alert" variant="detail" color="error">
+            <AnnouncedText role="alert" variant="detail" color="error">
               {describeError(listening.error)}
-            </Text>
+            </AnnouncedText>
           ) : (
             <Text variant="detail" color="textSecondary">
               {details}

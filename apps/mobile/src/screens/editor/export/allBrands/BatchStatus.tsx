@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Export } from '../../../../api/types';
+import { AnnouncedText } from '../../../../components/controls/AnnouncedText';
 import { Button } from '../../../../components/controls/Button';
 import { Text } from '../../../../components/controls/Text';
 import { ProgressBar } from '../../../../components/structure/ProgressBar';
@@ -19,9 +20,9 @@ function Progress({ finishedCount, totalCount }: BatchProgress) {
         <Text variant="bodyStrong" className="shrink">
           {t('export.allBrands.running')}
         </Text>
-        <Text variant="bodyStrong" color="textSecondary" aria-live="polite">
+        <AnnouncedText variant="bodyStrong" color="textSecondary">
           {t('export.allBrands.progress', { number: finishedCount + 1, total: totalCount })}
-        </Text>
+        </AnnouncedText>
       </View>
       <ProgressBar label={t('export.allBrands.running')} progress={finishedCount / totalCount} />
     </View>
@@ -35,12 +36,12 @@ function Summary({ brandExports }: SummaryProps) {
   const total = brandExports.length;
   const saved = brandExports.filter(({ status }) => status === 'saved').length;
   return (
-    <View role="alert" aria-live="polite" className="gap-0.5">
-      <Text variant="bodyStrong" color={saved === total ? 'success' : 'textPrimary'}>
+    <View role="alert" className="gap-0.5">
+      <AnnouncedText variant="bodyStrong" color={saved === total ? 'success' : 'textPrimary'}>
         {saved === total
           ? t('export.allBrands.saved', { count: total })
           : t('export.allBrands.partlySaved', { saved, total })}
-      </Text>
+      </AnnouncedText>
       {brandExports.some(({ item }) => item) && (
         <Text variant="detail" color="textSecondary">
           {t('export.allBrands.kept')}

@@ -7,6 +7,7 @@ import type { BrandKit } from '../../../../api/types';
 import { BrandKitSummary } from '../../../../components/brand/BrandSwitcherSheet';
 import { CheckMark } from '../../../../components/catalog/CheckMark';
 import { containsEveryWord } from '../../../../components/catalog/searchByName';
+import { AnnouncedText } from '../../../../components/controls/AnnouncedText';
 import { Button } from '../../../../components/controls/Button';
 import { SearchField } from '../../../../components/controls/SearchField';
 import { Text } from '../../../../components/controls/Text';
@@ -69,9 +70,9 @@ export function KitChooser({ isBrandHidden, onConfirm }: KitChooserProps) {
         />
       )}
       <View className="min-h-touch flex-row items-center justify-between gap-3">
-        <Text variant="label" aria-live="polite" className="shrink">
+        <AnnouncedText variant="label" className="shrink">
           {t('export.allBrands.selectedCount', { selected: count, total: brandKits.length })}
-        </Text>
+        </AnnouncedText>
         {listedKits.length > 0 && (
           <TextLink
             label={t(areAllSelected ? 'export.allBrands.clear' : 'export.allBrands.selectAll')}
