@@ -23,7 +23,7 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps) {
             role="radio"
             aria-label={label}
             aria-checked={isSelected}
-            className={`min-h-touch flex-1 justify-center rounded-full px-1.5 ${isSelected ? 'bg-textPrimary' : ''}`}
+            className={`min-h-touch flex-auto justify-center rounded-full px-1.5 ${isSelected ? 'bg-textPrimary' : ''}`}
             onPress={() => onSelect(section)}
           >
             <Text
