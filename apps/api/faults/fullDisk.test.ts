@@ -42,7 +42,7 @@ test('an upload is refused and leaves no file or record', async () => {
 
   expect(getOutcome(await uploadFile(client, file))).toBe('500 storage_unavailable');
   expect(await listFileNames('users', user.id)).toEqual([]);
-  expect(await listFileNames('uploads')).toEqual([]);
+  await expect.poll(() => listFileNames('uploads')).toEqual([]);
   expect(await sumMediaByteLength(database, user.id)).toBe(0);
 });
 

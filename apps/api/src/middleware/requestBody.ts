@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { finished } from 'node:stream';
-import { callbackify, promisify } from 'node:util';
+import { promisify } from 'node:util';
 import { DOCUMENT_LIMITS } from '@toran/design';
 import express, { type Request, type Response } from 'express';
 import multer, { diskStorage, MulterError } from 'multer';
@@ -67,25 +69,26 @@ export async function readMultipartBody(
   maxFileByteLength: number,
   mediaStorage: MediaStorage,
 ): Promise<unknown> {
-  // On disk, uploads in progress take no memory.
-  const storage = diskStorage({
-    destination: (_request, _file, callback) =>
-      callbackify(mediaStorage.createUploadDirectory)(callback),
-  });
   const limits = { ...MULTIPART_LIMITS, fileSize: maxFileByteLength };
-  const parseMultipart = promisify(multer({ storage, limits }).single('file'));
-  async function parseBody(): Promise<void> {
-    // multer deletes the file itself when it fails.
-    await parseMultipart(request, response);
-    const { file } = request;
-    if (file) {
-      finished(response, () => {
-        rm(file.path).catch((error: unknown) =>
-          request.log.warn({ error }, 'An upload was not deleted'),
-        );
-      });
-    }
+  const fileName = randomUUID();
+
+  function deleteFile(): void {
+    rm(join(mediaStorage.uploadsDirectory, fileName), { force: true }).catch((error: unknown) =>
+      request.log.warn({ error }, 'An upload was not deleted'),
+    );
   }
+
+  async function parseBody(): Promise<void> {
+    // On disk, uploads in progress take no memory.
+    const storage = diskStorage({
+      destination: mediaStorage.uploadsDirectory,
+      filename: (_request, _file, callback) => callback(null, fileName),
+    });
+    const parseMultipart = promisify(multer({ storage, limits }).single('file'));
+    // Also after a failure, because multer keeps the partial file of a failed write.
+    await parseMultipart(request, response).finally(() => finished(response, deleteFile));
+  }
+
   try {
     await parseWithinLimit(request, parseBody, maxFileByteLength + MAX_FORM_BYTE_LENGTH);
   } catch (error) {

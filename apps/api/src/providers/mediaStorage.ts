@@ -18,8 +18,8 @@ export type MediaStorage = {
   listUserIds: () => Promise<string[]>;
   /** Includes the temporary files of unfinished writes. */
   listFileIds: (userId: string) => Promise<string[]>;
-  /** Returns the absolute path of the directory for the temporary files of uploads in progress. */
-  createUploadDirectory: () => Promise<string>;
+  /** The absolute path for the temporary files of uploads in progress. It may not exist yet. */
+  uploadsDirectory: string;
   /** Deletes the temporary files of uploads that were last written before `cutoff`. */
   deleteUploadsBefore: (cutoff: Date) => Promise<void>;
   /** Returns the absolute path of a directory for the temporary files of one render. */
@@ -73,10 +73,7 @@ export function createDirectoryMediaStorage(mediaDirectory: string): MediaStorag
     // An operator or the file system may have put other entries there, such as lost+found.
     listUserIds: async () => (await listEntryNames(usersDirectory)).filter(isUuid),
     listFileIds: (userId) => listEntryNames(getUserDirectory(userId)),
-    async createUploadDirectory() {
-      await mkdir(uploadsDirectory, { recursive: true });
-      return uploadsDirectory;
-    },
+    uploadsDirectory,
     async deleteUploadsBefore(cutoff) {
       for (const fileName of await listEntryNames(uploadsDirectory)) {
         const filePath = join(uploadsDirectory, fileName);
