@@ -39,7 +39,7 @@ function LogoButton({ logoPath, isLoading, onPress }: LogoButtonProps) {
       <View
         className={`size-14 items-center justify-center overflow-hidden rounded-input border ${frameClassName}`}
       >
-        {isLoading && <ActivityIndicator color={colors.textPrimary} />}
+        {isLoading && <ActivityIndicator aria-hidden color={colors.textPrimary} />}
         {!isLoading && logoPath && <LogoImage logoPath={logoPath} />}
         {!isLoading && !logoPath && (
           <>

@@ -32,6 +32,8 @@ export type ButtonProps = {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  /** For a bar that cannot grow with the system font scale. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 };
 
@@ -45,6 +47,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  maxFontSizeMultiplier,
   className = '',
 }: ButtonProps) {
   const appearance = isDisabled ? DISABLED : VARIANTS[variant];
@@ -58,11 +61,12 @@ export function Button({
       className={`flex-row items-center justify-center rounded-full ${sizeClassName} ${appearance.className} ${className}`}
       onPress={() => onPress()}
     >
-      {isLoading && <ActivityIndicator color={colors[contentColor]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
       <Text
         variant={isCompact ? 'bodyStrong' : 'action'}
         color={contentColor}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink py-1 text-center"
       >
         {label}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { colors, durations } from '../../theme/tokens';
+import { colors, durations, MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,7 +37,7 @@ export function Switch({ label, isLabelHidden = false, isOn, onChange }: SwitchP
       onPress={() => onChange(!isOn)}
     >
       {!isLabelHidden && (
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {label}
         </Text>
       )}

@@ -14,7 +14,7 @@ export function TextLink({ label, icon, accessibilityLabel = label, onPress }: T
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      className="min-h-touch shrink flex-row items-center gap-1"
+      className="min-h-touch min-w-touch shrink flex-row items-center gap-1"
       onPress={() => onPress()}
     >
       {icon && <Icon name={icon} size={18} color="secondary" strokeWidth={2.2} />}

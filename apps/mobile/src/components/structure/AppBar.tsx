@@ -18,7 +18,7 @@ type AppBarProps = {
 export function AppBar({ title, onBack, isModal = false, children }: AppBarProps) {
   const { t } = useTranslation();
   return (
-    <View className="min-h-[60px] flex-row items-center gap-3 px-screenInset">
+    <View className="min-h-[60px] flex-row items-center gap-3 px-screenInset py-1">
       {onBack && (
         <IconButton
           icon={isModal ? 'xmark' : 'nav-arrow-left'}

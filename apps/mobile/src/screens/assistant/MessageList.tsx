@@ -54,6 +54,7 @@ type MessageListProps = ReplyActions & {
 
 /** Inverted, so that the newest message stays in view when the keyboard opens or a page loads. */
 export function MessageList({ messages, pendingText, ...replyActions }: MessageListProps) {
+  const { t } = useTranslation();
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const isMotionReduced = useReducedMotion();
   const { hasPageFailed, loadNextPage } = getPaging(messages);
@@ -81,7 +82,9 @@ export function MessageList({ messages, pendingText, ...replyActions }: MessageL
       ListHeaderComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
       ListFooterComponent={
         <View className="px-screenInset pt-2">
-          {messages.isFetchingNextPage && <ActivityIndicator color={colors.secondary} />}
+          {messages.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.secondary} />
+          )}
           {hasPageFailed && (
             <InlineLoadFailure
               subject="chat"

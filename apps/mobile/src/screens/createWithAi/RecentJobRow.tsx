@@ -45,7 +45,7 @@ export function RecentJobRow({ job }: RecentJobRowProps) {
         className={`h-[70px] w-14 items-center justify-center overflow-hidden rounded-xl ${isRunning ? 'bg-secondarySubtle' : 'bg-surfaceInset'}`}
       >
         {previewUrl !== undefined && <ResultImage url={previewUrl} />}
-        {isRunning && <ActivityIndicator color={colors.secondary} />}
+        {isRunning && <ActivityIndicator aria-hidden color={colors.secondary} />}
         {job.status === 'failed' && <Icon name="undo" color="textSecondary" />}
       </View>
       <View className="flex-1 gap-1">

@@ -12,6 +12,7 @@ import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { useAccount } from '../../hooks/useAppContext';
 import { useBrandKits } from '../../hooks/useBrandKits';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { editOverlay } from './brand/editOverlay';
 import { useEditor, useEditorStore } from './useEditor';
 
@@ -50,7 +51,12 @@ export function BrandBar({ brandKit }: BrandBarProps) {
         onPress={() => setIsSwitcherOpen(true)}
       >
         {brandKit ? <BrandAvatar brandKit={brandKit} size={36} /> : <Icon name="shop" />}
-        <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="shrink"
+        >
           {brandKit?.name ?? emptyLabel}
         </Text>
         <Icon name="nav-arrow-down" size={16} strokeWidth={2.4} />

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { useEditor, useEditorStore } from './useEditor';
 
 /** Below this width, in points at the system font scale, the Export icon does not fit. */
@@ -36,17 +37,19 @@ export function EditorHeader({ onSaveDraft, onExport }: EditorHeaderProps) {
       />
       <IconButton icon="undo" label={t('editor.undo')} isDisabled={!canUndo} onPress={undo} />
       <IconButton icon="redo" label={t('editor.redo')} isDisabled={!canRedo} onPress={redo} />
-      <View className="flex-1 flex-row justify-end gap-1.5">
+      <View className="flex-1 flex-row items-center justify-end gap-1.5">
         <Button
           label={t('editor.saveDraft')}
           variant="secondary"
           isCompact
           className="shrink"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           onPress={onSaveDraft}
         />
         <Button
           label={t('editor.export')}
           icon={width / fontScale >= MIN_WIDTH_WITH_ICON ? 'share-ios' : undefined}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           isCompact
           onPress={onExport}
         />

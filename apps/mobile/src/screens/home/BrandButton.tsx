@@ -38,7 +38,7 @@ function HeaderButton({ label, picture, title, detail, opensSheet, onPress }: He
           <Text
             variant="action"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            numberOfLines={1}
+            numberOfLines={opensSheet ? 1 : 2}
             className="shrink"
           >
             {title}

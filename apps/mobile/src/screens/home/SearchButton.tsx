@@ -13,7 +13,7 @@ export function SearchButton() {
   return (
     <Touchable
       aria-label={t('home.search')}
-      className="mx-screenInset mb-2 mt-1 min-h-12 flex-row items-center gap-[9px] rounded-full bg-surfaceInset px-4"
+      className="mx-screenInset mb-2 mt-1 min-h-12 flex-row items-center gap-[9px] rounded-full bg-surfaceInset px-4 py-1.5"
       onPress={() => navigation.navigate('TemplateBrowser', { focusesSearch: true })}
     >
       <Icon name="search" size={21} color="textSecondary" />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/controls/Text';
@@ -24,6 +24,7 @@ export function CardCaption({
   onOpenMenu,
 }: CardCaptionProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const status = exportRecord?.item.status;
   const hasLongStatus = status === 'rendering' || exportRecord?.pendingChange === 'save';
   return (
@@ -35,7 +36,7 @@ export function CardCaption({
       >
         <Text
           variant="label"
-          numberOfLines={1}
+          numberOfLines={fontScale > 1 ? 2 : 1}
           style={{ fontSize: 14, lineHeight: 21, maxWidth: '86%' }}
         >
           {title}

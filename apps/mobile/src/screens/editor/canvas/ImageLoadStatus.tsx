@@ -35,7 +35,7 @@ export function ImageLoadStatus() {
         {t(isLoading ? 'editor.images.loading' : 'editor.images.failed')}
       </AnnouncedText>
       {isLoading ? (
-        <ActivityIndicator color={colors.secondary} className="mx-3" />
+        <ActivityIndicator aria-hidden color={colors.secondary} className="mx-3" />
       ) : (
         <Button
           label={t('common.retry')}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { BrandSwitcherSheet } from '../../../components/brand/BrandSwitcherSheet';
 import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Button } from '../../../components/controls/Button';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { editOverlay } from '../brand/editOverlay';
 import { useEditor, useEditorStore } from '../useEditor';
 import type { HiddenReason } from './useHiddenReason';
@@ -45,12 +46,19 @@ export function HiddenCodeNotice({ reason, target }: HiddenCodeNoticeProps) {
         role="alert"
         variant="label"
         numberOfLines={3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         adjustsFontSizeToFit
         className="flex-1"
       >
         {message}
       </AnnouncedText>
-      <Button label={label} isCompact className="max-w-[50%]" onPress={onPress} />
+      <Button
+        label={label}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
+        className="max-w-[50%]"
+        onPress={onPress}
+      />
       <BrandSwitcherSheet
         isOpen={isSwitcherOpen}
         subtitle={t('editor.brand.subtitle')}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/controls/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 
 type RowProps = { children: ReactNode };
 
@@ -13,11 +14,25 @@ export function PanelHeading({ title, children, onDone }: PanelHeadingProps) {
   const { t } = useTranslation();
   return (
     <View className="min-h-touch flex-row items-center pl-screenInset pr-1">
-      <Text role="heading" variant="action" numberOfLines={2} className="flex-1">
+      <Text
+        role="heading"
+        variant="action"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="flex-1"
+      >
         {title}
       </Text>
       {children}
-      {onDone && <Button label={t('common.done')} variant="link" isCompact onPress={onDone} />}
+      {onDone && (
+        <Button
+          label={t('common.done')}
+          variant="link"
+          isCompact
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          onPress={onDone}
+        />
+      )}
     </View>
   );
 }

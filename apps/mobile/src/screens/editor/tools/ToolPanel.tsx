@@ -16,6 +16,8 @@ import { TextTools } from './TextTools';
 
 /** The same for every selection, so that the canvas does not move under the finger. */
 const TOOLS_HEIGHT = 165;
+/** Has room for a heading of two lines. */
+const LARGE_FONT_TOOLS_HEIGHT = 180;
 const MIN_BOTTOM_PADDING = 10;
 
 /** Of the height above the keyboard. The canvas matters less while artwork is being chosen. */
@@ -23,8 +25,9 @@ const EXPANDED_HEIGHT_RATIOS = { artwork: 0.62, other: 0.42 };
 
 function SelectionTools() {
   const layer = useEditor(getSelectedLayer);
+  const height = useWindowDimensions().fontScale > 1 ? LARGE_FONT_TOOLS_HEIGHT : TOOLS_HEIGHT;
   return (
-    <View style={{ height: TOOLS_HEIGHT }}>
+    <View style={{ height }}>
       {!layer && <PosterTools />}
       {layer?.kind === 'text' && <TextTools layer={layer} />}
       {layer?.kind === 'image' && <ImageTools layer={layer} />}

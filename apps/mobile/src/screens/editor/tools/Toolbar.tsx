@@ -46,7 +46,11 @@ export function ToolButton({ icon, label, onPress, isSelected, isLoading }: Tool
       className={`h-14 min-w-[54px] grow items-center justify-center gap-1 rounded-input px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
       onPress={onPress}
     >
-      {isLoading ? <ActivityIndicator color={colors.secondary} /> : <Icon name={icon} />}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.secondary} />
+      ) : (
+        <Icon name={icon} />
+      )}
       <Text variant="tabLabel" numberOfLines={1} style={{ fontSize: 12 }}>
         {label}
       </Text>

@@ -54,7 +54,7 @@ export function TrackRow({ track, isSelected, isLocked, listening, onPress }: Tr
         onPress={() => listening.toggleTrack(track)}
       >
         {status === 'loading' ? (
-          <ActivityIndicator color={colors.secondary} />
+          <ActivityIndicator aria-hidden color={colors.secondary} />
         ) : (
           <Icon
             name={isPlaying ? 'pause-solid' : 'play-solid'}
