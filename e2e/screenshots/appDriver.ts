@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { signIn } from '../support/account';
+import { emulateFontScale } from '../support/fontScale';
 import { createLabelWalk, type LabelWalk } from '../support/labelWalk';
 import { interceptNetwork, type Network } from './network';
 import { createSampleAccount, type AccountOptions, type SampleAccount } from './sampleData';
@@ -61,6 +62,9 @@ export async function createAppDriver(
 ): Promise<AppDriver> {
   const { find, getText, goBack } = createLabelWalk(page, variant.language);
   const network = await interceptNetwork(page);
+  if (variant.fontScale !== undefined) {
+    await emulateFontScale(page, variant.fontScale);
+  }
   const findText = (key: string): Locator =>
     page.getByText(getLongestLiteral(getText(key))).filter({ visible: true });
 

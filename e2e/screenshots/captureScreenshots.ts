@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { listAccessibilityFaults } from '../support/accessibility';
 import { listClippedLabels } from '../support/clippedLabels';
 import { createAppDriver, type AppDriver } from './appDriver';
 import { AREAS, getScenes } from './areas';
@@ -37,6 +38,7 @@ async function captureViewports(
       ...(isIdle ? [] : ['was still loading or moving']),
       ...(await page.evaluate(listClippedLabels, LABEL_PATTERN)),
     ].filter((fault) => !isExpectedClipping(fault, variant));
+    faults.push(...(await listAccessibilityFaults(page)));
     findings.push(...faults.map((fault) => `${formatViewport(viewport)} ${fault}`));
   }
   await page.setViewportSize(VIEWPORTS[0]);

@@ -6,6 +6,8 @@ export type Variant = {
   language: InterfaceLanguage;
   /** False selects only the filled scenes. */
   hasEveryState: boolean;
+  /** The phone's font size setting, as a multiplier. */
+  fontScale?: number;
   brandKit: Partial<BrandKitInput> & { name: string };
   otherBrandNames: string[];
   designTitles: string[];
@@ -70,4 +72,7 @@ const MALAYALAM: Variant = {
   email: 'owner@example.com',
 };
 
-export const VARIANTS = [ENGLISH, LONG_NAMES, MALAYALAM];
+const LARGE_FONT: Variant = { ...ENGLISH, name: 'font-130', fontScale: 1.3, hasEveryState: false };
+const LARGEST_FONT: Variant = { ...ENGLISH, name: 'font-200', fontScale: 2 };
+
+export const VARIANTS = [ENGLISH, LONG_NAMES, MALAYALAM, LARGE_FONT, LARGEST_FONT];

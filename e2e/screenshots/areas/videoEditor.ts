@@ -6,13 +6,21 @@ export async function openVideo(app: AppDriver, options?: AccountOptions): Promi
   await app.openDesign('video');
 }
 
-/** A taller screen has the music options outside the tabs, so a resize closes their sheet. */
-function captureMusicSheet(app: AppDriver, state: string, textKey: string): Promise<void> {
-  return app.capture(`musicSheet-${state}`, async () => {
-    await app.waitUntilIdle();
+async function closeOpenSheet(app: AppDriver): Promise<void> {
+  await app.waitUntilIdle();
+  if (await app.page.getByRole('dialog').isVisible()) {
+    await app.closeSheet();
+  }
+}
+
+/** A taller screen can have the music options outside the tabs, so a resize may close their sheet. */
+async function captureMusicSheet(app: AppDriver, state: string, textKey: string): Promise<void> {
+  await app.capture(`musicSheet-${state}`, async () => {
+    await closeOpenSheet(app);
     await app.press('video.music.changeLabel');
     await app.waitForText(textKey);
   });
+  await closeOpenSheet(app);
 }
 
 export const VIDEO_EDITOR: Area = {
@@ -25,7 +33,6 @@ export const VIDEO_EDITOR: Area = {
         await app.capture(`videoEditor-${tab}`);
       }
       await captureMusicSheet(app, 'filled', 'video.music.groups.festivals');
-      await app.waitUntilIdle();
       await app.press('video.music.changeLabel');
       await app.press('video.music.none', 'radio');
       await app.capture('videoEditor-withoutMusic');
