@@ -72,15 +72,21 @@ function replyWith(text) {
 }
 
 /** Writes a brief against a local server, and also returns what was logged. */
-async function writeBrief(handleRequest, { urlSuffix = '', timeoutMs = 10_000 } = {}) {
+async function writeBrief(handleRequest, options = {}) {
+  const {
+    urlSuffix = '',
+    timeoutMs = 10_000,
+    fallback = builtInBrief,
+    prompt = request.prompt,
+  } = options;
   const { origin } = new URL(await startHookServer(handleRequest, '/v1/chat/completions'));
   const logLines = [];
   const logger = createLogger('warn', { write: (line) => logLines.push(line) });
   const writer = createLanguageModelBriefWriter(
-    { content, builtInWriter: { writeBrief: async () => builtInBrief }, logger },
+    { content, builtInWriter: { writeBrief: async () => fallback }, logger },
     { url: origin + urlSuffix, modelName: 'own-model', timeoutMs },
   );
-  return { brief: await writer.writeBrief(request, 'seed'), log: logLines.join('') };
+  return { brief: await writer.writeBrief({ ...request, prompt }, 'seed'), log: logLines.join('') };
 }
 
 test("a reply that keeps every fact becomes the brief, with the prompt's design hints", async () => {
@@ -99,19 +105,26 @@ test('a layout may omit only the fields that carry no fact', async () => {
   expect(brief.wordings[0].factFields).toEqual(['subheadline', 'offer', 'items', 'itemPrices']);
 });
 
-test('the request names the model and nests the schema as both servers expect', async () => {
+async function captureRequestBody() {
   let body;
-
   await writeBrief((received, response) => {
     body = JSON.parse(received.body);
     response.end();
   });
+  return body;
+}
 
-  expect(body).toMatchObject({
+test('the request names the model and nests the schema as both servers expect', async () => {
+  expect(await captureRequestBody()).toMatchObject({
     model: 'own-model',
     response_format: { type: 'json_schema', json_schema: { schema: { type: 'object' } } },
   });
-  expect(JSON.parse(body.messages[1].content)).toMatchObject({
+});
+
+test('the user message has the prompt and the name of the poster language', async () => {
+  const { messages } = await captureRequestBody();
+
+  expect(JSON.parse(messages[1].content)).toMatchObject({
     prompt: request.prompt,
     language: 'Hindi',
   });
@@ -143,6 +156,16 @@ test.each([
 
   expect(brief).toBe(builtInBrief);
   expect(log).toContain(fault);
+});
+
+test("the built-in writer answers when a wording omits the owner's message", async () => {
+  const messageLines = [{ role: 'body', text: 'Bring your own bag' }];
+  const fallback = { ...builtInBrief, wordings: [{ ...builtInBrief.wordings[0], messageLines }] };
+  const prompt = `${request.prompt}, bring your own bag`;
+
+  const { brief } = await writeBrief(replyWith(buildReply()), { fallback, prompt });
+
+  expect(brief).toBe(fallback);
 });
 
 test.each([

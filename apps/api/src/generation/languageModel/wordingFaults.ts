@@ -19,8 +19,10 @@ const DETAIL_FIELDS = ['date', 'venue', 'personName'] as const;
 /** A shorter prompt, such as "Shop closed today", can be a good headline. */
 const MIN_PASTED_WORD_COUNT = 5;
 
-function listTexts({ copy: { offer, ...words }, extraOffers, notes }: Wording): string[] {
-  return [...Object.values(words), offer?.text, ...extraOffers.map(({ text }) => text), ...notes]
+function listTexts({ copy, extraOffers, notes, messageLines = [] }: Wording): string[] {
+  const { offer, ...words } = copy;
+  const lineTexts = [...extraOffers, ...messageLines].map(({ text }) => text);
+  return [...Object.values(words), offer?.text, ...lineTexts, ...notes]
     .flat()
     .filter((text) => text !== undefined);
 }
@@ -97,9 +99,11 @@ export function listWordingFaults(wording: Wording, reference: Reference): strin
 }
 
 /** The texts of `builtInWording` that carry a fact in the words of `prompt`. */
-export function listOwnerWords(prompt: string, { copy, factFields, notes }: Wording): string[] {
+export function listOwnerWords(prompt: string, builtInWording: Wording): string[] {
+  const { copy, factFields, notes, messageLines = [] } = builtInWording;
   return [
     ...factFields.flatMap((field) => (field === 'offer' ? [] : (copy[field] ?? []))),
+    ...messageLines.map(({ text }) => text),
     ...notes,
   ]
     .filter((text) => listNumbers(text).length === 0)
