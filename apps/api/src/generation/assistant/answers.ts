@@ -1,12 +1,13 @@
 import type { LanguageCode } from '@toran/design';
 import { fillPlaceholders } from '../writing/locale';
-import { createPlan, getPlanDayCount, writeOccasionDate, writePlan } from './calendar';
+import { writeOccasionDate } from './calendar';
 import type { Idea } from './chatContext';
 import { getOccasionNeed, isSellingNeed } from './detectNeed';
 import { getIdeaFacts } from './ideaFacts';
 import type { Knowledge } from './knowledge';
 import { listLines, type Business, type Line } from './listLines';
 import { TONES, type Need, type Phrasebook } from './phrasebook';
+import { createPlan, getPlanDayCount, writePlan } from './postPlan';
 import { hasCue, hasFigure, type Message } from './readMessage';
 import { selectNewLines, selectResizedLines, selectSameLines } from './selectLines';
 import type { ReplyRequest } from './writeReply';
@@ -26,6 +27,8 @@ export type Answer = { text: string; idea: Idea | null; lines: Line[] };
 
 const MAX_FIGURE_CHANGE_COUNT = 10;
 const NEEDS_WITH_TIP: Need[] = ['slow', 'orders', 'festival'];
+/** These have no figure, so adding one makes the idea an offer. */
+const NEEDS_THAT_BECOME_OFFERS: Need[] = ['greeting', 'wish', 'daily', 'reviews'];
 
 function createIdea({ message, request }: Turn, need: Need, occasionId: string | null): Idea {
   return {
@@ -88,7 +91,7 @@ export function answerFigureChange(turn: Turn, idea: Idea): Answer {
   }
   return createAnswer(turn, phrasebook.sentences.revised, {
     ...idea,
-    need: ['greeting', 'wish', 'daily', 'reviews'].includes(idea.need) ? 'offer' : idea.need,
+    need: NEEDS_THAT_BECOME_OFFERS.includes(idea.need) ? 'offer' : idea.need,
     language: message.requestedLanguage ?? idea.language,
     figureChanges: [...idea.figureChanges, message.prompt].slice(-MAX_FIGURE_CHANGE_COUNT),
   });
@@ -116,5 +119,7 @@ export function answerRevision(turn: Turn, previousIdea: Idea): Answer | undefin
     const lines = selectNewLines(allLines, idea.shownLineIds);
     return { text: lines.length > 0 ? sentences.more : sentences.noMore, idea, lines };
   }
-  return message.requestedLanguage && { text: sentences.revised, idea, lines: sameLines };
+  return message.requestedLanguage
+    ? { text: sentences.revised, idea, lines: sameLines }
+    : undefined;
 }

@@ -85,7 +85,7 @@ function detectStatedNeed(message: Message): Need | undefined {
       interpretation.isSale || ['special', 'rates', 'menu'].includes(interpretation.topic),
     ],
   ];
-  return rules.find(([, holds]) => holds)?.[0];
+  return rules.find(([, isMatch]) => isMatch)?.[0];
 }
 
 /** Returns undefined if the message states no need of its own. */

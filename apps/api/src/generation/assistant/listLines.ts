@@ -30,7 +30,7 @@ export type Line = {
   isVariant: boolean;
 };
 
-type Material = {
+type LineContext = {
   locale: Locale;
   phrasebook: Phrasebook;
   interpretation: Interpretation;
@@ -78,7 +78,7 @@ function listCallsToAction(
 }
 
 function listHeadlines(
-  { locale, phrasebook, interpretation, values }: Material,
+  { locale, phrasebook, interpretation, values }: LineContext,
   { need, tone }: Idea,
   business: Business,
 ): string[] {
@@ -103,10 +103,9 @@ function listHeadlines(
     default:
       return [
         ...toneHeadlines,
-        ...listCatalogHeadlines(
-          locale,
-          interpretation.topic === 'goodMorning' ? ['good-morning'] : [],
-        ),
+        ...(interpretation.topic === 'goodMorning'
+          ? listCatalogHeadlines(locale, ['good-morning'])
+          : []),
         ...(needHeadlines.length > 0
           ? needHeadlines
           : listCopywriterHeadlines(locale, interpretation)),
@@ -117,7 +116,7 @@ function listHeadlines(
 
 /** The owner's own figures and dates, or else offers without a figure. */
 function listOfferLines(
-  { locale, phrasebook, interpretation, values }: Material,
+  { locale, phrasebook, interpretation, values }: LineContext,
   { need }: Idea,
   business: Business,
 ): Line[] {
@@ -147,14 +146,14 @@ export function listLines(knowledge: Knowledge, idea: Idea, business: Business):
   const { interpretation, product, day } = getIdeaFacts(knowledge, idea, language);
   const occasion = occasionId === null ? undefined : getOccasionName(locale, occasionId);
   const brand = business.brandName ?? undefined;
-  const material = {
+  const context = {
     locale,
     phrasebook,
     interpretation,
     values: { product, day, occasion, brand },
   };
 
-  const headlines = listHeadlines(material, idea, business);
+  const headlines = listHeadlines(context, idea, business);
   const brandedHeadlines = headlines
     .filter((headline) => brand !== undefined && !headline.includes(brand))
     .map((headline) => `${headline} – ${brand}`);
@@ -166,7 +165,7 @@ export function listLines(knowledge: Knowledge, idea: Idea, business: Business):
   return [
     ...toLines('headline', headlines),
     ...toLines('headline', brandedHeadlines, true),
-    ...listOfferLines(material, idea, business).filter(
+    ...listOfferLines(context, idea, business).filter(
       ({ text }) => !leadingHeadline.includes(text.toLowerCase()),
     ),
     ...toLines('callToAction', [...findEntries(phrasebook.callsToAction, need), ...callsToAction]),

@@ -60,7 +60,6 @@ const categoryProfileSchema = z.strictObject({
 export type CategoryProfile = z.infer<typeof categoryProfileSchema>;
 export type Cue = (typeof CUES)[number];
 export type Need = (typeof NEEDS)[number];
-export type Tone = (typeof TONES)[number];
 export type Phrasebook = z.infer<typeof phrasebookSchema>;
 
 export function loadPhrasebooks(): Record<LanguageCode, Phrasebook> {

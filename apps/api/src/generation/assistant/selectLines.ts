@@ -1,21 +1,23 @@
 import type { Line } from './listLines';
 
 const MAX_SUGGESTION_COUNT = 5;
-const LINE_COUNTS: [Line['kind'], number][] = [
-  ['headline', 2],
-  ['offer', 2],
-  ['callToAction', 1],
-];
 const MAX_HEADLINE_COUNT = 3;
+const MAX_OFFER_COUNT = 2;
+const MAX_CALL_TO_ACTION_COUNT = 1;
+const LINE_KINDS: Line['kind'][] = ['headline', 'offer', 'callToAction'];
+
+function filterByKind(lines: Line[], kind: Line['kind']): Line[] {
+  return lines.filter((line) => line.kind === kind);
+}
 
 /** A third headline takes the position of a missing offer or call to action. */
 function takeLeadingLines(lines: Line[]): Line[] {
-  const [, ...others] = LINE_COUNTS.map(([kind, count]) =>
-    lines.filter((line) => line.kind === kind).slice(0, count),
-  );
-  const headlineCount = Math.min(MAX_HEADLINE_COUNT, MAX_SUGGESTION_COUNT - others.flat().length);
-  const headlines = lines.filter(({ kind }) => kind === 'headline').slice(0, headlineCount);
-  return [...headlines, ...others.flat()];
+  const otherLines = [
+    ...filterByKind(lines, 'offer').slice(0, MAX_OFFER_COUNT),
+    ...filterByKind(lines, 'callToAction').slice(0, MAX_CALL_TO_ACTION_COUNT),
+  ];
+  const headlineCount = Math.min(MAX_HEADLINE_COUNT, MAX_SUGGESTION_COUNT - otherLines.length);
+  return [...filterByKind(lines, 'headline').slice(0, headlineCount), ...otherLines];
 }
 
 /** Returns no line once the headlines and offers have all been shown. */
@@ -29,7 +31,7 @@ export function selectSameLines(lines: Line[], currentIds: string[]): Line[] {
   return sameLines.length > 0 ? sameLines : selectNewLines(lines, []);
 }
 
-/** Returns the shortest or longest lines of each kind, or none if they are no better than the current. */
+/** Returns the shortest or longest lines of each kind, or none if the current lines are those. */
 export function selectResizedLines(
   lines: Line[],
   currentIds: string[],
@@ -39,11 +41,10 @@ export function selectResizedLines(
     direction === 'shorter' ? text.length : -text.length;
   const sumRanks = (group: Line[]): number => group.reduce((sum, line) => sum + getRank(line), 0);
   const currentLines = selectSameLines(lines, currentIds);
-  const resizedLines = LINE_COUNTS.flatMap(([kind]) =>
-    lines
-      .filter((line) => line.kind === kind)
+  const resizedLines = LINE_KINDS.flatMap((kind) =>
+    filterByKind(lines, kind)
       .sort((first, second) => getRank(first) - getRank(second))
-      .slice(0, currentLines.filter((line) => line.kind === kind).length),
+      .slice(0, filterByKind(currentLines, kind).length),
   );
   return sumRanks(resizedLines) < sumRanks(currentLines) ? resizedLines : [];
 }

@@ -17,17 +17,17 @@ const QUERIES: Partial<Record<string, string>> = {
   milestone: 'shop anniversary',
 };
 
-function hasTemplates(content: Content, { query = '', ...columns }: ReplyTemplateFilter): boolean {
-  const { categoryId, occasionId, contentType } = columns;
-  return Object.values(content.messages).some((message) => {
-    const hasColumns =
-      (categoryId ?? message.categoryId) === message.categoryId &&
-      (occasionId ?? message.occasionId) === message.occasionId &&
-      (contentType ?? message.contentType) === message.contentType;
-    const headline = hasColumns ? content.languageFiles.en.messages[message.id]?.headline : '';
-    const words = tokenize(headline ?? '');
-    return hasColumns && tokenize(query).every((word) => words.includes(word));
-  });
+function hasTemplates(content: Content, filter: ReplyTemplateFilter): boolean {
+  const { categoryId, occasionId, contentType, query = '' } = filter;
+  const queryWords = tokenize(query);
+  return Object.values(content.messages)
+    .filter((message) => !categoryId || message.categoryId === categoryId)
+    .filter((message) => !occasionId || message.occasionId === occasionId)
+    .filter((message) => !contentType || message.contentType === contentType)
+    .some(({ id }) => {
+      const headlineWords = tokenize(content.languageFiles.en.messages[id]?.headline ?? '');
+      return queryWords.every((word) => headlineWords.includes(word));
+    });
 }
 
 function listCandidates(

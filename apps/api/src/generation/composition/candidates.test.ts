@@ -35,7 +35,7 @@ test('a night scene has candidates in a named light colour', () => {
   );
 });
 
-test('a hero that no set can stage gives way to the default', () => {
+test('the default hero replaces one that no set can show', () => {
   expect(listFlowLayoutIds(listLooks({ heroIds: ['gulal-bowls'] }))).toEqual(
     Object.keys(FLOW_LAYOUTS),
   );

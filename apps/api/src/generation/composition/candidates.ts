@@ -67,7 +67,7 @@ function scoreHero(hero: Artwork | undefined, { heroes, namedHeroCount }: Theme)
 }
 
 /** Scores `option` against the palettes that a set or a hero lists. */
-function scorePermission(content: Content, paletteIds: string[], option: PaletteOption): number {
+function scorePaletteMatch(content: Content, paletteIds: string[], option: PaletteOption): number {
   if (paletteIds.includes(option.key)) {
     return 0;
   }
@@ -91,7 +91,7 @@ function acceptsPalette(
   }
   return openTo && option.source === 'catalog'
     ? paletteIds.includes(option.key)
-    : scorePermission(content, paletteIds, option) > SCORES.otherLightness;
+    : scorePaletteMatch(content, paletteIds, option) > SCORES.otherLightness;
 }
 
 /** Returns every combination of a set, a hero and a palette that the brief permits. */
@@ -126,7 +126,7 @@ export function listCandidates(content: Content, task: CompositionTask): Candida
         score:
           heroScore +
           palette.score +
-          scorePermission(content, hero?.paletteIds ?? paletteIds, palette),
+          scorePaletteMatch(content, hero?.paletteIds ?? paletteIds, palette),
       }));
     });
   });

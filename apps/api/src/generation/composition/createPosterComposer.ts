@@ -27,7 +27,7 @@ const POSTER_COUNT = 4;
 /** Stricter than the catalog's check, because preview artwork samples differently from the full. */
 const MAX_FAILING_SHARE = 0.005;
 
-/** Returns the wording of each result: those of `brief` in turn. */
+/** Returns the wording of each result: the `wordings` in turn, repeated as needed. */
 function listWordings({ wordings }: PosterBrief): Wording[] {
   const normalized = wordings.slice(0, POSTER_COUNT).map(normalizeWording);
   return Array.from({ length: POSTER_COUNT }, () => normalized)

@@ -64,7 +64,7 @@ function createLightPalette(background: [Color, Color], color: Color, accentColo
   const [, bottom] = background;
   const shadeBase = getShadeBase(color);
   const depth = darkenColor(shadeBase, WHITE, 13);
-  const ink = darkenColor(depth, bottom, 7);
+  const textColor = darkenColor(depth, bottom, 7);
   const accent = darkenColor(getShadeBase(accentColor), bottom, 5.2);
   return {
     id: 'derived',
@@ -73,10 +73,10 @@ function createLightPalette(background: [Color, Color], color: Color, accentColo
     backing: [mixColors(bottom, WHITE, 0.6), mixColors(bottom, color, 0.3)],
     shade: darkenColor(shadeBase, WHITE, 4),
     trim: darkenColor(color, WHITE, 3),
-    headline: ink,
+    headline: textColor,
     highlight: accent,
     eyebrow: accent,
-    body: ink,
+    body: textColor,
     accent,
     accentText: WHITE,
     rayOpacity: 0.2,

@@ -14,9 +14,9 @@ const MEASURES = {
   shownShare: { target: 1, weight: 2 },
   cardTextShare: { target: 0.16, weight: 3 },
   /** The inverse of the most lines in one text: a tall, narrow paragraph is hard to read. */
-  brevity: { target: 1 / 6, weight: 3 },
+  inverseLineCount: { target: 1 / 6, weight: 3 },
   /** The same for the items of a list, each of which reads best on one line. */
-  itemBrevity: { target: 1, weight: 4 },
+  inverseItemLineCount: { target: 1, weight: 4 },
 };
 
 const DETAIL_ROLES: TextRole[] = ['body', 'listItem', 'date', 'note'];
@@ -58,20 +58,20 @@ function getCardTextShare({ scenes: [{ layers }] }: DesignDocument, texts: TextL
   return textArea / (card.width * card.height);
 }
 
-function getBrevity(texts: TextLayer[]): number {
+function getInverseLineCount(texts: TextLayer[]): number {
   return 1 / Math.max(1, ...texts.map(({ text }) => text.split('\n').length));
 }
 
-function removeWhitespace(text: string): string {
+function normalizeText(text: string): string {
   return text.replace(/\s/g, '').toUpperCase();
 }
 
 function getShownShare(texts: TextLayer[], { copy }: Wording): number {
-  const shownTexts = texts.map(({ text }) => removeWhitespace(text));
+  const shownTexts = texts.map(({ text }) => normalizeText(text));
   const { eyebrow, subheadline, body, callToAction, items } = copy;
   const lines = [eyebrow, subheadline, body, callToAction, items[0]].flatMap((line) => line ?? []);
   const omittedLines = lines.filter(
-    (line) => !shownTexts.some((text) => text.includes(removeWhitespace(line))),
+    (line) => !shownTexts.some((text) => text.includes(normalizeText(line))),
   );
   return 1 - omittedLines.length / Math.max(1, lines.length);
 }
@@ -93,8 +93,8 @@ export function scoreDocument(
     detailSize: Math.min(...detailSizes),
     shownShare: getShownShare(texts, wording),
     cardTextShare: getCardTextShare(document, texts),
-    brevity: getBrevity(texts),
-    itemBrevity: getBrevity(texts.filter(({ role }) => role === 'listItem')),
+    inverseLineCount: getInverseLineCount(texts),
+    inverseItemLineCount: getInverseLineCount(texts.filter(({ role }) => role === 'listItem')),
   };
   return (Object.keys(MEASURES) as (keyof typeof MEASURES)[]).reduce((score, name) => {
     const { target, weight } = MEASURES[name];

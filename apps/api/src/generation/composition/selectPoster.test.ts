@@ -7,7 +7,7 @@ const ranked = ['arch', 'flow-card', 'flow-tower'].map((layoutId, index) => ({
 }));
 
 /** The document of a look is the look itself. */
-function buildTools(overrides) {
+function buildDependencies(overrides) {
   return {
     compose: (look) => look,
     scoreLayout: () => 0,
@@ -18,27 +18,31 @@ function buildTools(overrides) {
 }
 
 test('a layout that sets the text better outranks a better look', async () => {
-  const tools = buildTools({ scoreLayout: ({ layoutId }) => (layoutId === 'flow-tower' ? 5 : 0) });
+  const dependencies = buildDependencies({
+    scoreLayout: ({ layoutId }) => (layoutId === 'flow-tower' ? 5 : 0),
+  });
 
-  expect((await selectPoster(ranked, tools)).look.layoutId).toBe('flow-tower');
+  expect((await selectPoster(ranked, dependencies)).look.layoutId).toBe('flow-tower');
 });
 
 test('ornaments are removed if every ornamented look has a fault', async () => {
-  const tools = buildTools({ countFaults: ({ slots }) => Promise.resolve(slots.header ? 1 : 0) });
+  const dependencies = buildDependencies({
+    countFaults: ({ slots }) => Promise.resolve(slots.header ? 1 : 0),
+  });
 
-  expect((await selectPoster(ranked, tools)).look.slots).toEqual({ hero: 'dumbbell' });
+  expect((await selectPoster(ranked, dependencies)).look.slots).toEqual({ hero: 'dumbbell' });
 });
 
 test('a look repeats if none is new', async () => {
-  const tools = buildTools({ isNew: () => false });
+  const dependencies = buildDependencies({ isNew: () => false });
 
-  expect((await selectPoster(ranked, tools)).look.layoutId).toBe('flow-card');
+  expect((await selectPoster(ranked, dependencies)).look.layoutId).toBe('flow-card');
 });
 
 test('the look with the fewest faults is selected if none passes', async () => {
-  const tools = buildTools({
+  const dependencies = buildDependencies({
     countFaults: ({ layoutId }) => Promise.resolve(layoutId === 'flow-tower' ? 1 : 2),
   });
 
-  expect((await selectPoster(ranked, tools)).look.layoutId).toBe('flow-tower');
+  expect((await selectPoster(ranked, dependencies)).look.layoutId).toBe('flow-tower');
 });

@@ -5,7 +5,7 @@ import type { Look } from './look';
 
 export type Draft = Candidate & { document: DesignDocument };
 
-export type DraftTools = {
+export type SelectionDependencies = {
   compose: (look: Look) => DesignDocument;
   /** How well the layout of `look` sets the brief's text. */
   scoreLayout: (look: Look) => number;
@@ -15,7 +15,7 @@ export type DraftTools = {
 };
 
 /** The layouts that are composed and compared for one result. */
-const SHORTLIST_LENGTH = 10;
+const MAX_SCORED_LAYOUT_COUNT = 10;
 const MAX_CHECK_COUNT = 4;
 
 /** Returns the first of `ranked` in each layout whose look `isAllowed`. */
@@ -36,32 +36,34 @@ function removeOrnaments(candidate: Candidate): Candidate {
 }
 
 /** Yields candidates in the order in which to check them, and ranks each group only when reached. */
-function* generateFinalists(
+function* generateCheckOrder(
   ranked: Candidate[],
-  { scoreLayout, isNew }: DraftTools,
+  { scoreLayout, isNew }: SelectionDependencies,
 ): Generator<Candidate> {
-  const listFinalists = (
-    candidates: Candidate[],
-    isAllowed: (look: Look) => boolean,
-  ): Candidate[] =>
+  const rankLayouts = (candidates: Candidate[], isAllowed: (look: Look) => boolean): Candidate[] =>
     listBestPerLayout(candidates, isAllowed)
-      .slice(0, SHORTLIST_LENGTH)
+      .slice(0, MAX_SCORED_LAYOUT_COUNT)
       .map((candidate) => ({ ...candidate, score: candidate.score + scoreLayout(candidate.look) }))
       .sort((first, second) => second.score - first.score);
 
-  yield* listFinalists(ranked, isNew).slice(0, MAX_CHECK_COUNT);
-  const plain = ranked.filter(({ look }) => look.layoutId in FLOW_LAYOUTS).map(removeOrnaments);
-  yield* listFinalists(plain, isNew);
+  yield* rankLayouts(ranked, isNew).slice(0, MAX_CHECK_COUNT);
+  const plainCandidates = ranked
+    .filter(({ look }) => look.layoutId in FLOW_LAYOUTS)
+    .map(removeOrnaments);
+  yield* rankLayouts(plainCandidates, isNew);
   // A user who has received every combination still gets a result.
-  yield* listFinalists(plain, () => true);
+  yield* rankLayouts(plainCandidates, () => true);
 }
 
 /** Returns the best draft that passes the quality check, or else the one with the fewest faults. */
-export async function selectPoster(ranked: Candidate[], tools: DraftTools): Promise<Draft> {
+export async function selectPoster(
+  ranked: Candidate[],
+  dependencies: SelectionDependencies,
+): Promise<Draft> {
   let best: { draft: Draft; faultCount: number } | null = null;
-  for (const candidate of generateFinalists(ranked, tools)) {
-    const draft = { ...candidate, document: tools.compose(candidate.look) };
-    const faultCount = await tools.countFaults(draft.document);
+  for (const candidate of generateCheckOrder(ranked, dependencies)) {
+    const draft = { ...candidate, document: dependencies.compose(candidate.look) };
+    const faultCount = await dependencies.countFaults(draft.document);
     if (faultCount === 0) {
       return draft;
     }

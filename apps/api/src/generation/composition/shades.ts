@@ -48,10 +48,11 @@ export function setLightness(color: Color, lightness: number): Color {
 function shiftLightness(color: Color, step: number, other: Color, minContrast: number): Color {
   for (let lightness = getLightness(color); lightness >= 0 && lightness <= 1; lightness += step) {
     const shade = setLightness(color, lightness);
-    const isOnFarSide =
-      Math.sign(getContrastRatio(shade, '#000000') - getContrastRatio(other, '#000000')) ===
-      Math.sign(step);
-    if (isOnFarSide && getContrastRatio(shade, other) >= minContrast) {
+    const luminanceChange = getContrastRatio(shade, '#000000') - getContrastRatio(other, '#000000');
+    if (
+      Math.sign(luminanceChange) === Math.sign(step) &&
+      getContrastRatio(shade, other) >= minContrast
+    ) {
       return shade;
     }
   }

@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import type { GeneratedPoster } from '../posterGenerator';
-import type { PosterComposer } from './createPosterComposer';
 import type { CompositionTask } from './compositionTask';
+import type { PosterComposer } from './createPosterComposer';
 
 /** A `Buffer` arrives from a thread as a `Uint8Array`. */
 type ClonedPoster = Omit<GeneratedPoster, 'preview'> & { preview: Uint8Array };

@@ -105,8 +105,8 @@ function listStyleMoods({ moods }: StyleProfile, { brief }: CompositionTask): Mo
 /** A notice keeps the typeface and colours of its style, but not the garlands or rays. */
 function selectProfile({ input, brief }: CompositionTask): StyleProfile {
   const profile = STYLE_PROFILES[brief.designHints.style ?? input.style];
-  const isSober = brief.contentType === 'notice' && brief.occasionId === null;
-  return isSober && profile.ornaments !== 'none'
+  const isPlainNotice = brief.contentType === 'notice' && brief.occasionId === null;
+  return isPlainNotice && profile.ornaments !== 'none'
     ? { ...profile, ornaments: 'restrained', backingShapes: ['disc'] }
     : profile;
 }

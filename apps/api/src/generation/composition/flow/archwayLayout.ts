@@ -25,11 +25,11 @@ type ArchSize = { top: number; width: number; crownHeight: number };
 
 /** The arch is wider and flatter around more text. */
 function getArchSize({ page, artwork, heroScale }: FlowInput): ArchSize {
-  const roominess = Math.min(1, heroScale);
+  const cappedHeroScale = Math.min(1, heroScale);
   return {
-    top: page.textTop - 30 + (artwork.header ? 50 : roominess * 16),
-    width: Math.round(1016 - roominess * 110),
-    crownHeight: Math.round(40 + roominess * 170),
+    top: page.textTop - 30 + (artwork.header ? 50 : cappedHeroScale * 16),
+    width: Math.round(1016 - cappedHeroScale * 110),
+    crownHeight: Math.round(40 + cappedHeroScale * 170),
   };
 }
 

@@ -10,7 +10,7 @@ import type { FlowInput } from './flowLayout';
 
 /** The height of a full-width hero beside little text. */
 const HERO_HEIGHTS: Record<Aspect, number> = { '1:1': 380, '4:5': 490, '9:16': 600 };
-/** A smaller hero would be a speck. */
+/** A smaller hero is not recognizable. */
 const MIN_HERO_SIZE = 130;
 const SEAL_SIZE = 290;
 /** In em. */

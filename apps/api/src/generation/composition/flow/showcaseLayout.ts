@@ -15,8 +15,7 @@ import { getMinHeroHeight, stageFlowHero } from './heroArea';
 import { scaleGap } from './sizes';
 
 const MAX_HERO_WIDTH = 540;
-/** The hero's width where no details stand beside it. */
-const LONE_HERO_WIDTH = 820;
+const HERO_WIDTH_WITHOUT_DETAILS = 820;
 
 function arrangeLayers(input: FlowInput): Arrangement {
   const { page, heroScale } = input;
@@ -31,7 +30,7 @@ function arrangeLayers(input: FlowInput): Arrangement {
   return {
     spareHeight: Math.min(freeHeight, page.groundY - detailTop - getMinHeroHeight(input)),
     createLayers: () => {
-      const width = details.height > 0 ? heroWidth : LONE_HERO_WIDTH;
+      const width = details.height > 0 ? heroWidth : HERO_WIDTH_WITHOUT_DETAILS;
       const height = page.groundY - 14 - detailTop;
       const stage = stageFlowHero(input, {
         x: page.width - 24 - width,
