@@ -103,14 +103,21 @@ test.each([
   expect([...new Set(layerIds)]).toEqual(['headline']);
 });
 
-test('a drag near the centre line shows a guide and gives one haptic tick', async () => {
+test('a drag near the centre line shows a guide', async () => {
   await openEditor();
-  playSelectionHaptic.mockClear();
 
   await holdDrag('drag-headline', 3, 50);
 
   const guide = screen.getByTestId('vertical-guide', { includeHiddenElements: true });
   expect(guide).toHaveAnimatedStyle({ opacity: 1 });
+});
+
+test('a drag near the centre line gives one haptic tick', async () => {
+  await openEditor();
+  playSelectionHaptic.mockClear();
+
+  await holdDrag('drag-headline', 3, 50);
+
   expect(playSelectionHaptic).toHaveBeenCalledTimes(1);
 });
 

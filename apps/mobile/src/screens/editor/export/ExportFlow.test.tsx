@@ -157,13 +157,23 @@ test('MP4 opens an animated copy with a free track, and leaves the poster as it 
   ]);
 });
 
-test('a poster exported offline waits in My Designs, and is uploaded on reconnect', async () => {
+async function showOfflineExport() {
   const app = await openEditor();
   await app.setOnline(false);
   await exportPoster('PNG');
   await app.relaunch();
   await openTab('My Designs');
+  return app;
+}
+
+test('a poster exported offline waits in My Designs', async () => {
+  await showOfflineExport();
+
   expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
+});
+
+test('a poster exported offline is uploaded on reconnect', async () => {
+  const app = await showOfflineExport();
 
   await app.setOnline(true);
 

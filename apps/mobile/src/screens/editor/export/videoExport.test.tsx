@@ -48,26 +48,40 @@ test('a render is shown as queued, as rendering with its percentage, and then pl
   expect(getPlayer()).toMatchObject({ uri: expect.stringContaining(`${id}.mp4`), playing: true });
 });
 
-test('a rendered MP4 is downloaded with the token, and shared as a local file', async () => {
+test('a rendered MP4 is downloaded with the token', async () => {
   const app = await startRender();
-  const { fileUrl } = await advanceLatestRender(app, { status: 'ready' });
 
-  await pressButton('Share');
+  const { fileUrl } = await advanceLatestRender(app, { status: 'ready' });
 
   const download = app.backend.listRequests().find(({ path }) => fileUrl === `/media/${path.id}`);
   expect(download.userId).toBe(app.backend.records.users[0].id);
+});
+
+test('a rendered MP4 is shared as a local file', async () => {
+  const app = await startRender();
+  await advanceLatestRender(app, { status: 'ready' });
+
+  await pressButton('Share');
+
   expect(app.device.sharedFiles).toMatchObject([
     { format: 'mp4', uri: expect.stringMatching(/^file:.*\.mp4$/) },
   ]);
 });
 
-test('a video can be saved, but not printed', async () => {
+test('Save puts a video in the photo library', async () => {
   const app = await startRender();
   await advanceLatestRender(app, { status: 'ready' });
 
   await pressButton(/^Save$/);
 
   expect(app.device.savedFiles).toMatchObject([{ format: 'mp4' }]);
+});
+
+test('a video cannot be printed', async () => {
+  const app = await startRender();
+  await advanceLatestRender(app, { status: 'ready' });
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();
 });
 
@@ -124,13 +138,20 @@ test('too few credits for HD lead to the Store', async () => {
   expect(screen.getByText('Credit packs')).toBeOnTheScreen();
 });
 
-test('a failed HD render states its refund, and the balance returns', async () => {
+test('a failed HD render states its reason and its refund', async () => {
   const app = await startHdRender();
 
   await advanceLatestRender(app, { status: 'failed', error: 'render_timeout' });
 
   expect(screen.getByText('Your credits are refunded')).toBeOnTheScreen();
   expect(screen.getByText(/longer than 5 minutes/)).toBeOnTheScreen();
+});
+
+test('the balance returns after a failed HD render', async () => {
+  const app = await startHdRender();
+
+  await advanceLatestRender(app, { status: 'failed', error: 'render_timeout' });
+
   expect(screen.getByLabelText('10 credits', { includeHiddenElements: true })).toBeTruthy();
 });
 
@@ -154,14 +175,21 @@ test('premium music without Premium offers the Store', async () => {
   expect(screen.getByRole('button', { name: 'Get Premium' })).toBeOnTheScreen();
 });
 
-test('after the user leaves, My Designs follows the render and a toast announces it', async () => {
+test('after the user leaves, My Designs follows the render', async () => {
   const app = await startRender();
   await pressButton('Go to My Designs');
 
   await advanceLatestRender(app, { status: 'rendering', progress: 0.4 });
+
   expect(screen.getByText('Rendering 40%')).toBeOnTheScreen();
+});
+
+test('after the user leaves, a toast announces the finished render', async () => {
+  const app = await startRender();
+  await pressButton('Go to My Designs');
 
   await advanceLatestRender(app, { status: 'ready' });
+
   expect(screen.getByText('Your video is ready in My Designs')).toBeOnTheScreen();
 });
 

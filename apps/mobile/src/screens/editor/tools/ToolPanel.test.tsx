@@ -176,32 +176,49 @@ test('a swatch changes the background', async () => {
   expect((await readStoredDocument(app)).scenes[0].backgroundColor).toBe('#19703F');
 });
 
-test('the brand sheet sets the style and the colour of the overlay', async () => {
+test('the brand sheet sets the style of the overlay', async () => {
   const app = await openEditor();
   await pressButton('Brand');
 
   await selectOption('Card');
-  await toggleSwitch('Use my brand colour');
 
-  const { brandOverlay } = await readStoredDocument(app);
-  expect(brandOverlay).toMatchObject({ style: 'card', usesBrandColor: true });
+  expect((await readStoredDocument(app)).brandOverlay.style).toBe('card');
 });
 
-test('a blank design has the chosen aspect, and dark text on its light background', async () => {
+test('the brand sheet gives the overlay the brand colour', async () => {
+  const app = await openEditor();
+  await pressButton('Brand');
+
+  await toggleSwitch('Use my brand colour');
+
+  expect((await readStoredDocument(app)).brandOverlay.usesBrandColor).toBe(true);
+});
+
+async function openBlankStory() {
   const app = await renderApp();
   await app.navigate('TemplateBrowser');
   await pressButton('Blank design');
   await pressButton('Story');
   await layOutStage();
+  return app;
+}
+
+test('a blank design has the chosen aspect', async () => {
+  const app = await openBlankStory();
+
+  await pressButton('Save draft');
+
+  expect(await readStoredDrafts(app)).toMatchObject([
+    { source: 'blank', layersJson: { aspect: '9:16' } },
+  ]);
+});
+
+test('new text is dark on the light background of a blank design', async () => {
+  const app = await openBlankStory();
 
   await pressButton('Add text');
 
-  expect(await readStoredDrafts(app)).toMatchObject([
-    {
-      source: 'blank',
-      layersJson: { aspect: '9:16', scenes: [{ layers: [{ color: '#231A20' }] }] },
-    },
-  ]);
+  expect((await readStoredDocument(app)).scenes[0].layers).toMatchObject([{ color: '#231A20' }]);
 });
 
 if (Platform.OS === 'android') {

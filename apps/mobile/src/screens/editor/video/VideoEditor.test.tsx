@@ -163,13 +163,20 @@ test('an eleventh scene is refused with the limit', async () => {
   expect(screen.getByText(/up to 10 scenes/)).toBeOnTheScreen();
 });
 
-test('choosing a transition stores it and plays it', async () => {
+test('choosing a transition stores it', async () => {
   const app = await openVideo();
 
   await selectOption('Wipe');
 
-  expect(isPlaying()).toBe(true);
   expect((await readStoredVideo(app)).layersJson.video.transition).toBe('wipe');
+});
+
+test('choosing a transition plays it', async () => {
+  await openVideo();
+
+  await selectOption('Wipe');
+
+  expect(isPlaying()).toBe(true);
 });
 
 test('choosing an effect stores its particles', async () => {
@@ -216,14 +223,22 @@ test.each([
   });
 });
 
-test('anyone can listen to a premium track, until the sheet closes', async () => {
+test('anyone can listen to a premium track', async () => {
   const app = await openVideo();
   await openMusicSheet();
 
   await pressButton('Listen to Shubh Vivah');
+
   expect(listAudiblePlayers(app)).toMatchObject([{ uri: expect.stringContaining('shubh-vivah') }]);
+});
+
+test('closing the music sheet stops its track', async () => {
+  const app = await openVideo();
+  await openMusicSheet();
+  await pressButton('Listen to Shubh Vivah');
 
   await pressButton('Close');
+
   expect(listAudiblePlayers(app)).toEqual([]);
 });
 

@@ -10,7 +10,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Two scenes of 5 seconds. The music starts 20 seconds into its track. */
-function setUp() {
+function createPlayback() {
   const editorStore = createEditorStore(buildVideoDesign());
   const store = createPlaybackStore(editorStore, makeMutable(0));
   const players = new Set();
@@ -23,7 +23,7 @@ function setUp() {
 }
 
 test('pausing selects the scene at the playhead', () => {
-  const { editorStore, play, pause } = setUp();
+  const { editorStore, play, pause } = createPlayback();
   play();
   jest.advanceTimersByTime(6000);
 
@@ -33,7 +33,7 @@ test('pausing selects the scene at the playhead', () => {
 });
 
 test('playing resumes where it paused', () => {
-  const { play, pause, getPositionSec } = setUp();
+  const { play, pause, getPositionSec } = createPlayback();
   play();
   jest.advanceTimersByTime(2000);
   pause();
@@ -46,7 +46,7 @@ test('playing resumes where it paused', () => {
 });
 
 test('the shared playhead advances 30 frames a second', () => {
-  const { play, playhead } = setUp();
+  const { play, playhead } = createPlayback();
 
   play();
   jest.advanceTimersByTime(2000);
@@ -55,7 +55,7 @@ test('the shared playhead advances 30 frames a second', () => {
 });
 
 test('the video rewinds at its end', () => {
-  const { store, play, getPositionSec } = setUp();
+  const { store, play, getPositionSec } = createPlayback();
 
   play();
   jest.advanceTimersByTime(10_001);
@@ -64,7 +64,7 @@ test('the video rewinds at its end', () => {
 });
 
 test('a range pauses at its last frame', () => {
-  const { store, playRange, getPositionSec } = setUp();
+  const { store, playRange, getPositionSec } = createPlayback();
 
   playRange(120, 180);
   jest.advanceTimersByTime(5000);
@@ -73,7 +73,7 @@ test('a range pauses at its last frame', () => {
 });
 
 test('the video does not end while the scrubber is held', () => {
-  const { store, play, startScrubbing } = setUp();
+  const { store, play, startScrubbing } = createPlayback();
   play();
 
   startScrubbing();
@@ -83,7 +83,7 @@ test('the video does not end while the scrubber is held', () => {
 });
 
 test('the music plays from its trim start plus the position of a seek', () => {
-  const { seek, play, attachMusic } = setUp();
+  const { seek, play, attachMusic } = createPlayback();
   const { player } = attachMusic();
 
   seek(90);
@@ -93,7 +93,7 @@ test('the music plays from its trim start plus the position of a seek', () => {
 });
 
 test('music that arrives late joins at the playhead', () => {
-  const { play, attachMusic } = setUp();
+  const { play, attachMusic } = createPlayback();
   play();
   jest.advanceTimersByTime(4000);
 
@@ -103,7 +103,7 @@ test('music that arrives late joins at the playhead', () => {
 });
 
 test('music that buffered for long is moved to the playhead', () => {
-  const { play, attachMusic } = setUp();
+  const { play, attachMusic } = createPlayback();
   const { player } = attachMusic();
   play();
   jest.advanceTimersByTime(2000);
@@ -114,7 +114,7 @@ test('music that buffered for long is moved to the playhead', () => {
 });
 
 test('the picture follows music that is slightly late', () => {
-  const { play, attachMusic, getPositionSec } = setUp();
+  const { play, attachMusic, getPositionSec } = createPlayback();
   const { player } = attachMusic();
   play();
   jest.advanceTimersByTime(1000);
@@ -126,7 +126,7 @@ test('the picture follows music that is slightly late', () => {
 });
 
 test('the music fades out in the last second', () => {
-  const { play, attachMusic } = setUp();
+  const { play, attachMusic } = createPlayback();
   const { player } = attachMusic();
   play();
   jest.advanceTimersByTime(9750);
@@ -137,7 +137,7 @@ test('the music fades out in the last second', () => {
 });
 
 test.each(['pause', 'startScrubbing', 'toggleSound'])('%s stops the music', (actionName) => {
-  const playback = setUp();
+  const playback = createPlayback();
   const { player } = playback.attachMusic();
   playback.play();
 
@@ -147,7 +147,7 @@ test.each(['pause', 'startScrubbing', 'toggleSound'])('%s stops the music', (act
 });
 
 test('unmuted music rejoins at the playhead', () => {
-  const { play, toggleSound, attachMusic } = setUp();
+  const { play, toggleSound, attachMusic } = createPlayback();
   const { player } = attachMusic();
   toggleSound();
   play();
