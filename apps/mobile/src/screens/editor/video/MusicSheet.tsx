@@ -13,7 +13,7 @@ import { useMusicTracks } from '../../../hooks/useMusic';
 import { useProfile } from '../../../hooks/useProfile';
 import { groupTracks } from './musicMoods';
 import { SelectionMark, TrackRow } from './TrackRow';
-import { useListening } from './useListening';
+import { useTrackPreview } from './useTrackPreview';
 
 type NoMusicRowProps = { isSelected: boolean; onPress: () => void };
 
@@ -50,7 +50,7 @@ export function MusicSheet({ isOpen, selectedTrackId, onSelect, onClose }: Music
   const navigation = useNavigation();
   const { isPremium } = useProfile();
   const query = useMusicTracks();
-  const listening = useListening(isOpen);
+  const trackPreview = useTrackPreview(isOpen);
 
   function openStore(): void {
     onClose();
@@ -89,7 +89,7 @@ export function MusicSheet({ isOpen, selectedTrackId, onSelect, onClose }: Music
                   track={track}
                   isSelected={track.id === selectedTrackId}
                   isLocked={isLocked}
-                  listening={listening}
+                  trackPreview={trackPreview}
                   onPress={isLocked ? openStore : () => onSelect(track.id)}
                 />
               );

@@ -5,17 +5,17 @@ import type { MusicTrack } from '../../../api/types';
 import { useServices } from '../../../hooks/useAppContext';
 import { useMusicUri } from '../../../hooks/useMusic';
 
-export type ListeningStatus = 'idle' | 'loading' | 'playing' | 'failed';
+export type TrackPreviewStatus = 'idle' | 'loading' | 'playing' | 'failed';
 
-export type Listening = {
-  getStatus: (track: MusicTrack) => ListeningStatus;
+export type TrackPreview = {
+  getStatus: (track: MusicTrack) => TrackPreviewStatus;
   /** Why the track with the status `failed` did not download. */
   error: Error | null;
   toggleTrack: (track: MusicTrack) => void;
 };
 
 /** Plays one track at a time, while `isEnabled` and the app is in the foreground. */
-export function useListening(isEnabled: boolean): Listening {
+export function useTrackPreview(isEnabled: boolean): TrackPreview {
   const { audio } = useServices();
   const [currentTrack, setCurrentTrack] = useState<MusicTrack>();
   if (currentTrack && !isEnabled) {
@@ -37,7 +37,7 @@ export function useListening(isEnabled: boolean): Listening {
     return player.release;
   }, [audio, uri]);
 
-  function getStatus(track: MusicTrack): ListeningStatus {
+  function getStatus(track: MusicTrack): TrackPreviewStatus {
     if (track.id !== currentTrack?.id) {
       return 'idle';
     }
