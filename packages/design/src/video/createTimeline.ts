@@ -1,16 +1,31 @@
-import { getCanvasSize, type DesignDocument } from '../document/document';
+import { getCanvasSize, type DesignDocument, type Scene } from '../document/document';
 import { isRightToLeftLanguage } from '../languages';
+import type { SceneContext } from './animatedGroups';
 import { getSceneDuration } from './duration';
 import { getEntrancesEnd } from './entrances';
 import { createLayerTracks } from './layerTracks';
 import { createParticles } from './particles';
 import { convertToFrames, type SceneTrack, type Timeline } from './timeline';
 
-const TRANSITION_FRAME_COUNT = 18;
-/** Pictures arrive with their scene. Text waits until the earlier scene's text is covered. */
-const ENTRANCE_DELAYS = { picture: 1, text: 12 };
+const MAX_TRANSITION_FRAME_COUNT = 18;
+/** A transition takes at most this fraction of its scene, which leaves the rest for reading. */
+const MAX_TRANSITION_FRACTION = 0.4;
+/** The fraction of a transition after which the earlier scene's text is covered. */
+const TEXT_DELAY_FRACTION = 2 / 3;
 /** Entrances start before a cut, so that its first frame is not bare. */
 const ENTRANCE_DELAYS_AFTER_CUT = { picture: -4, text: -2 };
+
+function getTransitionFrameCount(laterScene: Scene): number {
+  const frameCount = convertToFrames(getSceneDuration(laterScene) * MAX_TRANSITION_FRACTION);
+  return Math.min(frameCount, MAX_TRANSITION_FRAME_COUNT);
+}
+
+/** Pictures arrive with their scene. Text waits until the earlier scene's text is covered. */
+function getEntranceDelays(enterFrameCount: number): SceneContext['entranceDelays'] {
+  return enterFrameCount === 0
+    ? ENTRANCE_DELAYS_AFTER_CUT
+    : { picture: 1, text: Math.round(enterFrameCount * TEXT_DELAY_FRACTION) };
+}
 
 /**
  * Plans every movement of `document`. The first scene starts complete, because messengers show
@@ -20,22 +35,22 @@ export function createTimeline(document: DesignDocument): Timeline {
   const canvas = getCanvasSize(document.aspect);
   const isRightToLeft = isRightToLeftLanguage(document.language);
   const transition = document.video?.transition ?? 'none';
-  const transitionFrameCount = transition === 'none' ? 0 : TRANSITION_FRAME_COUNT;
-  const entranceDelays = transition === 'none' ? ENTRANCE_DELAYS_AFTER_CUT : ENTRANCE_DELAYS;
+  const enterFrameCounts = document.scenes.map((scene, sceneIndex) =>
+    sceneIndex === 0 || transition === 'none' ? 0 : getTransitionFrameCount(scene),
+  );
 
   let elapsedSec = 0;
   const scenes = document.scenes.map((scene, sceneIndex): SceneTrack => {
     const startFrame = convertToFrames(elapsedSec);
     elapsedSec += getSceneDuration(scene);
     const endFrame = convertToFrames(elapsedSec);
-    const isFirst = sceneIndex === 0;
-    const enterFrameCount = isFirst ? 0 : transitionFrameCount;
+    const enterFrameCount = enterFrameCounts[sceneIndex]!;
     const layers = createLayerTracks(scene.layers, {
       canvas,
       isRightToLeft,
       startFrame,
       endFrame,
-      entranceDelays: isFirst ? null : entranceDelays,
+      entranceDelays: sceneIndex === 0 ? null : getEntranceDelays(enterFrameCount),
     });
     const entrances = layers.map((track) => track.entrance);
     return {
@@ -45,7 +60,7 @@ export function createTimeline(document: DesignDocument): Timeline {
       settledFrame: getEntrancesEnd(entrances, startFrame + enterFrameCount),
       transition,
       enterFrameCount,
-      exitFrameCount: sceneIndex === document.scenes.length - 1 ? 0 : transitionFrameCount,
+      exitFrameCount: enterFrameCounts[sceneIndex + 1] ?? 0,
       slideDistance: isRightToLeft ? -canvas.width : canvas.width,
       layers,
       particles: createParticles(document.video?.particles ?? 'none', scene, canvas, sceneIndex),

@@ -3,7 +3,8 @@ import type { DesignDocument, Scene } from '../document/document';
 export const VIDEO_LIMITS = {
   minDurationSec: 5,
   maxDurationSec: 30,
-  minSceneDurationSec: 1.5,
+  /** Four scenes, the most that a template has, fit `minDurationSec`. */
+  minSceneDurationSec: 1.2,
 } as const;
 
 /** The length of a poster's scene when it becomes a video. */

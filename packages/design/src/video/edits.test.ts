@@ -53,11 +53,12 @@ test('the scene extracted from an animated poster is that poster', () => {
 
 test.each([
   [[4, 6], 20, [8, 12]],
-  [[2, 28], 5, [1.5, 3.5]],
+  [[2, 28], 5, [1.2, 3.8]],
   [[5, 5, 5], 10, [3.3, 3.4, 3.3]],
   [[10], 2, [5]],
   [[10], 99, [30]],
-  [[3, 3, 3, 3], 5, [1.5, 1.5, 1.5, 1.5]],
+  [[3, 3, 3, 3], 5, [1.3, 1.2, 1.3, 1.2]],
+  [[3, 3, 3, 3, 3], 5, [1.2, 1.2, 1.2, 1.2, 1.2]],
 ])('scenes of %j s set to %d s last %j s', (durationsSec, durationSec, expected) => {
   expect(listDurations(setVideoDuration(buildVideo(durationsSec), durationSec))).toEqual(expected);
 });
@@ -68,7 +69,7 @@ test('every duration gives a valid video, for any number of scenes', () => {
 
 test('a video gets the chosen duration, unless its scenes need longer', () => {
   for (const { video, durationSec } of listResizedVideos()) {
-    const minDurationSec = Math.ceil(1.5 * video.scenes.length);
+    const minDurationSec = Math.ceil(1.2 * video.scenes.length);
 
     expect(getVideoDuration(video)).toBe(Math.max(durationSec, minDurationSec));
   }

@@ -1,4 +1,10 @@
-import { ASPECTS, findVideoFault, getVideoDuration, LANGUAGE_CODES } from '@toran/design';
+import {
+  ASPECTS,
+  findVideoFault,
+  getDurationRange,
+  getVideoDuration,
+  LANGUAGE_CODES,
+} from '@toran/design';
 import { expect, test } from 'vitest';
 import { loadMusicLibrary } from '../../providers/musicLibrary';
 import { designDocumentSchema } from '../../schemas/document';
@@ -67,6 +73,10 @@ test('a video has 2 to 4 scenes', () => {
   expect(listFaultyVideos(({ document }) => ![2, 3, 4].includes(document.scenes.length))).toEqual(
     [],
   );
+});
+
+test('a video can be shortened to 5 s', () => {
+  expect(listFaultyVideos(({ document }) => getDurationRange(document).minSec !== 5)).toEqual([]);
 });
 
 test('a video has its listed duration in every language', () => {

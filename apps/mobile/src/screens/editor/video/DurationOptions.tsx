@@ -2,6 +2,7 @@ import { getDurationRange, getVideoDuration, setVideoDuration, VIDEO_LIMITS } fr
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Slider } from '../../../components/controls/Slider';
 import { Text } from '../../../components/controls/Text';
 import { useEditor } from '../useEditor';
@@ -21,12 +22,16 @@ export function DurationOptions() {
 
   return (
     <View className="px-screenInset pt-2">
-      <View className="flex-row justify-between gap-3">
-        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit className="shrink">
-          {isLimitedByScenes
-            ? t('video.duration.minimum', { scenes: document.scenes.length, seconds: minSec })
-            : t('video.tabs.duration')}
-        </Text>
+      <View className="flex-row items-end justify-between gap-3">
+        {isLimitedByScenes ? (
+          <AnnouncedText variant="caption" color="accentText" className="shrink">
+            {t('video.duration.minimum', { scenes: document.scenes.length, seconds: minSec })}
+          </AnnouncedText>
+        ) : (
+          <Text variant="label" className="shrink">
+            {t('video.tabs.duration')}
+          </Text>
+        )}
         <Text variant="label">{valueText}</Text>
       </View>
       <View className="-mt-1.5 flex-row items-center gap-3">
