@@ -94,7 +94,7 @@ test("a subscriber's HD poster is 2160 pixels wide", async ({ page }) => {
   await createDesign(account, { title: 'Breakfast' });
   await openMyDesigns(page, account);
   await getButton(page, 'Options for Breakfast').click();
-  await getButton(page, 'Export again').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Export', exact: true }).click();
   await page.getByRole('radio', { name: 'HD, Included' }).click();
 
   await getButton(page, 'Export PNG').click();

@@ -110,7 +110,7 @@ export function DesignMenu(props: DesignMenuProps) {
             ))}
           <ListRow
             icon="share-ios"
-            label={t('myDesigns.menu.exportAgain')}
+            label={t(exportRecords.length > 0 ? 'myDesigns.menu.exportAgain' : 'editor.export')}
             onPress={exportDesign}
           />
           {exportRecords.length > 0 && (

@@ -181,10 +181,10 @@ test('Duplicate adds a copy whose name stays within 80 characters', async () => 
   expect(listTitles()).toEqual([`Copy of ${'🎉'.repeat(72)}`, title]);
 });
 
-test('Export again opens the export sheet of the draft', async () => {
+test('Export opens the export sheet of a draft that was never exported', async () => {
   await openMyDesigns();
 
-  await chooseAction('Export again');
+  await chooseAction('Export');
 
   expect(await screen.findByRole('radio', { name: /PNG/ })).toBeOnTheScreen();
 });
