@@ -1,19 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/apiError';
+import { Button } from '../../components/controls/Button';
 import { AppBar } from '../../components/structure/AppBar';
 import { EmptyState } from '../../components/structure/EmptyState';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { Screen } from '../../components/structure/Screen';
-import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useNewDesignBrandKitId } from '../../hooks/useBrandKits';
 import { useTemplate } from '../../hooks/useTemplate';
 import type { RootScreenProps } from '../../navigation/types';
 import { createDesignFromTemplate } from '../../state/templateDesign';
 import { DesignEditor } from './DesignEditor';
+import { EditorSkeleton } from './EditorSkeleton';
 import { BlankDesignEditor, NewDesignEditor } from './NewDesignEditor';
 import { PremiumRequired } from './PremiumRequired';
 
@@ -48,14 +49,7 @@ function TemplateEditor({ templateId }: TemplateEditorProps) {
   }
   return (
     <EditorPlaceholder>
-      {hasLoadFailed(query) ? (
-        <LoadFailure query={query} />
-      ) : (
-        <SkeletonGroup className="gap-3 px-3.5">
-          <Skeleton style={{ aspectRatio: 4 / 5 }} />
-          <Skeleton style={{ height: 56 }} />
-        </SkeletonGroup>
-      )}
+      {hasLoadFailed(query) ? <LoadFailure query={query} /> : <EditorSkeleton />}
     </EditorPlaceholder>
   );
 }
@@ -64,6 +58,7 @@ type DraftEditorProps = { designId: string; opensExport?: boolean };
 
 function DraftEditor({ designId, opensExport }: DraftEditorProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { drafts } = useAccount();
   // Read once: from here on the editor's store holds the design.
   const [design] = useState(() => drafts.getState().records[designId]?.design);
@@ -76,7 +71,14 @@ function DraftEditor({ designId, opensExport }: DraftEditorProps) {
         illustration="noResults"
         title={t('editor.missing.title')}
         body={t('editor.missing.body')}
-      />
+      >
+        <Button
+          label={t('export.render.openMyDesigns')}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'MyDesigns' }))
+          }
+        />
+      </EmptyState>
     </EditorPlaceholder>
   );
 }

@@ -61,13 +61,17 @@ function BrandStyleOptions({ brandKit }: BrandStyleOptionsProps) {
           );
         })}
       </View>
-      <View className="mt-3 min-h-14 flex-row items-center justify-center gap-2.5 rounded-container bg-surfaceInset px-3">
+      <View className="mt-3 min-h-14 flex-row items-center gap-3 rounded-container bg-surfaceInset px-4">
         <View
           className="size-6 rounded-full border border-outline"
           style={{ backgroundColor: brandKit.primaryColor }}
         />
+        <Text variant="bodyStrong" aria-hidden className="flex-1 py-2">
+          {t('editor.brand.useColor')}
+        </Text>
         <Switch
           label={t('editor.brand.useColor')}
+          isLabelHidden
           isOn={overlay.usesBrandColor ?? false}
           onChange={(usesBrandColor) =>
             editOverlay(editorStore, { usesBrandColor, isVisible: true })

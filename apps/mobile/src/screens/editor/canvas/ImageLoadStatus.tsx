@@ -11,7 +11,10 @@ import { colors, shadows } from '../../../theme/tokens';
 import { getLayers } from '../editorStore';
 import { useShallowEditor } from '../useEditor';
 
-/** Says so while the poster's pictures are downloading, and offers a retry if one has failed. */
+/**
+ * Says so while the poster's pictures are downloading, and offers a retry if one has failed.
+ * It is below the centre of the stage, which a video's play button takes.
+ */
 export function ImageLoadStatus() {
   const { t } = useTranslation();
   const { imageFiles } = useAccount();
@@ -28,10 +31,10 @@ export function ImageLoadStatus() {
   return (
     <View
       role="status"
-      className="absolute min-h-touch flex-row items-center rounded-full bg-surface pl-4"
+      className="absolute bottom-[15%] min-h-touch max-w-[96%] flex-row items-center rounded-full bg-surface pl-4"
       style={shadows.medium}
     >
-      <AnnouncedText variant="label">
+      <AnnouncedText variant="label" className="shrink py-1.5">
         {t(isLoading ? 'editor.images.loading' : 'editor.images.failed')}
       </AnnouncedText>
       {isLoading ? (

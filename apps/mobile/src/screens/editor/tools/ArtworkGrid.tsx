@@ -8,6 +8,7 @@ import type { ArtworkQuery, ArtworkSummary } from '../../../api/types';
 import { PreviewImage } from '../../../components/catalog/PreviewImage';
 import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { Button } from '../../../components/controls/Button';
+import { Icon, type IconName } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { hasLoadFailed } from '../../../components/structure/LoadFailure';
 import { Skeleton, SkeletonGroup } from '../../../components/structure/Skeleton';
@@ -18,17 +19,36 @@ import { createNewArtworkLayer } from './newLayers';
 import { useAddLayer } from './useAddLayer';
 
 const COLUMN_COUNT = 3;
+/** Fills the panel of a tall phone. */
+const SKELETON_ROW_COUNT = 4;
 
-type GridMessageProps = { text: string; children?: ReactNode };
+type GridMessageProps = { icon: IconName; text: string; children?: ReactNode };
 
-function GridMessage({ text, children }: GridMessageProps) {
+function GridMessage({ icon, text, children }: GridMessageProps) {
   return (
     <View role="status" className="flex-1 items-center justify-center gap-3 px-8">
+      <View className="size-14 items-center justify-center rounded-full bg-accentSubtle">
+        <Icon name={icon} color="accentText" />
+      </View>
       <AnnouncedText color="textSecondary" className="text-center">
         {text}
       </AnnouncedText>
       {children}
     </View>
+  );
+}
+
+function GridSkeleton() {
+  return (
+    <SkeletonGroup className="flex-1 gap-2 overflow-hidden px-4 pt-1">
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-2">
+          {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
+            <Skeleton key={columnIndex} style={{ flex: 1, aspectRatio: 1 }} />
+          ))}
+        </View>
+      ))}
+    </SkeletonGroup>
   );
 }
 
@@ -76,9 +96,9 @@ export function ArtworkGrid({ filter }: ArtworkGridProps) {
 
   if (hasLoadFailed(query)) {
     return query.isPaused ? (
-      <GridMessage text={t('editor.artwork.offline')} />
+      <GridMessage icon="wifi-off" text={t('editor.artwork.offline')} />
     ) : (
-      <GridMessage text={t('editor.artwork.failed')}>
+      <GridMessage icon="warning-triangle" text={t('editor.artwork.failed')}>
         <Button
           label={t('common.retry')}
           variant="secondary"
@@ -90,16 +110,10 @@ export function ArtworkGrid({ filter }: ArtworkGridProps) {
     );
   }
   if (!query.data) {
-    return (
-      <SkeletonGroup className="flex-row gap-2 px-4 pt-1">
-        {Array.from({ length: COLUMN_COUNT }, (_, index) => (
-          <Skeleton key={index} style={{ flex: 1, aspectRatio: 1 }} />
-        ))}
-      </SkeletonGroup>
-    );
+    return <GridSkeleton />;
   }
   if (query.data.length === 0) {
-    return <GridMessage text={t('editor.artwork.empty')} />;
+    return <GridMessage icon="search" text={t('editor.artwork.empty')} />;
   }
   return (
     <FlashList

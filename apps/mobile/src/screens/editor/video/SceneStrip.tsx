@@ -8,13 +8,14 @@ import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { getTimeline } from '../../../components/video/getTimeline';
 import { useEditor } from '../useEditor';
-import { SCENE_CARD_WIDTH, SceneCard } from './SceneCard';
+import { SCENE_CARD_WIDTHS, SceneCard } from './SceneCard';
 import { SceneSheet } from './SceneSheet';
 import { usePlaybackStore, useShownSceneIndex } from './usePlayback';
 import { useSceneActions } from './useSceneActions';
 
 const CARD_GAP = 8;
-const CARD_PITCH = SCENE_CARD_WIDTH + CARD_GAP;
+/** With more scenes, only the shown one has a full card, so that the others stay in view. */
+const MAX_FULL_CARD_COUNT = 2;
 
 type SceneStripProps = { onEditScene: () => void };
 
@@ -29,12 +30,24 @@ export function SceneStrip({ onEditScene }: SceneStripProps) {
   const listRef = useRef<FlatList<Scene>>(null);
   const isMotionReduced = useReducedMotion();
 
+  const hasCompactCards = document.scenes.length > MAX_FULL_CARD_COUNT;
+  const shownPitch = SCENE_CARD_WIDTHS.full + CARD_GAP;
+  const otherPitch = hasCompactCards ? SCENE_CARD_WIDTHS.compact + CARD_GAP : shownPitch;
+
+  function getCardLayout(index: number): { index: number; length: number; offset: number } {
+    return {
+      index,
+      length: index === shownIndex ? shownPitch : otherPitch,
+      offset: index * otherPitch + (index > shownIndex ? shownPitch - otherPitch : 0),
+    };
+  }
+
   function scrollToShownScene(): void {
-    const offset = Math.max(0, shownIndex - 0.8) * CARD_PITCH;
+    const offset = Math.max(0, shownIndex - 0.8) * otherPitch;
     listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }
 
-  useEffect(scrollToShownScene, [shownIndex, isMotionReduced]);
+  useEffect(scrollToShownScene, [shownIndex, otherPitch, isMotionReduced]);
 
   function pressCard(index: number): void {
     if (index === shownIndex) {
@@ -53,17 +66,18 @@ export function SceneStrip({ onEditScene }: SceneStripProps) {
         role="tablist"
         data={document.scenes}
         extraData={shownIndex}
-        initialNumToRender={3}
+        initialNumToRender={4}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingLeft: 16 }}
-        getItemLayout={(_, index) => ({ index, length: CARD_PITCH, offset: index * CARD_PITCH })}
+        getItemLayout={(_, index) => getCardLayout(index)}
         renderItem={({ index }) => (
-          <View style={{ width: CARD_PITCH }}>
+          <View style={{ width: getCardLayout(index).length }}>
             <SceneCard
               document={document}
               index={index}
               isSelected={index === shownIndex}
+              isCompact={hasCompactCards && index !== shownIndex}
               onPress={() => pressCard(index)}
             />
           </View>
