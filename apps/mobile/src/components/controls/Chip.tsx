@@ -1,5 +1,6 @@
 import type { TextStyle } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,6 +34,7 @@ export function Chip({ label, onPress, isSelected, icon, labelStyle, isCompact }
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="shrink"
         style={labelStyle}
       >

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import emptyCredits from '../../../assets/illustrations/empty-credits.webp';
 import emptyDesigns from '../../../assets/illustrations/empty-designs.webp';
@@ -13,6 +13,11 @@ import { Text } from '../controls/Text';
 
 const ILLUSTRATIONS = { emptyCredits, emptyDesigns, error, noResults, offline, photoAccess };
 
+const ILLUSTRATION_SIZE = { width: 260, height: 214 };
+const SMALL_ILLUSTRATION_SIZE = { width: 156, height: 128 };
+/** Below this height, in points at the system font scale, the buttons need the picture's room. */
+const MIN_HEIGHT_WITH_FULL_ILLUSTRATION = 560;
+
 type EmptyStateProps = {
   illustration: keyof typeof ILLUSTRATIONS;
   title: string;
@@ -22,9 +27,14 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ illustration, title, body, children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_HEIGHT_WITH_FULL_ILLUSTRATION;
   return (
     <View className="grow items-center justify-center px-screenInset py-4">
-      <Image source={ILLUSTRATIONS[illustration]} style={{ width: 260, height: 214 }} />
+      <Image
+        source={ILLUSTRATIONS[illustration]}
+        style={isShort ? SMALL_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE}
+      />
       <AnnouncedText role="heading" variant="title" className="mt-4 text-center">
         {title}
       </AnnouncedText>

@@ -42,6 +42,7 @@ export function ToolButton({ icon, label, onPress, isSelected, isLoading }: Tool
       role={isSelected === undefined ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
+      aria-busy={isLoading}
       disabled={isLoading}
       className={`h-14 min-w-[54px] grow items-center justify-center gap-1 rounded-input px-1.5 ${isSelected ? 'bg-accentSubtle' : ''}`}
       onPress={onPress}
