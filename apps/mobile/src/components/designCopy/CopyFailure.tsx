@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { hasErrorCode } from '../../api/apiError';
 import { describeError } from '../../i18n/describeError';
-import { AnnouncedText } from '../controls/AnnouncedText';
 import { Button } from '../controls/Button';
+import { ExportError } from '../export/ExportError';
 
 /** A retry would get the same answer. */
 const FINAL_ERROR_CODES = ['not_found', 'copy_unavailable', 'premium_required'] as const;
@@ -19,11 +18,9 @@ export function CopyFailure({ error, onRetry }: CopyFailureProps) {
     : FINAL_ERROR_CODES.find((code) => hasErrorCode(error, code));
   return (
     <>
-      <View role="alert" className="rounded-input bg-errorSubtle px-3.5 py-3">
-        <AnnouncedText variant="detail">
-          {finalCode ? t(`designCopy.errors.${finalCode}`) : describeError(error)}
-        </AnnouncedText>
-      </View>
+      <ExportError
+        message={finalCode ? t(`designCopy.errors.${finalCode}`) : describeError(error)}
+      />
       {!finalCode && <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />}
     </>
   );

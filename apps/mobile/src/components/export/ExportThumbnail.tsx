@@ -11,8 +11,9 @@ import { DesignThumbnail, fitSize } from './DesignThumbnail';
 
 type ExportThumbnailProps = { item: Export; bounds: Size };
 
-function FileThumbnail({ item, bounds }: ExportThumbnailProps) {
-  const uri = useExportThumbnailUri(item);
+type FileThumbnailProps = ExportThumbnailProps & { uri: string | null };
+
+function FileThumbnail({ item, bounds, uri }: FileThumbnailProps) {
   return (
     <View
       className="items-center justify-center overflow-hidden rounded-lg bg-surfaceInset"
@@ -27,14 +28,16 @@ function FileThumbnail({ item, bounds }: ExportThumbnailProps) {
   );
 }
 
-/** Shows the exported file, or the design while there is no file. */
+/** Shows the exported file, or the design until a video is rendered and its thumbnail has loaded. */
 export function ExportThumbnail({ item, bounds }: ExportThumbnailProps) {
+  const uri = useExportThumbnailUri(item);
+  const showsDesign = item.status !== 'ready' || (item.format === 'mp4' && uri === null);
   const design = useStore(useAccount().drafts, ({ records }) =>
-    item.status === 'ready' ? undefined : records[item.designId]?.design,
+    showsDesign ? records[item.designId]?.design : undefined,
   );
   return design ? (
     <DesignThumbnail design={design} bounds={bounds} />
   ) : (
-    <FileThumbnail item={item} bounds={bounds} />
+    <FileThumbnail item={item} bounds={bounds} uri={uri} />
   );
 }

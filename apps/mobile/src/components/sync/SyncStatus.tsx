@@ -31,6 +31,7 @@ function StorageNotice() {
     return (
       <SyncNotice
         icon="warning-triangle"
+        isUrgent
         title={t('sync.storageFull.title')}
         body={t('sync.storageFull.body')}
         action={{ label: t('sync.retry'), onPress: () => runOnStores('retryWrites') }}
@@ -87,8 +88,8 @@ function EventNotice() {
 export function SyncStatus() {
   return (
     <>
-      <UploadStatus />
       <StorageNotice />
+      <UploadStatus />
       <EventNotice />
     </>
   );
