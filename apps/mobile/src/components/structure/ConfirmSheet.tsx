@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '../controls/Button';
 import { FieldError } from '../controls/FieldError';
+import { Text } from '../controls/Text';
 import { BottomSheet } from './BottomSheet';
 
 type ConfirmSheetProps = {
@@ -25,7 +26,10 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
   const { isOpen, title, body, confirmLabel, isDestructive, isLoading, onConfirm, onClose } = props;
   const { t } = useTranslation();
   return (
-    <BottomSheet isOpen={isOpen} title={title} subtitle={body} onClose={onClose}>
+    <BottomSheet isOpen={isOpen} title={title} onClose={onClose}>
+      <Text color="textSecondary" className="-mt-2.5 mb-4">
+        {body}
+      </Text>
       {props.children}
       <View className="mt-1 gap-2.5">
         <FieldError message={props.error} />
