@@ -1,7 +1,9 @@
+import { addBrandKit } from '../../support/account';
 import type { AppDriver, Area } from '../appDriver';
 import { openPoster } from './posterEditor';
 import { openVideo } from './videoEditor';
 
+const CLIENT_NAMES = ['Anand Sweets', 'Kaveri Silks', 'Lotus Dental', 'Nila Jewels'];
 const RENDER = 'GET /exports/*';
 const RENDER_TIMEOUT_MS = 300_000;
 
@@ -45,6 +47,22 @@ export const EXPORTS: Area = {
       await app.press('export.allBrands.start_other');
       await app.waitForText('export.allBrands.kept');
       await app.capture('allBrandsSheet-saved');
+    },
+    async brandSearch(app) {
+      const account = await app.launch({ hasDesigns: true, hasOtherBrands: true });
+      for (const name of CLIENT_NAMES) {
+        await addBrandKit(account, { name });
+      }
+      await app.page.reload();
+      await app.openDesign('poster');
+      await app.press('editor.export');
+      await app.press('export.allBrands.open');
+      await app.page.getByLabel(app.getText('export.allBrands.search')).waitFor();
+      await app.capture('allBrandsSheet-searchable');
+      await app.fill('export.allBrands.search', 'silks');
+      await app.capture('allBrandsSheet-searched');
+      await app.fill('export.allBrands.search', 'zzzz');
+      await app.capture('allBrandsSheet-withoutMatches');
     },
     async video(app) {
       await openVideo(app);

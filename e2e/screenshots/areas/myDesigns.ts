@@ -65,6 +65,21 @@ export const MY_DESIGNS: Area = {
     },
   },
   otherScenes: {
+    async deletedDesign(app) {
+      const { callApi, designs } = await app.launch({ hasDesigns: true });
+      await app.openTab('MyDesigns');
+      await openMenu(app);
+      await app.network.setOnline(false);
+      await callApi('DELETE', `/designs/${designs[0]!.id}`);
+      await app.network.setOnline(true);
+      await app.page.getByLabel(designs[0]!.title, { exact: true }).waitFor({ state: 'detached' });
+      await app.page
+        .getByRole('dialog')
+        .getByRole('button', { name: app.getText('editor.export'), exact: true })
+        .click();
+      await app.waitForText('editor.missing.title');
+      await app.capture('editor-missing');
+    },
     async requests(app) {
       app.network.hold('GET /designs');
       await app.launch();

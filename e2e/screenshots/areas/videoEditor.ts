@@ -46,8 +46,34 @@ export const VIDEO_EDITOR: Area = {
       await app.press('editor.tools.quickEdit');
       await app.capture('videoEditor-quickEdit');
     },
+    async manyScenes(app) {
+      const { callApi, designs } = await app.launch({ hasDesigns: true });
+      const video = designs[2]!;
+      const scenes = Array.from({ length: 5 }, (_, index) => ({
+        ...video.layersJson.scenes[index % video.layersJson.scenes.length],
+        id: `scene-${index}`,
+        durationSec: 1.2,
+      }));
+      await callApi('PUT', '/designs', {
+        ...video,
+        layersJson: { ...video.layersJson, scenes },
+        updatedAt: new Date().toISOString(),
+      });
+      await app.page.reload();
+      await app.openTab('MyDesigns');
+      await app.page.getByText('0:06').waitFor();
+      await app.openDesign('video');
+      await app.press('video.tabs.duration', 'tab');
+      await app.capture('videoEditor-minimumDuration');
+    },
   },
   otherScenes: {
+    async imageRequests(app) {
+      app.network.fail('GET /artwork/*');
+      await openVideo(app);
+      await app.waitForText('editor.images.failed');
+      await app.capture('videoEditor-imagesError');
+    },
     async requests(app) {
       app.network.hold('GET /music');
       await openVideo(app);

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/controls/Icon';
 import { Text } from '../../../components/controls/Text';
@@ -9,10 +10,30 @@ import { colors } from '../../../theme/tokens';
 import type { ToolName } from '../editorStore';
 import { useEditorStore } from '../useEditor';
 
+/** The padding after the last button. */
+const END_PADDING = 12;
+
+function OverflowFade() {
+  return (
+    <View className="pointer-events-none absolute bottom-0 right-0 top-px w-11">
+      <LinearGradient
+        colors={[`${colors.surface}00`, colors.surface]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
 type ToolbarProps = { children: ReactNode };
 
-/** Spreads its buttons over the width, and scrolls if they need more. */
+/** Spreads its buttons over the width, and scrolls under a faded edge if they need more. */
 export function Toolbar({ children }: ToolbarProps) {
+  const { width } = useWindowDimensions();
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const maxOffset = contentWidth - END_PADDING - width;
   return (
     <View>
       <View className="mx-4 h-px bg-outline" />
@@ -20,9 +41,13 @@ export function Toolbar({ children }: ToolbarProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow justify-center px-3 pt-2"
+        scrollEventThrottle={32}
+        onContentSizeChange={setContentWidth}
+        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.x >= maxOffset)}
       >
         {children}
       </ScrollView>
+      {maxOffset > 0 && !isAtEnd && <OverflowFade />}
     </View>
   );
 }
