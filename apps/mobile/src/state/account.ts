@@ -43,9 +43,17 @@ export type Account = {
 
 /** Makes the next pull start from the beginning, once for each record that became unreadable. */
 async function refetchUnreadableRecords({ deviceState, drafts, exports }: Account): Promise<void> {
-  const refetchedIds = [drafts, exports].flatMap((store) => store.getState().unreadableIds);
-  if (refetchedIds.some((id) => !deviceState.getState().refetchedIds.includes(id))) {
-    await updateDeviceState(deviceState, { refetchedIds, syncCursor: null, exportCursor: null });
+  const unreadableIds = [drafts, exports].flatMap((store) => store.getState().unreadableIds);
+  const { refetchedIds } = deviceState.getState();
+  if (unreadableIds.some((id) => !refetchedIds.includes(id))) {
+    await updateDeviceState(deviceState, {
+      refetchedIds: unreadableIds,
+      syncCursor: null,
+      exportCursor: null,
+    });
+  } else if (unreadableIds.length < refetchedIds.length) {
+    // A restored record can become unreadable again.
+    await updateDeviceState(deviceState, { refetchedIds: unreadableIds });
   }
 }
 
@@ -55,8 +63,8 @@ export async function loadAccount(
   files: FileStorage,
 ): Promise<Account> {
   const userId = user.id;
-  const lifetime = new AbortController();
-  const { signal } = lifetime;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   const api = createAccountApi((config) => send({ ...config, signal }));
   const deviceState = await loadDeviceStateStore(userId);
 
@@ -89,7 +97,7 @@ export async function loadAccount(
     persistOptions: createPersistOptions(userId, signal),
     offlineImages: createOfflineImages(dependencies),
     sync: createSync(dependencies),
-    close: () => lifetime.abort(),
+    close: () => abortController.abort(),
   };
   await migrateCachedBrandKits(account).catch(reportError);
   await refetchUnreadableRecords(account);

@@ -132,3 +132,18 @@ test("an interrupted sign-in does not pair its tokens with the previous account'
 
   expect(await getFlowAfterRelaunch()).toBe('signIn');
 });
+
+test('a response that outlives its session does not overwrite a later edit', async () => {
+  await account.drafts.getState().saveDraft(buildDesign({ id: 'design', title: 'Earlier' }));
+  const releaseResponse = backend.holdNextResponse('saveDesign');
+  const sync = account.sync.syncNow();
+  await new Promise(setImmediate);
+  await expireSession();
+  const { drafts } = await signIn(session);
+  await drafts.getState().saveDraft(buildDesign({ id: 'design', title: 'Later' }));
+
+  releaseResponse();
+  await sync;
+
+  expect(listDraftTitles((await restoreSession(services)).getState().account)).toEqual(['Later']);
+});

@@ -52,10 +52,7 @@ export function createSessionStore(services: Services): SessionStore {
       },
       onSessionExpired: () => {
         if (isCurrent()) {
-          const { isDeletionUnconfirmed } = store.getState();
-          (isDeletionUnconfirmed ? closeAccount(account, removeAllData) : endSession()).catch(
-            reportError,
-          );
+          closeExpiredAccount(account).catch(reportError);
         }
       },
     });
@@ -68,8 +65,10 @@ export function createSessionStore(services: Services): SessionStore {
     try {
       // Both are required: the iOS keychain keeps tokens after the app has been uninstalled.
       const { user } = store.getState();
-      const tokens = user && (await tokenStorage.readTokens());
-      store.setState({ account: user && tokens && (await openAccount(user, tokens)) });
+      const tokens = user ? await tokenStorage.readTokens() : null;
+      if (user && tokens) {
+        store.setState({ account: await openAccount(user, tokens) });
+      }
     } finally {
       store.setState({ isRestored: true });
     }
@@ -93,6 +92,15 @@ export function createSessionStore(services: Services): SessionStore {
     account.close();
     await removeData(account, files).catch(reportError);
     await endSession();
+  }
+
+  function closeExpiredAccount(account: Account): Promise<void> {
+    if (store.getState().isDeletionUnconfirmed) {
+      return closeAccount(account, removeAllData);
+    }
+    // A late response would overwrite what the account's next sign-in stores.
+    account.close();
+    return endSession();
   }
 
   async function signOut(account: Account): Promise<void> {

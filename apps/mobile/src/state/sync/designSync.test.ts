@@ -46,6 +46,10 @@ function countPendingRecords() {
   return listPendingRecords(account.drafts.getState().records).length;
 }
 
+function corruptDraft(id) {
+  return AsyncStorage.setItem(`account:${account.initialUser.id}:draft:${id}`, '{"formatV');
+}
+
 async function relaunch() {
   account = (await restoreSession(services)).getState().account;
 }
@@ -362,7 +366,7 @@ test('a photo that the server no longer has is uploaded again', async () => {
 test('a corrupt draft is restored from the server', async () => {
   storeOnServer({ id: 'design', title: 'Backed up' });
   await syncDrafts();
-  await AsyncStorage.setItem(`account:${account.initialUser.id}:draft:design`, '{"formatV');
+  await corruptDraft('design');
 
   await relaunch();
   await syncDrafts();
@@ -439,4 +443,19 @@ test('syncing one unchanged design receives the edit of another phone', async ()
   storeOnServer({ id: 'design', title: 'Theirs', updatedAt: LATER_TIMESTAMP });
 
   expect(await account.sync.syncDesign('design')).toEqual({ status: 'replaced' });
+});
+
+test('a draft that becomes corrupt a second time is restored again', async () => {
+  storeOnServer({ id: 'design', title: 'Backed up' });
+  await syncDrafts();
+  await corruptDraft('design');
+  await relaunch();
+  await syncDrafts();
+  await relaunch();
+  await corruptDraft('design');
+  await relaunch();
+
+  await syncDrafts();
+
+  expect(listDraftTitles(account)).toEqual(['Backed up']);
 });
