@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AiJob, AiJobInput, User } from '../../src/api/types';
 import { getBalance } from './creditHandlers';
-import { createImageBytes, listOwned, requireRecord, type Handlers } from './handler';
+import { createFileBytes, getPage, listOwned, requireRecord, type Handlers } from './handler';
 import { insertLedgerEntry, type Records } from './records';
 import { SAMPLE_TEMPLATES } from './sampleCatalog';
 
@@ -85,15 +85,10 @@ export const aiJobHandlers: Handlers = {
   },
   listAiJobs: {
     route: 'get /ai/jobs',
-    handleRequest: ({ records, requireUser, query: { cursor = '0' } }) => {
-      const jobs = listOwned(records.aiJobs, requireUser());
-      const endIndex = Number(cursor) + AI_JOB_PAGE_SIZE;
-      return {
-        items: jobs
-          .slice(Number(cursor), endIndex)
-          .map(({ idempotencyKey, resultDocuments, ...summary }) => summary),
-        nextCursor: endIndex < jobs.length ? String(endIndex) : null,
-      };
+    handleRequest: ({ records, requireUser, query: { cursor } }) => {
+      const page = getPage(listOwned(records.aiJobs, requireUser()), cursor, AI_JOB_PAGE_SIZE);
+      const items = page.items.map(({ idempotencyKey, resultDocuments, ...summary }) => summary);
+      return { ...page, items };
     },
   },
   getAiJob: {
@@ -106,6 +101,6 @@ export const aiJobHandlers: Handlers = {
   },
   downloadAiResult: {
     route: 'get /ai/jobs/{id}/results/{resultIndex}.webp',
-    handleRequest: createImageBytes,
+    handleRequest: createFileBytes,
   },
 };

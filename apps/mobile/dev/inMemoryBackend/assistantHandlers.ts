@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { ChatMessage, User } from '../../src/api/types';
-import { listOwned, type Handlers } from './handler';
+import { getPage, listOwned, type Handlers } from './handler';
 import type { Records } from './records';
 import { SAMPLE_TEMPLATES } from './sampleCatalog';
 
@@ -47,13 +47,9 @@ function toChatMessage({ idempotencyKey, ...message }: ChatMessageRecord): ChatM
 export const assistantHandlers: Handlers = {
   listChatMessages: {
     route: 'get /assistant/messages',
-    handleRequest: ({ records, requireUser, query: { cursor = '0' } }) => {
-      const messages = listOwned(records.chatMessages, requireUser());
-      const endIndex = Number(cursor) + CHAT_PAGE_SIZE;
-      return {
-        items: messages.slice(Number(cursor), endIndex).map(toChatMessage),
-        nextCursor: endIndex < messages.length ? String(endIndex) : null,
-      };
+    handleRequest: ({ records, requireUser, query: { cursor } }) => {
+      const page = getPage(listOwned(records.chatMessages, requireUser()), cursor, CHAT_PAGE_SIZE);
+      return { ...page, items: page.items.map(toChatMessage) };
     },
   },
   sendChatMessage: {

@@ -1,4 +1,4 @@
-import { createImageBytes, requireRecord, type Handlers } from './handler';
+import { createFileBytes, getPage, requireRecord, type Handlers } from './handler';
 import { SAMPLE_ARTWORK } from './sampleArtwork';
 
 const TEMPLATE_PAGE_SIZE = 30;
@@ -23,19 +23,16 @@ export const catalogHandlers: Handlers = {
   },
   listTemplates: {
     route: 'get /templates',
-    handleRequest: ({ records, query: { cursor = '0', query = '', pickDate, ...filter } }) => {
+    handleRequest: ({ records, query: { cursor, query = '', pickDate, ...filter } }) => {
       const filterKeys = Object.keys(filter) as (keyof typeof filter)[];
       const matches = records.templates.filter(
         (template) =>
           template.title.toLowerCase().includes(query.trim().toLowerCase()) &&
           filterKeys.every((key) => template[key] === filter[key]),
       );
-      const endIndex = Number(cursor) + TEMPLATE_PAGE_SIZE;
-      return {
-        items: matches.slice(Number(cursor), endIndex).map(({ layersJson, ...summary }) => summary),
-        nextCursor: endIndex < matches.length ? String(endIndex) : null,
-        totalCount: matches.length,
-      };
+      const page = getPage(matches, cursor, TEMPLATE_PAGE_SIZE);
+      const items = page.items.map(({ layersJson, ...summary }) => summary);
+      return { ...page, items, totalCount: matches.length };
     },
   },
   listDailyPosters: {
@@ -54,11 +51,11 @@ export const catalogHandlers: Handlers = {
   },
   downloadTemplatePreview: {
     route: 'get /templates/{id}/previews/{contentHash}.webp',
-    handleRequest: createImageBytes,
+    handleRequest: createFileBytes,
   },
   downloadOccasionThumbnail: {
     route: 'get /occasions/{id}/thumbnails/{contentHash}.webp',
-    handleRequest: createImageBytes,
+    handleRequest: createFileBytes,
   },
   listArtwork: {
     route: 'get /artwork',
@@ -69,10 +66,10 @@ export const catalogHandlers: Handlers = {
   },
   downloadArtworkThumbnail: {
     route: 'get /artwork/{id}/thumbnails/{contentHash}.webp',
-    handleRequest: createImageBytes,
+    handleRequest: createFileBytes,
   },
   downloadArtwork: {
     route: 'get /artwork/{artworkId}.webp',
-    handleRequest: createImageBytes,
+    handleRequest: createFileBytes,
   },
 };

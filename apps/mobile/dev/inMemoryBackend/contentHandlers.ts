@@ -2,7 +2,7 @@ import { getMediaPath } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
 
 import { removeDesignExports } from './exportRecords';
-import { createImageBytes, listChanges, listOwned, requireRecord, type Handlers } from './handler';
+import { createFileBytes, listChanges, listOwned, requireRecord, type Handlers } from './handler';
 import { storeBrandKit, storeDesign, storeTombstone } from './records';
 
 const DESIGN_PAGE_SIZE = 50;
@@ -36,7 +36,7 @@ export const contentHandlers: Handlers = {
         contentType: 'image/png',
         width: 640,
         height: 640,
-        byteLength: createImageBytes().byteLength,
+        byteLength: createFileBytes().byteLength,
       };
       const otherMedia = records.media.filter((stored) => stored.id !== id);
       records.media = [...otherMedia, { ...media, purpose, userId: requireUser().id }];
@@ -47,7 +47,7 @@ export const contentHandlers: Handlers = {
     route: 'get /media/{id}',
     handleRequest: ({ records, requireUser, path }) => {
       requireRecord(listOwned(records.media, requireUser()).find(({ id }) => id === path.id));
-      return createImageBytes();
+      return createFileBytes();
     },
   },
   listDesigns: {

@@ -7,7 +7,7 @@ import {
 } from 'axios';
 
 import type { ErrorBody } from '../../src/api/types';
-import { Refusal, type ErrorCode, type OperationId } from './handler';
+import { HttpError, type ErrorCode, type OperationId } from './handler';
 import { createRecords, type Records } from './records';
 import { parseRequest, routeRequest, type ReceivedRequest } from './routeRequest';
 
@@ -45,8 +45,8 @@ function createNetworkError(): AxiosError {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
-function convertRefusal(refusal: Refusal, config: InternalAxiosRequestConfig): AxiosError {
-  const { status, code, message, retryAfterSec } = refusal;
+function convertHttpError(httpError: HttpError, config: InternalAxiosRequestConfig): AxiosError {
+  const { status, code, message, retryAfterSec } = httpError;
   const data: ErrorBody = { error: { code, message } };
   const headers = { 'retry-after': retryAfterSec?.toString() };
   const response = { status, statusText: '', data, headers, config };
@@ -76,7 +76,7 @@ export function createInMemoryBackend(): InMemoryBackend {
       const data = await (interception ? interception(handleCall, timeoutMs) : handleCall());
       return { status: data === undefined ? 204 : 200, statusText: '', data, headers: {}, config };
     } catch (error) {
-      throw error instanceof Refusal ? convertRefusal(error, config) : error;
+      throw error instanceof HttpError ? convertHttpError(error, config) : error;
     }
   }
 
@@ -90,7 +90,7 @@ export function createInMemoryBackend(): InMemoryBackend {
     },
     failNextCall(operationId, { status, code, retryAfterSec } = INTERNAL_ERROR) {
       interceptNextCall(operationId, () => {
-        throw new Refusal(status, code, retryAfterSec);
+        throw new HttpError(status, code, retryAfterSec);
       });
     },
     dropNextResponse(operationId) {

@@ -1,5 +1,5 @@
 import type { User } from '../../src/api/types';
-import { listOwned, requireRecord, type Handlers } from './handler';
+import { getPage, listOwned, requireRecord, type Handlers } from './handler';
 import { insertLedgerEntry, storeDesign, type Records } from './records';
 
 const LEDGER_PAGE_SIZE = 30;
@@ -14,15 +14,10 @@ export function getBalance(records: Records, user: User): number {
 export const creditHandlers: Handlers = {
   getCredits: {
     route: 'get /credits',
-    handleRequest: ({ records, requireUser, query: { cursor = '0' } }) => {
+    handleRequest: ({ records, requireUser, query: { cursor } }) => {
       const user = requireUser();
-      const entries = listOwned(records.ledgerEntries, user);
-      const endIndex = Number(cursor) + LEDGER_PAGE_SIZE;
-      return {
-        items: entries.slice(Number(cursor), endIndex),
-        nextCursor: endIndex < entries.length ? String(endIndex) : null,
-        balance: getBalance(records, user),
-      };
+      const page = getPage(listOwned(records.ledgerEntries, user), cursor, LEDGER_PAGE_SIZE);
+      return { ...page, balance: getBalance(records, user) };
     },
   },
   verifyPurchase: {

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Export, User, VideoExportInput } from '../../src/api/types';
 import { getBalance } from './creditHandlers';
 import { insertExport, removeExport, toExport } from './exportRecords';
-import { listChanges, listOwned, Refusal, requireRecord, type Handlers } from './handler';
+import { HttpError, listChanges, listOwned, requireRecord, type Handlers } from './handler';
 import { insertLedgerEntry, type Records } from './records';
 
 const EXPORT_PAGE_SIZE = 100;
@@ -14,10 +14,10 @@ const VIDEO_WIDTHS = { standard: 720, hd: 1080 };
 function requireDesign(records: Records, user: User, designId: string): Records['designs'][number] {
   const design = listOwned(records.designs, user).find(({ id }) => id === designId);
   if (!design) {
-    throw new Refusal(422, 'design_not_found');
+    throw new HttpError(422, 'design_not_found');
   }
   if (design.deletedAt) {
-    throw new Refusal(409, 'design_deleted');
+    throw new HttpError(409, 'design_deleted');
   }
   return design;
 }
@@ -30,10 +30,10 @@ function queueRender(
 ): Export {
   const { updatedAt, title, layersJson, brandKitId } = requireDesign(records, user, designId);
   if (updatedAt !== expectedUpdatedAt) {
-    throw new Refusal(409, 'design_stale');
+    throw new HttpError(409, 'design_stale');
   }
   if (!layersJson?.video) {
-    throw new Refusal(422, 'video_invalid');
+    throw new HttpError(422, 'video_invalid');
   }
   const id = randomUUID();
   const creditsCharged = quality === 'hd' && !user.isPremium ? HD_VIDEO_COST : 0;
@@ -86,7 +86,7 @@ export const exportHandlers: Handlers = {
       const { mediaId, ...fields } = body;
       requireDesign(records, user, body.designId);
       if (!listOwned(records.media, user).some(({ id }) => id === mediaId)) {
-        throw new Refusal(422, 'media_not_found');
+        throw new HttpError(422, 'media_not_found');
       }
       const poster = insertExport(records, user, { ...fields, fileUrl: getMediaPath(mediaId) });
       return { ...poster, balance: getBalance(records, user) };

@@ -2,7 +2,7 @@ import { getMediaPath } from '@toran/design';
 import { randomUUID } from 'expo-crypto';
 
 import type { Export, User } from '../../src/api/types';
-import { createImageBytes, requireRecord } from './handler';
+import { createFileBytes, requireRecord } from './handler';
 import { insertLedgerEntry, storeDesignStatus, type Records } from './records';
 
 type StoredExport = Records['exports'][number];
@@ -21,7 +21,7 @@ export function toExport({
   return fields;
 }
 
-function findExport(records: Records, exportId: string): StoredExport {
+function requireExport(records: Records, exportId: string): StoredExport {
   return requireRecord(records.exports.find(({ id }) => id === exportId));
 }
 
@@ -43,7 +43,7 @@ function storeChange(records: Records, changedExport: StoredExport): Export {
 function insertFile(records: Records, userId: string, contentType: string): string {
   const id = randomUUID();
   const url = getMediaPath(id);
-  const size = { width: 640, height: 640, byteLength: createImageBytes().byteLength };
+  const size = { width: 640, height: 640, byteLength: createFileBytes().byteLength };
   records.media.push({ ...size, id, url, contentType, userId, purpose: 'export' });
   return url;
 }
@@ -55,7 +55,7 @@ function attachFiles(records: Records, stored: StoredExport): StoredExport {
     progress: 1,
     fileUrl: stored.fileUrl ?? insertFile(records, stored.userId, contentType),
     thumbnailUrl: insertFile(records, stored.userId, 'image/webp'),
-    byteLength: createImageBytes().byteLength,
+    byteLength: createFileBytes().byteLength,
   };
 }
 
@@ -105,7 +105,7 @@ export function insertExport(
 
 /** Does the worker's part: `ready` adds the files, and `failed` refunds the charge. */
 export function advanceRender(records: Records, exportId: string, step: RenderStep): Export {
-  const render = { ...findExport(records, exportId), ...step };
+  const render = { ...requireExport(records, exportId), ...step };
   if (step.status === 'failed') {
     refundRender(records, render);
     return storeChange(records, { ...render, error: step.error ?? 'render_failed' });
@@ -115,7 +115,7 @@ export function advanceRender(records: Records, exportId: string, step: RenderSt
 
 /** Leaves a tombstone, and refunds a render in progress. */
 export function removeExport(records: Records, exportId: string): void {
-  const stored = findExport(records, exportId);
+  const stored = requireExport(records, exportId);
   if (stored.status !== 'ready') {
     refundRender(records, stored);
   }

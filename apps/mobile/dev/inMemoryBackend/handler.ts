@@ -1,5 +1,5 @@
 import type { operations, paths } from '../../src/api/schema.generated';
-import type { ErrorBody, User } from '../../src/api/types';
+import type { ErrorBody, Page, User } from '../../src/api/types';
 import type { Records } from './records';
 
 export type OperationId = keyof operations;
@@ -42,7 +42,7 @@ export type Handlers = {
 };
 
 /** Thrown by a handler to answer with an error body. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly status: number,
     readonly code: ErrorCode,
@@ -54,7 +54,7 @@ export class Refusal extends Error {
 
 export function requireRecord<TRecord>(record: TRecord | undefined): TRecord {
   if (record === undefined) {
-    throw new Refusal(404, 'not_found');
+    throw new HttpError(404, 'not_found');
   }
   return record;
 }
@@ -64,6 +64,20 @@ export function listOwned<TRecord extends { userId: string }>(
   user: User,
 ): TRecord[] {
   return items.filter(({ userId }) => userId === user.id);
+}
+
+/** `cursor` is the index of the page's first item. */
+export function getPage<TItem>(
+  items: TItem[],
+  cursor: string | undefined,
+  pageSize: number,
+): Page<TItem> {
+  const startIndex = Number(cursor ?? 0);
+  const endIndex = startIndex + pageSize;
+  return {
+    items: items.slice(startIndex, endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
 }
 
 /** `items` is in the order of the last change. */
@@ -80,6 +94,6 @@ export function listChanges<TRecord extends { changeSequence: number }>(
 }
 
 /** Stands in for the content of every image, video and track. */
-export function createImageBytes(): ArrayBuffer {
+export function createFileBytes(): ArrayBuffer {
   return new Uint8Array([0x52, 0x49, 0x46, 0x46]).buffer;
 }

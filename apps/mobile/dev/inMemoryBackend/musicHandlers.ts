@@ -1,5 +1,5 @@
 import type { MusicTrack } from '../../src/api/types';
-import { createImageBytes, requireRecord, type Handlers } from './handler';
+import { createFileBytes, requireRecord, type Handlers } from './handler';
 
 const DURATION_SEC = 48;
 
@@ -26,7 +26,7 @@ export const musicHandlers: Handlers = {
     route: 'get /music/{id}/{contentHash}.m4a',
     handleRequest: ({ records, path }) => {
       requireRecord(records.musicTracks.find(({ id }) => id === path.id));
-      return createImageBytes();
+      return createFileBytes();
     },
   },
 };

@@ -9,7 +9,7 @@ import { contentHandlers } from './contentHandlers';
 import { creditHandlers } from './creditHandlers';
 import { designCopyHandlers } from './designCopyHandlers';
 import { exportHandlers } from './exportHandlers';
-import { Refusal, type OperationId } from './handler';
+import { HttpError, type OperationId } from './handler';
 import { musicHandlers } from './musicHandlers';
 import type { Records } from './records';
 
@@ -68,12 +68,12 @@ export function parseRequest(
   throw new Error(`The in-memory backend has no handler for ${method} ${url}`);
 }
 
-/** Returns the response body, which shares no object with `records`, or throws a `Refusal`. */
+/** Returns the response body, which shares no object with `records`, or throws a `HttpError`. */
 export function routeRequest(records: Records, request: ReceivedRequest): unknown {
   function requireUser(): User {
     const user = records.users.find(({ id }) => id === request.userId);
     if (!user) {
-      throw new Refusal(401, 'unauthorized');
+      throw new HttpError(401, 'unauthorized');
     }
     return user;
   }

@@ -122,12 +122,7 @@ export function createAccountApi(send: SendRequest): AccountApi {
     listExports: (cursor) => send({ url: '/exports', params: { cursor } }),
     getExport: (id) => send({ url: `/exports/${id}` }),
     createExport: (data, idempotencyKey) =>
-      send({
-        method: 'post',
-        url: '/exports',
-        data,
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
+      send({ method: 'post', url: '/exports', data, headers: getWriteHeaders({ idempotencyKey }) }),
     deleteExport: (id) => send({ method: 'delete', url: `/exports/${id}` }),
     uploadMedia: (data, onProgress) =>
       send({
@@ -158,7 +153,7 @@ export function createAccountApi(send: SendRequest): AccountApi {
         method: 'post',
         url: `/templates/${id}/unlock`,
         data,
-        headers: { 'Idempotency-Key': data.designId },
+        headers: getWriteHeaders({ idempotencyKey: data.designId }),
       }),
     createAiJob: (data, idempotencyKey) =>
       send({ method: 'post', url: '/ai/jobs', data, headers: getWriteHeaders({ idempotencyKey }) }),

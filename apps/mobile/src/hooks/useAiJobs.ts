@@ -11,6 +11,7 @@ import type { AiJob, AiJobPage, AiJobSummary } from '../api/types';
 import type { Account } from '../state/account';
 import { isJobRunning } from '../state/aiJobs';
 import { applyBalance } from '../state/credits';
+import { listPageItems } from '../state/paging';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 
@@ -27,15 +28,11 @@ function getPollInterval(elapsedMs: number): number {
   return Math.min(Math.max(stepCount, 1) * MIN_POLL_INTERVAL_MS, MAX_POLL_INTERVAL_MS);
 }
 
-function listJobs({ pages }: InfiniteData<AiJobPage>): AiJobSummary[] {
-  return pages.flatMap((page) => page.items);
-}
-
 async function fetchJobPage({ api, queryClient }: Account, cursor?: string): Promise<AiJobPage> {
   const page = await api.listAiJobs(cursor);
   const cached = queryClient.getQueryData<InfiniteData<AiJobPage>>(queryKeys.aiJobs);
   const runningIds = cached
-    ? listJobs(cached)
+    ? listPageItems(cached)
         .filter(isJobRunning)
         .map(({ id }) => id)
     : [];
@@ -63,9 +60,9 @@ export function useAiJobs(): UseInfiniteQueryResult<AiJobSummary[]> {
     queryFn: ({ pageParam }) => fetchJobPage(account, pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: listJobs,
+    select: listPageItems,
     refetchInterval: ({ state: { data } }) =>
-      data && listJobs(data).some(isJobRunning) ? MAX_POLL_INTERVAL_MS : false,
+      data && listPageItems(data).some(isJobRunning) ? MAX_POLL_INTERVAL_MS : false,
   });
 }
 
@@ -84,7 +81,9 @@ export function usePolledAiJob(jobId: string): PolledAiJob {
     queryKey: queryKeys.aiJob(jobId),
     queryFn: () => fetchJob(account, jobId),
     refetchInterval: ({ state: { data } }) =>
-      startedAt !== null && data && isJobRunning(data) && getPollInterval(Date.now() - startedAt),
+      startedAt !== null && data && isJobRunning(data)
+        ? getPollInterval(Date.now() - startedAt)
+        : false,
     staleTime: ({ state: { data } }) => (data && !isJobRunning(data) ? Infinity : 0),
     gcTime: JOB_CACHE_TIME_MS,
     // Four documents are too large for the stored cache.

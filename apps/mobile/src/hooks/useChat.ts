@@ -13,6 +13,7 @@ import { hasErrorCode } from '../api/apiError';
 import type { ChatMessage, ChatMessagePage } from '../api/types';
 import type { Account } from '../state/account';
 import { updateDeviceState } from '../state/deviceStateStore';
+import { listPageItems } from '../state/paging';
 import { queryKeys } from '../state/queryKeys';
 import { announceMessage } from './useAnnouncement';
 import { useAccount } from './useAppContext';
@@ -24,13 +25,9 @@ type ChatPages = InfiniteData<ChatMessagePage, string | null>;
 
 const EMPTY_CHAT: ChatPages = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
 
-function listMessages({ pages }: InfiniteData<ChatMessagePage>): ChatMessage[] {
-  return pages.flatMap((page) => page.items);
-}
-
 /** Skips those of `messages` that `chat` has, because a refetch may have brought them already. */
 function prependMessages(chat: ChatPages, messages: ChatMessage[]): ChatPages {
-  const knownIds = listMessages(chat).map(({ id }) => id);
+  const knownIds = listPageItems(chat).map(({ id }) => id);
   const newMessages = messages.filter(({ id }) => !knownIds.includes(id));
   const pages = chat.pages.map((page, index) =>
     index === 0 ? { ...page, items: [...newMessages, ...page.items] } : page,
@@ -57,7 +54,7 @@ export function useChatMessages(): UseInfiniteQueryResult<ChatMessage[]> {
     queryFn: ({ pageParam }) => api.listChatMessages(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: listMessages,
+    select: listPageItems,
   });
 }
 

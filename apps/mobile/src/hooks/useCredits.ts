@@ -1,12 +1,12 @@
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { CreditEntry, CreditPage } from '../api/types';
+import { listPageItems } from '../state/paging';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 
@@ -14,10 +14,6 @@ import { useAccount } from './useAppContext';
 export function useCredits(): UseQueryResult<CreditPage> {
   const { api } = useAccount();
   return useQuery({ queryKey: queryKeys.credits, queryFn: () => api.getCredits() });
-}
-
-function listEntries({ pages }: InfiniteData<CreditPage>): CreditEntry[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** Returns the ledger entries loaded so far, newest first. */
@@ -35,6 +31,6 @@ export function useCreditHistory(): UseInfiniteQueryResult<CreditEntry[]> {
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: listEntries,
+    select: listPageItems,
   });
 }

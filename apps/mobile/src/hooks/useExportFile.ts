@@ -3,6 +3,7 @@ import { parseMediaPath } from '@toran/design';
 import { useState } from 'react';
 
 import type { Export } from '../api/types';
+import { LOCAL_FILE_QUERY_OPTIONS } from '../state/queryClient';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 
@@ -15,22 +16,13 @@ export type ExportFileState =
 /** A card that scrolls back into view within this time shows its picture on its first render. */
 const THUMBNAIL_CACHE_TIME_MS = 60_000;
 
-const LOCAL_FILE_OPTIONS = {
-  staleTime: Infinity,
-  // The file may be on the phone already; if not, the download is repeated on reconnect.
-  networkMode: 'always',
-  refetchOnReconnect: true,
-  retry: false,
-  // A URI is valid for one launch only.
-  meta: { isPersisted: false },
-} as const;
-
 /** Returns the local file of a ready export, after downloading it if necessary. */
 export function useExportFile(item: Export): ExportFileState {
   const { exports } = useAccount();
   const [progress, setProgress] = useState(0);
   const { data, error, isFetching, refetch } = useQuery({
-    ...LOCAL_FILE_OPTIONS,
+    ...LOCAL_FILE_QUERY_OPTIONS,
+    retry: false,
     queryKey: queryKeys.exportFile(item.id),
     // A file that no sheet shows can be trimmed.
     gcTime: 0,
@@ -60,12 +52,17 @@ export function useExportThumbnailUri(item: Export): string | null {
     try {
       return await imageFiles.loadUri(parseMediaPath(url));
     } catch (error) {
-      return (await findPosterUri()) ?? Promise.reject(error);
+      const posterUri = await findPosterUri();
+      if (posterUri === null) {
+        throw error;
+      }
+      return posterUri;
     }
   }
 
   const { data } = useQuery({
-    ...LOCAL_FILE_OPTIONS,
+    ...LOCAL_FILE_QUERY_OPTIONS,
+    retry: false,
     queryKey: queryKeys.exportThumbnail(item.id, thumbnailUrl),
     gcTime: THUMBNAIL_CACHE_TIME_MS,
     queryFn: () => (thumbnailUrl === null ? findPosterUri() : loadThumbnailUri(thumbnailUrl)),

@@ -2,17 +2,9 @@ import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-que
 import type { ImageSource } from '@toran/design';
 
 import type { ImageFiles } from '../state/imageFiles';
+import { LOCAL_FILE_QUERY_OPTIONS } from '../state/queryClient';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
-
-export const LOCAL_FILE_QUERY_OPTIONS = {
-  staleTime: Infinity,
-  // The file may be on the phone already; if not, the download is repeated on reconnect.
-  networkMode: 'always',
-  refetchOnReconnect: true,
-  // A URI is valid for one launch only.
-  meta: { isPersisted: false },
-} as const;
 
 export function getImageUriOptions(
   imageFiles: ImageFiles,

@@ -24,7 +24,11 @@ export function useMeasuredValue<TValue>(compute: MeasuredComputation<TValue>): 
       return undefined;
     }
     let isCurrent = true;
-    computeWithMeasurements(compute).then((value) => isCurrent && setLastValue(value), reportError);
+    computeWithMeasurements(compute).then((value) => {
+      if (isCurrent) {
+        setLastValue(value);
+      }
+    }, reportError);
     return () => {
       isCurrent = false;
     };

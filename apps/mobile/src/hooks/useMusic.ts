@@ -2,6 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import type { MusicTrack } from '../api/types';
 import { loadMusicUri } from '../state/musicFiles';
+import { LOCAL_FILE_QUERY_OPTIONS } from '../state/queryClient';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount, useServices } from './useAppContext';
 
@@ -19,14 +20,9 @@ export function useMusicUri(track: MusicTrack | undefined): UseQueryResult<strin
   const { files } = useServices();
 
   return useQuery({
+    ...LOCAL_FILE_QUERY_OPTIONS,
     queryKey: queryKeys.musicFile(track?.url),
     queryFn: track ? () => loadMusicUri({ api, files }, track.url) : skipToken,
-    staleTime: Infinity,
-    // The file may be on the phone already; if not, the download is repeated on reconnect.
-    networkMode: 'always',
-    refetchOnReconnect: true,
     retry: false,
-    // A URI is valid for one launch only.
-    meta: { isPersisted: false },
   });
 }

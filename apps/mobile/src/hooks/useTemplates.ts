@@ -7,6 +7,7 @@ import {
 
 import type { AccountApi } from '../api/accountApi';
 import type { TemplateFilter, TemplatePage, TemplateSummary } from '../api/types';
+import { listPageItems } from '../state/paging';
 import { queryKeys } from '../state/queryKeys';
 import { useAccount } from './useAppContext';
 import { GENERAL_CATEGORY_ID } from './useCategories';
@@ -30,10 +31,6 @@ function useFullFilter(filter: TemplateFilter): TemplateFilter {
   return { ...filter, language: filter.language ?? language };
 }
 
-function flattenPages({ pages }: InfiniteData<TemplatePage>): TemplateSummary[] {
-  return pages.flatMap((page) => page.items);
-}
-
 /** Returns the first page, which is persisted for use offline. */
 export function useTemplateRow(
   filter: TemplateFilter,
@@ -47,7 +44,7 @@ export function useTemplateRow(
     queryFn: () => api.listTemplates(fullFilter),
     initialPageParam: null,
     getNextPageParam: () => null,
-    select: flattenPages,
+    select: listPageItems,
     enabled: isEnabled,
   });
 }
@@ -75,7 +72,7 @@ async function fetchResultPage(
 
 function combinePages(data: InfiniteData<ResultPage>): TemplateResults {
   const { totalCount = 0, isFallback = false } = data.pages[0] ?? {};
-  return { items: flattenPages(data), totalCount, isFallback };
+  return { items: listPageItems(data), totalCount, isFallback };
 }
 
 /**

@@ -1,7 +1,7 @@
 /** Wraps `action` so that a call made while an earlier one is pending does nothing. */
-export function ignoreConcurrentCalls<Argument>(
-  action: (argument: Argument) => Promise<void>,
-): (argument: Argument) => Promise<void> {
+export function ignoreConcurrentCalls<TArgument>(
+  action: (argument: TArgument) => Promise<void>,
+): (argument: TArgument) => Promise<void> {
   let isPending = false;
   return async (argument) => {
     if (isPending) {

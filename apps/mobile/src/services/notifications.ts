@@ -16,6 +16,7 @@ import {
 import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
+import { serializeCalls } from './serializeCalls';
 import type { NotificationPermission, Notifications, Reminder } from './types';
 
 const CHANNEL_ID = 'festival-reminders';
@@ -71,7 +72,6 @@ function subscribeToTaps(listener: (occasionId: string) => void): () => void {
 }
 
 export function createNotifications(): Notifications {
-  let previousUpdate: Promise<unknown> = Promise.resolve();
   // Without a handler, a notification that is due while the app is open is dropped.
   setNotificationHandler({
     handleNotification: async () => ({
@@ -84,11 +84,7 @@ export function createNotifications(): Notifications {
   return {
     getPermission: async () => toPermission(await getPermissionsAsync()),
     requestPermission,
-    replaceReminders(reminders) {
-      const update = previousUpdate.then(() => replaceSchedule(reminders));
-      previousUpdate = Promise.allSettled([update]);
-      return update;
-    },
+    replaceReminders: serializeCalls(replaceSchedule),
     subscribeToTaps,
   };
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { BrandKit, BrandKitInput } from '../api/types';
 import {
   createEditingActions,
+  isOnServer,
   type EditableFormat,
   type EditableRecord,
   type EditingActions,
@@ -88,6 +89,12 @@ export function listBrandKits({ records }: Pick<BrandKitState, 'records'>): Bran
 export function findBrandKit({ records }: BrandKitState, id: string | null): BrandKit | null {
   const record = id === null ? undefined : records[id];
   return record && record.pendingChange !== 'delete' ? record.brandKit : null;
+}
+
+/** Returns true for a new kit that the server lacks, and so would refuse in another record. */
+export function isUnsentBrandKit({ records }: BrandKitState, id: string | null): boolean {
+  const record = id === null ? undefined : records[id];
+  return record?.pendingChange === 'save' && !isOnServer(record);
 }
 
 /** As on the server, the oldest kit replaces a default that is unset or deleted. */

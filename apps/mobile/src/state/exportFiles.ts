@@ -78,11 +78,11 @@ export function createExportFiles(
 
   async function trimFiles(): Promise<void> {
     await trimDirectory(files, directory, {
-      maxSpareByteLength: 0,
+      maxUnneededByteLength: 0,
       isNeeded: (path) => classifyFile(path) !== 'deleted',
     });
     await trimDirectory(files, directory, {
-      maxSpareByteLength: MAX_UPLOADED_BYTE_LENGTH,
+      maxUnneededByteLength: MAX_UPLOADED_BYTE_LENGTH,
       isNeeded: (path) => classifyFile(path) === 'needed',
     });
   }

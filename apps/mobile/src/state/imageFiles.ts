@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AccountApi } from '../api/accountApi';
 import type { FileStorage } from '../services/types';
+import { convertUrlToFileName, findOrDownloadFile } from './localFiles';
 import type { MediaUploads } from './mediaUploads';
-import { throwStorageError } from './storageError';
 import { ARTWORK_DIRECTORY, getMediaDirectory } from './storageKeys';
 
 /** Keeps each image that a design draws in the document directory, where it is never purged. */
@@ -34,7 +34,7 @@ function getDownloadUrl(source: ImageSource): string {
 }
 
 export function createImageFiles(dependencies: ImageFilesDependencies): ImageFiles {
-  const { userId, api, files, mediaUploads } = dependencies;
+  const { userId, mediaUploads } = dependencies;
   const usedPaths = new Set<string>();
   const loadsByPath = new Map<string, Promise<string>>();
 
@@ -44,19 +44,11 @@ export function createImageFiles(dependencies: ImageFilesDependencies): ImageFil
       : `${getMediaDirectory(userId)}/${source.mediaId}`;
   }
 
-  async function findOrDownload(url: string, path: string): Promise<string> {
-    const uri = await files.findFileUri(path);
-    if (uri) {
-      return uri;
-    }
-    const bytes = new Uint8Array(await api.downloadFile(url));
-    return files.writeFile(path, bytes).catch(throwStorageError);
-  }
-
   function loadFile(url: string, path: string): Promise<string> {
     usedPaths.add(path);
     const load =
-      loadsByPath.get(path) ?? findOrDownload(url, path).finally(() => loadsByPath.delete(path));
+      loadsByPath.get(path) ??
+      findOrDownloadFile(dependencies, url, path).finally(() => loadsByPath.delete(path));
     loadsByPath.set(path, load);
     return load;
   }
@@ -66,7 +58,7 @@ export function createImageFiles(dependencies: ImageFilesDependencies): ImageFil
   }
 
   function loadPrivateUri(url: string): Promise<string> {
-    return loadFile(url, `${getMediaDirectory(userId)}/${url.replace(/[^\w.-]/g, '_')}`);
+    return loadFile(url, `${getMediaDirectory(userId)}/${convertUrlToFileName(url)}`);
   }
 
   async function importMedia(uri: string): Promise<string> {

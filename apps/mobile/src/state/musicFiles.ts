@@ -1,8 +1,8 @@
 import type { FileStorage } from '../services/types';
 import { listVisibleDrafts } from './draftStore';
+import { convertUrlToFileName, findOrDownloadFile } from './localFiles';
 import { handlePrefetchError } from './prefetchError';
 import { queryKeys } from './queryKeys';
-import { throwStorageError } from './storageError';
 import type { SyncDependencies } from './sync/syncDependencies';
 
 type MusicDependencies = Pick<SyncDependencies, 'api' | 'drafts' | 'queryClient'> & {
@@ -11,21 +11,15 @@ type MusicDependencies = Pick<SyncDependencies, 'api' | 'drafts' | 'queryClient'
 
 /** `url` contains a hash of the audio, so a stored copy is never outdated. Accounts share it. */
 function getMusicPath(url: string): string {
-  return `music/${url.replace(/[^\w.-]/g, '_')}`;
+  return `music/${convertUrlToFileName(url)}`;
 }
 
 /** Returns the URI of the track's file in the document directory, after downloading it once. */
-export async function loadMusicUri(
-  { api, files }: Pick<MusicDependencies, 'api' | 'files'>,
+export function loadMusicUri(
+  dependencies: Pick<MusicDependencies, 'api' | 'files'>,
   url: string,
 ): Promise<string> {
-  const path = getMusicPath(url);
-  const uri = await files.findFileUri(path);
-  if (uri) {
-    return uri;
-  }
-  const bytes = new Uint8Array(await api.downloadFile(url));
-  return files.writeFile(path, bytes).catch(throwStorageError);
+  return findOrDownloadFile(dependencies, url, getMusicPath(url));
 }
 
 /**

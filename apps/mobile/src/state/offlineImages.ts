@@ -27,7 +27,11 @@ type OfflineImagesDependencies = SyncDependencies & {
 };
 
 /** For each of artwork and photos: what the images that nothing names any more may take. */
-const MAX_SPARE_BYTE_LENGTH = 20 * MEGABYTE;
+const MAX_UNNEEDED_BYTE_LENGTH = 20 * MEGABYTE;
+
+function parseMediaPaths(paths: (string | null)[]): ImageSource[] {
+  return paths.flatMap((path) => (path ? parseMediaPath(path) : []));
+}
 
 export function createOfflineImages(dependencies: OfflineImagesDependencies): OfflineImages {
   const { userId, files, imageFiles, brandKits, drafts, exports, templates } = dependencies;
@@ -47,13 +51,11 @@ export function createOfflineImages(dependencies: OfflineImagesDependencies): Of
     const thumbnailUrls = listVisibleRecords(exports.getState().records).map(
       ({ item }) => item.thumbnailUrl,
     );
-    const toSources = (paths: (string | null)[]): ImageSource[] =>
-      paths.flatMap((path) => (path ? parseMediaPath(path) : []));
     const sources = [
-      ...toSources(logoPaths),
+      ...parseMediaPaths(logoPaths),
       ...draftSources,
       ...templateSources,
-      ...toSources(thumbnailUrls),
+      ...parseMediaPaths(thumbnailUrls),
     ];
     return new Map(sources.map((source) => [imageFiles.getPath(source), source]));
   }
@@ -67,7 +69,8 @@ export function createOfflineImages(dependencies: OfflineImagesDependencies): Of
 
   /** Repeats until nothing is missing, because a sync can add drafts meanwhile. */
   async function downloadUntilComplete(): Promise<void> {
-    const paths = (settledPaths ??= new Set(await listStoredPaths()));
+    settledPaths ??= new Set(await listStoredPaths());
+    const paths = settledPaths;
     const missingImages = [...(await listNeededImages())].filter(([path]) => !paths.has(path));
     for (const [path, source] of missingImages) {
       await imageFiles.loadUri(source).catch(handlePrefetchError);
@@ -87,16 +90,19 @@ export function createOfflineImages(dependencies: OfflineImagesDependencies): Of
     const neededImages = await listNeededImages();
     for (const directory of directories) {
       await trimDirectory(files, directory, {
-        maxSpareByteLength: MAX_SPARE_BYTE_LENGTH,
+        maxUnneededByteLength: MAX_UNNEEDED_BYTE_LENGTH,
         isNeeded: (path) => neededImages.has(path) || imageFiles.usedPaths.has(path),
       });
     }
     settledPaths = undefined;
   }
 
-  return {
-    downloadMissing: () =>
-      (activePass ??= downloadUntilComplete().finally(() => (activePass = null))),
-    trimUnneeded,
-  };
+  function downloadMissing(): Promise<void> {
+    activePass ??= downloadUntilComplete().finally(() => {
+      activePass = null;
+    });
+    return activePass;
+  }
+
+  return { downloadMissing, trimUnneeded };
 }

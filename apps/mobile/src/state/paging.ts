@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 export type Paging = {
   /** The next page failed or waits for a connection. */
@@ -7,6 +7,10 @@ export type Paging = {
   isPageExpected: boolean;
   loadNextPage: () => void;
 };
+
+export function listPageItems<TItem>({ pages }: InfiniteData<{ items: TItem[] }>): TItem[] {
+  return pages.flatMap((page) => page.items);
+}
 
 export function getPaging(query: UseInfiniteQueryResult): Paging {
   const { isPending, isPaused, hasNextPage, isFetchingNextPage } = query;

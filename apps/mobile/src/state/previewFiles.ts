@@ -1,23 +1,25 @@
 import { Image } from 'expo-image';
 
 import type { FileStorage, Services } from '../services/types';
+import { convertUrlToFileName } from './localFiles';
 import { PREVIEW_DIRECTORY } from './storageKeys';
 import { MEGABYTE, trimDirectory } from './trimDirectory';
 
-// The system can purge expo-image's disk cache, and on iOS its entries expire after a week.
-
-const MAX_SPARE_BYTE_LENGTH = 20 * MEGABYTE;
+const MAX_UNNEEDED_BYTE_LENGTH = 20 * MEGABYTE;
 
 /** A preview's `url` contains a hash of its content, so a stored copy is never outdated. */
 function getPreviewPath(url: string): string {
-  return `${PREVIEW_DIRECTORY}/${url.replace(/[^\w.-]/g, '_')}`;
+  return `${PREVIEW_DIRECTORY}/${convertUrlToFileName(url)}`;
 }
 
 export function findPreviewUri(files: FileStorage, url: string): Promise<string | null> {
   return files.findFileUri(getPreviewPath(url));
 }
 
-/** Keeps a copy of the preview at `url`. Takes it from expo-image's cache if it is there. */
+/**
+ * Copies the preview at `url` to the document directory, from expo-image's disk cache if it is
+ * there. The system can purge that cache, and on iOS its entries expire after a week.
+ */
 export async function keepPreview({ files, http }: Services, url: string): Promise<void> {
   if (await findPreviewUri(files, url)) {
     return;
@@ -45,7 +47,7 @@ function listUrls(data: unknown): string[] {
 export function trimPreviews(files: FileStorage, cachedLists: unknown[]): Promise<void> {
   const neededPaths = new Set(listUrls(cachedLists).map(getPreviewPath));
   return trimDirectory(files, PREVIEW_DIRECTORY, {
-    maxSpareByteLength: MAX_SPARE_BYTE_LENGTH,
+    maxUnneededByteLength: MAX_UNNEEDED_BYTE_LENGTH,
     isNeeded: (path) => neededPaths.has(path),
   });
 }

@@ -21,6 +21,16 @@ const MAX_PERSISTED_LIST_COUNT = 30;
 /** Release 1.0.0 cached the brand kits under this key. `migrateCachedBrandKits` reads it. */
 export const LEGACY_BRAND_KITS_KEY = 'brandKits';
 
+/** For a query whose data is the URI of a local file. */
+export const LOCAL_FILE_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  // The file may be on the phone already; if not, the download is repeated on reconnect.
+  networkMode: 'always',
+  refetchOnReconnect: true,
+  // A URI is valid for one launch only.
+  meta: { isPersisted: false },
+} as const;
+
 export function shouldRetry(failureCount: number, error: Error): boolean {
   return failureCount < MAX_RETRY_COUNT && isTransientError(error);
 }

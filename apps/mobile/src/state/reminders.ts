@@ -28,8 +28,8 @@ export function hasAnyReminder({ includesObserved, overrides }: ReminderSettings
 /** Returns `REMINDER_HOUR` on the day before `date`, in the phone's time zone. */
 function getTriggerTime(date: CalendarDate): number {
   const day = new Date(date);
-  const eve = day.getUTCDate() - 1;
-  return new Date(day.getUTCFullYear(), day.getUTCMonth(), eve, REMINDER_HOUR).getTime();
+  const previousDay = day.getUTCDate() - 1;
+  return new Date(day.getUTCFullYear(), day.getUTCMonth(), previousDay, REMINDER_HOUR).getTime();
 }
 
 function createReminder({ id, name, isDateApproximate }: Occasion, date: CalendarDate): Reminder {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listImageSources, migrateDocument, type ImageSource } from '@toran/design';
 
 import type { Template } from '../api/types';
+import { serializeCalls } from '../services/serializeCalls';
 import { createRecordStorage, type RecordFormat } from './records/recordStorage';
 import { getAccountStorageKey } from './storageKeys';
 
@@ -41,7 +42,6 @@ const TEMPLATE_FORMAT: RecordFormat<TemplateRecord> = {
 export function createTemplateCache(userId: string): TemplateCache {
   const storage = createRecordStorage(userId, TEMPLATE_FORMAT);
   const indexKey = getAccountStorageKey(userId, 'templateIndex');
-  let previousUpdate: Promise<unknown> = Promise.resolve();
 
   /** Most recently viewed first. An unreadable index is rebuilt from the templates. */
   async function readIndex(): Promise<IndexEntry[]> {
@@ -55,18 +55,14 @@ export function createTemplateCache(userId: string): TemplateCache {
   }
 
   /** Updates never overlap, because each reads the index and writes it back. */
-  function updateIndex(update: (entries: IndexEntry[]) => IndexEntry[]): Promise<void> {
-    const currentUpdate = previousUpdate.then(async () => {
-      const previousEntries = await readIndex();
-      const entries = update(previousEntries).slice(0, MAX_CACHED_TEMPLATE_COUNT);
-      const keptIds = new Set(entries.map(({ id }) => id));
-      const evictedEntries = previousEntries.filter(({ id }) => !keptIds.has(id));
-      await Promise.all(evictedEntries.map(({ id }) => storage.removeRecord(id)));
-      await AsyncStorage.setItem(indexKey, JSON.stringify(entries));
-    });
-    previousUpdate = Promise.allSettled([currentUpdate]);
-    return currentUpdate;
-  }
+  const updateIndex = serializeCalls(async (update: (entries: IndexEntry[]) => IndexEntry[]) => {
+    const previousEntries = await readIndex();
+    const entries = update(previousEntries).slice(0, MAX_CACHED_TEMPLATE_COUNT);
+    const keptIds = new Set(entries.map(({ id }) => id));
+    const evictedEntries = previousEntries.filter(({ id }) => !keptIds.has(id));
+    await Promise.all(evictedEntries.map(({ id }) => storage.removeRecord(id)));
+    await AsyncStorage.setItem(indexKey, JSON.stringify(entries));
+  });
 
   return {
     readTemplate: async (id) => (await storage.readRecord(id))?.template ?? null,

@@ -4,7 +4,7 @@ export const MEGABYTE = 1024 * 1024;
 
 type TrimOptions = {
   /** How much the files that are not needed may take together. */
-  maxSpareByteLength: number;
+  maxUnneededByteLength: number;
   isNeeded: (path: string) => boolean;
 };
 
@@ -12,15 +12,15 @@ type TrimOptions = {
 export async function trimDirectory(
   files: FileStorage,
   directory: string,
-  { maxSpareByteLength, isNeeded }: TrimOptions,
+  { maxUnneededByteLength, isNeeded }: TrimOptions,
 ): Promise<void> {
   const entries = await files.listFiles(directory);
-  let spareByteLength = 0;
+  let unneededByteLength = 0;
   for (const entry of entries.sort((left, right) => right.modifiedAt - left.modifiedAt)) {
     const path = `${directory}/${entry.name}`;
     if (!isNeeded(path)) {
-      spareByteLength += entry.byteLength;
-      if (spareByteLength > maxSpareByteLength) {
+      unneededByteLength += entry.byteLength;
+      if (unneededByteLength > maxUnneededByteLength) {
         await files.deletePath(path);
       }
     }

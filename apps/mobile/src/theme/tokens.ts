@@ -67,7 +67,6 @@ export const shadows = {
 /** In milliseconds. */
 export const durations = {
   selectionChange: 160,
-  screenTransition: 260,
   sheetTransition: 300,
   skeletonLoop: 1200,
 } as const;

@@ -22,7 +22,7 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
-export function convertDigitsToAscii(text: string): string {
+function convertDigitsToAscii(text: string): string {
   return text.replace(/\p{Nd}/gu, convertDigit);
 }
 

@@ -5,7 +5,7 @@ import { renderApp } from '../renderApp';
 
 const DAY_MS = 86_400_000;
 
-export function readUser({ values }) {
+function readUser({ values }) {
   return JSON.parse(values.session).state.user;
 }
 

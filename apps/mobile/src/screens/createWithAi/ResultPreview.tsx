@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { CANVAS_WIDTH } from '@toran/design';
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AiJobSummary } from '../../api/types';
@@ -8,33 +9,46 @@ import { Icon } from '../../components/controls/Icon';
 import { BrandLayers } from '../../components/poster/BrandLayers';
 import { CanvasFrame } from '../../components/poster/CanvasFrame';
 import { ThumbnailOutline } from '../../components/poster/ThumbnailOutline';
+import { Skeleton } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useActiveBrandKit } from '../../hooks/useBrandKits';
-import { LOCAL_FILE_QUERY_OPTIONS } from '../../hooks/useImageUri';
+import { LOCAL_FILE_QUERY_OPTIONS } from '../../state/queryClient';
 import { queryKeys } from '../../state/queryKeys';
 import { colors, durations } from '../../theme/tokens';
 
-type ResultImageProps = { url: string };
+type ResultImageProps = {
+  url: string;
+  /** Drawn over the image, once its file is on the phone. */
+  children?: ReactNode;
+};
 
 /** Fills its parent. */
-export function ResultImage({ url }: ResultImageProps) {
+export function ResultImage({ url, children }: ResultImageProps) {
   const { imageFiles } = useAccount();
   const { data: uri, isError } = useQuery({
     ...LOCAL_FILE_QUERY_OPTIONS,
     queryKey: queryKeys.imageFile(url),
     queryFn: () => imageFiles.loadPrivateUri(url),
   });
-  return uri ? (
-    <Image
-      source={{ uri }}
-      recyclingKey={uri}
-      style={StyleSheet.absoluteFill}
-      transition={durations.selectionChange}
-    />
-  ) : (
+  if (uri) {
+    return (
+      <>
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          style={StyleSheet.absoluteFill}
+          transition={durations.selectionChange}
+        />
+        {children}
+      </>
+    );
+  }
+  return isError ? (
     <View className="absolute inset-0 items-center justify-center">
-      {isError && <Icon name="media-image" size={28} color="outlineInput" />}
+      <Icon name="media-image" size={28} color="outlineInput" />
     </View>
+  ) : (
+    <Skeleton style={StyleSheet.absoluteFill} />
   );
 }
 
@@ -49,9 +63,14 @@ export function ResultPreview({ job, resultIndex, width }: ResultPreviewProps) {
   const scale = width / CANVAS_WIDTH;
   return (
     <View className="overflow-hidden rounded-thumbnail">
-      <CanvasFrame aspect={aspect} scale={scale} backgroundColor={colors.outline}>
-        {url !== undefined && <ResultImage url={url} />}
-        {overlay && <BrandLayers overlay={overlay} brand={brand} aspect={aspect} scale={scale} />}
+      <CanvasFrame aspect={aspect} scale={scale} backgroundColor={colors.surfaceInset}>
+        {url !== undefined && (
+          <ResultImage url={url}>
+            {overlay && (
+              <BrandLayers overlay={overlay} brand={brand} aspect={aspect} scale={scale} />
+            )}
+          </ResultImage>
+        )}
       </CanvasFrame>
       <ThumbnailOutline />
     </View>

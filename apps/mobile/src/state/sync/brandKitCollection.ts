@@ -27,7 +27,7 @@ export function createBrandKitCollection(
     return {
       changes: [...listed, ...deleted],
       nextCursor: null,
-      savePosition: () => updateDeviceState(deviceState, { hasBrandKitList: true }),
+      saveCheckpoint: () => updateDeviceState(deviceState, { hasBrandKitList: true }),
     };
   }
 

@@ -30,7 +30,7 @@ export type Sync = {
   syncDesign: (designId: string) => Promise<DesignSyncResult>;
 };
 
-/** An edit was saved while the design was being sent, on each of this many attempts. */
+/** `syncDesign` tries again if an edit was saved while the design was being sent. */
 const MAX_DESIGN_ATTEMPT_COUNT = 3;
 
 export function createSync(dependencies: SyncDependencies): Sync {
@@ -74,12 +74,14 @@ export function createSync(dependencies: SyncDependencies): Sync {
   }
 
   async function run(options: QueueOptions): Promise<void> {
-    if (activeRunCount++ === 0) {
+    activeRunCount += 1;
+    if (activeRunCount === 1) {
       status.setState({ isSyncing: true, sentCount: 0 });
     }
     const errors = await runQueues(options);
+    activeRunCount -= 1;
     status.setState(({ runFailure }) => ({
-      isSyncing: --activeRunCount > 0,
+      isSyncing: activeRunCount > 0,
       runFailure: errors.length > 0 ? createFailure(errors.at(-1), runFailure) : null,
     }));
   }

@@ -4,9 +4,9 @@ import type { ReportProgress, WriteOptions } from '../../api/accountApi';
 import { hasErrorCode } from '../../api/apiError';
 import type { Design, DesignInput } from '../../api/types';
 import { assertDocumentSize } from '../../validation/documentSize';
+import { isUnsentBrandKit } from '../brandKitStore';
 import { updateDeviceState } from '../deviceStateStore';
 import { DRAFT_FORMAT, type DraftRecord } from '../draftStorage';
-import { isOnServer } from '../records/editableRecords';
 import { createEditableCollection } from './editableCollection';
 import type { SyncDependencies } from './syncDependencies';
 import type { ChangePage, SyncedCollection } from './syncedCollection';
@@ -38,13 +38,8 @@ export function createDesignCollection(
         convertRecord: () => convertServerDesign(design),
       })),
       nextCursor: page.nextCursor,
-      savePosition: () => updateDeviceState(deviceState, { syncCursor: page.syncCursor }),
+      saveCheckpoint: () => updateDeviceState(deviceState, { syncCursor: page.syncCursor }),
     };
-  }
-
-  function isWaiting({ design: { brandKitId } }: DraftRecord): boolean {
-    const brandKit = brandKitId === null ? undefined : brandKits.getState().records[brandKitId];
-    return brandKit?.pendingChange === 'save' && !isOnServer(brandKit);
   }
 
   async function saveDesign(design: DesignInput, writeOptions: WriteOptions): Promise<Design> {
@@ -86,7 +81,7 @@ export function createDesignCollection(
       writeRecord,
     }),
     fetchChanges,
-    isWaiting,
+    isWaiting: ({ design }) => isUnsentBrandKit(brandKits.getState(), design.brandKitId),
     sendDeletion: api.deleteDesign,
   };
 }

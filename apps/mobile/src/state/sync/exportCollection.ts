@@ -21,7 +21,7 @@ export function createExportCollection(
         convertRecord: () => convertServerExport(item),
       })),
       nextCursor: page.nextCursor,
-      savePosition: () => updateDeviceState(deviceState, { exportCursor: page.syncCursor }),
+      saveCheckpoint: () => updateDeviceState(deviceState, { exportCursor: page.syncCursor }),
     };
   }
 

@@ -1,10 +1,12 @@
 import { hasErrorCode, isTransientError } from '../../api/apiError';
 import { describeError } from '../../i18n/describeError';
+import { serializeCalls } from '../../services/serializeCalls';
+import { isUnsentBrandKit } from '../brandKitStore';
 import { updateDeviceState, type Preferences } from '../deviceStateStore';
 import { applyProfile } from '../profile';
 import { isOnServer } from '../records/editableRecords';
 import { showToast } from '../toastStore';
-import { serializeCalls, type SyncQueue } from './recordQueue';
+import type { SyncQueue } from './recordQueue';
 import type { SyncDependencies } from './syncDependencies';
 
 /** Returns a function that sends the pending preferences. A refusal drops them, and says why. */
@@ -19,18 +21,15 @@ export function createPreferenceQueue(dependencies: SyncDependencies): SyncQueue
     return isKnown ? preferences : otherPreferences;
   }
 
-  function isWaiting({ defaultBrandKitId }: Preferences): boolean {
-    const brandKit = brandKits.getState().records[defaultBrandKitId ?? ''];
-    return brandKit?.pendingChange === 'save' && !isOnServer(brandKit);
-  }
-
   return serializeCalls(async () => {
     const preferences = deviceState.getState().pendingPreferences;
     if (preferences === null) {
       return;
     }
     const { defaultBrandKitId } = preferences;
-    const remainingPreferences = isWaiting(preferences) ? { defaultBrandKitId } : null;
+    const remainingPreferences = isUnsentBrandKit(brandKits.getState(), defaultBrandKitId ?? null)
+      ? { defaultBrandKitId }
+      : null;
     const changes = omitUnknownBrandKit(preferences);
     const hasChanges = Object.keys(changes).length > 0;
     if (!hasChanges && remainingPreferences) {

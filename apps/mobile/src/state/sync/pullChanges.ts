@@ -36,11 +36,11 @@ export async function pullChanges<TRecord>(
       }
     });
     await storeChanges(collection.store, changes);
-    // The position stays before a change that is not on disk, so that a later pull repeats it.
+    // The checkpoint stays before a change that is not on disk, so that a later pull repeats it.
     const isStored = unreadableIds.length + collection.store.getState().unstoredIds.length === 0;
-    // A sign-out aborts `signal` and then resets the position.
+    // A sign-out aborts `signal` and then resets the checkpoint.
     if (isStored && !signal.aborted) {
-      await page.savePosition();
+      await page.saveCheckpoint();
     }
     cursor = page.nextCursor ?? undefined;
   } while (cursor !== undefined);

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import { hasErrorCode } from '../../api/apiError';
 import { reportError } from '../../services/crashReporting';
+import { serializeCalls } from '../../services/serializeCalls';
 import type { SyncedRecord } from '../records/recordStore';
 import { pullChanges, storeChanges } from './pullChanges';
 import type { SyncedCollection } from './syncedCollection';
@@ -26,16 +27,6 @@ export type SyncQueue = (options: QueueOptions) => Promise<void>;
 /** The server's version of a record is that of a newer release, so an edit must not replace it. */
 class NewerReleaseError extends Error {
   readonly code = 'updateRequired';
-}
-
-/** Returns a function whose calls never overlap: each starts when the previous one has settled. */
-export function serializeCalls(syncOnce: SyncQueue): SyncQueue {
-  let previousRun: Promise<unknown> = Promise.resolve();
-  return (options) => {
-    const run = previousRun.then(() => syncOnce(options));
-    previousRun = Promise.allSettled([run]);
-    return run;
-  };
 }
 
 /** Returns a function that receives the server's changes to `collection`, and then sends its own. */
@@ -77,7 +68,7 @@ export function createRecordQueue<TRecord extends SyncedRecord>(
     const isDue = (failure: RecordFailure | undefined): boolean =>
       retriesAll || !failure || (failure.retryAt !== null && failure.retryAt <= Date.now());
     return Object.entries(store.getState().records)
-      .filter(([id, record]) => record.pendingChange && id === (onlyId ?? id))
+      .filter(([id, record]) => record.pendingChange && (onlyId === undefined || id === onlyId))
       .filter(([, record]) => record.pendingChange === 'delete' || !collection.isWaiting(record))
       .map(([id]) => id)
       .filter((id) => isDue(findFailure(id)));
@@ -129,7 +120,7 @@ export function createRecordQueue<TRecord extends SyncedRecord>(
     }
   }
 
-  return serializeCalls(async (options) => {
+  return serializeCalls(async (options: QueueOptions) => {
     await store.getState().retryWrites().catch(reportError);
     if (!options.pullsAlways && listDueIds(options).length === 0) {
       return;

@@ -10,7 +10,7 @@ export type ChangePage<TRecord> = {
   changes: RemoteChange<TRecord>[];
   nextCursor: string | null;
   /** Records that this page and those before it are on the phone. */
-  savePosition: () => Promise<void>;
+  saveCheckpoint: () => Promise<void>;
 };
 
 /** What the queue needs to know about one kind of record. */
@@ -19,7 +19,7 @@ export type SyncedCollection<TRecord> = {
   store: RecordStore<TRecord>;
   /** Differs for each pending version of a record. */
   getChangeKey: (record: TRecord) => string;
-  /** Without `cursor`, starts after the saved position. */
+  /** Without `cursor`, starts after the saved checkpoint. */
   fetchChanges: (cursor?: string) => Promise<ChangePage<TRecord>>;
   /** Returns the local changes that follow from the server's version of `id`. */
   mergeRecord: (id: string, remote: TRecord | null) => RecordChange<TRecord>[];
