@@ -14,6 +14,8 @@ type ContactColors = { iconColor: Color; textColor: Color };
 const PHONE_FONT_SIZE = 30;
 const ICON_SIZE = 28;
 const ICON_GAP = 10;
+/** Separates the icons of stacked lines. */
+const MIN_ICON_MARGIN = 4;
 const ICON_PATH_SIZE = 24;
 
 const ICON_PATHS: Record<ContactField, string> = {
@@ -39,14 +41,15 @@ export function measureContact(context: OverlayContext, item: ContactItem): numb
 /** Draws the icon and the text of `item` from the left edge of `box`. */
 export function createContactLayers(item: ContactItem, box: Box, colors: ContactColors): Layer[] {
   const textOffset = ICON_SIZE + ICON_GAP;
+  const iconSize = Math.min(ICON_SIZE, box.height - MIN_ICON_MARGIN);
   const data = ICON_PATHS[item.field];
   return [
     createShapeLayer({
       id: `brand-${item.field}-icon`,
-      x: box.x,
-      y: box.y + (box.height - ICON_SIZE) / 2,
-      width: ICON_SIZE,
-      height: ICON_SIZE,
+      x: box.x + (ICON_SIZE - iconSize) / 2,
+      y: box.y + (box.height - iconSize) / 2,
+      width: iconSize,
+      height: iconSize,
       geometry: { kind: 'path', data, width: ICON_PATH_SIZE, height: ICON_PATH_SIZE },
       fill: item.field === 'phone' ? { kind: 'solid', color: colors.iconColor } : null,
       stroke: { color: colors.iconColor, width: 2 },

@@ -154,6 +154,35 @@ test.each(OVERLAY_CASES)('$style at $aspect clips no field of maximum length', (
   }
 });
 
+test.each(OVERLAY_CASES)(
+  '$style at $aspect keeps a long e-mail address and website legible',
+  (overlayCase) => {
+    const brand = {
+      ...LONGEST_BRAND,
+      email: 'reservations.and.catering@srivenkateswaramahalakshmi.example',
+      website: 'https://srivenkateswaramahalakshmi.example/branches/madurai/weekend-menu',
+    };
+
+    const fontSizes = resolveLayers(brand, overlayCase)
+      .filter(({ id }) => ['brand-email', 'brand-website'].includes(id))
+      .map((layer) => layoutText(layer, measureShapedText).fontSize);
+
+    expect(Math.min(...fontSizes)).toBeGreaterThan(14);
+  },
+);
+
+test.each(OVERLAY_CASES)(
+  '$style at $aspect shows a typical e-mail address beside the website',
+  (overlayCase) => {
+    const layers = resolveLayers(TYPICAL_BRAND, overlayCase);
+
+    const [email, website] = ['brand-email', 'brand-website'].map((layerId) =>
+      layers.find(({ id }) => id === layerId),
+    );
+    expect(email.y).toBe(website.y);
+  },
+);
+
 test('a field of white space is hidden', () => {
   expect(resolveLayers({ ...TYPICAL_BRAND, tagline: ' \n' })).toEqual(
     resolveLayers({ ...TYPICAL_BRAND, tagline: null }),
