@@ -26,19 +26,15 @@ const HIDDEN_SELECTOR = '[aria-hidden=true]';
 function listControlFaults(root: Element, hiddenSelector: string): string[] {
   const MIN_TARGET_SIZE = 44;
   const ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
-  const selector = [
-    'input',
-    'textarea',
-    '[tabindex="0"]',
-    ...ROLES.map((role) => `[role=${role}]`),
-  ];
+  const ELEMENT_SELECTOR = 'button, input, textarea';
+  const selector = [ELEMENT_SELECTOR, '[tabindex="0"]', ...ROLES.map((role) => `[role=${role}]`)];
 
   return [...root.querySelectorAll<HTMLElement>(selector.join())]
     .filter((control) => control.checkVisibility() && !control.closest(hiddenSelector))
     .flatMap((control) => {
       const { offsetWidth, offsetHeight, ariaLabel, textContent } = control;
       const name = ariaLabel ?? textContent;
-      if (!control.matches('[role], input, textarea')) {
+      if (!control.matches(`[role], ${ELEMENT_SELECTOR}`)) {
         return [`"${name}" has no role`];
       }
       // WCAG exempts a link inside a sentence.

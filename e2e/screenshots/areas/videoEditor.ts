@@ -83,6 +83,9 @@ export const VIDEO_EDITOR: Area = {
       app.network.fail('GET /music');
       await captureMusicSheet(app, 'error', 'common.loadFailed.title');
       await app.network.setOnline(false);
+      // The failed list is requested again when its tab reopens.
+      await app.press('video.tabs.effects', 'tab');
+      await app.press('video.tabs.music', 'tab');
       await captureMusicSheet(app, 'offline', 'common.offline.body');
       await app.capture('videoEditor-offline');
     },

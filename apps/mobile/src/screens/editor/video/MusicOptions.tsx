@@ -11,6 +11,7 @@ import { formatTime } from '../../../components/video/formatTime';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useProfile } from '../../../hooks/useProfile';
 import { getTrackTitle } from '../../../i18n/names';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { useEditor } from '../useEditor';
 import { AudioTrimmer } from './AudioTrimmer';
 import { MusicSheet } from './MusicSheet';
@@ -73,7 +74,11 @@ export function MusicOptions() {
               ? getTrackTitle(track)
               : t(status === 'none' ? 'video.music.none' : 'video.music.title')}
           </Text>
-          <Text variant="caption" color={hasWarning ? 'accentText' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            color={hasWarning ? 'accentText' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {describeMusic()}
           </Text>
         </View>

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { BottomPanel } from './BottomPanel';
 import { DurationOptions } from './DurationOptions';
 import { EffectOptions, TransitionOptions } from './MotionOptions';
@@ -37,7 +38,11 @@ function Tab({ name, isSelected, onPress }: TabProps) {
       onPress={onPress}
     >
       <View className={`border-b-2 py-1 ${isSelected ? 'border-accent' : 'border-transparent'}`}>
-        <Text variant="label" color={isSelected ? 'textPrimary' : 'textTertiary'}>
+        <Text
+          variant="label"
+          color={isSelected ? 'textPrimary' : 'textTertiary'}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t(`video.tabs.${name}`)}
         </Text>
       </View>
