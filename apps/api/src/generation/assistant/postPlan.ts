@@ -26,7 +26,11 @@ export function getPlanDayCount({ tokens }: Message): number {
   const ids = tokens
     .flatMap(({ tags, innerTags = [] }) => [...tags, ...innerTags])
     .map(({ id }) => id);
-  if (tokens.some((token) => hasId(token, 'unit', ['month']))) {
+  if (
+    tokens.some(
+      (token) => hasId(token, 'unit', ['month']) || hasId(token, 'calendar', ['thisMonth']),
+    )
+  ) {
     return 30;
   }
   if (ids.includes('today')) {

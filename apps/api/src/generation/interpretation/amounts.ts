@@ -26,8 +26,8 @@ export type Amount = Span & {
 
 const CARATS = [14, 18, 22, 24];
 const MIN_RATE = 100;
-/** A larger number before "kg" is a price, since no shop advertises a tonne. */
-const MAX_WEIGHT = 999;
+/** A larger number before "kg" or "month" is a price. */
+const MAX_QUANTITY = 999;
 const MIN_LISTED_RATE = 20;
 const MAX_RANGE_RATIO = 20;
 const MAX_LEADING_CURRENCY_LENGTH = 3;
@@ -55,7 +55,8 @@ function leadsNextNumber(tokens: Token[], index: number): boolean {
     currency.key.length <= MAX_LEADING_CURRENCY_LENGTH &&
     !currency.key.startsWith('/');
   const isQuantity =
-    findTag(tokens[index + 2], 'unit') && !hasId(tokens[index + 2], 'unit', MULTIPLIERS);
+    (findTag(tokens[index + 2], 'unit') && !hasId(tokens[index + 2], 'unit', MULTIPLIERS)) ||
+    (Number(getNumber(next)) < MIN_LISTED_RATE && Number(getNumber(tokens[index - 1])) >= MIN_RATE);
   return (
     canLead &&
     isAvailable(next) &&
@@ -75,7 +76,7 @@ function isRateOfGoods(tokens: Token[], index: number, value: number): boolean {
   const isInList = tokens.some((_, other) => other !== index && isBeforeRateUnit(tokens, other));
   return (
     isBeforeRateUnit(tokens, index) &&
-    (hasTag(previous, 'product') || isUnknownWord(previous)) &&
+    (hasTag(previous, 'product', 'style') || isUnknownWord(previous)) &&
     !hasClass(tokens[index + 2], 'measure', 'preposition', 'postposition', 'price', 'only') &&
     !tokens.some((token) => hasClass(token, 'currency')) &&
     value >= (isInList ? MIN_LISTED_RATE : MIN_RATE)
@@ -91,14 +92,14 @@ function isRate(tokens: Token[], index: number, value: number): boolean {
     value >= MIN_RATE &&
     hasClass(tokens[index - 1], 'price', 'salary') &&
     hasId(unit, 'unit', ['kg', 'litre', 'day', 'month', 'year']);
-  const isTooHeavy = value > MAX_WEIGHT && hasId(unit, 'unit', ['kg']);
+  const isTooLarge = value > MAX_QUANTITY && hasId(unit, 'unit', ['kg', 'month']);
   const isMarketRate =
     value >= MIN_RATE &&
     hasClass(unit, 'rateUnit') &&
     tokens.some((token) => hasTopic(token, 'rates'));
   return (
     !isPriceNext &&
-    (isMarketRate || isNamedRate || isTooHeavy || isRateOfGoods(tokens, index, value))
+    (isMarketRate || isNamedRate || isTooLarge || isRateOfGoods(tokens, index, value))
   );
 }
 

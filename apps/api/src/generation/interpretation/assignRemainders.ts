@@ -27,27 +27,23 @@ export function assignRemainders(
   deals: Deal[],
   topic: PosterTopic,
 ): Assignment {
-  const remainders = splitVerbatim(tokens, listRemainders(tokens), isStatement(topic)).flatMap(
-    (remainder) => (isStatement(topic) ? remainder : splitLeadingPerk(remainder)),
-  );
+  const conditionalFigures = figures.filter(({ isConditional }) => isConditional);
+  const clauses = listRemainders(tokens);
+  // A conditional figure needs its whole clause.
+  const isDivisible = isStatement(topic) || conditionalFigures.length === 0;
+  const remainders = isDivisible ? splitVerbatim(tokens, clauses, isStatement(topic)) : clauses;
   if (isStatement(topic)) {
     // A figure stays in its sentence, and is also shown on its own.
     return { ...classifyDetails(remainders, topic, false), offers: figures, deals, conditions: [] };
   }
-  const conditionalFigures = figures.filter(({ isConditional }) => isConditional);
   const plainFigures = figures.filter(({ isConditional }) => !isConditional);
-  const parts = remainders.flatMap((remainder) =>
-    splitLeadingGoods(tokens, conditionalFigures, remainder),
-  );
+  const parts = remainders
+    .flatMap(splitLeadingPerk)
+    .flatMap((remainder) => splitLeadingGoods(tokens, conditionalFigures, remainder));
   const conditional = parts.filter(
     (remainder) => listFiguresIn(conditionalFigures, remainder).length > 0,
   );
-  const plain = parts
-    .filter((remainder) => !conditional.includes(remainder))
-    // A sentence with a conditional figure is already shown in parts.
-    .map((remainder) =>
-      conditional.length > 0 ? { ...remainder, continuesSentence: false } : remainder,
-    );
+  const plain = parts.filter((remainder) => !conditional.includes(remainder));
 
   const tiers = pairTiers(plainFigures, conditional);
   const tieredOffers = plainFigures.map((offer) => applyLabel(offer, tiers.get(offer)));

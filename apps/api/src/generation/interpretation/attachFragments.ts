@@ -7,7 +7,7 @@ import type { Schedule } from './schedules';
 import { hasClass, isContent, type Phrase, type Span, type Token } from './tokens';
 import type { PosterTopic } from './topics';
 
-type Parts = Assignment & { schedules: Schedule[]; contacts: Contact[] };
+export type Parts = Assignment & { schedules: Schedule[]; contacts: Contact[] };
 
 const MAX_PURPOSE_WORD_COUNT = 5;
 
@@ -15,7 +15,7 @@ const MAX_PURPOSE_WORD_COUNT = 5;
 function isContactPurpose(tokens: Token[], remark: Phrase, contact: Span): boolean {
   const span = locatePhrase(tokens, remark);
   const isPurpose =
-    countWords(remark) === 1 ||
+    (countWords(remark) === 1 && !hasClass(tokens[Number(span?.start) - 1], 'currency')) ||
     hasClass(remark[0], 'call', 'whatsapp') ||
     (remark[0]?.key === 'for' && tokens[Number(span?.start) - 1]?.kind === 'break') ||
     hasClass(remark.at(-1), 'purpose') ||
@@ -41,11 +41,10 @@ export function attachFragments(
 
   function takeWords(words: Phrase = []): Phrase {
     remarks = remarks
-      .map((remark) =>
-        words.length > 0 && remark[0] === words[0]
-          ? trimPhrase(remark.slice(words.length))
-          : remark,
-      )
+      .map((remark) => {
+        const rest = remark.filter((word) => !words.includes(word));
+        return rest.length < remark.length ? trimPhrase(rest) : remark;
+      })
       .filter((remark) => remark.some(isContent));
     return words;
   }

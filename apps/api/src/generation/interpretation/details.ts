@@ -101,9 +101,9 @@ function rejoinSeries(remainders: Remainder[]): Phrase[] {
     isUsed: false,
   };
   const phrases: Phrase[] = [];
-  for (const { words, continuesSeries } of remainders) {
+  for (const { words, continuesSeries, isEndCut } of remainders) {
     const [first] = words;
-    const isLoneWord = words.length === 1 && !hasTag(first, 'perk');
+    const isLoneWord = words.length === 1 && !isEndCut && !hasTag(first, 'perk');
     const isAddressPart =
       words.some((word) => hasClass(word, 'place')) &&
       phrases.at(-1)?.some((word) => hasClass(word, 'place', 'venue'));
@@ -143,7 +143,10 @@ function findSubject(
   const candidates = phrases.filter(
     (phrase) =>
       countWords(phrase) <= MAX_SUBJECT_WORD_COUNT &&
-      !(hasClass(phrase[0], 'only') && phrase !== phrases[0]) &&
+      !(
+        hasClass(phrase[0], 'only') &&
+        (phrase !== phrases[0] || hasClass(phrase[1], 'preposition'))
+      ) &&
       !(hasClass(phrase[0], 'valid') && phrase[1]?.key === 'at') &&
       !phrase.some((word) => hasTag(word, 'perk') || hasClass(word, 'restriction')),
   );

@@ -5,6 +5,7 @@ import {
   hasId,
   hasTag,
   hasTopic,
+  isContent,
   isUnknownWord,
   type Section,
   type Token,
@@ -107,11 +108,9 @@ export function detectTopic({
   const isToday = schedules.some(
     ({ entries: [first], bound }) => first?.dayId === 'today' && bound === 'none',
   );
-  // The "today" of "laddu 300 jalebi 400 order today" does not date the prices.
-  const isTodayLast =
-    figures.length > 1 &&
-    schedules.every(({ start }) => figures.every(({ end }) => end <= start)) &&
-    isUnknownWord(tokens.at(-1));
+  // The "today" of "laddu 300 order today itself" does not date the goods.
+  const todayIndex = tokens.findIndex((token) => hasId(token, 'calendar', ['today']));
+  const isTodayInside = todayIndex > 1 && isUnknownWord(tokens[todayIndex + 1]);
   const hasStartDate = schedules.some(({ bound }) => bound === 'from');
   const hasTime = entries.some(({ kind }) => kind === 'time');
   const hasDay = entries.some(({ kind, dayId }) => kind === 'day' && dayId !== 'daily');
@@ -140,6 +139,9 @@ export function detectTopic({
   const hasOwnEvent = tokens.some(
     (token) => hasTag(token, 'event') && !hasId(token, 'event', ['demo-class']),
   );
+  const endsWithArrival = hasTopic(tokens.findLast(isContent), 'arrival');
+  const wantsGoods =
+    !hasTerm('role') && tokens.slice(1, 3).some((token) => hasTag(token, 'product'));
   const isReopening = tokens.some(({ key }) => key.startsWith('reopen'));
   const hasScore = hasCue('greeting') && !hasProduct && hasWord('percent');
   const isResult =
@@ -184,10 +186,22 @@ export function detectTopic({
     ['goodMorning', hasCue('goodMorning') && !isSelling && !hasPrice],
     ['goodNight', hasCue('goodNight') && !isSelling && !hasPrice],
     ['quote', hasCue('quote') && !isSelling && !hasPrice],
+    [
+      'timings',
+      hasCue('timings') &&
+        hasCue('admission') &&
+        tokens.slice(0, 2).some((token) => hasTopic(token, 'timings')),
+    ],
     ['admission', hasCue('admission') && !hasCue('offer') && !hasOwnEvent],
     ['launch', hasCue('launch') && !hasCue('offer') && !hasTerm('event')],
     // "आ गया" announces new stock, and also the shop's arrival at another address.
-    ['moved', hasCue('arrival') && hasWord('business') && hasWord('place') && !hasProduct],
+    [
+      'moved',
+      hasCue('arrival') &&
+        (hasWord('business') || endsWithArrival) &&
+        hasWord('place') &&
+        !hasProduct,
+    ],
     [
       'arrival',
       hasCue('arrival') && !hasCue('offer', 'special', 'rates') && (hasProduct || !hasGreeting),
@@ -223,10 +237,11 @@ export function detectTopic({
     ['congratulations', isResult && !hasOccasion && !hasSchedule && !hasPrice && !hasCue('hiring')],
     ['congratulations', hasCue('greeting') && hasPerson && hasProduct && !hasOccasion && !hasPrice],
     ['menu', hasCue('menu', 'rates') && !hasStartDate],
+    ['notice', hasTopic(tokens[0], 'hiring') && wantsGoods],
     ['hiring', hasCue('hiring') && !hasPrice],
     ['notice', hasWord('announcement') && hasWord('price') && hasStartDate],
-    ['rates', isToday && !isTodayLast && priceCount > 0 && (hasWord('price') || priceCount > 1)],
-    ['special', isToday && hasProduct && !hasOccasion && !hasWord('negation')],
+    ['rates', isToday && !isTodayInside && priceCount > 0 && (hasWord('price') || priceCount > 1)],
+    ['special', isToday && !isTodayInside && hasProduct && !hasOccasion && !hasWord('negation')],
     ['arrival', namesNewProduct(tokens)],
     ['rates', hasBullion && hasWord('price') && priceCount > 0],
     ['menu', priceCount >= MIN_MENU_LENGTH && !hasOccasion],
@@ -235,6 +250,7 @@ export function detectTopic({
     ['notice', isReopening && !hasTime],
     ['timings', hasWord('open') && hasTime],
     ['notice', hasWord('open') && hasSchedule],
+    ['notice', hasWord('open') && !hasGreeting && !hasProduct],
     ['greeting', hasGreeting],
     ['event', hasDay && hasTime && !hasWord('negation')],
     ['greeting', hasOccasion && !hasProduct],

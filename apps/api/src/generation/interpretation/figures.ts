@@ -3,6 +3,7 @@ import { includeQualifiers } from './qualifiers';
 import {
   getNumber,
   hasClass,
+  hasId,
   hasLeadingClass,
   hasTag,
   hasTrailingClass,
@@ -69,8 +70,10 @@ function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean): bool
       hasTag(previous, 'product') &&
       (afterNext?.kind === 'number' || hasClass(afterNext, 'measure'))
     );
-  const isQuantity =
-    countsPeople || hasTag(next, 'unit') || hasClass(next, 'ordinal', 'measure', 'oClock');
+  // The "head" of "beard trim 80 head massage 200" starts the next item.
+  const isBeforeUnit =
+    hasTag(next, 'unit') && !(hasId(next, 'unit', ['person']) && hasTag(afterNext, 'product'));
+  const isQuantity = countsPeople || isBeforeUnit || hasClass(next, 'ordinal', 'measure', 'oClock');
   const isYear = /^20(1[1-9]|[23]\d)$/.test(amount.digits) && !isQualified;
   const isBeforeNoun = isAvailable(next) && next.kind === 'word' && !hasTag(next, 'word');
   const isHourRange =

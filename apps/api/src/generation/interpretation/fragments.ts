@@ -65,7 +65,11 @@ export function findLabel(tokens: Token[], remarks: Phrase[], span: Span): Phras
 export function findTail(tokens: Token[], remarks: Phrase[], span: Span): Phrase {
   const remark = remarks.find((phrase) => locatePhrase(tokens, phrase)?.start === span.end) ?? [];
   const [first] = remark;
-  if (first === undefined || first !== tokens[span.end] || first.kind !== 'word') {
+  const next = tokens[span.end];
+  if (next?.key === '+' && countWords(remark) === 1) {
+    return [next, ...remark];
+  }
+  if (first === undefined || first !== next || first.kind !== 'word') {
     return [];
   }
   if (!first.hasSpaceBefore) {

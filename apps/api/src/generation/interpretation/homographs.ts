@@ -1,7 +1,12 @@
-import type { LanguageCode } from '@toran/design';
+import { LANGUAGE_CODES, type LanguageCode } from '@toran/design';
 import type { Lexicon } from './lexicon';
 import { hasClass, hasId, hasTag, type Tag, type Token } from './tokens';
 import { MONTHS } from './vocabularySchema';
+import { isLatin } from './wordIndex';
+
+/** In words of the prompt. */
+const POSTER_LANGUAGE_WEIGHT = 1;
+const MIN_DOMINANT_COUNT = 4;
 
 function filterTags(token: Token, isKept: (tag: Tag) => boolean): Token {
   return { ...token, tags: token.tags.filter(isKept) };
@@ -38,6 +43,38 @@ export function resolveLatinHomographs(
       }
       const otherTokens = tokens.filter((other) => other.key !== token.key);
       return hasWordOnlyOf(otherTokens, language);
+    }),
+  );
+}
+
+/** Returns how many words of `tokens` are of `language` and not also English. */
+function countWords(tokens: Token[], language: LanguageCode): number {
+  return tokens.filter(
+    ({ tags }) =>
+      tags.some((tag) => tag.language === language) && !tags.some((tag) => tag.language === 'en'),
+  ).length;
+}
+
+/**
+ * Removes the meanings that a Latin word has in a language which the prompt does not use. "Udyam"
+ * is a misspelt Telugu "morning" only among Telugu words, and "aata" is no Hindi flour in Marathi.
+ */
+export function removeUnlikelyLanguages(tokens: Token[], posterLanguage?: LanguageCode): Token[] {
+  const counts = new Map(
+    LANGUAGE_CODES.map((language) => [
+      language,
+      countWords(tokens, language) + (language === posterLanguage ? POSTER_LANGUAGE_WEIGHT : 0),
+    ]),
+  );
+  const maxCount = Math.max(
+    ...LANGUAGE_CODES.map((code) => (code === 'en' ? 0 : (counts.get(code) ?? 0))),
+  );
+  return tokens.map((token) =>
+    filterTags(token, ({ language, section }) => {
+      const count = counts.get(language) ?? 0;
+      const isForeignProduct = section === 'product' && maxCount >= MIN_DOMINANT_COUNT;
+      const isLikely = count > 1 || !(token.isInflected || isForeignProduct);
+      return language === 'en' || section === 'occasion' || !isLatin(token.text) || isLikely;
     }),
   );
 }

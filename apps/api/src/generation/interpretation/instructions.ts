@@ -119,7 +119,8 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
   const isBetweenFigures = [previous, next].every(
     (token) => token?.kind === 'number' || hasClass(token, 'currency'),
   );
-  if (isBetweenFigures && group.every(isContent)) {
+  const isCounted = hasTrailingClass(previous, 'condition') && group.length === 1;
+  if (isCounted || (isBetweenFigures && group.every(isContent))) {
     return false;
   }
   if (includes((token) => hasClass(token, 'filler'))) {
@@ -187,7 +188,8 @@ function isInstructionDetail(tokens: Token[], { start, end }: Span): boolean {
 }
 
 /** Takes what is left of a longer instruction: "because that is the colour of our board". */
-export function takeStrayInstructions(tokens: Token[]): void {
+export function takeStrayInstructions(tokens: Token[]): Span[] {
+  const straySpans: Span[] = [];
   for (const span of listSpans(tokens, isAvailable)) {
     const words = tokens.slice(span.start, span.end);
     const hasFact = words.some(
@@ -209,8 +211,10 @@ export function takeStrayInstructions(tokens: Token[]): void {
     const hasPrice = tokens[span.end]?.kind === 'number' || hasClass(tokens[span.end], 'currency');
     if ((isStray || isInstructionDetail(tokens, span)) && !hasFact && !hasPrice) {
       markUsed(tokens, span);
+      straySpans.push(span);
     }
   }
+  return straySpans;
 }
 
 function listTagIds(tokens: Token[], section: Tag['section']): string[] {

@@ -11,6 +11,7 @@ import { takeContacts, type Contact } from './contacts';
 import { takeCues, takeSaleTitle } from './cues';
 import { takeDeals } from './deals';
 import { detectTopic, isMourning, type Evidence } from './detectTopic';
+import { listDroppedWords } from './droppedWords';
 import { findFigures, type Figure } from './figures';
 import { listHeroIds } from './heroes';
 import { takeInstructions, takeStrayInstructions } from './instructions';
@@ -22,7 +23,7 @@ import { listOwnerLines, type OwnerLine } from './ownerLines';
 import { readTokens } from './readTokens';
 import { takeSchedules, type Schedule } from './schedules';
 import { takeSender } from './sender';
-import { findTag, hasTopic, markUsed, type Phrase, type Token } from './tokens';
+import { findTag, hasClass, hasTopic, markUsed, type Phrase, type Token } from './tokens';
 import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
 import { takePersonName, takePleasantries, takeYearCount } from './wishes';
 
@@ -46,6 +47,8 @@ export type Interpretation = Assignment & {
   subjectPredicate: Phrase;
   /** The whole prompt without its instructions, contacts and quotations. */
   ownerLines: OwnerLine[];
+  /** The words that say something, and that no part of the poster shows. */
+  droppedWords: Phrase;
   /** The ids of the weekdays and other calendar words that the prompt names. */
   calendarIds: string[];
   schedules: Schedule[];
@@ -145,7 +148,7 @@ export function interpretPrompt(
   const personName = takeName(lexicon, tokens, topic);
   const saleTitle = topic === 'offer' ? takeSaleTitle(tokens) : [];
   takeCues(tokens, topic, purpose.occasionId);
-  takeStrayInstructions(tokens);
+  takeStrayInstructions(tokens).forEach((span) => markUsed(uncutTokens, span));
   if (topic === 'rates') {
     normalizeMetalNames(lexicon, tokens);
   }
@@ -185,10 +188,22 @@ export function interpretPrompt(
     remarks: sender.length > 0 ? [...details.remarks, sender] : details.remarks,
     isSale:
       deals.length > 0 ||
+      details.conditions.some(({ words }) =>
+        words.some((word) => hasClass(word, 'free', 'off', 'saving')),
+      ) ||
       figures.some(({ role, isConditional }) => role === 'discount' && !isConditional) ||
       statedTokens.some((token) => hasTopic(token, 'offer')),
     saleTitle,
     ownerLines: listOwnerLines(uncutTokens, figures),
+    droppedWords: listDroppedWords(
+      tokens,
+      uncutTokens.flatMap(({ isUsed }, index) => (isUsed ? [] : index)),
+      details,
+      allSchedules.filter(
+        ({ start }) => start <= 1 || tokens[start - 1]?.isUsed || reopening?.start === start,
+      ),
+      [saleTitle, details.subjectPredicate],
+    ),
     calendarIds: statedTokens.flatMap((token) => findTag(token, 'calendar')?.id ?? []),
     reopening: reopening ?? null,
     quotes,

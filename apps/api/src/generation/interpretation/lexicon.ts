@@ -23,6 +23,9 @@ const INFLECTED_CLASSES = [
   ...['place', 'titleAfter', 'relation', 'filler', 'design', 'look', 'picture', 'whatsapp'],
 ];
 
+/** Their Latin forms are related words, and not only spellings of the first form. */
+const LOOSE_SECTIONS: Section[] = ['event', 'occasion', 'topic'];
+
 const MAX_ENDING_LENGTH = 5;
 const MIN_OCCASION_STEM_LENGTH = 6;
 
@@ -49,7 +52,7 @@ function addVocabulary(lexicon: Lexicon, language: LanguageCode): void {
   function addForms(section: Section, id: string, forms: string[], isInflected: boolean): void {
     for (const form of forms) {
       const isTransliteration =
-        language !== 'en' && isLatin(form) && section !== 'event' && section !== 'occasion';
+        language !== 'en' && isLatin(form) && !LOOSE_SECTIONS.includes(section);
       const tag = {
         section,
         id,

@@ -68,24 +68,21 @@ function belongsToPhrase(
     return hasTopic(label, 'timings', 'reminder');
   }
   const isAdverb =
-    isLoneDay(schedule, ['today', 'daily']) && topic !== 'event' && !hasTag(label, 'product');
+    isLoneDay(schedule, ['today', 'thisWeek', 'thisMonth', 'daily']) &&
+    topic !== 'event' &&
+    !hasTag(label, 'product');
   const isOwnAppointment =
     topic === 'admission' && !hasTag(label, 'product') && tokens[schedule.start - 1]?.key === 'on';
-  return (
-    !isFirst ||
-    isAdverb ||
-    isOwnAppointment ||
-    hasLeadingClass(label, 'open', 'clauseEnd') ||
-    schedule.words[0]?.key === 'before'
-  );
+  return !isFirst || isAdverb || isOwnAppointment || hasLeadingClass(label, 'open', 'clauseEnd');
 }
 
 /** True for "except Sunday", "after 9 pm", "2nd Saturday" and "रविवार को भी". */
-function isQualified(tokens: Token[], { start, end }: Schedule): boolean {
+function isQualified(tokens: Token[], { start, end, words }: Schedule): boolean {
   const isWordOrBreak = (token: Token): boolean => token.kind === 'break' || isContent(token);
   const previous = tokens.slice(0, start).findLast(isWordOrBreak);
   const next = tokens.slice(end).find(isWordOrBreak);
   return (
+    words.some(({ key }) => key === 'before') ||
     (isAvailable(previous) &&
       hasLeadingClass(previous, 'restriction', 'negation', 'timeQualifier', 'ordinal')) ||
     (isAvailable(next) &&

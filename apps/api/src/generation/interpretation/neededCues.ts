@@ -1,5 +1,6 @@
 import {
   extendSpan,
+  findTag,
   hasClass,
   hasLeadingClass,
   hasTag,
@@ -104,10 +105,26 @@ function governsUnknownJob(tokens: Token[], { start }: Span, topic: PosterTopic)
   );
 }
 
+/** True for the "registration" of "GST registration PAN card": one weak cue between two words. */
+function isInsideList(tokens: Token[], { start, end }: Span, topic: PosterTopic): boolean {
+  const isWord = (token: Token | undefined): boolean =>
+    isAvailable(token) && token.kind === 'word' && isContent(token);
+  const cue = tokens[start];
+  return (
+    (topic === 'event' || topic === 'admission') &&
+    end === start + 1 &&
+    findTag(cue, 'topic')?.isName === false &&
+    !cue?.key.includes(' ') &&
+    isWord(tokens[start - 1]) &&
+    isWord(tokens[end])
+  );
+}
+
 /** True if the owner's phrase would lose its meaning without the cue at `span`. */
 export function isNeededByPhrase(tokens: Token[], span: Span, topic: PosterTopic): boolean {
   return [
     isInsideSentence,
+    isInsideList,
     isNumbered,
     isDeadline,
     isGift,

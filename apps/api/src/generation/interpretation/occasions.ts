@@ -11,12 +11,14 @@ function isGeneral({ id, fixedDate, dates }: CatalogOccasion): boolean {
   return id === 'new-year' || (fixedDate === null && dates.length === 0);
 }
 
-/** Of the occasions that share a name, returns the first that speakers of `language` observe. */
+/** Of the occasions that share a name, returns the most local one that speakers of `language` observe. */
 function readOccasion(lexicon: Lexicon, token: Token, language: LanguageCode): CatalogOccasion[] {
   const occasions = token.tags
     .filter(({ section }) => section === 'occasion')
     .flatMap((tag) => lexicon.content.occasions.filter(({ id }) => id === tag.id));
-  const observed = occasions.filter(({ languages }) => languages.includes(language));
+  const observed = occasions
+    .filter(({ languages }) => languages.includes(language))
+    .sort((first, second) => first.languages.length - second.languages.length);
   return [...observed, ...occasions].slice(0, 1);
 }
 

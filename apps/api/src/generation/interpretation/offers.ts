@@ -4,6 +4,7 @@ import {
   getNumber,
   hasClass,
   hasTag,
+  hasTrailingClass,
   isAvailable,
   isContent,
   isUnknownWord,
@@ -67,6 +68,15 @@ function isBarePrice(tokens: Token[], figure: Figure, figures: Figure[]): boolea
   return isLarge || hasOtherPrice || (endsPhrase && !isBeforeDiscount);
 }
 
+/** True for "500 से ज़्यादा डिज़ाइन", and false for "500 से ज़्यादा की ख़रीद पर". */
+function countsNextNoun(tokens: Token[], { end }: Figure): boolean {
+  const noun = tokens[end + 1];
+  return (
+    hasTrailingClass(tokens[end], 'condition') &&
+    (hasTag(noun, 'unit') || hasClass(noun, 'measure', 'design', 'relation'))
+  );
+}
+
 function isOffer(tokens: Token[], figure: Figure, figures: Figure[], topic: PosterTopic): boolean {
   if (figure.isMarked) {
     // "1 lakh customers" in a message of thanks is no price.
@@ -74,6 +84,9 @@ function isOffer(tokens: Token[], figure: Figure, figures: Figure[], topic: Post
   }
   if (figure.isPercent) {
     return topic === 'offer';
+  }
+  if (countsNextNoun(tokens, figure)) {
+    return false;
   }
   const isAboutGoods = [
     'offer',
@@ -109,13 +122,20 @@ function takeMultiBuy(tokens: Token[], figure: Figure): Offer | undefined {
 }
 
 /** Takes the figure, and returns it with the word that names it in an invitation or a listing: "entry fee". */
-function takeFigure(tokens: Token[], figure: Figure, topic: PosterTopic): Offer {
+function takeFigure(
+  tokens: Token[],
+  figure: Figure,
+  topic: PosterTopic,
+  isOnlyFigure: boolean,
+): Offer {
   const previous = tokens[figure.start - 1];
   const isFee =
     (['event', 'admission', 'opening'].includes(topic) ||
-      tokens.some((token) => hasClass(token, 'listing'))) &&
+      tokens.some((token) => hasClass(token, 'listing')) ||
+      (isOnlyFigure && topic !== 'rates' && figure.role === 'price')) &&
     isAvailable(previous) &&
-    hasClass(previous, 'price');
+    hasClass(previous, 'price') &&
+    !hasTrailingClass(tokens[figure.start - 2], 'connector');
   const span = extendSpan(
     tokens,
     figure,
@@ -126,7 +146,7 @@ function takeFigure(tokens: Token[], figure: Figure, topic: PosterTopic): Offer 
 }
 
 /** Gives the bare price of "above 999" its sign, since it stays in the owner's words. */
-function addCurrencySign(tokens: Token[], { start, end, isPercent }: Figure): void {
+export function addCurrencySign(tokens: Token[], { start, end, isPercent }: Figure): void {
   const words = tokens.slice(start, end);
   const number = words.find(({ kind }) => kind === 'number');
   if (number && !isPercent && !words.some((word) => hasClass(word, 'currency'))) {
@@ -162,7 +182,15 @@ export function takeFigures(tokens: Token[], candidates: Figure[], topic: Poster
     if (!figure.isConditional && !isStatement(topic)) {
       // In a price list, the count stays in the name of its goods.
       const multiBuy = figures.length === 1 ? takeMultiBuy(tokens, figure) : undefined;
-      return multiBuy ?? takeFigure(tokens, figure, topic);
+      return (
+        multiBuy ??
+        takeFigure(
+          tokens,
+          figure,
+          topic,
+          figures.filter(({ isConditional }) => !isConditional).length === 1,
+        )
+      );
     }
     addCurrencySign(tokens, figure);
     return { ...figure, label: [] };

@@ -1,5 +1,5 @@
 import type { LanguageCode } from '@toran/design';
-import { resolveHomographs, resolveLatinHomographs } from './homographs';
+import { removeUnlikelyLanguages, resolveHomographs, resolveLatinHomographs } from './homographs';
 import type { Lexicon } from './lexicon';
 import { untagNegatedCues } from './negatedCues';
 import { scanTokens } from './scanTokens';
@@ -69,7 +69,9 @@ export function readTokens(lexicon: Lexicon, prompt: string, language?: Language
     .tagTokens(scanTokens(prompt))
     .map((token) => addBound(lexicon, token));
   const tokens = untagNegatedCues(
-    resolveHomographs(resolveLatinHomographs(lexicon, taggedTokens, language)),
+    resolveHomographs(
+      resolveLatinHomographs(lexicon, removeUnlikelyLanguages(taggedTokens, language), language),
+    ),
   );
   return tokens.flatMap((token, index): Token[] => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
@@ -79,10 +81,10 @@ export function readTokens(lexicon: Lexicon, prompt: string, language?: Language
       }
       return [];
     }
-    // The letters of "3N/4D" and "5G" are no words.
+    // The letters of "3N/4D", "5G" and "7 am" are no words.
     if (
       previous?.kind === 'number' &&
-      !token.hasSpaceBefore &&
+      (!token.hasSpaceBefore || token.key === 'am') &&
       hasClass(token, 'and', 'connector')
     ) {
       return [{ ...token, tags: token.tags.filter(({ section }) => section === 'unit') }];

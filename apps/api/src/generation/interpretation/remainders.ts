@@ -19,6 +19,8 @@ export type Remainder = Span & {
   words: Phrase;
   /** True if only a comma or a line break separates it from the previous remainder. */
   continuesSeries: boolean;
+  /** True if its clause goes on with a figure, a date or a cue. */
+  isEndCut: boolean;
   /** True for the second line of a sentence. */
   continuesSentence?: boolean;
 };
@@ -121,7 +123,13 @@ export function listRemainders(tokens: Token[]): Remainder[] {
         /^[,\n،•|]$/.test(previous?.key ?? '') && isAvailable(tokens[start - 2]);
       // In "सोने [का भाव] 72500", the goods are beside the price although a cue lies between.
       const isBeforeCue = next?.isUsed === true && hasTopic(next, 'rates', 'offer');
-      return { start, end: isBeforeCue ? end + 1 : end, words, continuesSeries };
+      return {
+        start,
+        end: isBeforeCue ? end + 1 : end,
+        words,
+        continuesSeries,
+        isEndCut: !isClauseEdge(next),
+      };
     })
     .filter(({ words }) => isMeaningful(words));
 }

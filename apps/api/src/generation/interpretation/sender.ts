@@ -1,3 +1,4 @@
+import { trimPhrase } from './remainders';
 import {
   extendSpan,
   hasClass,
@@ -65,17 +66,13 @@ export function takeSender(tokens: Token[]): Phrase {
   const clause = extendSpan(
     tokens,
     { start: index, end: index + 1 },
-    (token) =>
-      isAvailable(token) &&
-      !hasTag(token, 'topic', 'occasion') &&
-      !hasTrailingClass(token, 'titleAfter') &&
-      token.key !== 'to',
+    (token) => isAvailable(token) && !hasTag(token, 'topic', 'occasion') && token.key !== 'to',
   );
   const isLeading = hasLeadingClass(tokens[index], 'sender');
   const span = isLeading
     ? { start: index, end: clause.end }
     : { start: clause.start, end: index + 1 };
   markUsed(tokens, span);
-  const words = tokens.slice(span.start, span.end);
+  const words = trimPhrase(tokens.slice(span.start, span.end), !isLeading, false);
   return words.length > 1 ? capitalizeSender(words) : [];
 }

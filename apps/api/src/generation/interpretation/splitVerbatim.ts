@@ -38,9 +38,14 @@ function needsNextWord(token: Token | undefined): boolean {
   );
 }
 
-function isInsideRange(words: Phrase, index: number): boolean {
+/** True if the words on both sides of `index` are read as one: "30 minutes", "9 to 5". */
+function isInsideUnit(words: Phrase, index: number): boolean {
   const [previous, word] = [words[index - 1], words[index]];
   return (
+    (previous?.kind === 'number' && (hasTag(word, 'unit') || hasClass(word, 'measure'))) ||
+    (previous?.kind === 'number' && hasClass(word, 'currency')) ||
+    hasTrailingClass(word, 'condition', 'postposition', 'clauseEnd', 'only') ||
+    (hasClass(previous, 'currency', 'price', 'salary') && word?.kind === 'number') ||
     (isDatePart(previous) && hasClass(word, 'until')) ||
     (isDatePart(words[index - 2]) && hasClass(previous, 'from') && isDatePart(word))
   );
@@ -123,7 +128,7 @@ export function splitVerbatim(
   const getCost = (index: number): number =>
     (index === titleLength ? -2 * words.length : 0) +
     Math.abs(index - words.length / 2) +
-    (isInsideSchedule(index) || needsNextWord(words[index - 1]) || isInsideRange(words, index)
+    (isInsideSchedule(index) || needsNextWord(words[index - 1]) || isInsideUnit(words, index)
       ? 2 * words.length
       : 0) +
     (isClauseStart(words, index) || followsSchedule(index) ? 0 : words.length) +

@@ -50,6 +50,7 @@ export const WORD_CLASSES = [
   'all',
   'salary',
   'condition',
+  'saving',
   'restriction',
   'listing',
   'achievement',
@@ -125,7 +126,15 @@ export const MONTHS = [
   'december',
 ] as const;
 
-export const RELATIVE_DAYS = ['today', 'tomorrow', 'dayAfterTomorrow', 'weekend', 'daily'] as const;
+export const RELATIVE_DAYS = [
+  'today',
+  'tomorrow',
+  'dayAfterTomorrow',
+  'weekend',
+  'thisWeek',
+  'thisMonth',
+  'daily',
+] as const;
 export const DAY_PARTS = ['morning', 'afternoon', 'evening', 'night'] as const;
 export const DURATION_UNITS = ['hour', 'day', 'week', 'month', 'year'] as const;
 export const MULTIPLIERS = ['thousand', 'lakh', 'crore'] as const;

@@ -41,6 +41,14 @@ function canBeName(tokens: Token[], index: number): boolean {
   if (hasTag(token, 'topic', 'role') || hasClass(token, 'titleBefore', 'titleAfter', 'relation')) {
     return false;
   }
+  // "Arjun reddy AIR 214"
+  if (
+    /^[A-Z]{2,5}$/.test(token.text) &&
+    /^[a-z]/.test(tokens[index - 1]?.text ?? '') &&
+    tokens[index + 1]?.kind === 'number'
+  ) {
+    return false;
+  }
   const isTitled =
     hasClass(tokens[index - 1], 'titleBefore') || hasClass(tokens[index + 1], 'titleAfter');
   // Mani and Roopa mean "o'clock" and "rupees" only after a number.

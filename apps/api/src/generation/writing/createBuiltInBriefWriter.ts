@@ -1,21 +1,46 @@
 import type { Content } from '../../catalog/content/loadContent';
-import { interpretPrompt } from '../interpretation/interpretPrompt';
+import { interpretPrompt, type Interpretation } from '../interpretation/interpretPrompt';
 import { getLexicon } from '../interpretation/lexicon';
-import { isUncertain, keepOwnerLines } from '../interpretation/uncertainty';
-import type { BriefWriter } from '../posterBrief';
-import { getLocale } from './locale';
-import { writeWordings } from './writeWordings';
+import { isRearranged, isUncertain, keepOwnerLines } from '../interpretation/uncertainty';
+import type { BriefWriter, PosterRequest, Wording } from '../posterBrief';
+import { selectCyclically } from './headings';
+import { getLocale, type Locale } from './locale';
+import { MAX_WORDING_COUNT, writeWordings } from './writeWordings';
+
+/** If the prompt was rearranged, the last wording keeps its clauses whole. If it is uncertain, all do. */
+function listWordings(
+  locale: Locale,
+  interpretation: Interpretation,
+  request: PosterRequest,
+  seed: string,
+): Wording[] {
+  const writeLiteral = (): Wording[] =>
+    writeWordings(locale, keepOwnerLines(interpretation), request, seed);
+  if (isUncertain(interpretation)) {
+    return writeLiteral();
+  }
+  const wordings = writeWordings(locale, interpretation, request, seed);
+  if (!isRearranged(interpretation)) {
+    return wordings;
+  }
+  const first = Array.from({ length: MAX_WORDING_COUNT - 1 }, (_, index) =>
+    selectCyclically(wordings, index),
+  ).flatMap((wording) => wording ?? []);
+  const literal = writeLiteral();
+  const headlines = first.map(({ copy }) => copy.headline);
+  const unused = literal.filter(({ copy }) => !headlines.includes(copy.headline));
+  return [...first, ...[...unused, ...literal].slice(0, 1)];
+}
 
 /** Writes briefs from the data in content/generation/, without a model or the network. */
 export function createBuiltInBriefWriter(content: Content): BriefWriter {
   const lexicon = getLexicon(content);
   return {
     writeBrief(request, seed) {
-      const reading = interpretPrompt(lexicon, request.prompt, request.language);
-      const interpretation = isUncertain(reading) ? keepOwnerLines(reading) : reading;
+      const interpretation = interpretPrompt(lexicon, request.prompt, request.language);
       const { contentType, occasionId, heroIds, designHints } = interpretation;
       const locale = getLocale(lexicon, request.language);
-      const wordings = writeWordings(locale, interpretation, request, seed);
+      const wordings = listWordings(locale, interpretation, request, seed);
       return Promise.resolve({ contentType, occasionId, heroIds, wordings, designHints });
     },
   };

@@ -10,6 +10,7 @@ test.each([
   ['zumba new batch 6.30 am from feb 1', 'en', '6.30 AM, from 1 February'],
   ['thali 199 mon to fri lunch only', 'en', 'Monday to Friday'],
   ['republic day sale jan 24 to 26', 'en', '24 to 26 January'],
+  ['20% off on shoes this week', 'hi', 'इस हफ़्ते'],
   ['saree exhibition 5 6 7 march', 'en', '5, 6 and 7 March'],
   ['साडी वर 20% सूट सोमवारपासून', 'en', 'From Monday'],
 ] as const)('"%s" in %s has the date "%s"', async (prompt, language, date) => {
@@ -102,7 +103,7 @@ test("prices with their goods on different sides stay in the owner's sentence", 
   );
 
   expect(messageLines).toEqual([
-    { role: 'price', text: '1 crore term insurance from 590 per month for non smokers' },
+    { role: 'price', text: '₹1 crore term insurance from ₹590 per month for non smokers' },
   ]);
 });
 
@@ -111,4 +112,36 @@ test('the second line of one sentence is not capitalized', async () => {
     'All pastries half price',
     'after 9 PM till stock lasts',
   ]);
+});
+
+test("the last wording of a rearranged prompt has the owner's clauses whole", async () => {
+  const { wordings } = await writeBrief('ac service rs 399, gas filling extra');
+
+  expect(wordings[3].messageLines.map(({ text }) => text)).toEqual([
+    'AC service ₹399',
+    'Gas filling extra',
+  ]);
+});
+
+test('a word that no part shows keeps every wording literal', async () => {
+  const { wordings } = await writeBrief('swift 42000 km insurance valid 4.85 lakh');
+
+  for (const { messageLines } of wordings) {
+    expect(
+      messageLines
+        .map(({ text }) => text)
+        .join(' ')
+        .toLowerCase(),
+    ).toContain('insurance valid');
+  }
+});
+
+test.each([
+  ['basmati 2350 sona masoori 1480 toor dal 4200', 'en', 'Sona Masoori'],
+  ['নতুন 5G ফোনে 2000 টাকা ছাড়', 'bn', '5G'],
+  ['gst registration udyam licence', 'en', 'udyam'],
+  ['milk 80 per litre delivered before 7 am call 90000 00032', 'en', '7 AM'],
+  ['udhar band hai cash me payment kare', 'hi', 'उधार'],
+] as const)('"%s" in %s keeps "%s"', async (prompt, language, words) => {
+  expect((await listLines(prompt, language)).join(' ')).toContain(words);
 });

@@ -110,16 +110,8 @@ function listPhrasedHeadings(
 }
 
 /** True if the owner names goods or prices but no saving, which "Special offer" would invent. */
-export function presentsGoods({
-  topic,
-  isSale,
-  subject,
-  conditions,
-  remarks,
-}: Interpretation): boolean {
-  const isBareCondition =
-    conditions.length > 0 && subject.length === 0 && !hasTag(remarks[0]?.[0], 'perk');
-  return (topic === 'offer' || topic === 'showcase') && !isSale && !isBareCondition;
+export function presentsGoods({ topic, isSale }: Interpretation): boolean {
+  return (topic === 'offer' || topic === 'showcase') && !isSale;
 }
 
 /** The owner's own first phrase, such as "2 BHK flat for rent", if no name of goods says as much. */

@@ -65,7 +65,7 @@ test.each([
   ['buy 4 tyres get free alignment', 'en', 'Buy 4 tyres Get alignment Free'],
   ['no credit please pay by cash', 'en', 'Please pay by cash'],
   ['yoga classes morning 6 to 7', 'en', '6 to 7 in the morning'],
-  ['500 ki kharidari par 1 kg chini free', 'hi', '₹500 की ख़रीदारी पर'],
+  ['500 ki kharidari par 1 kg chini free', 'hi', '₹500 की ख़रीदारी पर 1 किलो चीनी फ़्री'],
 ] as const)('"%s" in %s has the line "%s"', async (prompt, language, line) => {
   expect(await listLines(prompt, language)).toContain(line);
 });
@@ -88,7 +88,7 @@ test.each([
   ['दुकान किराये पर 200 वर्ग फुट किराया 15000', 'hi', '₹15,000'],
   ['used Swift 2018 model 4.5 lakh', 'en', '₹4.5 lakh'],
 ] as const)('"%s" in %s has no price but %s', async (prompt, language, price) => {
-  const prices = (await listLines(prompt, language)).filter((line) => line.includes('₹'));
+  const prices = (await listLines(prompt, language)).join(' ').match(/₹[\d.,]+( lakh)?/g);
 
   expect(new Set(prices)).toEqual(new Set([price]));
 });
@@ -207,4 +207,8 @@ test('an eyebrow does not repeat the headline', async () => {
   const { copy } = await writeWording('offer lal mirch achar 120 aam ka achar 160 rs', 'hi');
 
   expect(copy.eyebrow).not.toBe(copy.headline.replace('\n', ' '));
+});
+
+test('Diwali on a Tamil poster is the Tamil Deepavali', async () => {
+  expect((await writeBrief('happy diwali', 'ta')).occasionId).toBe('tamil-deepavali');
 });

@@ -1,11 +1,12 @@
 import type { Contact } from '../interpretation/contacts';
 import type { Interpretation } from '../interpretation/interpretPrompt';
+import type { OwnerLine } from '../interpretation/ownerLines';
 import { hasClass, hasTag, isContent, type Phrase, type Token } from '../interpretation/tokens';
 import type { MessageLine } from '../posterBrief';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, fillPlaceholders, getOccasionName, type Locale } from './locale';
 import { writeOffers, type OfferCopy } from './writeOffers';
-import { writePhrase } from './writePhrase';
+import { writePhrase, writePhrases } from './writePhrase';
 import { writeSchedule } from './writeSchedule';
 import { writeSubject, type SubjectCopy } from './writeSubject';
 
@@ -47,6 +48,17 @@ function writeYearCount({ phrasing }: Locale, count: string, isBusiness: boolean
   const { headlines } = phrasing.topics[isBusiness ? 'milestone' : 'anniversary'];
   const pattern = headlines.find((headline) => headline.includes('{count}')) ?? '{count}';
   return fillPlaceholders(pattern, { count }).replace('\n', ' ');
+}
+
+function writeMessage(locale: Locale, message: OwnerLine[]): MessageLine[] {
+  const texts = writePhrases(
+    locale,
+    message.map(({ words }) => words),
+  );
+  return message.map(({ role, continuesSentence }, index) => {
+    const text = texts[index] ?? '';
+    return { role, text: continuesSentence ? text : capitalize(text) };
+  });
 }
 
 function listRestrictions({ contentType, offers, conditions, remarks }: Interpretation): Phrase[] {
@@ -96,10 +108,7 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
     yearCountLine:
       yearCount === null ? undefined : writeYearCount(locale, yearCount, topic === 'milestone'),
     remarks: [...new Set(lines)].filter((line) => line !== '').map(capitalize),
-    messageLines: message.map(({ words, role, continuesSentence }) => {
-      const text = writePhrase(locale, words);
-      return { role, text: continuesSentence ? text : capitalize(text) };
-    }),
+    messageLines: writeMessage(locale, message),
     restrictions: listRestrictions(interpretation).map((remark) =>
       capitalize(writePhrase(locale, remark)),
     ),

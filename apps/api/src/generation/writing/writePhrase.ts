@@ -5,6 +5,7 @@ import {
   hasClass,
   hasId,
   hasTag,
+  isUnknownWord,
   joinTokens,
   type Phrase,
   type Token,
@@ -180,21 +181,50 @@ export function isInPosterScript(locale: Locale, phrase: Phrase): boolean {
   );
 }
 
-/**
- * Returns `phrase` in the poster's language if every word has a counterpart there, and otherwise in
- * the owner's words, tidied.
- */
-export function writePhrase(locale: Locale, phrase: Phrase): string {
-  const tidyTokens = capitalizeNames(
-    lowerCapitals(normalizeSpacing(normalizeCurrency(phrase))),
-  ).map((token, index, tokens) => ({
-    ...token,
-    text: tidyToken(locale, token, tokens[index - 1], tokens[index + 1]),
-  }));
-  const translatedTokens = tidyTokens.map((token, index) => {
-    const text = translateToken(locale, token, tidyTokens[index - 1]);
-    const isDetached = text !== token.text && tidyTokens[index - 1]?.kind === 'number';
+function tidyTokens(locale: Locale, phrase: Phrase): Phrase {
+  return capitalizeNames(lowerCapitals(normalizeSpacing(normalizeCurrency(phrase)))).map(
+    (token, index, tokens) => ({
+      ...token,
+      text: tidyToken(locale, token, tokens[index - 1], tokens[index + 1]),
+    }),
+  );
+}
+
+/** True for the "G" of "5G", and on an English poster for the "sona" of "sona masoori". */
+function isPartOfName({ language }: Locale, tokens: Phrase, index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const isCode = previous?.kind === 'number' && /^[A-Z]$/.test(token?.text ?? '');
+  const isBesideUnknownWord = isUnknownWord(previous) || isUnknownWord(next);
+  return (
+    isCode ||
+    (language === 'en' &&
+      hasTag(token, 'product') &&
+      isLatin(token?.text ?? '') &&
+      isBesideUnknownWord)
+  );
+}
+
+function translateTokens(locale: Locale, tokens: Phrase): Phrase {
+  return tokens.map((token, index) => {
+    const text = isPartOfName(locale, tokens, index)
+      ? token.text
+      : translateToken(locale, token, tokens[index - 1]);
+    const isDetached = text !== token.text && tokens[index - 1]?.kind === 'number';
     return { ...token, text: text ?? '', hasSpaceBefore: token.hasSpaceBefore || isDetached };
   });
-  return joinTokens(translatedTokens.every(({ text }) => text) ? translatedTokens : tidyTokens);
+}
+
+/**
+ * Returns `phrases` in the poster's language if every word of them has a counterpart there, and
+ * otherwise in the owner's words, tidied.
+ */
+export function writePhrases(locale: Locale, phrases: Phrase[]): string[] {
+  const tidyPhrases = phrases.map((phrase) => tidyTokens(locale, phrase));
+  const translations = tidyPhrases.map((tokens) => translateTokens(locale, tokens));
+  const isComplete = translations.flat().every(({ text }) => text);
+  return (isComplete ? translations : tidyPhrases).map(joinTokens);
+}
+
+export function writePhrase(locale: Locale, phrase: Phrase): string {
+  return writePhrases(locale, [phrase]).join('');
 }

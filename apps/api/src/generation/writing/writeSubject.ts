@@ -115,6 +115,7 @@ function writeScope(locale: Locale, phrase: Phrase, core: Phrase): string | unde
     isInPosterScript(locale, phrase) ||
     phrase.some(({ key }) => key === 'any' || key === 'every') ||
     (!hasAll && !hasOn) ||
+    core.some((word) => hasClass(word, 'all')) ||
     !core.some((word) => hasTag(word, 'product'))
   ) {
     return undefined;

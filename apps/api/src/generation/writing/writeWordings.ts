@@ -12,7 +12,7 @@ import type { Phrasing } from './phrasingSchema';
 import { selectHeadings } from './selectHeadings';
 import { writeFacts, type FactCopy } from './writeFacts';
 
-const MAX_WORDING_COUNT = 4;
+export const MAX_WORDING_COUNT = 4;
 /** In characters. */
 const MAX_SUBHEADLINE_LENGTH = 42;
 const MAX_QUOTED_HEADLINE_LENGTH = 36;
