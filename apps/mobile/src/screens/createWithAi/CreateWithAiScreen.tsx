@@ -13,18 +13,24 @@ import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure'
 import { Screen } from '../../components/structure/Screen';
 import { SectionHeader } from '../../components/structure/SectionHeader';
 import { useAiJobs } from '../../hooks/useAiJobs';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useScrollToTopOnTabPress } from '../../hooks/useScrollToTopOnTabPress';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { MainTabParamList } from '../../navigation/types';
 import { getPaging } from '../../state/paging';
+import { GenerateAction } from './form/GenerateAction';
 import { PromptForm } from './form/PromptForm';
 import { RecentJobRow } from './RecentJobRow';
+import { useGeneration } from './useGeneration';
 
 type CreateWithAiScreenProps = BottomTabScreenProps<MainTabParamList, 'CreateWithAi'>;
 
 export function CreateWithAiScreen({ route: { params } }: CreateWithAiScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const generation = useGeneration((jobId) => navigation.navigate('AiJob', { jobId }));
+  const isActionPinned = useIsShortWindow();
+  const tabBarInset = useTabBarInset();
   const jobs = useAiJobs();
   const { hasPageFailed, loadNextPage } = getPaging(jobs);
   const listRef = useRef<FlashListRef<AiJobSummary>>(null);
@@ -53,7 +59,12 @@ export function CreateWithAiScreen({ route: { params } }: CreateWithAiScreenProp
         renderItem={({ item }) => <RecentJobRow job={item} />}
         ListHeaderComponent={
           <>
-            <PromptForm onPromptBlocked={scrollToPrompt} />
+            <PromptForm generation={generation} onPromptBlocked={scrollToPrompt} />
+            {!isActionPinned && (
+              <View className="pb-2">
+                <GenerateAction generation={generation} />
+              </View>
+            )}
             {Boolean(jobs.data?.length) && <SectionHeader title={t('ai.recent.title')} />}
           </>
         }
@@ -68,12 +79,18 @@ export function CreateWithAiScreen({ route: { params } }: CreateWithAiScreenProp
             </View>
           ) : null
         }
-        contentContainerStyle={{ paddingBottom: useTabBarInset() }}
+        contentContainerStyle={{ paddingBottom: isActionPinned ? 8 : tabBarInset }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={hasPageFailed ? undefined : loadNextPage}
       />
+      {isActionPinned && (
+        <View className="-mb-5 border-t border-outline" style={{ paddingBottom: tabBarInset }}>
+          <GenerateAction generation={generation} />
+        </View>
+      )}
+      {generation.creditsSheet}
     </Screen>
   );
 }

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
+import { ConnectionNote } from '../../components/structure/ConnectionNote';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StoreProduct } from '../../services/types';
 import { PACK_SIZES, type CreditPackId } from '../../state/credits';
 import { CreditPackCard, type CreditPack } from './CreditPackCard';
@@ -15,14 +18,18 @@ export function listPacks(products: StoreProduct[]): CreditPack[] {
 
 type CreditPackSectionProps = {
   packs: CreditPack[];
-  selectedPackId: CreditPackId;
+  selectedPack: CreditPack;
+  isPurchasing: boolean;
   onSelect: (packId: CreditPackId) => void;
+  onPurchase: (packId: CreditPackId) => void;
 };
 
-export function CreditPackSection({ packs, selectedPackId, onSelect }: CreditPackSectionProps) {
+export function CreditPackSection(props: CreditPackSectionProps) {
+  const { packs, selectedPack, isPurchasing, onSelect, onPurchase } = props;
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   return (
-    <View className="px-screenInset pt-5">
+    <View className="px-screenInset pb-5">
       <Text role="heading" variant="heading">
         {t('store.packs.title')}
       </Text>
@@ -34,10 +41,22 @@ export function CreditPackSection({ packs, selectedPackId, onSelect }: CreditPac
           <CreditPackCard
             key={pack.id}
             pack={pack}
-            isSelected={pack.id === selectedPackId}
+            isSelected={pack.id === selectedPack.id}
             onSelect={() => onSelect(pack.id)}
           />
         ))}
+      </View>
+      <View className="mt-3.5 gap-2">
+        <Button
+          label={t('store.packs.buy', {
+            count: PACK_SIZES[selectedPack.id],
+            price: selectedPack.price,
+          })}
+          isDisabled={!isOnline}
+          isLoading={isPurchasing}
+          onPress={() => onPurchase(selectedPack.id)}
+        />
+        {!isOnline && <ConnectionNote />}
       </View>
     </View>
   );

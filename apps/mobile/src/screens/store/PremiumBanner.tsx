@@ -49,11 +49,11 @@ type PremiumBannerProps = {
 export function PremiumBanner({ children }: PremiumBannerProps) {
   const { t } = useTranslation();
   return (
-    <View className="mx-screenInset overflow-hidden rounded-banner bg-premiumSurface">
+    <View className="mx-screenInset mb-5 overflow-hidden rounded-banner bg-premiumSurface">
       <View className="-mt-1.5">
         <Garland />
       </View>
-      <View className="mt-5 flex-row items-center pl-5">
+      <View className="mt-2 flex-row items-center pl-5">
         <View className="flex-1 gap-1.5">
           <Text role="heading" variant="title" color="textInverse" style={{ fontSize: 24 }}>
             {`${t('common.appName')} `}
@@ -75,7 +75,7 @@ export function PremiumBanner({ children }: PremiumBannerProps) {
         </View>
         <PosterFan />
       </View>
-      <View className="gap-2 p-5 pb-[18px]">{children}</View>
+      <View className="gap-2 px-5 py-4">{children}</View>
     </View>
   );
 }

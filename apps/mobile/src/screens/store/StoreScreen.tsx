@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ProductId } from '../../api/types';
@@ -13,6 +13,7 @@ import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailu
 import { Screen } from '../../components/structure/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import {
   useProducts,
   usePurchase,
@@ -27,7 +28,7 @@ import { radii } from '../../theme/tokens';
 import { CreditPackSection, listPacks } from './CreditPackSection';
 import { OutcomeSheet, type Outcome } from './OutcomeSheet';
 import { PremiumSection } from './PremiumSection';
-import { StoreFooter } from './StoreFooter';
+import { RestoreButton } from './RestoreButton';
 
 const PRESELECTED_PACK_ID: CreditPackId = 'credits-50';
 
@@ -43,6 +44,7 @@ function StoreSkeleton() {
 export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
   const bottomInset = useSafeAreaInsets().bottom;
   const products = useProducts();
   const hasUnconfirmedPurchase = useUnfinishedPurchases().data;
@@ -104,40 +106,41 @@ export function StoreScreen({ navigation }: RootScreenProps<'Store'>) {
       selectedPack && (
         <CreditPackSection
           packs={packs}
-          selectedPackId={selectedPack.id}
+          selectedPack={selectedPack}
+          isPurchasing={purchase.isPending && !isPurchasingPremium}
           onSelect={(packId) => !isBusy && setSelectedPackId(packId)}
+          onPurchase={startPurchase}
         />
       )
     );
   }
+
+  const premiumSection = (
+    <PremiumSection
+      price={products.data?.find(({ id }) => id === PREMIUM_PRODUCT_ID)?.price}
+      isPurchasing={isPurchasingPremium}
+      onPurchase={() => startPurchase(PREMIUM_PRODUCT_ID)}
+    />
+  );
 
   return (
     <Screen>
       <AppBar title={t('store.title')} isModal onBack={navigation.goBack}>
         <CreditBalance />
       </AppBar>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingVertical: 4 }}>
+      <ScrollView
+        contentContainerStyle={{ flexGrow: 1, paddingTop: 4, paddingBottom: bottomInset + 8 }}
+      >
         {hasUnconfirmedPurchase && (
           <Banner icon="clock" title={t('store.waiting.title')} body={t('store.waiting.body')} />
         )}
-        <PremiumSection
-          price={products.data?.find(({ id }) => id === PREMIUM_PRODUCT_ID)?.price}
-          isPurchasing={isPurchasingPremium}
-          onPurchase={() => startPurchase(PREMIUM_PRODUCT_ID)}
-        />
+        {!isShortWindow && premiumSection}
         {renderPacks()}
-      </ScrollView>
-      <View style={{ paddingBottom: bottomInset + 4 }}>
-        {Boolean(products.data?.length) && (
-          <StoreFooter
-            selectedPack={selectedPack}
-            isPurchasing={purchase.isPending && !isPurchasingPremium}
-            isRestoring={restore.isPending}
-            onPurchase={startPurchase}
-            onRestore={startRestore}
-          />
+        {isShortWindow && premiumSection}
+        {isOnline && Boolean(products.data?.length) && (
+          <RestoreButton isRestoring={restore.isPending} onRestore={startRestore} />
         )}
-      </View>
+      </ScrollView>
       {sheet && <OutcomeSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
     </Screen>
   );

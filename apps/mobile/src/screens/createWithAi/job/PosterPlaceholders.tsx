@@ -62,11 +62,11 @@ type PosterPlaceholdersProps = { aspect: Aspect };
 
 /** Takes the room of the four results. */
 export function PosterPlaceholders({ aspect }: PosterPlaceholdersProps) {
-  const width = useTileWidth();
+  const width = useTileWidth(aspect);
   const canvas = getCanvasSize(aspect);
   const height = (width * canvas.height) / canvas.width;
   return (
-    <View aria-hidden className="flex-row flex-wrap gap-3 px-screenInset">
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-3 px-screenInset">
       {TINTS.map(({ background, petals }) => (
         <View
           key={background}

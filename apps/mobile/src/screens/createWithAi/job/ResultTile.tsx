@@ -19,7 +19,7 @@ type ResultTileProps = {
 /** A tap selects the result, and a tap on the selected one enlarges it. */
 export function ResultTile({ job, resultIndex, isSelected, onSelect, onEnlarge }: ResultTileProps) {
   const { t } = useTranslation();
-  const width = useTileWidth();
+  const width = useTileWidth(job.params.aspect);
   return (
     <View>
       <Touchable

@@ -65,7 +65,7 @@ export function Results({ job, query }: ResultsProps) {
 
   return (
     <JobLayout job={job} footer={footer}>
-      <View role="radiogroup" className="flex-row flex-wrap gap-3 px-screenInset">
+      <View role="radiogroup" className="flex-row flex-wrap justify-center gap-3 px-screenInset">
         {job.resultUrls.map((url, index) => (
           <ResultTile
             key={url}
