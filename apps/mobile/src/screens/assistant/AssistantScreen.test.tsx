@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, FlatList } from 'react-native';
 
 import { insertChatMessage, SAMPLE_REPLY } from '../../../dev/inMemoryBackend';
 import {
@@ -188,4 +188,30 @@ test('clearing the chat deletes its messages', async () => {
 
   expect(backend.records.chatMessages).toEqual([]);
   expect(screen.getByText('What do you need today?')).toBeOnTheScreen();
+});
+
+function reportHeight(testId, height) {
+  const layout = { x: 0, y: 0, width: 360, height };
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
+}
+
+test('a reply that is taller than the list opens at its first line', async () => {
+  await openAssistant([{}]);
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  reportHeight('chat-messages', 400);
+  reportHeight('chat-reply', 650);
+
+  expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: 250, animated: false });
+});
+
+test('a list that the user has dragged keeps its position when its height changes', async () => {
+  await openAssistant([{}]);
+  reportHeight('chat-reply', 650);
+  fireEvent(screen.getByTestId('chat-messages'), 'scrollBeginDrag', { nativeEvent: {} });
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset').mockClear();
+
+  reportHeight('chat-messages', 200);
+
+  expect(scrollToOffset).not.toHaveBeenCalled();
 });

@@ -58,7 +58,7 @@ export function Composer({ sending }: ComposerProps) {
           isTooLong ? t('assistant.errors.tooLong', { maxLength: MAX_PROMPT_LENGTH }) : sendError
         }
       />
-      <View className="flex-row items-center rounded-[28px] border border-outlineInput bg-surface p-[5px]">
+      <View className="flex-row items-center rounded-sheet border border-outlineInput bg-surface p-2">
         <Input
           multiline
           aria-label={t('assistant.message')}
@@ -72,8 +72,8 @@ export function Composer({ sending }: ComposerProps) {
             fontSize: 16,
             minHeight: spacing.touch,
             maxHeight: MAX_INPUT_HEIGHT,
-            paddingHorizontal: 14,
-            paddingVertical: 12,
+            paddingHorizontal: 12,
+            paddingVertical: 11,
           }}
           onChangeText={changeDraft}
           onSubmitEditing={sendDraft}

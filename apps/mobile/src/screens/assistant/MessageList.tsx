@@ -1,8 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ChatMessage } from '../../api/types';
 import { Text } from '../../components/controls/Text';
@@ -11,6 +9,7 @@ import { Skeleton } from '../../components/structure/Skeleton';
 import { getPaging } from '../../state/paging';
 import { colors } from '../../theme/tokens';
 import { Reply, type ReplyActions } from './Reply';
+import { useChatScroll } from './useChatScroll';
 
 const DOT_STYLE = { width: 8, height: 8, backgroundColor: colors.secondary };
 const INITIAL_MESSAGE_COUNT = 4;
@@ -55,15 +54,10 @@ type MessageListProps = ReplyActions & {
 /** Inverted, so that the newest message stays in view when the keyboard opens or a page loads. */
 export function MessageList({ messages, pendingText, ...replyActions }: MessageListProps) {
   const { t } = useTranslation();
-  const listRef = useRef<FlatList<ChatMessage>>(null);
-  const isMotionReduced = useReducedMotion();
+  const { listRef, onListLayout, onNewestReplyLayout, onScrollBeginDrag } = useChatScroll(
+    pendingText !== null,
+  );
   const { hasPageFailed, loadNextPage } = getPaging(messages);
-
-  useEffect(() => {
-    if (pendingText !== null) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
-    }
-  }, [pendingText, isMotionReduced]);
 
   return (
     <FlatList
@@ -72,11 +66,13 @@ export function MessageList({ messages, pendingText, ...replyActions }: MessageL
       testID="chat-messages"
       data={messages.data}
       keyExtractor={(message) => message.id}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         item.role === 'user' ? (
           <UserMessage text={item.text} />
         ) : (
-          <Reply reply={item} {...replyActions} />
+          <View testID="chat-reply" onLayout={index === 0 ? onNewestReplyLayout : undefined}>
+            <Reply reply={item} {...replyActions} />
+          </View>
         )
       }
       ListHeaderComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
@@ -101,6 +97,8 @@ export function MessageList({ messages, pendingText, ...replyActions }: MessageL
       keyboardShouldPersistTaps="handled"
       windowSize={RENDERED_WINDOW_SIZE}
       onEndReached={hasPageFailed ? undefined : loadNextPage}
+      onLayout={onListLayout}
+      onScrollBeginDrag={onScrollBeginDrag}
     />
   );
 }
