@@ -7,11 +7,11 @@ import { audio } from '../../src/services/audio';
 import { clipboard } from '../../src/services/clipboard';
 import { createHttpClient } from '../../src/services/httpClient';
 import { ignoreConcurrentCalls } from '../../src/services/ignoreConcurrentCalls';
-import { pickImage } from '../../src/services/imagePicker';
 import type { Services } from '../../src/services/types';
 import { fileStorage } from './fileStorage';
 import { printImage, saveFile, shareFile } from './imageOutput';
 import { notifications } from './notifications';
+import { pickImage } from './photoAccess';
 import { tokenStorage } from './tokenStorage';
 import { captureView } from './viewCapture';
 

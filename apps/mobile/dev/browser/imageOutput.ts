@@ -2,8 +2,7 @@ import { MIME_TYPES } from '../../src/services/mimeTypes';
 import { buildPrintHtml } from '../../src/services/printHtml';
 import type { ExportFile, ImageFile } from '../../src/services/types';
 import { fetchBlob } from './fetchBlob';
-
-const PHOTO_PERMISSION_KEY = 'photoPermission';
+import { isPhotoAccessDenied } from './photoAccess';
 
 function getFileName(file: ExportFile): string {
   return `toran-export.${file.format}`;
@@ -16,9 +15,8 @@ function downloadFile(file: ExportFile): void {
   link.click();
 }
 
-/** A browser has no such permission, so a value in `localStorage` denies it. */
 export async function saveFile(file: ExportFile): Promise<'saved' | 'denied'> {
-  if (localStorage.getItem(PHOTO_PERMISSION_KEY) === 'denied') {
+  if (isPhotoAccessDenied()) {
     return 'denied';
   }
   downloadFile(file);

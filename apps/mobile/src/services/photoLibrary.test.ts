@@ -1,11 +1,12 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import { photoLibrary } from './photoLibrary';
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-picker', () => ({
@@ -16,7 +17,8 @@ jest.mock('expo-image-picker', () => ({
 
 const POSTER = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
 
-function setUpPhone({ isGranted, androidApiLevel = 29 }) {
+function setUpPhone({ isGranted, canAskAgain = true, androidApiLevel = 29 }) {
+  jest.mocked(getPermissionsAsync).mockResolvedValue({ granted: isGranted, canAskAgain });
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: isGranted });
   jest
     .spyOn(Platform, 'Version', 'get')
@@ -28,6 +30,8 @@ function setUpPickedPhoto(uri) {
     .mocked(ImagePicker.launchImageLibraryAsync)
     .mockResolvedValue({ canceled: uri === null, assets: uri === null ? null : [{ uri }] });
 }
+
+beforeEach(() => setUpPhone({ isGranted: false }));
 
 test('picking returns the chosen file', async () => {
   setUpPickedPhoto('file:///cache/logo.heic');
@@ -51,6 +55,22 @@ test('closing the picker is a cancellation', async () => {
   setUpPickedPhoto(null);
 
   expect(await photoLibrary.pickImage()).toEqual({ status: 'cancelled' });
+});
+
+test('the picker stays closed after a refusal that only Settings can undo', async () => {
+  setUpPhone({ isGranted: false, canAskAgain: false });
+
+  expect(await photoLibrary.pickImage()).toEqual({ status: 'denied' });
+  expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test('a current phone can deny picking on iOS but not on Android', async () => {
+  setUpPhone({ isGranted: false, canAskAgain: false, androidApiLevel: 30 });
+  setUpPickedPhoto('file:///cache/logo.heic');
+
+  const { status } = await photoLibrary.pickImage();
+
+  expect(status).toBe(Platform.OS === 'ios' ? 'denied' : 'picked');
 });
 
 test('saving adds the file to the library', async () => {
