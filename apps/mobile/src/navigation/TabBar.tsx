@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,6 +7,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../components/controls/Icon';
 import { Text } from '../components/controls/Text';
 import { Touchable } from '../components/controls/Touchable';
+import { setTabBarVisible } from '../state/toastStore';
 import { MAX_COMPACT_FONT_SCALE, shadows } from '../theme/tokens';
 import type { MainTabParamList } from './types';
 
@@ -21,11 +23,17 @@ const MIN_SIDE_MARGIN = 16;
 /** With few tabs, the bar is a centred pill instead of stretching them across the screen. */
 const MAX_TAB_WIDTH = 116;
 
+function reportVisibility(): () => void {
+  setTabBarVisible(true);
+  return () => setTabBarVisible(false);
+}
+
 /** Floats over the tab screens, whose content ends with the padding of `useTabBarInset`. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const maxWidth = useWindowDimensions().width - 2 * MIN_SIDE_MARGIN;
   const width = Math.min(state.routes.length * MAX_TAB_WIDTH, maxWidth);
+  useFocusEffect(reportVisibility);
 
   function selectTab(route: BottomTabBarProps['state']['routes'][number]): void {
     // A list scrolls to its top on this event when its tab is already selected.

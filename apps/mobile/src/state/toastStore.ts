@@ -2,10 +2,16 @@ import { create } from 'zustand';
 
 export type Toast = { message: string; tone: 'success' | 'info' | 'error' };
 
-export const useToastStore = create<{ toast: Toast | null }>()(() => ({ toast: null }));
+type ToastState = { toast: Toast | null; isTabBarVisible: boolean };
+
+export const useToastStore = create<ToastState>()(() => ({ toast: null, isTabBarVisible: false }));
 
 export function showToast(message: string, tone: Toast['tone']): void {
   useToastStore.setState({ toast: { message, tone } });
+}
+
+export function setTabBarVisible(isTabBarVisible: boolean): void {
+  useToastStore.setState({ isTabBarVisible });
 }
 
 export function hideToast(): void {

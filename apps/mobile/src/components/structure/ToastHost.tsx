@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceMessage } from '../../hooks/useAnnouncement';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { hideToast, useToastStore, type Toast } from '../../state/toastStore';
 import { shadows } from '../../theme/tokens';
 import { Icon, type IconName } from '../controls/Icon';
@@ -21,6 +23,11 @@ const APP_BAR_HEIGHT = 64;
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const top = useSafeAreaInsets().top + APP_BAR_HEIGHT;
+  const bottom = useTabBarInset();
+  const isTabBarVisible = useToastStore((state) => state.isTabBarVisible);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // A tab has its banners at the top. Other screens have their actions at the bottom.
+  const position = isTabBarVisible && !isKeyboardVisible ? { bottom } : { top };
 
   useEffect(() => {
     if (!toast) {
@@ -38,7 +45,7 @@ export function ToastHost() {
     <Animated.View
       entering={FadeIn}
       exiting={FadeOut}
-      style={{ position: 'absolute', top, left: 0, right: 0, pointerEvents: 'none' }}
+      style={{ position: 'absolute', ...position, left: 0, right: 0, pointerEvents: 'none' }}
     >
       <View
         role="alert"
