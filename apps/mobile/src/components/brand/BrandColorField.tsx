@@ -18,7 +18,11 @@ export function BrandColorField({ form: { control } }: BrandColorFieldProps) {
     <View className="mt-4 gap-3 rounded-container border border-outline bg-surface p-3">
       <View className="flex-row items-center gap-3">
         <BrandAvatar
-          brandKit={{ name: brandName, logoPath: null, primaryColor: field.value }}
+          brandKit={{
+            name: brandName.trim() || t('common.appName'),
+            logoPath: null,
+            primaryColor: field.value,
+          }}
           size={46}
         />
         <View className="flex-1">

@@ -66,10 +66,8 @@ export function BrandKitForm({ model, hasUpiField }: BrandKitFormProps) {
       </View>
       <BrandField form={form} name="phone" nextName="address" />
       <BrandField form={form} name="address" nextName="email" />
-      <View className="flex-row gap-2.5">
-        <BrandField form={form} name="email" nextName="website" className="flex-1" />
-        <BrandField form={form} name="website" nextName="tagline" className="flex-1" />
-      </View>
+      <BrandField form={form} name="email" nextName="website" />
+      <BrandField form={form} name="website" nextName="tagline" />
       <BrandField form={form} name="tagline" nextName={hasUpiField ? 'upiId' : undefined} />
       {hasUpiField && <BrandField form={form} name="upiId" />}
     </View>

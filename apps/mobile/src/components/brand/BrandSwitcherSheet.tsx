@@ -24,7 +24,7 @@ export function BrandKitSummary({ brandKit, isDefault }: BrandKitSummaryProps) {
       <BrandAvatar brandKit={brandKit} size={46} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="action" numberOfLines={1} className="shrink">
+          <Text variant="action" numberOfLines={2} className="shrink">
             {brandKit.name}
           </Text>
           {isDefault && <Badge label={t('brand.switcher.default')} tone="accent" />}
