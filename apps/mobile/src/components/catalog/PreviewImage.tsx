@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
@@ -12,6 +12,8 @@ import { Icon } from '../controls/Icon';
 type PreviewImageProps = {
   /** Relative to the API's address. */
   url: string;
+  /** Drawn over the image, and transparent until it has loaded. */
+  children?: ReactNode;
 };
 
 /** `localUri` is the phone's own copy, or null if there is none. */
@@ -21,12 +23,13 @@ type Fallback = { attemptKey: string; localUri: string | null };
  * Fills its parent. An image that failed shows the copy kept when it last loaded, and is requested
  * again when the connection changes.
  */
-export function PreviewImage({ url }: PreviewImageProps) {
+export function PreviewImage({ url, children }: PreviewImageProps) {
   const services = useServices();
   const { http, files } = services;
   const uri = http.getUri({ url });
   const attemptKey = `${uri} ${useIsOnline()}`;
   const [fallback, setFallback] = useState<Fallback | null>(null);
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const hasFailed = fallback?.attemptKey === attemptKey;
   const shownUri = hasFailed ? fallback.localUri : uri;
 
@@ -35,6 +38,7 @@ export function PreviewImage({ url }: PreviewImageProps) {
   }
 
   function handleLoad(): void {
+    setLoadedUrl(url);
     if (!hasFailed) {
       setFallback(null);
       // A copy that fails, as without a connection, is made when the image next loads.
@@ -50,14 +54,21 @@ export function PreviewImage({ url }: PreviewImageProps) {
     );
   }
   return (
-    <Image
-      source={{ uri: shownUri }}
-      cachePolicy="memory-disk"
-      recyclingKey={uri}
-      style={StyleSheet.absoluteFill}
-      transition={durations.selectionChange}
-      onError={() => void handleError().catch(reportError)}
-      onLoad={handleLoad}
-    />
+    <>
+      <Image
+        source={{ uri: shownUri }}
+        cachePolicy="memory-disk"
+        recyclingKey={uri}
+        style={StyleSheet.absoluteFill}
+        transition={durations.selectionChange}
+        onError={() => void handleError().catch(reportError)}
+        onLoad={handleLoad}
+      />
+      {children && (
+        <View style={[StyleSheet.absoluteFill, { opacity: loadedUrl === url ? 1 : 0 }]}>
+          {children}
+        </View>
+      )}
+    </>
   );
 }

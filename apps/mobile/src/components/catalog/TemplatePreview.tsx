@@ -22,15 +22,16 @@ export function TemplatePreview({ template, brand, width }: TemplatePreviewProps
   return (
     <View className="overflow-hidden rounded-thumbnail">
       <CanvasFrame aspect={aspect} scale={scale} backgroundColor={colors.outline}>
-        <PreviewImage url={previewUrl} />
-        <BrandLayers
-          // While it measures a new font, a recycled overlay would keep the previous template's layers.
-          key={`${brandOverlay.style} ${brandOverlay.nameFontId}`}
-          overlay={brandOverlay}
-          brand={brand}
-          aspect={aspect}
-          scale={scale}
-        />
+        <PreviewImage url={previewUrl}>
+          <BrandLayers
+            // While it measures a new font, a recycled overlay would keep the previous template's layers.
+            key={`${brandOverlay.style} ${brandOverlay.nameFontId}`}
+            overlay={brandOverlay}
+            brand={brand}
+            aspect={aspect}
+            scale={scale}
+          />
+        </PreviewImage>
       </CanvasFrame>
       <ThumbnailOutline />
       {durationSec !== null && <DurationBadge durationSec={durationSec} />}
