@@ -11,6 +11,8 @@ type CodeInputProps = {
   label: string;
   code: string;
   error?: string;
+  /** Marks the digits as wrong, which a connection error does not. */
+  isRejected?: boolean;
   onChange: (code: string) => void;
 };
 
@@ -18,7 +20,7 @@ type CodeInputProps = {
 const INPUT_STYLE = { opacity: 0.02, color: colors.surface, fontSize: 1 };
 
 /** One invisible input covers the boxes, so autofill, paste and deletion work as in any field. */
-export function CodeInput({ label, code, error, onChange }: CodeInputProps) {
+export function CodeInput({ label, code, error, isRejected = false, onChange }: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
@@ -30,7 +32,7 @@ export function CodeInput({ label, code, error, onChange }: CodeInputProps) {
               <FieldFrame
                 key={index}
                 isFocused={hasCaret}
-                hasError={error !== undefined}
+                hasError={isRejected}
                 className="h-[62px] flex-1 items-center justify-center"
               >
                 {hasCaret ? (

@@ -103,6 +103,7 @@ export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntr
           label={t('signIn.code.label')}
           code={code}
           error={describeSignInError(verification.error)}
+          isRejected={verification.isError && !isTransientError(verification.error)}
           onChange={changeCode}
         />
         <CodeStatus
