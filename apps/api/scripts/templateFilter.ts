@@ -2,6 +2,7 @@ import type { CatalogTemplate } from '../src/catalog';
 import { createShortHash } from '../src/catalog/hashing';
 
 const FILTERED_VALUES = {
+  id: (template) => template.id,
   type: (template) => template.type,
   storyboard: (template) => template.composition.storyboardId ?? null,
   language: (template) => template.language,
