@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { storeDesign, storeTombstone } from './dev/inMemoryBackend';
-import { AccountProvider } from './src/navigation/AccountProvider';
 import * as selectFlowModule from './src/navigation/selectFlow';
+import { getAccount } from './test/accountActions';
 import { buildDesign } from './test/fixtures';
 import { listDraftTitles } from './test/openSession';
 import { advanceTime, renderApp } from './test/renderApp';
@@ -17,10 +17,6 @@ afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
 
 function queryHomeTab() {
   return screen.queryByRole('tab', { name: 'Home' });
-}
-
-function getAccount() {
-  return screen.UNSAFE_getByType(AccountProvider).props.account;
 }
 
 function saveDraft(fields) {

@@ -1,8 +1,6 @@
 /**
  * A stand-in for expo-image-manipulator's native module, written from its Swift and Kotlin source.
  * It tracks sizes and file signatures, not pixels.
- *
- * Usage: jest.mock('expo-image-manipulator', () => jest.requireActual('…/fakeImageManipulator'))
  */
 import type { Size } from '@toran/design';
 

@@ -1,11 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 
 import { SAMPLE_TEMPLATES } from '../dev/inMemoryBackend';
-import type { BrandKitInput, DesignInput } from '../src/api/types';
-import type { PickImageResult } from '../src/services/types';
+import type { AiJobInput, BrandKitInput, DesignInput } from '../src/api/types';
+import type { ImageFile, PickImageResult } from '../src/services/types';
 import { imagesByUri, SIGNATURES } from './fakeImageManipulator';
 
 export const TEST_PHONE = '+919000000012';
+
+export const POSTER_IMAGE: ImageFile = {
+  uri: 'file:///cache/poster.png',
+  width: 1080,
+  height: 1350,
+  format: 'png',
+};
+
+export const AI_JOB_INPUT: AiJobInput = {
+  prompt: 'Diwali sale',
+  categoryId: 'restaurant',
+  language: 'en',
+  style: 'festive',
+  aspect: '4:5',
+};
 
 export function buildBrandKit(fields: Partial<BrandKitInput> = {}): BrandKitInput {
   return {

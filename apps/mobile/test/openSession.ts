@@ -15,6 +15,11 @@ export async function restoreSession(services: Services): Promise<SessionStore> 
   return session;
 }
 
+/** Returns the account that a relaunch opens. */
+export async function restoreAccount(services: Services): Promise<Account> {
+  return (await restoreSession(services)).getState().account!;
+}
+
 export async function signIn(session: SessionStore, phone = TEST_PHONE): Promise<Account> {
   const { authApi, startSession } = session.getState();
   await startSession(await authApi.verifyCode({ phone, code: FIXED_CODE }));

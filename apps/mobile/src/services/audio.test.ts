@@ -7,7 +7,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
 }));
 
-function setUp(listener = {}) {
+function createPlayerWithMock(listener = {}) {
   const nativePlayer = {
     currentTime: 12,
     addListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -20,10 +20,12 @@ function setUp(listener = {}) {
   return { player, nativePlayer, emitStatus: nativePlayer.addListener.mock.calls[0][1] };
 }
 
-const flushPromises = () => new Promise(setImmediate);
+function flushPromises() {
+  return new Promise(setImmediate);
+}
 
 test('a player sounds in silent mode, but not in the background', () => {
-  setUp();
+  createPlayerWithMock();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: false }),
@@ -31,7 +33,7 @@ test('a player sounds in silent mode, but not in the background', () => {
 });
 
 test('playFrom seeks exactly, then plays', async () => {
-  const { player, nativePlayer } = setUp();
+  const { player, nativePlayer } = createPlayerWithMock();
 
   player.playFrom(10);
   await flushPromises();
@@ -41,7 +43,7 @@ test('playFrom seeks exactly, then plays', async () => {
 });
 
 test('a pause during the seek cancels the start', async () => {
-  const { player, nativePlayer } = setUp();
+  const { player, nativePlayer } = createPlayerWithMock();
   nativePlayer.seekTo.mockImplementation(async () => player.pause());
 
   player.playFrom(10);
@@ -52,7 +54,7 @@ test('a pause during the seek cancels the start', async () => {
 
 test('progress is reported only once buffering has ended', () => {
   const onProgress = jest.fn();
-  const { emitStatus } = setUp({ onProgress });
+  const { emitStatus } = createPlayerWithMock({ onProgress });
 
   emitStatus({ playing: true, isLoaded: true, isBuffering: true });
   emitStatus({ playing: true, isLoaded: true, isBuffering: false });

@@ -49,11 +49,16 @@ test('the app is unfocused in the background', () => {
   expect(focusManager.isFocused()).toBe(false);
 });
 
-test('returning to the foreground restores focus and checks the network again', () => {
+test('returning to the foreground restores focus', () => {
   emitAppState('background');
 
   emitAppState('active');
 
   expect(focusManager.isFocused()).toBe(true);
+});
+
+test('returning to the foreground checks the network again', () => {
+  emitAppState('active');
+
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,6 @@
 import { imagesByUri, readFakeImage, SIGNATURES } from '../../test/fakeImageManipulator';
 import { cropLogo, preparePhoto } from './imageProcessing';
 
-jest.mock('expo-image-manipulator', () => jest.requireActual('../../test/fakeImageManipulator'));
-
 const PICKED_URI = 'file:///cache/ImagePicker/photo.jpg';
 
 const files = { readBytes: readFakeImage };

@@ -4,7 +4,6 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { imagesByUri, SIGNATURES } from '../../test/fakeImageManipulator';
 import { viewCapture } from './viewCapture';
 
-jest.mock('expo-image-manipulator', () => jest.requireActual('../../test/fakeImageManipulator'));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 
 const POSTER_SIZE = { width: 1080, height: 1350 };

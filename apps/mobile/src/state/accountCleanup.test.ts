@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { createInMemoryBackend } from '../../dev/inMemoryBackend';
-import { buildBrandKit, buildDesign } from '../../test/fixtures';
+import { buildBrandKit, buildDesign, POSTER_IMAGE } from '../../test/fixtures';
 import {
   buildPhotoDocument,
   listDraftTitles,
-  restoreSession,
+  restoreAccount,
   signIn,
   signInOnNewDevice,
 } from '../../test/openSession';
@@ -110,7 +110,7 @@ test('a deletion during which the app was killed is completed by the next launch
   void session.getState().deleteAccount(account);
   await new Promise(setImmediate);
 
-  await (await restoreSession(services)).getState().account.sync.syncNow();
+  await (await restoreAccount(services)).sync.syncNow();
   await new Promise(setImmediate);
 
   expect(await listStoredKeys(account)).toEqual([]);
@@ -133,10 +133,9 @@ test('a kit and an export that were unsynced at sign-out are sent after the next
   const { backend, session, account } = await signInWithDrafts();
   const logoPath = `/media/${await account.imageFiles.importMedia('file:///cache/logo.png')}`;
   await account.brandKits.getState().saveBrandKit(buildBrandKit({ logoPath }));
-  const image = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
   await account.exports
     .getState()
-    .saveExport({ design: buildDesign(), image, quality: 'standard' });
+    .saveExport({ design: buildDesign(), image: POSTER_IMAGE, quality: 'standard' });
   await session.getState().signOut(account);
 
   await (await signIn(session)).sync.syncNow();

@@ -1,15 +1,7 @@
 import { createInMemoryBackend } from '../../dev/inMemoryBackend';
-import { buildBrandKit } from '../../test/fixtures';
+import { AI_JOB_INPUT, buildBrandKit } from '../../test/fixtures';
 import { signInOnNewDevice } from '../../test/openSession';
 import { startAiJob } from './aiJobs';
-
-const INPUT = {
-  prompt: 'Diwali sale',
-  categoryId: 'restaurant',
-  language: 'en',
-  style: 'festive',
-  aspect: '4:5',
-};
 
 test('a double tap sends one key, also when its second call waits longer for the kit', async () => {
   const backend = createInMemoryBackend();
@@ -19,7 +11,7 @@ test('a double tap sends one key, also when its second call waits longer for the
   backend.failNextCall('saveBrandKit');
   const releaseResponse = backend.holdNextResponse('saveBrandKit');
 
-  const calls = [1, 2].map(() => startAiJob(account, { ...INPUT, brandKitId: brandKit.id }));
+  const calls = [1, 2].map(() => startAiJob(account, { ...AI_JOB_INPUT, brandKitId: brandKit.id }));
   const firstJob = await calls[0];
   releaseResponse();
 

@@ -1,12 +1,16 @@
-import { createInMemoryBackend, storeDesign, storeTombstone } from '../../dev/inMemoryBackend';
-import { insertExport, removeExport } from '../../dev/inMemoryBackend/exportRecords';
-import { buildDesign } from '../../test/fixtures';
-import { listDraftTitles, restoreSession, signInOnNewDevice } from '../../test/openSession';
+import {
+  createInMemoryBackend,
+  insertExport,
+  removeExport,
+  storeDesign,
+  storeTombstone,
+} from '../../dev/inMemoryBackend';
+import { buildDesign, POSTER_IMAGE } from '../../test/fixtures';
+import { listDraftTitles, restoreAccount, signInOnNewDevice } from '../../test/openSession';
 import { getExportPath } from './exportFiles';
 import { listVisibleExports } from './exportStore';
 import { MEGABYTE } from './trimDirectory';
 
-const IMAGE = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
 const DESIGN = buildDesign({ id: 'design', title: 'Exported' });
 
 let backend, services, account;
@@ -21,7 +25,7 @@ function getStore() {
 }
 
 function saveExport() {
-  return getStore().saveExport({ design: DESIGN, image: IMAGE, quality: 'standard' });
+  return getStore().saveExport({ design: DESIGN, image: POSTER_IMAGE, quality: 'standard' });
 }
 
 /** Saves an export whose file counts as `megabytes`. */
@@ -43,7 +47,7 @@ function listItems() {
 
 async function relaunchOffline() {
   backend.setReachable(false);
-  account = (await restoreSession(services)).getState().account;
+  account = await restoreAccount(services);
 }
 
 test('an export that was made offline opens after a relaunch', async () => {
@@ -135,14 +139,22 @@ test('a late poll does not undo a finished render', async () => {
   expect(listItems()).toEqual([item]);
 });
 
-test('a deleted export loses its file at once, and leaves the server with the next sync', async () => {
+test('a deleted export loses its file at once', async () => {
   const item = await saveExport();
   await account.sync.syncNow();
 
   await getStore().deleteExport(item.id);
+
   expect(await getStore().findFileUri(item)).toBeNull();
+});
+
+test('a deleted export leaves the server with the next sync', async () => {
+  const item = await saveExport();
+  await account.sync.syncNow();
+  await getStore().deleteExport(item.id);
 
   await account.sync.syncNow();
+
   expect(backend.records.exports[0].deletedAt).not.toBeNull();
 });
 
@@ -175,13 +187,20 @@ test('an export that is only on the phone keeps its file beyond the limit', asyn
   expect(await getStore().findFileUri(item)).not.toBeNull();
 });
 
-test('deleting a design removes its exports, which are then not uploaded', async () => {
+test('deleting a design removes its exports', async () => {
   await saveExport();
 
   await account.drafts.getState().deleteDraft(DESIGN);
+
   expect(listItems()).toEqual([]);
+});
+
+test('the export of a deleted design is not uploaded', async () => {
+  await saveExport();
+  await account.drafts.getState().deleteDraft(DESIGN);
 
   await account.sync.syncNow();
+
   expect(backend.listRequests('uploadMedia')).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import { createInMemoryBackend } from '../../dev/inMemoryBackend';
-import { restoreSession, signIn, signInOnNewDevice } from '../../test/openSession';
+import { restoreAccount, signIn, signInOnNewDevice } from '../../test/openSession';
 
 const ARTWORK = { kind: 'artwork', artworkId: 'diya' };
 const PHOTO_URI = 'file:///cache/photo.jpg';
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function loadUriOfflineAfterRelaunch(source) {
   backend.setReachable(false);
-  const { account } = (await restoreSession(services)).getState();
+  const account = await restoreAccount(services);
   return account.imageFiles.loadUri(source);
 }
 

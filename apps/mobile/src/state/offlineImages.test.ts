@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createInMemoryBackend, SAMPLE_MUSIC_TRACKS } from '../../dev/inMemoryBackend';
 import { buildBrandKit, buildDesign } from '../../test/fixtures';
-import { buildPhotoDocument, restoreSession, signInOnNewDevice } from '../../test/openSession';
+import { buildPhotoDocument, restoreAccount, signInOnNewDevice } from '../../test/openSession';
 import { buildVideoDesign } from '../../test/videoFixtures';
 import { queryKeys } from './queryKeys';
 import { MEGABYTE } from './trimDirectory';
@@ -103,7 +103,7 @@ test('trimming keeps a photo that was just picked and is in no draft yet', async
 test('nothing is trimmed while a draft is unreadable', async () => {
   await AsyncStorage.setItem(`account:${account.initialUser.id}:draft:unreadable`, '{');
   bytesByPath.set(getMediaPath('photo'), { byteLength: 30 * MEGABYTE });
-  account = (await restoreSession(services)).getState().account;
+  account = await restoreAccount(services);
 
   await account.offlineImages.trimUnneeded();
 

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { createInMemoryBackend, SAMPLE_TEMPLATES } from '../../dev/inMemoryBackend';
 import { buildDesign } from '../../test/fixtures';
-import { listDraftTitles, restoreSession, signInOnNewDevice } from '../../test/openSession';
+import { listDraftTitles, restoreAccount, signInOnNewDevice } from '../../test/openSession';
 import { openTemplate } from './openTemplate';
 import { queryKeys } from './queryKeys';
 import { getAccountStorageKey } from './storageKeys';
@@ -42,7 +42,7 @@ async function viewTemplates(count) {
 async function relaunchOffline() {
   backend.setReachable(false);
   onlineManager.setOnline(false);
-  account = (await restoreSession(services)).getState().account;
+  account = await restoreAccount(services);
 }
 
 function setPremiumUntil(premiumUntil) {

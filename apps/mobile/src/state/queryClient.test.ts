@@ -46,13 +46,18 @@ test("hundreds of lists and pages stay under half of Android's limit for one val
   expect(Buffer.byteLength(json)).toBeLessThan(ANDROID_MAX_VALUE_BYTES / 2);
 });
 
-test('the most recent lists keep their first page, and the oldest are evicted', async () => {
+test('the most recent lists keep their first page', async () => {
   const restoredClient = await restoreAfterRelaunch(createBrowsedClient());
 
   expect(restoredClient.getQueryData(getListKey(399))).toEqual({
     pages: [PAGE],
     pageParams: [null],
   });
+});
+
+test('the oldest lists are evicted', async () => {
+  const restoredClient = await restoreAfterRelaunch(createBrowsedClient());
+
   expect(restoredClient.getQueryData(getListKey(0))).toBeUndefined();
 });
 

@@ -1,10 +1,11 @@
 import {
   advanceRender,
   createInMemoryBackend,
+  getBalance,
   insertLedgerEntry,
   storeDesign,
 } from '../../dev/inMemoryBackend';
-import { restoreSession, signInOnNewDevice } from '../../test/openSession';
+import { restoreAccount, signInOnNewDevice } from '../../test/openSession';
 import { buildVideoDesign } from '../../test/videoFixtures';
 import { requestRender } from './renderRequests';
 
@@ -30,10 +31,6 @@ async function loseResponse() {
   await expect(exportInHd()).rejects.toMatchObject({ code: 'unreachable' });
 }
 
-function getBalance() {
-  return backend.records.ledgerEntries.reduce((sum, { delta }) => sum + delta, 0);
-}
-
 test("the design is synced first, and the request names the server's version", async () => {
   await exportInHd();
 
@@ -46,16 +43,16 @@ test('a retry after a lost response charges once', async () => {
 
   await exportInHd();
 
-  expect(getBalance()).toBe(8);
+  expect(getBalance(backend.records, account.initialUser)).toBe(8);
 });
 
 test('a retry after a lost response and a relaunch charges once', async () => {
   await loseResponse();
-  account = (await restoreSession(services)).getState().account;
+  account = await restoreAccount(services);
 
   await exportInHd();
 
-  expect(getBalance()).toBe(8);
+  expect(getBalance(backend.records, account.initialUser)).toBe(8);
 });
 
 test('an edit after a lost response gets its own render', async () => {
@@ -73,7 +70,8 @@ test('a retry starts a new render if that of the lost response has failed', asyn
 
   const item = await exportInHd();
 
-  expect([item.status, getBalance()]).toEqual(['queued', 8]);
+  expect(item.status).toBe('queued');
+  expect(getBalance(backend.records, account.initialUser)).toBe(8);
 });
 
 test('a second export after an answered one is a new render', async () => {
@@ -106,5 +104,5 @@ test("another phone's newer edit is not rendered unseen", async () => {
   await expect(
     requestRender(account, { designId: DESIGN.id, quality: 'hd' }),
   ).rejects.toMatchObject({ code: 'design_stale' });
-  expect(getBalance()).toBe(10);
+  expect(getBalance(backend.records, account.initialUser)).toBe(10);
 });

@@ -2,7 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createInMemoryBackend } from '../../dev/inMemoryBackend';
 import { buildBrandKit, buildDesign } from '../../test/fixtures';
-import { listDraftTitles, restoreSession, signIn, signInOnNewDevice } from '../../test/openSession';
+import {
+  listDraftTitles,
+  restoreAccount,
+  restoreSession,
+  signIn,
+  signInOnNewDevice,
+} from '../../test/openSession';
 import { selectFlow } from '../navigation/selectFlow';
 import { createSessionStore } from './sessionStore';
 
@@ -145,5 +151,5 @@ test('a response that outlives its session does not overwrite a later edit', asy
   releaseResponse();
   await sync;
 
-  expect(listDraftTitles((await restoreSession(services)).getState().account)).toEqual(['Later']);
+  expect(listDraftTitles(await restoreAccount(services))).toEqual(['Later']);
 });

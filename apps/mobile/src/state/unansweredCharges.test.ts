@@ -1,23 +1,16 @@
 import {
   createInMemoryBackend,
+  getBalance,
   insertLedgerEntry,
   SAMPLE_TEMPLATES,
 } from '../../dev/inMemoryBackend';
-import { buildBrandKit } from '../../test/fixtures';
+import { AI_JOB_INPUT, buildBrandKit } from '../../test/fixtures';
 import { signIn, signInOnNewDevice } from '../../test/openSession';
 import { buildVideoDesign } from '../../test/videoFixtures';
 import { startAiJob } from './aiJobs';
 import { purchaseProduct, verifyUnfinishedPurchases } from './purchases';
 import { requestRender } from './renderRequests';
 import { unlockTemplate } from './templateUnlock';
-
-const AI_INPUT = {
-  prompt: 'Diwali sale',
-  categoryId: 'restaurant',
-  language: 'en',
-  style: 'festive',
-  aspect: '4:5',
-};
 
 let backend, services, session, account;
 
@@ -26,10 +19,6 @@ beforeEach(async () => {
   ({ services, session, account } = await signInOnNewDevice(backend));
   insertLedgerEntry(backend.records, account.initialUser, { delta: 10, reason: 'purchase' });
 });
-
-function getBalance() {
-  return backend.records.ledgerEntries.reduce((sum, { delta }) => sum + delta, 0);
-}
 
 async function loseResponse(operationId, sendRequest) {
   backend.dropNextResponse(operationId);
@@ -57,12 +46,12 @@ const SESSION_ENDS = [
 test.each(SESSION_ENDS)(
   'an AI request repeated after %s is charged once',
   async (_description, renewSession) => {
-    await loseResponse('createAiJob', () => startAiJob(account, AI_INPUT));
+    await loseResponse('createAiJob', () => startAiJob(account, AI_JOB_INPUT));
     await renewSession();
 
-    await startAiJob(account, AI_INPUT);
+    await startAiJob(account, AI_JOB_INPUT);
 
-    expect(getBalance()).toBe(6);
+    expect(getBalance(backend.records, account.initialUser)).toBe(6);
   },
 );
 
@@ -83,7 +72,7 @@ test.each(SESSION_ENDS)(
   'an HD render repeated after %s is charged once',
   async (_description, renewSession) => {
     const brandKit = buildBrandKit();
-    const design = buildVideoDesign({ brandKitId: brandKit.id });
+    const design = { ...buildVideoDesign(), brandKitId: brandKit.id };
     await account.brandKits.getState().saveBrandKit(brandKit);
     await account.drafts.getState().saveDraft(design);
     const render = () => requestRender(account, { designId: design.id, quality: 'hd' });
@@ -92,7 +81,7 @@ test.each(SESSION_ENDS)(
 
     await render();
 
-    expect(getBalance()).toBe(8);
+    expect(getBalance(backend.records, account.initialUser)).toBe(8);
   },
 );
 
@@ -105,22 +94,22 @@ test.each(SESSION_ENDS)(
 
     await verifyUnfinishedPurchases(account, services.store);
 
-    expect(getBalance()).toBe(30);
+    expect(getBalance(backend.records, account.initialUser)).toBe(30);
   },
 );
 
 test('signing out keeps the prompt of an unanswered AI request', async () => {
-  await account.deviceState.setState({ aiForm: AI_INPUT });
-  await loseResponse('createAiJob', () => startAiJob(account, AI_INPUT));
+  await account.deviceState.setState({ aiForm: AI_JOB_INPUT });
+  await loseResponse('createAiJob', () => startAiJob(account, AI_JOB_INPUT));
 
   await signOutAndIn();
 
-  expect(account.deviceState.getState().aiForm).toEqual(AI_INPUT);
+  expect(account.deviceState.getState().aiForm).toEqual(AI_JOB_INPUT);
 });
 
 test('signing out clears the prompt of an answered AI request', async () => {
-  await account.deviceState.setState({ aiForm: AI_INPUT });
-  await startAiJob(account, AI_INPUT);
+  await account.deviceState.setState({ aiForm: AI_JOB_INPUT });
+  await startAiJob(account, AI_JOB_INPUT);
 
   await signOutAndIn();
 

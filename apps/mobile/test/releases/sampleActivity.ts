@@ -6,12 +6,12 @@ import { listBrandKits } from '../../src/state/brandKitStore';
 import { updateDeviceState } from '../../src/state/deviceStateStore';
 import { requestRender } from '../../src/state/renderRequests';
 import { unlockTemplate } from '../../src/state/templateUnlock';
+import { getAccount, runAction } from '../accountActions';
 import { buildBrandKit, buildDesign } from '../fixtures';
 import { openTab } from '../formActions';
 import { buildPhotoDocument } from '../openSession';
 import { advanceTime } from '../renderApp';
 import { buildVideoDesign } from '../videoFixtures';
-import { getAccount, runAction } from './openAccount';
 
 export const AI_JOB_INPUT = {
   prompt: 'दिवाली पर काजू कतली पर 20% छूट',

@@ -5,10 +5,10 @@ import { screen } from '@testing-library/react-native';
 import { storeBrandKit } from '../../dev/inMemoryBackend';
 import { listBrandKits } from '../../src/state/brandKitStore';
 import { listVisibleDrafts } from '../../src/state/draftStore';
+import { getAccount } from '../accountActions';
 import { openTab } from '../formActions';
 import stored from './1.0.0.json';
 import { launchUpgradedApp, listWrites, readAccountValue, readRecords } from './launchUpgradedApp';
-import { getAccount } from './openAccount';
 
 const { queries } = readAccountValue(stored, 'queries').clientState;
 const STORED_KITS = queries.find(({ queryKey }) => queryKey[0] === 'brandKits').state.data;

@@ -12,10 +12,10 @@ import { listVisibleExports } from '../../src/state/exportStore';
 import { openTemplate } from '../../src/state/openTemplate';
 import { requestRender } from '../../src/state/renderRequests';
 import { unlockTemplate } from '../../src/state/templateUnlock';
+import { getAccount, runAction } from '../accountActions';
 import { layOutStage } from '../editorActions';
 import stored from './1.1.0.json';
 import { launchUpgradedApp, listWrites, readAccountValue, readRecords } from './launchUpgradedApp';
-import { getAccount, runAction } from './openAccount';
 
 const DEVICE_STATE = readAccountValue(stored, 'deviceState').state;
 const DRAFTS = readRecords(stored, 'draft');

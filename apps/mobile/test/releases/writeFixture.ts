@@ -9,8 +9,8 @@ import appConfig from '../../app.json';
 import { insertChatMessage, SAMPLE_REPLY } from '../../dev/inMemoryBackend';
 import { tokenStorage } from '../../src/services/tokenStorage';
 import { saveLanguageChoice } from '../../src/state/interfaceLanguageStore';
+import { runAction } from '../accountActions';
 import { renderApp } from '../renderApp';
-import { runAction } from './openAccount';
 import {
   addConflict,
   addOfflineChanges,

@@ -3,10 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { createTextLayer, updateSceneLayers } from '@toran/design';
 
 import { storeTombstone } from '../../../dev/inMemoryBackend';
+import { getAccount } from '../../../test/accountActions';
 import { buildDesign } from '../../../test/fixtures';
 import { openTab, pressButton } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { AccountProvider } from '../../navigation/AccountProvider';
 
 const SYNC_DELAY_MS = 1500;
 const DESIGN_LIMIT = { status: 422, code: 'design_limit_reached' };
@@ -25,10 +25,6 @@ async function openProfile(options) {
   const app = await renderApp(options);
   await openTab('Profile');
   return app;
-}
-
-function getAccount() {
-  return screen.UNSAFE_getByType(AccountProvider).props.account;
 }
 
 function saveDraft(fields) {

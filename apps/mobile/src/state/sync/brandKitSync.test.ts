@@ -1,6 +1,6 @@
 import { createInMemoryBackend, storeBrandKit } from '../../../dev/inMemoryBackend';
-import { buildBrandKit, buildDesign } from '../../../test/fixtures';
-import { restoreSession, signInOnNewDevice } from '../../../test/openSession';
+import { buildBrandKit, buildDesign, POSTER_IMAGE } from '../../../test/fixtures';
+import { restoreAccount, signInOnNewDevice } from '../../../test/openSession';
 import { listBrandKits } from '../brandKitStore';
 
 const LIMIT_REACHED = { status: 422, code: 'brand_kit_limit_reached' };
@@ -29,13 +29,12 @@ function listNames() {
 }
 
 async function relaunch() {
-  account = (await restoreSession(services)).getState().account;
+  account = await restoreAccount(services);
 }
 
 test('changes made offline are sent in dependency order after a relaunch', async () => {
   const design = buildDesign({ brandKitId: 'kit' });
-  const image = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
-  await account.exports.getState().saveExport({ design, image, quality: 'standard' });
+  await account.exports.getState().saveExport({ design, image: POSTER_IMAGE, quality: 'standard' });
   account.deviceState.setState({ pendingPreferences: { defaultBrandKitId: 'kit' } });
   const logoId = await account.imageFiles.importMedia('file:///cache/logo.png');
   await saveBrandKit({ id: 'kit', logoPath: `/media/${logoId}` });

@@ -1,12 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { createInMemoryBackend } from '../../../dev/inMemoryBackend';
-import { buildBrandKit, buildDesign } from '../../../test/fixtures';
+import { buildBrandKit, buildDesign, POSTER_IMAGE } from '../../../test/fixtures';
 import { buildPhotoDocument, listDraftTitles, signInOnNewDevice } from '../../../test/openSession';
 import { listPendingRecords } from '../records/recordStore';
 import { startSyncSchedule } from './syncSchedule';
 
-const IMAGE = { uri: 'file:///cache/poster.png', width: 1080, height: 1350, format: 'png' };
 const SLOW_RESPONSE_MS = 10_000;
 /** Longer than the timeout of an upload, and than the retry that follows it. */
 const RECOVERY_MS = 20 * 60_000;
@@ -40,7 +39,9 @@ const SYNCED_STATE = {
 let backend, account, stopSchedule;
 
 function saveExport(design) {
-  return account.exports.getState().saveExport({ design, image: IMAGE, quality: 'standard' });
+  return account.exports
+    .getState()
+    .saveExport({ design, image: POSTER_IMAGE, quality: 'standard' });
 }
 
 /** Deletes one synced record of each kind, and adds another. */

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { AccountProvider } from '../../src/navigation/AccountProvider';
-import type { Account } from '../../src/state/account';
-import { advanceTime } from '../renderApp';
+import { AccountProvider } from '../src/navigation/AccountProvider';
+import type { Account } from '../src/state/account';
+import { advanceTime } from './renderApp';
 
 export function getAccount(): Account {
   return screen.UNSAFE_getByType(AccountProvider).props.account;
