@@ -24,7 +24,7 @@ export function toggleSwitch(name: string): Promise<void> {
   return pressControl('switch', name);
 }
 
-export function openTab(name: string): Promise<void> {
+export function openTab(name: string | RegExp): Promise<void> {
   return pressControl('tab', name);
 }
 

@@ -31,8 +31,3 @@ export async function adjustValue(
   fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
 }
-
-export async function pressTab(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime();
-}

@@ -3,20 +3,14 @@ import { getVideoDuration } from '@toran/design';
 import { AppState } from 'react-native';
 
 import { dragGesture, selectLayer } from '../../../../test/editorActions';
-import { pressButton, selectOption } from '../../../../test/formActions';
+import { openTab, pressButton, selectOption } from '../../../../test/formActions';
 import { advanceTime } from '../../../../test/renderApp';
-import {
-  adjustValue,
-  openVideo,
-  pressTab,
-  readStoredVideo,
-  showVideo,
-} from '../../../../test/videoActions';
+import { adjustValue, openVideo, readStoredVideo, showVideo } from '../../../../test/videoActions';
 
 const MUSIC = { trackId: 'dhol-dhamaka', startSec: 10 };
 
 async function openMusicSheet() {
-  await pressTab('Music');
+  await openTab('Music');
   await pressButton(/^(Add|Change) music$/);
 }
 
@@ -106,7 +100,7 @@ test('only the scene at the playhead and the next one are mounted', async () => 
 
 test('Text edits the selected scene only', async () => {
   const app = await openVideo();
-  await pressTab(/^Scene 2/);
+  await openTab(/^Scene 2/);
 
   await pressButton('Text');
   fireEvent.changeText(screen.getAllByLabelText('Headline').at(-1), 'Open on Sunday');
@@ -140,7 +134,7 @@ test.each([
 ])('"%s" applies to the selected scene', async (optionName, expectedIds) => {
   const app = await openVideo();
 
-  await pressTab(/^Scene 1/);
+  await openTab(/^Scene 1/);
   await pressButton(optionName);
 
   expect(await readSceneIds(app)).toEqual(expectedIds);
@@ -149,7 +143,7 @@ test.each([
 test('the only scene cannot be deleted, and the sheet says why', async () => {
   await openVideo({ sceneCount: 1 });
 
-  await pressTab(/^Scene 1/);
+  await openTab(/^Scene 1/);
 
   expect(screen.queryByRole('button', { name: 'Delete scene' })).toBeNull();
   expect(screen.getByText(/needs at least one scene/)).toBeOnTheScreen();
@@ -182,7 +176,7 @@ test('choosing a transition plays it', async () => {
 test('choosing an effect stores its particles', async () => {
   const app = await openVideo();
 
-  await pressTab('Effects');
+  await openTab('Effects');
   await selectOption('Petals');
 
   expect((await readStoredVideo(app)).layersJson.video.particles).toBe('petals');
@@ -192,7 +186,7 @@ test('an edit stops the playback', async () => {
   await openVideo();
   await pressButton('Play');
 
-  await pressTab('Duration');
+  await openTab('Duration');
   await adjustValue('Duration', 'increment');
 
   expect(isPlaying()).toBe(false);
@@ -201,7 +195,7 @@ test('an edit stops the playback', async () => {
 test('a longer duration moves the trim start back to fit the track', async () => {
   const app = await openVideo({ music: { ...MUSIC, startSec: 38 } });
 
-  await pressTab('Duration');
+  await openTab('Duration');
   await adjustValue('Duration', 'increment');
 
   const { layersJson } = await readStoredVideo(app);
@@ -263,7 +257,7 @@ test('a subscriber can choose a premium track', async () => {
 
 test('a drag of the trim window is one undo step', async () => {
   const app = await openVideo({ music: MUSIC });
-  await pressTab('Music');
+  await openTab('Music');
   // 5 points for each of the track's 48 seconds.
   fireEvent(screen.getByLabelText('Music start'), 'layout', {
     nativeEvent: { layout: { width: 240 } },
@@ -279,7 +273,7 @@ test('a drag of the trim window is one undo step', async () => {
 
 test('the trim start moves without a gesture', async () => {
   await openVideo({ music: MUSIC });
-  await pressTab('Music');
+  await openTab('Music');
 
   await pressButton('Start the music later');
 
