@@ -15,10 +15,13 @@ export type HttpServer = {
  * sent while the server closes its connection fails.
  */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+/** The app allows an upload this long. Node's default would end it after half the time. */
+const REQUEST_TIMEOUT_MS = 600_000;
 
 /** Listens on all interfaces. */
 export async function startHttpServer(app: Express, port: number): Promise<HttpServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port);
+  const timeouts = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS };
+  const server = createServer(timeouts, app).listen(port);
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
