@@ -35,6 +35,15 @@ test('a template opens with the active brand on the canvas', async () => {
   expect(queryPosterText('Sample Cafe')).toBeOnTheScreen();
 });
 
+test('a design that no longer exists leads to My Designs', async () => {
+  const app = await renderApp();
+  await app.navigate('Editor', { designId: 'deleted-design' });
+
+  await pressButton('Go to My Designs');
+
+  expect(screen.getByText('Your designs appear here')).toBeOnTheScreen();
+});
+
 test('leaving an untouched template makes no draft', async () => {
   const app = await openEditor();
 

@@ -77,6 +77,14 @@ test('an export that is not on the phone says that it needs a connection', async
   expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
 });
 
+test('the menu of an exported design offers Export again', async () => {
+  await openWithExport();
+
+  await pressButton('Options for Dosa');
+
+  expect(screen.getByRole('button', { name: 'Export again' })).toBeOnTheScreen();
+});
+
 test("deleting an export from the design's menu keeps the design", async () => {
   const { backend } = await openWithExport();
   await pressButton('Options for Dosa');

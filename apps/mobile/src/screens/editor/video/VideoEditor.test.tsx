@@ -192,6 +192,16 @@ test('an edit stops the playback', async () => {
   expect(isPlaying()).toBe(false);
 });
 
+test('the shortest video of five scenes says how to shorten it further', async () => {
+  await openVideo({ sceneCount: 5, durationSec: 5 });
+
+  await pressTab('Duration');
+
+  expect(
+    screen.getByText('5 scenes need at least 6 seconds. Delete one for a shorter video.'),
+  ).toBeOnTheScreen();
+});
+
 test('a longer duration moves the trim start back to fit the track', async () => {
   const app = await openVideo({ music: { ...MUSIC, startSec: 38 } });
 
