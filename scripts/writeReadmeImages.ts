@@ -8,7 +8,7 @@ import { OUTPUT_DIRECTORY, REPOSITORY_DIRECTORY } from './expoCli';
 
 const IMAGE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'docs/images');
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots/english-390x844');
-const JPEG_OPTIONS = { quality: 85, mozjpeg: true, chromaSubsampling: '4:4:4' };
+const JPEG_OPTIONS = { quality: 76, mozjpeg: true, chromaSubsampling: '4:4:4' };
 
 const SCREEN_NAMES = ['home-filled', 'editor-filled', 'aiJob-filled', 'posterResultSheet-filled'];
 const SCREEN_WIDTH = 390;
@@ -45,7 +45,7 @@ async function loadScreen(name: string, index: number): Promise<OverlayOptions> 
 async function writeScreenStrip(): Promise<void> {
   const width = GAP + SCREEN_NAMES.length * (SCREEN_WIDTH + GAP);
   const height = SCREEN_HEIGHT + 2 * GAP;
-  await sharp({ create: { width, height, channels: 3, background: '#E4DFD6' } })
+  await sharp({ create: { width, height, channels: 3, background: '#D5CBBD' } })
     .composite(await Promise.all(SCREEN_NAMES.map(loadScreen)))
     .jpeg(JPEG_OPTIONS)
     .toFile(path.join(IMAGE_DIRECTORY, 'screens.jpg'));
