@@ -75,7 +75,7 @@ export function AssistantScreen({ route }: RootScreenProps<'Assistant'>) {
         style={{ flex: 1 }}
       >
         <View className="flex-1 overflow-hidden">{renderContent()}</View>
-        <View className="gap-2.5 pt-2" style={{ paddingBottom }}>
+        <View className="gap-2.5 border-t border-outline pt-2.5" style={{ paddingBottom }}>
           {canSend && !sending.isError && followUps.length > 0 && (
             <FollowUps followUps={followUps} onSend={sending.mutate} />
           )}

@@ -14,7 +14,8 @@ import { i18n } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 import { getPromptLength, MAX_PROMPT_LENGTH, normalizePrompt } from '../../validation/prompt';
 
-const MAX_INPUT_HEIGHT = 110;
+/** Five lines and the bottom padding, so that a text scrolled to its end shows whole lines. */
+const MAX_INPUT_HEIGHT = 112;
 
 function describeSendError(error: Error): string {
   if (error instanceof ApiError && error.code === 'rate_limited') {
@@ -73,7 +74,7 @@ export function Composer({ sending }: ComposerProps) {
             minHeight: spacing.touch,
             maxHeight: MAX_INPUT_HEIGHT,
             paddingHorizontal: 12,
-            paddingVertical: 11,
+            paddingVertical: 12,
           }}
           onChangeText={changeDraft}
           onSubmitEditing={sendDraft}

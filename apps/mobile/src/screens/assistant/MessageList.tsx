@@ -97,6 +97,7 @@ export function MessageList({ messages, pendingText, ...replyActions }: MessageL
       keyboardShouldPersistTaps="handled"
       windowSize={RENDERED_WINDOW_SIZE}
       onEndReached={hasPageFailed ? undefined : loadNextPage}
+      onEndReachedThreshold={1}
       onLayout={onListLayout}
       onScrollBeginDrag={onScrollBeginDrag}
     />

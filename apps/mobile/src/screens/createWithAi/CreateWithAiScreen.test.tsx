@@ -4,6 +4,7 @@ import { finishAiJob } from '../../../dev/inMemoryBackend';
 import { readStoredDrafts } from '../../../test/editorActions';
 import { fillField, openTab, pressButton, selectOption } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { resetWindowSize, setWindowSize } from '../../../test/windowSize';
 
 const FIELD = 'Describe your poster';
 const PROMPT = 'Masala dosa at ₹49 on Sunday';
@@ -33,6 +34,8 @@ async function finishJob(status = 'succeeded') {
 function getButton(name) {
   return screen.getByRole('button', { name });
 }
+
+beforeEach(resetWindowSize);
 
 test.each([
   [9, true],
@@ -213,4 +216,12 @@ test('a report names the enlarged result and the reason', async () => {
   expect(backend.records.reports).toMatchObject([
     { target: { jobId: backend.records.aiJobs[0].id, resultIndex: 1 }, reason: 'wrong_details' },
   ]);
+});
+
+test('the pinned button of a short window starts a job', async () => {
+  setWindowSize(360, 640);
+
+  await startJob();
+
+  expect(screen.getByText('Making your posters')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
 } from '../../../dev/sandboxStore';
 import { pressButton, selectOption } from '../../../test/formActions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { resetWindowSize, setWindowSize } from '../../../test/windowSize';
 import { unconfiguredStore } from '../../services/unconfiguredStore';
 
 const BUY_PACK = 'Buy 50 credits for ₹199';
@@ -44,6 +45,8 @@ async function returnToForeground() {
 function listDeltas({ records }) {
   return records.ledgerEntries.map(({ delta }) => delta);
 }
+
+beforeEach(resetWindowSize);
 
 test('buying the selected pack returns to Home with the new balance', async () => {
   await openStore();
@@ -216,4 +219,16 @@ test('prices that failed to load can be requested again', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('button', { name: BUY_PACK })).toBeOnTheScreen();
+});
+
+test.each([
+  [640, 'Credit packs'],
+  [844, 'Toran Premium'],
+])('in a window %i points high, the first offer is %s', async (height, expectedTitle) => {
+  setWindowSize(360, height);
+  await openStore();
+
+  const [firstTitle] = screen.getAllByText(/^(Credit packs|Toran Premium)$/);
+
+  expect(firstTitle).toHaveTextContent(expectedTitle);
 });
