@@ -80,6 +80,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  { status: 503, code: 'database_unavailable' },
+  { status: 500, code: 'storage_unavailable' },
+])('a change that gets $code is reported as kept on the phone', async (failure) => {
+  await openWithRefusedDraft(failure);
+
+  expect(screen.getByText(/kept on this phone. Please try again later/)).toBeOnTheScreen();
+});
+
 test('a design of more than 256 KB is reported as too large to back up', async () => {
   await openProfile();
   const { layersJson } = buildDesign();

@@ -80,6 +80,7 @@ test('a message whose response was lost is stored once when it is sent again', a
 test.each([
   [{ status: 429, code: 'rate_limited', retryAfterSec: 610 }, /again in 11 minutes/],
   [{ status: 422, code: 'prompt_blocked' }, /This message can't be used/],
+  [{ status: 503, code: 'database_unavailable' }, /not available right now/],
 ])('a message refused with %j stays in the composer', async (failure, explanation) => {
   const { backend } = await openAssistant();
   backend.failNextCall('sendChatMessage', failure);

@@ -11,6 +11,7 @@ import { ConnectionNote } from '../../components/structure/ConnectionNote';
 import { useChatDraft } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { i18n } from '../../i18n';
+import { describeError } from '../../i18n/describeError';
 import { spacing } from '../../theme/tokens';
 import { getPromptLength, MAX_PROMPT_LENGTH, normalizePrompt } from '../../validation/prompt';
 
@@ -22,9 +23,10 @@ function describeSendError(error: Error): string {
     const minuteCount = Math.ceil((error.retryAfterSec ?? 60) / 60);
     return i18n.t('assistant.errors.rateLimited', { count: minuteCount });
   }
-  return i18n.t(
-    `assistant.errors.${hasErrorCode(error, 'prompt_blocked') ? 'blocked' : 'notSent'}`,
-  );
+  if (hasErrorCode(error, 'prompt_blocked')) {
+    return i18n.t('assistant.errors.blocked');
+  }
+  return hasErrorCode(error, 'unreachable') ? i18n.t('assistant.errors.notSent') : describeError(error);
 }
 
 type ComposerProps = { sending: UseMutationResult<void, Error, string> };
