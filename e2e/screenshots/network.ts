@@ -22,6 +22,9 @@ export type Network = {
   hasHeldRequests: () => boolean;
 };
 
+/** The server refuses it, so a list with this `nextCursor` fails to load its next page. */
+export const INVALID_CURSOR = 'invalid';
+
 /** Runs in the page. NetInfo listens to `navigator.connection` where the browser has it. */
 function reportConnection(isOnline: boolean): void {
   Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });

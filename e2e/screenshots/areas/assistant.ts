@@ -1,4 +1,5 @@
 import type { AppDriver, Area } from '../appDriver';
+import { INVALID_CURSOR } from '../network';
 
 async function openAssistant(app: AppDriver): Promise<void> {
   await app.launch();
@@ -34,6 +35,19 @@ export const ASSISTANT: Area = {
     },
   },
   otherScenes: {
+    async paging(app) {
+      const { callApi } = await app.launch();
+      const message = { text: app.variant.prompt, language: app.variant.language };
+      const headers = { 'Idempotency-Key': crypto.randomUUID() };
+      await callApi('POST', '/assistant/messages', message, headers);
+      app.network.override('GET /assistant/messages', { nextCursor: INVALID_CURSOR });
+      await app.openTab('CreateWithAi');
+      await app.press('assistant.open');
+      await app.waitForText('common.inlineLoadFailure.chat.failed');
+      await app.capture('assistant-pageError', () =>
+        app.find('button', 'common.retry').scrollIntoViewIfNeeded(),
+      );
+    },
     async requests(app) {
       app.network.hold('GET /assistant/messages');
       await openAssistant(app);

@@ -1,3 +1,4 @@
+import type { BrandKit } from '../../../apps/mobile/src/api/types';
 import type { Area } from '../appDriver';
 
 export const BRAND_KIT: Area = {
@@ -33,6 +34,24 @@ export const BRAND_KIT: Area = {
     },
   },
   otherScenes: {
+    async photoAccess(app) {
+      await app.launch();
+      await app.openTab('Profile');
+      await app.press('profile.kits.editDefault');
+      await app.setStoredValue('photoPermission', 'denied');
+      await app.captureSheet('brand.logo.add', 'logoAccessSheet-denied');
+    },
+    async remoteDeletion(app) {
+      const { callApi } = await app.launch();
+      await app.openTab('Profile');
+      await app.press('profile.kits.editDefault');
+      await app.network.setOnline(false);
+      const { items } = await callApi<{ items: BrandKit[] }>('GET', '/brand-kits');
+      await callApi('DELETE', `/brand-kits/${items[0]!.id}`);
+      await app.network.setOnline(true);
+      await app.waitForText('brand.kit.missing.title');
+      await app.capture('brandKit-deleted');
+    },
     async offline(app) {
       await app.launch();
       await app.openTab('Profile');

@@ -92,6 +92,7 @@ export const CREATE_WITH_AI: Area = {
       await app.waitForText('ai.job.timedOut.title');
       await app.capture('aiJob-timedOut');
       app.network.override(JOB, { status: 'failed', balance: 20 });
+      app.network.override('GET /credits', { balance: 20 });
       await app.press('ai.job.retry');
       await app.waitForText('ai.job.failed.body');
       await app.capture('aiJob-failed');

@@ -1,5 +1,6 @@
 import type { CreditEntry, CreditPage } from '../../../apps/mobile/src/api/types';
 import type { AppDriver, Area } from '../appDriver';
+import { INVALID_CURSOR } from '../network';
 import type { AccountOptions } from '../sampleData';
 
 const DAY_MS = 86_400_000;
@@ -103,6 +104,12 @@ export const STORE: Area = {
       await openFromProfile(app, 'credits.openStore');
       await app.network.setOnline(false);
       await app.capture('store-offline');
+    },
+    async historyPaging(app) {
+      app.network.override('GET /credits', { nextCursor: INVALID_CURSOR });
+      await openFromProfile(app, 'credits.history.title');
+      await app.waitForText('common.inlineLoadFailure.creditHistory.failed');
+      await app.capture('creditHistory-pageError');
     },
     async historyRequests(app) {
       app.network.hold('GET /credits');
