@@ -26,7 +26,9 @@ function describeSendError(error: Error): string {
   if (hasErrorCode(error, 'prompt_blocked')) {
     return i18n.t('assistant.errors.blocked');
   }
-  return hasErrorCode(error, 'unreachable') ? i18n.t('assistant.errors.notSent') : describeError(error);
+  return hasErrorCode(error, 'unreachable')
+    ? i18n.t('assistant.errors.notSent')
+    : describeError(error);
 }
 
 type ComposerProps = { sending: UseMutationResult<void, Error, string> };

@@ -12,6 +12,7 @@ import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { Skeleton } from '../../components/structure/Skeleton';
 import { useAccount } from '../../hooks/useAppContext';
 import { useActiveBrandKit, useBrandKits } from '../../hooks/useBrandKits';
+import { updateDeviceState } from '../../state/deviceStateStore';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 
 const AVATAR_SIZE = 40;
@@ -107,7 +108,7 @@ export function BrandButton({ categoryName }: BrandButtonProps) {
         isOpen={isSheetOpen}
         subtitle={t('home.brand.switchSubtitle')}
         selectedBrandKitId={brandKit.id}
-        onSelect={(activeBrandKitId) => deviceState.setState({ activeBrandKitId })}
+        onSelect={(activeBrandKitId) => void updateDeviceState(deviceState, { activeBrandKitId })}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -141,6 +141,7 @@ test.each([
 
 test.each([
   ['   ', 'Enter a name.'],
+  ['\u200B', 'Enter a name.'],
   ['a'.repeat(81), 'Use 80 characters or fewer.'],
 ])('the name "%s" is refused', async (title, expectedError) => {
   await openMyDesigns();

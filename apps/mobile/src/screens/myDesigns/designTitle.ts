@@ -1,13 +1,10 @@
 import { i18n } from '../../i18n';
 import type { FormSchema } from '../../validation/createResolver';
 import { MAX_TITLE_LENGTH, truncateTitle } from '../../validation/designTitle';
-
-function normalizeTitle(title: string): string {
-  return title.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-}
+import { normalizeLine } from '../../validation/text';
 
 function getTitleError(title: string): string | undefined {
-  const length = [...normalizeTitle(title)].length;
+  const length = [...normalizeLine(title)].length;
   if (length === 0) {
     return i18n.t('myDesigns.rename.required');
   }
@@ -18,7 +15,7 @@ function getTitleError(title: string): string | undefined {
 
 export const renameFormSchema: FormSchema<{ title: string }> = {
   validateValues: ({ title }) => ({ title: getTitleError(title) }),
-  normalizeValues: ({ title }) => ({ title: normalizeTitle(title) }),
+  normalizeValues: ({ title }) => ({ title: normalizeLine(title) }),
 };
 
 export function createCopyTitle(title: string): string {
