@@ -1,4 +1,3 @@
-import { getCanvasSize } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,6 +12,7 @@ import { shadows } from '../../theme/tokens';
 import { Button } from '../controls/Button';
 import { FieldError } from '../controls/FieldError';
 import { LockBadge } from '../credits/LockBadge';
+import { getWidthForHeight } from '../poster/canvasSize';
 import { ConnectionNote } from '../structure/ConnectionNote';
 import { SheetMessage } from '../structure/SheetMessage';
 import { TemplatePreview } from './TemplatePreview';
@@ -43,7 +43,6 @@ export function UnlockOffer(props: UnlockOfferProps) {
   );
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const posterHeight = Math.min(Math.max(availableHeight, POSTER_HEIGHT.min), POSTER_HEIGHT.max);
-  const canvas = getCanvasSize(template.aspect);
 
   function describeOffer(): string {
     if (isPremium) {
@@ -65,7 +64,7 @@ export function UnlockOffer(props: UnlockOfferProps) {
           <TemplatePreview
             template={template}
             brand={brandKit}
-            width={(posterHeight * canvas.width) / canvas.height}
+            width={getWidthForHeight(template.aspect, posterHeight)}
           />
           {!isPremium && <LockBadge creditCost={template.creditCost} />}
         </View>

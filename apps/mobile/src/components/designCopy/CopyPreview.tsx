@@ -6,7 +6,7 @@ import { useBrandKit } from '../../hooks/useBrandKits';
 import type { DraftContent } from '../../state/draftStore';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
-import { fitSize } from '../export/DesignThumbnail';
+import { fitSize } from '../poster/canvasSize';
 import { PosterCanvas } from '../poster/PosterCanvas';
 import { Skeleton, SkeletonGroup } from '../structure/Skeleton';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useAppContext';
 import { playSuccessHaptic } from '../../services/haptics';
+import { showFailure } from '../../state/showFailure';
 import { Button } from '../controls/Button';
-import { showFailure } from './useFileActions';
 
 type CaptionButtonProps = { caption: string };
 

@@ -3,13 +3,8 @@ import { View } from 'react-native';
 
 import type { DesignInput } from '../../api/types';
 import { useBrandKit } from '../../hooks/useBrandKits';
+import { fitSize } from '../poster/canvasSize';
 import { PosterCanvas } from '../poster/PosterCanvas';
-
-/** Returns the largest size with the proportions of `size` that fits in `bounds`. */
-export function fitSize(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
-}
 
 type DesignThumbnailProps = { design: DesignInput; bounds: Size };
 

@@ -7,7 +7,8 @@ import type { Export } from '../../api/types';
 import { useAccount } from '../../hooks/useAppContext';
 import { useExportThumbnailUri } from '../../hooks/useExportFile';
 import { Icon } from '../controls/Icon';
-import { DesignThumbnail, fitSize } from './DesignThumbnail';
+import { fitSize } from '../poster/canvasSize';
+import { DesignThumbnail } from './DesignThumbnail';
 
 type ExportThumbnailProps = { item: Export; bounds: Size };
 

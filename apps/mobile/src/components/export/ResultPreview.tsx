@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import confetti from '../../../assets/images/confetti.webp';
 import { colors, shadows } from '../../theme/tokens';
+import { fitSize } from '../poster/canvasSize';
 import { Garland } from '../structure/Garland';
-import { fitSize } from './DesignThumbnail';
 
 /** The points that everything but the preview takes, with the system bars. */
 const RESERVED_HEIGHT = 460;

@@ -2,9 +2,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useAppContext';
-import { describeError } from '../../i18n/describeError';
-import { reportError } from '../../services/crashReporting';
 import type { ExportFile, ImageFile } from '../../services/types';
+import { showFailure } from '../../state/showFailure';
 import { showToast } from '../../state/toastStore';
 
 export type FileActions = {
@@ -16,11 +15,6 @@ export type FileActions = {
   isSaveDenied: boolean;
   dismissDenial: () => void;
 };
-
-export function showFailure(error: unknown): void {
-  reportError(error);
-  showToast(describeError(error), 'error');
-}
 
 export function useFileActions(): FileActions {
   const { t } = useTranslation();

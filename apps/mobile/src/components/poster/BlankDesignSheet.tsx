@@ -3,11 +3,10 @@ import { ASPECTS, getCanvasSize, type Aspect } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ASPECT_KEYS } from '../../i18n/aspectKeys';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { BottomSheet } from '../structure/BottomSheet';
-
-const ASPECT_NAMES = { '1:1': 'square', '4:5': 'portrait', '9:16': 'story' } as const;
 
 /** Points per canvas unit. */
 const PREVIEW_SCALE = 0.05;
@@ -34,7 +33,7 @@ export function BlankDesignSheet({ isOpen, onClose }: BlankDesignSheetProps) {
       <View className="flex-row gap-2.5">
         {ASPECTS.map((aspect) => {
           const { width, height } = getCanvasSize(aspect);
-          const label = t(`editor.blank.${ASPECT_NAMES[aspect]}.label`);
+          const label = t(`editor.blank.${ASPECT_KEYS[aspect]}.label`);
           return (
             <Touchable
               key={aspect}
@@ -54,7 +53,7 @@ export function BlankDesignSheet({ isOpen, onClose }: BlankDesignSheetProps) {
                 {label}
               </Text>
               <Text variant="caption" color="textSecondary" className="text-center">
-                {t(`editor.blank.${ASPECT_NAMES[aspect]}.hint`)}
+                {t(`editor.blank.${ASPECT_KEYS[aspect]}.hint`)}
               </Text>
             </Touchable>
           );

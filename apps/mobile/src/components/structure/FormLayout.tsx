@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFooterInset } from '../../hooks/useFooterInset';
 import { spacing } from '../../theme/tokens';
 
 type FormLayoutProps = {
@@ -13,14 +13,13 @@ type FormLayoutProps = {
 };
 
 const FOOTER_PADDING = 12;
-const MIN_BOTTOM_PADDING = 16;
 /** Leaves room for the error under the focused field. */
 const FOCUSED_FIELD_MARGIN = 56;
 
 /** Scrolls `children` above a fixed footer, and keeps the focused field visible. */
 export function FormLayout({ footer, hasDivider = true, children }: FormLayoutProps) {
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const paddingBottom = useFooterInset();
   const heightBehindKeyboard = paddingBottom - FOOTER_PADDING;
   return (
     <>

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ReportTarget } from '../../api/types';
 import { ReportSheet } from '../../components/ai/ReportSheet';
@@ -10,6 +9,7 @@ import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailu
 import { Screen } from '../../components/structure/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
 import { useChatMessages, useSendChatMessage } from '../../hooks/useChat';
+import { useFooterInset } from '../../hooks/useFooterInset';
 import { useIsAiLocked } from '../../hooks/useIsAiLocked';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/types';
@@ -21,7 +21,6 @@ import { MessageList } from './MessageList';
 import { StarterQuestions } from './StarterQuestions';
 import { useApplySuggestion } from './useApplySuggestion';
 
-const MIN_BOTTOM_PADDING = 16;
 /** Between the composer and the open keyboard. */
 const KEYBOARD_GAP = 8;
 
@@ -33,7 +32,7 @@ export function AssistantScreen({ route }: RootScreenProps<'Assistant'>) {
   const canSend = useIsOnline() && !isLocked && !sending.isPending;
   const applySuggestion = useApplySuggestion(route.params?.isFromEditor ?? false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const paddingBottom = useFooterInset();
   const followUps = messages.data?.[0]?.followUps ?? [];
 
   function reportReply(messageId: string): void {

@@ -1,4 +1,3 @@
-import { getCanvasSize, type Aspect } from '@toran/design';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -7,16 +6,12 @@ import { TemplateCard } from '../../components/catalog/TemplateCard';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { getWidthForHeight } from '../../components/poster/canvasSize';
 import { ListGroup } from '../../components/structure/ListRow';
 import { useActiveBrandKit } from '../../hooks/useBrandKits';
 import { SuggestionRow } from './SuggestionRow';
 
 const CARD_HEIGHT = 176;
-
-function getCardWidth(aspect: Aspect): number {
-  const { width, height } = getCanvasSize(aspect);
-  return (CARD_HEIGHT * width) / height;
-}
 
 type SuggestedTemplatesProps = { templates: TemplateSummary[] };
 
@@ -39,7 +34,7 @@ function SuggestedTemplates({ templates }: SuggestedTemplatesProps) {
             key={template.id}
             template={template}
             brand={brand}
-            width={getCardWidth(template.aspect)}
+            width={getWidthForHeight(template.aspect, CARD_HEIGHT)}
           />
         ))}
       </ScrollView>

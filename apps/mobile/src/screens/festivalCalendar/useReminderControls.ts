@@ -5,12 +5,11 @@ import { Linking } from 'react-native';
 import type { Occasion } from '../../api/types';
 import { useAccount, useServices } from '../../hooks/useAppContext';
 import { useNotificationPermission, useReminderSettings } from '../../hooks/useReminders';
-import { describeError } from '../../i18n/describeError';
 import { getLocalName } from '../../i18n/names';
-import { reportError } from '../../services/crashReporting';
 import { updateDeviceState } from '../../state/deviceStateStore';
 import { queryKeys } from '../../state/queryKeys';
 import { hasAnyReminder, listReminders, type ReminderSettings } from '../../state/reminders';
+import { showFailure } from '../../state/showFailure';
 import { showToast } from '../../state/toastStore';
 import type { PermissionSheetProps } from './PermissionSheet';
 
@@ -94,11 +93,7 @@ export function useReminderControls(): ReminderControls {
     permissionSheet: {
       isOpen: pendingChange !== null,
       isDenied: wasRefused || permission === 'denied',
-      onContinue: () =>
-        void requestPermission().catch((error: unknown) => {
-          reportError(error);
-          showToast(describeError(error), 'error');
-        }),
+      onContinue: () => void requestPermission().catch(showFailure),
       onOpenSettings: openSettings,
       onClose: () => setPendingChange(null),
     },

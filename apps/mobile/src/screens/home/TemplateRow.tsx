@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { getCanvasSize, type Aspect } from '@toran/design';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TemplateFilter, TemplateSummary } from '../../api/types';
 import { TemplateCard } from '../../components/catalog/TemplateCard';
+import { getWidthForHeight } from '../../components/poster/canvasSize';
 import { InlineLoadFailure } from '../../components/structure/InlineLoadFailure';
 import { hasLoadFailed } from '../../components/structure/LoadFailure';
 import { SectionHeader } from '../../components/structure/SectionHeader';
@@ -16,13 +16,10 @@ const CARD_HEIGHT = 190;
 /** "See all" shows the rest. */
 const MAX_CARD_COUNT = 12;
 
-function getCardWidth(aspect: Aspect): number {
-  const { width, height } = getCanvasSize(aspect);
-  return (CARD_HEIGHT * width) / height;
-}
-
 export function TemplateRowSkeleton() {
-  return <CardRowSkeleton cardWidth={getCardWidth('4:5')} cardHeight={CARD_HEIGHT} />;
+  return (
+    <CardRowSkeleton cardWidth={getWidthForHeight('4:5', CARD_HEIGHT)} cardHeight={CARD_HEIGHT} />
+  );
 }
 
 /** Takes one of each list in turn, and each template once. */
@@ -83,7 +80,11 @@ export function TemplateRow({
         <CardRow
           items={alternateTemplates(matches, extraTemplates).slice(0, MAX_CARD_COUNT)}
           renderItem={({ item }) => (
-            <TemplateCard template={item} brand={brandKit} width={getCardWidth(item.aspect)} />
+            <TemplateCard
+              template={item}
+              brand={brandKit}
+              width={getWidthForHeight(item.aspect, CARD_HEIGHT)}
+            />
           )}
         />
       </View>

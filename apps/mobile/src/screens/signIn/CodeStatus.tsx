@@ -6,6 +6,7 @@ import type { CodeDelivery } from '../../api/types';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { formatTime } from '../../components/video/formatTime';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -21,10 +22,6 @@ function useSecondsSinceMount(): number {
     return () => clearInterval(timer);
   }, []);
   return elapsedSec;
-}
-
-function formatDuration(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 type CodeStatusProps = { delivery: CodeDelivery; isResending: boolean; onResend: () => void };
@@ -50,7 +47,7 @@ export function CodeStatus({ delivery, isResending, onResend }: CodeStatusProps)
           className="max-w-[50%] text-right"
           style={{ fontVariant: ['tabular-nums'] }}
         >
-          {t('signIn.code.resendIn', { time: formatDuration(resendDelaySec) })}
+          {t('signIn.code.resendIn', { time: formatTime(resendDelaySec) })}
         </Text>
       ) : (
         <Touchable

@@ -10,7 +10,8 @@ import { Icon } from '../../components/controls/Icon';
 import { hasLoadFailed, LoadFailure } from '../../components/structure/LoadFailure';
 import { useCategories } from '../../hooks/useCategories';
 import { useProfile } from '../../hooks/useProfile';
-import { ASPECT_KEYS, type FilterKey } from './filters';
+import { ASPECT_KEYS } from '../../i18n/aspectKeys';
+import type { FilterKey } from './filters';
 import { OccasionOptions } from './OccasionOptions';
 import { OptionRow } from './OptionRow';
 

@@ -1,7 +1,6 @@
-import { type Aspect } from '@toran/design';
-
 import type { Category, Occasion, TemplateFilter } from '../../api/types';
 import { i18n } from '../../i18n';
+import { ASPECT_KEYS } from '../../i18n/aspectKeys';
 import { findLocalName, getLanguageName } from '../../i18n/names';
 
 /** In the order of the chips. */
@@ -16,13 +15,6 @@ export const FILTER_KEYS = [
 ] as const;
 
 export type FilterKey = (typeof FILTER_KEYS)[number];
-
-/** A colon cannot be part of a translation key. */
-export const ASPECT_KEYS = {
-  '1:1': 'square',
-  '4:5': 'portrait',
-  '9:16': 'story',
-} as const satisfies Record<Aspect, string>;
 
 type NameSources = { occasions: Occasion[] | undefined; categories: Category[] | undefined };
 

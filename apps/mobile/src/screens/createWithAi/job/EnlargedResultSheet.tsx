@@ -1,4 +1,4 @@
-import { getCanvasSize, type DesignDocument } from '@toran/design';
+import type { DesignDocument } from '@toran/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AiJobSummary } from '../../../api/types';
 import { AnnouncedText } from '../../../components/controls/AnnouncedText';
 import { IconButton } from '../../../components/controls/IconButton';
+import { getWidthForHeight } from '../../../components/poster/canvasSize';
 import { PosterCanvas } from '../../../components/poster/PosterCanvas';
 import { BottomSheet } from '../../../components/structure/BottomSheet';
 import { useActiveBrandKit } from '../../../hooks/useBrandKits';
@@ -32,12 +33,11 @@ export function EnlargedResultSheet(props: EnlargedResultSheetProps) {
   const { isOpen, job, resultIndex, document, editorButton, onSelect, onReport, onClose } = props;
   const { t } = useTranslation();
   const brand = useActiveBrandKit();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const canvas = getCanvasSize(job.params.aspect);
-  const maxHeight = window.height - insets.top - insets.bottom - CONTROLS_HEIGHT;
-  const maxWidth = window.width - 2 * spacing.screenInset;
-  const width = Math.min(maxWidth, (maxHeight * canvas.width) / canvas.height);
+  const maxHeight = windowSize.height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const maxWidth = windowSize.width - 2 * spacing.screenInset;
+  const width = Math.min(maxWidth, getWidthForHeight(job.params.aspect, maxHeight));
   const resultCount = job.resultUrls.length;
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose}>

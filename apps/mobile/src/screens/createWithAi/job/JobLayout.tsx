@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AiJobSummary } from '../../../api/types';
+import { useFooterInset } from '../../../hooks/useFooterInset';
 import { PromptSummary } from './PromptSummary';
-
-const MIN_BOTTOM_PADDING = 16;
 
 type JobLayoutProps = { job: AiJobSummary; footer: ReactNode; children: ReactNode };
 
 /** Scrolls the prompt and `children` above a fixed footer. */
 export function JobLayout({ job, footer, children }: JobLayoutProps) {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const paddingBottom = useFooterInset();
   return (
     <>
       <ScrollView className="flex-1" contentContainerClassName="grow gap-4 pb-3 pt-1">

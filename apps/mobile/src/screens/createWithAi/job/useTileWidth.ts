@@ -1,7 +1,8 @@
-import { getCanvasSize, type Aspect } from '@toran/design';
+import type { Aspect } from '@toran/design';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getWidthForHeight } from '../../../components/poster/canvasSize';
 import { spacing } from '../../../theme/tokens';
 
 /** Matches `gap-3`. */
@@ -15,9 +16,8 @@ const MIN_TILE_SCALE = 0.7;
 export function useTileWidth(aspect: Aspect): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const canvas = getCanvasSize(aspect);
   const fullWidth = (width - 2 * spacing.screenInset - TILE_GAP) / 2;
   const maxHeight = (height - insets.top - insets.bottom - RESERVED_HEIGHT - TILE_GAP) / 2;
-  const fittedWidth = Math.min((maxHeight * canvas.width) / canvas.height, fullWidth);
+  const fittedWidth = Math.min(getWidthForHeight(aspect, maxHeight), fullWidth);
   return Math.floor(fittedWidth < fullWidth * MIN_TILE_SCALE ? fullWidth : fittedWidth);
 }

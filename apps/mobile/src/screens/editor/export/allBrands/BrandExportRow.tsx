@@ -7,8 +7,8 @@ import { BrandAvatar } from '../../../../components/brand/BrandAvatar';
 import { IconButton } from '../../../../components/controls/IconButton';
 import { Text } from '../../../../components/controls/Text';
 import { Touchable } from '../../../../components/controls/Touchable';
-import { showFailure } from '../../../../components/export/useFileActions';
 import { useAccount, useServices } from '../../../../hooks/useAppContext';
+import { showFailure } from '../../../../state/showFailure';
 import { colors, type ColorToken } from '../../../../theme/tokens';
 import type { BrandExport } from './useBrandExports';
 
