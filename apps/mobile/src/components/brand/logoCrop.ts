@@ -1,7 +1,7 @@
 import type { Box, Size } from '@toran/design';
 
 /** A square viewport on an image. Its centre is in source pixels. */
-export type LogoCrop = { zoom: number; centerX: number; centerY: number };
+type LogoCrop = { zoom: number; centerX: number; centerY: number };
 
 /** At this zoom, the square contains the whole image. */
 export const MIN_ZOOM = 1;
@@ -9,7 +9,7 @@ export const MIN_ZOOM = 1;
 const MAX_ZOOM_BEYOND_FILL = 3;
 const MAX_ZOOM = 12;
 
-function getSide({ width, height }: Size, zoom: number): number {
+function getSideLength({ width, height }: Size, zoom: number): number {
   return Math.max(width, height) / zoom;
 }
 
@@ -29,7 +29,7 @@ export function getWholeImageCrop({ width, height }: Size): LogoCrop {
 
 function clampCrop(crop: LogoCrop, image: Size): LogoCrop {
   const zoom = Math.min(Math.max(crop.zoom, MIN_ZOOM), getMaxZoom(image));
-  const side = getSide(image, zoom);
+  const side = getSideLength(image, zoom);
   return {
     zoom,
     centerX: clampCenter(crop.centerX, side, image.width),
@@ -43,7 +43,7 @@ export function zoomCrop(crop: LogoCrop, image: Size, zoom: number): LogoCrop {
 
 /** Moves the image under the square. `deltaX` and `deltaY` are fractions of the square's side. */
 export function panCrop(crop: LogoCrop, image: Size, deltaX: number, deltaY: number): LogoCrop {
-  const side = getSide(image, crop.zoom);
+  const side = getSideLength(image, crop.zoom);
   return clampCrop(
     { ...crop, centerX: crop.centerX - deltaX * side, centerY: crop.centerY - deltaY * side },
     image,
@@ -52,6 +52,6 @@ export function panCrop(crop: LogoCrop, image: Size, deltaX: number, deltaY: num
 
 /** Returns the square in source pixels. It extends beyond an image that does not fill it. */
 export function getCropRegion({ zoom, centerX, centerY }: LogoCrop, image: Size): Box {
-  const side = getSide(image, zoom);
+  const side = getSideLength(image, zoom);
   return { x: centerX - side / 2, y: centerY - side / 2, width: side, height: side };
 }

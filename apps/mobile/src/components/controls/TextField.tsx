@@ -7,7 +7,7 @@ import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
-export type TextFieldProps = Omit<InputProps, 'style' | 'variant'> & {
+type TextFieldProps = Omit<InputProps, 'style' | 'variant'> & {
   label: string;
   error?: string;
   /** An `IconButton` at the right of the field. */

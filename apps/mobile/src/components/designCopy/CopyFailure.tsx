@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/apiError';
 import { describeError } from '../../i18n/describeError';
 import { Button } from '../controls/Button';
-import { ExportError } from '../export/ExportError';
+import { ErrorNotice } from '../structure/ErrorNotice';
 
 /** A retry would get the same answer. */
 const FINAL_ERROR_CODES = ['not_found', 'copy_unavailable', 'premium_required'] as const;
@@ -18,7 +18,7 @@ export function CopyFailure({ error, onRetry }: CopyFailureProps) {
     : FINAL_ERROR_CODES.find((code) => hasErrorCode(error, code));
   return (
     <>
-      <ExportError
+      <ErrorNotice
         message={finalCode ? t(`designCopy.errors.${finalCode}`) : describeError(error)}
       />
       {!finalCode && <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />}

@@ -9,8 +9,8 @@ import type { RenderRequestState } from '../../hooks/useRenderRequest';
 import { HD_VIDEO_COST } from '../../state/renderRequests';
 import { Button } from '../controls/Button';
 import { ConnectionNote } from '../structure/ConnectionNote';
+import { ErrorNotice } from '../structure/ErrorNotice';
 import { describeRenderError } from './describeExport';
-import { ExportError } from './ExportError';
 
 type RenderButtonProps = {
   label: string;
@@ -31,7 +31,7 @@ export function RenderButton({ label, quality, request, onPress, onOpenStore }: 
   return (
     <View className="gap-2.5">
       {error && isOnline && !hasErrorCode(error, 'insufficient_credits') && (
-        <ExportError message={describeRenderError(error)} />
+        <ErrorNotice message={describeRenderError(error)} />
       )}
       {hasErrorCode(error, 'premium_required') ? (
         <Button

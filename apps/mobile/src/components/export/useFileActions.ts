@@ -6,7 +6,7 @@ import type { ExportFile, ImageFile } from '../../services/types';
 import { showFailure } from '../../state/showFailure';
 import { showToast } from '../../state/toastStore';
 
-export type FileActions = {
+type FileActions = {
   shareFile: (file: ExportFile) => void;
   printImage: (image: ImageFile) => void;
   /** Does nothing while a file is being saved, or once one has been. */

@@ -9,7 +9,7 @@ import {
   useInterfaceLanguageStore,
   type LanguageChoice,
 } from '../../state/interfaceLanguageStore';
-import { LanguageTile } from '../catalog/LanguageGrid';
+import { LanguageTile } from '../catalog/LanguageTile';
 import { TileGrid } from '../catalog/TileGrid';
 import { RadioRow } from '../controls/RadioRow';
 import { Text } from '../controls/Text';

@@ -1,6 +1,6 @@
 import type { Box, Frame } from '@toran/design';
 
-export type BoxStyle = {
+type BoxStyle = {
   position: 'absolute';
   left: number;
   top: number;
@@ -20,7 +20,7 @@ export function getBoxStyle({ x, y, width, height }: Box, scale: number): BoxSty
   };
 }
 
-export type FrameStyle = BoxStyle & { transform: [{ rotate: string }] };
+type FrameStyle = BoxStyle & { transform: [{ rotate: string }] };
 
 export function getFrameStyle(frame: Frame, scale: number): FrameStyle {
   'worklet';

@@ -25,7 +25,11 @@ export function prepareLayers(
       measureText,
       encodeQrCode,
     );
-    layers.forEach((layer) => layer.kind === 'text' && layoutText(layer, measureText));
+    for (const layer of layers) {
+      if (layer.kind === 'text') {
+        layoutText(layer, measureText);
+      }
+    }
     return layers;
   });
 }

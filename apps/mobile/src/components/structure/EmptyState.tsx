@@ -15,7 +15,7 @@ const ILLUSTRATIONS = { emptyCredits, emptyDesigns, error, noResults, offline, p
 
 const ILLUSTRATION_SIZE = { width: 260, height: 214 };
 const SMALL_ILLUSTRATION_SIZE = { width: 156, height: 128 };
-/** Below this height, in points at the system font scale, the buttons need the picture's room. */
+/** Below this height, in points at the system font scale, the small illustration is used. */
 const MIN_HEIGHT_WITH_FULL_ILLUSTRATION = 700;
 
 type EmptyStateProps = {

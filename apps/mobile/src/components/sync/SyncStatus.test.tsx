@@ -111,7 +111,7 @@ test('Retry sends a refused change', async () => {
   expect(screen.queryByText(/not backed up/)).toBeNull();
 });
 
-test('the report goes when the refused draft is deleted', async () => {
+test('the report is removed when the refused draft is deleted', async () => {
   await openWithRefusedDraft();
 
   await act(() => getAccount().drafts.getState().deleteRecord('design'));
@@ -135,12 +135,20 @@ test.each([
   ['brandKit:corrupt', '1 saved item cannot be opened'],
   ['export:corrupt', '1 saved item cannot be opened'],
   ['deviceState', 'Some settings were reset'],
-])('a corrupt %s is reported, and costs no draft', async (name, title) => {
+])('a corrupt %s is reported', async (name, title) => {
   await openWithCorruptValue(name);
 
   expect(screen.getByText(title)).toBeOnTheScreen();
-  expect(Object.keys(getAccount().drafts.getState().records)).toHaveLength(1);
 });
+
+test.each(['brandKit:corrupt', 'export:corrupt', 'deviceState'])(
+  'a corrupt %s loses no draft',
+  async (name) => {
+    await openWithCorruptValue(name);
+
+    expect(Object.keys(getAccount().drafts.getState().records)).toHaveLength(1);
+  },
+);
 
 test('a damaged item can be deleted', async () => {
   await openWithCorruptValue('draft:corrupt');

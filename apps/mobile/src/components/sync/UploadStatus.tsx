@@ -18,15 +18,15 @@ export function UploadStatus() {
   const { isSyncing, sentCount, recordProgress, runFailure, recordFailures } = useStore(
     sync.status,
   );
-  const count = usePendingChangeCount();
+  const pendingCount = usePendingChangeCount();
   const isOnline = useIsOnline();
   const failure = recordFailures[0] ?? runFailure;
 
-  if (count === 0 || !isOnline) {
+  if (pendingCount === 0 || !isOnline) {
     return null;
   }
   if (isSyncing) {
-    const totalCount = sentCount + count;
+    const totalCount = sentCount + pendingCount;
     const label = t('sync.uploading', { position: sentCount + 1, count: totalCount });
     return (
       <View className="mx-screenInset mb-3 flex-row items-center gap-3 rounded-input bg-surfaceInset px-4 py-3">
@@ -41,7 +41,7 @@ export function UploadStatus() {
   return failure ? (
     <SyncNotice
       icon="cloud-sync"
-      title={t('sync.notBackedUp', { count })}
+      title={t('sync.notBackedUp', { count: pendingCount })}
       body={describeError(failure.error)}
       action={{ label: t('sync.retry'), onPress: () => void sync.syncNow() }}
     />

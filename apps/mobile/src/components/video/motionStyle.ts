@@ -1,7 +1,7 @@
 import type { MotionState } from '@toran/design';
 import type { ViewStyle } from 'react-native';
 
-export type MotionStyle = Pick<ViewStyle, 'opacity' | 'transform'>;
+type MotionStyle = Pick<ViewStyle, 'opacity' | 'transform'>;
 
 /** Adds `state` to an element's own `opacity` and `rotation`. `scale` is points per canvas unit. */
 export function getMotionStyle(

@@ -12,7 +12,7 @@ import { isJobRunning } from '../../state/aiJobs';
 import { colors } from '../../theme/tokens';
 import { normalizeLine } from '../../validation/text';
 import { describeParams } from './describeJob';
-import { ResultImage } from './ResultPreview';
+import { ResultImage } from './ResultImage';
 
 type RecentJobRowProps = { job: AiJobSummary };
 

@@ -1,56 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { CANVAS_WIDTH } from '@toran/design';
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { AiJobSummary } from '../../api/types';
-import { Icon } from '../../components/controls/Icon';
 import { BrandLayers } from '../../components/poster/BrandLayers';
 import { CanvasFrame } from '../../components/poster/CanvasFrame';
 import { ThumbnailOutline } from '../../components/poster/ThumbnailOutline';
-import { Skeleton } from '../../components/structure/Skeleton';
-import { useAccount } from '../../hooks/useAppContext';
 import { useActiveBrandKit } from '../../hooks/useBrandKits';
-import { LOCAL_FILE_QUERY_OPTIONS } from '../../state/queryClient';
-import { queryKeys } from '../../state/queryKeys';
-import { colors, durations } from '../../theme/tokens';
-
-type ResultImageProps = {
-  url: string;
-  /** Drawn over the image, once its file is on the phone. */
-  children?: ReactNode;
-};
-
-/** Fills its parent. */
-export function ResultImage({ url, children }: ResultImageProps) {
-  const { imageFiles } = useAccount();
-  const { data: uri, isError } = useQuery({
-    ...LOCAL_FILE_QUERY_OPTIONS,
-    queryKey: queryKeys.imageFile(url),
-    queryFn: () => imageFiles.loadPrivateUri(url),
-  });
-  if (uri) {
-    return (
-      <>
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          style={StyleSheet.absoluteFill}
-          transition={durations.selectionChange}
-        />
-        {children}
-      </>
-    );
-  }
-  return isError ? (
-    <View className="absolute inset-0 items-center justify-center">
-      <Icon name="media-image" size={28} color="outlineInput" />
-    </View>
-  ) : (
-    <Skeleton style={StyleSheet.absoluteFill} />
-  );
-}
+import { colors } from '../../theme/tokens';
+import { ResultImage } from './ResultImage';
 
 type ResultPreviewProps = { job: AiJobSummary; resultIndex: number; width: number };
 

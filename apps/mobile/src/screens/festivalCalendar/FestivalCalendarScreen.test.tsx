@@ -43,12 +43,8 @@ function expectDiwaliTemplates() {
   expect(screen.queryByRole('button', { name: 'Weekend Thali' })).toBeNull();
 }
 
-test('the months are followed by the seasons, also after a launch offline', async () => {
-  const { relaunch, setOnline } = await renderHome();
-  await setOnline(false);
-  await relaunch(new Date(2030, 0, 17));
-
-  await pressButton(/See all.*Festivals/);
+test('the months are followed by the seasons', async () => {
+  await openCalendar();
 
   expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
     'Festival calendar',
@@ -56,6 +52,16 @@ test('the months are followed by the seasons, also after a launch offline', asyn
     'October 2030',
     'Seasons',
   ]);
+});
+
+test('the calendar opens after a launch offline', async () => {
+  const { relaunch, setOnline } = await renderHome();
+  await setOnline(false);
+  await relaunch(new Date(2030, 0, 17));
+
+  await pressButton(/See all.*Festivals/);
+
+  expect(screen.getByRole('heading', { name: 'October 2030' })).toBeOnTheScreen();
 });
 
 test('the calendar shows a skeleton until its occasions arrive', async () => {

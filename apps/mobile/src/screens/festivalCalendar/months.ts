@@ -2,7 +2,7 @@ import type { OccasionWithTemplates } from '../../hooks/useOccasions';
 import { i18n } from '../../i18n';
 import { formatMonth, type CalendarDate } from '../../i18n/dates';
 
-export type CalendarSection = { title: string; occasions: OccasionWithTemplates[] };
+type CalendarSection = { title: string; occasions: OccasionWithTemplates[] };
 
 /** `occasions` are earliest first, with seasons last. A cached date that has passed is omitted. */
 export function groupByMonth(

@@ -28,10 +28,16 @@ function renderWithDiwaliOn(date, fields = {}) {
   });
 }
 
-test("the user's category follows the picks, and a category without templates has no row", async () => {
+test("the user's category follows the picks", async () => {
   await renderApp({ categoryId: 'restaurant' });
 
   expect(listHeadings()).toEqual(['Today’s picks', 'For restaurants', 'Browse by business']);
+});
+
+test("the user's category has no row if it has no templates", async () => {
+  await renderApp({ categoryId: 'salon' });
+
+  expect(listHeadings()).toEqual(['Today’s picks', 'Browse by business', 'For restaurants']);
 });
 
 test('without a category, the businesses come after the picks', async () => {

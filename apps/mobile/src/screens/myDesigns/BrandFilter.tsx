@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { BrandKit } from '../../api/types';
 import { BrandAvatar } from '../../components/brand/BrandAvatar';
-import { BrandKitSummary } from '../../components/brand/BrandSwitcherSheet';
+import { BrandKitSummary } from '../../components/brand/BrandKitSummary';
 import { Icon } from '../../components/controls/Icon';
 import { RadioRow } from '../../components/controls/RadioRow';
 import { Text } from '../../components/controls/Text';

@@ -53,9 +53,14 @@ test("a thumbnail shows the draft's own brand, not the default one", async () =>
   expect(thumbnail.getByText('Meera', { includeHiddenElements: true })).toBeTruthy();
 });
 
+test('without drafts, the empty state is shown', async () => {
+  await openMyDesigns({});
+
+  expect(screen.getByText('Your designs appear here')).toBeOnTheScreen();
+});
+
 test('without drafts, Create opens all templates', async () => {
   await openMyDesigns({});
-  expect(screen.getByText('Your designs appear here')).toBeOnTheScreen();
 
   await pressButton('Create');
 

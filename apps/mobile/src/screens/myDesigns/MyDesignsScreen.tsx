@@ -75,7 +75,8 @@ export function MyDesignsScreen() {
 
   function renderPlaceholder(): ReactNode {
     if (hasDesigns) {
-      const reason = brandKit ? 'brand' : section === 'exports' ? 'exports' : 'drafts';
+      const sectionReason = section === 'exports' ? 'exports' : 'drafts';
+      const reason = brandKit ? 'brand' : sectionReason;
       return (
         <EmptyState
           illustration="noResults"

@@ -13,11 +13,11 @@ export type GridEntry =
   | { kind: 'export'; id: string; draft: DraftRecord; exportRecord: ExportRecord };
 
 /** "All my brands" exports a design for kits other than its own. */
-function getKitId({ design }: DraftRecord, { item }: ExportRecord): string | null {
+function getExportBrandKitId({ design }: DraftRecord, { item }: ExportRecord): string | null {
   return item.brandKitId ?? design.brandKitId;
 }
 
-function isCurrent({ design, pendingChange, status }: DraftRecord, item: Export): boolean {
+function isExportCurrent({ design, pendingChange, status }: DraftRecord, item: Export): boolean {
   // Only the server knows that a later save, such as a rename, left the document unchanged.
   const isCurrentOnServer = pendingChange === null && (status === 'ready' || status === 'failed');
   return isCurrentOnServer || Date.parse(item.createdAt) >= Date.parse(design.updatedAt);
@@ -26,10 +26,10 @@ function isCurrent({ design, pendingChange, status }: DraftRecord, item: Export)
 /** Returns a render in progress, or else the newest export unless the design has changed since. */
 function findStatusExport(draft: DraftRecord, designExports: ExportRecord[]): ExportRecord | null {
   const newest = designExports.find(
-    (record) => getKitId(draft, record) === draft.design.brandKitId,
+    (record) => getExportBrandKitId(draft, record) === draft.design.brandKitId,
   );
   const render = designExports.find(({ item }) => !isExportFinished(item));
-  return render ?? (newest && isCurrent(draft, newest.item) ? newest : null);
+  return render ?? (newest && isExportCurrent(draft, newest.item) ? newest : null);
 }
 
 function groupByDesign(exportRecords: ExportRecord[]): Map<string, ExportRecord[]> {
@@ -52,7 +52,7 @@ export function listEntries(
     const draftsById = new Map(drafts.map((draft) => [draft.design.id, draft]));
     return exportRecords.flatMap((exportRecord) => {
       const draft = draftsById.get(exportRecord.item.designId);
-      const isListed = draft && matchesKit(getKitId(draft, exportRecord));
+      const isListed = draft && matchesKit(getExportBrandKitId(draft, exportRecord));
       return isListed ? [{ kind: 'export', id: exportRecord.item.id, draft, exportRecord }] : [];
     });
   }

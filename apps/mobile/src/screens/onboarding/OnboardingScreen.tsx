@@ -17,7 +17,8 @@ import { describeError } from '../../i18n/describeError';
 import { CategoryStep } from './CategoryStep';
 import { OnboardingBar } from './OnboardingBar';
 import { StepLayout } from './StepLayout';
-import { useCompleteOnboarding, useLeaveWhenOnboarded } from './useCompleteOnboarding';
+import { useCompleteOnboarding } from './useCompleteOnboarding';
+import { useLeaveWhenOnboarded } from './useLeaveWhenOnboarded';
 
 const STEPS = ['category', 'language', 'brandKit'] as const;
 

@@ -1,10 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import type { BrandKitInput } from '../../api/types';
 import { useAccount, useSession } from '../../hooks/useAppContext';
 import { useSavePreferences } from '../../hooks/usePreferences';
-import { useProfile } from '../../hooks/useProfile';
 import type { Preferences } from '../../state/deviceStateStore';
 
 /** `brandKit` is null when its step was skipped. */
@@ -25,16 +23,4 @@ export function useCompleteOnboarding(): UseMutationResult<void, Error, Onboardi
     },
     onSuccess: finishOnboarding,
   });
-}
-
-/** Leaves onboarding if the account has a kit, as when another phone has made one. */
-export function useLeaveWhenOnboarded(): void {
-  const finishOnboarding = useSession((session) => session.finishOnboarding);
-  const hasBrandKit = useProfile().defaultBrandKitId !== null;
-
-  useEffect(() => {
-    if (hasBrandKit) {
-      finishOnboarding();
-    }
-  }, [hasBrandKit, finishOnboarding]);
 }

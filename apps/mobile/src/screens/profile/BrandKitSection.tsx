@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BrandKitSummary } from '../../components/brand/BrandSwitcherSheet';
+import { BrandKitSummary } from '../../components/brand/BrandKitSummary';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/controls/Text';

@@ -40,12 +40,19 @@ test('an account with a brand kit goes to Home', async () => {
   expect(await screen.findByLabelText('Switch brand, Sample Cafe')).toBeOnTheScreen();
 });
 
-test('a wrong code is reported and cleared', async () => {
+test('a wrong code is reported', async () => {
   await openCodeEntry();
 
   await fillField(CODE_LABEL, '000000');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/not right/);
+});
+
+test('a wrong code is cleared', async () => {
+  await openCodeEntry();
+
+  await fillField(CODE_LABEL, '000000');
+
   expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
 });
 

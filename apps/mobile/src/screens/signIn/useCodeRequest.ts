@@ -13,7 +13,7 @@ export function getRecipient(identity: Identity): CodeRecipient {
   return 'phone' in identity ? identity : { email: identity.email };
 }
 
-export type CodeRequest = {
+type CodeRequest = {
   /** Requests a code, and then opens the screen on which it is entered. */
   sendCode: (identity: Identity) => void;
   isSending: boolean;

@@ -86,8 +86,7 @@ test('a page that failed can be retried', async () => {
   await scrollToEnd();
   expect(countCards()).toBe(30);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime();
+  await pressButton('Try again');
 
   expect(countCards()).toBe(35);
 });
@@ -103,14 +102,29 @@ test('a page that was reached offline loads on reconnect', async () => {
   expect(countCards()).toBe(35);
 });
 
-test('typing sends one search, without the surrounding spaces', async () => {
+test('typing without a pause sends one search', async () => {
   const { backend } = await openBrowser();
 
   await fillField('Search templates', 'diw');
-  await search(' diwali  ');
+  await search('diwali');
 
   const queries = backend.listRequests('listTemplates').flatMap(({ query }) => query.query ?? []);
   expect(queries).toEqual(['diwali']);
+});
+
+test('a search omits the surrounding spaces', async () => {
+  const { backend } = await openBrowser();
+
+  await search(' diwali  ');
+
+  expect(getLastQuery(backend).query).toBe('diwali');
+});
+
+test('a search shows its result count', async () => {
+  await openBrowser();
+
+  await search('diwali');
+
   expect(screen.getByText('1 template in English')).toBeOnTheScreen();
 });
 

@@ -60,7 +60,7 @@ function Marigold({ color }: MarigoldProps) {
 
 type PosterPlaceholdersProps = { aspect: Aspect };
 
-/** Takes the room of the four results. */
+/** Has the same size as the four results that replace it. */
 export function PosterPlaceholders({ aspect }: PosterPlaceholdersProps) {
   const width = useTileWidth(aspect);
   const canvas = getCanvasSize(aspect);

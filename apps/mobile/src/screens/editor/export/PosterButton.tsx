@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../../api/apiError';
 import type { Export } from '../../../api/types';
 import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/controls/Text';
-import { ExportError } from '../../../components/export/ExportError';
+import { ErrorNotice } from '../../../components/structure/ErrorNotice';
 import { ProgressBar } from '../../../components/structure/ProgressBar';
 import { useBrandKits } from '../../../hooks/useBrandKits';
 import { useProfile } from '../../../hooks/useProfile';
@@ -44,7 +44,7 @@ export function PosterButton(props: PosterButtonProps) {
   const errorKey = hasErrorCode(error, 'unreachable') ? 'imagesUnavailable' : 'failed';
   return (
     <View className="gap-2.5">
-      {error && <ExportError message={t(`export.poster.${errorKey}`)} />}
+      {error && <ErrorNotice message={t(`export.poster.${errorKey}`)} />}
       <Button label={label} onPress={onPress} />
       {brandKitCount > 1 && (
         <Button

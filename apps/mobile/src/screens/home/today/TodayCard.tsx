@@ -10,8 +10,8 @@ import { TemplatePreview } from '../../../components/catalog/TemplatePreview';
 import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/controls/Text';
 import { Touchable } from '../../../components/controls/Touchable';
-import { ExportError } from '../../../components/export/ExportError';
 import { PosterCanvas } from '../../../components/poster/PosterCanvas';
+import { ErrorNotice } from '../../../components/structure/ErrorNotice';
 import { Skeleton } from '../../../components/structure/Skeleton';
 import { useAccount } from '../../../hooks/useAppContext';
 import { useActiveBrandKit, useNewDesignBrandKitId } from '../../../hooks/useBrandKits';
@@ -127,7 +127,7 @@ export function TodayCard({ poster: { date, occasion, template } }: TodayCardPro
         </View>
       </View>
       {share.error && (
-        <ExportError
+        <ErrorNotice
           message={t(
             hasErrorCode(share.error, 'unreachable')
               ? 'export.poster.imagesUnavailable'

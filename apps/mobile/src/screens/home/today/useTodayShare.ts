@@ -11,7 +11,7 @@ import { createDesignFromTemplate } from '../../../state/templateDesign';
 import { usePosterExport } from '../../editor/export/usePosterExport';
 import { hasOffer } from './selectDrafts';
 
-export type TodayShare = {
+type TodayShare = {
   /** Shares at once, unless the poster still has the template's sample prices. */
   requestShare: () => void;
   isSharing: boolean;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BrandKit } from '../../../../api/types';
-import { BrandKitSummary } from '../../../../components/brand/BrandSwitcherSheet';
+import { BrandKitSummary } from '../../../../components/brand/BrandKitSummary';
 import { CheckMark } from '../../../../components/catalog/CheckMark';
 import { containsEveryWord } from '../../../../components/catalog/searchByName';
 import { AnnouncedText } from '../../../../components/controls/AnnouncedText';

@@ -1,4 +1,4 @@
-import { getInitials } from './BrandAvatar';
+import { getInitials } from './getInitials';
 
 test.each([
   ['malli cafe and bakery', 'MC'],

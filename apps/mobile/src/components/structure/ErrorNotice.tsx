@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { AnnouncedText } from '../controls/AnnouncedText';
 import { Icon } from '../controls/Icon';
 
-type ExportErrorProps = { message: string };
+type ErrorNoticeProps = { message: string };
 
-export function ExportError({ message }: ExportErrorProps) {
+export function ErrorNotice({ message }: ErrorNoticeProps) {
   return (
     <View className="flex-row items-center gap-2.5 rounded-input bg-errorSubtle px-3.5 py-3">
       <Icon name="warning-triangle" size={20} color="error" />
