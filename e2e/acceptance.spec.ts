@@ -2,14 +2,9 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
 import { createAccount, createMobileNumber, signIn, signInWithCode } from './support/account';
-import {
-  exportAndSave,
-  getButton,
-  getCanvas,
-  getRestaurantCard,
-  getRestaurantRow,
-  openFirstTemplate,
-} from './support/editor';
+import { exportAndSave } from './support/exports';
+import { getButton, getCanvas, getRestaurantCard, getRestaurantRow } from './support/locators';
+import { openFirstTemplate } from './support/navigation';
 
 test('1. Onboarding: Home opens with branded Tamil restaurant templates', async ({ page }) => {
   await signInWithCode(page, createMobileNumber());

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
 
 import { createAccount, FIXED_CODE, signInWithCode } from './support/account';
-import { getButton, openFirstTemplate, waitForSyncedDesign } from './support/editor';
+import { waitForSyncedDesign } from './support/designs';
+import { getButton } from './support/locators';
+import { openFirstTemplate, openTab } from './support/navigation';
 
 function listAccountStorageKeys(page: Page): Promise<string[]> {
   return page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('account:')));
@@ -23,7 +25,7 @@ test('an account that signed up by e-mail signs in with its password', async ({ 
   await getButton(page, 'Skip').click();
   await page.getByRole('textbox', { name: /Business name/ }).fill('Veer Fitness');
   await getButton(page, 'Start creating').click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Yes, sign out').click();
 
@@ -42,7 +44,7 @@ test('a deleted account is gone from the phone and the server', async ({ page })
   await waitForSyncedDesign(account);
   await getButton(page, 'Back').click();
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete my account').click();
 

@@ -2,9 +2,10 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
 import { addBrandKit, createAccount } from './support/account';
-import { createDesign, openMyDesigns } from './support/designs';
-import { getButton, getCanvas } from './support/editor';
+import { createDesign } from './support/designs';
+import { getButton, getCanvas } from './support/locators';
 import { uploadLogo } from './support/logos';
+import { openMyDesigns } from './support/navigation';
 
 const LOGO_COLORS = { 'Bright Salon': '#00ffff', 'City Gym': '#0000ff' };
 

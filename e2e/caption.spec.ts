@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { createAccount } from './support/account';
-import { createDesign, openMyDesigns, openTab } from './support/designs';
-import { getButton } from './support/editor';
+import { createDesign } from './support/designs';
+import { getButton } from './support/locators';
+import { openMyDesigns, openTab } from './support/navigation';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 

@@ -3,9 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
 
 import type { ChatExchange, TemplatePage } from '../apps/mobile/src/api/types';
-import { createAccount, signIn, signInToApi, type TestAccount } from './support/account';
-import { getButton, getCanvas, waitForSyncedDesign } from './support/editor';
+import {
+  buyProduct,
+  createAccount,
+  signIn,
+  signInToApi,
+  type TestAccount,
+} from './support/account';
+import { waitForSyncedDesign } from './support/designs';
 import { FAILING_PROMPT } from './support/failingPrompt';
+import { getButton, getCanvas } from './support/locators';
+import { openTab } from './support/navigation';
 
 const PROMPT = 'Masala dosa at ₹49 this Sunday';
 /** A seeded test login. Every pack and every cost is even, so no purchase leads to its balance. */
@@ -16,10 +24,7 @@ const AI_JOB_COST = 4;
 /** Buys a pack, and spends it down to `balance` on premium templates. */
 async function createAccountWithBalance(balance: number): Promise<TestAccount> {
   const account = await createAccount();
-  await account.callApi('POST', '/purchases/verify', {
-    productId: 'credits-20',
-    storeTransactionId: `sandbox-credits-20-${randomUUID()}`,
-  });
+  await buyProduct(account, 'credits-20');
   const { items } = await account.callApi<TemplatePage>('GET', '/templates?tier=premium');
   const { id, creditCost } = items[0]!;
   for (let remaining = PACK_SIZE; remaining > balance; remaining -= creditCost) {
@@ -31,13 +36,13 @@ async function createAccountWithBalance(balance: number): Promise<TestAccount> {
   return account;
 }
 
-async function openTab(page: Page, mobileNumber: string): Promise<void> {
+async function openCreateWithAi(page: Page, mobileNumber: string): Promise<void> {
   await signIn(page, mobileNumber);
-  await page.getByRole('tab', { name: 'Create with AI' }).click();
+  await openTab(page, 'Create with AI');
 }
 
 async function requestPosters(page: Page, mobileNumber: string, prompt: string): Promise<void> {
-  await openTab(page, mobileNumber);
+  await openCreateWithAi(page, mobileNumber);
   await page.getByRole('textbox', { name: 'Describe your poster' }).fill(prompt);
   await getButton(page, 'Make 4 posters, 4 credits').click();
 }
@@ -85,7 +90,7 @@ test('6. AI failure refund: the balance returns, and the history has a refund', 
   await expect(page.getByRole('heading', { name: '4 credits refunded' })).toBeVisible();
   await expect(getButton(page, `${PACK_SIZE} credits`)).toBeVisible();
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await getButton(page, 'Credit history').click();
   await expect(page.getByRole('listitem')).toContainText([
     `RefundAI posters failed: ${FAILING_PROMPT}+${AI_JOB_COST}`,
@@ -95,7 +100,7 @@ test('6. AI failure refund: the balance returns, and the history has a refund', 
 
 test("the Assistant's headline opens in a template", async ({ page }) => {
   const account = await createAccountWithBalance(PACK_SIZE);
-  await openTab(page, account.mobileNumber);
+  await openCreateWithAi(page, account.mobileNumber);
   await getButton(page, 'Ask AI Assistant').click();
   const response = page.waitForResponse(
     (candidate) =>

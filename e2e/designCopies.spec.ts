@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '@playwright/test';
 
 import type { Design } from '../apps/mobile/src/api/types';
-import { createAccount, signIn } from './support/account';
-import { createDesign, openMyDesigns, openTab } from './support/designs';
-import { getButton, getCanvas, openFirstTemplate, waitForSyncedDesign } from './support/editor';
+import { buyProduct, createAccount, signIn } from './support/account';
+import { createDesign, waitForSyncedDesign } from './support/designs';
+import { getButton, getCanvas } from './support/locators';
+import { openFirstTemplate, openMyDesigns, openTab } from './support/navigation';
 
 const OWN_TEXT = 'Open till 11 pm, with free home delivery within 3 km';
 const DEVANAGARI_PATTERN = /\p{Script=Devanagari}/u;
@@ -74,10 +73,7 @@ test('an AI poster is written again in another language with its price, for no c
   page,
 }) => {
   const account = await createAccount();
-  await account.callApi('POST', '/purchases/verify', {
-    productId: 'credits-20',
-    storeTransactionId: `sandbox-credits-20-${randomUUID()}`,
-  });
+  await buyProduct(account, 'credits-20');
   await signIn(page, account.mobileNumber);
   await openTab(page, 'Create with AI');
   await page.getByRole('textbox', { name: 'Describe your poster' }).fill('Thali at ₹149 on Sunday');

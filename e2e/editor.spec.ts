@@ -1,15 +1,12 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { createAccount, signIn } from './support/account';
-import {
-  dragBy,
-  exportAndSave,
-  getButton,
-  getCanvas,
-  openFirstTemplate,
-  waitForSyncedDesign,
-} from './support/editor';
+import { createAccount } from './support/account';
+import { waitForSyncedDesign } from './support/designs';
+import { exportAndSave } from './support/exports';
+import { dragBy } from './support/gestures';
+import { getButton, getCanvas } from './support/locators';
+import { openFirstTemplate, openMyDesigns, openTab } from './support/navigation';
 
 const PHOTO_COLOR = { r: 20, g: 90, b: 220 };
 
@@ -106,8 +103,7 @@ test('a draft opens with its photo on a second phone', async ({ page, browser })
   await waitForSyncedDesign(account);
   const secondPage = await browser.newPage();
 
-  await signIn(secondPage, account.mobileNumber);
-  await secondPage.getByRole('tab', { name: 'My Designs' }).click();
+  await openMyDesigns(secondPage, account);
   await getButton(secondPage, template.title).last().click();
 
   await expectPhotoToDominate(await exportAndSave(secondPage, 'PNG'));
@@ -122,7 +118,7 @@ test('markup typed into a layer stays text after a relaunch', async ({ page }) =
   await waitForSyncedDesign(account, (design) => JSON.stringify(design).includes('A&B'));
 
   await page.reload();
-  await page.getByRole('tab', { name: 'My Designs' }).click();
+  await openTab(page, 'My Designs');
   await getButton(page, template.title).last().click();
 
   await expect(getCanvas(page).getByText(text)).toBeVisible();

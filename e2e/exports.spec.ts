@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { createAccount } from './support/account';
-import { createDesign, openMyDesigns } from './support/designs';
-import { exportAndSave, getButton, getCanvas, saveExportedFile } from './support/editor';
+import { buyProduct, createAccount } from './support/account';
+import { createDesign } from './support/designs';
+import { exportAndSave, saveExportedFile } from './support/exports';
+import { getButton, getCanvas } from './support/locators';
+import { openMyDesigns } from './support/navigation';
 
 const SLIDER_THUMB_RADIUS = 14;
 
@@ -87,10 +87,7 @@ test('an offline export and a second one, online, are the same file', async ({ p
 
 test("a subscriber's HD poster is 2160 pixels wide", async ({ page }) => {
   const account = await createAccount();
-  await account.callApi('POST', '/purchases/verify', {
-    productId: 'premium-monthly',
-    storeTransactionId: `sandbox-premium-monthly-${randomUUID()}`,
-  });
+  await buyProduct(account, 'premium-monthly');
   await createDesign(account, { title: 'Breakfast' });
   await openMyDesigns(page, account);
   await getButton(page, 'Options for Breakfast').click();

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createAccount, signIn } from './support/account';
-import { getButton } from './support/editor';
+import { getButton } from './support/locators';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -6,13 +6,14 @@ import { listClippedLabels } from './support/clippedLabels';
 import { createDesign } from './support/designs';
 import { FEATURE_WALKS } from './support/featureWalks';
 import { createLabelWalk } from './support/labelWalk';
+import { createTranslatedLocators } from './support/translatedLocators';
 
 /** Malayalam has the longest labels. */
 const WALKED_LANGUAGES = (process.env.LABEL_LANGUAGES ?? 'ml').split(',');
 
-test.use({ viewport: { width: 360, height: 640 }, deviceScaleFactor: 1, actionTimeout: 20_000 });
+test.use({ viewport: { width: 360, height: 640 }, actionTimeout: 20_000 });
 
-async function signIn(page, walk, mobileNumber) {
+async function enterPhoneAndCode(walk, mobileNumber) {
   await walk.find('textbox', 'signIn.phone.label').fill(mobileNumber);
   await walk.open('button', 'signIn.sendCode');
   await walk.find('textbox', 'signIn.code.label').fill(FIXED_CODE);
@@ -23,7 +24,7 @@ async function walkOnboarding(page, walk) {
   await page.goto('/');
   await walk.open('button', 'signIn.useEmail');
   await walk.open('button', 'signIn.usePhone');
-  await signIn(page, walk, createMobileNumber());
+  await enterPhoneAndCode(walk, createMobileNumber());
   await page.getByRole('radio').first().waitFor();
   for (const step of ['category', 'language', 'brandKit']) {
     await walk.inspect(`onboarding.${step}`);
@@ -33,7 +34,7 @@ async function walkOnboarding(page, walk) {
 
 async function walkTabs(page, walk) {
   await page.goto('/');
-  await signIn(page, walk, (await createAccount()).mobileNumber);
+  await enterPhoneAndCode(walk, (await createAccount()).mobileNumber);
   await walk.find('button', 'home.today.editLabel').waitFor();
   await walk.inspect('home');
   await walk.inspectSheet('home.brand.switch');
@@ -63,7 +64,7 @@ async function walkEditors(page, walk) {
     layersJson: animatePoster(layersJson),
   });
   await page.goto('/');
-  await signIn(page, walk, account.mobileNumber);
+  await enterPhoneAndCode(walk, account.mobileNumber);
   await walk.find('tab', 'common.tabs.MyDesigns').click();
   await walk.find('button', 'myDesigns.openMenu').waitFor();
   await walk.inspect('designList');
@@ -121,7 +122,7 @@ test('a chosen language replaces the language of the phone, also after a restart
   await page.goto('/');
   await page.getByRole('button', { name: 'App language, English' }).click();
   await page.getByRole('radio', { name: 'Tamil' }).click();
-  const languageButton = createLabelWalk(page, 'ta').find('button', 'language.current');
+  const languageButton = createTranslatedLocators(page, 'ta').find('button', 'language.current');
   await expect(languageButton).toHaveText('தமிழ்');
 
   await page.reload();

@@ -1,14 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { createAccount } from './support/account';
-import { createDesign, openMyDesigns, openTab } from './support/designs';
-import {
-  exportAndSave,
-  getButton,
-  getCanvas,
-  saveExportedFile,
-  waitForSyncedDesign,
-} from './support/editor';
+import { createDesign, waitForSyncedDesign } from './support/designs';
+import { exportAndSave, saveExportedFile } from './support/exports';
+import { getButton, getCanvas } from './support/locators';
+import { openMyDesigns, openTab } from './support/navigation';
 
 async function saveStoredExport(page, cardName) {
   await page.getByRole('radio', { name: 'Exports' }).click();

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test, type Page } from '@playwright/test';
 
 import type { CreditPage, TemplatePage, TemplateSummary } from '../apps/mobile/src/api/types';
-import { createAccount, signIn, type TestAccount } from './support/account';
-import { getButton, getCanvas, getRestaurantRow } from './support/editor';
+import { buyProduct, createAccount, signIn, type TestAccount } from './support/account';
+import { getButton, getCanvas, getRestaurantRow } from './support/locators';
+import { openTab } from './support/navigation';
 
 async function findPremiumTemplate(account: TestAccount): Promise<TemplateSummary> {
   const path = '/templates?categoryId=restaurant&language=en&type=poster';
@@ -46,10 +45,7 @@ test('a free user buys credits on the way to a premium template', async ({ page 
 test('an unlock whose response is lost charges once across a relaunch', async ({ page }) => {
   const account = await createAccount();
   const template = await findPremiumTemplate(account);
-  await account.callApi('POST', '/purchases/verify', {
-    productId: 'credits-20',
-    storeTransactionId: `sandbox-credits-20-${randomUUID()}`,
-  });
+  await buyProduct(account, 'credits-20');
   await signIn(page, account.mobileNumber);
   await page.route(
     '**/unlock',
@@ -66,7 +62,7 @@ test('an unlock whose response is lost charges once across a relaunch', async ({
   await page.reload();
   await unlockFromHome(page, template);
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'My Designs' }).click();
+  await openTab(page, 'My Designs');
 
   await expect(getButton(page, template.title)).toHaveCount(1);
   expect(await getBalance(account)).toBe(20 - template.creditCost);

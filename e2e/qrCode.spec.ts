@@ -2,8 +2,10 @@ import { expect, test } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
-import { createAccount } from './support/account';
-import { exportAndSave, getButton, openFirstTemplate } from './support/editor';
+import { addBrandKit, createAccount } from './support/account';
+import { exportAndSave } from './support/exports';
+import { getButton, getCanvas } from './support/locators';
+import { openFirstTemplate } from './support/navigation';
 
 async function scanExportedJpg(page) {
   const jpg = await exportAndSave(page, 'JPG');
@@ -17,8 +19,7 @@ test('a QR code added offline scans from the JPG, and follows the brand kit', as
   page,
 }) => {
   const account = await createAccount();
-  const otherKit = { id: crypto.randomUUID(), name: 'Veer Fitness', phone: '+919000000077' };
-  await account.callApi('PUT', '/brand-kits', { ...account.brandKit, ...otherKit });
+  await addBrandKit(account, { name: 'Veer Fitness', phone: '+919000000077' });
   await openFirstTemplate(page, account);
   await expect(page.getByText('Loading pictures')).toBeHidden({ timeout: 30_000 });
   await context.setOffline(true);
@@ -40,7 +41,7 @@ test('a payment code is left out of the JPG until the kit has a UPI id', async (
   await page.getByRole('radio', { name: 'UPI' }).click();
   expect(await scanExportedJpg(page)).toBeUndefined();
 
-  await page.getByTestId('editor-canvas').getByRole('button', { name: 'QR code' }).click();
+  await getCanvas(page).getByRole('button', { name: 'QR code' }).click();
   await getButton(page, 'Add UPI ID').click();
   await expect(page.getByRole('textbox', { name: /^UPI ID/ })).toBeFocused();
   await page.keyboard.type(' Sample.Cafe @OkBank');

@@ -6,8 +6,10 @@ import { replaceLayer, updateSceneLayers } from '@toran/design';
 import { createArtworkLoader } from '../apps/api/src/catalog/artworkLoader';
 import { renderScene } from '../apps/api/src/rendering';
 import { createAccount } from './support/account';
-import { exportAndSave, openFirstTemplate, waitForSyncedDesign } from './support/editor';
+import { waitForSyncedDesign } from './support/designs';
+import { exportAndSave } from './support/exports';
 import { measureLargestDifference } from './support/images';
+import { openFirstTemplate } from './support/navigation';
 
 const MAX_INVISIBLE_DIFFERENCE = 18;
 

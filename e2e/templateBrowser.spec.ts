@@ -2,7 +2,7 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import type { TemplatePage } from '../apps/mobile/src/api/types';
 import { createAccount, signIn } from './support/account';
-import { getButton } from './support/editor';
+import { getButton } from './support/locators';
 
 function getSearchField(page: Page): Locator {
   return page.getByRole('searchbox', { name: 'Search templates' });

@@ -5,10 +5,10 @@ import sharp from 'sharp';
 
 import { createAccount, signIn } from './support/account';
 import { API_URL } from './support/addresses';
-import { createDesign } from './support/designs';
-import { getButton, waitForSyncedDesign } from './support/editor';
+import { createDesign, waitForSyncedDesign } from './support/designs';
+import { getButton } from './support/locators';
 
-const SHARE = 'Share today’s poster';
+const SHARE_BUTTON_NAME = 'Share today’s poster';
 const FULL_SIZE = { format: 'jpeg', width: 1080, height: 1350 };
 
 // Behind UTC, a date that is misread as an instant becomes the day before.
@@ -17,7 +17,7 @@ test.use({ timezoneId: 'Pacific/Marquesas' });
 async function openHomeOn(page, date, account) {
   await page.clock.install({ time: new Date(`${date}T09:00:00-09:30`) });
   await signIn(page, account.mobileNumber);
-  await expect(getButton(page, SHARE)).toBeVisible();
+  await expect(getButton(page, SHARE_BUTTON_NAME)).toBeVisible();
 }
 
 /** Returns the file that the browser's stand-in for the share sheet received, and the taps it took. */
@@ -29,7 +29,7 @@ async function shareTodayPoster(page) {
   });
   const download = page.waitForEvent('download');
   const confirmation = getButton(page, 'Yes, share it');
-  await getButton(page, SHARE).click();
+  await getButton(page, SHARE_BUTTON_NAME).click();
   const isShared = await Promise.race([download, confirmation.waitFor()]);
   if (!isShared) {
     await confirmation.click();

@@ -6,9 +6,10 @@ import { expect, test } from '@playwright/test';
 import { animatePoster, createTimeline, duplicateScene, setVideoDuration } from '@toran/design';
 import sharp from 'sharp';
 
-import { createAccount, signIn } from './support/account';
-import { getButton, getCanvas } from './support/editor';
+import { createAccount } from './support/account';
 import { measureLargestDifference } from './support/images';
+import { getButton, getCanvas } from './support/locators';
+import { openMyDesigns } from './support/navigation';
 
 /** Above the threshold for posters, because H.264 halves the colour resolution and blurs motion. */
 const MAX_INVISIBLE_DIFFERENCE = 24;
@@ -65,8 +66,7 @@ async function renderOnServer(account, design) {
 }
 
 async function openDesign(page, account, { title }) {
-  await signIn(page, account.mobileNumber);
-  await page.getByRole('tab', { name: 'My Designs' }).click();
+  await openMyDesigns(page, account);
   await page.getByRole('button', { name: title }).first().click();
   await expect(page.getByTestId('video-preview').getByTestId('layer-brand-name')).toBeAttached();
 }

@@ -4,17 +4,20 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { signIn } from '../support/account';
 import { emulateFontScale } from '../support/fontScale';
-import { createLabelWalk, type LabelWalk } from '../support/labelWalk';
+import {
+  createTranslatedLocators,
+  type Role,
+  type TranslatedLocators,
+} from '../support/translatedLocators';
 import { interceptNetwork, type Network } from './network';
 import { createSampleAccount, type AccountOptions, type SampleAccount } from './sampleData';
 import type { Variant } from './variants';
 import { waitUntilIdle } from './waitUntilIdle';
 
-type Role = Parameters<Page['getByRole']>[0];
 type TabName = 'Home' | 'CreateWithAi' | 'MyDesigns' | 'Profile';
 
 /** Drives the app by translation keys, so that one scene runs in every language. */
-export type AppDriver = Pick<LabelWalk, 'find' | 'getText' | 'goBack'> & {
+export type AppDriver = TranslatedLocators & {
   page: Page;
   variant: Variant;
   network: Network;
@@ -23,6 +26,7 @@ export type AppDriver = Pick<LabelWalk, 'find' | 'getText' | 'goBack'> & {
   /** Opens the app with the session of a new account. */
   launch: (options?: AccountOptions) => Promise<SampleAccount>;
   press: (key: string, role?: Role) => Promise<void>;
+  goBack: () => Promise<void>;
   fill: (key: string, text: string) => Promise<void>;
   openTab: (name: TabName) => Promise<void>;
   /** Opens a design of `hasDesigns` from My Designs. */
@@ -60,7 +64,7 @@ export async function createAppDriver(
   variant: Variant,
   inspect: (app: AppDriver, name: string, reachState?: () => Promise<void>) => Promise<void>,
 ): Promise<AppDriver> {
-  const { find, getText, goBack } = createLabelWalk(page, variant.language);
+  const { find, getText } = createTranslatedLocators(page, variant.language);
   const network = await interceptNetwork(page);
   if (variant.fontScale !== undefined) {
     await emulateFontScale(page, variant.fontScale);
@@ -74,7 +78,6 @@ export async function createAppDriver(
     network,
     find,
     getText,
-    goBack,
     capture: (name, reachState) => inspect(app, name, reachState),
     async launch(options) {
       const account = await createSampleAccount(variant, options);
@@ -83,6 +86,7 @@ export async function createAppDriver(
       return account;
     },
     press: (key, role = 'button') => find(role, key).click(),
+    goBack: () => app.press('common.back'),
     fill: (key, text) => page.getByLabel(getText(key), { exact: true }).last().fill(text),
     openTab: (name) => app.press(`common.tabs.${name}`, 'tab'),
     async openDesign(type) {

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Design, Template, TemplatePage } from '../../apps/mobile/src/api/types';
-import { addBrandKit, createAccount, type TestAccount } from '../support/account';
+import { addBrandKit, buyProduct, createAccount, type TestAccount } from '../support/account';
 import { createDesign } from '../support/designs';
 import type { Variant } from './variants';
 
@@ -41,9 +39,7 @@ export async function createSampleAccount(
   const { language, brandKit, otherBrandNames } = variant;
   const account = await createAccount({ profile: { language }, brandKit });
   if (plan !== 'free') {
-    const productId = PRODUCT_IDS[plan];
-    const storeTransactionId = `sandbox-${productId}-${randomUUID()}`;
-    await account.callApi('POST', '/purchases/verify', { productId, storeTransactionId });
+    await buyProduct(account, PRODUCT_IDS[plan]);
   }
   for (const [index, name] of hasOtherBrands ? otherBrandNames.entries() : []) {
     await addBrandKit(account, { name, primaryColor: BRAND_COLORS[index] });

@@ -1,30 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { isPageIdle } from '../support/pageIdle';
 import type { Network } from './network';
 
-/** Longer than the app's debounce delays and image transitions. */
-const QUIET_PERIOD_MS = 350;
 const IDLE_TIMEOUT_MS = 30_000;
-
-/** Runs in the page. Returns true if nothing changed for `periodMs`, and nothing is loading. */
-async function isPageIdle(periodMs: number): Promise<boolean> {
-  let hasChanged = false;
-  const observer = new MutationObserver(() => (hasChanged = true));
-  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-  await new Promise((resolve) => setTimeout(resolve, periodMs));
-  await new Promise(requestAnimationFrame);
-  observer.disconnect();
-  // A lazy image does not load while it is outside the viewport or on a covered screen.
-  const isLoading = [...document.images].some((image) => {
-    const { top, bottom, left, right } = image.getBoundingClientRect();
-    const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
-    return !image.complete && isInViewport && image.checkVisibility();
-  });
-  const isBuffering = [...document.querySelectorAll('video')].some(
-    (video) => video.readyState < video.HAVE_CURRENT_DATA,
-  );
-  return !hasChanged && !isLoading && !isBuffering && document.fonts.status === 'loaded';
-}
 
 /** Runs in the page. A spinner or a skeleton is a progress bar without a value. */
 function hasLoadingIndicator(): boolean {
@@ -44,7 +23,7 @@ export async function waitUntilIdle(
   const deadline = Date.now() + IDLE_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const hadPendingRequests = network.hasPendingRequests();
-    const isIdle = await page.evaluate(isPageIdle, QUIET_PERIOD_MS);
+    const isIdle = await isPageIdle(page);
     const isBusy = !allowsIndicators && (await page.evaluate(hasLoadingIndicator));
     if (isIdle && !isBusy && !hadPendingRequests && !network.hasPendingRequests()) {
       return true;

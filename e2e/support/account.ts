@@ -113,3 +113,9 @@ export function addBrandKit(
     ...fields,
   });
 }
+
+/** Buys a product that the sandbox verifier accepts, through the API. */
+export async function buyProduct(account: TestAccount, productId: string): Promise<void> {
+  const storeTransactionId = `sandbox-${productId}-${randomUUID()}`;
+  await account.callApi('POST', '/purchases/verify', { productId, storeTransactionId });
+}

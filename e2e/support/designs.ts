@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import type { Design, DesignInput, Template, TemplatePage } from '../../apps/mobile/src/api/types';
-import { signIn, type TestAccount } from './account';
+import type {
+  Design,
+  DesignInput,
+  DesignPage,
+  Template,
+  TemplatePage,
+} from '../../apps/mobile/src/api/types';
+import type { TestAccount } from './account';
 
 /** Stores a poster from the first free English restaurant template, through the API. */
 export async function createDesign(
@@ -26,11 +32,13 @@ export async function createDesign(
   });
 }
 
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
-
-export async function openMyDesigns(page: Page, account: TestAccount): Promise<void> {
-  await signIn(page, account.mobileNumber);
-  await openTab(page, 'My Designs');
+/** Waits until the app has sent a design that satisfies `isExpected`, and returns it. */
+export async function waitForSyncedDesign(
+  account: TestAccount,
+  isExpected: (design: Design) => boolean = () => true,
+): Promise<Design> {
+  const findDesign = async (): Promise<Design | undefined> =>
+    (await account.callApi<DesignPage>('GET', '/designs')).items.find(isExpected);
+  await expect.poll(findDesign).toBeDefined();
+  return (await findDesign())!;
 }

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Locator, type Page } from '@playwright/test';
 import { animatePoster, setVideoDuration } from '@toran/design';
 
-import { addBrandKit, createAccount, signIn, type TestAccount } from './account';
+import { addBrandKit, buyProduct, createAccount, signIn, type TestAccount } from './account';
 import { createDesign } from './designs';
 import type { LabelWalk } from './labelWalk';
 
@@ -14,10 +12,7 @@ const JOB_TIMEOUT_MS = 90_000;
 
 async function createAccountWithCredits(walk: LabelWalk): Promise<TestAccount> {
   const account = await createAccount({ profile: { language: walk.language } });
-  await account.callApi('POST', '/purchases/verify', {
-    productId: 'credits-20',
-    storeTransactionId: `sandbox-credits-20-${randomUUID()}`,
-  });
+  await buyProduct(account, 'credits-20');
   return account;
 }
 
