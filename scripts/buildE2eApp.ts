@@ -2,7 +2,8 @@
 import path from 'node:path';
 
 import { API_PORT } from '../e2e/support/addresses';
-import { APP_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from './expoCli';
+import { APP_DIRECTORY, OUTPUT_DIRECTORY } from './directories';
+import { runExpo } from './expoCli';
 
 const BUILD_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'e2e/app');
 

@@ -4,7 +4,8 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { NOTICES } from '../apps/mobile/src/screens/legal/licenses.generated';
-import { APP_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from './expoCli';
+import { APP_DIRECTORY, OUTPUT_DIRECTORY } from './directories';
+import { runExpo } from './expoCli';
 
 type PlatformMetadata = { bundle: string; assets: { path: string; ext: string }[] };
 

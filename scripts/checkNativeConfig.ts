@@ -5,7 +5,8 @@ import path from 'node:path';
 
 import { INTERFACE_LANGUAGES } from '../apps/mobile/src/i18n/languages';
 import packageLock from '../package-lock.json';
-import { APP_DIRECTORY, OUTPUT_DIRECTORY, REPOSITORY_DIRECTORY, runExpo } from './expoCli';
+import { APP_DIRECTORY, OUTPUT_DIRECTORY, REPOSITORY_DIRECTORY } from './directories';
+import { runExpo } from './expoCli';
 
 /** Gradle also merges the manifests of Maven libraries, which only a real build downloads. */
 const EXPECTED_ANDROID_PERMISSIONS = [

@@ -1,9 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
-
-export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
-export const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
-export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'output');
 
 /** Lets the Expo CLI run with no internet connection and no TTY. */
 export const EXPO_ENVIRONMENT = {

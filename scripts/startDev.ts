@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import concurrently from 'concurrently';
 
-import { APP_DIRECTORY, EXPO_ENVIRONMENT, REPOSITORY_DIRECTORY } from './expoCli';
+import { APP_DIRECTORY, REPOSITORY_DIRECTORY } from './directories';
+import { EXPO_ENVIRONMENT } from './expoCli';
 
 function readPort(variableName: string, defaultPort: number): number {
   const value = process.env[variableName];

@@ -1,10 +1,11 @@
+// Writes the README's pictures. It reads the output of `npm run capture:screenshots`.
 import { execFileSync } from 'node:child_process';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp, { type OverlayOptions } from 'sharp';
 
-import { OUTPUT_DIRECTORY, REPOSITORY_DIRECTORY } from './expoCli';
+import { OUTPUT_DIRECTORY, REPOSITORY_DIRECTORY } from './directories';
 
 const IMAGE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'docs/images');
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots/english-390x844');
@@ -62,10 +63,10 @@ async function writeTemplateSheet(): Promise<void> {
   await sharp(output).jpeg(JPEG_OPTIONS).toFile(path.join(IMAGE_DIRECTORY, 'templates.jpg'));
 }
 
-async function main(): Promise<void> {
+async function writeReadmeImages(): Promise<void> {
   await mkdir(IMAGE_DIRECTORY, { recursive: true });
   await writeScreenStrip();
   await writeTemplateSheet();
 }
 
-void main();
+void writeReadmeImages();
