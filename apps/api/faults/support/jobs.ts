@@ -5,8 +5,8 @@ import { findEncoder, listRunningProcesses } from '../../test/processTree';
 import { createRender, createVideoDesign } from '../../test/videoFixtures';
 import { WAIT_TIMEOUT_MS } from './timeouts';
 
-export async function queueAiJob(client, overrides = {}) {
-  return (await requestAiJob(client, overrides).expect(200)).body;
+export async function queueAiJob(client) {
+  return (await requestAiJob(client).expect(200)).body;
 }
 
 /** Costs 2 credits. */

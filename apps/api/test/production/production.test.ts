@@ -127,16 +127,29 @@ test('a sandbox transaction is refused', async () => {
   expect([getOutcome(response), await getBalance(client)]).toEqual(['422 purchase_rejected', 0]);
 });
 
-test('a template preview, its artwork, a track and the deletion page are served', async () => {
+test('a template preview is served', async () => {
   const { client } = await api.signIn(generatePhone());
   const [template] = (await client.get('/templates').expect(200)).body.items;
+
+  await api.anonymousClient.get(template.previewUrl).expect(200);
+});
+
+test('artwork is served', async () => {
+  await api.anonymousClient.get('/artwork/single-diya.webp').expect(200);
+});
+
+test('a music track is served', async () => {
+  const { client } = await api.signIn(generatePhone());
   const [track] = (await client.get('/music').expect(200)).body.items;
-  const page = await client.get('/delete-account').expect(200);
+
+  await api.anonymousClient.get(track.url).expect(200);
+});
+
+test('the deletion page is served with its stylesheet', async () => {
+  const page = await api.anonymousClient.get('/delete-account').expect(200);
   const [stylesheetUrl] = page.text.match(/\/static\/[\w.-]+\.css/);
 
-  for (const url of [template.previewUrl, '/artwork/single-diya.webp', track.url, stylesheetUrl]) {
-    await api.anonymousClient.get(url).expect(200);
-  }
+  await api.anonymousClient.get(stylesheetUrl).expect(200);
 });
 
 test('a design is laid out in another aspect', async () => {
