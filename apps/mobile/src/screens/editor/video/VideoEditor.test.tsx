@@ -195,7 +195,7 @@ test('an edit stops the playback', async () => {
 test('the shortest video of five scenes says how to shorten it further', async () => {
   await openVideo({ sceneCount: 5, durationSec: 5 });
 
-  await pressTab('Duration');
+  await openTab('Duration');
 
   expect(
     screen.getByText('5 scenes need at least 6 seconds. Delete one for a shorter video.'),
