@@ -173,9 +173,10 @@ test('a purge ignores an account that was not deleted', async () => {
 
 test('an upload that was authenticated before the deletion is refused', async () => {
   const { user } = await createDeletedAccount();
-  const file = await createImage(8, 8).png().toBuffer();
+  const path = join(config.MEDIA_DIRECTORY, 'upload.png');
+  const { size } = await createImage(8, 8).toFile(path);
 
-  const upload = uploadMedia(dependencies, user.id, { file, purpose: 'photo' });
+  const upload = uploadMedia(dependencies, user.id, { file: { path, size }, purpose: 'photo' });
 
   await expect(upload).rejects.toMatchObject({ code: 'unauthorized' });
 });
