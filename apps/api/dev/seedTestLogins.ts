@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../src/dependencies';
 import { findOrCreateUser, findUserByRecipient, updateUser } from '../src/persistence/users';
+import { brandKitInputSchema } from '../src/schemas/brandKits';
 import type { PurchaseInput } from '../src/schemas/purchases';
 import { saveBrandKit } from '../src/services/brandKits';
 import { chargeCredits } from '../src/services/credits';
@@ -12,14 +13,6 @@ import { unlockTemplate } from '../src/services/templateUnlocks';
 import { TEST_LOGINS, type SampleBrandKit, type TestLogin } from './testLogins';
 
 const DESIGNS_PER_BRAND_KIT = 2;
-const EMPTY_FIELDS = {
-  logoPath: null,
-  phone: null,
-  email: null,
-  website: null,
-  address: null,
-  tagline: null,
-};
 
 async function buyProduct(
   dependencies: Dependencies,
@@ -56,7 +49,7 @@ async function seedBrandKit(
 ): Promise<void> {
   const { database } = dependencies;
   const brandKitId = randomUUID();
-  await saveBrandKit(database, userId, { ...EMPTY_FIELDS, ...fields, id: brandKitId });
+  await saveBrandKit(database, userId, brandKitInputSchema.parse({ ...fields, id: brandKitId }));
   if (!designCategoryId) {
     return;
   }

@@ -6,7 +6,8 @@ import {
   aiResultParamsSchema,
 } from '../schemas/aiJobs';
 import { cursorQuerySchema, idempotencyHeadersSchema, idParamsSchema } from '../schemas/common';
-import { createAiJob, getAiJob, getAiResultFile, listAiJobs } from '../services/aiJobs';
+import { createAiJob, getAiJob, listAiJobs } from '../services/aiJobs';
+import { getAiResultFile } from '../services/aiResults';
 import { defineRoute, fileResponseSchema } from './defineRoute';
 
 export const aiJobRoutes = [

@@ -11,7 +11,7 @@ import { aiJobs } from '../persistence/tables/generation';
 import { purgeAccount } from './accountDeletion';
 import { failOverdueAiJobs } from './aiJobFailures';
 import { runAiJob } from './aiJobRuns';
-import { getResultFileId } from './aiJobs';
+import { getResultFileId } from './aiResults';
 
 const { database, dependencies, signIn } = await createTestContext();
 

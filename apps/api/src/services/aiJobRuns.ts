@@ -7,7 +7,7 @@ import { lockUserIfActive } from '../persistence/users';
 import { AI_RESULT_COUNT } from '../schemas/aiJobs';
 import { designDocumentSchema } from '../schemas/document';
 import { failAiJob, failOverdueAiJobs } from './aiJobFailures';
-import { getResultFileId } from './aiJobs';
+import { getResultFileId } from './aiResults';
 import { deleteOrphanedFiles } from './orphanedFiles';
 
 export type AiJobDependencies = Pick<Dependencies, 'database' | 'logger' | 'mediaStorage'> & {

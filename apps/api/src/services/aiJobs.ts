@@ -1,6 +1,4 @@
 import { migrateDocument } from '@toran/design';
-import { z } from 'zod';
-import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import {
   findAiJob,
@@ -10,28 +8,22 @@ import {
   type AiJobRow,
 } from '../persistence/aiJobs';
 import { listAiResultOverlays, listAiResults, type AiResultRow } from '../persistence/aiResults';
-import { hasCategory } from '../persistence/categories';
 import { getCreditBalance } from '../persistence/creditLedger';
 import type { Database, Executor, Transaction } from '../persistence/database';
 import { enqueueJob } from '../persistence/jobQueue';
 import { lockUser, type UserRow } from '../persistence/users';
 import type { AiJob, AiJobInput, AiJobPage, AiJobSummary } from '../schemas/aiJobs';
-import type { StoredFile } from '../schemas/common';
 import { failOverdueAiJobs } from './aiJobFailures';
+import { assertCategoryExists } from './categories';
 import { chargeCredits } from './credits';
 import { assertNoBlockedWord } from './moderation';
-import { buildPage, decodeCursor } from './paging';
+import { listNewestFirst } from './paging';
 import { findRequestedBrandKit } from './requestedBrandKit';
 
 type AiJobRequest = AiJobInput & { idempotencyKey: string };
 
 const AI_JOB_COST = 4;
 const PAGE_SIZE = 20;
-
-/** The name of a result's preview in the media storage. */
-export function getResultFileId(jobId: string, resultIndex: number): string {
-  return `ai-${jobId}-${resultIndex}`;
-}
 
 function toAiJobSummary(row: AiJobRow, results: Pick<AiResultRow, 'brandOverlay'>[]): AiJobSummary {
   const { sequence, idempotencyKey, brandColor, ...job } = row;
@@ -54,9 +46,7 @@ async function startAiJob(
   { prompt, idempotencyKey, brandKitId, ...params }: AiJobRequest,
 ): Promise<AiJobRow> {
   assertNoBlockedWord(prompt);
-  if (!(await hasCategory(transaction, params.categoryId))) {
-    throw new ApiError('category_not_found', `Category ${params.categoryId} does not exist`);
-  }
+  await assertCategoryExists(transaction, params.categoryId);
   const userId = user.id;
   const brandKit = await findRequestedBrandKit(transaction, user, brandKitId);
   const row = await insertAiJob(transaction, {
@@ -106,10 +96,10 @@ export async function listAiJobs(
   userId: string,
   cursor: string | undefined,
 ): Promise<AiJobPage> {
-  const position = cursor ? decodeCursor(cursor, z.int()) : Number.MAX_SAFE_INTEGER;
   await failOverdueAiJobs(database, userId);
-  const rows = await listAiJobsBefore(database, userId, position, PAGE_SIZE + 1);
-  const { items, nextCursor } = buildPage(rows, PAGE_SIZE, (row) => row.sequence);
+  const { items, nextCursor } = await listNewestFirst(cursor, PAGE_SIZE, (sequence, limit) =>
+    listAiJobsBefore(database, userId, sequence, limit),
+  );
   const succeededIds = items.filter((row) => row.status === 'succeeded').map((row) => row.id);
   const results = await listAiResultOverlays(database, succeededIds);
   return {
@@ -121,18 +111,4 @@ export async function listAiJobs(
     ),
     nextCursor,
   };
-}
-
-export async function getAiResultFile(
-  { database, mediaStorage }: Dependencies,
-  userId: string,
-  jobId: string,
-  resultIndex: number,
-): Promise<StoredFile> {
-  const row = await findAiJob(database, userId, jobId);
-  if (!row?.resultUrls[resultIndex]) {
-    throw new ApiError('not_found', `Result ${resultIndex} of AI job ${jobId} does not exist`);
-  }
-  const path = mediaStorage.getFilePath(userId, getResultFileId(jobId, resultIndex));
-  return { path, contentType: 'image/webp' };
 }

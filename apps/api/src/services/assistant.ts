@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { writeReply, type ReplyRequest } from '../generation/assistant/writeReply';
@@ -23,7 +22,7 @@ import type {
 import { selectTemplateIds } from './assistantTemplates';
 import { assertNoBlockedWord } from './moderation';
 import { getCurrentDateInIndia, listOccasions } from './occasions';
-import { buildPage, decodeCursor } from './paging';
+import { listNewestFirst } from './paging';
 import { getProfile } from './profile';
 import { consumeRateLimit } from './rateLimits';
 import { findRequestedBrandKit } from './requestedBrandKit';
@@ -122,9 +121,9 @@ export async function listChatMessages(
   userId: string,
   cursor: string | undefined,
 ): Promise<ChatMessagePage> {
-  const position = cursor ? decodeCursor(cursor, z.int()) : Number.MAX_SAFE_INTEGER;
-  const rows = await listChatMessagesBefore(database, userId, position, PAGE_SIZE + 1);
-  const { items, nextCursor } = buildPage(rows, PAGE_SIZE, (row) => row.sequence);
+  const { items, nextCursor } = await listNewestFirst(cursor, PAGE_SIZE, (sequence, limit) =>
+    listChatMessagesBefore(database, userId, sequence, limit),
+  );
   const templateIds = items.flatMap((row) => row.templateIds);
   const templateRows = await listTemplatesByIds(database, templateIds);
   return { items: items.map((row) => toChatMessage(row, templateRows)), nextCursor };

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { ApiError } from '../errors';
 import {
   findCharge,
@@ -10,7 +9,7 @@ import {
 import type { Database, Transaction } from '../persistence/database';
 import { lockUser, lockUserIfActive } from '../persistence/users';
 import type { CreditPage } from '../schemas/credits';
-import { buildPage, decodeCursor } from './paging';
+import { listNewestFirst } from './paging';
 
 const PAGE_SIZE = 30;
 
@@ -26,9 +25,9 @@ export async function getCredits(
   userId: string,
   cursor: string | undefined,
 ): Promise<CreditPage> {
-  const position = cursor ? decodeCursor(cursor, z.int()) : Number.MAX_SAFE_INTEGER;
-  const rows = await listCreditEntriesBefore(database, userId, position, PAGE_SIZE + 1);
-  const { items, nextCursor } = buildPage(rows, PAGE_SIZE, (row) => row.sequence);
+  const { items, nextCursor } = await listNewestFirst(cursor, PAGE_SIZE, (sequence, limit) =>
+    listCreditEntriesBefore(database, userId, sequence, limit),
+  );
   return {
     balance: await getCreditBalance(database, userId),
     items: items.map(({ sequence, ...entry }) => ({ ...entry, userId })),

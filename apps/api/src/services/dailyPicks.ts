@@ -6,8 +6,8 @@ import type { Dependencies } from '../dependencies';
 import { listEverydayMessages, type MessageSummary } from '../persistence/templateCounts';
 import type { TemplateFilters } from '../persistence/templateFilters';
 import { sampleTemplatePerMessage, type ListedTemplateRow } from '../persistence/templates';
+import { GENERAL_CATEGORY_ID } from './categories';
 
-const GENERAL_CATEGORY_ID = 'general';
 const MAX_PICK_COUNT = 20;
 /** Only every fourth pick may be premium. */
 const PREMIUM_INTERVAL = 4;

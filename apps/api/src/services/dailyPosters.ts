@@ -14,10 +14,10 @@ import {
 } from '../persistence/templates';
 import type { Page } from '../schemas/common';
 import type { DailyPoster, DailyPosterQuery } from '../schemas/dailyPosters';
+import { GENERAL_CATEGORY_ID } from './categories';
 import { listOccasions } from './occasions';
 import { toTemplateSummary } from './templates';
 
-const GENERAL_CATEGORY_ID = 'general';
 /** `from` and the seven days after it. */
 const DAY_COUNT = 8;
 const DAY_MS = 24 * 3600 * 1000;

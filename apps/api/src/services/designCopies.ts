@@ -3,12 +3,11 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import type { PosterComposition } from '../generation/composition/posterComposition';
 import type { CopySource, DesignCopy } from '../generation/copies/copyTask';
-import { findAiJob } from '../persistence/aiJobs';
-import { listAiResults } from '../persistence/aiResults';
 import type { Database } from '../persistence/database';
 import { hasTemplateGrant } from '../persistence/templateGrants';
 import type { DesignCopyInput } from '../schemas/designCopies';
 import { designDocumentSchema } from '../schemas/document';
+import { getAiResult } from './aiResults';
 import { getProfile } from './profile';
 import { consumeRateLimit } from './rateLimits';
 import { getTemplateRow, requiresPayment } from './templates';
@@ -34,10 +33,9 @@ async function getAiResultSource(
   userId: string,
   { jobId, resultIndex }: NonNullable<DocumentOrigin['aiResult']>,
 ): Promise<CopySource> {
-  const job = await findAiJob(database, userId, jobId);
-  const result = job && (await listAiResults(database, jobId))[resultIndex];
-  if (!job || !result?.composition) {
-    throw new ApiError('not_found', `AI job ${jobId} has no result ${resultIndex}`);
+  const { job, result } = await getAiResult(database, userId, jobId, resultIndex);
+  if (!result.composition) {
+    throw new ApiError('not_found', `Result ${resultIndex} of AI job ${jobId} has no composition`);
   }
   const { brandKitId, ...params } = job.params;
   return {

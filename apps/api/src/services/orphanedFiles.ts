@@ -2,7 +2,7 @@ import type { Dependencies } from '../dependencies';
 import { listAiResultKeys } from '../persistence/aiResults';
 import { listUserMediaIds } from '../persistence/media';
 import { lockUserIfActive } from '../persistence/users';
-import { getResultFileId } from './aiJobs';
+import { getResultFileId } from './aiResults';
 
 type FileDependencies = Pick<Dependencies, 'database' | 'mediaStorage'>;
 

@@ -21,7 +21,7 @@ export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Positio
 }
 
 /** `rows` is the result of a query limited to `pageSize + 1`: the extra row signals a next page. */
-export function buildPage<Row>(
+function buildPage<Row>(
   rows: Row[],
   pageSize: number,
   getPosition: (row: Row) => unknown,
@@ -30,6 +30,16 @@ export function buildPage<Row>(
   const lastRow = items.at(-1);
   const hasNextPage = lastRow !== undefined && rows.length > pageSize;
   return { items, nextCursor: hasNextPage ? encodeCursor(getPosition(lastRow)) : null };
+}
+
+/** Returns the page that follows `cursor`, in descending order of `sequence`. */
+export async function listNewestFirst<Row extends { sequence: number }>(
+  cursor: string | undefined,
+  pageSize: number,
+  listRowsBefore: (sequence: number, limit: number) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const sequence = cursor ? decodeCursor(cursor, z.int()) : Number.MAX_SAFE_INTEGER;
+  return buildPage(await listRowsBefore(sequence, pageSize + 1), pageSize, (row) => row.sequence);
 }
 
 function getChangePosition(row: ChangedRow): ChangePosition {

@@ -1,12 +1,11 @@
 import { migrateDocument } from '@toran/design';
 import { ApiError } from '../errors';
-import { findAiJob } from '../persistence/aiJobs';
-import { listAiResults } from '../persistence/aiResults';
 import { findChatExchange, findChatMessage } from '../persistence/chatMessages';
 import type { Database, Executor } from '../persistence/database';
 import { insertReport, type ReportValues } from '../persistence/reports';
 import { lockUser } from '../persistence/users';
 import type { ReportInput } from '../schemas/reports';
+import { getAiResult } from './aiResults';
 
 type ReportedContent = Pick<
   ReportValues,
@@ -19,11 +18,7 @@ async function readAiResult(
   jobId: string,
   resultIndex: number,
 ): Promise<ReportedContent> {
-  const job = await findAiJob(executor, userId, jobId);
-  const result = job && (await listAiResults(executor, jobId))[resultIndex];
-  if (!job || !result) {
-    throw new ApiError('not_found', `Result ${resultIndex} of AI job ${jobId} does not exist`);
-  }
+  const { job, result } = await getAiResult(executor, userId, jobId, resultIndex);
   const texts = migrateDocument(result.document)
     .scenes.flatMap((scene) => scene.layers)
     .flatMap((layer) => (layer.kind === 'text' ? [layer.text] : []));
