@@ -49,14 +49,15 @@ export const VIDEO_EDITOR: Area = {
     async manyScenes(app) {
       const { callApi, designs } = await app.launch({ hasDesigns: true });
       const video = designs[2]!;
+      const layersJson = video.layersJson!;
       const scenes = Array.from({ length: 5 }, (_, index) => ({
-        ...video.layersJson.scenes[index % video.layersJson.scenes.length],
+        ...layersJson.scenes[index % layersJson.scenes.length],
         id: `scene-${index}`,
         durationSec: 1.2,
       }));
       await callApi('PUT', '/designs', {
         ...video,
-        layersJson: { ...video.layersJson, scenes },
+        layersJson: { ...layersJson, scenes },
         updatedAt: new Date().toISOString(),
       });
       await app.page.reload();
