@@ -2,8 +2,9 @@ import type { Database } from '../src/persistence/database';
 import { getUser } from '../src/persistence/users';
 import type { PurchaseVerifier } from '../src/providers/purchaseVerifier';
 import { PREMIUM_PRODUCT_ID, PRODUCT_IDS } from '../src/schemas/purchases';
+import { DAY_MS } from '../src/time';
 
-const PREMIUM_PERIOD_MS = 30 * 24 * 3600 * 1000;
+const PREMIUM_PERIOD_MS = 30 * DAY_MS;
 
 /** As in a store, the period of a renewal starts when the current one ends. */
 async function computeExpiry(database: Database, userId: string): Promise<string> {

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../persistence/database';
 import { findCatalogVersion } from '../persistence/catalogTables';
-import { getCurrentDateInIndia } from '../services/occasions';
+import { getCurrentDateInIndia } from '../time';
 
 type LoadResult = () => Promise<unknown>;
 

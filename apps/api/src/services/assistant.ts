@@ -19,9 +19,10 @@ import type {
   ChatMessageInput,
   ChatMessagePage,
 } from '../schemas/assistant';
+import { getCurrentDateInIndia } from '../time';
 import { selectTemplateIds } from './assistantTemplates';
 import { assertNoBlockedWord } from './moderation';
-import { getCurrentDateInIndia, listOccasions } from './occasions';
+import { listOccasions } from './occasions';
 import { listNewestFirst } from './paging';
 import { getProfile } from './profile';
 import { consumeRateLimit } from './rateLimits';

@@ -14,13 +14,13 @@ import {
 } from '../persistence/templates';
 import type { Page } from '../schemas/common';
 import type { DailyPoster, DailyPosterQuery } from '../schemas/dailyPosters';
+import { DAY_MS } from '../time';
 import { GENERAL_CATEGORY_ID } from './categories';
 import { listOccasions } from './occasions';
 import { toTemplateSummary } from './templates';
 
 /** `from` and the seven days after it. */
 const DAY_COUNT = 8;
-const DAY_MS = 24 * 3600 * 1000;
 
 /** Events, notices and vacancies are omitted, because their sample details are never true. */
 const CATEGORY_CONTENT_TYPES: ContentType[] = ['offer', 'launch', 'daily-update'];

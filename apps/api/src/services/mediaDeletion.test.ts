@@ -14,13 +14,14 @@ import { createTestContext } from '../../test/testContext';
 import { createRender, createVideoDesign } from '../../test/videoFixtures';
 import { startWorker } from '../jobs/startWorker';
 import { media } from '../persistence/tables/userContent';
+import { DAY_MS, getTimestampBefore } from '../time';
 import { deleteMediaFiles, purgeUnusedMedia } from './mediaDeletion';
 
 const { database, dependencies, signIn } = await createTestContext();
 const { client, user } = await signIn();
 
 function backdateMedia(dayCount) {
-  const createdAt = new Date(Date.now() - dayCount * 24 * 3600 * 1000).toISOString();
+  const createdAt = getTimestampBefore(dayCount * DAY_MS);
   return database.update(media).set({ createdAt }).where(eq(media.userId, user.id));
 }
 

@@ -5,9 +5,10 @@ import { enqueueJob } from '../persistence/jobQueue';
 import { deleteMediaByIds, listMediaByIds } from '../persistence/media';
 import { listUnusedMediaIds, listUserIdsWithMediaBefore } from '../persistence/unusedMedia';
 import { lockUserIfActive } from '../persistence/users';
+import { DAY_MS, getTimestampBefore } from '../time';
 
 /** An offline device may refer to a recent upload from a design that it has not sent yet. */
-const UNUSED_MEDIA_RETENTION_MS = 30 * 24 * 3600 * 1000;
+const UNUSED_MEDIA_RETENTION_MS = 30 * DAY_MS;
 
 /** A job deletes the files once `transaction` has committed. The caller holds the user's lock. */
 export async function deleteMedia(
@@ -37,7 +38,7 @@ export function deleteMediaFiles(
 }
 
 export async function purgeUnusedMedia(database: Database): Promise<void> {
-  const createdBefore = new Date(Date.now() - UNUSED_MEDIA_RETENTION_MS).toISOString();
+  const createdBefore = getTimestampBefore(UNUSED_MEDIA_RETENTION_MS);
   for (const userId of await listUserIdsWithMediaBefore(database, createdBefore)) {
     await database.transaction(async (transaction) => {
       // The lock keeps a write from adding a reference between the query and the deletion.

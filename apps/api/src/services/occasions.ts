@@ -2,14 +2,9 @@ import type { Dependencies } from '../dependencies';
 import { listAllOccasions } from '../persistence/occasions';
 import type { Occasion, OccasionQuery } from '../schemas/catalog';
 import type { Page } from '../schemas/common';
+import { getCurrentDateInIndia } from '../time';
 
 type RankedOccasion = Occasion & { languageCount: number };
-
-const INDIA_UTC_OFFSET_MS = 5.5 * 3600 * 1000;
-
-export function getCurrentDateInIndia(): string {
-  return new Date(Date.now() + INDIA_UTC_OFFSET_MS).toISOString().slice(0, 10);
-}
 
 function getNextFixedDate(fixedDate: string, fromDate: string): string {
   const year = Number(fromDate.slice(0, 4));

@@ -2,11 +2,12 @@ import type { Dependencies } from '../dependencies';
 import { listAiResultKeys } from '../persistence/aiResults';
 import { listUserMediaIds } from '../persistence/media';
 import { lockUserIfActive } from '../persistence/users';
+import { HOUR_MS } from '../time';
 import { getResultFileId } from './aiResults';
 
 type FileDependencies = Pick<Dependencies, 'database' | 'mediaStorage'>;
 
-const ABANDONED_UPLOAD_AGE_MS = 3600 * 1000;
+const ABANDONED_UPLOAD_AGE_MS = HOUR_MS;
 
 /**
  * Deletes the files of `userId` that no record names. A file is written before its transaction

@@ -5,9 +5,9 @@ import { buildPurchase, buyProduct, getBalance, getOutcome } from '../../test/fi
 import { createTestContext } from '../../test/testContext';
 import { users } from '../persistence/tables/accounts';
 import { unconfiguredPurchaseVerifier } from '../providers/purchaseVerifier';
+import { DAY_MS } from '../time';
 
 const { database, createClient, signIn } = await createTestContext();
-const DAY_MS = 24 * 3600 * 1000;
 
 function postPurchase(client, purchase) {
   return client.post('/purchases/verify').send(purchase);

@@ -12,11 +12,12 @@ import {
   type SessionRow,
 } from '../persistence/sessions';
 import type { Session } from '../schemas/auth';
+import { DAY_MS } from '../time';
 import { signAccessToken, verifyAccessToken } from './accessTokens';
 import { getProfile } from './profile';
 
 /** Counted from sign-in. Refreshing does not extend it. */
-const SESSION_LIFETIME_MS = 180 * 24 * 3600 * 1000;
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 function hashRefreshToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('base64url');

@@ -7,6 +7,7 @@ import { createTestContext } from '../../../test/testContext';
 import { createRender, createVideoDesign, FREE_TRACK } from '../../../test/videoFixtures';
 import { startRenderWorker } from '../../jobs/startRenderWorker';
 import { designExports } from '../../persistence/tables/exports';
+import { getTimestampBefore, MINUTE_MS } from '../../time';
 import { runRender } from './renderJobs';
 import { RENDER_TIMEOUT_MS, sweepRenders } from './renderTimeouts';
 
@@ -43,7 +44,7 @@ async function finishJob({ finish, jobResult }) {
 }
 
 function backdateRender({ id }, columnName, minuteCount) {
-  const timestamp = new Date(Date.now() - minuteCount * 60_000).toISOString();
+  const timestamp = getTimestampBefore(minuteCount * MINUTE_MS);
   return database
     .update(designExports)
     .set({ [columnName]: timestamp })

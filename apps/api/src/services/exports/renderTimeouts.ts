@@ -3,18 +3,13 @@ import type { Database, Transaction } from '../../persistence/database';
 import { findExport, type ExportRow } from '../../persistence/exports';
 import { listOverdueRenders, listRendersInProgress } from '../../persistence/renders';
 import { lockUserIfActive } from '../../persistence/users';
+import { getTimestampBefore, MINUTE_MS } from '../../time';
 import { failRender } from './exportChanges';
-
-const MINUTE_MS = 60_000;
 
 export const RENDER_TIMEOUT_MS = 5 * MINUTE_MS;
 /** A live worker starts a waiting render at least once in `RENDER_TIMEOUT_MS`. */
 const STALLED_QUEUE_TIMEOUT_MS = RENDER_TIMEOUT_MS + MINUTE_MS;
 const QUEUE_TIMEOUT_MS = 30 * MINUTE_MS;
-
-function getTimestampBefore(durationMs: number): string {
-  return new Date(Date.now() - durationMs).toISOString();
-}
 
 /**
  * Runs `applyChange` under the user's lock, unless the account was deleted or the export has
