@@ -1,5 +1,5 @@
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
-import type { ChangePosition } from '../schemas/common';
+import type { ChangePosition } from '../schemas/paging';
 import { cacheQuery } from './cacheQuery';
 import { isAfterChangePosition } from './changePosition';
 import type { Executor } from './database';

@@ -1,5 +1,5 @@
 import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import type { ChangePosition } from '../schemas/common';
+import type { ChangePosition } from '../schemas/paging';
 import { cacheQuery } from './cacheQuery';
 import { isAfterChangePosition } from './changePosition';
 import { getOnlyRow, type Executor } from './database';

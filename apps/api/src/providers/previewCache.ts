@@ -3,7 +3,7 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { AppConfig } from '../config/config';
-import type { FileSource } from '../schemas/common';
+import type { FileSource } from './storedFile';
 import { writeFileAtomically } from './writeFileAtomically';
 
 type RenderPreview = () => Promise<Uint8Array>;

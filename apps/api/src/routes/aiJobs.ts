@@ -5,7 +5,9 @@ import {
   aiJobSchema,
   aiResultParamsSchema,
 } from '../schemas/aiJobs';
-import { cursorQuerySchema, idempotencyHeadersSchema, idParamsSchema } from '../schemas/common';
+import { idParamsSchema } from '../schemas/common';
+import { idempotencyHeadersSchema } from '../schemas/headers';
+import { cursorQuerySchema } from '../schemas/paging';
 import { createAiJob, getAiJob, listAiJobs } from '../services/aiJobs';
 import { getAiResultFile } from '../services/aiResults';
 import { defineRoute, fileResponseSchema } from './defineRoute';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { artworkQuerySchema, artworkSummarySchema } from '../schemas/artwork';
-import { createPageSchema, slugSchema } from '../schemas/common';
+import { hashedFileParamsSchema } from '../schemas/common';
+import { createPageSchema } from '../schemas/paging';
 import { getArtworkThumbnailFile, listArtwork } from '../services/artwork';
 import { defineRoute, fileResponseSchema } from './defineRoute';
 
@@ -20,7 +20,7 @@ export const artworkRoutes = [
     method: 'get',
     path: '/artwork/:id/thumbnails/:contentHash.webp',
     isPublic: true,
-    paramsSchema: z.object({ id: slugSchema, contentHash: slugSchema }),
+    paramsSchema: hashedFileParamsSchema,
     responseSchema: fileResponseSchema,
     handleRequest: ({ params }, dependencies) =>
       getArtworkThumbnailFile(dependencies, params.id, params.contentHash),

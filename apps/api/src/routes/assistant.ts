@@ -4,7 +4,8 @@ import {
   chatMessageInputSchema,
   chatMessagePageSchema,
 } from '../schemas/assistant';
-import { cursorQuerySchema, idempotencyHeadersSchema } from '../schemas/common';
+import { idempotencyHeadersSchema } from '../schemas/headers';
+import { cursorQuerySchema } from '../schemas/paging';
 import { clearChat, listChatMessages, sendChatMessage } from '../services/assistant';
 import { defineRoute, noContentSchema } from './defineRoute';
 

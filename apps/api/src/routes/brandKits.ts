@@ -1,5 +1,7 @@
 import { brandKitInputSchema, brandKitSchema } from '../schemas/brandKits';
-import { createPageSchema, idParamsSchema, syncedWriteHeadersSchema } from '../schemas/common';
+import { idParamsSchema } from '../schemas/common';
+import { syncedWriteHeadersSchema } from '../schemas/headers';
+import { createPageSchema } from '../schemas/paging';
 import { deleteBrandKit, listBrandKits, saveBrandKit } from '../services/brandKits';
 import { defineRoute, noContentSchema } from './defineRoute';
 

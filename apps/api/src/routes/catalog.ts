@@ -10,13 +10,10 @@ import {
   unlockInputSchema,
   unlockResultSchema,
 } from '../schemas/catalog';
-import {
-  createPageSchema,
-  idempotencyHeadersSchema,
-  idParamsSchema,
-  slugSchema,
-} from '../schemas/common';
+import { hashedFileParamsSchema, idParamsSchema, slugSchema } from '../schemas/common';
 import { dailyPosterQuerySchema, dailyPosterSchema } from '../schemas/dailyPosters';
+import { idempotencyHeadersSchema } from '../schemas/headers';
+import { createPageSchema } from '../schemas/paging';
 import { getArtworkFile, getPreviewFile, getThumbnailFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
 import { listDailyPosters } from '../services/dailyPosters';
@@ -110,7 +107,7 @@ export const catalogRoutes = [
     method: 'get',
     path: '/occasions/:id/thumbnails/:contentHash.webp',
     isPublic: true,
-    paramsSchema: z.object({ id: slugSchema, contentHash: slugSchema }),
+    paramsSchema: hashedFileParamsSchema,
     responseSchema: fileResponseSchema,
     handleRequest: ({ params }, dependencies) =>
       getThumbnailFile(dependencies, params.id, params.contentHash),

@@ -1,5 +1,5 @@
-import { cursorQuerySchema } from '../schemas/common';
 import { creditPageSchema } from '../schemas/credits';
+import { cursorQuerySchema } from '../schemas/paging';
 import { purchaseInputSchema, purchaseResultSchema } from '../schemas/purchases';
 import { getCredits } from '../services/credits';
 import { redeemPurchase } from '../services/purchases';

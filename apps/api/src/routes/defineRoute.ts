@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
-import type { StoredFile } from '../schemas/common';
+import type { StoredFile } from '../providers/storedFile';
 
 /** As a `responseSchema`, sends 204. */
 export const noContentSchema = z.void();

@@ -1,5 +1,7 @@
-import { cursorQuerySchema, idParamsSchema, syncedWriteHeadersSchema } from '../schemas/common';
+import { idParamsSchema } from '../schemas/common';
 import { designInputSchema, designPageSchema, designSchema } from '../schemas/designs';
+import { syncedWriteHeadersSchema } from '../schemas/headers';
+import { cursorQuerySchema } from '../schemas/paging';
 import { deleteDesign, listDesignChanges, saveDesign } from '../services/designs';
 import { defineRoute, noContentSchema } from './defineRoute';
 

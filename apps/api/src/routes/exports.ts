@@ -1,4 +1,4 @@
-import { idempotencyHeadersSchema, idParamsSchema } from '../schemas/common';
+import { idParamsSchema } from '../schemas/common';
 import {
   createdExportSchema,
   exportInputSchema,
@@ -6,6 +6,7 @@ import {
   exportQuerySchema,
   exportSchema,
 } from '../schemas/exports';
+import { idempotencyHeadersSchema } from '../schemas/headers';
 import { deleteExport, getExport, listExportChanges } from '../services/exports/exports';
 import { recordPosterExport } from '../services/exports/posterExports';
 import { requestRender } from '../services/exports/renderRequests';

@@ -14,9 +14,9 @@ import {
 import { loadPartialCatalog } from '../../test/partialCatalog';
 import { populateAccount, PREMIUM_TEMPLATE } from '../../test/populatedAccount';
 import { createTestContext } from '../../test/testContext';
+import { apiErrorSchema } from '../schemas/errors';
 import { routes } from '.';
 import { ERROR_STATUSES } from '../errors';
-import { apiErrorSchema } from '../schemas/common';
 import { fileResponseSchema } from './defineRoute';
 
 const TIMEOUT_MS = 60_000 * SCALE;

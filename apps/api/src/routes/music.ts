@@ -1,6 +1,6 @@
-import { z } from 'zod';
-import { createPageSchema, slugSchema } from '../schemas/common';
+import { hashedFileParamsSchema } from '../schemas/common';
 import { musicTrackSchema } from '../schemas/music';
+import { createPageSchema } from '../schemas/paging';
 import { getMusicFile, listMusicTracks } from '../services/music';
 import { defineRoute, fileResponseSchema } from './defineRoute';
 
@@ -19,7 +19,7 @@ export const musicRoutes = [
     method: 'get',
     path: '/music/:id/:contentHash.m4a',
     isPublic: true,
-    paramsSchema: z.object({ id: slugSchema, contentHash: slugSchema }),
+    paramsSchema: hashedFileParamsSchema,
     responseSchema: fileResponseSchema,
     handleRequest: async ({ params }, { musicLibrary }) =>
       getMusicFile(musicLibrary, params.id, params.contentHash),

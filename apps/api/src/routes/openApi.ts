@@ -4,7 +4,7 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import packageJson from '../../package.json';
-import { apiErrorSchema } from '../schemas/common';
+import { apiErrorSchema } from '../schemas/errors';
 import { fileResponseSchema, noContentSchema, type Route } from './defineRoute';
 
 type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;

@@ -4,7 +4,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError, type ErrorCode } from '../errors';
 import { getClientAddress } from '../middleware/clientAddress';
 import { readJsonBody, readMultipartBody } from '../middleware/requestBody';
-import type { StoredFile } from '../schemas/common';
+import type { StoredFile } from '../providers/storedFile';
 import { authenticateRequest } from '../services/sessions';
 import { fileResponseSchema, noContentSchema, type Route } from './defineRoute';
 import { createResponseCache } from './responseCache';

@@ -1,16 +1,10 @@
 import { z } from 'zod';
 import { POSTER_STYLES } from '../generation/posterBrief';
 import { contentTypeSchema } from './catalog';
-import {
-  createPageSchema,
-  createTextSchema,
-  idParamsSchema,
-  languageSchema,
-  slugSchema,
-  timestampSchema,
-  uuidSchema,
-} from './common';
+import { idParamsSchema, languageSchema, slugSchema, timestampSchema, uuidSchema } from './common';
 import { aspectSchema, brandOverlaySchema, designDocumentSchema } from './document';
+import { createPageSchema } from './paging';
+import { createTextSchema } from './text';
 
 export const AI_JOB_STATUSES = ['pending', 'running', 'succeeded', 'failed'] as const;
 export const AI_RESULT_COUNT = 4;

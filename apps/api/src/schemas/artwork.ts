@@ -1,12 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema, slugSchema } from './common';
-
-const MAX_QUERY_LENGTH = 100;
+import { slugSchema } from './common';
+import { searchQuerySchema } from './text';
 
 export const artworkQuerySchema = z.object({
-  query: createTextSchema(0, MAX_QUERY_LENGTH)
-    .optional()
-    .meta({ description: 'Words in any supported language.' }),
+  query: searchQuerySchema.optional().meta({ description: 'Words in any supported language.' }),
   subjectId: slugSchema.optional().meta({ description: 'The id of a category or an occasion.' }),
 });
 

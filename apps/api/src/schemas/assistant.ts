@@ -1,14 +1,9 @@
 import { z } from 'zod';
 import { requestedBrandKitIdSchema } from './aiJobs';
 import { calendarDateSchema, templateSummarySchema } from './catalog';
-import {
-  createLabelSchema,
-  createPageSchema,
-  languageSchema,
-  slugSchema,
-  timestampSchema,
-  uuidSchema,
-} from './common';
+import { languageSchema, slugSchema, timestampSchema, uuidSchema } from './common';
+import { createPageSchema } from './paging';
+import { createLabelSchema } from './text';
 
 export const CHAT_ROLES = ['user', 'assistant'] as const;
 

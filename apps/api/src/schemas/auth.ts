@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, emailSchema, phoneSchema } from './common';
+import { emailSchema, phoneSchema } from './common';
+import { createTextSchema } from './text';
 import { userSchema } from './users';
 
 const MAX_PASSWORD_LENGTH = 128;

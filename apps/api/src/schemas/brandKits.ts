@@ -1,14 +1,7 @@
 import { UPI_ID_PATTERN } from '@toran/design';
 import { z } from 'zod';
-import {
-  colorSchema,
-  createLabelSchema,
-  createTextSchema,
-  emailSchema,
-  phoneSchema,
-  timestampSchema,
-  uuidSchema,
-} from './common';
+import { colorSchema, emailSchema, phoneSchema, timestampSchema, uuidSchema } from './common';
+import { createLabelSchema, createTextSchema } from './text';
 
 const logoPathSchema = z
   .string()

@@ -1,19 +1,12 @@
 import { z } from 'zod';
 import { CONTENT_TYPES } from '../catalog/content/schemas';
-import {
-  createPageSchema,
-  createTextSchema,
-  cursorQuerySchema,
-  languageSchema,
-  slugSchema,
-  uuidSchema,
-} from './common';
+import { languageSchema, slugSchema, uuidSchema } from './common';
 import { DESIGN_TYPES, designSchema } from './designs';
 import { aspectSchema, brandOverlaySchema, designDocumentSchema } from './document';
+import { createPageSchema, cursorQuerySchema } from './paging';
+import { searchQuerySchema } from './text';
 
 export const TEMPLATE_TIERS = ['free', 'premium'] as const;
-
-const MAX_QUERY_LENGTH = 100;
 
 export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 
@@ -74,7 +67,7 @@ export const templateQuerySchema = cursorQuerySchema.extend({
   type: z.enum(DESIGN_TYPES).optional(),
   tier: z.enum(TEMPLATE_TIERS).optional(),
   aspect: aspectSchema.optional(),
-  query: createTextSchema(0, MAX_QUERY_LENGTH)
+  query: searchQuerySchema
     .optional()
     .meta({ description: 'Search words in any language. The best matches come first.' }),
   pickDate: calendarDateSchema.optional().meta({

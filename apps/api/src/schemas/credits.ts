@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createPageSchema, timestampSchema, uuidSchema } from './common';
+import { timestampSchema, uuidSchema } from './common';
+import { createPageSchema } from './paging';
 import { PRODUCT_IDS } from './purchases';
 
 export const CHARGE_REASONS = ['ai_generate', 'premium_template', 'hd_export'] as const;

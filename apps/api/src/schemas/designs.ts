@@ -1,12 +1,8 @@
 import { z } from 'zod';
-import {
-  createChangePageSchema,
-  createLabelSchema,
-  slugSchema,
-  timestampSchema,
-  uuidSchema,
-} from './common';
+import { slugSchema, timestampSchema, uuidSchema } from './common';
 import { designDocumentSchema } from './document';
+import { createChangePageSchema } from './paging';
+import { createLabelSchema } from './text';
 
 export const DESIGN_TYPES = ['poster', 'video'] as const;
 export const DESIGN_SOURCES = ['template', 'ai', 'blank'] as const;

@@ -8,8 +8,9 @@ import {
   type DesignDocument,
 } from '@toran/design';
 import { z } from 'zod';
-import { colorSchema, createTextSchema, languageSchema, slugSchema, uuidSchema } from './common';
+import { colorSchema, languageSchema, slugSchema, uuidSchema } from './common';
 import { elementIdSchema, fontIdSchema, layerSchema } from './layers';
+import { createTextSchema } from './text';
 
 export const aspectSchema = z.enum(ASPECTS);
 

@@ -1,12 +1,8 @@
 import { MAX_CAPTION_LENGTH } from '@toran/design';
 import { z } from 'zod';
-import {
-  createChangePageSchema,
-  createTextSchema,
-  cursorQuerySchema,
-  timestampSchema,
-  uuidSchema,
-} from './common';
+import { timestampSchema, uuidSchema } from './common';
+import { createChangePageSchema, cursorQuerySchema } from './paging';
+import { createTextSchema } from './text';
 
 const POSTER_FORMATS = ['jpg', 'png'] as const;
 

@@ -10,7 +10,8 @@ import {
   TEXT_ROLES,
 } from '@toran/design';
 import { z } from 'zod';
-import { colorSchema, createTextSchema, slugSchema, uuidSchema } from './common';
+import { colorSchema, slugSchema, uuidSchema } from './common';
+import { createTextSchema } from './text';
 
 // The bounds exceed what the editor produces. They cap the work of rendering a document.
 const MAX_LENGTH = 20_000;

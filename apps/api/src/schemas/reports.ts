@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { resultIndexSchema } from './aiJobs';
-import { createTextSchema, uuidSchema } from './common';
+import { uuidSchema } from './common';
+import { createTextSchema } from './text';
 
 export const REPORT_TARGET_KINDS = ['aiResult', 'assistantReply'] as const;
 export const REPORT_REASONS = ['offensive', 'wrong_details', 'poor_quality', 'other'] as const;

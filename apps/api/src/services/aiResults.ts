@@ -3,7 +3,7 @@ import { ApiError } from '../errors';
 import { findAiJob, type AiJobRow } from '../persistence/aiJobs';
 import { listAiResults, type AiResultRow } from '../persistence/aiResults';
 import type { Executor } from '../persistence/database';
-import type { StoredFile } from '../schemas/common';
+import type { StoredFile } from '../providers/storedFile';
 
 /** The name of a result's preview in the media storage. */
 export function getResultFileId(jobId: string, resultIndex: number): string {

@@ -2,8 +2,9 @@ import sharp from 'sharp';
 import type { Catalog } from '../catalog';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
+import type { StoredFile } from '../providers/storedFile';
 import type { ArtworkQuery, ArtworkSummary } from '../schemas/artwork';
-import type { Page, StoredFile } from '../schemas/common';
+import type { Page } from '../schemas/paging';
 import { getArtworkFile } from './catalogImages';
 
 /** In pixels. */

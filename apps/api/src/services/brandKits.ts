@@ -11,7 +11,7 @@ import type { Database, Executor } from '../persistence/database';
 import { removeBrandKitFromDesigns } from '../persistence/designs';
 import { incrementChangeSequence, lockUser, updateUser } from '../persistence/users';
 import type { BrandKit, BrandKitInput } from '../schemas/brandKits';
-import type { Page } from '../schemas/common';
+import type { Page } from '../schemas/paging';
 import { assertMediaOwned } from './media';
 import { assertBaseIsCurrent, claimWrite, clampToPresent } from './syncedWrites';
 

@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import type { StoredFile } from '../schemas/common';
+import type { StoredFile } from '../providers/storedFile';
 import { getTemplateRow } from './templates';
 
 const WEBP_CONTENT_TYPE = 'image/webp';

@@ -2,7 +2,7 @@ import { ApiError } from '../errors';
 import { hasCategory, listAllCategories } from '../persistence/categories';
 import type { Database, Executor } from '../persistence/database';
 import type { Category, CategoryQuery } from '../schemas/catalog';
-import type { Page } from '../schemas/common';
+import type { Page } from '../schemas/paging';
 
 /** Its templates suit any business. */
 export const GENERAL_CATEGORY_ID = 'general';

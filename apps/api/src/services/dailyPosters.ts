@@ -12,8 +12,8 @@ import {
   type ListedTemplateRow,
   type SortKeyRange,
 } from '../persistence/templates';
-import type { Page } from '../schemas/common';
 import type { DailyPoster, DailyPosterQuery } from '../schemas/dailyPosters';
+import type { Page } from '../schemas/paging';
 import { DAY_MS } from '../time';
 import { GENERAL_CATEGORY_ID } from './categories';
 import { listOccasions } from './occasions';

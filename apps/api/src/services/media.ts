@@ -12,7 +12,7 @@ import {
 } from '../persistence/media';
 import { lockUser } from '../persistence/users';
 import type { MediaStorage } from '../providers/mediaStorage';
-import type { StoredFile } from '../schemas/common';
+import type { StoredFile } from '../providers/storedFile';
 import type { Media, MediaUpload } from '../schemas/media';
 import { processImage, type ProcessedImage } from './imageProcessing';
 

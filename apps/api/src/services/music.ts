@@ -1,7 +1,8 @@
 import { ApiError } from '../errors';
 import type { LibraryTrack, MusicLibrary } from '../providers/musicLibrary';
-import type { Page, StoredFile } from '../schemas/common';
+import type { StoredFile } from '../providers/storedFile';
 import type { MusicTrack } from '../schemas/music';
+import type { Page } from '../schemas/paging';
 
 function toMusicTrack({ path, contentHash, ...track }: LibraryTrack): MusicTrack {
   return { ...track, url: `/music/${track.id}/${contentHash}.m4a` };

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../dependencies';
 import { listAllOccasions } from '../persistence/occasions';
 import type { Occasion, OccasionQuery } from '../schemas/catalog';
-import type { Page } from '../schemas/common';
+import type { Page } from '../schemas/paging';
 import { getCurrentDateInIndia } from '../time';
 
 type RankedOccasion = Occasion & { languageCount: number };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from '../errors';
-import { uuidSchema, type ChangePosition, type Page } from '../schemas/common';
+import { uuidSchema } from '../schemas/common';
+import type { ChangePosition, Page } from '../schemas/paging';
 
 const INITIAL_CHANGE_POSITION: ChangePosition = [0, '00000000-0000-0000-0000-000000000000'];
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Content } from '../../catalog/content/loadContent';
 import { CONTENT_TYPES, type ContentType } from '../../catalog/content/schemas';
-import { createLabelSchema } from '../../schemas/common';
+import { createLabelSchema } from '../../schemas/text';
 
 const MAX_ITEM_COUNT = 12;
 
