@@ -1,10 +1,22 @@
+import { z } from 'zod';
 import { artworkQuerySchema, artworkSummarySchema } from '../schemas/artwork';
-import { hashedFileParamsSchema } from '../schemas/common';
+import { hashedFileParamsSchema, slugSchema } from '../schemas/common';
 import { createPageSchema } from '../schemas/paging';
-import { getArtworkThumbnailFile, listArtwork } from '../services/artwork';
+import { listArtwork } from '../services/artwork';
+import { getArtworkFile, getArtworkThumbnailFile } from '../services/catalogImages';
 import { defineRoute, fileResponseSchema } from './defineRoute';
 
 export const artworkRoutes = [
+  defineRoute({
+    operationId: 'downloadArtwork',
+    summary: 'Download catalog artwork',
+    method: 'get',
+    path: '/artwork/:artworkId.webp',
+    isPublic: true,
+    paramsSchema: z.object({ artworkId: slugSchema }),
+    responseSchema: fileResponseSchema,
+    handleRequest: async ({ params }, { catalog }) => getArtworkFile(catalog, params.artworkId),
+  }),
   defineRoute({
     operationId: 'listArtwork',
     summary: 'List all artwork that can be added to a design and matches the filters',

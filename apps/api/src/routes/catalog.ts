@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import {
   categoryQuerySchema,
   categorySchema,
@@ -14,7 +13,7 @@ import { hashedFileParamsSchema, idParamsSchema, slugSchema } from '../schemas/c
 import { dailyPosterQuerySchema, dailyPosterSchema } from '../schemas/dailyPosters';
 import { idempotencyHeadersSchema } from '../schemas/headers';
 import { createPageSchema } from '../schemas/paging';
-import { getArtworkFile, getPreviewFile, getThumbnailFile } from '../services/catalogImages';
+import { getPreviewFile, getThumbnailFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
 import { listDailyPosters } from '../services/dailyPosters';
 import { listOccasions } from '../services/occasions';
@@ -111,15 +110,5 @@ export const catalogRoutes = [
     responseSchema: fileResponseSchema,
     handleRequest: ({ params }, dependencies) =>
       getThumbnailFile(dependencies, params.id, params.contentHash),
-  }),
-  defineRoute({
-    operationId: 'downloadArtwork',
-    summary: 'Download catalog artwork',
-    method: 'get',
-    path: '/artwork/:artworkId.webp',
-    isPublic: true,
-    paramsSchema: z.object({ artworkId: slugSchema }),
-    responseSchema: fileResponseSchema,
-    handleRequest: async ({ params }, { catalog }) => getArtworkFile(catalog, params.artworkId),
   }),
 ];

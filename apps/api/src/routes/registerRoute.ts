@@ -1,4 +1,4 @@
-import type { Response, Router } from 'express';
+import type { Request, Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError, type ErrorCode } from '../errors';
@@ -10,6 +10,17 @@ import { fileResponseSchema, noContentSchema, type Route } from './defineRoute';
 import { createResponseCache } from './responseCache';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
+
+function readBody(
+  request: Request,
+  response: Response,
+  { maxUploadByteLength }: Route,
+  { mediaStorage }: Dependencies,
+): Promise<unknown> {
+  return maxUploadByteLength
+    ? readMultipartBody(request, response, maxUploadByteLength, mediaStorage)
+    : readJsonBody(request, response);
+}
 
 function parseInput(schema: z.ZodType | undefined, input: unknown, errorCode: ErrorCode): unknown {
   const result = schema?.safeParse(input);
@@ -36,6 +47,16 @@ function sendFile(response: Response, route: Route, file: StoredFile): void {
   }
 }
 
+function sendResult(response: Response, route: Route, result: unknown): void {
+  if (route.responseSchema === fileResponseSchema) {
+    sendFile(response, route, result as StoredFile);
+  } else if (route.responseSchema === noContentSchema) {
+    response.status(204).end();
+  } else {
+    response.set('Cache-Control', 'no-store').json(result);
+  }
+}
+
 export function registerRoute(router: Router, route: Route, dependencies: Dependencies): void {
   const getCachedJson = route.isCached ? createResponseCache(dependencies.database) : null;
   router[route.method](route.path, async (request, response) => {
@@ -43,14 +64,7 @@ export function registerRoute(router: Router, route: Route, dependencies: Depend
     const userId = route.isPublic
       ? null
       : await authenticateRequest(dependencies, request.get('Authorization'));
-    const body = route.maxUploadByteLength
-      ? await readMultipartBody(
-          request,
-          response,
-          route.maxUploadByteLength,
-          dependencies.mediaStorage,
-        )
-      : await readJsonBody(request, response);
+    const body = await readBody(request, response, route, dependencies);
 
     const input = {
       params: parseInput(route.paramsSchema, request.params, 'not_found'),
@@ -66,13 +80,6 @@ export function registerRoute(router: Router, route: Route, dependencies: Depend
       response.set('Cache-Control', 'no-store').type('json').send(json);
       return;
     }
-    const result = await route.handleRequest(input, dependencies);
-    if (route.responseSchema === fileResponseSchema) {
-      sendFile(response, route, result as StoredFile);
-    } else if (route.responseSchema === noContentSchema) {
-      response.status(204).end();
-    } else {
-      response.set('Cache-Control', 'no-store').json(result);
-    }
+    sendResult(response, route, await route.handleRequest(input, dependencies));
   });
 }

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import type { Catalog } from '../catalog';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
@@ -5,6 +6,9 @@ import type { StoredFile } from '../providers/storedFile';
 import { getTemplateRow } from './templates';
 
 const WEBP_CONTENT_TYPE = 'image/webp';
+/** In pixels. */
+const ARTWORK_THUMBNAIL_SIDE = 200;
+const ARTWORK_THUMBNAIL_QUALITY = 70;
 
 export async function getPreviewFile(
   { database, previewCache, previewRenderer }: Dependencies,
@@ -42,4 +46,22 @@ export function getArtworkFile(catalog: Catalog, artworkId: string): StoredFile 
     throw new ApiError('not_found', `Artwork ${artworkId} does not exist`);
   }
   return { path, contentType: WEBP_CONTENT_TYPE };
+}
+
+export async function getArtworkThumbnailFile(
+  { catalog, previewCache }: Dependencies,
+  artworkId: string,
+  contentHash: string,
+): Promise<StoredFile> {
+  const file = getArtworkFile(catalog, artworkId);
+  const source = await previewCache.getFile(`artwork-${artworkId}-${contentHash}`, async () => {
+    if (contentHash !== catalog.version) {
+      throw new ApiError('not_found', `Artwork ${artworkId} has no thumbnail ${contentHash}`);
+    }
+    return sharp(file.path)
+      .resize(ARTWORK_THUMBNAIL_SIDE, ARTWORK_THUMBNAIL_SIDE, { fit: 'inside' })
+      .webp({ quality: ARTWORK_THUMBNAIL_QUALITY, alphaQuality: ARTWORK_THUMBNAIL_QUALITY })
+      .toBuffer();
+  });
+  return { ...source, contentType: file.contentType };
 }

@@ -14,7 +14,7 @@ import { storeThumbnail } from '../media';
 import { changeExport, failRender, isInProgress } from './exportChanges';
 import { getTrack } from './renderChecks';
 import { startRenderMonitor } from './renderMonitor';
-import { runIfUnchanged } from './renderTimeouts';
+import { runIfUnchanged } from './runIfUnchanged';
 
 export type RenderDependencies = Pick<
   Dependencies,

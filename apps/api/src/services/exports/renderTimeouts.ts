@@ -1,31 +1,14 @@
 import type { Dependencies } from '../../dependencies';
-import type { Database, Transaction } from '../../persistence/database';
-import { findExport, type ExportRow } from '../../persistence/exports';
+import type { Database } from '../../persistence/database';
 import { listOverdueRenders, listRendersInProgress } from '../../persistence/renders';
-import { lockUserIfActive } from '../../persistence/users';
 import { getTimestampBefore, MINUTE_MS } from '../../time';
 import { failRender } from './exportChanges';
+import { runIfUnchanged } from './runIfUnchanged';
 
 export const RENDER_TIMEOUT_MS = 5 * MINUTE_MS;
 /** A live worker starts a waiting render at least once in `RENDER_TIMEOUT_MS`. */
 const STALLED_QUEUE_TIMEOUT_MS = RENDER_TIMEOUT_MS + MINUTE_MS;
 const QUEUE_TIMEOUT_MS = 30 * MINUTE_MS;
-
-/**
- * Runs `applyChange` under the user's lock, unless the account was deleted or the export has
- * changed since `row` was read. So a render ends once, whichever process ends it first.
- */
-export function runIfUnchanged<Result>(
-  database: Database,
-  row: ExportRow,
-  applyChange: (transaction: Transaction) => Promise<Result>,
-): Promise<Result | undefined> {
-  return database.transaction(async (transaction) => {
-    const user = await lockUserIfActive(transaction, row.userId);
-    const storedRow = user && (await findExport(transaction, row.id));
-    return storedRow?.changeSequence === row.changeSequence ? applyChange(transaction) : undefined;
-  });
-}
 
 /** Fails and refunds the overdue renders of `userId`, or of all users. */
 export async function failOverdueRenders(database: Database, userId?: string): Promise<void> {
