@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 import type { Express } from 'express';
 
-export type HttpServer = {
+type HttpServer = {
   port: number;
   /** Stops accepting connections and resolves when the requests in progress have finished. */
   stop: () => Promise<void>;

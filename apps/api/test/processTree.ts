@@ -16,7 +16,7 @@ export async function listRunningProcesses() {
     }));
 }
 
-export function listDescendants(processes, ancestorPid) {
+function listDescendants(processes, ancestorPid) {
   return processes
     .filter(({ parentPid }) => parentPid === ancestorPid)
     .flatMap((child) => [child, ...listDescendants(processes, child.pid)]);

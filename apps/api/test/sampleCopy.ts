@@ -11,7 +11,7 @@ import type { Copy, CopyField } from '../src/catalog/content/schemas';
 
 export const COPY_LENGTHS = ['short', 'long'] as const;
 
-export type CopyLength = (typeof COPY_LENGTHS)[number];
+type CopyLength = (typeof COPY_LENGTHS)[number];
 
 /** One language for each script. The first word is long, and the words have tall and deep marks. */
 const SAMPLE_WORDS = {
@@ -28,7 +28,7 @@ const SAMPLE_WORDS = {
   ur: 'نیک‌خواہشات خصوصی رعایت نئی کلیکشن خوشیاں آج ہی',
 } as const satisfies Partial<Record<LanguageCode, string>>;
 
-export type SampleLanguage = keyof typeof SAMPLE_WORDS;
+type SampleLanguage = keyof typeof SAMPLE_WORDS;
 
 export const SAMPLE_LANGUAGES = Object.keys(SAMPLE_WORDS) as SampleLanguage[];
 

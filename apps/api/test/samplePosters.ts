@@ -6,7 +6,7 @@ import type { ArtworkSet, Copy } from '../src/catalog/content/schemas';
 import { LAYOUTS } from '../src/catalog/layouts';
 import { insertHero } from '../src/catalog/openSets';
 
-export type SamplePoster = { name: string; copy: Copy; document: DesignDocument };
+type SamplePoster = { name: string; copy: Copy; document: DesignDocument };
 
 /** Composes `artworkSet` in every script and aspect, with short and with long copy. */
 export function composeSamplePosters(

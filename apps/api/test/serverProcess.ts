@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 type Environment = Record<string, string | undefined>;
 type LogEntry = { msg: string; [field: string]: unknown };
 
-export type ServerProcess = {
+type ServerProcess = {
   pid: number;
   isRunning: () => boolean;
   logEntries: LogEntry[];

@@ -6,7 +6,6 @@ import { createWorkerLogger } from '../logger';
 import { unlockJobs } from '../persistence/jobQueue';
 
 export type JobRunner = {
-  addJob: Runner['addJob'];
   /** Resolves when the jobs in progress have ended. */
   stop: () => Promise<void>;
 };
@@ -70,7 +69,6 @@ export async function startRunner(
 
   const supervision = superviseRunner();
   return {
-    addJob: runner.addJob,
     stop() {
       isStopRequested = true;
       resolveStopRequest();

@@ -1,3 +1,4 @@
+import { addJobAdhoc } from 'graphile-worker';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestContext, generatePhone } from '../../test/testContext';
 import { rateLimits, sessions, signInCodes } from '../persistence/tables/accounts';
@@ -32,7 +33,7 @@ test('the worker purges expired codes, sessions and rate limits', async () => {
   const worker = await startWorker(dependencies);
   onTestFinished(() => worker.stop());
 
-  await worker.addJob('purgeExpiredRecords', {});
+  await addJobAdhoc({ pgPool: database.$client }, 'purgeExpiredRecords', {});
 
   await expect.poll(countAuthRows, { timeout: 10_000 }).toEqual([0, 0, 0]);
 });

@@ -3,7 +3,7 @@ import { cacheQuery } from './cacheQuery';
 import type { Executor } from './database';
 import { occasionDates, occasions } from './tables/catalog';
 
-export type OccasionRow = typeof occasions.$inferSelect & {
+type OccasionRow = typeof occasions.$inferSelect & {
   /** The first row of `occasion_dates` on or after the requested date. */
   nextListedDate: { date: string; isApproximate: boolean } | null;
 };

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from './database';
 import { purchases } from './tables/credits';
 
-export type PurchaseRow = typeof purchases.$inferSelect;
+type PurchaseRow = typeof purchases.$inferSelect;
 
 /** Searches the purchases of all accounts, including deleted ones. */
 export async function findPurchase(

@@ -25,7 +25,7 @@ const verdictSchema = z.union([
   z.object({ status: z.literal('rejected') }),
 ]);
 
-export type PurchaseVerdict = z.output<typeof verdictSchema>;
+type PurchaseVerdict = z.output<typeof verdictSchema>;
 export type VerifiedPurchase = Extract<PurchaseVerdict, { status: 'verified' }>;
 export type PurchaseClaim = PurchaseInput & { userId: string };
 

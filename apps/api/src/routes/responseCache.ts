@@ -6,7 +6,7 @@ import { getCurrentDateInIndia } from '../time';
 type LoadResult = () => Promise<unknown>;
 
 /** Returns the result for `url` as JSON. Simultaneous requests share one call of `loadResult`. */
-export type ResponseCache = (url: string, loadResult: LoadResult) => Promise<Buffer>;
+type ResponseCache = (url: string, loadResult: LoadResult) => Promise<Buffer>;
 
 const MAX_BYTE_LENGTH = 16 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 5000;

@@ -21,5 +21,4 @@ export const reportInputSchema = z
   })
   .meta({ id: 'ReportInput' });
 
-export type ReportTarget = z.output<typeof reportTargetSchema>;
 export type ReportInput = z.output<typeof reportInputSchema>;

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { parseMediaPath } from '@toran/design';
 import { eq } from 'drizzle-orm';
+import { addJobAdhoc } from 'graphile-worker';
 import { expect, onTestFinished, test } from 'vitest';
 import { createPosterExport } from '../../test/exportFixtures';
 import {
@@ -32,7 +33,6 @@ function hasFile(url) {
 async function startTestWorker() {
   const worker = await startWorker(dependencies);
   onTestFinished(() => worker.stop());
-  return worker;
 }
 
 async function getStatusAfterPurge(url, dayCount = 31) {
@@ -45,7 +45,8 @@ test('the worker deletes unused media that is older than 30 days, with its file'
   const { url } = await createMedia(client);
   await backdateMedia(31);
 
-  await (await startTestWorker()).addJob('purgeUnusedMedia', {});
+  await startTestWorker();
+  await addJobAdhoc({ pgPool: database.$client }, 'purgeUnusedMedia', {});
 
   await expect.poll(() => hasFile(url), { timeout: 10_000 }).toBe(false);
   expect(await database.$count(media)).toBe(0);

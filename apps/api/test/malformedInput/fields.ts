@@ -1,6 +1,6 @@
 import openApiDocument from '../../openapi.json';
 
-export function resolveSchema(schema) {
+function resolveSchema(schema) {
   const name = schema.$ref?.split('/').at(-1);
   return name ? openApiDocument.components.schemas[name] : schema;
 }

@@ -63,14 +63,9 @@ const WRONG_TYPES = [
   new RawText('['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH)),
   new RawText('{"a":'.repeat(NESTING_DEPTH) + '1' + '}'.repeat(NESTING_DEPTH)),
 ];
-export const BAD_PERCENT_ENCODINGS = [
-  '%',
-  '%zz',
-  '%E0%A4',
-  '%ED%A0%80',
-  '%C0%AF',
-  '..%2F..%2Fa',
-].map((text) => new RawText(text));
+const BAD_PERCENT_ENCODINGS = ['%', '%zz', '%E0%A4', '%ED%A0%80', '%C0%AF', '..%2F..%2Fa'].map(
+  (text) => new RawText(text),
+);
 
 function listBoundaryValues({ minimum, maximum, maxLength, enum: members = [] }) {
   const numbers = [minimum, maximum].filter(Number.isFinite);

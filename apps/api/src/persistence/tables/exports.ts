@@ -22,7 +22,7 @@ import { isoTimestamp } from './columns';
 import { designs, media, ownershipColumns } from './userContent';
 
 /** What a render draws, as it was when the render was requested. */
-export type RenderInput = {
+type RenderInput = {
   /** In the document version that was current at the request. */
   document: unknown;
   brand: BrandDetails | null;

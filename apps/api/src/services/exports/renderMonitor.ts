@@ -6,7 +6,7 @@ const PROGRESS_INTERVAL_MS = 500;
 /** 1 is reserved for an export whose file is stored. */
 const MAX_PROGRESS = 0.99;
 
-export type RenderMonitor = {
+type RenderMonitor = {
   /** Aborts at the timeout, and when the export was ended elsewhere or its account was deleted. */
   signal: AbortSignal;
   reportProgress: (progress: number) => void;
