@@ -4,9 +4,8 @@ import { animatePoster, setVideoDuration } from '@toran/design';
 import { addBrandKit, buyProduct, createAccount, signIn, type TestAccount } from './account';
 import { createDesign } from './designs';
 import type { LabelWalk } from './labelWalk';
+import { OFFER_DAY } from './offerDay';
 
-/** The daily poster of a restaurant is an offer on this day, so sharing it asks to confirm. */
-const OFFER_DAY = new Date('2027-06-08T09:00:00+05:30');
 const VIDEO_DURATION_SEC = 5;
 const JOB_TIMEOUT_MS = 90_000;
 

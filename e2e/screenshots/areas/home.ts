@@ -1,7 +1,5 @@
+import { OFFER_DAY } from '../../support/offerDay';
 import type { Area } from '../appDriver';
-
-/** The daily poster of a restaurant is an offer on this day, so sharing it asks to confirm. */
-const OFFER_DAY = new Date('2027-06-08T09:00:00+05:30');
 
 export const HOME: Area = {
   filledScenes: {
