@@ -33,14 +33,14 @@ async function startRender() {
 }
 
 async function waitForCleanUp({ ffmpegPid, videoPid }) {
-  async function listLeftovers() {
+  async function listRemainingResources() {
     const processes = await listRunningProcesses();
     return [
       ...processes.filter(({ pid }) => pid === ffmpegPid || pid === videoPid),
       ...(await dependencies.mediaStorage.listRenderDirectories()),
     ];
   }
-  await expect.poll(listLeftovers, WAIT_OPTIONS).toEqual([]);
+  await expect.poll(listRemainingResources, WAIT_OPTIONS).toEqual([]);
 }
 
 test('killing ffmpeg fails the render, refunds once and leaves no file or process', async () => {

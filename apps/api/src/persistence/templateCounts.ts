@@ -36,7 +36,7 @@ const getCountQuery = cacheQuery((executor, filterNames: FilterName[]) =>
     .where(buildCountCondition(filterNames)),
 );
 
-/** Returns the number of matching templates and the range of their sort keys, which is empty if there is none. */
+/** Without a matching template, the range of sort keys is empty. */
 export async function countTemplates(
   executor: Executor,
   filters: TemplateFilters,

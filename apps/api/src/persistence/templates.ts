@@ -18,7 +18,7 @@ const { composition, ...listedColumns } = getTableColumns(templates);
 
 export type SortKeyRange = { minSortKey: number; maxSortKey: number };
 
-function buildCondition(filterNames: FilterName[]): SQL | undefined {
+function buildRangeCondition(filterNames: FilterName[]): SQL | undefined {
   return and(
     buildFilterCondition(templates, filterNames),
     between(templates.sortKey, sql.placeholder('minSortKey'), sql.placeholder('maxSortKey')),
@@ -29,7 +29,7 @@ const getRangeQuery = cacheQuery((executor, filterNames: FilterName[]) =>
   executor
     .select(listedColumns)
     .from(templates)
-    .where(buildCondition(filterNames))
+    .where(buildRangeCondition(filterNames))
     .orderBy(templates.sortKey)
     .limit(sql.placeholder('limit')),
 );
@@ -55,7 +55,7 @@ const getSampleQuery = cacheQuery((executor, filterNames: FilterName[]) => {
   const sampleId = executor
     .select({ id })
     .from(templates)
-    .where(and(buildCondition(columnFilterNames), eq(messageId, messages.messageId)))
+    .where(and(buildRangeCondition(columnFilterNames), eq(messageId, messages.messageId)))
     .orderBy(
       sql`${tier} = 'premium' and not ${isAnyOf(messageId, 'anyTierMessageIds')}`,
       sql`md5(${sql.placeholder('seed')}::text || ${id})`,

@@ -11,7 +11,7 @@ type UserChanges = Partial<
   Pick<UserRow, 'language' | 'categoryId' | 'defaultBrandKitId' | 'passwordHash' | 'premiumUntil'>
 >;
 
-function matchRecipient(recipient: Recipient): SQL {
+function buildRecipientCondition(recipient: Recipient): SQL {
   return 'phone' in recipient ? eq(users.phone, recipient.phone) : eq(users.email, recipient.email);
 }
 
@@ -30,7 +30,7 @@ export async function findUserByRecipient(
   executor: Executor,
   recipient: Recipient,
 ): Promise<UserRow | undefined> {
-  const [row] = await executor.select().from(users).where(matchRecipient(recipient));
+  const [row] = await executor.select().from(users).where(buildRecipientCondition(recipient));
   return row;
 }
 

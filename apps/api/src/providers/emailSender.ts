@@ -15,7 +15,7 @@ const MESSAGES: Record<CodePurpose, { subject: string; instruction: string }> = 
   },
 };
 
-const ADVICE =
+const SECURITY_NOTICE =
   'It works once, for 10 minutes. Never share it with anyone.\nIf you did not ask for it, you can ignore this e-mail.';
 
 export function createSmtpSender({ url, fromAddress, timeoutMs = 8000 }: SmtpOptions): CodeSender {
@@ -35,7 +35,7 @@ export function createSmtpSender({ url, fromAddress, timeoutMs = 8000 }: SmtpOpt
           from: { name: 'Toran', address: fromAddress },
           to: { name: '', address },
           subject,
-          text: `${instruction}\n\n${code}\n\n${ADVICE}\n`,
+          text: `${instruction}\n\n${code}\n\n${SECURITY_NOTICE}\n`,
         });
       } catch (error) {
         // The original message may quote the recipient's address, which must not reach the log.

@@ -32,8 +32,9 @@ async function evictFiles(directory: string, maxByteLength: number): Promise<voi
       files.push({ path, byteLength: stats.size, readTime: stats.atimeMs });
     }
   }
+  files.sort((first, second) => second.readTime - first.readTime);
   let totalByteLength = 0;
-  for (const { path, byteLength } of files.sort((a, b) => b.readTime - a.readTime)) {
+  for (const { path, byteLength } of files) {
     totalByteLength += byteLength;
     if (totalByteLength > maxByteLength) {
       await rm(path, { force: true });

@@ -13,7 +13,7 @@ import { hashedFileParamsSchema, idParamsSchema, slugSchema } from '../schemas/c
 import { dailyPosterQuerySchema, dailyPosterSchema } from '../schemas/dailyPosters';
 import { idempotencyHeadersSchema } from '../schemas/headers';
 import { createPageSchema } from '../schemas/paging';
-import { getPreviewFile, getThumbnailFile } from '../services/catalogImages';
+import { getTemplatePreviewFile, getOccasionThumbnailFile } from '../services/catalogImages';
 import { listCategories } from '../services/categories';
 import { listDailyPosters } from '../services/dailyPosters';
 import { listOccasions } from '../services/occasions';
@@ -98,7 +98,7 @@ export const catalogRoutes = [
     paramsSchema: idParamsSchema.extend({ contentHash: slugSchema }),
     responseSchema: fileResponseSchema,
     handleRequest: ({ params }, dependencies) =>
-      getPreviewFile(dependencies, params.id, params.contentHash),
+      getTemplatePreviewFile(dependencies, params.id, params.contentHash),
   }),
   defineRoute({
     operationId: 'downloadOccasionThumbnail',
@@ -109,6 +109,6 @@ export const catalogRoutes = [
     paramsSchema: hashedFileParamsSchema,
     responseSchema: fileResponseSchema,
     handleRequest: ({ params }, dependencies) =>
-      getThumbnailFile(dependencies, params.id, params.contentHash),
+      getOccasionThumbnailFile(dependencies, params.id, params.contentHash),
   }),
 ];

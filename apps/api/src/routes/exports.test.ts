@@ -24,7 +24,7 @@ import { updateUser } from '../persistence/users';
 
 const { database, signIn } = await createTestContext();
 const { client } = await signIn();
-const LATER = '2021-01-01T10:00:00.000Z';
+const LATER_TIME = '2021-01-01T10:00:00.000Z';
 const MEGABYTE = 1024 * 1024;
 const posterFile = await createImage(1080, 1350)
   .withExif({ IFD0: { Software: 'Toran' } })
@@ -104,7 +104,7 @@ test.each([
 test('the file keeps its bytes after the design is edited', async () => {
   const design = await createDesign(client);
   const { fileUrl } = await exportPosterFile(design);
-  await createDesign(client, { id: design.id, updatedAt: LATER });
+  await createDesign(client, { id: design.id, updatedAt: LATER_TIME });
 
   const response = await client.get(fileUrl).expect(200);
 
@@ -218,7 +218,7 @@ test.each([
     const savedDesign = await createDesign(client, {
       ...design,
       ...(await getChanges()),
-      updatedAt: LATER,
+      updatedAt: LATER_TIME,
     });
 
     expect(savedDesign.status).toBe(expectedStatus);
@@ -226,7 +226,7 @@ test.each([
 );
 
 test('a poster that was made offline before the last edit leaves the design a draft', async () => {
-  const design = await createDesign(client, { updatedAt: LATER });
+  const design = await createDesign(client, { updatedAt: LATER_TIME });
 
   await createPosterExport(client, design, { createdAt: '2020-06-01T00:00:00Z' });
 

@@ -77,7 +77,7 @@ async function addDesign({ client, user }, count) {
   return client.put('/designs').send(buildDesign());
 }
 
-async function fillStorage({ client }, byteLength) {
+async function uploadUpToByteLength({ client }, byteLength) {
   const { id } = await createMedia(client);
   await database
     .update(media)
@@ -156,7 +156,7 @@ const LIMITS = [
   ['characters of a report comment', 500, '422 invalid_request', reportReply],
   ['brand kits', 100, '422 brand_kit_limit_reached', addBrandKit],
   ['designs', 5000, '422 design_limit_reached', addDesign],
-  ['bytes of media', 2048 * MEGABYTE, '413 storage_limit_reached', fillStorage],
+  ['bytes of media', 2048 * MEGABYTE, '413 storage_limit_reached', uploadUpToByteLength],
   ['renders in progress', 3, '422 render_limit_reached', addRender],
 ];
 

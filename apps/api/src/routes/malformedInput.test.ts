@@ -5,9 +5,9 @@ import { encodeRequest, sendRequest } from '../../test/malformedInput/httpReques
 import { listTransportFaults } from '../../test/malformedInput/transportFaults';
 import { createRequestBuilders } from '../../test/malformedInput/validRequests';
 import {
-  listOddValues,
-  listWrongValues,
-  ODD_TEXTS,
+  listEdgeCaseValues,
+  listInvalidValues,
+  EDGE_CASE_TEXTS,
   sampleItems,
   SCALE,
 } from '../../test/malformedInput/values';
@@ -66,13 +66,13 @@ function listFieldFaults({ name, operation }, request) {
     .filter(({ path }) => path.length > 1 || path[0] === 'body')
     .flatMap((field) => {
       const seedName = `${name} ${field.path}`;
-      const [oddValues, wrongValues] = [listOddValues(field), listWrongValues(field)];
-      // Most fields are in documents, and oddDocuments.test.ts changes them too.
+      const [edgeCaseValues, invalidValues] = [listEdgeCaseValues(field), listInvalidValues(field)];
+      // Most fields are in documents, and edgeCaseDocuments.test.ts changes them too.
       const values = field.path.includes('layersJson')
-        ? sampleItems([...oddValues, ...wrongValues], SCALE, seedName)
+        ? sampleItems([...edgeCaseValues, ...invalidValues], SCALE, seedName)
         : [
-            ...sampleItems(oddValues, 5 * SCALE, seedName),
-            ...sampleItems(wrongValues, SCALE, seedName),
+            ...sampleItems(edgeCaseValues, 5 * SCALE, seedName),
+            ...sampleItems(invalidValues, SCALE, seedName),
           ];
       return values.map((value) => [
         `${field.path.join('.')} = ${inspect(value, { maxStringLength: 80 })}`,
@@ -142,7 +142,7 @@ test('no request has changed Object.prototype', () => {
 });
 
 test.each(['recipient', 'code'])('the deletion page refuses a malformed %s', async (field) => {
-  for (const text of ODD_TEXTS) {
+  for (const text of EDGE_CASE_TEXTS) {
     const form = new URLSearchParams({
       recipient: account.user.phone,
       code: '123456',

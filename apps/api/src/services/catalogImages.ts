@@ -10,7 +10,7 @@ const WEBP_CONTENT_TYPE = 'image/webp';
 const ARTWORK_THUMBNAIL_SIDE = 200;
 const ARTWORK_THUMBNAIL_QUALITY = 70;
 
-export async function getPreviewFile(
+export async function getTemplatePreviewFile(
   { database, previewCache, previewRenderer }: Dependencies,
   templateId: string,
   contentHash: string,
@@ -25,7 +25,7 @@ export async function getPreviewFile(
   return { ...source, contentType: WEBP_CONTENT_TYPE };
 }
 
-export async function getThumbnailFile(
+export async function getOccasionThumbnailFile(
   { catalog, previewCache, previewRenderer }: Dependencies,
   occasionId: string,
   contentHash: string,

@@ -5,7 +5,7 @@ import type { Transaction } from '../persistence/database';
 import { deleteSignInCode, lockSignInCode, upsertSignInCode } from '../persistence/signInCodes';
 import type { CodeDelivery, CodePurpose, Recipient } from '../schemas/auth';
 import { consumeRateLimit } from './rateLimits';
-import { hashSignInValue } from './secrets';
+import { computeKeyedHash } from './secrets';
 
 const CODE_LIFETIME_SEC = 600;
 const RESEND_DELAY_SEC = 30;
@@ -26,8 +26,8 @@ export function getDestination(recipient: Recipient): string {
 function hashCode(authSecret: string, { recipient, purpose, code }: AddressedCode): CodeHashes {
   const scope = `${purpose}:${getDestination(recipient)}`;
   return {
-    recipientHash: hashSignInValue(authSecret, scope),
-    codeHash: hashSignInValue(authSecret, `${scope}:${code}`),
+    recipientHash: computeKeyedHash(authSecret, scope),
+    codeHash: computeKeyedHash(authSecret, `${scope}:${code}`),
   };
 }
 

@@ -39,7 +39,7 @@ async function listRotationMessages(
 ): Promise<MessageSummary[]> {
   const categoryIds = [categoryId, GENERAL_CATEGORY_ID];
   const messages = (await listEverydayMessages(database, categoryIds, filters))
-    // The rotation takes a message to every day of the week.
+    // The rotation can select a message on any weekday.
     .filter(({ messageId }) => !catalog.findWeekdays(messageId))
     .sort((first, second) => first.messageId.localeCompare(second.messageId));
   const ownMessages = messages.filter(

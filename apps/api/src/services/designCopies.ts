@@ -47,7 +47,7 @@ async function getAiResultSource(
   };
 }
 
-function getSource(
+function getCopySource(
   database: Database,
   userId: string,
   { templateId, layersJson }: DesignCopyInput,
@@ -68,7 +68,7 @@ export async function composeDesignCopy(
 ): Promise<DesignCopy> {
   const { database, copyComposer } = dependencies;
   const { layersJson: document, aspect, language } = input;
-  const source = await getSource(database, userId, input);
+  const source = await getCopySource(database, userId, input);
   await consumeRateLimit(dependencies, 'DESIGN_COPIES_PER_USER_PER_HOUR', userId);
   const copy = await copyComposer.composeCopy({ source, document, aspect, language });
   // The app must not receive a document that `PUT /designs` would refuse.

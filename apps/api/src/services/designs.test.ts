@@ -28,9 +28,9 @@ test.each([
   const { client } = await signIn();
   const { id } = await createDesign(client, { title: 'Stored', updatedAt: '2020-01-01T10:00:00Z' });
 
-  const winner = await createDesign(client, { id, title: 'Edited', updatedAt });
+  const savedDesign = await createDesign(client, { id, title: 'Edited', updatedAt });
 
-  expect(winner.title).toBe(expectedTitle);
+  expect(savedDesign.title).toBe(expectedTitle);
 });
 
 test('a future timestamp is clamped to the server time', async () => {

@@ -3,7 +3,7 @@ import type { AppConfig } from '../config/config';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { createHourlyRateLimiter } from '../persistence/rateLimiters';
-import { hashSignInValue } from './secrets';
+import { computeKeyedHash } from './secrets';
 
 type RateLimitName = Extract<keyof AppConfig, `${string}_PER_HOUR`>;
 
@@ -16,7 +16,7 @@ export async function consumeRateLimit(
   subject: string,
 ): Promise<RateLimitUsage> {
   const rateLimiter = createHourlyRateLimiter(database, name, config[name]);
-  const key = hashSignInValue(config.AUTH_SECRET, subject);
+  const key = computeKeyedHash(config.AUTH_SECRET, subject);
   try {
     await rateLimiter.consume(key);
   } catch (rejection) {
@@ -36,5 +36,5 @@ export async function resetRateLimit(
   subject: string,
 ): Promise<void> {
   const rateLimiter = createHourlyRateLimiter(database, name, config[name]);
-  await rateLimiter.delete(hashSignInValue(config.AUTH_SECRET, subject));
+  await rateLimiter.delete(computeKeyedHash(config.AUTH_SECRET, subject));
 }

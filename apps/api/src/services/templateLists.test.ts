@@ -53,9 +53,9 @@ function getCompositionKey({ composition: { language, aspect, ...variant } }) {
   return JSON.stringify(variant);
 }
 
-/** Neighbours can always differ when no value of `trait` has more than a third of the list. */
-function hasAvoidableRepeat(list, trait) {
-  const values = list.map((template) => template[trait]);
+/** Neighbours can always differ when no value of `fieldName` has more than a third of the list. */
+function hasAvoidableRepeat(list, fieldName) {
+  const values = list.map((template) => template[fieldName]);
   const isVaried = values.every(
     (value) => values.filter((other) => other === value).length <= values.length / 3,
   );
@@ -74,16 +74,16 @@ test('without a language, a page repeats a composition only if the filter has to
 
 test.each(['layoutId', 'mainArtworkId'])(
   'neighbours differ in %s, also across pages',
-  async (trait) => {
-    const faultyFilters = [];
+  async (fieldName) => {
+    const failingFilters = [];
     for (const filter of FILTERS) {
       const pages = await listPages({ ...filter, language: 'ta', aspect: '4:5' }, 2);
-      if (hasAvoidableRepeat(pages.flat(), trait)) {
-        faultyFilters.push(filter);
+      if (hasAvoidableRepeat(pages.flat(), fieldName)) {
+        failingFilters.push(filter);
       }
     }
 
-    expect(faultyFilters).toEqual([]);
+    expect(failingFilters).toEqual([]);
   },
 );
 

@@ -48,13 +48,13 @@ async function listRankedRows(
       const sectionIndex = getEditionIndex(row) * groups.length + groupIndex;
       rankedRows.push({ ...row, groupIndex, sectionIndex });
     }
-    // Rows of the first edition precede all rows of later groups, and leave them less room.
+    // Rows of the first edition precede all rows of later groups, so they reduce `limit`.
     limit -= rows.filter((row) => getEditionIndex(row) === firstEditionIndex).length;
   }
   return rankedRows.sort((first, second) => first.sectionIndex - second.sectionIndex);
 }
 
-/** The stored order cannot foresee every filter, so each section of a page is rearranged. */
+/** Rearranges each section, because a filter can make similar templates adjacent. */
 function arrangePage(rows: RankedRow[], previous: Appearance | undefined): RankedRow[] {
   const arranged: RankedRow[] = [];
   for (const sectionIndex of new Set(rows.map((row) => row.sectionIndex))) {

@@ -15,31 +15,31 @@ export class RawText {
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const NESTING_DEPTH = 50_000;
 
-export const ODD_TEXTS = [
+export const EDGE_CASE_TEXTS = [
   ...['', ' ', '\n', '\0', 'a\0b', 'Sale \ud83c', '\udc00', '\uffff', '\u202e\u200d', '्ि'],
   ...['__proto__', 'constructor', '../../a', '%_\\', `<b>A&B</b> "'; --`, '$1 ${a} $&', '(a+)+[*'],
   ...['-1', '1e400', '9'.repeat(400), 'İßﷺ'.repeat(20), '🪔'.repeat(50), 'a'.repeat(4000)],
 ];
-const ODD_NUMBERS = [
+const EDGE_CASE_NUMBERS = [
   ...[0, -1, 0.5, 1e-9, Number.MIN_VALUE, 2 ** 31, -(2 ** 31) - 1, 2 ** 53, 1e21, Number.MAX_VALUE],
   ...['1e400', '-1e400', '-0'].map((text) => new RawText(text)),
 ];
-const ODD_DATES = [
+const EDGE_CASE_DATES = [
   ...['0000-01-01', '0001-01-01', '1969-12-31', '1970-01-01', '2027-02-29', '2028-02-29'],
   ...['9998-12-31', '9999-12-31', '+275760-09-13', '275760-09-14', '-000001-01-01'],
 ];
-const ODD_TIMES = ['00:00:00Z', '00:00:00+23:59', '23:59:59.999999999-23:59', '23:59:60Z'];
-const ODD_TIMESTAMPS = [
-  ...ODD_DATES.flatMap((date) => ODD_TIMES.map((time) => `${date}T${time}`)),
+const EDGE_CASE_TIMES = ['00:00:00Z', '00:00:00+23:59', '23:59:59.999999999-23:59', '23:59:60Z'];
+const EDGE_CASE_TIMESTAMPS = [
+  ...EDGE_CASE_DATES.flatMap((date) => EDGE_CASE_TIMES.map((time) => `${date}T${time}`)),
   `2020-01-01T00:00:00.${'1'.repeat(4000)}Z`,
 ];
-const ODD_IDS = [
+const EDGE_CASE_IDS = [
   NIL_UUID,
   'FFFFFFFF-FFFF-FFFF-FFFF-FFFFFFFFFFFF',
   `{${NIL_UUID}}`,
   `${NIL_UUID}\n`,
 ];
-const ODD_POSITIONS = [
+const EDGE_CASE_POSITIONS = [
   -1,
   0.5,
   2 ** 31 - 2,
@@ -50,7 +50,7 @@ const ODD_POSITIONS = [
   '\0',
   null,
 ];
-const ODD_CURSORS = ODD_POSITIONS.flatMap((position) => [
+const EDGE_CASE_CURSORS = EDGE_CASE_POSITIONS.flatMap((position) => [
   position,
   [position, NIL_UUID],
   [0, position],
@@ -80,26 +80,26 @@ function repeatText(unit, length) {
 }
 
 /** Returns values of the field's own type and format, some of which pass validation. */
-export function listOddValues({ path, schema }) {
+export function listEdgeCaseValues({ path, schema }) {
   const types = [schema.type].flat();
   const formatValues = {
-    uuid: [...ODD_IDS, randomUUID()],
-    date: ODD_DATES,
-    'date-time': ODD_TIMESTAMPS,
+    uuid: [...EDGE_CASE_IDS, randomUUID()],
+    date: EDGE_CASE_DATES,
+    'date-time': EDGE_CASE_TIMESTAMPS,
   }[schema.format];
   const isText = types.includes('string') && !schema.enum;
   return [
     ...listBoundaryValues(schema),
-    ...(path.at(-1) === 'cursor' ? ODD_CURSORS : []),
-    ...(formatValues ?? (isText ? ODD_TEXTS : [])),
-    ...(types.includes('number') || types.includes('integer') ? ODD_NUMBERS : []),
+    ...(path.at(-1) === 'cursor' ? EDGE_CASE_CURSORS : []),
+    ...(formatValues ?? (isText ? EDGE_CASE_TEXTS : [])),
+    ...(types.includes('number') || types.includes('integer') ? EDGE_CASE_NUMBERS : []),
     ...(types.includes('boolean') ? [true, false] : []),
     ...(types.includes('array') ? [[]] : []),
     ...(types.includes('null') ? [null] : []),
   ];
 }
 
-export function listWrongValues({ path }) {
+export function listInvalidValues({ path }) {
   const isInUrl = path[0] === 'params' || path[0] === 'query';
   return [...WRONG_TYPES, '\0', '\ud83c', ...(isInUrl ? BAD_PERCENT_ENCODINGS : [])];
 }

@@ -34,13 +34,13 @@ const RECORDED_PATHS = [
 ];
 
 /** Keeps a few rows of each catalog table, under a version that the next migration replaces. */
-const CUT_CATALOG = `
+const TRUNCATE_CATALOG_SQL = `
   delete from templates where id not in (select template_id from template_grants);
   delete from template_counts where ctid not in (select ctid from template_counts limit 2);
   delete from occasions where id <> 'diwali' and id not in (select coalesce(occasion_id, '') from templates);
   update catalog_versions set version = 'cut'`;
 
-const LIST_EMPTY_TABLES = `
+const LIST_EMPTY_TABLES_SQL = `
   analyze;
   select relname from pg_class
   where relkind = 'r' and relnamespace = 'public'::regnamespace and reltuples = 0`;
@@ -133,8 +133,11 @@ test(`writes the fixture of release ${packageJson.version}`, async () => {
   await api.anonymousClient.post('/auth/code').send({ phone: '+919000000004' }).expect(200);
   await api.stop();
 
-  await runSql(DATABASE_URL, `${CUT_CATALOG}; update sessions set expires_at = '${FAR_FUTURE}'`);
-  const [, emptyTables] = await runSql(DATABASE_URL, LIST_EMPTY_TABLES);
+  await runSql(
+    DATABASE_URL,
+    `${TRUNCATE_CATALOG_SQL}; update sessions set expires_at = '${FAR_FUTURE}'`,
+  );
+  const [, emptyTables] = await runSql(DATABASE_URL, LIST_EMPTY_TABLES_SQL);
   expect(emptyTables.rows, 'Each table needs a sample row').toEqual([]);
 
   const directory = getFixtureDirectory(packageJson.version);

@@ -16,7 +16,7 @@ export const users = pgTable('users', {
   language: text().$type<LanguageCode>().notNull().default('en'),
   categoryId: text(),
   premiumUntil: isoTimestamp(),
-  /** The last value assigned to `designs.changeSequence` for this user. */
+  /** The last `changeSequence` that a design or an export of this user received. */
   changeSequence: bigint({ mode: 'number' }).notNull().default(0),
   /** Set from the request for deletion until the worker removes the row. */
   deletedAt: isoTimestamp(),

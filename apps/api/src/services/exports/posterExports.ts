@@ -11,7 +11,7 @@ import { clampToPresent } from '../syncedWrites';
 import { addExport, getExportableDesign } from './exportChanges';
 import { findOwnExport, toCreatedExport } from './exports';
 
-const CONTENT_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
+const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 
 async function getUploadedPoster(
   executor: Executor,
@@ -22,7 +22,7 @@ async function getUploadedPoster(
   if (!upload) {
     throw new ApiError('media_not_found', `Media ${mediaId} does not exist`);
   }
-  if (upload.purpose !== 'export' || upload.contentType !== CONTENT_TYPES[format]) {
+  if (upload.purpose !== 'export' || upload.contentType !== MIME_TYPES[format]) {
     throw new ApiError(
       'invalid_request',
       `mediaId: Expected a ${format} upload with purpose export, received ${upload.contentType} with purpose ${upload.purpose}`,

@@ -13,7 +13,7 @@ import { RENDER_TIMEOUT_MS, sweepRenders } from './renderTimeouts';
 
 const { database, dependencies, signIn } = await createTestContext();
 const { mediaStorage } = dependencies;
-const LATER = '2021-01-01T10:00:00.000Z';
+const LATER_TIME = '2021-01-01T10:00:00.000Z';
 
 // Whether a queued render is overdue depends on the renders of all users.
 beforeEach(async () => {
@@ -102,8 +102,8 @@ test('the renderer receives the design and the kit as they were at the request',
     { brandKitId: brandKit.id },
   );
   const render = await createRender(client, design, { quality: 'standard' });
-  await createBrandKit(client, { id: brandKit.id, name: 'New name', updatedAt: LATER });
-  await createVideoDesign(client, {}, { id: design.id, updatedAt: LATER });
+  await createBrandKit(client, { id: brandKit.id, name: 'New name', updatedAt: LATER_TIME });
+  await createVideoDesign(client, {}, { id: design.id, updatedAt: LATER_TIME });
 
   const runningJob = await startJob(render);
   await finishJob(runningJob);
@@ -123,7 +123,7 @@ test('the renderer receives the design and the kit as they were at the request',
 test('a design that was edited during its render stays a draft', async () => {
   const { client, design, render } = await queueRender();
   const job = await startJob(render);
-  await createVideoDesign(client, {}, { id: design.id, updatedAt: LATER });
+  await createVideoDesign(client, {}, { id: design.id, updatedAt: LATER_TIME });
 
   await finishJob(job);
 

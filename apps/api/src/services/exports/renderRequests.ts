@@ -123,7 +123,7 @@ export async function requestRender(
   input: VideoExportInput,
   idempotencyKey: string | undefined,
 ): Promise<CreatedExport> {
-  // An overdue render must hold neither one of the user's slots nor the user's credits.
+  // An overdue render must not count towards MAX_RENDER_COUNT, and its refund can pay for this one.
   await failOverdueRenders(dependencies.database, userId);
 
   return dependencies.database.transaction(async (transaction) => {

@@ -4,7 +4,7 @@ import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
 import { createDesign, createMedia, getOutcome } from '../../test/fixtures';
 import { listFields, replaceField } from '../../test/malformedInput/fields';
 import { buildLayersOfEveryKind } from '../../test/malformedInput/fullDocument';
-import { listOddValues, RawText, sampleItems, SCALE } from '../../test/malformedInput/values';
+import { listEdgeCaseValues, RawText, sampleItems, SCALE } from '../../test/malformedInput/values';
 import { createTestContext } from '../../test/testContext';
 import { requestRender } from '../../test/videoFixtures';
 import { loadContent } from '../catalog/content/loadContent';
@@ -16,7 +16,7 @@ import { designDocumentSchema } from '../schemas/document';
 
 const DOCUMENT_COUNT = 4 * SCALE;
 const CHANGED_FIELD_COUNT = 60;
-/** An odd value in one of these has the render refused, or leaves nothing to draw. */
+/** An edge-case value in one of these has the render refused, or leaves nothing to draw. */
 const UNCHANGED_FIELDS = ['mediaId', 'artworkId', 'durationSec', 'layers'];
 const DOCUMENT_SCHEMA = { $ref: '#/components/schemas/DesignDocument' };
 const BRAND = { name: 'Sample Cafe', phone: '+919000000021' };
@@ -45,14 +45,14 @@ function buildEditedVideo(document) {
   };
 }
 
-/** Gives seeded fields an odd value that validation accepts. */
-function buildOddDocument(validDocument, name) {
+/** Gives seeded fields an edge-case value that validation accepts. */
+function buildEdgeCaseDocument(validDocument, name) {
   const fields = listFields(DOCUMENT_SCHEMA, validDocument).filter(
     ({ path }) => !UNCHANGED_FIELDS.includes(path.at(-1)),
   );
   let document = validDocument;
   for (const field of sampleItems(fields, CHANGED_FIELD_COUNT, name)) {
-    const values = listOddValues(field).filter((value) => !(value instanceof RawText));
+    const values = listEdgeCaseValues(field).filter((value) => !(value instanceof RawText));
     document =
       sampleItems(values, values.length, `${name} ${field.path}`)
         .map((value) => replaceField(document, field.path, value))
@@ -65,17 +65,17 @@ const CASES = samples.map(({ name, document }, index) => [
   name,
   {
     templateId: templates[index].id,
-    layersJson: buildOddDocument(buildEditedVideo(document), name),
+    layersJson: buildEdgeCaseDocument(buildEditedVideo(document), name),
   },
 ]);
 
-test.each(CASES)('odd document %s is read as it was saved', async (_name, fields) => {
+test.each(CASES)('edge-case document %s is read as it was saved', async (_name, fields) => {
   const { layersJson } = await createDesign(client, fields);
 
   expect(layersJson).toEqual(designDocumentSchema.parse(fields.layersJson));
 });
 
-test.each(CASES)('odd document %s is copied', async (name, fields) => {
+test.each(CASES)('edge-case document %s is copied', async (name, fields) => {
   const [edition] = sampleItems(listOtherEditions(fields.layersJson, name), 1, name);
 
   const response = await client.post('/design-copies').send({ ...fields, ...edition });
@@ -83,7 +83,7 @@ test.each(CASES)('odd document %s is copied', async (name, fields) => {
   expect(getOutcome(response)).toMatch(/^(200|422 copy_unavailable)$/);
 });
 
-test.each(CASES)('the render of odd document %s is queued', async (_name, fields) => {
+test.each(CASES)('the render of edge-case document %s is queued', async (_name, fields) => {
   const design = await createDesign(client, fields);
 
   const response = await requestRender(client, design, { quality: 'standard' });
@@ -92,7 +92,7 @@ test.each(CASES)('the render of odd document %s is queued', async (_name, fields
   expect(getOutcome(response)).toBe('200');
 });
 
-test.each(CASES)('the frames of odd document %s are drawn', async (_name, { layersJson }) => {
+test.each(CASES)('the frames of edge-case document %s are drawn', async (_name, { layersJson }) => {
   const { drawFrame, release } = await createFrameDrawer(
     { document: layersJson, brand: BRAND, outputWidth: 180 },
     (source) => getImagePath(source, mediaPaths),
