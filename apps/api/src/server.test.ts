@@ -1,13 +1,12 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { getExport } from '../test/exportFixtures';
 import { buildPurchase, createMedia, getOutcome } from '../test/fixtures';
 import { startHookServer, startSmtpServer } from '../test/localServers';
+import { startProcess } from '../test/serverProcess';
 import { createTestContext, generateEmail, generatePhone } from '../test/testContext';
 import { createRender, createVideoDesign, requestRender } from '../test/videoFixtures';
 import { resolvePackagePath } from './packagePaths';
@@ -38,24 +37,19 @@ async function createEnvironment() {
   return { environment, smsMessages, emailMessages: smtpServer.messages };
 }
 
-function spawnEntry(entryPath, environment) {
-  const child = spawn(process.execPath, [entryPath], {
-    env: environment,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  onTestFinished(() => {
-    child.kill();
-    return exit;
-  });
-  return child;
-}
-
 async function startBuiltServer(overrides = {}) {
   const { environment, ...messages } = await createEnvironment();
-  const child = spawnEntry(SERVER_PATH, { ...environment, ...overrides });
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
-  return { ...messages, client: supertest(`http://127.0.0.1:${JSON.parse(firstLogLine).port}`) };
+  const api = startProcess(SERVER_PATH, { ...environment, ...overrides });
+  onTestFinished(() => api.stop());
+  const { port } = await api.waitForLog('Listening');
+  return { ...messages, client: supertest(`http://127.0.0.1:${port}`) };
+}
+
+function startBuiltWorker() {
+  const { DATABASE_URL, MEDIA_DIRECTORY } = config;
+  const environment = { DATABASE_URL, MEDIA_DIRECTORY, PATH: process.env.PATH };
+  const worker = startProcess(resolvePackagePath('dist/worker.js'), environment);
+  onTestFinished(() => worker.stop());
 }
 
 async function postPurchase(client, purchase) {
@@ -127,9 +121,7 @@ test('the built worker removes the files of a deleted account', async () => {
   const { client, user } = await signIn();
   const filePath = dependencies.mediaStorage.getFilePath(user.id, (await createMedia(client)).id);
   await client.delete('/account').expect(204);
-  const { DATABASE_URL, MEDIA_DIRECTORY } = config;
-
-  spawnEntry(resolvePackagePath('dist/worker.js'), { DATABASE_URL, MEDIA_DIRECTORY });
+  startBuiltWorker();
 
   await expect.poll(() => existsSync(filePath), { timeout: 20_000 }).toBe(false);
 });
@@ -139,13 +131,7 @@ test('the built worker renders a video', async () => {
   const render = await createRender(client, await createVideoDesign(client), {
     quality: 'standard',
   });
-  const { DATABASE_URL, MEDIA_DIRECTORY } = config;
-
-  spawnEntry(resolvePackagePath('dist/worker.js'), {
-    DATABASE_URL,
-    MEDIA_DIRECTORY,
-    PATH: process.env.PATH,
-  });
+  startBuiltWorker();
 
   await expect
     .poll(() => getExport(client, render), { interval: 250, timeout: 25_000 })

@@ -17,6 +17,7 @@ import { seedCatalog } from '../src/services/catalogSeeding';
 import { generateRandomCode } from '../src/services/codes';
 import { createFakeCatalog } from './fakeCatalog';
 import { createFakePosterGenerator } from './fakePosterGenerator';
+import { buyProduct } from './fixtures';
 import { TEST_MUSIC_LIBRARY } from './videoFixtures';
 
 let nextPhoneNumber = 9_000_000_000 + randomInt(1_000_000);
@@ -108,6 +109,12 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     return { ...body, client: supertest.agent(server).auth(body.accessToken, { type: 'bearer' }) };
   }
 
+  async function signInWithProduct(productId = 'credits-20') {
+    const session = await signIn();
+    await buyProduct(session.client, productId);
+    return session;
+  }
+
   return {
     config,
     database,
@@ -119,5 +126,6 @@ export async function createTestContext(catalog = createFakeCatalog()) {
     createClient,
     requestCode,
     signIn,
+    signInWithProduct,
   };
 }

@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { findRowsContaining } from '../../test/databaseScan';
 import { getExport, listCreditChanges } from '../../test/exportFixtures';
-import { buyProduct } from '../../test/fixtures';
 import { findEncoder, listRunningProcesses } from '../../test/processTree';
 import { createRealRendering } from '../../test/realRendering';
 import { createTestContext } from '../../test/testContext';
@@ -12,14 +11,13 @@ import { createRender, createVideoDesign } from '../../test/videoFixtures';
 import { purgeAccount } from '../services/accountDeletion';
 import { startRenderWorker } from './startRenderWorker';
 
-const { config, database, dependencies, signIn } = await createTestContext();
+const { config, database, dependencies, signInWithProduct } = await createTestContext();
 const rendering = createRealRendering();
 const WAIT_OPTIONS = { interval: 100, timeout: 25_000 };
 
 /** The video is the longest allowed, so that no render ends before it is interrupted. */
 async function queueRender() {
-  const { client, user } = await signIn();
-  await buyProduct(client, 'credits-20');
+  const { client, user } = await signInWithProduct();
   const design = await createVideoDesign(client, { durationsSec: [10, 10, 10] });
   return { client, user, design, render: await createRender(client, design) };
 }

@@ -21,9 +21,8 @@ import { createTestContext } from '../../test/testContext';
 import { requestRender } from '../../test/videoFixtures';
 import { routes } from '.';
 
-const { database, dependencies, anonymousClient, signIn } = await createTestContext(
-  createFakeCatalog([PREMIUM_TEMPLATE]),
-);
+const { database, dependencies, anonymousClient, signIn, signInWithProduct } =
+  await createTestContext(createFakeCatalog([PREMIUM_TEMPLATE]));
 const owner = await populateAccount(dependencies, await signIn());
 const imageFile = await createImage(8, 8, 'blue').png().toBuffer();
 
@@ -339,8 +338,7 @@ test.each(
 )(
   "%s by another user, with %s, gives %s and neither reads nor changes the owner's data",
   async (_operationId, _description, expectedOutcome, sendRequest) => {
-    const { client } = await signIn();
-    await buyProduct(client, 'credits-20');
+    const { client } = await signInWithProduct();
     const expectedData = await readOwnerData();
 
     const response = await sendRequest(client);

@@ -1,37 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createFinishedAiJob } from '../../test/aiFixtures';
+import { expirePremium } from '../../test/databaseFixtures';
 import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
 import {
   buildDocument,
-  buyProduct,
   createDesign,
   getBalance,
   getOutcome,
   requestDesignCopy,
 } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
-import { users } from '../persistence/tables/accounts';
 
 const freeTemplate = buildTemplate();
 const premiumTemplate = buildTemplate({ tier: 'premium', creditCost: 2 });
-const { database, dependencies, signIn } = await createTestContext(
+const { database, dependencies, signIn, signInWithProduct } = await createTestContext(
   createFakeCatalog([freeTemplate, premiumTemplate]),
 );
-
-async function signInWithProduct(productId) {
-  const session = await signIn();
-  await buyProduct(session.client, productId);
-  return session;
-}
-
-function expirePremium({ id }) {
-  return database
-    .update(users)
-    .set({ premiumUntil: '2020-01-01T00:00:00Z' })
-    .where(eq(users.id, id));
-}
 
 async function unlockPremiumTemplate(client) {
   const designId = randomUUID();
@@ -60,7 +45,7 @@ test('a stored design that only names a premium template is refused', async () =
 });
 
 test('a copy of an unlocked design costs no credits', async () => {
-  const { client } = await signInWithProduct('credits-20');
+  const { client } = await signInWithProduct();
   await unlockPremiumTemplate(client);
 
   await requestDesignCopy(client, premiumTemplate.id).expect(200);
@@ -69,7 +54,7 @@ test('a copy of an unlocked design costs no credits', async () => {
 });
 
 test('a duplicate can be copied after the unlocked design was deleted', async () => {
-  const { client } = await signInWithProduct('credits-20');
+  const { client } = await signInWithProduct();
   await client.delete(`/designs/${await unlockPremiumTemplate(client)}`).expect(204);
 
   const response = await requestDesignCopy(client, premiumTemplate.id);
@@ -80,7 +65,7 @@ test('a duplicate can be copied after the unlocked design was deleted', async ()
 test('a template that was opened with Premium can be copied after Premium expires', async () => {
   const { client, user } = await signInWithProduct('premium-monthly');
   await client.get(`/templates/${premiumTemplate.id}`).expect(200);
-  await expirePremium(user);
+  await expirePremium(database, user.id);
 
   const response = await requestDesignCopy(client, premiumTemplate.id);
 
@@ -89,7 +74,7 @@ test('a template that was opened with Premium can be copied after Premium expire
 
 test('an expired subscription does not cover a template that was never opened', async () => {
   const { client, user } = await signInWithProduct('premium-monthly');
-  await expirePremium(user);
+  await expirePremium(database, user.id);
 
   const response = await requestDesignCopy(client, premiumTemplate.id);
 
@@ -97,7 +82,7 @@ test('an expired subscription does not cover a template that was never opened', 
 });
 
 test("a design from the user's own AI job can be copied", async () => {
-  const { client } = await signInWithProduct('credits-20');
+  const { client } = await signInWithProduct();
   const job = await createFinishedAiJob(dependencies, client);
 
   const response = await requestDesignCopy(client, null, {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { insertBlankDesigns } from '../../test/databaseFixtures';
 import {
   buildDesign,
   buildDocument,
@@ -119,10 +119,7 @@ test('another user cannot list, replace or delete a design', async () => {
 test('at the limit, a new design is refused and an existing one can be edited', async () => {
   const { client, user } = await signIn();
   const { id } = await createDesign(client);
-  await database.execute(sql`
-    insert into designs (id, user_id, source, type, title, updated_at, change_sequence)
-    select gen_random_uuid(), ${user.id}, 'blank', 'poster', 'Offer', now(), 0
-    from generate_series(2, ${MAX_DESIGN_COUNT}::integer)`);
+  await insertBlankDesigns(database, user.id, MAX_DESIGN_COUNT - 1);
 
   const edit = { id, title: 'Edited', updatedAt: new Date().toISOString() };
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { expirePremium } from '../../test/databaseFixtures';
 import {
   buildPosterExport,
   createPosterExport,
@@ -20,7 +21,6 @@ import {
 } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { buildVideoDocument } from '../../test/videoFixtures';
-import { updateUser } from '../persistence/users';
 
 const { database, signIn } = await createTestContext();
 const { client } = await signIn();
@@ -76,7 +76,7 @@ test('an HD poster of an account that never had Premium is refused', async () =>
 
 test('an HD poster that arrives after Premium has expired is kept', async () => {
   const { client: formerSubscriber, user } = await signIn();
-  await updateUser(database, user.id, { premiumUntil: '2020-01-01T00:00:00.000Z' });
+  await expirePremium(database, user.id);
   const design = await createDesign(formerSubscriber);
 
   const poster = await createPosterExport(formerSubscriber, design, { quality: 'hd' });

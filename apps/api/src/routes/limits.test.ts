@@ -1,7 +1,8 @@
 import { crc32 } from 'node:zlib';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { requestAiJob, sendChatMessage } from '../../test/aiFixtures';
+import { insertBlankDesigns } from '../../test/databaseFixtures';
 import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
 import {
   buildBrandKit,
@@ -9,7 +10,6 @@ import {
   buildDocument,
   buildPathLayer,
   buildTextLayer,
-  buyProduct,
   createImage,
   createMedia,
   getOutcome,
@@ -29,7 +29,9 @@ const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
 const template = buildTemplate();
-const { database, createClient, signIn } = await createTestContext(createFakeCatalog([template]));
+const { database, createClient, signIn, signInWithProduct } = await createTestContext(
+  createFakeCatalog([template]),
+);
 const png = await createImage(8, 8).png().toBuffer();
 
 /** Decoders ignore the bytes after the end of the image. */
@@ -70,10 +72,7 @@ async function addBrandKit({ client, user }, count) {
 }
 
 async function addDesign({ client, user }, count) {
-  await database.execute(sql`
-    insert into designs (id, user_id, source, type, title, updated_at, change_sequence)
-    select gen_random_uuid(), ${user.id}, 'blank', 'poster', 'Offer', now(), 0
-    from generate_series(2, ${count}::integer)`);
+  await insertBlankDesigns(database, user.id, count - 1);
   return client.put('/designs').send(buildDesign());
 }
 
@@ -160,14 +159,8 @@ const LIMITS = [
   ['renders in progress', 3, '422 render_limit_reached', addRender],
 ];
 
-async function signInWithCredits() {
-  const session = await signIn();
-  await buyProduct(session.client, 'credits-20');
-  return session;
-}
-
 test.each(LIMITS)('%s: %i are accepted', async (_subject, limit, _refusal, sendAmount) => {
-  const response = await sendAmount(await signInWithCredits(), limit);
+  const response = await sendAmount(await signInWithProduct(), limit);
 
   expect(getOutcome(response)).toMatch(/^20[04]$/);
 });
@@ -175,7 +168,7 @@ test.each(LIMITS)('%s: %i are accepted', async (_subject, limit, _refusal, sendA
 test.each(LIMITS)(
   '%s: one more than %i gives %s, which names the limit',
   async (_subject, limit, expectedOutcome, sendAmount) => {
-    const response = await sendAmount(await signInWithCredits(), limit + 1);
+    const response = await sendAmount(await signInWithProduct(), limit + 1);
 
     expect(getOutcome(response)).toBe(expectedOutcome);
     expect(response.body.error.message).toMatch(new RegExp(`\\b${limit}\\b`));

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createFinishedAiJob, getAiJob, requestAiJob } from '../../test/aiFixtures';
 import { createFakePosterGenerator } from '../../test/fakePosterGenerator';
-import { buyProduct, createBrandKit, getBalance } from '../../test/fixtures';
+import { createBrandKit, getBalance } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { startWorker } from '../jobs/startWorker';
 import { listAiResults } from '../persistence/aiResults';
@@ -13,16 +13,10 @@ import { failOverdueAiJobs } from './aiJobFailures';
 import { runAiJob } from './aiJobRuns';
 import { getResultFileId } from './aiResults';
 
-const { database, dependencies, signIn } = await createTestContext();
-
-async function signInWithCredits() {
-  const { client } = await signIn();
-  await buyProduct(client, 'credits-20');
-  return client;
-}
+const { database, dependencies, signInWithProduct } = await createTestContext();
 
 async function createPendingJob() {
-  const client = await signInWithCredits();
+  const { client } = await signInWithProduct();
   return { client, job: (await requestAiJob(client).expect(200)).body };
 }
 
@@ -46,14 +40,16 @@ function hasResultFile({ id, userId }) {
 }
 
 test('a job that succeeds has four results and keeps its charge', async () => {
-  const job = await createFinishedAiJob(dependencies, await signInWithCredits());
+  const { client } = await signInWithProduct();
+  const job = await createFinishedAiJob(dependencies, client);
 
   expect(job).toMatchObject({ status: 'succeeded', contentType: 'offer', occasionId: 'pongal' });
   expect([job.resultUrls.length, job.resultDocuments.length, job.balance]).toEqual([4, 4, 16]);
 });
 
 test('the composition of each result is stored', async () => {
-  const job = await createFinishedAiJob(dependencies, await signInWithCredits());
+  const { client } = await signInWithProduct();
+  const job = await createFinishedAiJob(dependencies, client);
 
   const [result] = await listAiResults(database, job.id);
 
@@ -61,7 +57,7 @@ test('the composition of each result is stored', async () => {
 });
 
 test('the generator receives the colour of the brand kit', async () => {
-  const client = await signInWithCredits();
+  const { client } = await signInWithProduct();
   const { id } = await createBrandKit(client, { primaryColor: '#123456' });
   const generator = createFakePosterGenerator();
 
@@ -71,7 +67,7 @@ test('the generator receives the colour of the brand kit', async () => {
 });
 
 test("a repeated prompt excludes only that user's earlier results for it", async () => {
-  const client = await signInWithCredits();
+  const { client } = await signInWithProduct();
   const firstJob = await createFinishedAiJob(dependencies, client);
   await createFinishedAiJob(dependencies, client, { prompt: 'Shop closed on Sunday' });
   const generator = createFakePosterGenerator();
@@ -119,7 +115,7 @@ test.each([
 });
 
 test('running a job that has succeeded changes nothing', async () => {
-  const client = await signInWithCredits();
+  const { client } = await signInWithProduct();
   const job = await createFinishedAiJob(dependencies, client);
 
   await runAiJob({ ...dependencies, posterGenerator: createFakePosterGenerator('failed') }, job);
@@ -148,7 +144,7 @@ test('the sweep refunds a job whose worker was killed', async () => {
 });
 
 test('the sweep leaves an old job that has succeeded', async () => {
-  const client = await signInWithCredits();
+  const { client } = await signInWithProduct();
   await setJobAge(await createFinishedAiJob(dependencies, client), 301);
 
   await failOverdueAiJobs(database);

@@ -1,13 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { sendChatMessage } from '../../test/aiFixtures';
 import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
-import {
-  buyProduct,
-  createBrandKit,
-  getBalance,
-  getOutcome,
-  repeatConcurrently,
-} from '../../test/fixtures';
+import { createBrandKit, getBalance, getOutcome, repeatConcurrently } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { writeReply } from '../generation/assistant/writeReply';
 
@@ -23,15 +17,9 @@ vi.mock('../generation/assistant/writeReply', () => ({
 
 const offerTemplate = buildTemplate();
 const pongalTemplate = buildTemplate({ occasionId: 'pongal' });
-const { createClient, signIn } = await createTestContext(
+const { createClient, signIn, signInWithProduct } = await createTestContext(
   createFakeCatalog([offerTemplate, pongalTemplate, buildTemplate({ language: 'ta' })]),
 );
-
-async function signInWithCredits() {
-  const session = await signIn();
-  await buyProduct(session.client, 'credits-20');
-  return session;
-}
 
 async function listMessages(client, cursor = undefined) {
   return (await client.get('/assistant/messages').query({ cursor }).expect(200)).body;
@@ -48,14 +36,13 @@ test('a user without credits or Premium is refused', async () => {
 });
 
 test('a subscriber without credits gets a reply', async () => {
-  const { client } = await signIn();
-  await buyProduct(client, 'premium-monthly');
+  const { client } = await signInWithProduct('premium-monthly');
 
   expect(getOutcome(await sendChatMessage(client))).toBe('200');
 });
 
 test('a reply costs no credits', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
 
   await sendChatMessage(client).expect(200);
 
@@ -63,7 +50,7 @@ test('a reply costs no credits', async () => {
 });
 
 test('a reply is stored with its message', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
 
   const { body } = await sendChatMessage(client, { text: ' slow weekdays ' }).expect(200);
 
@@ -75,7 +62,7 @@ test('a reply is stored with its message', async () => {
 });
 
 test('a reply lists each matching template of the language once, in filter order', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
 
   const { body } = await sendChatMessage(client, { language: 'en' });
 
@@ -83,13 +70,13 @@ test('a reply lists each matching template of the language once, in filter order
 });
 
 test.each(['constructor', '__proto__'])('the category %s is refused', async (categoryId) => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
 
   expect(getOutcome(await sendChatMessage(client, { categoryId }))).toBe('422 invalid_request');
 });
 
 test("a reply is written from the user's category, language, brand and date", async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
   await client.patch('/profile').send({ categoryId: 'salon', language: 'ta' }).expect(200);
   await createBrandKit(client, { name: 'Malli Salon' });
 
@@ -104,7 +91,7 @@ test("a reply is written from the user's category, language, brand and date", as
 });
 
 test('a follow-up receives the context of the previous reply', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
   await sendChatMessage(client, { text: 'Pongal' });
 
   await sendChatMessage(client, { text: 'shorter' });
@@ -113,7 +100,7 @@ test('a follow-up receives the context of the previous reply', async () => {
 });
 
 test('concurrent repeats of an Idempotency-Key store one exchange', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
 
   const outcomes = await repeatConcurrently(3, () =>
     sendChatMessage(client).set('Idempotency-Key', 'first'),
@@ -128,14 +115,14 @@ test.each([
   ['only spaces', '   ', '422 invalid_request'],
   ['501 characters', 'a'.repeat(501), '422 invalid_request'],
 ])('a message with %s is refused and not stored', async (_description, text, expectedOutcome) => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
 
   expect(getOutcome(await sendChatMessage(client, { text }))).toBe(expectedOutcome);
   expect((await listMessages(client)).items).toEqual([]);
 });
 
 test('past the hourly limit a new message gives 429 and a repeat is still answered', async () => {
-  const { accessToken } = await signInWithCredits();
+  const { accessToken } = await signInWithProduct();
   const client = createClient({ config: { ASSISTANT_MESSAGES_PER_USER_PER_HOUR: 1 } });
   const outcomes = [];
 
@@ -148,7 +135,7 @@ test('past the hourly limit a new message gives 429 and a repeat is still answer
 });
 
 test('the chat is paged', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
   await sendChatMessage(client, { text: 'oldest' });
   await repeatConcurrently(15, () => sendChatMessage(client));
 
@@ -158,7 +145,7 @@ test('the chat is paged', async () => {
 });
 
 test('clearing the chat removes its messages', async () => {
-  const { client } = await signInWithCredits();
+  const { client } = await signInWithProduct();
   await sendChatMessage(client);
 
   await client.delete('/assistant/messages').expect(204);

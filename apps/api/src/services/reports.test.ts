@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createFinishedAiJob, requestAiJob, sendChatMessage } from '../../test/aiFixtures';
-import { buyProduct, getOutcome } from '../../test/fixtures';
+import { getOutcome } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { reports } from '../persistence/tables/generation';
 
-const { database, dependencies, signIn } = await createTestContext();
-const { client } = await signIn();
-await buyProduct(client, 'credits-20');
+const { database, dependencies, signInWithProduct } = await createTestContext();
+const { client } = await signInWithProduct();
 
 function sendReport(target, overrides = {}) {
   return client.post('/reports').send({ target, reason: 'offensive', ...overrides });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
 import express from 'express';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
+import { expirePremium, insertBlankDesigns } from '../../test/databaseFixtures';
 import { buildTemplate, createFakeCatalog } from '../../test/fakeCatalog';
 import {
   buyProduct,
@@ -14,7 +14,6 @@ import {
 } from '../../test/fixtures';
 import { createTestContext } from '../../test/testContext';
 import { createApp } from '../app';
-import { users } from '../persistence/tables/accounts';
 import { MAX_DESIGN_COUNT } from './designs';
 
 const template = buildTemplate({ tier: 'premium', creditCost: 3, title: 'Hiring post' });
@@ -26,13 +25,7 @@ const videoTemplate = buildTemplate({
   composition: { storyboardId: 'burst' },
 });
 const catalog = createFakeCatalog([template, freeTemplate, videoTemplate]);
-const { database, dependencies, signIn } = await createTestContext(catalog);
-
-async function signInWithProduct(productId = 'credits-20') {
-  const session = await signIn();
-  await buyProduct(session.client, productId);
-  return session;
-}
+const { database, dependencies, signIn, signInWithProduct } = await createTestContext(catalog);
 
 function postUnlock(client, options = {}) {
   const { templateId = template.id, key = randomUUID(), ...body } = options;
@@ -201,10 +194,7 @@ test('after Premium expires, its designs stay and a new unlock costs credits', a
   const { client, user } = await signInWithProduct('premium-monthly');
   const { design } = (await postUnlock(client)).body;
 
-  await database
-    .update(users)
-    .set({ premiumUntil: '2020-01-01T00:00:00Z' })
-    .where(eq(users.id, user.id));
+  await expirePremium(database, user.id);
 
   expect(await listDesigns(client)).toEqual([design]);
   expect(getOutcome(await postUnlock(client))).toBe('402 insufficient_credits');
@@ -222,10 +212,7 @@ test.each([
 
 test('an unlock at the design limit charges nothing', async () => {
   const { client, user } = await signInWithProduct();
-  await database.execute(sql`
-    insert into designs (id, user_id, source, type, title, updated_at, change_sequence)
-    select gen_random_uuid(), ${user.id}, 'blank', 'poster', 'Offer', now(), 0
-    from generate_series(1, ${MAX_DESIGN_COUNT}::integer)`);
+  await insertBlankDesigns(database, user.id, MAX_DESIGN_COUNT);
 
   expect(getOutcome(await postUnlock(client))).toBe('422 design_limit_reached');
   expect(await getBalance(client)).toBe(20);

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { getDesign, getExport, listCreditChanges } from '../../../test/exportFixtures';
 import { createFakeRendering, FAKE_VIDEO } from '../../../test/fakeVideoRenderer';
-import { buildPhotoLayer, buyProduct, createBrandKit, createMedia } from '../../../test/fixtures';
+import { buildPhotoLayer, createBrandKit, createMedia } from '../../../test/fixtures';
 import { createTestContext } from '../../../test/testContext';
 import { createRender, createVideoDesign, FREE_TRACK } from '../../../test/videoFixtures';
 import { startRenderWorker } from '../../jobs/startRenderWorker';
@@ -11,7 +11,7 @@ import { getTimestampBefore, MINUTE_MS } from '../../time';
 import { runRender } from './renderJobs';
 import { RENDER_TIMEOUT_MS, sweepRenders } from './renderTimeouts';
 
-const { database, dependencies, signIn } = await createTestContext();
+const { database, dependencies, signIn, signInWithProduct } = await createTestContext();
 const { mediaStorage } = dependencies;
 const LATER_TIME = '2021-01-01T10:00:00.000Z';
 
@@ -24,8 +24,7 @@ beforeEach(async () => {
 });
 
 async function queueRender() {
-  const { client } = await signIn();
-  await buyProduct(client, 'credits-20');
+  const { client } = await signInWithProduct();
   const design = await createVideoDesign(client);
   return { client, design, render: await createRender(client, design) };
 }
