@@ -69,14 +69,24 @@ test('the built server refuses to start without its secrets, and names them', as
   });
 });
 
-test('the built server accepts the code that it sent, and not the fixed development code', async () => {
+test('the built server accepts the code that it sent', async () => {
   const { client, smsMessages } = await startBuiltServer();
   const phone = generatePhone();
   await client.post('/auth/code').send({ phone }).expect(200);
-  const verifyCode = (code) => client.post('/auth/verify').send({ phone, code });
 
-  expect(getOutcome(await verifyCode('123456'))).toBe('422 code_invalid');
-  expect(getOutcome(await verifyCode(smsMessages[0].code))).toBe('200');
+  const response = await client.post('/auth/verify').send({ phone, code: smsMessages[0].code });
+
+  expect(getOutcome(response)).toBe('200');
+});
+
+test('the built server refuses the fixed development code', async () => {
+  const { client } = await startBuiltServer();
+  const phone = generatePhone();
+  await client.post('/auth/code').send({ phone }).expect(200);
+
+  const response = await client.post('/auth/verify').send({ phone, code: '123456' });
+
+  expect(getOutcome(response)).toBe('422 code_invalid');
 });
 
 test('the built server sends an e-mail code through SMTP_URL', async () => {

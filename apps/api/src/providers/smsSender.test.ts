@@ -14,17 +14,25 @@ async function sendCodeToHook(handleRequest, options = {}) {
   );
 }
 
-test('the hook receives the phone and the code, signed with a timestamp', async () => {
+async function captureHookRequest() {
   const requests = [];
-
   await sendCodeToHook((request, response) => {
     requests.push(request);
     response.sendStatus(204);
   });
+  return requests[0];
+}
 
-  const [{ body, headers }] = requests;
-  const signedText = `${headers['toran-timestamp']}.${body}`;
+test('the hook receives the phone, the code and its purpose', async () => {
+  const { body } = await captureHookRequest();
+
   expect(JSON.parse(body)).toEqual({ phone: '+919000000012', code: '042000', purpose: 'sign-in' });
+});
+
+test('the signature covers the timestamp and the body', async () => {
+  const { body, headers } = await captureHookRequest();
+
+  const signedText = `${headers['toran-timestamp']}.${body}`;
   expect(headers['toran-signature']).toBe(
     createHmac('sha256', SECRET).update(signedText).digest('hex'),
   );

@@ -22,11 +22,10 @@ async function completeForms(recipient) {
   return (codePage.text + donePage.text).replaceAll(recipient, 'RECIPIENT');
 }
 
-test('the page states the removal period and that a subscription must be cancelled', async () => {
+test.each(['within 30 days', 'Cancel the subscription'])('the page says "%s"', async (notice) => {
   const { text } = await anonymousClient.get('/delete-account').expect('Content-Type', /html/);
 
-  expect(text).toContain('within 30 days');
-  expect(text).toContain('Cancel the subscription');
+  expect(text).toContain(notice);
 });
 
 test('the files that the page names are served', async () => {
@@ -50,13 +49,22 @@ test.each([
   expect(getOutcome(await client.get('/profile'))).toBe('401 unauthorized');
 });
 
-test('a wrong code shows an error and keeps the account', async () => {
-  const { client, user } = await signIn();
-  await submitForm({ recipient: user.phone }, createClient({ generateSignInCode: () => '111111' }));
+async function submitWrongCode(recipient) {
+  await submitForm({ recipient }, createClient({ generateSignInCode: () => '111111' }));
+  return submitForm({ recipient, code: '222222' }).expect(422);
+}
 
-  const { text } = await submitForm({ recipient: user.phone, code: '222222' }).expect(422);
+test('a wrong code shows an error', async () => {
+  const { text } = await submitWrongCode(generatePhone());
 
   expect(text).toContain('That code is not right');
+});
+
+test('a wrong code keeps the account', async () => {
+  const { client, user } = await signIn();
+
+  await submitWrongCode(user.phone);
+
   expect(getOutcome(await client.get('/profile'))).toBe('200');
 });
 
@@ -98,13 +106,22 @@ test('the page shares the limit on codes with the app', async () => {
   expect((await submitForm({ recipient }).expect(429)).text).toContain('Too many tries');
 });
 
-test('a failed delivery shows an error and keeps what was typed', async () => {
-  const recipient = generatePhone();
+function submitWithFailingSender(recipient) {
   const client = createClient({ smsSender: { sendCode: () => Promise.reject(new Error('Down')) } });
+  return submitForm({ recipient }, client).expect(503);
+}
 
-  const { text } = await submitForm({ recipient }, client).expect(503);
+test('a failed delivery shows an error', async () => {
+  const { text } = await submitWithFailingSender(generatePhone());
 
   expect(text).toContain('We could not send the code');
+});
+
+test('a failed delivery keeps what was typed', async () => {
+  const recipient = generatePhone();
+
+  const { text } = await submitWithFailingSender(recipient);
+
   expect(text).toContain(`value="${recipient}"`);
 });
 

@@ -209,21 +209,18 @@ test.each([
   ['a rename', async () => ({ title: 'Renamed' }), 'ready'],
   ['an edit', async () => ({ layersJson: buildDocument([]) }), 'draft'],
   ['another kit', async () => ({ brandKitId: (await createBrandKit(client)).id }), 'draft'],
-])(
-  'after %s, an exported design has the expected status',
-  async (_description, getChanges, expectedStatus) => {
-    const design = await createDesign(client);
-    await createPosterExport(client, design);
+])('after $0, an exported design is $2', async (_description, getChanges, expectedStatus) => {
+  const design = await createDesign(client);
+  await createPosterExport(client, design);
 
-    const savedDesign = await createDesign(client, {
-      ...design,
-      ...(await getChanges()),
-      updatedAt: LATER_TIME,
-    });
+  const savedDesign = await createDesign(client, {
+    ...design,
+    ...(await getChanges()),
+    updatedAt: LATER_TIME,
+  });
 
-    expect(savedDesign.status).toBe(expectedStatus);
-  },
-);
+  expect(savedDesign.status).toBe(expectedStatus);
+});
 
 test('a poster that was made offline before the last edit leaves the design a draft', async () => {
   const design = await createDesign(client, { updatedAt: LATER_TIME });

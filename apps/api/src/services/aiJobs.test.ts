@@ -80,7 +80,7 @@ test.each([
   ['500 emoji', { prompt: '🪔'.repeat(500) }, '200'],
   ['an unknown style', { style: 'retro' }, '422 invalid_request'],
   ['an unknown category', { categoryId: 'casino' }, '422 category_not_found'],
-])('a request with %s gives its outcome', async (_description, overrides, expectedOutcome) => {
+])('a request with $0 gives $2', async (_description, overrides, expectedOutcome) => {
   const client = await signInWithCredits(10);
 
   expect(getOutcome(await requestAiJob(client, overrides))).toBe(expectedOutcome);
@@ -106,15 +106,22 @@ test('concurrent jobs cannot spend more than the balance', async () => {
   expect(outcomes.sort()).toEqual(['200', '200', '402 insufficient_credits']);
 });
 
-test('a job takes the default brand kit unless brandKitId is null', async () => {
+test('a job without brandKitId takes the default brand kit', async () => {
   const client = await signInWithCredits(10);
   const brandKit = await createBrandKit(client);
 
-  const { body: defaultJob } = await requestAiJob(client);
-  const { body: unbrandedJob } = await requestAiJob(client, { brandKitId: null });
+  const { body } = await requestAiJob(client).expect(200);
 
-  expect(defaultJob.params.brandKitId).toBe(brandKit.id);
-  expect(unbrandedJob.params.brandKitId).toBeNull();
+  expect(body.params.brandKitId).toBe(brandKit.id);
+});
+
+test('a job with a null brandKitId has no brand kit', async () => {
+  const client = await signInWithCredits(10);
+  await createBrandKit(client);
+
+  const { body } = await requestAiJob(client, { brandKitId: null }).expect(200);
+
+  expect(body.params.brandKitId).toBeNull();
 });
 
 test('a brand kit that the server lacks counts as none', async () => {

@@ -121,17 +121,17 @@ test.each([
   expect((await listMessages(client)).items).toEqual([]);
 });
 
-test('past the hourly limit a new message gives 429 and a repeat is still answered', async () => {
+test.each([
+  ['a new message', '429 rate_limited', 'second'],
+  ['a repeat', '200', 'first'],
+])('past the hourly limit, %s gives %s', async (_description, expectedOutcome, idempotencyKey) => {
   const { accessToken } = await signInWithProduct();
   const client = createClient({ config: { ASSISTANT_MESSAGES_PER_USER_PER_HOUR: 1 } });
-  const outcomes = [];
+  const sendWithKey = (key) =>
+    sendChatMessage(client).auth(accessToken, { type: 'bearer' }).set('Idempotency-Key', key);
+  await sendWithKey('first').expect(200);
 
-  for (const key of ['first', 'second', 'first']) {
-    const request = sendChatMessage(client).auth(accessToken, { type: 'bearer' });
-    outcomes.push(getOutcome(await request.set('Idempotency-Key', key)));
-  }
-
-  expect(outcomes).toEqual(['200', '429 rate_limited', '200']);
+  expect(getOutcome(await sendWithKey(idempotencyKey))).toBe(expectedOutcome);
 });
 
 test('the chat is paged', async () => {

@@ -101,23 +101,29 @@ test.each([
   ['4 emoji', '🎉'.repeat(4), '422 invalid_request'],
   ['128 emoji', '🎉'.repeat(128), '200'],
   ['129 letters', 'a'.repeat(129), '422 invalid_request'],
-])(
-  'a password of %s gives the expected outcome',
-  async (_description, password, expectedOutcome) => {
-    const email = generateEmail();
-    const code = await requestCode(email);
-
-    expect(getOutcome(await postVerification({ email, code, password }))).toBe(expectedOutcome);
-  },
-);
-
-test('a refused password names its field and leaves the code usable', async () => {
+])('a password of $0 gives $2', async (_description, password, expectedOutcome) => {
   const email = generateEmail();
   const code = await requestCode(email);
 
-  const { body } = await postVerification({ email, code, password: 'short' });
+  expect(getOutcome(await postVerification({ email, code, password }))).toBe(expectedOutcome);
+});
+
+test('the refusal of a password names its field', async () => {
+  const { body } = await postVerification({
+    email: generateEmail(),
+    code: '111111',
+    password: 'short',
+  });
 
   expect(body.error.message).toContain('password');
+});
+
+test('a refused password leaves the code usable', async () => {
+  const email = generateEmail();
+  const code = await requestCode(email);
+
+  await postVerification({ email, code, password: 'short' }).expect(422);
+
   expect(getOutcome(await postVerification({ email, code, password: PASSWORD }))).toBe('200');
 });
 

@@ -190,13 +190,21 @@ test('a Premium user pays nothing', async () => {
   expect((await postUnlock(client)).body.balance).toBe(0);
 });
 
-test('after Premium expires, its designs stay and a new unlock costs credits', async () => {
+test('a design that was unlocked with Premium stays after Premium expires', async () => {
   const { client, user } = await signInWithProduct('premium-monthly');
   const { design } = (await postUnlock(client)).body;
 
   await expirePremium(database, user.id);
 
   expect(await listDesigns(client)).toEqual([design]);
+});
+
+test('after Premium expires, another unlock of the same template costs credits', async () => {
+  const { client, user } = await signInWithProduct('premium-monthly');
+  await postUnlock(client).expect(200);
+
+  await expirePremium(database, user.id);
+
   expect(getOutcome(await postUnlock(client))).toBe('402 insufficient_credits');
 });
 

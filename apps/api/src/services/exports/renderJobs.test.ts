@@ -62,8 +62,8 @@ test('a running render shows the progress of the renderer', async () => {
     .toMatchObject({ status: 'rendering', progress: 0.4 });
 });
 
-test('a finished render is ready with a thumbnail, and so is its design', async () => {
-  const { client, design, render } = await queueRender();
+test('a finished render is ready with a thumbnail', async () => {
+  const { client, render } = await queueRender();
 
   await finishJob(await startJob(render));
 
@@ -74,6 +74,13 @@ test('a finished render is ready with a thumbnail, and so is its design', async 
     byteLength: FAKE_VIDEO.length,
   });
   expect((await client.get(readyExport.thumbnailUrl)).type).toBe('image/webp');
+});
+
+test('a finished render gives its design the status ready', async () => {
+  const { client, design, render } = await queueRender();
+
+  await finishJob(await startJob(render));
+
   expect((await getDesign(client, design)).status).toBe('ready');
 });
 
@@ -129,19 +136,38 @@ test('a design that was edited during its render stays a draft', async () => {
   expect((await getDesign(client, design)).status).toBe('draft');
 });
 
-test('a renderer error fails the export and the design, refunds and leaves no file', async () => {
-  const { client, design, render } = await queueRender();
-  const { fail, jobResult } = await startJob(render);
-
+async function runFailingRender() {
+  const queuedRender = await queueRender();
+  const { fail, jobResult } = await startJob(queuedRender.render);
   fail(new Error('ffmpeg exited with code 1'));
   await jobResult;
+  return queuedRender;
+}
+
+test('a renderer error fails the export', async () => {
+  const { client, render } = await runFailingRender();
 
   expect(await getExport(client, render)).toMatchObject({
     status: 'failed',
     error: 'render_failed',
   });
+});
+
+test('a failed render gives its design the status failed', async () => {
+  const { client, design } = await runFailingRender();
+
   expect((await getDesign(client, design)).status).toBe('failed');
+});
+
+test('a failed render is refunded', async () => {
+  const { client } = await runFailingRender();
+
   expect(await listCreditChanges(client)).toEqual([-2, 2]);
+});
+
+test('a failed render leaves no temporary file', async () => {
+  await runFailingRender();
+
   expect(await mediaStorage.listRenderDirectories()).toEqual([]);
 });
 
