@@ -24,7 +24,7 @@ export function DurationOptions() {
     <View className="px-screenInset pt-2">
       <View className="flex-row items-end justify-between gap-3">
         {isLimitedByScenes ? (
-          <AnnouncedText variant="caption" color="accentText" className="shrink">
+          <AnnouncedText variant="caption" color="accentText" className="flex-1">
             {t('video.duration.minimum', { scenes: document.scenes.length, seconds: minSec })}
           </AnnouncedText>
         ) : (
