@@ -2,11 +2,11 @@ import { buildCaption, createTextLayer, LANGUAGE_CODES, MAX_CAPTION_LENGTH } fro
 import { expect, test } from 'vitest';
 import { composeTemplate, getComposition } from './composeTemplate';
 import { loadContent } from './content/loadContent';
-import { listVariants } from './variants';
+import { listPosterVariants } from './variants';
 import { listVideoVariants } from './video/videoVariants';
 
 const content = loadContent();
-const posterVariants = listVariants(content);
+const posterVariants = listPosterVariants(content);
 const videoVariants = listVideoVariants(content);
 const BRAND = {
   name: 'Sample Cafe',

@@ -8,7 +8,7 @@ import { createArtworkSearch, type SearchArtwork } from './search/createArtworkS
 import { createMessageSearch, type SearchMessages } from './search/createMessageSearch';
 import { listTemplates, type CatalogTemplate } from './templates';
 import { selectThumbnails, type Thumbnail } from './thumbnails';
-import { listVariants } from './variants';
+import { listPosterVariants } from './variants';
 import { computeVersion } from './version';
 import { listVideoVariants } from './video/videoVariants';
 
@@ -35,7 +35,7 @@ export type Catalog = {
 /** Reads and validates the files in content/ and assets/artwork/. */
 export function loadCatalog(): Catalog {
   const content = loadContent();
-  const posterVariants = listVariants(content);
+  const posterVariants = listPosterVariants(content);
   const variants = interleave([posterVariants, listVideoVariants(content)]);
   const version = computeVersion(content, variants);
   const searchMessages = createMessageSearch(content);

@@ -48,7 +48,7 @@ function orderCategory(variants: ListedVariant[]): ListedVariant[] {
 }
 
 /** Returns every poster variant in list order: best first, with the categories mixed. */
-export function listVariants(content: Content): ListedVariant[] {
+export function listPosterVariants(content: Content): ListedVariant[] {
   const variants = selectVariants(content).map((variant) => ({
     ...variant,
     layoutId: variant.artworkSet.layoutId,

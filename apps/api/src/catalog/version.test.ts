@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { loadContent } from './content/loadContent';
-import { listVariants } from './variants';
+import { listPosterVariants } from './variants';
 import { computeVersion } from './version';
 
 const content = loadContent();
-const variants = listVariants(content);
+const variants = listPosterVariants(content);
 const version = computeVersion(content, variants);
 
 test('editing copy changes the version', () => {

@@ -9,7 +9,7 @@ import { createTestContext } from '../../test/testContext';
 import { requestRender } from '../../test/videoFixtures';
 import { loadContent } from '../catalog/content/loadContent';
 import { getArtworkPath, getImagePath } from '../catalog/imagePaths';
-import { listVariants } from '../catalog/variants';
+import { listPosterVariants } from '../catalog/variants';
 import { createCopyComposer } from '../generation/copies/createCopyComposer';
 import { createFrameDrawer } from '../rendering/video/frameDrawer';
 import { designDocumentSchema } from '../schemas/document';
@@ -22,7 +22,7 @@ const DOCUMENT_SCHEMA = { $ref: '#/components/schemas/DesignDocument' };
 const BRAND = { name: 'Sample Cafe', phone: '+919000000021' };
 
 const content = loadContent();
-const samples = sampleTemplateDesigns(content, listVariants(content), DOCUMENT_COUNT);
+const samples = sampleTemplateDesigns(content, listPosterVariants(content), DOCUMENT_COUNT);
 const templates = samples.map(({ source }) => buildTemplate({ composition: source.composition }));
 const { config, dependencies, signIn } = await createTestContext({
   ...createFakeCatalog(templates),

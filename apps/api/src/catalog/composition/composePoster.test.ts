@@ -6,13 +6,13 @@ import { getCopy, loadContent } from '../content/loadContent';
 import { createShortHash } from '../hashing';
 import { LAYOUTS } from '../layouts';
 import { checkDocument } from '../quality/checkDocument';
-import { listVariants } from '../variants';
+import { listPosterVariants } from '../variants';
 import { composePoster } from './composePoster';
 
 const SAMPLE_SEED = 'catalog-sample';
 
 const content = loadContent();
-const compositions = listVariants(content).flatMap((variant) =>
+const compositions = listPosterVariants(content).flatMap((variant) =>
   LANGUAGE_CODES.flatMap((language) =>
     ASPECTS.map((aspect) => getComposition(variant, language, aspect)),
   ),

@@ -24,7 +24,7 @@ import {
 import { composeTemplate, getComposition } from '../../catalog/composeTemplate';
 import { loadContent } from '../../catalog/content/loadContent';
 import { checkDocument } from '../../catalog/quality/checkDocument';
-import { listVariants } from '../../catalog/variants';
+import { listPosterVariants } from '../../catalog/variants';
 import { listVideoVariants } from '../../catalog/video/videoVariants';
 import { designDocumentSchema } from '../../schemas/document';
 import { createCheckImageLoader } from './checkImages';
@@ -34,7 +34,7 @@ const SAMPLE_TIMEOUT_MS = 120_000;
 const LONG_BODY = 'Open till 10 pm on all days, with free home delivery within 3 km of the shop';
 
 const content = loadContent();
-const variants = listVariants(content);
+const variants = listPosterVariants(content);
 const videoVariants = listVideoVariants(content);
 const composer = createCopyComposer(content);
 const loadImage = createCheckImageLoader(content);
