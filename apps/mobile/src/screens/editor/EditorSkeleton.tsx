@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Skeleton, SkeletonGroup } from '../../components/structure/Skeleton';
-import { colors, radii } from '../../theme/tokens';
+import { colors } from '../../theme/tokens';
 
 const CHIP_WIDTHS = [132, 76, 92];
 const TOOL_COUNT = 6;
@@ -31,7 +31,7 @@ export function EditorSkeleton() {
         <Skeleton style={{ width: 120, height: 14 }} />
         <View className="flex-row gap-2">
           {CHIP_WIDTHS.map((width) => (
-            <Skeleton key={width} style={{ width, height: 44, borderRadius: radii.full }} />
+            <Skeleton key={width} style={{ width, height: 44, borderRadius: 22 }} />
           ))}
         </View>
         <View className="flex-row justify-between pt-2">
