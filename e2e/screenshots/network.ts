@@ -97,7 +97,8 @@ export async function interceptNetwork(page: Page): Promise<Network> {
       await page.addInitScript(reportConnection, value);
       await page.evaluate(reportConnection, value);
     },
-    hasPendingRequests: () => pendingRequests.size > 0,
+    // The app can abort a held request, which `setHandler` then adds again.
+    hasPendingRequests: () => [...pendingRequests].some((request) => request.failure() === null),
     hasHeldRequests: () => heldRoutes.size > 0,
   };
 }
