@@ -35,10 +35,13 @@ function groupLayers(layers: Layer[]): Layer[][] {
   const frames = new Map(layers.map((layer) => [layer, getVisibleFrame(layer)]));
   const isOverlapping = (first: Layer, second: Layer): boolean =>
     doFramesOverlap(frames.get(first) ?? first, frames.get(second) ?? second);
-  return layers.reduce<Layer[][]>((groups, layer) => {
-    const joined = groups.filter((group) => group.some((other) => isOverlapping(layer, other)));
-    return [...groups.filter((group) => !joined.includes(group)), [...joined.flat(), layer]];
-  }, []);
+  let groups: Layer[][] = [];
+  for (const layer of layers) {
+    const overlapped = groups.filter((group) => group.some((other) => isOverlapping(layer, other)));
+    const others = groups.filter((group) => !overlapped.includes(group));
+    groups = [...others, [...overlapped.flat(), layer]];
+  }
+  return groups;
 }
 
 function expandFrame(frame: Frame): Frame {

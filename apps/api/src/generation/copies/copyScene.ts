@@ -27,7 +27,7 @@ type SceneTask = {
 
 type OwnChoices = { ownTexts: SlotTexts; brandStyle: BrandOverlayStyle | undefined };
 
-/** A text without a place is worse than any number of faults in the texts that have one. */
+/** A text without a layer is worse than any number of faults in the texts that have one. */
 const MISSING_TEXT_FAULT_COUNT = 1000;
 
 function listMissingSlots({ document }: ComposedPoster, ownTexts: SlotTexts): string[] {
@@ -61,7 +61,7 @@ async function selectLayoutId(
   return best.layoutId;
 }
 
-/** Returns the layers that the owner added, and their texts that `target` has no place for. */
+/** Returns the layers that the owner added, and their texts that `target` has no layer for. */
 function listAddedLayers(
   layers: Layer[],
   base: ComposedPoster,

@@ -66,11 +66,8 @@ function isEverySample(
   return sample(middleLine).every(predicate) && sample(frame).every(predicate);
 }
 
-/** Returns the scales at which every text and QR code of `group` stays readable. A QR code keeps its size. */
+/** Returns the scales at which every text of `group` stays readable. A QR code keeps its size. */
 function listScales(group: Layer[]): number[] {
-  if (group.some(({ kind }) => kind === 'qrCode')) {
-    return [1];
-  }
   if (group.some(({ kind }) => !SCALABLE_KINDS.includes(kind))) {
     return [1];
   }

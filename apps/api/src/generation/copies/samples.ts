@@ -30,7 +30,7 @@ function toWording(copy: Copy): Wording {
   return { copy, factFields: listCopyFields(copy), extraOffers: [], notes: [] };
 }
 
-/** A flow layout needs a hero, and has no place for a frame or a photo slot. */
+/** A flow layout needs a hero, and cannot show a frame or a photo. */
 function listLayoutIds({ artworkSet: { layoutId, slots } }: PosterStyle): Sample['layoutIds'] {
   const fallbackIds = slots.hero && !slots.frame && !slots.photo ? FLOW_LAYOUT_IDS : [];
   return [layoutId, ...fallbackIds.filter((id) => id !== layoutId)];

@@ -78,7 +78,10 @@ export function mapSlotTexts(
 
 export function getSlotTexts(wording: Wording): SlotTexts {
   const texts: SlotTexts = {};
-  mapSlotTexts(wording, (slot, text) => (texts[slot] = text));
+  mapSlotTexts(wording, (slot, text) => {
+    texts[slot] = text;
+    return text;
+  });
   return texts;
 }
 

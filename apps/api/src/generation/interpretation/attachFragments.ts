@@ -14,14 +14,17 @@ const MAX_PURPOSE_WORD_COUNT = 5;
 /** True for "booking", "for emergency tickets" and "site visit ke liye" before a phone number. */
 function isContactPurpose(tokens: Token[], remark: Phrase, contact: Span): boolean {
   const span = locatePhrase(tokens, remark);
+  if (span?.end !== contact.start) {
+    return false;
+  }
+  const previous = tokens[span.start - 1];
   const isPurpose =
-    (countWords(remark) === 1 && !hasClass(tokens[Number(span?.start) - 1], 'currency')) ||
+    (countWords(remark) === 1 && !hasClass(previous, 'currency')) ||
     hasClass(remark[0], 'call', 'whatsapp') ||
-    (remark[0]?.key === 'for' && tokens[Number(span?.start) - 1]?.kind === 'break') ||
+    (remark[0]?.key === 'for' && previous?.kind === 'break') ||
     hasClass(remark.at(-1), 'purpose') ||
     tokens[contact.start - 1]?.key === 'to';
   return (
-    span?.end === contact.start &&
     isPurpose &&
     countWords(remark) <= MAX_PURPOSE_WORD_COUNT &&
     !remark.some((word) => hasClass(word, 'restriction'))

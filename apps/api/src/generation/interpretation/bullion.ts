@@ -1,7 +1,7 @@
 import type { Lexicon } from './lexicon';
 import { hasTopic, type Token } from './tokens';
 
-const METAL_IDS = ['gold', 'silver'];
+export const METAL_IDS = ['gold', 'silver'];
 
 /** Reduces "gold rate" and "सोने" to the metal's name, since the headline already says "rate". */
 export function normalizeMetalNames({ vocabularies }: Lexicon, tokens: Token[]): void {

@@ -7,6 +7,8 @@ import {
   hasTopic,
   isClauseEdge,
   isContent,
+  isContentWord,
+  isMeridiem,
   isUnknownWord,
   type Token,
 } from './tokens';
@@ -17,10 +19,6 @@ type BreakRule = (tokens: Token[], index: number) => boolean;
 /** In tokens: "all our dear customers". */
 const MAX_ADDRESS_LENGTH = 4;
 const MAX_REQUEST_LENGTH = 5;
-
-function isContentWord(token: Token | undefined): boolean {
-  return token?.kind === 'word' && isContent(token);
-}
 
 /** "Must have a bike", "freshers can apply", "Team Sharma Sweets". */
 function isOpeningWord(tokens: Token[], index: number): boolean {
@@ -88,7 +86,7 @@ function startsAudience(tokens: Token[], index: number): boolean {
 function startsClosedDay(tokens: Token[], index: number): boolean {
   const previous = tokens[index - 1];
   return (
-    (/^[ap]m$/.test(previous?.key ?? '') || previous?.kind === 'number') &&
+    (isMeridiem(previous) || previous?.kind === 'number') &&
     hasId(tokens[index], 'calendar', WEEKDAYS) &&
     hasTopic(tokens[index + 1], 'closed') &&
     tokens.slice(0, index).some((token) => hasTopic(token, 'timings') || hasClass(token, 'open'))

@@ -21,18 +21,16 @@ function isPartialClosure(tokens: Token[], schedules: Schedule[]): boolean {
     (token) => token.kind !== 'break',
   );
   const before = tokens.slice(start, Math.max(index, 0)).filter((token) => !token.isUsed);
-  const isPersonal = before.some(
+  const isAboutPerson = before.some(
     (token) => hasClass(token, 'titleBefore') || hasTag(token, 'role'),
   );
   const isAboutBusiness = before.some((token) => hasClass(token, 'business', 'reason'));
   const hasClosingTime =
     schedules.some(({ entries }) => entries.some(({ kind }) => kind === 'time')) &&
     !tokens.some((token) => hasClass(token, 'open'));
-  return (
-    hasClosingTime ||
-    (!isAboutBusiness &&
-      (isPersonal || before.filter(isUnknownWord).length > MAX_BUSINESS_NAME_LENGTH))
-  );
+  const hasOtherSubject =
+    isAboutPerson || before.filter(isUnknownWord).length > MAX_BUSINESS_NAME_LENGTH;
+  return hasClosingTime || (hasOtherSubject && !isAboutBusiness);
 }
 
 /** Returns the schedule beside the last word "open", if that follows the word "closed". */
@@ -68,8 +66,8 @@ function isClosedPeriod(tokens: Token[], { start, end }: Schedule): boolean {
 }
 
 /**
- * True if at most one period is beside the word "closed". Any other closure keeps its sentences,
- * because a date could attach to the wrong statement.
+ * True if one period is beside the word "closed", or the prompt has no date. Any other closure keeps
+ * its sentences, because a date could attach to the wrong statement.
  */
 export function isSimpleClosure(tokens: Token[], schedules: Schedule[]): boolean {
   const reopening = findReopening(tokens, schedules);
@@ -103,5 +101,7 @@ export function takeClosedBusiness(tokens: Token[]): void {
       hasClass(tokens[position - 1], 'reason', 'connector') &&
       tokens[position + 1]?.isUsed === true,
   );
-  markUsed(tokens, { start: Math.max(index, 0), end: index + 1 });
+  if (index >= 0) {
+    markUsed(tokens, { start: index, end: index + 1 });
+  }
 }

@@ -70,3 +70,10 @@ export function takeDeceasedName(tokens: Token[]): string | null {
   }
   return joinTokens(tokens.slice(name.start, name.end));
 }
+
+/** A tribute on an occasion, such as Gandhi Jayanti, is a greeting and no bereavement. */
+export function isMourning(tokens: Token[], hasOccasion: boolean): boolean {
+  return tokens.some(
+    (token) => hasTopic(token, 'condolence') || (!hasOccasion && hasClass(token, 'tribute')),
+  );
+}

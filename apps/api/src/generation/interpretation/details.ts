@@ -1,19 +1,10 @@
+import { findJobs, findSeries, NO_ITEMS } from './itemLists';
 import type { OwnerLine } from './ownerLines';
-import { countWords, trimPhrase, type Remainder } from './remainders';
+import { trimPhrase, type Remainder } from './remainders';
 import { splitDetails } from './splitDetails';
-import {
-  findTag,
-  hasClass,
-  hasLeadingClass,
-  hasTag,
-  hasTrailingClass,
-  isContent,
-  listSpans,
-  type Phrase,
-  type Token,
-} from './tokens';
+import { findSubject, findTerm } from './subject';
+import { hasClass, hasTag, isMeridiem, type Phrase, type Token } from './tokens';
 import { getSubjectKind, isStatement, isWish, type PosterTopic } from './topics';
-import type { TermKind } from './vocabularySchema';
 
 export type Details = {
   /** The goods, job or event that the poster is about. */
@@ -27,67 +18,16 @@ export type Details = {
   message: OwnerLine[];
 };
 
-/** `sources` are the phrases that `items` were taken from. */
-type ItemList = { items: Phrase[]; sources: Phrase[] };
-
-const NO_ITEMS: ItemList = { items: [], sources: [] };
-const MAX_SUBJECT_WORD_COUNT = 8;
-const MAX_ITEM_WORD_COUNT = 3;
-const MIN_ITEM_COUNT = 3;
-
 function isVenue(phrase: Phrase): boolean {
-  const isPlace =
+  const isAddress =
     hasClass(phrase[0], 'venue') ||
     phrase[0]?.key === 'in' ||
     phrase.some((word) => hasClass(word, 'place'));
   const namesEvent = phrase.some(
     (word, index) => hasTag(word, 'event') && !hasClass(phrase[index + 1], 'place'),
   );
-  const hasTime = phrase.some(({ key }) => /^[ap]m$/.test(key));
-  return isPlace && phrase.length > 1 && !namesEvent && !hasTime;
-}
-
-function isItem(phrase: Phrase): boolean {
-  const isPlain = !phrase.some(
-    (word) => hasTag(word, 'perk') || hasClass(word, 'preposition', 'postposition', 'place'),
-  );
-  return isPlain && countWords(phrase) <= MAX_ITEM_WORD_COUNT;
-}
-
-function splitAtAnd(phrase: Phrase): Phrase[] {
-  return listSpans(phrase, (word) => !hasClass(word, 'and')).map(({ start, end }) =>
-    phrase.slice(start, end),
-  );
-}
-
-function findJobs(phrases: Phrase[]): ItemList {
-  const isJob = (phrase: Phrase): boolean =>
-    phrase.some((word) => hasTag(word, 'role')) && countWords(phrase) <= MAX_ITEM_WORD_COUNT + 1;
-  const jobs = phrases.filter(isJob);
-  return jobs.length > 1
-    ? { items: jobs.map((job) => job.slice(job.findIndex(isContent))), sources: jobs }
-    : NO_ITEMS;
-}
-
-/** Returns the first series of short phrases. Its last may be "idli and dosa". */
-function findSeries(remainders: Remainder[]): ItemList {
-  const isListed = ({ words }: Remainder): boolean => splitAtAnd(words).every(isItem);
-  const series: Phrase[][] = [];
-  for (const remainder of remainders) {
-    if (!remainder.continuesSeries || !isListed(remainder)) {
-      series.push([]);
-    }
-    if (isListed(remainder)) {
-      series.at(-1)?.push(remainder.words);
-    }
-  }
-  const sources = series.find(
-    (phrases) => phrases.length > 1 && phrases.flatMap(splitAtAnd).length >= MIN_ITEM_COUNT,
-  );
-  const hasGoods = sources?.some((phrase) => phrase.some((word) => hasTag(word, 'product')));
-  return sources && (hasGoods || sources.length >= MIN_ITEM_COUNT)
-    ? { items: sources.flatMap(splitAtAnd), sources }
-    : NO_ITEMS;
+  const hasTime = phrase.some(isMeridiem);
+  return isAddress && phrase.length > 1 && !namesEvent && !hasTime;
 }
 
 /** Keeps "topics are science, commerce and law" together, which its commas had split. */
@@ -120,50 +60,27 @@ function rejoinSeries(remainders: Remainder[]): Phrase[] {
   return phrases;
 }
 
-/** False for "भाड़े पर भी मिलेगा", which adds to goods that another phrase names. */
-function isListing(phrase: Phrase): boolean {
-  return (
-    phrase.some((word) => hasClass(word, 'listing')) && !hasTrailingClass(phrase[0], 'listing')
-  );
-}
-
-/** Returns the goods, job or event of a long phrase, if it names only one: "suit stitching". */
-export function findTerm(phrase: Phrase, kind: TermKind): Phrase {
-  const spans = listSpans(phrase, (word) => hasTag(word, kind) && !hasTag(word, 'topic'));
-  const words = spans.length === 1 ? phrase.slice(spans[0]?.start, spans[0]?.end) : [];
-  const isCounted = phrase[Number(spans[0]?.start) - 1]?.kind === 'number' && kind === 'product';
-  return !isCounted && (words.length > 1 || findTag(words[0], kind)?.isName) ? words : [];
-}
-
-function findSubject(
-  phrases: Phrase[],
+/** Returns details without a list or a venue, for a poster that shows the owner's phrases whole. */
+function keepAsRemarks(
+  remainders: Remainder[],
   topic: PosterTopic,
-  needsTerm: boolean,
-): Phrase | undefined {
-  const candidates = phrases.filter(
-    (phrase) =>
-      countWords(phrase) <= MAX_SUBJECT_WORD_COUNT &&
-      !(
-        hasClass(phrase[0], 'only') &&
-        (phrase !== phrases[0] || hasClass(phrase[1], 'preposition'))
-      ) &&
-      !(hasClass(phrase[0], 'valid') && phrase[1]?.key === 'at') &&
-      !phrase.some((word) => hasTag(word, 'perk') || hasClass(word, 'restriction')),
-  );
-  const [first] = candidates;
-  const isFirstPlain =
-    first !== undefined && first === phrases[0] && !hasLeadingClass(first[0], 'connector');
-  // The goods come first, and later ones are extras: "PG for girls, with food".
-  const isFirstGoods = isFirstPlain && getSubjectKind(topic) === 'product';
-  return (
-    candidates.find(isListing) ??
-    candidates.find(
-      (phrase) =>
-        (phrase === first || !isFirstGoods || phrase[0]?.key === 'on') &&
-        phrase.some((word) => hasTag(word, getSubjectKind(topic))),
-    ) ??
-    (isFirstPlain && !needsTerm ? first : undefined)
-  );
+  isOneSentence: boolean,
+): Details {
+  const remarks = rejoinSeries(remainders);
+  const isMessage =
+    isOneSentence || (isStatement(topic) && topic !== 'quote' && remarks.length > 1);
+  const hasSubject = isOneSentence && !isStatement(topic) && !isWish(topic);
+  return {
+    subject: hasSubject ? findTerm(remarks.flat(), getSubjectKind(topic)) : [],
+    venue: [],
+    items: [],
+    remarks,
+    message: (isMessage ? remarks : []).map((words, index) => ({
+      words,
+      role: 'body',
+      continuesSentence: isOneSentence && index > 0,
+    })),
+  };
 }
 
 /**
@@ -177,21 +94,7 @@ export function classifyDetails(
 ): Details {
   const isOneSentence = remainders.some(({ continuesSentence }) => continuesSentence);
   if (isOneSentence || isStatement(topic) || isWish(topic) || topic === 'closed') {
-    const remarks = rejoinSeries(remainders);
-    const isMessage =
-      isOneSentence || (isStatement(topic) && topic !== 'quote' && remarks.length > 1);
-    const hasSubject = isOneSentence && !isStatement(topic) && !isWish(topic);
-    return {
-      subject: hasSubject ? findTerm(remarks.flat(), getSubjectKind(topic)) : [],
-      venue: [],
-      items: [],
-      remarks,
-      message: (isMessage ? remarks : []).map((words, index) => ({
-        words,
-        role: 'body',
-        continuesSentence: isOneSentence && index > 0,
-      })),
-    };
+    return keepAsRemarks(remainders, topic, isOneSentence);
   }
   const hasVenue = topic === 'event' || topic === 'opening';
   const series = hasVenue || topic === 'hiring' ? NO_ITEMS : findSeries(remainders);
@@ -201,13 +104,13 @@ export function classifyDetails(
   ).flatMap((phrase) => splitDetails(phrase, topic));
   const { items, sources } = topic === 'hiring' ? findJobs(phrases) : series;
   const venue = hasVenue ? phrases.find(isVenue) : undefined;
-  const unplaced = phrases.filter((phrase) => phrase !== venue && !sources.includes(phrase));
-  const subject = findSubject(unplaced, topic, needsTerm || items.length > 0);
+  const unassigned = phrases.filter((phrase) => phrase !== venue && !sources.includes(phrase));
+  const subject = findSubject(unassigned, topic, needsTerm || items.length > 0);
   return {
     subject: trimPhrase(subject ?? [], true, false),
     venue: trimPhrase(venue?.slice(hasClass(venue[0], 'venue') ? 1 : 0) ?? [], false, false),
     items,
-    remarks: unplaced.filter((phrase) => phrase !== subject),
+    remarks: unassigned.filter((phrase) => phrase !== subject),
     message: [],
   };
 }

@@ -16,6 +16,7 @@ import { isWish, type PosterTopic } from './topics';
 import { isLatin } from './wordIndex';
 
 const MAX_LABEL_WORD_COUNT = 4;
+const MAX_LEADING_PHRASE_WORD_COUNT = 8;
 
 /** Returns the span of `phrase` in `tokens`, with the connectors that were trimmed from its ends. */
 export function locatePhrase(tokens: Token[], phrase: Phrase): Span | undefined {
@@ -29,7 +30,7 @@ export function locatePhrase(tokens: Token[], phrase: Phrase): Span | undefined 
 }
 
 /** True for "free delivery", "room provided" and "with dinner", which need no neighbour. */
-export function isSelfContained(phrase: Phrase): boolean {
+function isSelfContained(phrase: Phrase): boolean {
   return (
     hasLeadingClass(phrase[0], 'preposition', 'negation', 'clauseStart') ||
     hasClass(phrase.at(-1), 'clauseEnd', 'free') ||
@@ -46,19 +47,25 @@ function leadsToNext(phrase: Phrase): boolean {
   );
 }
 
+function canBeLabel(remark: Phrase): boolean {
+  if (leadsToNext(remark)) {
+    return countWords(remark) <= MAX_LEADING_PHRASE_WORD_COUNT;
+  }
+  return (
+    countWords(remark) <= MAX_LABEL_WORD_COUNT &&
+    remark.at(-1)?.kind !== 'number' &&
+    !isSelfContained(remark)
+  );
+}
+
 /** Returns the remark that ends where `span` starts, if it says what `span` applies to. */
 export function findLabel(tokens: Token[], remarks: Phrase[], span: Span): Phrase | undefined {
-  return remarks.find((remark) => {
-    return (
-      locatePhrase(tokens, remark)?.end === span.start &&
-      !hasClass(tokens[span.start - 1], 'clauseEnd') &&
-      (leadsToNext(remark)
-        ? countWords(remark) <= 2 * MAX_LABEL_WORD_COUNT
-        : countWords(remark) <= MAX_LABEL_WORD_COUNT &&
-          remark.at(-1)?.kind !== 'number' &&
-          !isSelfContained(remark))
-    );
-  });
+  if (hasClass(tokens[span.start - 1], 'clauseEnd')) {
+    return undefined;
+  }
+  return remarks.find(
+    (remark) => locatePhrase(tokens, remark)?.end === span.start && canBeLabel(remark),
+  );
 }
 
 /** Returns the words after `span` that complete it: an ending, one word, or the scope of a discount. */

@@ -48,7 +48,7 @@ export function resolveLatinHomographs(
 }
 
 /** Returns how many words of `tokens` are of `language` and not also English. */
-function countWords(tokens: Token[], language: LanguageCode): number {
+function countLanguageWords(tokens: Token[], language: LanguageCode): number {
   return tokens.filter(
     ({ tags }) =>
       tags.some((tag) => tag.language === language) && !tags.some((tag) => tag.language === 'en'),
@@ -63,7 +63,8 @@ export function removeUnlikelyLanguages(tokens: Token[], posterLanguage?: Langua
   const counts = new Map(
     LANGUAGE_CODES.map((language) => [
       language,
-      countWords(tokens, language) + (language === posterLanguage ? POSTER_LANGUAGE_WEIGHT : 0),
+      countLanguageWords(tokens, language) +
+        (language === posterLanguage ? POSTER_LANGUAGE_WEIGHT : 0),
     ]),
   );
   const maxCount = Math.max(

@@ -5,27 +5,36 @@ import { assignRemainders, type Assignment } from './assignRemainders';
 import { attachFragments } from './attachFragments';
 import { normalizeMetalNames } from './bullion';
 import { insertClauseBreaks } from './clauseBreaks';
-import { takeDeceasedName } from './condolence';
 import { isSimpleClosure, takeReopening } from './closure';
+import { isMourning, takeDeceasedName } from './condolence';
 import { takeContacts, type Contact } from './contacts';
-import { takeCues, takeSaleTitle } from './cues';
+import { takeCues } from './cues';
 import { takeDeals } from './deals';
-import { detectTopic, isMourning, type Evidence } from './detectTopic';
+import { detectPurpose } from './detectPurpose';
 import { listDroppedWords } from './droppedWords';
 import { findFigures, type Figure } from './figures';
 import { listHeroIds } from './heroes';
-import { takeInstructions, takeStrayInstructions } from './instructions';
+import { takeInstructions } from './instructions';
 import type { Lexicon } from './lexicon';
 import { keepMainSchedules } from './mainSchedules';
-import { findOccasionByDate, findOccasionHint, findOccasionId } from './occasions';
+import { findOccasionByDate, untagPricedOccasions } from './occasions';
 import { takeFigures } from './offers';
 import { listOwnerLines, type OwnerLine } from './ownerLines';
+import { takePersonName } from './personName';
 import { readTokens } from './readTokens';
+import { takeSaleTitle } from './saleTitle';
 import { takeSchedules, type Schedule } from './schedules';
 import { takeSender } from './sender';
+import { takeStrayInstructions } from './strayInstructions';
 import { findTag, hasClass, hasTopic, markUsed, type Phrase, type Token } from './tokens';
-import { CONTENT_TYPES_BY_TOPIC, isStatement, isWish, type PosterTopic } from './topics';
-import { takePersonName, takePleasantries, takeYearCount } from './wishes';
+import {
+  CONTENT_TYPES_BY_TOPIC,
+  isPersonal,
+  isStatement,
+  isWish,
+  type PosterTopic,
+} from './topics';
+import { takePleasantries, takeYearCount } from './wishes';
 
 export type Interpretation = Assignment & {
   topic: PosterTopic;
@@ -61,13 +70,11 @@ export type Interpretation = Assignment & {
   yearCount: string | null;
 };
 
-const PERSONAL_TOPICS: PosterTopic[] = ['birthday', 'anniversary', 'congratulations'];
-
 function takeName(lexicon: Lexicon, tokens: Token[], topic: PosterTopic): string | null {
   if (topic === 'condolence') {
     return takeDeceasedName(tokens);
   }
-  return PERSONAL_TOPICS.includes(topic) ? takePersonName(lexicon, tokens) : null;
+  return isPersonal(topic) ? takePersonName(lexicon, tokens) : null;
 }
 
 function takeQuotes(tokens: Token[]): string[] {
@@ -80,31 +87,19 @@ function takeQuotes(tokens: Token[]): string[] {
   });
 }
 
-/** Pongal is also a dish: "idli 30 pongal 40". */
-function untagPricedOccasions(tokens: Token[], figures: Figure[]): void {
-  const prices = figures.filter(({ role }) => role === 'price');
-  for (const { start } of prices.slice(1)) {
-    const token = tokens[start - 1];
-    if (token) {
-      token.tags = token.tags.filter(({ section }) => section !== 'occasion');
-    }
-  }
-}
-
-function detectPurpose(
-  lexicon: Lexicon,
-  prompt: string,
-  language: LanguageCode,
-  evidence: Omit<Evidence, 'hasOccasion'>,
-): Pick<Interpretation, 'topic' | 'occasionId'> {
-  const namedId = findOccasionId(lexicon, evidence.tokens, language);
-  const topic = detectTopic({ ...evidence, hasOccasion: namedId !== null });
-  if (namedId !== null || (topic !== 'greeting' && topic !== 'showcase')) {
-    const isPersonal = PERSONAL_TOPICS.includes(topic) || topic === 'condolence';
-    return { topic, occasionId: isPersonal ? null : namedId };
-  }
-  const occasionId = findOccasionHint(lexicon, prompt, evidence.tokens, language);
-  return { topic: detectTopic({ ...evidence, hasOccasion: occasionId !== null }), occasionId };
+function mentionsSale(
+  tokens: Token[],
+  figures: Figure[],
+  { deals, conditions }: Assignment,
+): boolean {
+  const hasDiscount = figures.some(
+    ({ role, isConditional }) => role === 'discount' && !isConditional,
+  );
+  const hasConditionalSaving = conditions.some(({ words }) =>
+    words.some((word) => hasClass(word, 'free', 'off', 'saving')),
+  );
+  const hasCue = tokens.some((token) => hasTopic(token, 'offer'));
+  return deals.length > 0 || hasDiscount || hasConditionalSaving || hasCue;
 }
 
 /**
@@ -167,6 +162,13 @@ export function interpretPrompt(
   const hasDeath =
     CONTENT_TYPES_BY_TOPIC[topic] === 'notice' && isMourning(tokens, purpose.occasionId !== null);
 
+  const ownerLines = listOwnerLines(uncutTokens, figures);
+  const statedIndexes = uncutTokens.flatMap(({ isUsed }, index) => (isUsed ? [] : index));
+  // These dates count as shown even if `details` omits them: the "today" of "today's special".
+  const impliedSchedules = allSchedules.filter(
+    ({ start }) => start <= 1 || tokens[start - 1]?.isUsed || reopening?.start === start,
+  );
+
   return {
     ...details,
     topic,
@@ -186,24 +188,13 @@ export function interpretPrompt(
       .map(({ key }) => key),
     offers: [...details.offers, ...quotedFigures.map((figure) => ({ ...figure, label: [] }))],
     remarks: sender.length > 0 ? [...details.remarks, sender] : details.remarks,
-    isSale:
-      deals.length > 0 ||
-      details.conditions.some(({ words }) =>
-        words.some((word) => hasClass(word, 'free', 'off', 'saving')),
-      ) ||
-      figures.some(({ role, isConditional }) => role === 'discount' && !isConditional) ||
-      statedTokens.some((token) => hasTopic(token, 'offer')),
+    isSale: mentionsSale(statedTokens, figures, details),
     saleTitle,
-    ownerLines: listOwnerLines(uncutTokens, figures),
-    droppedWords: listDroppedWords(
-      tokens,
-      uncutTokens.flatMap(({ isUsed }, index) => (isUsed ? [] : index)),
-      details,
-      allSchedules.filter(
-        ({ start }) => start <= 1 || tokens[start - 1]?.isUsed || reopening?.start === start,
-      ),
-      [saleTitle, details.subjectPredicate],
-    ),
+    ownerLines,
+    droppedWords: listDroppedWords(tokens, statedIndexes, details, impliedSchedules, [
+      saleTitle,
+      details.subjectPredicate,
+    ]),
     calendarIds: statedTokens.flatMap((token) => findTag(token, 'calendar')?.id ?? []),
     reopening: reopening ?? null,
     quotes,

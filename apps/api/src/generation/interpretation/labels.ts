@@ -6,10 +6,11 @@ import { hasClass, hasTag, type Phrase } from './tokens';
 type Labelled = Pick<Offer, 'start' | 'end' | 'role' | 'label'>;
 
 const MAX_LABEL_WORD_COUNT = 9;
+const MAX_PRICE_NAME_WORD_COUNT = 3;
 
 function isPriceName(phrase: Phrase): boolean {
   return (
-    countWords(phrase) <= 3 &&
+    countWords(phrase) <= MAX_PRICE_NAME_WORD_COUNT &&
     phrase.some((word) => hasClass(word, 'price')) &&
     !phrase.some((word) => hasTag(word, 'product'))
   );
@@ -56,13 +57,13 @@ function needsLabel(
     namesProduct(remainder) ||
     remainder.words[0]?.key === 'on' ||
     hasClass(remainder.words.at(-1), 'postposition');
-  const hasRival = [...neighbours].some(
+  const hasOtherLabel = [...neighbours].some(
     ([other, otherLabel]) =>
       other !== offer &&
       (other.role === offer.role || (isGoods(offer, label) && isGoods(other, otherLabel))),
   );
   if (offer.role === 'price') {
-    return hasRival || (isPriceName(label.words) && label.end === offer.start);
+    return hasOtherLabel || (isPriceName(label.words) && label.end === offer.start);
   }
   const isRestriction =
     hasClass(label.words[0], 'preposition') &&
@@ -70,7 +71,7 @@ function needsLabel(
     !label.words.some((word) => hasClass(word, 'all'));
   const isAudience =
     label.end === offer.start && hasClass(label.words.at(-1), 'relation') && !namesProduct(label);
-  return hasRival || ((isRestriction || isAudience) && offerCount > 1);
+  return hasOtherLabel || ((isRestriction || isAudience) && offerCount > 1);
 }
 
 /** Returns the remainder that tells each of `offers` from the others, where one is needed. */

@@ -1,13 +1,14 @@
 import { isClosureDate } from './closure';
 import { releaseSchedule, type Schedule } from './schedules';
 import {
-  hasClass,
+  findContentBefore,
+  findContentFrom,
   hasLeadingClass,
   hasTag,
   hasTopic,
   hasTrailingClass,
   isAvailable,
-  isContent,
+  isContentWord,
   isUnknownWord,
   type Token,
 } from './tokens';
@@ -45,8 +46,7 @@ function limitsNextPhrase(tokens: Token[], { start, end, bound, words }: Schedul
     isTrailing &&
     start > 0 &&
     isAvailable(next) &&
-    next.kind === 'word' &&
-    isContent(next) &&
+    isContentWord(next) &&
     !hasTag(next, 'topic', 'product')
   );
 }
@@ -58,9 +58,7 @@ function belongsToPhrase(
   isFirst: boolean,
   topic: PosterTopic,
 ): boolean {
-  const label = tokens
-    .slice(0, schedule.start)
-    .findLast((token) => token.kind === 'break' || isContent(token));
+  const label = findContentBefore(tokens, schedule.start);
   if (!isAvailable(label) || label.kind !== 'word') {
     return false;
   }
@@ -78,9 +76,8 @@ function belongsToPhrase(
 
 /** True for "except Sunday", "after 9 pm", "2nd Saturday" and "रविवार को भी". */
 function isQualified(tokens: Token[], { start, end, words }: Schedule): boolean {
-  const isWordOrBreak = (token: Token): boolean => token.kind === 'break' || isContent(token);
-  const previous = tokens.slice(0, start).findLast(isWordOrBreak);
-  const next = tokens.slice(end).find(isWordOrBreak);
+  const previous = findContentBefore(tokens, start);
+  const next = findContentFrom(tokens, end);
   return (
     words.some(({ key }) => key === 'before') ||
     (isAvailable(previous) &&
@@ -90,31 +87,40 @@ function isQualified(tokens: Token[], { start, end, words }: Schedule): boolean 
   );
 }
 
+/** True for the dates of "Tuesday holiday" and "रात 9 बजे तक खुला". */
+function datesOpeningHours(tokens: Token[], { start, end }: Schedule): boolean {
+  const [previous, next] = [tokens[start - 1], tokens[end]];
+  return hasTrailingClass(next, 'open') || hasTopic(previous, 'closed') || hasTopic(next, 'closed');
+}
+
 /** Returns the poster's own dates. The others return to the owner's phrases. */
 export function keepMainSchedules(
   tokens: Token[],
   schedules: Schedule[],
   topic: PosterTopic,
 ): Schedule[] {
-  const hasNoDate = isStatement(topic) || topic === 'goodMorning' || topic === 'goodNight';
+  const hasNoDateField = isStatement(topic) || topic === 'goodMorning' || topic === 'goodNight';
+
+  function staysInPhrase(schedule: Schedule, index: number): boolean {
+    const isAdverb = isLoneDay(schedule, ['today']) && isInsidePhrase(tokens, schedule);
+    if (hasNoDateField || isAdverb || isQualified(tokens, schedule)) {
+      return true;
+    }
+    if (topic === 'closed') {
+      return !isClosureDate(tokens, schedules, schedule);
+    }
+    return (
+      datesOpeningHours(tokens, schedule) ||
+      limitsNextPhrase(tokens, schedule) ||
+      belongsToPhrase(tokens, schedule, index === 0, topic)
+    );
+  }
+
   const informative = schedules.filter(
     (schedule, index) =>
       !isRedundant(schedule, schedules[index - 1], topic) || isInsidePhrase(tokens, schedule),
   );
-  const released = informative.filter(
-    (schedule, index) =>
-      hasNoDate ||
-      (isLoneDay(schedule, ['today']) && isInsidePhrase(tokens, schedule)) ||
-      isQualified(tokens, schedule) ||
-      (topic === 'closed'
-        ? !isClosureDate(tokens, schedules, schedule)
-        : hasTrailingClass(tokens[schedule.end], 'open') ||
-          limitsNextPhrase(tokens, schedule) ||
-          [tokens[schedule.start - 1], tokens[schedule.end]].some((word) =>
-            hasTopic(word, 'closed'),
-          ) ||
-          belongsToPhrase(tokens, schedule, index === 0, topic)),
-  );
+  const released = informative.filter(staysInPhrase);
   released.forEach(releaseSchedule);
   return informative.filter((schedule) => !released.includes(schedule));
 }

@@ -8,6 +8,7 @@ import {
   isAvailable,
   isContent,
   isDash,
+  isMeridiem,
   type Span,
   type Token,
 } from './tokens';
@@ -28,6 +29,11 @@ export type Moment = Span & {
   modifier?: string;
   hasOClock?: boolean;
 };
+
+export const MAX_DAY_OF_MONTH = 31;
+export const MAX_CLOCK_HOUR = 12;
+const MAX_HOUR_OF_DAY = 24;
+const MAX_YEAR = 2049;
 
 function findCalendarId(token: Token | undefined, ids: readonly string[]): string | undefined {
   return isAvailable(token)
@@ -56,7 +62,7 @@ export function readDigits(tokens: Token[], index: number, maximum: number): str
 }
 
 function readMeridiem(token: Token | undefined): string | undefined {
-  return token && /^[ap]m$/.test(token.key) ? token.key.toUpperCase() : undefined;
+  return token && isMeridiem(token) ? token.key.toUpperCase() : undefined;
 }
 
 function readTime(tokens: Token[], start: number): Moment | undefined {
@@ -67,7 +73,7 @@ function readTime(tokens: Token[], start: number): Moment | undefined {
   const isOrdinal = hasClass(next, 'ordinal') && hasTag(tokens[index + 2], 'topic', 'occasion');
   const hasOClock = hasClass(next, 'oClock') && !isOrdinal;
   const spokenHour = hasOClock ? findTag(tokens[index], 'number')?.id : undefined;
-  const digits = spokenHour ?? readDigits(tokens, index, 24);
+  const digits = spokenHour ?? readDigits(tokens, index, MAX_HOUR_OF_DAY);
   const meridiem = readMeridiem(next);
   const isNoon = next?.key === 'noon';
   if (digits === undefined || findCalendarId(next, MONTHS)) {
@@ -109,11 +115,11 @@ function readOrdinalDay(tokens: Token[], start: number, digits: string): Moment 
   }
   if (!hasLeadingClass(tokens[start + 1], 'ordinal')) {
     // "10vi ke liye" is a school class.
-    return hasClass(next, 'purpose') &&
+    const isSchoolClass =
+      hasClass(next, 'purpose') &&
       !hasClass(previous, 'until', 'from') &&
-      isShortOrdinal(tokens[end - 1])
-      ? undefined
-      : { kind: 'day', start, end, digits };
+      isShortOrdinal(tokens[end - 1]);
+    return isSchoolClass ? undefined : { kind: 'day', start, end, digits };
   }
   const isDated =
     hasClass(previous, 'until', 'from') || previous?.key === 'on' || hasTag(previous, 'calendar');
@@ -125,7 +131,7 @@ function readOrdinalDay(tokens: Token[], start: number, digits: string): Moment 
 function readDate(tokens: Token[], start: number): Moment | undefined {
   const leadingMonthId = findCalendarId(tokens[start], MONTHS);
   const digitsIndex = leadingMonthId ? start + 1 : start;
-  const digits = readDigits(tokens, digitsIndex, 31);
+  const digits = readDigits(tokens, digitsIndex, MAX_DAY_OF_MONTH);
   if (digits === undefined || readTime(tokens, digitsIndex)) {
     return undefined;
   }
@@ -136,7 +142,7 @@ function readDate(tokens: Token[], start: number): Moment | undefined {
     return readOrdinalDay(tokens, start, digits);
   }
   const end = leadingMonthId ? afterDay : monthIndex + 1;
-  const year = readDigits(tokens, end, 2049)?.match(/^20[2-4]\d$/)?.[0];
+  const year = readDigits(tokens, end, MAX_YEAR)?.match(/^20[2-4]\d$/)?.[0];
   return { kind: 'day', start, end: year ? end + 1 : end, digits, monthId, year };
 }
 
@@ -191,7 +197,7 @@ export function readBareMoment(
   index: number,
   kind: Moment['kind'],
 ): Moment | undefined {
-  const digits = readDigits(tokens, index, kind === 'day' ? 31 : 12);
+  const digits = readDigits(tokens, index, kind === 'day' ? MAX_DAY_OF_MONTH : MAX_CLOCK_HOUR);
   const end = skipOrdinal(tokens, index + 1);
   return digits === undefined ? undefined : { kind, start: index, end, digits };
 }

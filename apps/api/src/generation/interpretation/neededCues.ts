@@ -8,6 +8,7 @@ import {
   hasTrailingClass,
   isAvailable,
   isContent,
+  isContentWord,
   isUnknownWord,
   type Span,
   type Token,
@@ -107,8 +108,7 @@ function governsUnknownJob(tokens: Token[], { start }: Span, topic: PosterTopic)
 
 /** True for the "registration" of "GST registration PAN card": one weak cue between two words. */
 function isInsideList(tokens: Token[], { start, end }: Span, topic: PosterTopic): boolean {
-  const isWord = (token: Token | undefined): boolean =>
-    isAvailable(token) && token.kind === 'word' && isContent(token);
+  const isWord = (token: Token | undefined): boolean => isAvailable(token) && isContentWord(token);
   const cue = tokens[start];
   return (
     (topic === 'event' || topic === 'admission') &&

@@ -1,5 +1,6 @@
 import type { LanguageCode } from '@toran/design';
 import type { CatalogOccasion } from '../../catalog/content/loadContent';
+import type { Figure } from './figures';
 import type { Lexicon } from './lexicon';
 import { scanTokens } from './scanTokens';
 import type { Schedule } from './schedules';
@@ -70,4 +71,15 @@ export function findOccasionByDate(
       ({ fixedDate }) => fixedDate !== null && dates.includes(fixedDate),
     )?.id ?? null
   );
+}
+
+/** Pongal is also a dish: "idli 30 pongal 40". */
+export function untagPricedOccasions(tokens: Token[], figures: Figure[]): void {
+  const prices = figures.filter(({ role }) => role === 'price');
+  for (const { start } of prices.slice(1)) {
+    const token = tokens[start - 1];
+    if (token) {
+      token.tags = token.tags.filter(({ section }) => section !== 'occasion');
+    }
+  }
 }

@@ -28,12 +28,8 @@ function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number
     return hasTag(next, 'unit') || isPlainPer ? index + 1 : undefined;
   }
   const leadsNextItem = isAvailable(next) && next.kind === 'number';
-  return isMoney &&
-    isAvailable(token) &&
-    (hasTag(token, 'unit') || hasClass(token, 'measure')) &&
-    !leadsNextItem
-    ? index
-    : undefined;
+  const isUnit = isAvailable(token) && (hasTag(token, 'unit') || hasClass(token, 'measure'));
+  return isMoney && isUnit && !leadsNextItem ? index : undefined;
 }
 
 function isTrailingQualifier(tokens: Token[], index: number, isDiscount: boolean): boolean {
@@ -45,10 +41,8 @@ function isTrailingQualifier(tokens: Token[], index: number, isDiscount: boolean
     (hasLeadingClass(token, 'off') && token?.key !== 'off' && !isDiscount);
   const leadsNextAmount = canLead && readAmount(tokens, index + 1) !== undefined;
   // The "only" of "₹9000 only for families" restricts the customers.
-  const restrictsCustomers = hasClass(
-    tokens[index + (tokens[index + 1]?.key === 'for' ? 2 : 1)],
-    'relation',
-  );
+  const customerIndex = tokens[index + 1]?.key === 'for' ? index + 2 : index + 1;
+  const restrictsCustomers = hasClass(tokens[customerIndex], 'relation');
   // The "only" of "₹180 only 50 plates" limits the quantity.
   const limitsQuantity =
     tokens[index + 1]?.kind === 'number' &&

@@ -82,11 +82,9 @@ export function readTokens(lexicon: Lexicon, prompt: string, language?: Language
       return [];
     }
     // The letters of "3N/4D", "5G" and "7 am" are no words.
-    if (
-      previous?.kind === 'number' &&
-      (!token.hasSpaceBefore || token.key === 'am') &&
-      hasClass(token, 'and', 'connector')
-    ) {
+    const isNumberSuffix =
+      previous?.kind === 'number' && (!token.hasSpaceBefore || token.key === 'am');
+    if (isNumberSuffix && hasClass(token, 'and', 'connector')) {
       return [{ ...token, tags: token.tags.filter(({ section }) => section === 'unit') }];
     }
     const isBreak = [isClauseDash, isClauseColon, isSpokenBreak].some((isMatch) =>

@@ -1,4 +1,12 @@
-import { isJoiner, readBareMoment, readDigits, readMoment, type Moment } from './moments';
+import {
+  isJoiner,
+  MAX_CLOCK_HOUR,
+  MAX_DAY_OF_MONTH,
+  readBareMoment,
+  readDigits,
+  readMoment,
+  type Moment,
+} from './moments';
 import {
   hasClass,
   hasId,
@@ -58,7 +66,7 @@ function readFirstOfSeries(tokens: Token[], index: number): Moment | undefined {
     hasTrailingClass(tokens[first.end + 2], 'until');
   if (
     isBounded &&
-    readDigits(tokens, first.end + 1, 31) &&
+    readDigits(tokens, first.end + 1, MAX_DAY_OF_MONTH) &&
     !hasClass(tokens[index - 1], 'numbering')
   ) {
     return first;
@@ -93,7 +101,7 @@ function isNextDay(tokens: Token[], index: number, last: Moment): boolean {
     last.kind === 'day' &&
     index === last.end &&
     tokens[index - 1]?.kind === 'number' &&
-    Number(readDigits(tokens, index, 31)) - Number(last.digits) === 1
+    Number(readDigits(tokens, index, MAX_DAY_OF_MONTH)) - Number(last.digits) === 1
   );
 }
 
@@ -106,7 +114,7 @@ function readImpliedMoment(tokens: Token[], index: number, last: Moment): Moment
     return readBareMoment(tokens, index, last.kind);
   }
   const startsHours =
-    isJoiner(tokens[index + 1]) && readDigits(tokens, index + 2, 12) !== undefined;
+    isJoiner(tokens[index + 1]) && readDigits(tokens, index + 2, MAX_CLOCK_HOUR) !== undefined;
   return startsHours && last.kind === 'day' ? readBareMoment(tokens, index, 'time') : undefined;
 }
 
@@ -121,7 +129,7 @@ function readNextEntry(tokens: Token[], last: Moment): ScheduleEntry | undefined
       const isLinked = moment.kind === last.kind && !gap.some(({ key }) => key === ',');
       const link = isNextDay(tokens, index, last) ? 'and' : readLink(tokens[last.end - 1], gap);
       // In "6 am from 1 May" and "today till 5 pm", the bound belongs to one of two schedules.
-      const hasOwnBound = !isLinked && gap.some((token) => isBoundWord(token));
+      const hasOwnBound = !isLinked && gap.some(isBoundWord);
       return hasOwnBound ? undefined : { ...moment, link: isLinked ? link : 'none' };
     }
     if (!isGapToken(tokens[index])) {

@@ -6,6 +6,7 @@ import {
   hasTag,
   hasTrailingClass,
   isContent,
+  isMeridiem,
   type Phrase,
   type Token,
 } from './tokens';
@@ -99,16 +100,20 @@ export function splitDetails(phrase: Phrase, topic: PosterTopic): Phrase[] {
       (hasLeadingClass(token, 'restriction') && !hasClass(previous, 'preposition')) ||
       hasTrailingClass(previous, 'restriction') ||
       (token.key === 'no' && hasTag(previous, 'product'));
+    const isJobLocation = topic === 'hiring' && token.key === 'near';
+    // The "at" of "at 5 pm" introduces no venue.
+    const isVenue = hasVenue && hasClass(token, 'venue') && !isMeridiem(phrase[index + 2]);
+    const isAfterAddress = hasVenue && startsAfterAddress(phrase, index);
     return (
       isRestriction ||
       startsAfterListing(phrase, index) ||
       isAfterEvent ||
       isAfterJob ||
-      (hasVenue && startsAfterAddress(phrase, index)) ||
-      (topic === 'hiring' && token.key === 'near') ||
+      isAfterAddress ||
+      isJobLocation ||
       isAfterPerk ||
       isPerk ||
-      (hasVenue && hasClass(token, 'venue') && !/^[ap]m$/.test(phrase[index + 2]?.key ?? ''))
+      isVenue
     );
   });
 }

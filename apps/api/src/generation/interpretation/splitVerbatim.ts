@@ -8,6 +8,7 @@ import {
   hasTopic,
   hasTrailingClass,
   isContent,
+  isMeridiem,
   type Phrase,
   type Token,
 } from './tokens';
@@ -22,7 +23,7 @@ function isDatePart(token: Token | undefined): boolean {
     hasTag(token, 'calendar') ||
     hasClass(token, 'ordinal') ||
     token?.kind === 'number' ||
-    /^[ap]m$/.test(token?.key ?? '')
+    isMeridiem(token)
   );
 }
 
@@ -107,11 +108,8 @@ export function splitVerbatim(
 ): Remainder[] {
   const [remainder] = remainders;
   const isVerbatim = remainders.length === 1 && !tokens.some(({ isUsed }) => isUsed);
-  if (
-    !remainder ||
-    !isVerbatim ||
-    remainder.words.length < (isSentence ? MIN_SENTENCE_LENGTH : MIN_SPLIT_LENGTH)
-  ) {
+  const minLength = isSentence ? MIN_SENTENCE_LENGTH : MIN_SPLIT_LENGTH;
+  if (!remainder || !isVerbatim || remainder.words.length < minLength) {
     return remainders;
   }
   const { words, start } = remainder;
@@ -125,15 +123,23 @@ export function splitVerbatim(
   const followsSchedule = (index: number): boolean =>
     schedules.some(({ start, end }) => end === index && hasLeadingTopic(words[start - 1]));
   const titleLength = isSentence ? 0 : getTitleLength(words);
-  const getCost = (index: number): number =>
-    (index === titleLength ? -2 * words.length : 0) +
-    Math.abs(index - words.length / 2) +
-    (isInsideSchedule(index) || needsNextWord(words[index - 1]) || isInsideUnit(words, index)
-      ? 2 * words.length
-      : 0) +
-    (isClauseStart(words, index) || followsSchedule(index) ? 0 : words.length) +
-    (isPhraseStart(words, index) || startsSchedule(index) ? 0 : words.length / 2) +
-    (hasLeadingClass(words[index - 1], 'connector') ? 1 : 0);
+
+  /** The line breaks before the index with the lowest cost. */
+  function getCost(index: number): number {
+    const previous = words[index - 1];
+    const splitsUnit =
+      isInsideSchedule(index) || needsNextWord(previous) || isInsideUnit(words, index);
+    const startsClause = isClauseStart(words, index) || followsSchedule(index);
+    const startsPhrase = isPhraseStart(words, index) || startsSchedule(index);
+    const titleBonus = index === titleLength ? 2 * words.length : 0;
+    const unitCost = splitsUnit ? 2 * words.length : 0;
+    const clauseCost = startsClause ? 0 : words.length;
+    const phraseCost = startsPhrase ? 0 : words.length / 2;
+    const connectorCost = hasLeadingClass(previous, 'connector') ? 1 : 0;
+    const distanceFromMiddle = Math.abs(index - words.length / 2);
+    return distanceFromMiddle + unitCost + clauseCost + phraseCost + connectorCost - titleBonus;
+  }
+
   const [index = 0] = words
     .flatMap((word, position) => (position > 0 && word.hasSpaceBefore ? [position] : []))
     .sort((first, second) => getCost(first) - getCost(second));

@@ -105,6 +105,25 @@ export function isContent(token: Token): boolean {
   return token.kind !== 'symbol' && token.kind !== 'break' && !isFunctionWord;
 }
 
+export function isContentWord(token: OptionalToken): boolean {
+  return token?.kind === 'word' && isContent(token);
+}
+
+/** True for "am" and "pm". */
+export function isMeridiem(token: OptionalToken): boolean {
+  return token?.key === 'am' || token?.key === 'pm';
+}
+
+/** Returns the nearest content token or break before `index`. */
+export function findContentBefore(tokens: Token[], index: number): OptionalToken {
+  return tokens.slice(0, index).findLast((token) => isClauseEdge(token) || isContent(token));
+}
+
+/** Returns the nearest content token or break at or after `index`. */
+export function findContentFrom(tokens: Token[], index: number): OptionalToken {
+  return tokens.slice(index).find((token) => isClauseEdge(token) || isContent(token));
+}
+
 /** Returns the value of digits or of a number word. */
 export function getNumber(token: OptionalToken): number | undefined {
   const text = token?.kind === 'number' ? token.key : findTag(token, 'number')?.id;

@@ -46,6 +46,11 @@ export function isWish(topic: PosterTopic): boolean {
   );
 }
 
+/** These posters address one person or couple by name. */
+export function isPersonal(topic: PosterTopic): boolean {
+  return ['birthday', 'anniversary', 'congratulations'].includes(topic);
+}
+
 /** Returns the kind of term that a headline on `topic` names. */
 export function getSubjectKind(topic: PosterTopic): 'event' | 'role' | 'product' {
   if (topic === 'event') {

@@ -1,4 +1,3 @@
-import { findTerm } from './details';
 import type { Interpretation } from './interpretPrompt';
 import type { Offer } from './offers';
 import { countWords } from './remainders';
@@ -9,15 +8,15 @@ import {
   hasTag,
   hasTrailingClass,
   isContent,
+  isMeridiem,
   type Phrase,
+  type Token,
 } from './tokens';
-import { getSubjectKind, isStatement, isWish } from './topics';
+import { isStatement, isWish } from './topics';
 
-/** In tokens. */
-const MAX_SUBJECT_END = 3;
 const MAX_PRICE_RATIO = 15;
-/** A smaller number beside a large price is more often a price than an area or a count. */
-const MIN_AREA = 100;
+/** A smaller price is not compared with the other numbers of its prompt. */
+const MIN_COMPARED_VALUE = 100;
 
 /** True for a word that was cut out of its clause and says nothing alone: "here", "5". */
 function isStrayWord(remark: Phrase, { ownerLines }: Interpretation): boolean {
@@ -33,23 +32,23 @@ function isStrayWord(remark: Phrase, { ownerLines }: Interpretation): boolean {
   );
 }
 
-/** True if `phrase` has a number without a unit, which may be a price that was not recognized. */
-function hasUnexplainedNumber(phrase: Phrase): boolean {
-  return phrase.some(
-    (word, index) =>
-      word.kind === 'number' &&
-      word.hasSpaceBefore &&
-      phrase[index + 1]?.hasSpaceBefore !== false &&
-      !/^[ap]m$/.test(phrase[index + 1]?.key ?? '') &&
-      !hasTag(phrase[index + 1], 'unit', 'calendar') &&
-      !hasClass(phrase[index + 1], 'measure', 'relation', 'oClock', 'ordinal', 'from', 'until') &&
-      !hasClass(phrase[index - 1], 'from', 'until') &&
-      !hasTag(phrase[index - 1], 'calendar') &&
-      !hasClass(phrase[index - 1], 'numbering'),
-  );
+/** True for a number without a unit, which may be a price that was not recognized. */
+function isUnexplainedNumber(word: Token, index: number, phrase: Phrase): boolean {
+  const [previous, next] = [phrase[index - 1], phrase[index + 1]];
+  const isSeparate = word.hasSpaceBefore && next?.hasSpaceBefore !== false;
+  const isExplainedByNext =
+    isMeridiem(next) ||
+    hasTag(next, 'unit', 'calendar') ||
+    hasClass(next, 'measure', 'relation', 'oClock', 'ordinal', 'from', 'until');
+  const isExplainedByPrevious =
+    hasTag(previous, 'calendar') || hasClass(previous, 'from', 'until', 'numbering');
+  return word.kind === 'number' && isSeparate && !isExplainedByNext && !isExplainedByPrevious;
 }
 
-function getLabelPosition({ label, isLabelFirst = true }: Offer): string {
+function getLabelPosition({
+  label,
+  isLabelFirst = true,
+}: Offer): 'none' | 'before' | 'after' | 'afterPreposition' {
   if (!label.some(isContent)) {
     return 'none';
   }
@@ -67,29 +66,28 @@ function hasIrregularPrices({ offers }: Interpretation): boolean {
   return prices.length > 1 && (new Set(sides).size > 1 || hasUnlabelledGuess);
 }
 
-/** True if a price without a currency has no goods, or is far from the prompt's only other price. */
+/** True if a price without a currency is labelled by a unit alone, or far from the only other price. */
 function hasImplausibleGuess({ offers }: Interpretation): boolean {
   const prices = offers.filter(({ role, multiplierId }) => role === 'price' && !multiplierId);
   const values = prices.map(({ value }) => value);
   const isOutlier =
     prices.length === 2 &&
-    Math.min(...values) >= MIN_AREA &&
+    Math.min(...values) >= MIN_COMPARED_VALUE &&
     Math.max(...values) > Math.min(...values) * MAX_PRICE_RATIO;
-  return prices.some(
-    ({ isMarked, label }) =>
-      !isMarked &&
-      (isOutlier || (label.length === 1 && hasId(label[0], 'unit', ['piece', 'plate', 'person']))),
-  );
+  const isUnitAlone = (label: Phrase): boolean =>
+    label.length === 1 && hasId(label[0], 'unit', ['piece', 'plate', 'person']);
+  return prices.some(({ isMarked, label }) => !isMarked && (isOutlier || isUnitAlone(label)));
 }
 
 /** True for "veg 349, non veg 449 kids free", where a remark has what may be a second price. */
 function hasSimilarNumber({ offers: [offer], remarks }: Interpretation): boolean {
-  if (!offer || offer.isMarked || offer.value < MIN_AREA) {
+  if (!offer || offer.isMarked || offer.value < MIN_COMPARED_VALUE) {
     return false;
   }
   const values = remarks
     .flat()
-    .flatMap((word) => (word.kind === 'number' ? (getNumber(word) ?? []) : []));
+    .filter(({ kind }) => kind === 'number')
+    .flatMap((word) => getNumber(word) ?? []);
   return values.some((value) => value > offer.value / 2 && value < offer.value * 2);
 }
 
@@ -104,22 +102,26 @@ function hasBareSecondFigure({ offers }: Interpretation): boolean {
   );
 }
 
-/** True if the parts of `interpretation` show that its prompt was cut in a wrong place. */
+/** True if the parts of `interpretation` show that its prompt was divided wrongly. */
 export function isUncertain(interpretation: Interpretation): boolean {
   const { topic, offers, remarks } = interpretation;
   if (isStatement(topic) || isWish(topic)) {
     return false;
   }
-  const hasGuessedPrice = offers.some(({ isMarked }) => !isMarked);
+  const mayMissPrice =
+    offers.length > 1 &&
+    offers.some(({ isMarked }) => !isMarked) &&
+    remarks.some((remark) => remark.some(isUnexplainedNumber));
+  const hasDetachedPostposition = remarks.some(([word]) => hasTrailingClass(word, 'postposition'));
   return (
     remarks.some((remark) => isStrayWord(remark, interpretation)) ||
     interpretation.droppedWords.length > 0 ||
-    remarks.some(([word]) => hasTrailingClass(word, 'postposition')) ||
+    hasDetachedPostposition ||
     hasBareSecondFigure(interpretation) ||
     hasSimilarNumber(interpretation) ||
     hasIrregularPrices(interpretation) ||
     hasImplausibleGuess(interpretation) ||
-    (hasGuessedPrice && offers.length > 1 && remarks.some(hasUnexplainedNumber))
+    mayMissPrice
   );
 }
 
@@ -131,32 +133,4 @@ export function isRearranged({ topic, message, remarks, conditions }: Interpreta
     message.length === 0 &&
     remarks.length + conditions.length > 0
   );
-}
-
-/** Returns `interpretation` without its parts, so that a poster shows the owner's clauses whole. */
-export function keepOwnerLines(interpretation: Interpretation): Interpretation {
-  const { ownerLines, topic, offers, conditions, deals } = interpretation;
-  const kind = getSubjectKind(topic);
-  // Later goods may be a gift or an extra.
-  const words = ownerLines
-    .flatMap((line) => line.words)
-    .slice(0, kind === 'product' ? MAX_SUBJECT_END : undefined);
-  const isOnlyFigure = offers.length === 1 && conditions.length + deals.length === 0;
-  return {
-    ...interpretation,
-    message: ownerLines,
-    subject: findTerm(words, kind),
-    subjectPredicate: [],
-    saleTitle: [],
-    offers: offers
-      .filter(({ isMarked }) => isOnlyFigure && isMarked)
-      .map((offer) => ({ ...offer, label: [], tail: [] })),
-    deals: [],
-    conditions: [],
-    schedules: [],
-    reopening: null,
-    venue: [],
-    items: [],
-    remarks: [],
-  };
 }

@@ -109,9 +109,9 @@ export function createWordIndex(): WordIndex {
         const isDistinctive = length >= MIN_STEM_LENGTH || suffix.length >= MIN_LONG_SUFFIX_LENGTH;
         for (const baseWord of wordsByStem.get(shortenVowels(stem)) ?? []) {
           const isWhole = baseWord.length === length && !isLatin(stem);
-          if (
-            suffix === '' ? isWhole : (isDistinctive || isWhole) && takesSuffix(baseWord, suffix)
-          ) {
+          const isMatch =
+            suffix === '' ? isWhole : (isDistinctive || isWhole) && takesSuffix(baseWord, suffix);
+          if (isMatch) {
             baseWords.push(baseWord);
           }
         }

@@ -1,10 +1,11 @@
 import type { Content } from '../../catalog/content/loadContent';
 import { interpretPrompt, type Interpretation } from '../interpretation/interpretPrompt';
+import { keepOwnerLines } from '../interpretation/keepOwnerLines';
 import { getLexicon } from '../interpretation/lexicon';
-import { isRearranged, isUncertain, keepOwnerLines } from '../interpretation/uncertainty';
+import { isRearranged, isUncertain } from '../interpretation/uncertainty';
 import type { BriefWriter, PosterRequest, Wording } from '../posterBrief';
-import { selectCyclically } from './headings';
 import { getLocale, type Locale } from './locale';
+import { selectCyclically } from './rotation';
 import { MAX_WORDING_COUNT, writeWordings } from './writeWordings';
 
 /** If the prompt was rearranged, the last wording keeps its clauses whole. If it is uncertain, all do. */
@@ -23,13 +24,13 @@ function listWordings(
   if (!isRearranged(interpretation)) {
     return wordings;
   }
-  const first = Array.from({ length: MAX_WORDING_COUNT - 1 }, (_, index) =>
+  const leading = Array.from({ length: MAX_WORDING_COUNT - 1 }, (_, index) =>
     selectCyclically(wordings, index),
   ).flatMap((wording) => wording ?? []);
+  const headlines = leading.map(({ copy }) => copy.headline);
   const literal = writeLiteral();
-  const headlines = first.map(({ copy }) => copy.headline);
-  const unused = literal.filter(({ copy }) => !headlines.includes(copy.headline));
-  return [...first, ...[...unused, ...literal].slice(0, 1)];
+  const last = literal.find(({ copy }) => !headlines.includes(copy.headline)) ?? literal[0];
+  return last ? [...leading, last] : leading;
 }
 
 /** Writes briefs from the data in content/generation/, without a model or the network. */

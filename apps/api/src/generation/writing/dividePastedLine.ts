@@ -1,10 +1,6 @@
-import { tokenize } from '../../catalog/search/tokenize';
 import type { MessageLine, Wording } from '../posterBrief';
-import { breakHeadline } from './headings';
-
-export function haveSameWords(first: string | undefined, second: string): boolean {
-  return tokenize(first ?? '').join(' ') === tokenize(second).join(' ');
-}
+import { breakHeadline } from './breakHeadline';
+import { haveSameWords } from './wordComparison';
 
 /** Sets a line that is the whole `prompt` as a message of two lines, since no layer may repeat it. */
 export function dividePastedLine(wording: Wording, prompt: string): Wording {

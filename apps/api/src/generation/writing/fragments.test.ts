@@ -1,8 +1,9 @@
+import type { LanguageCode } from '@toran/design';
 import { expect, test } from 'vitest';
 import { listLines, writeBrief, writeWording } from '../../../test/builtInWriter';
 
-async function listMessageLines(prompt: string, language?) {
-  return (await writeWording(prompt, language)).messageLines.map(({ text }) => text);
+async function listMessageLines(prompt: string, language?: LanguageCode) {
+  return (await writeWording(prompt, language)).messageLines?.map(({ text }) => text);
 }
 
 test.each([
@@ -50,17 +51,17 @@ test('the purpose of a contact is its label', async () => {
   expect(notes).toEqual(['Send portfolio: jobs@studio.example']);
 });
 
-test.each([
-  ['फ्लॅट ₹45 लाखांपासून', 'mr'],
-  ['வீடு 45 லட்சத்திலிருந்து', 'ta'],
-] as const)('the case ending of "%s" makes a starting price', async (prompt) => {
-  expect((await writeWording(prompt, 'en')).copy.offerPrefix).toBe('Starting at');
-});
+test.each(['फ्लॅट ₹45 लाखांपासून', 'வீடு 45 லட்சத்திலிருந்து'])(
+  'the case ending of "%s" makes a starting price',
+  async (prompt) => {
+    expect((await writeWording(prompt, 'en')).copy.offerPrefix).toBe('Starting at');
+  },
+);
 
 test("a deal in the poster's script keeps the owner's words", async () => {
   const { copy } = await writeWording('2 खरीदें, 1 मुफ़्त पाएँ', 'hi');
 
-  expect(copy.offer.text).toBe('2 खरीदें, 1 मुफ़्त पाएँ');
+  expect(copy.offer?.text).toBe('2 खरीदें, 1 मुफ़्त पाएँ');
 });
 
 test.each([
@@ -117,7 +118,7 @@ test('the second line of one sentence is not capitalized', async () => {
 test("the last wording of a rearranged prompt has the owner's clauses whole", async () => {
   const { wordings } = await writeBrief('ac service rs 399, gas filling extra');
 
-  expect(wordings[3].messageLines.map(({ text }) => text)).toEqual([
+  expect(wordings[3]?.messageLines?.map(({ text }) => text)).toEqual([
     'AC service ₹399',
     'Gas filling extra',
   ]);
@@ -126,13 +127,9 @@ test("the last wording of a rearranged prompt has the owner's clauses whole", as
 test('a word that no part shows keeps every wording literal', async () => {
   const { wordings } = await writeBrief('swift 42000 km insurance valid 4.85 lakh');
 
-  for (const { messageLines } of wordings) {
-    expect(
-      messageLines
-        .map(({ text }) => text)
-        .join(' ')
-        .toLowerCase(),
-    ).toContain('insurance valid');
+  for (const { messageLines = [] } of wordings) {
+    const message = messageLines.map(({ text }) => text).join(' ');
+    expect(message.toLowerCase()).toContain('insurance valid');
   }
 });
 

@@ -1,13 +1,11 @@
-import { createHash } from 'node:crypto';
 import type { Copy } from '../../catalog/content/schemas';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import { hasLeadingClass, hasTag } from '../interpretation/tokens';
-import { getSubjectKind } from '../interpretation/topics';
-import { isLatin } from '../interpretation/wordIndex';
+import { breakHeadline } from './breakHeadline';
 import { isSolemn, listCatalogHeadings } from './catalogHeadings';
-import { capitalize } from './letterCase';
-import { fillPlaceholders, type Locale } from './locale';
-import { listPlaceholders, type TopicPhrasing } from './phrasingSchema';
+import type { Locale } from './locale';
+import { listPhrasedHeadings } from './phrasedHeadings';
+import { rotate } from './rotation';
 import type { FactCopy } from './writeFacts';
 
 /** The words of a wording that state no fact of their own. */
@@ -18,96 +16,7 @@ export type Heading = Pick<Copy, 'eyebrow' | 'headline' | 'subheadline' | 'body'
 
 const MIN_GREETING_COUNT = 3;
 /** In characters. */
-const MAX_WHEN_LENGTH = 20;
-const MAX_HEADLINE_PART_LENGTH = 21;
 const MAX_LINE_HEADLINE_LENGTH = 50;
-
-/** Returns `values` in an order that depends on `seed`. */
-export function rotate<TValue>(values: TValue[], seed: string): TValue[] {
-  const offset = createHash('sha256').update(seed).digest().readUInt16BE() % (values.length || 1);
-  return [...values.slice(offset), ...values.slice(0, offset)];
-}
-
-export function selectCyclically<TValue>(values: TValue[], index: number): TValue | undefined {
-  return values[index % values.length];
-}
-
-/** Starts the highlighted part at the space nearest to the middle of `text`, but not after a number. */
-export function breakHeadline(text: string): string {
-  const distance = (index: number): number => Math.abs(index - text.length / 2);
-  const [index] = [...text.matchAll(/(?<!\d) (?![+&])/g)]
-    .map((match) => match.index)
-    .sort((first, second) => distance(first) - distance(second));
-  return text.includes('\n') || index === undefined
-    ? text
-    : `${text.slice(0, index)}\n${text.slice(index + 1)}`;
-}
-
-/** Patterns with placeholders come first, then the topic's standard headline, then the others. */
-function listPatterns(
-  { headlines }: TopicPhrasing,
-  { topic, isSale }: Interpretation,
-  seed: string,
-): string[] {
-  const specific = headlines.filter((pattern) => listPlaceholders(pattern).length > 0);
-  const [standard = '', ...others] = headlines.filter((pattern) => !specific.includes(pattern));
-  const general = [standard, ...rotate(others, seed)];
-  if (topic !== 'offer' && topic !== 'showcase') {
-    return [...specific, ...general];
-  }
-  // Names alone need no translation, and claim no sale.
-  const names = ['{occasion}\n{product}', '{product}'];
-  return [
-    ...new Set(
-      isSale ? ['{title}', ...specific, ...names, ...general] : [...names, ...specific, ...general],
-    ),
-  ];
-}
-
-/** True if `pattern` would join untranslated goods to words of an Indian script. */
-function mixesScripts(pattern: string, subject = ''): boolean {
-  return pattern.includes('{product}') && !isLatin(pattern) && /^[a-z ]{6,}$/i.test(subject);
-}
-
-function listPhrasedHeadings(
-  phrasing: TopicPhrasing,
-  interpretation: Interpretation,
-  facts: FactCopy,
-  seed: string,
-): Heading[] {
-  const { topic, subject, yearCount, schedules } = interpretation;
-  const subjectName = getSubjectKind(topic);
-  const values: Partial<Record<string, string>> = {
-    [subjectName]: facts.subject,
-    title: facts.saleTitle,
-    occasion: subject.some((word) => hasTag(word, 'occasion')) ? undefined : facts.occasion,
-    when:
-      schedules.length === 1 && Number(facts.date?.length) <= MAX_WHEN_LENGTH
-        ? facts.date
-        : undefined,
-    count: yearCount ?? undefined,
-  };
-  return listPatterns(phrasing, interpretation, seed)
-    .filter((pattern) => listPlaceholders(pattern).every((name) => values[name] !== undefined))
-    .filter((pattern) => !mixesScripts(pattern, facts.subject))
-    .map((pattern) => ({
-      headline: breakHeadline(capitalize(fillPlaceholders(pattern, values))),
-      placeholders: listPlaceholders(pattern).map((name) =>
-        name === subjectName ? 'subject' : name,
-      ),
-    }))
-    .filter(
-      ({ headline, placeholders }) =>
-        placeholders.length === 0 ||
-        topic === 'event' ||
-        headline.split('\n').every((part) => part.length <= MAX_HEADLINE_PART_LENGTH),
-    )
-    .map((heading, index) => ({
-      ...heading,
-      eyebrow: selectCyclically(phrasing.eyebrows, index),
-      body: selectCyclically(rotate(phrasing.bodies, seed), index),
-    }));
-}
 
 /** True if the owner names goods or prices but no saving, which "Special offer" would invent. */
 export function presentsGoods({ topic, isSale }: Interpretation): boolean {
@@ -158,27 +67,30 @@ export function listHeadings(
   if (topic === 'quote' || topic === 'goodMorning' || topic === 'goodNight') {
     return rotate(listCatalogHeadings(locale, interpretation), seed);
   }
-  const isSolemnDay = occasionId !== null && isSolemn(locale, interpretation);
+
   if (presentsGoods(interpretation)) {
-    const isPriceList = facts.itemPrices.length > 0;
-    const phrasing = isPriceList ? topics.menu : topics.showcase;
-    const purpose = isPriceList ? ({ ...interpretation, topic: 'menu' } as const) : interpretation;
-    const headings = listPhrasedHeadings(phrasing, purpose, facts, seed);
-    return isPriceList
-      ? headings
-      : [...listLineHeadings(locale, interpretation, facts), ...headings];
+    if (facts.itemPrices.length > 0) {
+      return listPhrasedHeadings(topics.menu, { ...interpretation, topic: 'menu' }, facts, seed);
+    }
+    return [
+      ...listLineHeadings(locale, interpretation, facts),
+      ...listPhrasedHeadings(topics.showcase, interpretation, facts, seed),
+    ];
   }
   const headings = listPhrasedHeadings(topics[topic], interpretation, facts, seed);
   if (occasionId === null || (topic !== 'greeting' && topic !== 'offer')) {
     return headings;
   }
   const catalogHeadings = listCatalogHeadings(locale, interpretation);
-  const specific = headings.filter(({ placeholders }) => placeholders.length > 0);
-  if (topic === 'greeting') {
-    const named = removeDuplicates([...catalogHeadings, ...(isSolemnDay ? [] : specific)]);
-    return isSolemnDay || named.length >= MIN_GREETING_COUNT
-      ? named
-      : removeDuplicates([...named, ...headings]).slice(0, MIN_GREETING_COUNT);
+  if (topic === 'offer') {
+    return removeDuplicates([...catalogHeadings, ...headings]);
   }
-  return removeDuplicates([...catalogHeadings, ...headings]);
+  if (isSolemn(locale, interpretation)) {
+    return removeDuplicates(catalogHeadings);
+  }
+  const specific = headings.filter(({ placeholders }) => placeholders.length > 0);
+  const named = removeDuplicates([...catalogHeadings, ...specific]);
+  return named.length >= MIN_GREETING_COUNT
+    ? named
+    : removeDuplicates([...named, ...headings]).slice(0, MIN_GREETING_COUNT);
 }

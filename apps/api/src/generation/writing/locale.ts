@@ -1,5 +1,6 @@
 import type { LanguageCode } from '@toran/design';
 import type { Lexicon } from '../interpretation/lexicon';
+import { toWordKey } from '../interpretation/scanTokens';
 import type { Vocabulary } from '../interpretation/vocabularySchema';
 import type { PatternId, Phrasing } from './phrasingSchema';
 
@@ -37,4 +38,13 @@ export function getName(
 
 export function getOccasionName({ lexicon, language }: Locale, occasionId: string): string {
   return lexicon.content.languageFiles[language].occasions[occasionId] ?? occasionId;
+}
+
+/** Returns the words of `text` as `language` spells them, or undefined for a word that it lacks. */
+export function listSpellings(
+  { lexicon }: Locale,
+  language: Locale['language'],
+  text: string,
+): (string | undefined)[] {
+  return text.split(' ').map((word) => lexicon.spellings.get(language)?.get(toWordKey(word)));
 }

@@ -102,14 +102,20 @@ test('each metal keeps its rate and its unit', async () => {
   });
 });
 
-test('a perk leads the poster, and its restriction is a note', async () => {
-  expect(
-    await writeWording('free delivery on orders above 499, not valid on sundays'),
-  ).toMatchObject({
-    copy: { headline: 'Free\ndelivery' },
-    extraOffers: [{ text: 'On orders above ₹499' }],
-    notes: ['Not valid on Sundays'],
-  });
+const PERK_PROMPT = 'free delivery on orders above 499, not valid on sundays';
+
+test('a perk is the headline', async () => {
+  expect((await writeWording(PERK_PROMPT)).copy.headline).toBe('Free\ndelivery');
+});
+
+test('the minimum order of a perk is an offer line', async () => {
+  expect((await writeWording(PERK_PROMPT)).extraOffers).toMatchObject([
+    { text: 'On orders above ₹499' },
+  ]);
+});
+
+test('the restriction of a perk is a note', async () => {
+  expect((await writeWording(PERK_PROMPT)).notes).toEqual(['Not valid on Sundays']);
 });
 
 test("sold-out goods are not the day's special", async () => {
@@ -181,9 +187,12 @@ test.each(['AC service at ₹499, book today', 'AC सर्विस ₹499 म
 test.each([
   ['mr', 'फ्लॅट ₹45 लाखांपासून', '₹45 लाख'],
   ['ta', 'வீடு 45 லட்சத்திலிருந்து', '₹45 லட்சம்'],
-])('an inflected lakh in %s stays in the price', async (language, prompt, expectedPrice) => {
-  expect((await writeWording(prompt, language)).copy.offer?.text).toBe(expectedPrice);
-});
+] as const)(
+  'an inflected lakh in %s stays in the price',
+  async (language, prompt, expectedPrice) => {
+    expect((await writeWording(prompt, language)).copy.offer?.text).toBe(expectedPrice);
+  },
+);
 
 test('days without a month are marked as dates', async () => {
   const lines = await listLines('dukaan 10 se 12 tarikh tak band rahegi', 'hi');

@@ -1,8 +1,9 @@
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import { hasClass } from '../interpretation/tokens';
-import { haveSameWords } from './dividePastedLine';
-import { breakHeadline, presentsGoods, type Heading } from './headings';
+import { breakHeadline } from './breakHeadline';
+import { presentsGoods, type Heading } from './headings';
 import type { Locale } from './locale';
+import { haveSameWords } from './wordComparison';
 
 /** Changes a heading that has `prompt` as a line, where other words can say the same. */
 function rephraseHeading(
@@ -46,17 +47,19 @@ export function selectHeadings(
   headings: Heading[],
   prompt: string,
 ): Heading[] {
-  const fresh = headings
+  const rephrased = headings
     .map((heading) => rephraseHeading(locale, interpretation, heading, prompt))
     .filter((heading) => !repeatsPrompt(heading, prompt));
-  const listWith = (name: string): Heading[] =>
+  const listWithPlaceholder = (name: string): Heading[] =>
     presentsGoods(interpretation)
-      ? fresh.filter(({ placeholders }) => placeholders.includes(name))
+      ? rephrased.filter(({ placeholders }) => placeholders.includes(name))
       : [];
   // "Come to us for Flats" would not say that they are for rent.
   const isListing = interpretation.subject.some((word) => hasClass(word, 'listing'));
-  const named = [...listWith('line'), ...listWith('subject')];
+  const named = [...listWithPlaceholder('line'), ...listWithPlaceholder('subject')];
   return (
-    [isListing ? listWith('line') : [], named, fresh].find(({ length }) => length > 0) ?? headings
+    [isListing ? listWithPlaceholder('line') : [], named, rephrased].find(
+      ({ length }) => length > 0,
+    ) ?? headings
   );
 }

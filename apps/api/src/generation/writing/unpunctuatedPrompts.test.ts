@@ -106,7 +106,7 @@ test('a one-sentence notice is not divided inside its hours', async () => {
     'hi',
   );
 
-  expect(messageLines.at(-1).text).toBe('सुबह 9 से रात 10 बजे तक रहेगा');
+  expect(messageLines?.at(-1)?.text).toBe('सुबह 9 से रात 10 बजे तक रहेगा');
 });
 
 test('a Hinglish word keeps its case ending on a Hindi poster', async () => {

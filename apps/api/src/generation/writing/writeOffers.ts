@@ -15,7 +15,8 @@ import { groupDigits } from './groupDigits';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
 import type { PatternId } from './phrasingSchema';
-import { isInPosterScript, writePhrase } from './writePhrase';
+import { isInPosterScript } from './translateTokens';
+import { writePhrase } from './writePhrase';
 
 export type OfferCopy = Pick<
   Copy,

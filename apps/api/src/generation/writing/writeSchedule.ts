@@ -2,7 +2,8 @@ import type { Moment } from '../interpretation/moments';
 import type { Schedule, ScheduleEntry } from '../interpretation/schedules';
 import { hasClass } from '../interpretation/tokens';
 import { fillPattern, getName, type Locale } from './locale';
-import { isInPosterScript, writePhrase } from './writePhrase';
+import { isInPosterScript } from './translateTokens';
+import { writePhrase } from './writePhrase';
 
 function writeTime(
   locale: Locale,

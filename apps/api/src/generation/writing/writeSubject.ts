@@ -1,6 +1,6 @@
-import { findTerm } from '../interpretation/details';
 import type { Interpretation } from '../interpretation/interpretPrompt';
 import { countWords } from '../interpretation/remainders';
+import { findTerm } from '../interpretation/subject';
 import {
   findTag,
   hasClass,
@@ -14,7 +14,8 @@ import { getSubjectKind } from '../interpretation/topics';
 import { isLatin } from '../interpretation/wordIndex';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
-import { isInPosterScript, writePhrase } from './writePhrase';
+import { isInPosterScript } from './translateTokens';
+import { writePhrase } from './writePhrase';
 
 export type SubjectCopy = {
   /** The goods, job or event, as a headline names it. */
@@ -93,13 +94,9 @@ function selectName(
     const isShort =
       text.length <= MAX_NAME_LENGTH &&
       countWords(name) <= (hasTerm ? MAX_NAME_WORD_COUNT : MAX_UNKNOWN_NAME_WORD_COUNT);
-    return (
-      isShort &&
-      isUninflected &&
-      isNounPhrase(name) &&
-      (hasTerm ||
-        (name === phrase && topic !== 'hiring' && name.some(({ kind }) => kind === 'word')))
-    );
+    const isUnknownName =
+      name === phrase && topic !== 'hiring' && name.some((word) => word.kind === 'word');
+    return isShort && isUninflected && isNounPhrase(name) && (hasTerm || isUnknownName);
   }
   return [phrase, head, findTerm(phrase, kind)].find(isName) ?? [];
 }
@@ -111,13 +108,12 @@ function writeScope(locale: Locale, phrase: Phrase, core: Phrase): string | unde
   if (core.length === 0) {
     return hasAll ? locale.phrasing.patterns.onEverything : undefined;
   }
-  if (
+  const needsOwnWords =
     isInPosterScript(locale, phrase) ||
     phrase.some(({ key }) => key === 'any' || key === 'every') ||
-    (!hasAll && !hasOn) ||
-    core.some((word) => hasClass(word, 'all')) ||
-    !core.some((word) => hasTag(word, 'product'))
-  ) {
+    core.some((word) => hasClass(word, 'all'));
+  const hasProduct = core.some((word) => hasTag(word, 'product'));
+  if (needsOwnWords || !hasProduct || !(hasAll || hasOn)) {
     return undefined;
   }
   const product = writePhrase(locale, core);
