@@ -15,8 +15,8 @@ import { describeError } from '../../i18n/describeError';
 import { spacing } from '../../theme/tokens';
 import { getPromptLength, MAX_PROMPT_LENGTH, normalizePrompt } from '../../validation/prompt';
 
-/** Five lines and the bottom padding, so that a text scrolled to its end shows whole lines. */
-const MAX_INPUT_HEIGHT = 112;
+/** Five whole lines. */
+const MAX_INPUT_HEIGHT = 100;
 
 function describeSendError(error: Error): string {
   if (error instanceof ApiError && error.code === 'rate_limited') {
