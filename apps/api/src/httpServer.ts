@@ -17,11 +17,13 @@ type HttpServer = {
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 /** The app allows an upload this long. Node's default would end it after half the time. */
 const REQUEST_TIMEOUT_MS = 600_000;
+/** Beyond Node's 511 waiting connections, a client retries only after a second or more. */
+const CONNECTION_BACKLOG = 4096;
 
 /** Listens on all interfaces. */
 export async function startHttpServer(app: Express, port: number): Promise<HttpServer> {
   const timeouts = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS };
-  const server = createServer(timeouts, app).listen(port);
+  const server = createServer(timeouts, app).listen({ port, backlog: CONNECTION_BACKLOG });
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,

@@ -1,6 +1,7 @@
 import { createApp } from './app';
 import { loadCatalog } from './catalog';
 import { serverConfigSchema } from './config/config';
+import { getKnowledge } from './generation/assistant/knowledge';
 import { startCopyThread } from './generation/copies/startCopyThread';
 import { startHttpServer } from './httpServer';
 import { createLogger } from './logger';
@@ -55,6 +56,9 @@ const app = createApp({
       : unconfiguredPurchaseVerifier,
   generateSignInCode: generateRandomCode,
 });
+
+// Loading takes most of a second, which would otherwise delay every request in progress.
+getKnowledge();
 
 const server = await startHttpServer(app, config.PORT);
 registerShutdown(logger, async () => {

@@ -1,7 +1,7 @@
 // The process that renders videos, one at a time. `createVideoRenderer` starts it.
 import { rm } from 'node:fs/promises';
-import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
+import { lowerPriority } from './processPriority';
 import { getImagePath } from './catalog/imagePaths';
 import type { VideoReply, VideoRequest } from './rendering/video/drawingProcess';
 import { encodeVideo } from './rendering/video/encodeVideo';
@@ -33,8 +33,7 @@ async function handleRequest({ job, ffmpegPath }: VideoRequest): Promise<void> {
   sendReply('done');
 }
 
-// ffmpeg inherits the priority. Raising a lower one would need privileges.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+lowerPriority();
 // A job decodes no image twice at the same size.
 sharp.cache(false);
 sharp.concurrency(1);

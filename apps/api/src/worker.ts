@@ -6,12 +6,15 @@ import { startWorker } from './jobs/startWorker';
 import { createLogger } from './logger';
 import { resolvePackagePath } from './packagePaths';
 import { createDatabase } from './persistence/database';
+import { lowerPriority } from './processPriority';
 import { readFirstFrameWithFfmpeg } from './providers/firstFrame';
 import { createDirectoryMediaStorage } from './providers/mediaStorage';
 import { loadMusicLibrary } from './providers/musicLibrary';
 import { createVideoRenderer } from './rendering/video';
 import { registerShutdown } from './shutdown';
 import { exitUnlessMigrated, exitUnlessWritable, readConfigOrExit } from './startupChecks';
+
+lowerPriority();
 
 const config = readConfigOrExit(workerConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);

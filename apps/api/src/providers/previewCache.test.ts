@@ -20,7 +20,7 @@ test('the cache shrinks to its limit', async () => {
   const { cache, directory } = await createCache(500);
 
   for (let index = 0; index < 20; index++) {
-    await cache.getFile(`key-${index}`, renderPreview);
+    await cache.getContent(`key-${index}`, renderPreview);
   }
 
   await expect.poll(async () => (await readdir(directory)).length).toBeLessThanOrEqual(5);
@@ -32,16 +32,27 @@ test('a file that an earlier process left is evicted first', async () => {
   await writeFile(oldPath, Buffer.alloc(100));
   await utimes(oldPath, new Date(0), new Date(0));
 
-  await cache.getFile('current', renderPreview);
+  await cache.getContent('current', renderPreview);
 
   await expect.poll(() => readdir(directory)).toEqual(['current.webp']);
 });
 
 test('a failed render is retried by the next request', async () => {
   const { cache, directory } = await createCache(500);
-  await expect(cache.getFile('key', () => Promise.reject(new Error('Failed')))).rejects.toThrow();
+  await expect(
+    cache.getContent('key', () => Promise.reject(new Error('Failed'))),
+  ).rejects.toThrow();
 
-  await cache.getFile('key', renderPreview);
+  await cache.getContent('key', renderPreview);
 
   expect(await readdir(directory)).toEqual(['key.webp']);
+});
+
+test('a file that an earlier process stored is not rendered again', async () => {
+  const { cache, directory } = await createCache(500);
+  await writeFile(join(directory, 'key.webp'), 'stored');
+
+  const content = await cache.getContent('key', renderPreview);
+
+  expect(content.toString()).toBe('stored');
 });

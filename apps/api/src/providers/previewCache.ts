@@ -1,25 +1,23 @@
-import { existsSync } from 'node:fs';
-import { readdir, rm, stat } from 'node:fs/promises';
+import { readdir, readFile, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { AppConfig } from '../config/config';
-import type { FileSource } from './storedFile';
 import { writeFileAtomically } from './writeFileAtomically';
 
 type RenderPreview = () => Promise<Uint8Array>;
 
 export type PreviewCache = {
-  /**
-   * Calls `renderPreview` only when `key` is neither stored nor being rendered. Returns the content
-   * instead of a path when it cannot be stored, as on a full disk.
-   */
-  getFile: (key: string, renderPreview: RenderPreview) => Promise<FileSource>;
+  /** Calls `renderPreview` only when `key` is neither stored nor being rendered. */
+  getContent: (key: string, renderPreview: RenderPreview) => Promise<Uint8Array>;
 };
 
 type PreviewCacheConfig = Pick<AppConfig, 'MEDIA_DIRECTORY' | 'PREVIEW_CACHE_MAX_BYTES'>;
 
 /** The share of the limit that an eviction leaves free, and that is written before the next. */
 const HEADROOM_RATIO = 0.1;
+/** About a thousand previews. */
+const MAX_MEMORY_BYTE_LENGTH = 32 * 1024 * 1024;
 
 /** Deletes the least recently read files of `directory` until the rest fit `maxByteLength`. */
 async function evictFiles(directory: string, maxByteLength: number): Promise<void> {
@@ -44,7 +42,8 @@ async function evictFiles(directory: string, maxByteLength: number): Promise<voi
 
 /**
  * Stores files as `<MEDIA_DIRECTORY>/previews/<key>.webp`, which may be deleted at any time.
- * Eviction reads the directory, so it covers earlier catalog versions and other processes.
+ * Eviction reads the directory, so it covers earlier catalog versions and other processes. The
+ * most recently read files are also kept in memory.
  */
 export function createDirectoryPreviewCache(
   { MEDIA_DIRECTORY, PREVIEW_CACHE_MAX_BYTES }: PreviewCacheConfig,
@@ -52,17 +51,10 @@ export function createDirectoryPreviewCache(
 ): PreviewCache {
   const directory = join(MEDIA_DIRECTORY, 'previews');
   const headroom = PREVIEW_CACHE_MAX_BYTES * HEADROOM_RATIO;
-  const pendingRenders = new Map<string, Promise<FileSource>>();
   let bytesUntilEviction = 0;
 
-  async function storePreview(filePath: string, renderPreview: RenderPreview): Promise<FileSource> {
-    const content = await renderPreview();
-    try {
-      await writeFileAtomically(filePath, content);
-    } catch (error) {
-      logger.error({ error }, 'Caching a preview failed');
-      return { content };
-    }
+  async function storePreview(filePath: string, content: Uint8Array): Promise<void> {
+    await writeFileAtomically(filePath, content);
     bytesUntilEviction -= content.length;
     if (bytesUntilEviction <= 0) {
       bytesUntilEviction = headroom;
@@ -70,22 +62,32 @@ export function createDirectoryPreviewCache(
         logger.error({ error }, 'Evicting cached previews failed'),
       );
     }
-    return { path: filePath };
   }
 
-  function renderOnce(filePath: string, renderPreview: RenderPreview): Promise<FileSource> {
-    const pendingRender =
-      pendingRenders.get(filePath) ??
-      storePreview(filePath, renderPreview).finally(() => pendingRenders.delete(filePath));
-    pendingRenders.set(filePath, pendingRender);
-    return pendingRender;
+  async function loadPreview(key: string, renderPreview: RenderPreview): Promise<Uint8Array> {
+    const filePath = join(directory, `${key}.webp`);
+    const storedContent = await readFile(filePath).catch(() => null);
+    if (storedContent) {
+      return storedContent;
+    }
+    const content = await renderPreview();
+    // On a full disk, the preview is still served.
+    await storePreview(filePath, content).catch((error: unknown) =>
+      logger.error({ error }, 'Caching a preview failed'),
+    );
+    return content;
   }
+
+  const recentPreviews = new LRUCache<string, Uint8Array, RenderPreview>({
+    maxSize: MAX_MEMORY_BYTE_LENGTH,
+    sizeCalculation: (content, key) => content.length + key.length,
+    // A request still needs its result if the entry is evicted while it loads.
+    ignoreFetchAbort: true,
+    fetchMethod: (key, _staleContent, { context: renderPreview }) =>
+      loadPreview(key, renderPreview),
+  });
 
   return {
-    async getFile(key, renderPreview) {
-      const filePath = join(directory, `${key}.webp`);
-      // Synchronous, so that no render can finish between this check and `renderOnce`.
-      return existsSync(filePath) ? { path: filePath } : renderOnce(filePath, renderPreview);
-    },
+    getContent: (key, renderPreview) => recentPreviews.forceFetch(key, { context: renderPreview }),
   };
 }

@@ -12,15 +12,17 @@ export type PreviewRenderer = {
 
 /** Encoding runs on libuv's 4 threads, which file reads and token checks also need. */
 const MAX_THREAD_COUNT = 3;
+const NICE_INCREMENT = 5;
 
 /** `threadModulePath` is a JavaScript module with the default export of src/previewThread.ts. */
 export function startPreviewThreads(threadModulePath: string): PreviewRenderer {
-  // One core stays free for the event loop.
-  const threadCount = Math.max(1, Math.min(availableParallelism() - 1, MAX_THREAD_COUNT));
+  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
   const pool = new Piscina<PreviewSubject, Uint8Array>({
     filename: threadModulePath,
     minThreads: threadCount,
     maxThreads: threadCount,
+    // The event loop runs first.
+    niceIncrement: NICE_INCREMENT,
     // An idle thread must keep its event loop running, which frees canvas memory.
     atomics: 'disabled',
   });

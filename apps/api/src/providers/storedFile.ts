@@ -1,3 +1,3 @@
-export type FileSource = { path: string } | { content: Uint8Array };
+type FileSource = { path: string } | { content: Uint8Array };
 
 export type StoredFile = FileSource & { contentType: string };

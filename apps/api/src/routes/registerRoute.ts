@@ -64,7 +64,8 @@ export function registerRoute(router: Router, route: Route, dependencies: Depend
     const userId = route.isPublic
       ? null
       : await authenticateRequest(dependencies, request.get('Authorization'));
-    const body = await readBody(request, response, route, dependencies);
+    const body =
+      route.method === 'get' ? undefined : await readBody(request, response, route, dependencies);
 
     const input = {
       params: parseInput(route.paramsSchema, request.params, 'not_found'),
@@ -72,7 +73,9 @@ export function registerRoute(router: Router, route: Route, dependencies: Depend
       headers: parseInput(route.headersSchema, request.headers, 'invalid_request'),
       body: parseInput(route.bodySchema, body, 'invalid_request'),
       userId,
-      ipAddress: getClientAddress(request),
+      get ipAddress() {
+        return getClientAddress(request);
+      },
     };
 
     if (getCachedJson) {

@@ -21,9 +21,17 @@ export function createResponseCache(database: Database): ResponseCache {
     fetchMethod: async (_key, _staleJson, { context: loadResult }) =>
       Buffer.from(JSON.stringify(await loadResult())),
   });
+  let pendingVersion: Promise<string | undefined> | null = null;
+
+  /** Simultaneous requests share one query. */
+  function getCatalogVersion(): Promise<string | undefined> {
+    pendingVersion ??= findCatalogVersion(database).finally(() => (pendingVersion = null));
+    return pendingVersion;
+  }
+
   return async (url, loadResult) => {
     // A migration can replace the catalog at any time, and a query's date defaults to today.
-    const key = `${await findCatalogVersion(database)} ${getCurrentDateInIndia()} ${url}`;
+    const key = `${await getCatalogVersion()} ${getCurrentDateInIndia()} ${url}`;
     return cache.forceFetch(key, { context: loadResult });
   };
 }

@@ -15,14 +15,14 @@ export async function getTemplatePreviewFile(
   templateId: string,
   contentHash: string,
 ): Promise<StoredFile> {
-  const source = await previewCache.getFile(`${templateId}-${contentHash}`, async () => {
+  const content = await previewCache.getContent(`${templateId}-${contentHash}`, async () => {
     const template = await getTemplateRow(database, templateId);
     if (template.contentHash !== contentHash) {
       throw new ApiError('not_found', `Template ${templateId} has no preview ${contentHash}`);
     }
     return previewRenderer.render({ composition: template.composition });
   });
-  return { ...source, contentType: WEBP_CONTENT_TYPE };
+  return { content, contentType: WEBP_CONTENT_TYPE };
 }
 
 export async function getOccasionThumbnailFile(
@@ -30,14 +30,14 @@ export async function getOccasionThumbnailFile(
   occasionId: string,
   contentHash: string,
 ): Promise<StoredFile> {
-  const source = await previewCache.getFile(`${occasionId}-${contentHash}`, async () => {
+  const content = await previewCache.getContent(`${occasionId}-${contentHash}`, async () => {
     const thumbnail = catalog.thumbnails.get(occasionId);
     if (!thumbnail || contentHash !== catalog.version) {
       throw new ApiError('not_found', `Occasion ${occasionId} has no thumbnail ${contentHash}`);
     }
     return previewRenderer.render({ thumbnail });
   });
-  return { ...source, contentType: WEBP_CONTENT_TYPE };
+  return { content, contentType: WEBP_CONTENT_TYPE };
 }
 
 export function getArtworkFile(catalog: Catalog, artworkId: string): StoredFile & { path: string } {
@@ -54,7 +54,7 @@ export async function getArtworkThumbnailFile(
   contentHash: string,
 ): Promise<StoredFile> {
   const file = getArtworkFile(catalog, artworkId);
-  const source = await previewCache.getFile(`artwork-${artworkId}-${contentHash}`, async () => {
+  const content = await previewCache.getContent(`artwork-${artworkId}-${contentHash}`, async () => {
     if (contentHash !== catalog.version) {
       throw new ApiError('not_found', `Artwork ${artworkId} has no thumbnail ${contentHash}`);
     }
@@ -63,5 +63,5 @@ export async function getArtworkThumbnailFile(
       .webp({ quality: ARTWORK_THUMBNAIL_QUALITY, alphaQuality: ARTWORK_THUMBNAIL_QUALITY })
       .toBuffer();
   });
-  return { ...source, contentType: file.contentType };
+  return { content, contentType: file.contentType };
 }
