@@ -38,7 +38,8 @@ export function assignRemainders(
   }
   const plainFigures = figures.filter(({ isConditional }) => !isConditional);
   const parts = remainders
-    .flatMap(splitLeadingPerk)
+    // Beside a discount, "above ₹500" without its perk would seem to limit the discount.
+    .flatMap((remainder) => (plainFigures.length > 0 ? remainder : splitLeadingPerk(remainder)))
     .flatMap((remainder) => splitLeadingGoods(tokens, conditionalFigures, remainder));
   const conditional = parts.filter(
     (remainder) => listFiguresIn(conditionalFigures, remainder).length > 0,

@@ -26,7 +26,7 @@ export function canBePrice(tokens: Token[], amount: Amount, isQualified: boolean
   // In "biryani 180 family pack 499", the family starts the next item.
   const isFamilyPack =
     hasTag(previous, 'product') && (afterNext?.kind === 'number' || hasClass(afterNext, 'measure'));
-  const countsPeople = hasClass(next, 'relation') && !isFamilyPack;
+  const countsPeople = hasClass(next, 'relation') && !isFamilyPack && !hasClass(afterNext, 'only');
   // The "head" of "beard trim 80 head massage 200" starts the next item.
   const startsNextItem = hasId(next, 'unit', ['person']) && hasTag(afterNext, 'product');
   const isBeforeUnit = hasTag(next, 'unit') && !startsNextItem;

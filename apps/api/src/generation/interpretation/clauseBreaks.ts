@@ -60,6 +60,15 @@ function startsScope(tokens: Token[], index: number): boolean {
   );
 }
 
+/** "On all medicines | free delivery above ₹500". */
+function startsConditionalPerk(tokens: Token[], index: number): boolean {
+  return (
+    hasTag(tokens[index], 'perk') &&
+    hasTag(tokens[index - 1], 'product') &&
+    (hasLeadingClass(tokens[index + 1], 'condition') || tokens[index + 1]?.key === 'on')
+  );
+}
+
 /** "In 30 minutes | 6 months warranty". */
 function startsWarranty(tokens: Token[], index: number): boolean {
   return (
@@ -134,6 +143,7 @@ const OPENING_RULES: BreakRule[] = [
   startsNegation,
   startsGift,
   startsScope,
+  startsConditionalPerk,
   startsWarranty,
   startsAudience,
   startsClosedDay,

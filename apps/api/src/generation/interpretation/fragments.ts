@@ -34,6 +34,7 @@ function isSelfContained(phrase: Phrase): boolean {
   return (
     hasLeadingClass(phrase[0], 'preposition', 'negation', 'clauseStart') ||
     hasClass(phrase.at(-1), 'clauseEnd', 'free') ||
+    ['warranty', 'guarantee'].includes(phrase.at(-1)?.key ?? '') ||
     phrase.some((word) => hasTag(word, 'perk') || hasClass(word, 'restriction'))
   );
 }

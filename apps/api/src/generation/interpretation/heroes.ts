@@ -1,6 +1,6 @@
 import type { Lexicon } from './lexicon';
 import { findTag, hasClass, hasTag, type Phrase, type Tag, type Token } from './tokens';
-import { isWish, type PosterTopic } from './topics';
+import { isStatement, isWish, type PosterTopic } from './topics';
 
 /** The catalog illustrates an anniversary with rings, which suit only a couple. */
 const HERO_IDS_BY_TOPIC: Partial<Record<PosterTopic, string[]>> = {
@@ -9,6 +9,9 @@ const HERO_IDS_BY_TOPIC: Partial<Record<PosterTopic, string[]>> = {
   congratulations: ['books-and-cap', 'gold-balloons-and-party-hats'],
   opening: ['shop-front-with-ribbon'],
 };
+
+/** In tokens. */
+const MAX_STATEMENT_SUBJECT_END = 4;
 
 type HeroSources = { topic: PosterTopic; pictureTags: Tag[]; subject: Phrase; tokens: Token[] };
 
@@ -22,6 +25,19 @@ function selectMemorialHeroId(tokens: Token[]): string {
     : 'mountain-path-at-sunrise';
 }
 
+/** Returns the words that may name what the poster is about, the likeliest first. */
+function listGoods(topic: PosterTopic, subject: Phrase, tokens: Token[]): Token[] {
+  const listingIndex = subject.findIndex((word) => hasClass(word, 'listing'));
+  if (listingIndex > 0) {
+    // A "mango farm for sale" is no fruit.
+    return subject.slice(listingIndex - 1, listingIndex);
+  }
+  // The lunch break of a notice and the tea of a workshop are no subjects.
+  const otherWords = isStatement(topic) ? tokens.slice(0, MAX_STATEMENT_SUBJECT_END) : tokens;
+  // The last word of "chicken pizza" names the dish.
+  return [...subject.toReversed(), ...(topic === 'event' ? [] : otherWords)];
+}
+
 /** Best first: what the prompt asks to see, its subject, and the other goods that it names. */
 export function listHeroIds(
   lexicon: Lexicon,
@@ -33,8 +49,7 @@ export function listHeroIds(
   const { product, picture } = lexicon.terms;
   const listIds = (tags: Tag[]): string[] =>
     tags.flatMap(({ id }) => product[id] ?? picture[id] ?? []);
-  // The last word of "chicken pizza" names the dish. The tea that a workshop serves is no subject.
-  const goods = [...subject.toReversed(), ...(topic === 'event' ? [] : tokens)];
+  const goods = listGoods(topic, subject, tokens);
   const namedTags = isWish(topic)
     ? tokens
         .filter((token) => !hasTag(token, 'product', 'color'))

@@ -98,9 +98,11 @@ function isInstruction(tokens: Token[], { start, end }: Span): boolean {
   if (isOnItsOwn) {
     return true;
   }
+  // "Use natural colours" is advice to customers.
+  const isPluralNoun = group.length === 1 && /^colou?rs$/.test(group[0]?.key ?? '');
   return namesLook
     ? isLinked || wordCount > 1
-    : isBesideCue || hasWord((token) => hasClass(token, 'design'));
+    : isBesideCue || (hasWord((token) => hasClass(token, 'design')) && !isPluralNoun);
 }
 
 /** Connectors at the edges of an instruction may belong to its neighbours: "for students". */

@@ -11,7 +11,8 @@ const MIN_ITEM_COUNT = 3;
 
 function isItem(phrase: Phrase): boolean {
   const isPlain = !phrase.some(
-    (word) => hasTag(word, 'perk') || hasClass(word, 'preposition', 'postposition', 'place'),
+    (word) =>
+      hasTag(word, 'perk') || hasClass(word, 'preposition', 'postposition', 'place', 'clauseStart'),
   );
   return isPlain && countWords(phrase) <= MAX_ITEM_WORD_COUNT;
 }

@@ -1,5 +1,6 @@
 import type { Interpretation } from './interpretPrompt';
 import { findTerm } from './subject';
+import { hasClass } from './tokens';
 import { getSubjectKind } from './topics';
 
 /** In tokens. */
@@ -13,16 +14,20 @@ export function keepOwnerLines(interpretation: Interpretation): Interpretation {
   const words = ownerLines
     .flatMap((line) => line.words)
     .slice(0, kind === 'product' ? MAX_SUBJECT_END : undefined);
+  const isListing = interpretation.subject.some((word) => hasClass(word, 'listing'));
   const isOnlyFigure = offers.length === 1 && conditions.length + deals.length === 0;
   return {
     ...interpretation,
     message: ownerLines,
-    subject: findTerm(words, kind),
+    // The goods of "mango farm for sale" are not its first term.
+    subject: isListing ? [] : findTerm(words, kind),
     subjectPredicate: [],
     saleTitle: [],
-    offers: offers
-      .filter(({ isMarked }) => isOnlyFigure && isMarked)
-      .map((offer) => ({ ...offer, label: [], tail: [] })),
+    // A figure with words of its own, such as a booking amount, would mislead without them.
+    offers: offers.filter(
+      ({ isMarked, label, tail = [] }) =>
+        isOnlyFigure && isMarked && label.length + tail.length === 0,
+    ),
     deals: [],
     conditions: [],
     schedules: [],

@@ -4,6 +4,7 @@ import {
   extendSpan,
   getNumber,
   hasClass,
+  hasTag,
   hasTrailingClass,
   isAvailable,
   markUsed,
@@ -21,6 +22,7 @@ export type Offer = Figure & {
 };
 
 const MAX_MULTI_BUY_COUNT = 6;
+const MAX_SHARED_UNIT_RATIO = 3;
 
 /** Takes the price of "3 for ₹500" with its count. */
 function takeMultiBuy(tokens: Token[], figure: Figure): Offer | undefined {
@@ -52,11 +54,15 @@ function takeFigure(
     ['event', 'admission', 'opening'].includes(topic) ||
     tokens.some((token) => hasClass(token, 'listing')) ||
     (isOnlyFigure && topic !== 'rates' && figure.role === 'price');
-  const isFee =
-    showsPriceName &&
-    isAvailable(previous) &&
-    hasClass(previous, 'price') &&
-    !hasTrailingClass(tokens[figure.start - 2], 'connector');
+  const isPriceName =
+    hasClass(previous, 'price') && !hasTrailingClass(tokens[figure.start - 2], 'connector');
+  // "Per head" and "for a litre" precede their price in Bengali and Malayalam.
+  const isRateName =
+    hasTrailingClass(previous, 'per') ||
+    (hasTag(previous, 'unit') &&
+      previous?.isInflected === true &&
+      tokens[figure.start - 2]?.kind === 'word');
+  const isFee = showsPriceName && isAvailable(previous) && (isPriceName || isRateName);
   const span = extendSpan(
     tokens,
     figure,
@@ -64,6 +70,20 @@ function takeFigure(
   );
   markUsed(tokens, span);
   return { ...figure, label: isFee ? [previous] : [] };
+}
+
+/** The unit of "kaju 900 barfi 400 peda 320 per kg" is that of every price of a similar size. */
+function shareLastUnit(figures: Figure[]): Figure[] {
+  const last = figures.at(-1);
+  const others = figures.slice(0, -1);
+  const isSimilar = ({ role, unit, isMarked, value }: Figure): boolean =>
+    role === 'price' &&
+    !unit &&
+    !isMarked &&
+    Math.max(value / Number(last?.value), Number(last?.value) / value) <= MAX_SHARED_UNIT_RATIO;
+  return last?.unit && !last.unitCount && others.length > 1 && others.every(isSimilar)
+    ? figures.map((figure) => ({ ...figure, unit: last.unit }))
+    : figures;
 }
 
 /** Gives the bare price of "above 999" its sign, since it stays in the owner's words. */
@@ -92,13 +112,13 @@ function continuesCondition(
 
 /** Takes the figures that are prices or discounts, unless their sentence needs them. */
 export function takeFigures(tokens: Token[], candidates: Figure[], topic: PosterTopic): Offer[] {
-  const figures = candidates
-    .filter((figure) => isOffer(tokens, figure, candidates, topic))
-    .map((figure, index, all) =>
-      continuesCondition(tokens, figure, all[index - 1])
-        ? { ...figure, isConditional: true }
-        : figure,
-    );
+  const figures = shareLastUnit(
+    candidates.filter((figure) => isOffer(tokens, figure, candidates, topic)),
+  ).map((figure, index, all) =>
+    continuesCondition(tokens, figure, all[index - 1])
+      ? { ...figure, isConditional: true }
+      : figure,
+  );
   const isOnlyFigure = figures.filter(({ isConditional }) => !isConditional).length === 1;
   return figures.map((figure) => {
     if (figure.isConditional || isStatement(topic)) {

@@ -27,7 +27,8 @@ function findUnitIndex(tokens: Token[], index: number, isMoney: boolean): number
       token.tags.some(({ id, isName }) => id === 'per' && isName);
     return hasTag(next, 'unit') || isPlainPer ? index + 1 : undefined;
   }
-  const leadsNextItem = isAvailable(next) && next.kind === 'number';
+  const leadsNextItem =
+    isAvailable(next) && next.kind === 'number' && !hasTag(tokens[index + 2], 'unit');
   const isUnit = isAvailable(token) && (hasTag(token, 'unit') || hasClass(token, 'measure'));
   return isMoney && isUnit && !leadsNextItem ? index : undefined;
 }

@@ -44,7 +44,9 @@ export function takeStrayInstructions(tokens: Token[]): Span[] {
     );
     const followsInstruction =
       tokens[span.start - 1]?.isUsed === true && isInstructionWord(tokens[span.start - 1]);
-    const hasDesignWord = words.some((word) => hasLeadingClass(word, 'design'));
+    const hasDesignWord = words.some(
+      (word) => hasLeadingClass(word, 'design') && !/^colou?rs$/.test(word.key),
+    );
     // Indian languages end an instruction with its verb.
     const isVerb =
       words.length === 1 &&

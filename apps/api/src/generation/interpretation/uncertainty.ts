@@ -105,6 +105,15 @@ function hasBareSecondFigure({ offers }: Interpretation): boolean {
 /** True if the parts of `interpretation` show that its prompt was divided wrongly. */
 export function isUncertain(interpretation: Interpretation): boolean {
   const { topic, offers, remarks } = interpretation;
+  if (topic === 'milestone' || (topic === 'anniversary' && interpretation.personName === null)) {
+    // The years are taken from the middle of an Indian sentence.
+    return (
+      remarks.length > 0 &&
+      interpretation.ownerLines.some(({ words }) =>
+        words.some((word) => hasTrailingClass(word, 'connector')),
+      )
+    );
+  }
   if (isStatement(topic) || isWish(topic)) {
     return false;
   }
@@ -126,11 +135,13 @@ export function isUncertain(interpretation: Interpretation): boolean {
 }
 
 /** True if a poster rearranges the owner's own phrases, which can change what they apply to. */
-export function isRearranged({ topic, message, remarks, conditions }: Interpretation): boolean {
-  return (
-    !isStatement(topic) &&
-    !isWish(topic) &&
-    message.length === 0 &&
-    remarks.length + conditions.length > 0
-  );
+export function isRearranged(interpretation: Interpretation): boolean {
+  const { topic, message, remarks, conditions, offers, deals, schedules } = interpretation;
+  const attachedPhrases = [
+    ...schedules.map(({ label = [] }) => label),
+    ...[...offers, ...schedules].map(({ tail = [] }) => tail),
+    ...deals.map(({ scope = [] }) => scope),
+  ].filter(({ length }) => length > 0);
+  const phraseCount = remarks.length + conditions.length + attachedPhrases.length;
+  return !isStatement(topic) && !isWish(topic) && message.length === 0 && phraseCount > 0;
 }

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { buildRequest, listLines, writeBrief, writeWording } from '../../../test/builtInWriter';
+import {
+  buildRequest,
+  listLines,
+  listWordingLines,
+  writeBrief,
+  writeWording,
+} from '../../../test/builtInWriter';
 import { loadContent } from '../../catalog/content/loadContent';
 import { selectTheme } from '../composition/theme';
 
@@ -220,4 +226,30 @@ test('an eyebrow does not repeat the headline', async () => {
 
 test('Diwali on a Tamil poster is the Tamil Deepavali', async () => {
   expect((await writeBrief('happy diwali', 'ta')).occasionId).toBe('tamil-deepavali');
+});
+
+test('the unit after a list of similar prices applies to each', async () => {
+  const { copy } = await writeWording('kaju katli 900 barfi 400 soan papdi 320 rs per kg');
+
+  expect(copy.itemPrices).toEqual(['₹900/kg', '₹400/kg', '₹320/kg']);
+});
+
+test.each([
+  ['happy birthday coach vikram from all of us black and gold', 'On everything'],
+  ['flat 15% off on all medicines free home delivery above 500', 'medicines free home delivery'],
+  ['screen replacement in 30 minutes 6 months warranty starting 999', 'warranty starting at'],
+])('the first wording of "%s" lacks "%s"', async (prompt, words) => {
+  expect(listWordingLines(await writeWording(prompt)).join('|')).not.toContain(words);
+});
+
+test('a farm for sale is not illustrated with its crop', async () => {
+  expect((await writeBrief('1 acre mango farm for sale 42 lakhs')).heroIds.join()).not.toMatch(
+    /juice|fruit/,
+  );
+});
+
+test('advice about colours is no instruction', async () => {
+  expect(await listLines('happy holi play safe use natural colours')).toContain(
+    'Play safe use natural colours',
+  );
 });

@@ -92,7 +92,9 @@ export function writeFacts(locale: Locale, interpretation: Interpretation): Fact
       : '',
     hasPriceList ? itemTexts.join(', ') : '',
     ...remarks.map((remark) =>
-      isEverything(remark) ? locale.phrasing.patterns.onEverything : writePhrase(locale, remark),
+      isEverything(remark) && interpretation.isSale
+        ? locale.phrasing.patterns.onEverything
+        : writePhrase(locale, remark),
     ),
     reopening ? fillPattern(locale, 'reopening', { when: writeSchedule(locale, reopening) }) : '',
   ];

@@ -10,12 +10,12 @@ import {
   isContent,
   type Phrase,
 } from '../interpretation/tokens';
+import { isLatin } from '../interpretation/wordIndex';
 import type { Wording } from '../posterBrief';
 import { groupDigits } from './groupDigits';
 import { capitalize, toTitleCase } from './letterCase';
 import { fillPattern, getName, type Locale } from './locale';
 import type { PatternId } from './phrasingSchema';
-import { isInPosterScript } from './translateTokens';
 import { writePhrase } from './writePhrase';
 
 export type OfferCopy = Pick<
@@ -96,14 +96,18 @@ function writeOffer(locale: Locale, offer: Offer, isSalary: boolean): OfferText 
 
 function writeDeal(locale: Locale, { bought, free, words, scope = [] }: Deal): OfferText {
   const label = writePhrase(locale, scope);
-  const isTypedInScript =
-    isInPosterScript(locale, words) && words.some((word) => hasClass(word, 'buy'));
-  const figure = isTypedInScript
-    ? writePhrase(locale, words)
-    : fillPattern(locale, 'buyGet', {
-        bought: writePhrase(locale, bought),
-        free: writePhrase(locale, free),
-      });
+  const ownWords = writePhrase(locale, words);
+  const isTypedInLanguage = words.some(({ tags }) =>
+    tags.some(({ id, language }) => id === 'buy' && language === locale.language),
+  );
+  // Words that stay in Latin letters read better in the pattern.
+  const figure =
+    isTypedInLanguage && !isLatin(ownWords)
+      ? ownWords
+      : fillPattern(locale, 'buyGet', {
+          bought: writePhrase(locale, bought),
+          free: writePhrase(locale, free),
+        });
   return followsFigure(scope)
     ? { role: 'discount', prefix: '', figure, suffix: label }
     : { role: 'discount', prefix: capitalize(label), figure, suffix: '' };
