@@ -87,7 +87,8 @@ function isRateOfGoods(tokens: Token[], index: number, value: number): boolean {
 function isRate(tokens: Token[], index: number, value: number): boolean {
   const unit = tokens[index + 1];
   const isPriceNext =
-    tokens[index + 2]?.kind === 'number' || hasClass(tokens[index + 2], 'currency');
+    (tokens[index + 2]?.kind === 'number' && !hasTag(tokens[index + 3], 'unit')) ||
+    hasClass(tokens[index + 2], 'currency');
   const isNamedRate =
     value >= MIN_RATE &&
     hasClass(tokens[index - 1], 'price', 'salary') &&

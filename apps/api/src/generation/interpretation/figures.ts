@@ -60,8 +60,13 @@ function createFigure(tokens: Token[], amount: Amount, minStart: number): Figure
     isAvailable(next) &&
     next.kind === 'word' &&
     (!hasTag(next, 'word', 'topic') || hasClass(next, 'measure'));
+  // Neither is a charge of "only 8%".
+  const isCharge =
+    words.some((word) => hasClass(word, 'only')) || hasClass(tokens[start - 1], 'price');
   const isProportion =
-    !hasOff && !isConditional && (amount.value === 100 || (isBeforeNoun && !isQualified));
+    !hasOff &&
+    !isConditional &&
+    (amount.value === 100 || isCharge || (isBeforeNoun && !isQualified));
   const isFigure = amount.isPercent
     ? !isProportion
     : amount.isMoney || canBePrice(tokens, amount, isQualified);

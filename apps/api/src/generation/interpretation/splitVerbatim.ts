@@ -35,6 +35,7 @@ function hasLeadingTopic(token: Token | undefined): boolean {
 function needsNextWord(token: Token | undefined): boolean {
   return (
     hasLeadingClass(token, 'preposition', 'ordinal', 'all', 'until', 'negation', 'open') ||
+    hasClass(token, 'numbering') ||
     token?.key === 'after'
   );
 }
@@ -44,6 +45,11 @@ function isInsideUnit(words: Phrase, index: number): boolean {
   const [previous, word] = [words[index - 1], words[index]];
   return (
     (previous?.kind === 'number' && (hasTag(word, 'unit') || hasClass(word, 'measure'))) ||
+    (previous?.kind === 'number' &&
+      hasTag(word, 'product') &&
+      !hasClass(words[index - 2], 'until')) ||
+    (word?.key === 'for' && words[index + 1]?.kind === 'number') ||
+    (hasClass(previous, 'free') && hasClass(words[index - 2], 'starting', 'currency')) ||
     (previous?.kind === 'number' && hasClass(word, 'currency')) ||
     hasTrailingClass(word, 'condition', 'postposition', 'clauseEnd', 'only') ||
     (hasClass(previous, 'currency', 'price', 'salary') && word?.kind === 'number') ||
@@ -61,7 +67,12 @@ function isClauseStart(words: Phrase, index: number): boolean {
   const isEventAfterName = hasTag(word, 'event') && /^[A-Z]/.test(previous?.text ?? '');
   const isNextNegation =
     word?.key === 'no' && index < words.length - 2 && words[index + 1]?.kind !== 'number';
+  // An Indian sentence ends with its verb, so the next day starts other news.
+  const endsSentence =
+    hasTrailingClass(previous, 'clauseEnd') ||
+    (hasTopic(previous, 'closed') && !hasLeadingTopic(previous));
   return (
+    (endsSentence && isDatePart(word)) ||
     isRequest ||
     isNextNegation ||
     isEventAfterName ||

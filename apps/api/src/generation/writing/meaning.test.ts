@@ -253,3 +253,19 @@ test('advice about colours is no instruction', async () => {
     'Play safe use natural colours',
   );
 });
+
+test.each([
+  ['gold chains making charge only 8%', 'en'],
+  ['सोने के गहनों पर मेकिंग चार्ज सिर्फ 8%', 'hi'],
+] as const)('the charge in "%s" is no discount', async (prompt, language) => {
+  expect((await writeWording(prompt, language)).copy.offer).toBeUndefined();
+});
+
+test('the day after a closing verb starts the second line', async () => {
+  const { messageLines } = await writeWording(
+    'kal dukan band rahegi parso se normal time pe khulegi',
+    'hi',
+  );
+
+  expect(messageLines?.[0]?.text).toBe('Kal dukan band rahegi');
+});
