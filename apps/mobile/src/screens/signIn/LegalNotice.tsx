@@ -17,7 +17,7 @@ function LegalLink({ documentId, label }: LegalLinkProps) {
     // The padding makes a 44-point target, and the negative margin keeps the line's spacing.
     <Touchable
       role="link"
-      className="-mx-1 -my-3.5 px-1 py-3.5"
+      className="-mx-1 -my-3.5 min-h-[44px] justify-center px-1 py-3.5"
       onPress={() => navigation.navigate('Legal', { documentId })}
     >
       <Text variant="caption" color="textSecondary" className="underline">
